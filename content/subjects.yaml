@@ -1,0 +1,19 @@
+- { id: mathematics, name: Mathematics, icon: abacus, tint: blue }
+- { id: physics, name: Physics, icon: magnet, tint: indigo }
+- { id: chemistry, name: Chemistry, icon: test-tube, tint: green }
+- { id: biology, name: Biology, icon: dna, tint: pink }
+- { id: astrophysics, name: Astrophysics, icon: ringed-planet, tint: purple }
+- { id: history, name: History, icon: amphora, tint: amber }
+- { id: botany, name: Botany, icon: herb, tint: lime }
+- { id: geography, name: Geography, icon: globe-showing-europe-africa, tint: cyan }
+- { id: computer-science, name: Computer science, icon: laptop, tint: slate }
+- { id: engineering, name: Engineering, icon: gear, tint: orange }
+- { id: artificial-intelligence, name: Artificial intelligence, icon: robot, tint: teal }
+- { id: architecture, name: Architecture, icon: classical-building, tint: red }
+- { id: literature, name: Literature, icon: books, tint: amber }
+- { id: art, name: Art, icon: artist-palette, tint: purple }
+- { id: philosophy, name: Philosophy, icon: thinking-face, tint: indigo }
+- { id: psychology, name: Psychology, icon: brain, tint: pink }
+- { id: economics, name: Economics, icon: coin, tint: green }
+- { id: music, name: Music, icon: violin, tint: orange }
+- { id: language, name: Language, icon: speaking-head, tint: cyan }
