@@ -1,0 +1,3 @@
+export * from './itemUnlocks';
+export * from './owlAppearance';
+export * from './owlItems';
