@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** The view box width of every figure: the inner width of a card on a 360-point phone. */
-export const FIGURE_WIDTH = 320;
-
 const baseFigureSchema = z.object({
   /** The view box height. */
   height: z.number().positive(),

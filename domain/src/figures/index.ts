@@ -1,1 +1,5 @@
+export * from './arrow';
 export * from './figureSchema';
+export * from './palette';
+export * from './svgElement';
+export * from './text';

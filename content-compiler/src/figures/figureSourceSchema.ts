@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { type FigureKind, type RenderFigure, textSchema } from './toolkit';
+
+const FIGURE_KINDS: Record<string, FigureKind> = {};
+
+export interface FigureSource {
+  /** The kind key, such as "plot". */
+  kind: string;
+  alt: string;
+  caption?: string;
+  render: RenderFigure;
+}
+
+const ALT_MESSAGE = 'expected alt text that describes the figure';
+
+const kindShape = Object.fromEntries(
+  Object.entries(FIGURE_KINDS).map(([kind, schema]) => [kind, schema.optional()]),
+);
+
+/** Parses a figure from YAML that was read with the failsafe schema: every scalar is a string. */
+export const figureSourceSchema: z.ZodType<FigureSource> = z
+  .strictObject({
+    ...kindShape,
+    alt: z.string(ALT_MESSAGE).trim().min(1, ALT_MESSAGE),
+    caption: textSchema.optional(),
+  })
+  .transform(({ alt, caption, ...renderByKind }, context) => {
+    const entries = Object.entries<RenderFigure>(renderByKind);
+    const [entry] = entries;
+    if (!entry || entries.length > 1) {
+      const kinds = Object.keys(FIGURE_KINDS).join(', ');
+      context.addIssue(`expected exactly one kind key (${kinds}), received ${entries.length}`);
+      return z.NEVER;
+    }
+    const [kind, render] = entry;
+    return { kind, alt, caption, render };
+  });

@@ -1,0 +1,21 @@
+import type { SvgElement } from '@tawny/domain/figures';
+import type { z } from 'zod';
+
+/** The content of a view box that is `FIGURE_WIDTH` wide. */
+export interface FigureLayout {
+  height: number;
+  elements: SvgElement[];
+}
+
+export type RenderFigure = () => FigureLayout | Promise<FigureLayout>;
+
+/** Parses the value of a kind key into the function that renders it. */
+export type FigureKind = z.ZodType<RenderFigure>;
+
+/** `render` throws `FigureError` for data that passes `schema` but cannot be drawn. */
+export function defineFigureKind<Data>(
+  schema: z.ZodType<Data>,
+  render: (data: Data) => ReturnType<RenderFigure>,
+): FigureKind {
+  return schema.transform((data) => () => render(data));
+}

@@ -1,0 +1,5 @@
+export * from './FigureError';
+export * from './figureKind';
+export * from './parseSvg';
+export * from './scalarSchemas';
+export * from './textMetrics';

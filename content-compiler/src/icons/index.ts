@@ -1,0 +1,2 @@
+export * from './findCloseMatches';
+export * from './resolveIcon';

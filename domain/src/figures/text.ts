@@ -1,0 +1,81 @@
+import { createElement, type Point, type SvgAttributes, type SvgElement } from './svgElement';
+
+/** The names under which the app loads the fonts. */
+export const FONT_FAMILIES = {
+  regular: 'Inter_400Regular',
+  bold: 'Inter_600SemiBold',
+  mono: 'JetBrainsMono_400Regular',
+} as const;
+
+export const DEFAULT_FONT_SIZE = 13;
+export const MIN_FONT_SIZE = 12;
+export const LINE_HEIGHT_EM = 1.25;
+
+/** Half of Inter's cap height: the distance from the visual centre of a line to its baseline. */
+export const BASELINE_OFFSET_EM = 0.36;
+
+export type FontName = keyof typeof FONT_FAMILIES;
+
+export interface TextStyle {
+  size?: number;
+  font?: FontName;
+}
+
+export type MeasureText = (text: string, style?: TextStyle) => number;
+
+/** `y` is the vertical centre of the whole block of lines. */
+export interface TextOptions extends TextStyle, Point {
+  anchor?: string;
+  fill?: string;
+  /** Outlines the text in the card colour, so that it stays legible over lines. */
+  hasHalo?: boolean;
+}
+
+/** Breaks at spaces and at every "\n". A word wider than `maxWidth` gets a line of its own. */
+export function breakLines(
+  text: string,
+  maxWidth: number,
+  measureLine: (line: string) => number,
+): string[] {
+  return text.split('\n').flatMap((paragraph) => {
+    const lines: string[] = [];
+    let line = '';
+    for (const word of paragraph.trim().split(/ +/)) {
+      const extendedLine = line ? `${line} ${word}` : word;
+      if (line && measureLine(extendedLine) > maxWidth) {
+        lines.push(line);
+        line = word;
+      } else {
+        line = extendedLine;
+      }
+    }
+    return [...lines, line];
+  });
+}
+
+const HALO_ATTRIBUTES: SvgAttributes = { fill: 'card', stroke: 'card', 'stroke-width': 3.5 };
+
+/** A stroked copy goes below the text, because react-native-svg has no `paint-order`. */
+export function addHalo(text: SvgElement): SvgElement[] {
+  return [createElement('text', { ...text.attributes, ...HALO_ATTRIBUTES }, text.children), text];
+}
+
+export function createText(text: string | string[], options: TextOptions): SvgElement {
+  const { x, y, size = DEFAULT_FONT_SIZE, font = 'regular' } = options;
+  const lines = typeof text === 'string' ? text.split('\n') : text;
+  const elements = lines.flatMap((line, index) => {
+    const offsetEm = (index - (lines.length - 1) / 2) * LINE_HEIGHT_EM + BASELINE_OFFSET_EM;
+    const attributes = {
+      x,
+      y: y + offsetEm * size,
+      'font-family': FONT_FAMILIES[font],
+      'font-size': size,
+      'text-anchor': options.anchor ?? 'middle',
+      fill: options.fill ?? 'ink',
+    };
+    const element = createElement('text', attributes, [line]);
+    return options.hasHalo ? addHalo(element) : [element];
+  });
+  const [firstElement] = elements;
+  return firstElement && elements.length === 1 ? firstElement : createElement('g', {}, elements);
+}
