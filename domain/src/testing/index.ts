@@ -1,1 +1,2 @@
 export * from './contentFactories';
+export * from './progressFactories';

@@ -1,0 +1,11 @@
+import { addDays, formatISO, parseISO } from 'date-fns';
+
+/** The calendar date of `date` in the device's time zone, as yyyy-MM-dd. */
+export function formatLocalDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Counts from noon, which no daylight saving transition moves to another date. */
+export function addLocalDays(localDate: string, dayCount: number): string {
+  return formatLocalDate(addDays(parseISO(`${localDate}T12:00`), dayCount));
+}

@@ -1,0 +1,3 @@
+export * from './inlineMarkup';
+export * from './normalizeText';
+export * from './numberWords';
