@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-/** The value of one synchronised record. */
-export interface RecordValue {
+/** The value of one synchronised record. An interface would not be assignable to a loose object. */
+export type RecordValue = {
   /** Milliseconds since the Unix epoch. */
   updatedAt: number;
-}
+};
 
 /** The records of one record type, by record key. */
 export type RecordTable<Value extends RecordValue> = Record<string, Value>;
