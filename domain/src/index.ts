@@ -1,1 +1,2 @@
 export { gradeAnswer } from './grading';
+export { containsAnswer } from './hints';

@@ -1,7 +1,8 @@
+import { getGapUnit, listGapAnswers } from './gapTask';
 import type { Grade } from './grade';
 import { CONTENT_LOCALE, parseNumber } from './parseNumber';
 import { isWithinTolerance } from './tolerance';
-import { GAP_MARKER, type GapTask } from '../content';
+import type { GapTask } from '../content';
 import { normalizeText, removeDiacritics, stripInlineMarkup } from '../text';
 
 /** Leading zeros make an answer a digit string, such as the bits `0101`, rather than a number. */
@@ -23,9 +24,7 @@ function gradeAsNumber(task: GapTask, answers: string[], input: string, locale: 
     .flatMap((parsed) => ('value' in parsed ? [parsed.value] : []));
   if (expectedValues.length === 0) return { status: 'incorrect' };
 
-  const [, textAfterGap = ''] = task.prompt.split(GAP_MARKER);
-  const [unit] = textAfterGap.trim().split(/[\s.,;?!]/);
-  const parsed = parseNumber(input, locale, unit);
+  const parsed = parseNumber(input, locale, getGapUnit(task));
   if ('reason' in parsed) {
     // A gap accepts any text, so a word in place of a number is an attempt like any other.
     return parsed.reason === 'notANumber'
@@ -37,7 +36,7 @@ function gradeAsNumber(task: GapTask, answers: string[], input: string, locale: 
 }
 
 export function gradeGap(task: GapTask, input: string, locale: string): Grade {
-  const authoredAnswers = [task.answer, ...(task.alternatives ?? [])];
+  const authoredAnswers = listGapAnswers(task);
   if (authoredAnswers.includes(input)) return { status: 'correct' };
   // A distractor in the word bank may differ from the answer only in case or diacritics.
   if (task.options.includes(input)) return { status: 'incorrect' };

@@ -1,3 +1,4 @@
+export * from './gapTask';
 export * from './getCorrectInput';
 export * from './grade';
 export * from './gradeAnswer';

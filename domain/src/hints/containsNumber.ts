@@ -1,0 +1,58 @@
+import { getContext, isAsserted } from './assertion';
+import { findPhrase, hasStem } from './mentions';
+import { type Token, tokenizeText } from './tokenizeText';
+import { isWithinTolerance } from '../grading';
+
+export interface Quantity {
+  value: number;
+  unit?: string;
+  tolerance?: number;
+}
+
+/** Numbers that are more often ordinary words: "which one", "half of it". */
+const PRONOUN_PATTERN = /^(?:one|half)$/;
+const DETERMINER_PATTERN = /\b(?:the|these|those|all|first|last|other)$/;
+
+/** The 2 of "x²", "H₂O" or "step 2". */
+function isLabel(reply: Token[], index: number): boolean {
+  const previous = reply[index - 1];
+  if (previous?.text === 'step' || previous?.text === '^') return true;
+  return previous?.kind === 'word' && reply[index]?.isAttached === true;
+}
+
+/** "Which one", "the two forces" or "two at a time". */
+function isIdiomatic(reply: Token[], { text }: Token, index: number): boolean {
+  const { before, after } = getContext(reply, { start: index, end: index + 1 });
+  if (/\d/.test(text)) return false;
+  return (
+    PRONOUN_PATTERN.test(text) || DETERMINER_PATTERN.test(before) || after.startsWith('at a time')
+  );
+}
+
+/** Compares magnitudes, because "273 below zero" reveals -273. */
+export function containsNumber(
+  reply: Token[],
+  { value, unit = '', tolerance }: Quantity,
+  prompt: Token[],
+): boolean {
+  const unitTokens = tokenizeText(unit);
+  // A unit such as "million years" scales the number that a reply would state.
+  const magnitudes = [1, unitTokens[0]?.value ?? 1].map((factor) => Math.abs(value * factor));
+  const unitMentions = findPhrase(reply, unitTokens);
+
+  return reply.some((token, index) => {
+    const { value: actual } = token;
+    if (actual === undefined || isLabel(reply, index)) return false;
+    if (!magnitudes.some((expected) => isWithinTolerance(actual, expected, tolerance)))
+      return false;
+
+    const unitMention = unitMentions.find(({ start }) => start === index + 1);
+    const mention = { start: index, end: unitMention?.end ?? index + 1 };
+    if (!unitMention && isIdiomatic(reply, token, index)) {
+      // "Pick one side" counts a noun, whereas "pick one." states the number.
+      const next = reply[index + 1];
+      return (next?.kind !== 'word' || next.text === 'is') && isAsserted(reply, mention);
+    }
+    return !hasStem(prompt, token.stem) || isAsserted(reply, mention);
+  });
+}
