@@ -1,2 +1,3 @@
 export * from './contentFactories';
 export * from './progressFactories';
+export * from './propertyOptions';
