@@ -1,6 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
+const toolingProject = {
+  test: {
+    name: 'tooling',
+    include: ['app.config.test.ts', '{dev/backend,scripts}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+};
+
 // The app's tests run under jest-expo (jest.config.js); these projects need no React Native.
 export default defineConfig({
-  test: { projects: ['domain', 'backend', 'content-compiler'] },
+  test: { projects: ['domain', 'backend', 'content-compiler', toolingProject] },
 });
