@@ -1,0 +1,39 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import type { Database } from './database';
+import { handleError, rejectUnknownRoute } from './middleware/errorHandlers';
+import { createJsonBodyParser } from './middleware/jsonBodyParser';
+import { createRequestLogger } from './middleware/requestLogger';
+import { createContentRouter } from './routes/contentRouter';
+import { createHealthRouter } from './routes/healthRouter';
+
+export interface AppDependencies {
+  database: Database;
+  logger: Logger;
+  /** The browser origins that may read responses. Native apps are not subject to CORS. */
+  corsOrigins: string[] | '*';
+  /** The number of reverse proxies whose X-Forwarded-For entries determine `request.ip`. */
+  trustedProxyCount: number;
+}
+
+export function createApp(dependencies: AppDependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(cors({ origin: dependencies.corsOrigins }));
+  app.use(compression());
+  app.use(createJsonBodyParser());
+
+  app.use('/health', createHealthRouter(dependencies));
+  app.use('/content', createContentRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

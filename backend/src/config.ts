@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+const DEFAULT_PORT = 4000;
+const MAX_PORT = 65_535;
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'expected comma-separated http:// or https:// origins' })
+  .transform((url) => new URL(url).origin);
+
+export const serverConfigSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'expected a URL such as postgres://user:password@host:5432/tawny',
+  }),
+  PORT: z.coerce
+    .number(`expected an integer from 0 to ${MAX_PORT}`)
+    .int()
+    .min(0)
+    .max(MAX_PORT)
+    .default(DEFAULT_PORT),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']))
+    .default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number('expected an integer of at least 0').int().min(0).default(0),
+  CORS_ORIGINS: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(originSchema))
+    .default([]),
+});
+
+/** Blank variables count as unset. Errors omit the values, which can hold passwords. */
+export function parseConfig<Config>(
+  schema: z.ZodType<Config>,
+  environment: Record<string, string | undefined>,
+): Config {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(variables);
+  if (result.success) {
+    return result.data;
+  }
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name} is ${variables[name] === undefined ? 'not set' : 'invalid'}: ${message}`;
+  });
+  throw new Error(problems.join('\n'));
+}

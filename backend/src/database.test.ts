@@ -1,0 +1,61 @@
+import { describe, expect, it } from 'vitest';
+
+import { DatabaseUnavailableError } from './database';
+import { findPack, savePack } from './repositories/contentRepository';
+import { setUpTestDatabase } from './testing';
+
+const { database, startOutage } = setUpTestDatabase();
+const PACK = { id: 'catalogue', hash: 'hash', body: Buffer.from('{}') };
+
+describe('query', () => {
+  it('rejects with the SQLSTATE of a failed statement', async () => {
+    await expect(database.query('SELECT 1 / 0')).rejects.toMatchObject({ code: '22012' });
+  });
+});
+
+describe('runTransaction', () => {
+  it('commits when the operation resolves', async () => {
+    await database.runTransaction((transaction) => savePack(transaction, PACK));
+
+    expect(await findPack(database, PACK.id)).toEqual(PACK);
+  });
+
+  it('rolls back when the operation rejects', async () => {
+    const result = database.runTransaction(async (transaction) => {
+      await savePack(transaction, PACK);
+      throw new Error('operation failed');
+    });
+
+    await expect(result).rejects.toThrow('operation failed');
+    expect(await findPack(database, PACK.id)).toBeUndefined();
+  });
+
+  it('reports a connection lost between statements as unavailable', async () => {
+    const result = database.runTransaction(async (transaction) => {
+      await startOutage();
+      await savePack(transaction, PACK);
+    });
+
+    await expect(result).rejects.toThrow(DatabaseUnavailableError);
+  });
+
+  it('reports a statement timeout as unavailable', async () => {
+    const result = database.runTransaction(async (transaction) => {
+      await transaction.query('SET LOCAL statement_timeout = 10');
+      await transaction.query('SELECT pg_sleep(5)');
+    });
+
+    await expect(result).rejects.toThrow(DatabaseUnavailableError);
+  });
+});
+
+describe('DatabaseUnavailableError', () => {
+  it.each([
+    'postgres://tawny:secret@db.test:5433/tawny',
+    'postgres://db.test:5433/tawny?password=secret',
+  ])('names the address of %s without its password', (databaseUrl) => {
+    const error = new DatabaseUnavailableError(databaseUrl, new Error('refused'));
+
+    expect(error.message).toBe('PostgreSQL is unavailable at db.test:5433/tawny (DATABASE_URL)');
+  });
+});

@@ -1,0 +1,21 @@
+import { exitWithError } from './cli/exitWithError';
+import { parseConfig, serverConfigSchema } from './config';
+import { createDatabase } from './database';
+import { createLogger } from './logger';
+import { migrateDatabase } from './migrateDatabase';
+import { runServer } from './server';
+
+async function main(): Promise<void> {
+  const config = parseConfig(serverConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+
+  await migrateDatabase(config.DATABASE_URL, logger);
+  await runServer(config.PORT, {
+    database: createDatabase(config.DATABASE_URL, logger),
+    logger,
+    corsOrigins: config.CORS_ORIGINS,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  });
+}
+
+main().catch(exitWithError);

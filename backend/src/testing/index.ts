@@ -1,0 +1,4 @@
+export * from './contentFactories';
+export * from './serverProcess';
+export * from './testClient';
+export * from './testDatabase';
