@@ -1,0 +1,33 @@
+import { DEV_DATABASE_URL } from './backend/devDatabase';
+import { replaceContent } from './backend/replaceContent';
+import { waitForDatabase } from './backend/waitForDatabase';
+import { exitWithError } from '../backend/src/cli/exitWithError';
+import { parseConfig, serverConfigSchema } from '../backend/src/config';
+import { createDatabase } from '../backend/src/database';
+import { createLogger } from '../backend/src/logger';
+import { migrateDatabase } from '../backend/src/migrateDatabase';
+import { runServer } from '../backend/src/server';
+import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
+
+async function main(): Promise<void> {
+  const config = parseConfig(serverConfigSchema, {
+    ...process.env,
+    DATABASE_URL: DEV_DATABASE_URL,
+  });
+  const logger = createLogger(config.LOG_LEVEL);
+
+  await waitForDatabase(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+  const database = createDatabase(config.DATABASE_URL, logger);
+  await replaceContent(database, await readContentBuild(CONTENT_BUILD_DIRECTORY));
+
+  await runServer(config.PORT, {
+    database,
+    logger,
+    // The browser preview's host and port vary.
+    corsOrigins: '*',
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  });
+}
+
+main().catch(exitWithError);
