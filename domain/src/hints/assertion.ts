@@ -10,12 +10,12 @@ const COPULA =
   "(?:\\b(?:is|are|was|be|it's|that's|stays|remains|gets?|gives|makes|comes to)|[=≈:])";
 
 const ANSWER_CUE_PATTERN = new RegExp(
-  `\\b(?:(?:answer|result|solution)(?: \\w+){0,3} ${COPULA}|choose|pick|select|tap|type|enter|go with)${QUALIFIERS}$`,
+  `\\b(?:(?:answer|result|solution)(?: \\w+){0,3} ${COPULA}|choose|pick|select|tap|type|enter|go with|go for)${QUALIFIERS}$`,
 );
 const COPULA_PATTERN = new RegExp(`(?:^|${COPULA}|\\b(?:write|try|put|need))${QUALIFIERS}$`);
 const CONFIRMATION_PATTERN =
-  /^(?:(?:is|are) (?:the |your )?(?:answer|correct|right|one|solution)|fits|goes in)\b/;
-const CLAUSE_END_PATTERN = /^(?:$|[.,;!]|(?:because|since|here|too|again)\b)/;
+  /^(?:(?:is|are) (?:the |your )?(?:answer|correct|right|one|solution|what you)|fits|goes in)\b/;
+const CLAUSE_END_PATTERN = /^(?:$|[.,;!]|(?:because|since|when|if|here|too|again)\b)/;
 
 /** The text on each side of `mention` in its sentence, without quotation marks. */
 export function getContext(

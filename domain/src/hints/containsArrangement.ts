@@ -5,7 +5,9 @@ interface ItemMention extends Mention {
   item: string;
 }
 
-const MIN_ITEM_KEYWORD_SHARE = 0.5;
+const MIN_ITEM_KEYWORD_SHARE = 1 / 3;
+/** Bounds the pairwise comparisons when a model repeats itself. */
+const MAX_MENTIONS_PER_ITEM = 30;
 /** The distance in tokens up to which a term and an option read as a pair. */
 const MAX_PAIR_DISTANCE = 10;
 
@@ -28,7 +30,9 @@ function findItems(reply: Token[], items: string[]): ItemMention[] {
       fullMentions.length > 0
         ? fullMentions
         : findKeywords(reply, keywords, MIN_ITEM_KEYWORD_SHARE);
-    return itemMentions.map((mention) => ({ ...mention, item, isFull: fullMentions.length > 0 }));
+    return itemMentions
+      .slice(0, MAX_MENTIONS_PER_ITEM)
+      .map((mention) => ({ ...mention, item, isFull: fullMentions.length > 0 }));
   });
   // "Carbon dioxide" is not also a mention of the item "Carbon".
   return mentions
@@ -104,8 +108,10 @@ export function containsPairing(reply: Token[], pairs: [string, string][]): bool
       ),
     ),
   );
+  const termsThenOptions = [...pairs.map(([term]) => term), ...pairs.map(([, option]) => option)];
   return (
     statedPairs.length >= Math.max(1, pairs.length - 1) ||
-    isMentionedInOrder(mentions, pairs.flat())
+    isMentionedInOrder(mentions, pairs.flat()) ||
+    isMentionedInOrder(mentions, termsThenOptions)
   );
 }

@@ -9,8 +9,7 @@ export interface Quantity {
   tolerance?: number;
 }
 
-/** Numbers that are more often ordinary words: "which one", "half of it". */
-const PRONOUN_PATTERN = /^(?:one|half)$/;
+const NON_NOUN_PATTERN = /^(?:is|when|if|because|here|this)$/;
 const DETERMINER_PATTERN = /\b(?:the|these|those|all|first|last|other)$/;
 
 /** The 2 of "x²", "H₂O" or "step 2". */
@@ -24,9 +23,7 @@ function isLabel(reply: Token[], index: number): boolean {
 function isIdiomatic(reply: Token[], { text }: Token, index: number): boolean {
   const { before, after } = getContext(reply, { start: index, end: index + 1 });
   if (/\d/.test(text)) return false;
-  return (
-    PRONOUN_PATTERN.test(text) || DETERMINER_PATTERN.test(before) || after.startsWith('at a time')
-  );
+  return text === 'one' || DETERMINER_PATTERN.test(before) || after.startsWith('at a time');
 }
 
 /** Compares magnitudes, because "273 below zero" reveals -273. */
@@ -51,7 +48,9 @@ export function containsNumber(
     if (!unitMention && isIdiomatic(reply, token, index)) {
       // "Pick one side" counts a noun, whereas "pick one." states the number.
       const next = reply[index + 1];
-      return (next?.kind !== 'word' || next.text === 'is') && isAsserted(reply, mention);
+      return (
+        (next?.kind !== 'word' || NON_NOUN_PATTERN.test(next.text)) && isAsserted(reply, mention)
+      );
     }
     return !hasStem(prompt, token.stem) || isAsserted(reply, mention);
   });

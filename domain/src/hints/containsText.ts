@@ -90,12 +90,18 @@ function containsParaphrase(reply: Token[], textAnswer: TextAnswer): boolean {
   );
 }
 
+/** Keeps "A", which may be a note or a variable. */
+function removeArticle(answer: Token[]): Token[] {
+  return /^(?:the|an) \w/.test(joinTokens(answer)) ? answer.slice(1) : answer;
+}
+
 /** Whether `reply` states the answer of a tap or gap task. */
 export function containsText(reply: Token[], textAnswer: TextAnswer): boolean {
-  const { answer, prompt } = textAnswer;
+  const { prompt } = textAnswer;
   const quantity = readQuantity(textAnswer);
   if (quantity) return containsNumber(reply, quantity, prompt);
 
+  const answer = removeArticle(textAnswer.answer);
   const mentions = findPhrase(reply, answer);
   if (mentions.some((mention) => isAsserted(reply, mention))) return true;
   if (isCapitalisedStopWord(answer)) {

@@ -60,12 +60,22 @@ export function findPhrase(tokens: Token[], phrase: Token[]): Mention[] {
   return mentions.length > 0 ? mentions : findByKey(tokens, phrase, getSpellingKey);
 }
 
+/** Has an operator, or a letter attached to a number as in "2x". */
+function isFormula(phrase: Token[]): boolean {
+  return phrase.some(
+    ({ kind, text, isAttached }, index) =>
+      (kind === 'operator' && !/[%°$£€]/.test(text)) ||
+      (kind === 'word' && isAttached && phrase[index - 1]?.kind === 'number'),
+  );
+}
+
 /** The distinct stems that carry the meaning of prose. A formula has none: its order matters. */
 export function listKeywords(phrase: Token[]): string[] {
-  if (phrase.some(({ kind, text }) => kind === 'operator' && !/[%°$£€]/.test(text))) return [];
+  if (isFormula(phrase)) return [];
+  // After the first word a capital is significant: "vitamin A".
   const keywords = phrase.filter(
-    ({ kind, text }) =>
-      kind === 'number' || (kind === 'word' && text.length > 1 && !STOP_WORDS.has(text)),
+    ({ kind, text, source }, index) =>
+      kind === 'number' || (kind === 'word' && !STOP_WORDS.has(index === 0 ? text : source)),
   );
   return [...new Set(keywords.map(({ stem }) => stem))];
 }

@@ -48,7 +48,7 @@ const DIGITS =
 const EXPONENT = '(?:[+-]?\\d+|\\([+-]?\\d+\\))';
 const NUMERAL = `(?:10\\^${EXPONENT}|${DIGITS}(?:(?:e| ?[x*] ?10\\^)${EXPONENT}|(?: \\d+)?/\\d+)?)(?: (?:${[...SCALE_FACTORS.keys()].join('|')}))?`;
 /** Chinese and Japanese have no spaces, so each character is a token. */
-const WORD = /[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{M}]+(?:'(?:s|t|d|m|ll|re|ve)\b)?/u.source;
+const WORD = "[\\u3040-\\u30ff\\u3400-\\u9fff]|[\\p{L}\\p{M}]+(?:'(?:s|t|d|m|ll|re|ve)\\b)?";
 const TOKEN_PATTERN = new RegExp(`(${NUMERAL}|${NUMBER_WORDS_SOURCE})|(${WORD})|\\S`, 'giu');
 
 /** Includes `*`, because multiplication may be implied. */

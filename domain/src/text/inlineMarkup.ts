@@ -3,17 +3,14 @@ export interface InlineSpan {
   style: 'plain' | 'bold' | 'italic' | 'code';
 }
 
-const CODE_PATTERN = /`[^`]+`/u;
-const BOLD_PATTERN = /(?<![\w)*])\*\*(?=\*?[^\s*])(?:`[^`]+`|[^`])+?(?<!\s)\*\*(?!\*)/u;
+const CODE = '`[^`]+`';
+const BOLD = '(?<![\\w)*])\\*\\*(?=\\*?[^\\s*])(?:`[^`]+`|[^`])+?(?<!\\s)\\*\\*(?!\\*)';
 /** Inside a word only letters can be bold: `habl**o**` is markup and `x**2 + y**2` is not. */
-const BOLD_SUFFIX_PATTERN = /\*\*\p{L}+\*\*/u;
-const ITALIC_PATTERN = /(?<![\w)*])\*(?![\s*])(?:`[^`]+`|\*\*[^*`]+\*\*|[^*`])+(?<!\s)\*(?!\*)/u;
+const BOLD_IN_WORD = '\\*\\*\\p{L}+\\*\\*';
+const ITALIC = '(?<![\\w)*])\\*(?![\\s*])(?:`[^`]+`|\\*\\*[^*`]+\\*\\*|[^*`])+(?<!\\s)\\*(?!\\*)';
 
 /** The capture group makes `split` return the marked-up parts at the odd indexes. */
-const MARKUP_PATTERN = new RegExp(
-  `(${[CODE_PATTERN, BOLD_PATTERN, BOLD_SUFFIX_PATTERN, ITALIC_PATTERN].map(({ source }) => source).join('|')})`,
-  'u',
-);
+const MARKUP_PATTERN = new RegExp(`(${CODE}|${BOLD}|${BOLD_IN_WORD}|${ITALIC})`, 'u');
 
 function parseMarkedUpPart(part: string): InlineSpan[] {
   if (part.startsWith('`')) return [{ text: part.slice(1, -1), style: 'code' }];
