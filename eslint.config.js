@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** From the top layer down. A layer imports only the layers after it. */
 const APP_LAYERS = [
@@ -21,6 +21,7 @@ const layerZones = APP_LAYERS.flatMap((target, layerIndex) =>
 const PRODUCTION_PATHS = [
   'index.ts',
   'App.tsx',
+  'registerApp.tsx',
   'src',
   'domain',
   'backend',
@@ -28,7 +29,7 @@ const PRODUCTION_PATHS = [
   'webview',
 ];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
-const HERMES_FILES = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**/*.ts'];
+const HERMES_FILES = ['index.ts', '*.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**/*.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const BROWSER_MESSAGE = 'Browser stand-ins belong in dev/.';
 
@@ -60,7 +61,13 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -87,6 +94,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-nodejs-modules': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', '@expo/vector-icons', '@tawny/domain'].map((name) => ({
+          name,
+          message: 'Metro does not tree-shake: import a subpath.',
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         ...['crypto', 'WebAssembly', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),

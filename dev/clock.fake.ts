@@ -1,0 +1,15 @@
+import type { Clock } from '../src/services/AppServices';
+
+export interface FakeClock extends Clock {
+  setNow(now: Date): void;
+}
+
+export function createFakeClock(initialNow: Date): FakeClock {
+  let currentNow = initialNow;
+  return {
+    getNow: () => currentNow,
+    setNow: (now) => {
+      currentNow = now;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+
+import { useTheme } from '../context/ThemeContext';
+import { TEXT_VARIANTS } from '../theme';
+import type { TextVariant } from '../theme';
+
+/** Layouts are designed for text of up to twice the default size. */
+const MAX_FONT_SCALE = 2;
+
+export type TextTone = 'text' | 'textSecondary' | 'brand' | 'correct' | 'incorrect' | 'danger';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[tone] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { Children, isValidElement } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLayout } from '../context/LayoutContext';
+import { SPACE } from '../theme';
+
+const GAP = SPACE.md;
+
+interface GridProps {
+  /** At the default text size. Larger text gives fewer columns. */
+  minColumnWidth: number;
+  maxColumnCount?: number;
+  children: ReactNode;
+}
+
+/** Equal columns across a screen. Cells stay mounted when the column count changes. */
+export function Grid({
+  minColumnWidth,
+  maxColumnCount = Infinity,
+  children,
+}: GridProps): ReactNode {
+  const { contentWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(
+    (contentWidth - 2 * SPACE.lg + GAP) / (minColumnWidth * fontScale + GAP),
+  );
+  const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+  return (
+    <View style={styles.grid}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child) => (
+          <View
+            key={child.key}
+            style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
+          >
+            {child}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  cell: { padding: GAP / 2 },
+});

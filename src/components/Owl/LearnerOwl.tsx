@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { OwlPicture } from './OwlPicture';
+import { useOwlAppearance } from '../../hooks/useOwlAppearance';
+
+interface LearnerOwlProps {
+  size: number;
+}
+
+/** A still picture of the learner's own owl. */
+export function LearnerOwl({ size }: LearnerOwlProps): ReactNode {
+  return <OwlPicture appearance={useOwlAppearance()} size={size} />;
+}

@@ -1,0 +1,38 @@
+import { getGrowthStage, getLevelProgress, getTotals } from '@tawny/domain/progress';
+import type { GrowthStage } from '@tawny/domain/progress';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useProgress } from '../../hooks/useProgress';
+import { SPACE } from '../../theme';
+import { AppText } from '../AppText';
+import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
+import { ProgressBar } from '../ProgressBar';
+
+const GROWTH_STAGE_NAMES: Record<GrowthStage, string> = {
+  chick: 'Chick',
+  young: 'Young owl',
+  adult: 'Adult owl',
+  wise: 'Wise owl',
+};
+
+export function LevelSummary(): ReactNode {
+  const { level, xpToNextLevel, fraction } = getLevelProgress(getTotals(useProgress()).xp);
+  return (
+    <View style={styles.summary}>
+      <AnimatedLearnerOwl size={168} mood="idle" />
+      <AppText variant="heading" isCentered>
+        {GROWTH_STAGE_NAMES[getGrowthStage(level)]} · Level {level}
+      </AppText>
+      <ProgressBar fraction={fraction} label="Progress to the next level" style={styles.bar} />
+      <AppText variant="caption" tone="textSecondary">
+        {xpToNextLevel} XP to level {level + 1}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: SPACE.xs },
+  bar: { width: '80%', maxWidth: 320 },
+});

@@ -1,0 +1,10 @@
+import { use } from 'react';
+import type { Context } from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`${name} has no provider above this component`);
+  }
+  return value;
+}

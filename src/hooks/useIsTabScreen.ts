@@ -1,0 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+
+export function useIsTabScreen(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}

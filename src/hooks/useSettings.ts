@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { useStores } from '../context/StoresContext';
+import type { Settings } from '../storage/settingsStore';
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useStore(useStores().settings, (settings) => settings[name]);
+}
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const { settings } = useStores();
+  return (changes) => settings.updateState((state) => ({ ...state, ...changes }));
+}

@@ -1,0 +1,66 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import type { NavigationState } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LayoutContext } from '../context/LayoutContext';
+import { useTheme } from '../context/ThemeContext';
+import { TABLET_MIN_WIDTH } from '../theme';
+import { getSidebarWidth, Sidebar } from './Sidebar';
+
+interface AppFrameProps {
+  stackState: NavigationState;
+  children: ReactNode;
+}
+
+/**
+ * Surrounds the root stack, so that the sidebar stays beside every screen. The stack keeps its
+ * position in the tree, and so its state, when the sidebar appears or disappears.
+ */
+export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  const isTablet = width >= TABLET_MIN_WIDTH;
+  const tabsRoute = stackState.routes.find((route) => route.name === 'Tabs');
+  const sidebarWidth = isTablet && tabsRoute ? getSidebarWidth(width) : 0;
+  const contentWidth = width - insets.left - insets.right - sidebarWidth;
+  const layout = useMemo(() => ({ isTablet, contentWidth }), [isTablet, contentWidth]);
+
+  return (
+    <LayoutContext value={layout}>
+      <View
+        style={[
+          styles.frame,
+          {
+            backgroundColor: colors.background,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {isTablet && tabsRoute && (
+          <Sidebar
+            width={sidebarWidth}
+            selectedTabName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home'}
+            onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+          />
+        )}
+        <View style={styles.content}>{children}</View>
+      </View>
+    </LayoutContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1, overflow: 'hidden' },
+});

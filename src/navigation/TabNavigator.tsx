@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { PhoneTabBar } from './PhoneTabBar';
+import type { TabRoutes } from './types';
+import { useLayout } from '../context/LayoutContext';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const { isTablet } = useLayout();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(tabBarProps) => !isTablet && <PhoneTabBar {...tabBarProps} />}
+    >
+      <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackRoutes } from './types';
+
+/** `initialRouteName` is the screen that a deep link's back button leads to. */
+export function createLinking(
+  initialRouteName: 'Tabs' | 'Onboarding',
+): LinkingOptions<StackRoutes> {
+  return {
+    prefixes: ['tawny://'],
+    config: {
+      initialRouteName,
+      screens: {
+        Tabs: { screens: { Home: 'home', Learn: 'learn', Profile: 'profile' } },
+        Subject: 'subjects/:subjectId',
+        Trail: 'courses/:courseId',
+        Lesson: 'lessons/:lessonId',
+        Settings: 'settings',
+        SubjectSettings: 'settings/subjects',
+      },
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Learn: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Subject: { subjectId: string };
+  Trail: { courseId: string };
+  Lesson: { lessonId: string };
+  Settings: undefined;
+  SubjectSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Declaration merging types `useNavigation()` throughout the app.
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,34 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import { PALETTES } from '../../theme';
+
+describe('SettingsScreen', () => {
+  it('applies the dark palette when Dark is selected', async () => {
+    await renderApp({ path: 'settings' });
+
+    await pressControl('Dark', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: PALETTES.dark.text,
+    });
+  });
+
+  it('keeps the theme after a restart', async () => {
+    const services = await renderApp({ path: 'settings' });
+    await pressControl('Dark', 'radio');
+
+    await restartApp({ services, path: 'settings' });
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  it('keeps haptics disabled after a restart', async () => {
+    const services = await renderApp({ path: 'settings' });
+    await fireEventAsync(screen.getByRole('switch', { name: 'Haptics' }), 'valueChange', false);
+
+    await restartApp({ services, path: 'settings' });
+
+    expect(screen.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
+  });
+});

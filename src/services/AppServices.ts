@@ -1,0 +1,33 @@
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The output of `content:build` that ships inside the app. */
+export interface BundledContent {
+  manifest: unknown;
+  readPackText(packId: string): Promise<string>;
+}
+
+export interface Haptics {
+  notifySuccess(): void;
+}
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export interface Locale {
+  /** A BCP 47 tag such as "de-DE". */
+  getLanguageTag(): string;
+}
+
+/** Everything that depends on the device. An entry point creates these and passes them to `App`. */
+export interface AppServices {
+  bundledContent: BundledContent;
+  clock: Clock;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  locale: Locale;
+}

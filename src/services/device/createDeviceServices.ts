@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+
+import type { AppServices } from '../AppServices';
+import { resolveAssetFile } from './assetFile';
+import { createBundledContent } from './bundledContent';
+
+export function createDeviceServices(): AppServices {
+  return {
+    bundledContent: createBundledContent(async (asset) => (await resolveAssetFile(asset)).text()),
+    clock: { getNow: () => new Date() },
+    haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
+    keyValueStore: AsyncStorage,
+    locale: { getLanguageTag: () => getLocales()[0].languageTag },
+  };
+}

@@ -1,0 +1,26 @@
+import { loadStore } from './persistentStore';
+import type { PersistentStore, StoreDependencies } from './persistentStore';
+import { PROGRESS_STORE } from './progressStore';
+import { SETTINGS_STORE } from './settingsStore';
+
+export const STORE_DEFINITIONS = {
+  progress: PROGRESS_STORE,
+  settings: SETTINGS_STORE,
+};
+
+type StoreDefinitions = typeof STORE_DEFINITIONS;
+
+export type Stores = {
+  [Name in keyof StoreDefinitions]: PersistentStore<StoreDefinitions[Name]['initialState']>;
+};
+
+export async function loadStores(dependencies: StoreDependencies): Promise<Stores> {
+  const entries = await Promise.all(
+    Object.entries(STORE_DEFINITIONS).map(
+      async ([name, definition]) =>
+        [name, await loadStore<unknown>(definition, dependencies)] as const,
+    ),
+  );
+  // Object.fromEntries loses the relation between each name and its state type.
+  return Object.fromEntries(entries) as Stores;
+}

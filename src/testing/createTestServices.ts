@@ -1,0 +1,50 @@
+import {
+  buildCataloguePack,
+  buildCourse,
+  buildCoursePack,
+  buildLesson,
+} from '@tawny/domain/testing';
+
+import { createFakeBundledContent } from '../../dev/bundledContent.fake';
+import { createFakeClock } from '../../dev/clock.fake';
+import { createFakeHaptics } from '../../dev/haptics.fake';
+import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { serializeState } from '../storage/storeFormat';
+import { STORE_DEFINITIONS } from '../storage/stores';
+
+/** 19:00 local time. */
+export const NOW = new Date(2027, 2, 10, 19);
+
+const DEFAULT_PACKS = {
+  catalogue: buildCataloguePack(),
+  'course-motion': buildCoursePack({
+    lessons: buildCourse().lessonIds.map((id, index) =>
+      buildLesson({ id, title: `Lesson ${index + 1}` }),
+    ),
+  }),
+};
+
+function serializeStores(statesByName) {
+  return Object.fromEntries(
+    Object.entries(statesByName).map(([name, state]) => {
+      const definition = STORE_DEFINITIONS[name];
+      return [definition.key, serializeState(definition, { ...definition.initialState, ...state })];
+    }),
+  );
+}
+
+/**
+ * Fake services for a learner who has finished onboarding. `packs` adds or replaces packs by id,
+ * `stores` presets stored state by store name, and any other option replaces that service.
+ */
+export function createTestServices({ packs = {}, stores = {}, ...overrides } = {}) {
+  const settings = { isOnboarded: true, ...stores.settings };
+  return {
+    bundledContent: createFakeBundledContent({ ...DEFAULT_PACKS, ...packs }),
+    clock: createFakeClock(NOW),
+    haptics: createFakeHaptics(),
+    keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
+    locale: { getLanguageTag: () => 'en-GB' },
+    ...overrides,
+  };
+}

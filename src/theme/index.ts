@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './fonts';
+export * from './shadows';
+export * from './spacing';
+export * from './typography';

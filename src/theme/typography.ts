@@ -1,0 +1,27 @@
+import type { TextStyle } from 'react-native';
+
+import { FONT_FAMILY } from './fonts';
+
+export const TEXT_VARIANTS = {
+  display: { fontFamily: FONT_FAMILY.extraBold, fontSize: 30, lineHeight: 38 },
+  title: { fontFamily: FONT_FAMILY.extraBold, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: FONT_FAMILY.extraBold, fontSize: 19, lineHeight: 25 },
+  label: { fontFamily: FONT_FAMILY.bold, fontSize: 16, lineHeight: 22 },
+  smallLabel: { fontFamily: FONT_FAMILY.bold, fontSize: 14, lineHeight: 19 },
+  body: { fontFamily: FONT_FAMILY.regular, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: FONT_FAMILY.regular, fontSize: 14, lineHeight: 19 },
+  overline: {
+    fontFamily: FONT_FAMILY.extraBold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+  prose: { fontFamily: FONT_FAMILY.prose, fontSize: 18, lineHeight: 27 },
+  smallProse: { fontFamily: FONT_FAMILY.prose, fontSize: 16, lineHeight: 22 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Text in headers and tab bars does not scroll, so it grows less and leaves room for content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
