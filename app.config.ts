@@ -1,0 +1,87 @@
+import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+const APPLICATION_ID = 'app.tawny.mobile';
+const BRAND_COLOR = '#F97316';
+const LIGHT_BACKGROUND_COLOR = '#F8FAFC';
+const DARK_BACKGROUND_COLOR = '#121212';
+const SPLASH_IMAGE = './assets/generated/splash-icon.png';
+
+/** Release builds block cleartext HTTP, except that the iOS simulator can reach its host. */
+const apiBaseUrlSchema = z.union([
+  z.url({ protocol: /^https$/ }),
+  z.url({ protocol: /^http$/, hostname: /^(localhost|127\.0\.0\.1)$/ }),
+]);
+
+function verifyApiBaseUrl(apiBaseUrl: string | undefined): void {
+  if (!apiBaseUrlSchema.safeParse(apiBaseUrl).success) {
+    throw new Error(
+      `EXPO_PUBLIC_API_BASE_URL is ${apiBaseUrl ? `"${apiBaseUrl}"` : 'not set'}: ` +
+        'a production build requires the https:// URL of the API',
+    );
+  }
+}
+
+const config: ExpoConfig = {
+  name: 'Tawny',
+  slug: 'tawny',
+  scheme: 'tawny',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/generated/icon.png',
+  primaryColor: BRAND_COLOR,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // iOS draws its own background behind the transparent dark icon.
+    icon: { light: './assets/generated/icon.png', dark: SPLASH_IMAGE },
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      // iPads read a key of their own and rotate. Android has one setting for all devices, so
+      // `orientation` keeps its default and the app locks Android phones at run time.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/generated/adaptive-icon.png',
+      monochromeImage: './assets/generated/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // The Expo template and expo-file-system declare these.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    // Its own backup rules would exclude the database that holds a guest's progress.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: SPLASH_IMAGE,
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: { image: SPLASH_IMAGE, backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    './plugins/withAndroidBackupRules.ts',
+    './plugins/withAsyncStorageSize.ts',
+  ],
+};
+
+export default function createConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') {
+    verifyApiBaseUrl(process.env.EXPO_PUBLIC_API_BASE_URL);
+  }
+  return config;
+}

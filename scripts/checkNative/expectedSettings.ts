@@ -1,0 +1,33 @@
+import type { NativeSettings } from './compareSettings';
+
+export const EXPECTED_ANDROID_SETTINGS: NativeSettings = {
+  permissions: [
+    'android.permission.INTERNET',
+    // expo-audio sets the audio mode for lesson clips.
+    'android.permission.MODIFY_AUDIO_SETTINGS',
+    // Haptic feedback.
+    'android.permission.VIBRATE',
+  ],
+  screenOrientation: 'unspecified',
+  allowBackup: 'true',
+  fullBackupContent: '@xml/backup_rules',
+  dataExtractionRules: '@xml/data_extraction_rules',
+  asyncStorageSizeMb: '200',
+};
+
+export const EXPECTED_IOS_SETTINGS: NativeSettings = {
+  usageDescriptions: [
+    // expo-dev-client finds Metro with it, and its build phase deletes the key from release builds.
+    'NSLocalNetworkUsageDescription',
+  ],
+  entitlements: [],
+  backgroundModes: [],
+  iphoneOrientations: ['UIInterfaceOrientationPortrait'],
+  ipadOrientations: [
+    'UIInterfaceOrientationPortrait',
+    'UIInterfaceOrientationPortraitUpsideDown',
+    'UIInterfaceOrientationLandscapeLeft',
+    'UIInterfaceOrientationLandscapeRight',
+  ],
+  excludesAsyncStorageFromBackup: false,
+};

@@ -1,0 +1,17 @@
+import { cpSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { runCommand } from './runCommand';
+
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'plugins', 'assets'];
+
+/** Generates ios/ and android/ in a copy of the project, because prebuild edits package.json. */
+export function prebuildProjects(projectDirectory: string): void {
+  for (const input of PREBUILD_INPUTS) {
+    cpSync(input, path.join(projectDirectory, input), { recursive: true });
+  }
+  symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+
+  const templatePath = path.resolve('node_modules/expo/template.tgz');
+  runCommand('expo', ['prebuild', projectDirectory, '--no-install', '--template', templatePath]);
+}
