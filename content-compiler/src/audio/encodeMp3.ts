@@ -1,0 +1,18 @@
+import { SAMPLE_RATE_HZ } from './synthesiseNote';
+
+const BIT_RATE_KBPS = 32;
+
+export async function encodeMp3(samples: Float32Array): Promise<Buffer> {
+  // Most runs compile no audio, so the encoder is loaded on first use.
+  const { createMp3Encoder } = await import('wasm-media-encoders');
+  const encoder = await createMp3Encoder();
+  encoder.configure({
+    channels: 1,
+    sampleRate: SAMPLE_RATE_HZ,
+    outputSampleRate: SAMPLE_RATE_HZ,
+    bitrate: BIT_RATE_KBPS,
+  });
+  // The encoder reuses its output buffer, so the frames are copied before the next call.
+  const frames = Buffer.from(encoder.encode([samples]));
+  return Buffer.concat([frames, encoder.finalize()]);
+}

@@ -1,0 +1,84 @@
+import type { AudioPack, IconTable, StepMedia } from '@tawny/domain/content';
+
+import { compileAudio, getAudioPackId } from '../audio/compileAudio';
+import { compileFormula, formulaSourceSchema } from '../formulas/compileFormula';
+import type { GlyphTable } from '../formulas/simplifyElement';
+import type { SourceNode } from '../sources/SourceNode';
+
+/** What the steps of one lesson add to the packs' shared tables. */
+export interface LessonAssets {
+  glyphs: GlyphTable;
+  icons: IconTable;
+  clips: AudioPack['clips'];
+  /** The kind of each distinct figure, for the summary. */
+  figureKinds: string[];
+}
+
+type MediaKey = 'figure' | 'formula' | 'audio';
+
+/** LaTeX is text too, so a `formula` is a reference only if it is an id and has no `spoken`. */
+function getReference(stepsNode: SourceNode, stepId: string, key: MediaKey): string | undefined {
+  const stepNode = stepsNode.getChild(stepId);
+  const { value } = stepNode.getChild(key);
+  if (typeof value !== 'string') {
+    return undefined;
+  }
+  const isStepId = stepsNode.keys.includes(value) || /^[a-z]{3,}(-[a-z\d]+)*$/.test(value);
+  return key !== 'formula' || (isStepId && !stepNode.keys.includes('spoken')) ? value : undefined;
+}
+
+async function compileDefinition(
+  stepNode: SourceNode,
+  key: MediaKey,
+  lessonId: string,
+  assets: LessonAssets,
+): Promise<StepMedia> {
+  const node = stepNode.getChild(key);
+  if (key === 'audio') {
+    const { audioClips, clips } = await compileAudio(node, getAudioPackId(lessonId));
+    Object.assign(assets.clips, clips);
+    return { audioClips };
+  }
+  if (key === 'formula') {
+    const source = stepNode.parseValue(formulaSourceSchema);
+    const compiled = source && (await node.captureProblems(() => compileFormula(source)));
+    Object.assign(assets.glyphs, compiled?.glyphs);
+    return { formula: compiled?.formula };
+  }
+  // Loading the figure libraries would dominate a run in which every lesson is cached.
+  const { compileFigure, figureSourceSchema } = await import('../figures');
+  const source = node.parseValue(figureSourceSchema);
+  if (!source) {
+    return {};
+  }
+  assets.figureKinds.push(source.kind);
+  return { figure: await node.captureProblems(() => compileFigure(source)) };
+}
+
+/** Returns each step's media by step id, with references resolved, and adds to `assets`. */
+export async function compileMedia(
+  stepsNode: SourceNode,
+  lessonId: string,
+  assets: LessonAssets,
+): Promise<Map<string, StepMedia>> {
+  const mediaByStepId = new Map<string, StepMedia>();
+  for (const key of ['figure', 'formula', 'audio'] as const) {
+    const stepIds = stepsNode.keys.filter((id) => stepsNode.getChild(id).keys.includes(key));
+    const definitions = new Map<string, StepMedia>();
+    for (const stepId of stepIds.filter((id) => getReference(stepsNode, id, key) === undefined)) {
+      const stepNode = stepsNode.getChild(stepId);
+      definitions.set(stepId, await compileDefinition(stepNode, key, lessonId, assets));
+    }
+    for (const stepId of stepIds) {
+      const definitionId = getReference(stepsNode, stepId, key) ?? stepId;
+      const definition = definitions.get(definitionId);
+      if (definition) {
+        mediaByStepId.set(stepId, { ...mediaByStepId.get(stepId), ...definition });
+      } else {
+        const cause = `expected the id of a step that defines its own ${key}, received "${definitionId}"`;
+        stepsNode.getChild(stepId).getChild(key).reportProblem(cause);
+      }
+    }
+  }
+  return mediaByStepId;
+}

@@ -1,0 +1,5 @@
+import type { Step, Task } from '@tawny/domain/content';
+
+export function listTasks(lessons: { steps: Step[] }[]): Task[] {
+  return lessons.flatMap(({ steps }) => steps.flatMap(({ task }) => task ?? []));
+}

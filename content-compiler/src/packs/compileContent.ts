@@ -1,0 +1,67 @@
+import { hash } from 'node:crypto';
+
+import { type Manifest, MAX_PACK_BYTE_COUNT, PACK_FORMAT_VERSION } from '@tawny/domain/content';
+import { z } from 'zod';
+
+import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
+import { catalogueBuilder } from '../catalogue/catalogueBuilder';
+import { courseBuilder } from '../lessons/courseBuilder';
+import {
+  type BuildContext,
+  type BuildOptions,
+  createBuildContext,
+  isSelected,
+  listSelectedDiagnostics,
+} from '../sources/buildContext';
+import { compileSource } from '../sources/compileSource';
+import type { Diagnostic } from '../sources/diagnostics';
+import { numberSchema } from '../sources/sourceSchemas';
+
+const PACK_BUILDERS: PackBuilder[] = [catalogueBuilder, courseBuilder];
+
+const versionSchema = z.strictObject({ contentVersion: numberSchema.pipe(z.int().positive()) });
+
+export interface CompiledContent extends BuilderOutput {
+  manifest: Manifest;
+  diagnostics: Diagnostic[];
+}
+
+async function createManifest(context: BuildContext, packs: Pack[]): Promise<Manifest> {
+  const version = await compileSource(context, 'version.yaml', (root) =>
+    root.parseValue(versionSchema),
+  );
+  return {
+    formatVersion: PACK_FORMAT_VERSION,
+    contentVersion: version?.contentVersion ?? 0,
+    packs: packs.map(({ id, bytes }) => ({
+      id,
+      hash: hash('sha256', bytes),
+      byteCount: bytes.length,
+    })),
+  };
+}
+
+function lintPackSize({ id, bytes, sourcePath }: Pack): Diagnostic[] {
+  const message = `expected at most ${MAX_PACK_BYTE_COUNT} bytes in pack "${id}", received ${bytes.length}`;
+  return bytes.length > MAX_PACK_BYTE_COUNT ? [{ file: sourcePath, line: 1, message }] : [];
+}
+
+/** Runs the pack builders that own the selected paths. Writes nothing but the cache. */
+export async function compileContent(options: BuildOptions): Promise<CompiledContent> {
+  const context = createBuildContext(options);
+  const packs: Pack[] = [];
+  const summaryLines: string[] = [];
+  for (const builder of PACK_BUILDERS) {
+    if (builder.sourcePaths.some((sourcePath) => isSelected(context, sourcePath))) {
+      const output = await builder.buildPacks(context);
+      packs.push(...output.packs);
+      summaryLines.push(...output.summaryLines);
+    }
+  }
+
+  context.diagnostics.push(...packs.flatMap(lintPackSize));
+  const byteCount = packs.reduce((sum, { bytes }) => sum + bytes.length, 0);
+  summaryLines.push(`Packs: ${packs.length} (${(byteCount / 1e6).toFixed(2)} MB)`);
+  const manifest = await createManifest(context, packs);
+  return { packs, summaryLines, manifest, diagnostics: listSelectedDiagnostics(context) };
+}

@@ -1,0 +1,87 @@
+import {
+  applyFigurePalette,
+  type ColorScheme,
+  createElement,
+  FIGURE_WIDTH,
+  FONT_FAMILIES,
+  serialiseNode,
+} from '@tawny/domain/figures';
+
+import { rasteriseSvg } from '../figures/rasterise';
+
+export interface Panel {
+  /** Lines above the picture; the first is its title. */
+  labels: string[];
+  /** SVG markup with palette tokens, FIGURE_WIDTH wide. */
+  markup: string;
+  height: number;
+}
+
+const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
+const PADDING = 6;
+const LABEL_FONT_SIZE = 13;
+const LABEL_HEIGHT = 16;
+const CARD_WIDTH = FIGURE_WIDTH + 2 * PADDING;
+const COLUMN_WIDTH = COLOR_SCHEMES.length * CARD_WIDTH + PADDING;
+const SHEET_COLOR = '#CBD5E1';
+/** A sheet smaller than this is magnified, by at most MAX_SCALE. */
+const TARGET_SIZE_PIXELS = 2000;
+const MAX_SCALE = 1.5;
+
+function measurePanel({ labels, height }: Panel): number {
+  return labels.length * LABEL_HEIGHT + height + 3 * PADDING;
+}
+
+/** Ids are prefixed because the same markup appears once for each colour scheme. */
+function drawCard({ markup, height }: Panel, scheme: ColorScheme, idPrefix: string): string {
+  const picture = markup.replace(/ id="|href="#|url\(#/g, (match) => match + idPrefix);
+  return applyFigurePalette(
+    `<rect width="${CARD_WIDTH}" height="${height + 2 * PADDING}" fill="card"/>` +
+      `<svg x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" color="ink">${picture}</svg>`,
+    scheme,
+  );
+}
+
+function drawPanel(panel: Panel, panelIndex: number): string {
+  const labels = panel.labels.map((label, index) => {
+    const attributes = {
+      y: index * LABEL_HEIGHT + LABEL_FONT_SIZE - 1,
+      'font-size': LABEL_FONT_SIZE,
+      'font-family': index === 0 ? FONT_FAMILIES.bold : FONT_FAMILIES.regular,
+    };
+    return serialiseNode(createElement('text', attributes, [label]));
+  });
+  const cards = COLOR_SCHEMES.map((scheme, index) => {
+    const card = drawCard(panel, scheme, `${scheme}-${panelIndex}-`);
+    return `<g transform="translate(${index * CARD_WIDTH} ${labels.length * LABEL_HEIGHT})">${card}</g>`;
+  });
+  return [...labels, ...cards].join('');
+}
+
+/** Renders `panels` in both colour schemes, in columns that make the PNG roughly square. */
+export function renderSheet(panels: Panel[]): Buffer {
+  const totalHeight = panels.reduce((sum, panel) => sum + measurePanel(panel), 0);
+  const columnCount = Math.max(1, Math.round(Math.sqrt(totalHeight / COLUMN_WIDTH)));
+  const columnHeights = Array.from({ length: columnCount }, () => PADDING);
+  let precedingHeight = 0;
+  const groups = panels.map((panel, index) => {
+    const panelHeight = measurePanel(panel);
+    const columnIndex = Math.floor(
+      ((precedingHeight + panelHeight / 2) / totalHeight) * columnCount,
+    );
+    const top = columnHeights[columnIndex] ?? PADDING;
+    columnHeights[columnIndex] = top + panelHeight;
+    precedingHeight += panelHeight;
+    const left = PADDING + columnIndex * COLUMN_WIDTH;
+    return `<g transform="translate(${left} ${top})">${drawPanel(panel, index)}</g>`;
+  });
+
+  const width = PADDING + columnCount * COLUMN_WIDTH;
+  const height = Math.max(...columnHeights);
+  const scale = Math.min(MAX_SCALE, Math.max(1, TARGET_SIZE_PIXELS / Math.max(width, height)));
+  return rasteriseSvg(
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">` +
+      `<rect width="${width}" height="${height}" fill="${SHEET_COLOR}"/>${groups.join('')}</svg>`,
+    scale,
+  );
+}

@@ -1,0 +1,28 @@
+export interface SourceLocation {
+  /** Relative to the content directory, with forward slashes. */
+  file: string;
+  line: number;
+}
+
+export interface Diagnostic extends SourceLocation {
+  message: string;
+}
+
+/** An authoring error, as opposed to a defect in the compiler. */
+export class SourceError extends Error {
+  readonly problems: string[];
+
+  constructor(...problems: string[]) {
+    super(problems.join('\n'));
+    this.name = 'SourceError';
+    this.problems = problems;
+  }
+}
+
+/** Returns one `file:line: cause` line for each distinct diagnostic, by file and line. */
+export function formatDiagnostics(diagnostics: Diagnostic[]): string[] {
+  const lines = diagnostics
+    .toSorted((left, right) => left.file.localeCompare(right.file) || left.line - right.line)
+    .map(({ file, line, message }) => `content/${file}:${line}: ${message}`);
+  return [...new Set(lines)];
+}

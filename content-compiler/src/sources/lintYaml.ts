@@ -1,0 +1,100 @@
+import { type Document, isScalar, type Pair, type Scalar, visit, type YAMLSeq, isPair } from 'yaml';
+
+export interface YamlProblem {
+  offset: number;
+  message: string;
+}
+
+/** The keys whose lists hold phrases, where a change of capitalisation indicates a split item. */
+const PHRASE_LIST_KEYS = ['answer', 'wrong'];
+const QUOTE_ADVICE = 'put the whole text in double quotes';
+const LATEX_ESCAPE_PATTERN = /\\([abefrtvLNP_]|n(?=(u|e|eq|ot|abla)\b))/;
+
+function isPlainScalar(node: unknown): node is Scalar<string> {
+  return isScalar(node) && node.type === 'PLAIN';
+}
+
+function findScalarProblem(scalar: Scalar, text: string): string | undefined {
+  const [start = 0, end = 0] = scalar.range ?? [];
+  if (scalar.anchor !== undefined || scalar.tag !== undefined) {
+    return `a leading & or ! is YAML syntax and drops the first word; ${QUOTE_ADVICE}`;
+  }
+  if (scalar.type === 'PLAIN' && /^ ?#/.test(text.slice(end, end + 2))) {
+    return `" #" starts a comment and truncates the text after "${scalar.value}"; ${QUOTE_ADVICE}, or put two spaces before a real comment`;
+  }
+  const escape = LATEX_ESCAPE_PATTERN.exec(text.slice(start, end).replaceAll('\\\\', ''));
+  if (scalar.type === 'QUOTE_DOUBLE' && escape) {
+    return `${escape[0]} is an escape sequence inside double quotes; use single quotes or none`;
+  }
+  return undefined;
+}
+
+function isSplitItem(left: string, separator: string, right: string, isPhrase: boolean): boolean {
+  const splitsParentheses = /\([^)]*$/.test(left) && /^[^(]*\)/.test(right);
+  const digitGroupPattern = isPhrase ? /^\d{3}(?!\d)/ : /^0\d\d(?!\d)/;
+  const splitsNumber = separator === ',' && /\d$/.test(left) && digitGroupPattern.test(right);
+  const splitsPhrase = isPhrase && /^\p{Lu}[\p{Ll} ]/u.test(left) && /^\p{Ll}+( |$)/u.test(right);
+  return splitsParentheses || splitsNumber || splitsPhrase;
+}
+
+/** Finds valid YAML that silently truncates or splits the author's text. */
+export function lintYaml(document: Document, text: string): YamlProblem[] {
+  const problems: YamlProblem[] = [];
+
+  function addProblem({ range }: Pick<Scalar, 'range'>, message: string | undefined): void {
+    if (message) {
+      problems.push({ offset: range?.[0] ?? 0, message });
+    }
+  }
+
+  function checkFlowList({ items }: YAMLSeq, isPhrase: boolean): void {
+    items.forEach((right, index) => {
+      const left = items[index - 1];
+      if (isPlainScalar(left) && isPlainScalar(right)) {
+        const separator = text.slice(left.range?.[1], right.range?.[0]);
+        if (isSplitItem(left.value, separator, right.value, isPhrase)) {
+          const items = `"${left.value}" and "${right.value}"`;
+          addProblem(right, `a comma inside [ ] makes two items, ${items}; quote each item`);
+        }
+      }
+    });
+  }
+
+  function checkFlowPair({ key, value }: Pair): void {
+    if (value === null && isScalar(key)) {
+      addProblem(key, `a comma inside { } makes "${key.value}" a separate key; ${QUOTE_ADVICE}`);
+    }
+  }
+
+  visit(document, {
+    Alias: (_key, alias) => addProblem(alias, `a leading * is a YAML alias; ${QUOTE_ADVICE}`),
+    Scalar: (_key, scalar) => addProblem(scalar, findScalarProblem(scalar, text)),
+    Map: (_key, map) => (map.flow ? map.items.forEach(checkFlowPair) : undefined),
+    Seq: (_key, list, ancestors) => {
+      const parent = ancestors.at(-1);
+      if (list.flow) {
+        checkFlowList(list, isPair(parent) && PHRASE_LIST_KEYS.includes(String(parent.key)));
+      }
+    },
+  });
+  return problems;
+}
+
+export function listSyntaxErrors(document: Document): YamlProblem[] {
+  return document.errors.map(({ code, message, pos: [offset] }) => {
+    switch (code) {
+      case 'BLOCK_AS_IMPLICIT_KEY':
+      case 'BLOCK_IN_FLOW':
+        return { offset, message: `an unquoted ": " inside text starts a map; ${QUOTE_ADVICE}` };
+      case 'DUPLICATE_KEY':
+        return { offset, message: 'duplicate key: the ids, options or keys of a map must differ' };
+      case 'BAD_DQ_ESCAPE':
+        return { offset, message: `${message}; write LaTeX in single quotes or none` };
+      default:
+        return {
+          offset,
+          message: `invalid YAML (${message}); check the indentation, and if the text starts with punctuation or holds ": ", ${QUOTE_ADVICE}`,
+        };
+    }
+  });
+}

@@ -1,0 +1,3 @@
+declare module 'smartquotes' {
+  export default function smartquotes(text: string): string;
+}

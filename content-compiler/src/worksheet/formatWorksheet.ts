@@ -1,0 +1,60 @@
+import type { StepMedia, Task } from '@tawny/domain/content';
+
+import { assignLetters } from './optionLetters';
+import type { CompiledStep } from '../lessons/compileLesson';
+import type { TitledLesson } from '../lessons/loadCourses';
+
+function formatMedia({ figure, formula, audioClips = [] }: StepMedia): string[] {
+  const lines: string[] = [];
+  if (figure) {
+    lines.push(`[figure] ${[figure.alt, figure.caption].filter(Boolean).join(' | ')}`);
+  }
+  if (formula) {
+    const symbols = formula.symbols.map(({ symbol, meaning }) => `${symbol}: ${meaning}`);
+    lines.push(`[formula] ${[formula.alt, ...symbols].join(' | ')}`);
+  }
+  for (const clip of audioClips) {
+    const speech = clip.kind === 'speech' ? ` (says “${clip.text}”)` : '';
+    lines.push(`[audio] ${clip.label}${speech}: ${clip.alt}`);
+  }
+  return lines;
+}
+
+function formatInstruction(task: Task): string | undefined {
+  switch (task.type) {
+    case 'match':
+      return task.answer.map(([term], index) => `${index + 1}) ${term}`).join('  ');
+    case 'sort':
+      return task.endLabels?.join(' → ');
+    case 'timeline':
+      return 'Earliest → Latest';
+    case 'estimate':
+      return `Unit: ${task.unit}`;
+    default:
+      return undefined;
+  }
+}
+
+function formatStep(step: CompiledStep, lessonId: string): string {
+  const { id, title, body, reveal, media = {}, task } = step;
+  const options = task ? [...assignLetters(task, lessonId, id)] : [];
+  const lines = [
+    title,
+    task?.prompt,
+    body,
+    ...formatMedia(media),
+    reveal && `[reveal] ${reveal}`,
+    task && formatInstruction(task),
+    options.map(([letter, option]) => `${letter}) ${option}`).join('  '),
+  ];
+  return `${task ? `? ${id} (${task.type})` : `- ${id}`}: ${lines.filter(Boolean).join('\n  ')}`;
+}
+
+/** Formats lessons as a learner meets them, without answers, hints, feedback or explanations. */
+export function formatWorksheet(lessons: TitledLesson[]): string {
+  return lessons
+    .map(({ id, title, steps }) =>
+      [`# ${id}: ${title}`, ...steps.map((step) => formatStep(step, id))].join('\n'),
+    )
+    .join('\n\n');
+}

@@ -1,0 +1,2 @@
+# Increase this before publishing: apps download packs only from a newer manifest.
+contentVersion: 1
