@@ -56,18 +56,17 @@ async function createMonochromeIcon(owlElement: string): Promise<Sharp> {
 }
 
 async function generateAppIcons(): Promise<void> {
-  const adaptiveOwl = renderOwl({ scale: 0.5, offsetYPx: -30 });
+  const adaptiveOwl = renderOwl({ scale: 0.55, offsetYPx: -40 });
   const imagesByFileName = {
     // The App Store rejects an icon that has an alpha channel.
     'icon.png': rasterizeElements(
       BRAND_BACKGROUND,
-      renderDisc(430),
-      renderOwl({ scale: 1.16, offsetYPx: 30 }),
+      renderDisc(440),
+      renderOwl({ scale: 1.2, offsetYPx: 70 }),
     ).removeAlpha(),
     'adaptive-icon.png': rasterizeElements(renderDisc(SAFE_ZONE_RADIUS_PX * 0.92), adaptiveOwl),
     'monochrome-icon.png': await createMonochromeIcon(adaptiveOwl),
-    // Android masks the splash icon to a circle too.
-    'splash-icon.png': rasterizeElements(renderOwl({ scale: 0.9, offsetYPx: -54 })),
+    'splash-icon.png': rasterizeElements(renderOwl({ scale: 0.9, offsetYPx: -66 })),
   };
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -3,7 +3,7 @@ import type { OwlAppearance } from '@tawny/domain/companion';
 import { fillPath, holdValue, type Layer, type Shape, strokePath, type Vector } from './layers';
 import { type MoodDefinition, MOODS, type OwlMood } from './moods';
 import { EYES } from './parts/eyes';
-import { CHEEKS, CLOSED_LIDS, EYE_WHITES, FACE_PATH, LOWER_BEAK, UPPER_BEAK } from './parts/face';
+import { BEAK, CHEEKS, CLOSED_LIDS, EYE_WHITES, FACE_PATH } from './parts/face';
 import { GLASSES } from './parts/glasses';
 import { HATS } from './parts/hats';
 import { OUTFITS } from './parts/outfits';
@@ -93,8 +93,7 @@ function buildHead(appearance: OwlAppearance, mood: MoodDefinition): Layer {
       buildEyes(appearance, mood),
       { name: 'lids', anchor: EYES_ANCHOR, ...mood.motions.lids, children: [CLOSED_LIDS] },
       ...GLASSES[appearance.glasses],
-      ...(mood.isBeakOpen ? LOWER_BEAK : []),
-      UPPER_BEAK,
+      BEAK,
       { name: 'hat', anchor: HAT_ANCHOR, ...mood.motions.hat, children: HATS[appearance.hat] },
     ],
   };

@@ -26,7 +26,6 @@ type AnimatedLayerName =
 export interface MoodDefinition {
   /** Positive rotation raises either wing, because the right wing is mirrored. */
   motions: Partial<Record<AnimatedLayerName, Motion>>;
-  isBeakOpen: boolean;
   decorations: Shape[];
 }
 
@@ -71,9 +70,9 @@ function blinkEyes(frame: number): { eyes: Motion; lids: Motion } {
 }
 
 const FLAPPING_WING: Motion = {
-  offset: holdValue([-2, 6]),
+  offset: holdValue([-2, 15]),
   scale: holdValue([0.9, 0.84]),
-  rotation: oscillateValue(118, 84, 8),
+  rotation: oscillateValue(126, 92, 8),
 };
 
 export const MOODS: Record<OwlMood, MoodDefinition> = {
@@ -84,7 +83,6 @@ export const MOODS: Record<OwlMood, MoodDefinition> = {
       leftWing: { rotation: oscillateValue(0, 5, 1) },
       rightWing: { rotation: oscillateValue(0, 5, 1) },
     },
-    isBeakOpen: false,
     decorations: [],
   },
   thinking: {
@@ -99,7 +97,6 @@ export const MOODS: Record<OwlMood, MoodDefinition> = {
       },
       decorations: { opacity: oscillateValue(1, 0.35, 3) },
     },
-    isBeakOpen: false,
     decorations: [
       fillPath(
         traceCircle(172, 56, 3.5) + traceCircle(181, 42, 5.5) + traceCircle(191, 22, 9),
@@ -118,21 +115,19 @@ export const MOODS: Record<OwlMood, MoodDefinition> = {
       hat: { rotation: oscillateValue(-2, 2, 2) },
       decorations: { opacity: oscillateValue(1, 0.3, 4) },
     },
-    isBeakOpen: true,
     decorations: [
-      fillPath(traceSparkle(14, 40, 10) + traceSparkle(184, 150, 7), '#FBBF24'),
+      fillPath(traceSparkle(14, 40, 10) + traceSparkle(180, 170, 7), '#FBBF24'),
       fillPath(traceSparkle(186, 34, 8), '#2DD4BF'),
-      fillPath(traceSparkle(16, 154, 6), '#818CF8'),
+      fillPath(traceSparkle(20, 172, 6), '#818CF8'),
     ],
   },
   encouraging: {
     motions: {
       ...closeEyes(54, 76),
       body: { rotation: oscillateValue(-3, 0, 2) },
-      rightWing: { ...FLAPPING_WING, rotation: oscillateValue(122, 98, 4) },
+      rightWing: { ...FLAPPING_WING, rotation: oscillateValue(130, 104, 4) },
       decorations: { offset: oscillateValue<Vector>([0, 0], [0, -6], 2) },
     },
-    isBeakOpen: true,
     decorations: [fillPath(traceHeart(184, 46, 9), '#FB7185')],
   },
 };

@@ -24,12 +24,7 @@ export const CHEEKS = fillPath(
   0.45,
 );
 
-export const UPPER_BEAK = fillPath(
+export const BEAK = fillPath(
   'M100 96C106 96 109 99 109 101C108 108 103 113 100 116C97 113 92 108 91 101C91 99 94 96 100 96Z',
   '#F97316',
 );
-
-export const LOWER_BEAK = [
-  fillPath('M91.5 103H108.5C109 116 105 122 100 122C95 122 91 116 91.5 103Z', '#7C2D12'),
-  fillPath(traceEllipse(100, 118, 4, 3), '#FB7185'),
-];

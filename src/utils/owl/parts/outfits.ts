@@ -11,12 +11,12 @@ interface Outfit {
   sleeveColor?: string;
 }
 
-const NECKLINE_PATH = 'M41 115Q100 139 159 115';
+const NECKLINE_PATH = 'M41 113Q100 129 159 113';
 
-const TORSO_PATH = 'M35.5 112Q100 140 164.5 112C163 160 140 187 100 187C60 187 37 160 35.5 112Z';
+const TORSO_PATH = 'M35.5 112Q100 121 164.5 112C163 160 140 187 100 187C60 187 37 160 35.5 112Z';
 
 const LAPELS_PATH =
-  'M82 124L100 156L78 144L82 138L70 122ZM118 124L100 156L122 144L118 138L130 122Z';
+  'M78 116L100 156L77 141L81 135L68 116ZM122 116L100 156L123 141L119 135L132 116Z';
 
 export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
   'outfit-none': {},
@@ -25,12 +25,12 @@ export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
       fillPath('M114 128L132 124L139 163L120 167Z', '#DC2626'),
       strokePath('M122 166L123 172M127 165L128 171M132 164L133 170M137 163L138 169', '#DC2626', 3),
       fillPath('M117.7 152L136.3 148L137.2 153L118.5 157Z', '#FECACA'),
-      strokePath('M43 117Q100 143 157 117', '#EF4444', 15),
+      strokePath('M44 115Q100 135 156 115', '#EF4444', 17),
     ],
   },
   'outfit-bandana': {
     garment: [
-      fillPath('M54 120Q100 136 146 120Q130 152 100 168Q70 152 54 120Z', '#2563EB'),
+      fillPath('M54 120Q100 122 146 120Q130 152 100 168Q70 152 54 120Z', '#2563EB'),
       strokePath('M67 132Q80 150 100 161Q120 150 133 132', '#BFDBFE', 1.6),
       strokePath(NECKLINE_PATH, '#1D4ED8', 9),
     ],
@@ -64,7 +64,7 @@ export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
   'outfit-lab-coat': {
     garment: [
       fillPath(TORSO_PATH, '#F8FAFC'),
-      fillPath('M82 124Q100 128 118 124L100 156Z', '#38BDF8'),
+      fillPath('M78 116H122L100 156Z', '#38BDF8'),
       strokePath(`${TORSO_PATH}${LAPELS_PATH}M100 156V186`, '#A8B5C7', 1.6),
       strokePath('M122 156V149', '#EF4444', 3),
       strokePath('M128 156V151', '#2563EB', 3),
@@ -75,7 +75,7 @@ export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
   },
   'outfit-dungarees': {
     garment: [
-      strokePath('M80 146L66 120M120 146L134 120', '#1D4ED8', 8),
+      strokePath('M80 146L63 114M120 146L137 114', '#1D4ED8', 8),
       fillPath(
         'M74 142H126Q127 160 151.5 159C141 178 123 187 100 187C77 187 59 178 48.5 159Q73 160 74 142Z',
         '#3B82F6',
@@ -108,8 +108,8 @@ export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
   },
   'outfit-medal': {
     garment: [
-      strokePath('M68 118L100 148L132 118', '#2563EB', 11),
-      strokePath('M68 118L100 148L132 118', '#FFFFFF', 3),
+      strokePath('M66 114L100 148L134 114', '#2563EB', 11),
+      strokePath('M66 114L100 148L134 114', '#FFFFFF', 3),
     ],
     accessories: [
       fillPath(traceCircle(100, 158, 16), '#D97706'),
@@ -126,8 +126,8 @@ export const OUTFITS: Record<OwlItemId<'outfit'>, Outfit> = {
         '#FBBF24',
         3.5,
       ),
-      strokePath('M44 117Q100 143 156 117', '#F8FAFC', 16),
-      strokePath('M62 122V126M78 126V130M122 126V130M138 122V126', '#334155', 2.6),
+      strokePath('M45 116Q100 136 155 116', '#F8FAFC', 19),
+      strokePath('M62 121V125M78 124V128M122 124V128M138 121V125', '#334155', 2.6),
     ],
     accessories: [
       fillPath(traceCircle(100, 132, 7.5), '#FBBF24'),

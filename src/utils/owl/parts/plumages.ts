@@ -14,8 +14,8 @@ export interface Plumage {
 export const PLUMAGES: Record<OwlItemId<'plumage'>, Plumage> = {
   'plumage-tawny': { body: '#C2703A', wing: '#9A5227', belly: '#F3C893', face: '#FBE3C4' },
   'plumage-snowy': {
-    body: '#D9E2EC',
-    wing: '#B4C2D3',
+    body: '#D0DAE6',
+    wing: '#AAB9CC',
     belly: '#F8FAFC',
     face: '#F1F5F9',
     marking: { tracePath: traceCircle, radius: 2, color: '#64748B' },
@@ -45,8 +45,8 @@ export const PLUMAGES: Record<OwlItemId<'plumage'>, Plumage> = {
     marking: { tracePath: traceCircle, radius: 2.2, color: '#8DEBF9' },
   },
   'plumage-midnight': {
-    body: '#3A5088',
-    wing: '#2B3C6E',
+    body: '#425B99',
+    wing: '#30437A',
     belly: '#7189C4',
     face: '#C9D6F2',
     marking: { tracePath: traceStar, radius: 4, color: '#FDE68A' },
