@@ -6,13 +6,20 @@ import { AppFrame } from './AppFrame';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
+import { useSetting } from '../hooks/useSettings';
+import { SubjectScreen } from '../screens/Learn/SubjectScreen';
+import { TrailScreen } from '../screens/Learn/TrailScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { OnboardingSubjectsScreen } from '../screens/Onboarding/OnboardingSubjectsScreen';
 import { SettingsScreen } from '../screens/Profile/SettingsScreen';
+import { SubjectSettingsScreen } from '../screens/Profile/SubjectSettingsScreen';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 /** With Metro's inline requires, `getComponent` defers a screen's modules until it first opens. */
 export function StackNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const isOnboarded = useSetting('isOnboarded');
   return (
     <Stack.Navigator
       screenOptions={{
@@ -23,8 +30,18 @@ export function StackNavigator(): ReactNode {
       layout={({ state, children }) => <AppFrame stackState={state}>{children}</AppFrame>}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {isOnboarded ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <>
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen name="OnboardingSubjects" getComponent={() => OnboardingSubjectsScreen} />
+        </>
+      )}
+      <Stack.Screen name="Subject" getComponent={() => SubjectScreen} />
+      <Stack.Screen name="Trail" getComponent={() => TrailScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
     </Stack.Navigator>
   );
 }

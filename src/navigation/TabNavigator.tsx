@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { PhoneTabBar } from './PhoneTabBar';
 import type { TabRoutes } from './types';
 import { useLayout } from '../context/LayoutContext';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LearnScreen } from '../screens/Learn/LearnScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -15,6 +17,8 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(tabBarProps) => !isTablet && <PhoneTabBar {...tabBarProps} />}
     >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Learn" getComponent={() => LearnScreen} />
       <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tabs.Navigator>
   );

@@ -9,6 +9,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Onboarding: undefined;
+  OnboardingSubjects: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Subject: { subjectId: string };
   Trail: { courseId: string };

@@ -2,4 +2,5 @@ export * from './colors';
 export * from './fonts';
 export * from './shadows';
 export * from './spacing';
+export * from './trailColors';
 export * from './typography';

@@ -5,6 +5,7 @@ import { getTotals } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDoneLessonCount } from '../../hooks/useDoneLessonCount';
 import { useProgress } from '../../hooks/useProgress';
 import { SPACE } from '../../theme';
 import { pluralize } from '../../utils/text/formatCount';
@@ -13,7 +14,7 @@ import { StatTile } from '../StatTile';
 export function TotalsRow(): ReactNode {
   const progress = useProgress();
   const { feathers, xp } = getTotals(progress);
-  const doneCount = Object.values(progress.lesson).filter(({ state }) => state === 'done').length;
+  const doneCount = useDoneLessonCount();
   return (
     <View style={styles.row}>
       <StatTile icon={feather} value={String(feathers)} unit={pluralize(feathers, 'feather')} />

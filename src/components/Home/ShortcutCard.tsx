@@ -1,0 +1,73 @@
+import books from '@iconify-icons/fluent-emoji-flat/books';
+import feather from '@iconify-icons/fluent-emoji-flat/feather';
+import fire from '@iconify-icons/fluent-emoji-flat/fire';
+import glowingStar from '@iconify-icons/fluent-emoji-flat/glowing-star';
+import { useNavigation } from '@react-navigation/native';
+import { getStats } from '@tawny/domain/progress';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Shortcut } from './Shortcut';
+import { useDoneLessonCount } from '../../hooks/useDoneLessonCount';
+import { useNow } from '../../hooks/useNow';
+import { useProgress } from '../../hooks/useProgress';
+import { ELEVATION, RADIUS, SPACE } from '../../theme';
+import { formatCount } from '../../utils/text/formatCount';
+import { Card } from '../Card';
+
+export function ShortcutCard(): ReactNode {
+  const navigation = useNavigation();
+  const progress = useProgress();
+  const { streakDays, feathers, level } = getStats(progress, useNow());
+  const doneCount = useDoneLessonCount();
+  const dayCountText = formatCount(streakDays, 'day');
+  const lessonCountText = formatCount(doneCount, 'lesson');
+
+  function openProfile(): void {
+    navigation.navigate('Tabs', { screen: 'Profile' });
+  }
+
+  return (
+    <Card style={styles.card}>
+      {streakDays > 0 ? (
+        <Shortcut
+          icon={fire}
+          tint="orange"
+          label={dayCountText}
+          accessibleLabel={`${dayCountText} in a row`}
+          onPress={openProfile}
+        />
+      ) : (
+        <Shortcut icon={fire} tint="orange" label="Start a streak" onPress={openProfile} />
+      )}
+      <Shortcut
+        icon={feather}
+        tint="amber"
+        label={formatCount(feathers, 'feather')}
+        onPress={openProfile}
+      />
+      <Shortcut icon={glowingStar} tint="green" label={`Level ${level}`} onPress={openProfile} />
+      <Shortcut
+        icon={books}
+        tint="blue"
+        label={lessonCountText}
+        accessibleLabel={`${lessonCountText} done`}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Learn' })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.lg,
+    ...ELEVATION.raised,
+  },
+});

@@ -1,0 +1,25 @@
+import type { LessonSummary } from '@tawny/domain/content';
+import type { ReactNode } from 'react';
+
+import { SuggestedLessonCard } from './SuggestedLessonCard';
+import { Grid } from '../Grid';
+import { Section } from '../Section';
+
+interface SuggestedLessonsProps {
+  lessons: LessonSummary[];
+}
+
+export function SuggestedLessons({ lessons }: SuggestedLessonsProps): ReactNode {
+  if (lessons.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="More for you">
+      <Grid minColumnWidth={150} maxColumnCount={4}>
+        {lessons.map((lesson) => (
+          <SuggestedLessonCard key={lesson.id} lesson={lesson} />
+        ))}
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LessonSummary } from '@tawny/domain/content';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { GlyphButton } from '../GlyphButton';
+import { LearnerOwl } from '../Owl/LearnerOwl';
+
+interface LockedLessonNoticeProps {
+  lesson: LessonSummary;
+  onDismiss: () => void;
+}
+
+export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const previousTitle = lesson.course.lessonTitles[lesson.index - 1];
+  const message = `Finish “${previousTitle}” and I’ll open “${lesson.title}” for you.`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      style={[styles.container, { bottom: insets.bottom + SPACE.lg }]}
+    >
+      <Card style={styles.card}>
+        <LearnerOwl size={48} />
+        <AppText variant="smallLabel" style={styles.message}>
+          {message}
+        </AppText>
+        <GlyphButton glyph="close" label="Dismiss" onPress={onDismiss} />
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.lg,
+    borderColor: TRAIL_COLORS.unlitPath,
+    backgroundColor: TRAIL_COLORS.panel,
+  },
+  message: { flex: 1 },
+});

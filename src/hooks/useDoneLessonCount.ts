@@ -1,0 +1,5 @@
+import { useProgress } from './useProgress';
+
+export function useDoneLessonCount(): number {
+  return Object.values(useProgress().lesson).filter(({ state }) => state === 'done').length;
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Grid } from '../../components/Grid';
+import { CatalogueCompleteCard } from '../../components/Home/CatalogueCompleteCard';
+import { ContinueCard } from '../../components/Home/ContinueCard';
+import { HomeScroll } from '../../components/Home/HomeScroll';
+import { ShortcutCard } from '../../components/Home/ShortcutCard';
+import { SuggestedLessons } from '../../components/Home/SuggestedLessons';
+import { Screen } from '../../components/Screen';
+import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+
+export function HomeScreen(): ReactNode {
+  const [firstLesson, ...otherLessons] = useSuggestedLessons();
+  return (
+    <Screen hasDarkTop>
+      <HomeScroll>
+        <Grid minColumnWidth={330} maxColumnCount={2}>
+          <ShortcutCard />
+          {firstLesson ? <ContinueCard lesson={firstLesson} /> : <CatalogueCompleteCard />}
+        </Grid>
+        <SuggestedLessons lessons={otherLessons} />
+      </HomeScroll>
+    </Screen>
+  );
+}

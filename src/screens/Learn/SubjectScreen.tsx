@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { Grid } from '../../components/Grid';
+import { CourseCard } from '../../components/Learn/CourseCard';
+import { MissingContent } from '../../components/MissingContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { useCatalogue } from '../../context/ContentContext';
+import { useSubjectProgress } from '../../hooks/useSubjectProgress';
+import type { ScreenProps } from '../../navigation/types';
+import { formatCount } from '../../utils/text/formatCount';
+import { formatLessonProgress } from '../../utils/text/formatLessonProgress';
+
+export function SubjectScreen({ route }: ScreenProps<'Subject'>): ReactNode {
+  const { subjectId } = route.params;
+  const catalogue = useCatalogue();
+  const progress = useSubjectProgress(subjectId);
+  const subject = catalogue.findSubject(subjectId);
+  const courses = catalogue.listCourses(subjectId);
+  if (!subject || courses.length === 0) {
+    return <MissingContent />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={subject.name}
+        subtitle={`${formatCount(courses.length, 'course')} · ${formatLessonProgress(progress)}`}
+      />
+      <ScreenScroll>
+        <Grid minColumnWidth={290}>
+          {courses.map((course) => (
+            <CourseCard key={course.id} course={course} />
+          ))}
+        </Grid>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { OnboardingFooter } from '../../components/Onboarding/OnboardingFooter';
+import { WelcomeHero } from '../../components/Onboarding/WelcomeHero';
+import { PrimaryButton } from '../../components/PrimaryButton';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import { SPACE } from '../../theme';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  return (
+    <Screen hasDarkTop>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <WelcomeHero />
+        <OnboardingFooter>
+          <AppText variant="title" isCentered>
+            A little wiser every day
+          </AppText>
+          <AppText tone="textSecondary" isCentered style={styles.description}>
+            Swap a few minutes of scrolling for one short lesson. No ads, no tracking, no pressure.
+          </AppText>
+          <PrimaryButton
+            label="Continue without account"
+            onPress={() => navigation.navigate('OnboardingSubjects')}
+          />
+        </OnboardingFooter>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  description: { marginBottom: SPACE.xl },
+});
