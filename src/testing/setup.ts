@@ -9,3 +9,8 @@ jest.mock(
 );
 
 setUpTests();
+
+// @react-navigation/stack reads this deprecated export on import, and React Native warns once.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+void jest.requireActual('react-native').InteractionManager;
+warnSpy.mockRestore();
