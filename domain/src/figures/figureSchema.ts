@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { SvgNode } from './svgElement';
+
 const baseFigureSchema = z.object({
   /** The view box height. */
   height: z.number().positive(),
@@ -20,13 +22,32 @@ const sliderSchema = z.object({
   step: z.number().positive(),
   initialValue: z.number(),
   unit: z.string(),
+  /** The names of the values 0, 1, 2… of a slider that steps through stages. */
+  valueLabels: z.array(z.string()).optional(),
 });
+
+const svgNodeSchema: z.ZodType<SvgNode> = z.union([
+  z.string(),
+  z.object({
+    name: z.string(),
+    attributes: z.record(z.string(), z.string()),
+    children: z.array(z.lazy(() => svgNodeSchema)),
+  }),
+]);
 
 /** `svg` is the constant background; `overlayTemplate` holds what depends on the sliders. */
 const interactiveFigureSchema = baseFigureSchema.extend({
   kind: z.literal('interactive'),
   sliders: z.array(sliderSchema).min(1).max(3),
-  overlayTemplate: z.string(),
+  /** Evaluated in order, so each may use the sliders and the variables before it. */
+  variables: z.array(z.object({ name: z.string(), expression: z.string() })),
+  /** In drawing order. A string is finished markup; an element is input to `expandTemplate`. */
+  overlayTemplate: z.array(svgNodeSchema),
+  /** Markup by id of the icons, gradients and clip paths that the overlay may refer to. */
+  definitions: z.record(z.string(), z.string()),
+  overlayIdPrefix: z.string(),
+  /** Advance widths in em, by font name and character, with which the overlay wraps its text. */
+  characterWidths: z.record(z.string(), z.record(z.string(), z.number())),
   readouts: z.array(z.object({ label: z.string(), template: z.string() })),
 });
 
@@ -39,3 +60,4 @@ export type Figure = z.infer<typeof figureSchema>;
 export type StaticFigure = z.infer<typeof staticFigureSchema>;
 export type InteractiveFigure = z.infer<typeof interactiveFigureSchema>;
 export type FigureSlider = z.infer<typeof sliderSchema>;
+export type FigureModel = Pick<InteractiveFigure, 'sliders' | 'variables' | 'readouts'>;

@@ -1,5 +1,13 @@
 export * from './arrow';
+export * from './assembleSvg';
+export * from './createFigureRenderer';
 export * from './figureSchema';
+export * from './icon';
 export * from './palette';
+export * from './pathData';
+export * from './sliders';
 export * from './svgElement';
+export { sampleCurve } from './template/curveShorthand';
+export * from './template/expandTemplate';
+export { TemplateError } from './template/shorthand';
 export * from './text';

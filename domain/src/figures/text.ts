@@ -1,4 +1,10 @@
-import { createElement, type Point, type SvgAttributes, type SvgElement } from './svgElement';
+import {
+  createElement,
+  type Point,
+  type SvgAttributes,
+  type SvgElement,
+  type SvgNode,
+} from './svgElement';
 
 /** The names under which the app loads the fonts. */
 export const FONT_FAMILIES = {
@@ -56,11 +62,15 @@ export function breakLines(
 const HALO_ATTRIBUTES: SvgAttributes = { fill: 'card', stroke: 'card', 'stroke-width': 3.5 };
 
 /** A stroked copy goes below the text, because react-native-svg has no `paint-order`. */
-export function addHalo(text: SvgElement): SvgElement[] {
+function addHalo(text: SvgElement): SvgElement[] {
   return [createElement('text', { ...text.attributes, ...HALO_ATTRIBUTES }, text.children), text];
 }
 
-export function createText(text: string | string[], options: TextOptions): SvgElement {
+/** `text` is a string with "\n" line breaks, or its lines as strings or as lists of spans. */
+export function createText(
+  text: string | (string | SvgNode[])[],
+  options: TextOptions,
+): SvgElement {
   const { x, y, size = DEFAULT_FONT_SIZE, font = 'regular' } = options;
   const lines = typeof text === 'string' ? text.split('\n') : text;
   const elements = lines.flatMap((line, index) => {
@@ -73,9 +83,12 @@ export function createText(text: string | string[], options: TextOptions): SvgEl
       'text-anchor': options.anchor ?? 'middle',
       fill: options.fill ?? 'ink',
     };
-    const element = createElement('text', attributes, [line]);
+    const element = createElement('text', attributes, [line].flat());
     return options.hasHalo ? addHalo(element) : [element];
   });
   const [firstElement] = elements;
   return firstElement && elements.length === 1 ? firstElement : createElement('g', {}, elements);
 }
+
+/** The fraction of a line's width that lies left of its `x`, by `text-anchor`. */
+export const ANCHOR_RATIOS: Record<string, number> = { start: 0, middle: 0.5, end: 1 };

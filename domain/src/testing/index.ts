@@ -1,3 +1,4 @@
 export * from './contentFactories';
+export * from './figureFactories';
 export * from './progressFactories';
 export * from './propertyOptions';

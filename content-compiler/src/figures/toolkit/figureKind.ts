@@ -1,10 +1,13 @@
-import type { SvgElement } from '@tawny/domain/figures';
+import type { FigureModel, SvgElement } from '@tawny/domain/figures';
 import type { z } from 'zod';
 
 /** The content of a view box that is `FIGURE_WIDTH` wide. */
 export interface FigureLayout {
   height: number;
   elements: SvgElement[];
+  /** Drawn over `elements`. It may hold shorthand elements and `{expressions}` of `model`. */
+  template?: SvgElement[];
+  model?: FigureModel;
 }
 
 export type RenderFigure = () => FigureLayout | Promise<FigureLayout>;

@@ -1,0 +1,72 @@
+import { type FigureSlider, type SliderValues, snapSliderValue } from '@tawny/domain/figures';
+
+const MAX_EXHAUSTIVE_STATE_COUNT = 250;
+
+function listValues(slider: FigureSlider): number[] {
+  const length = Math.round((slider.max - slider.min) / slider.step) + 1;
+  return Array.from({ length }, (_, index) =>
+    snapSliderValue(slider, slider.min + index * slider.step),
+  );
+}
+
+/** The values at which a denominator or a root is most likely to fail. */
+function listCriticalValues(slider: FigureSlider): number[] {
+  return [slider.min, slider.max, slider.initialValue, snapSliderValue(slider, 0)];
+}
+
+type ListValues = (slider: FigureSlider) => number[];
+
+function combineSliders(sliders: FigureSlider[], list: ListValues): SliderValues[] {
+  return sliders.reduce<SliderValues[]>(
+    (states, slider) =>
+      states.flatMap((state) => list(slider).map((value) => ({ ...state, [slider.name]: value }))),
+    [{}],
+  );
+}
+
+/** Returns the initial state, then varies one slider at a time. */
+function sweepSliders(sliders: FigureSlider[], list: ListValues): SliderValues[] {
+  const initialState = Object.fromEntries(
+    sliders.map(({ name, initialValue }) => [name, initialValue]),
+  );
+  return [
+    initialState,
+    ...sliders.flatMap((slider) =>
+      list(slider).map((value) => ({ ...initialState, [slider.name]: value })),
+    ),
+  ];
+}
+
+export function describeState(state: SliderValues): string {
+  return Object.entries(state)
+    .map(([name, value]) => `${name} = ${value}`)
+    .join(', ');
+}
+
+function removeDuplicates(states: SliderValues[]): SliderValues[] {
+  return [...new Map(states.map((state) => [describeState(state), state])).values()];
+}
+
+/** The states in which a learner leaves a figure: the initial one, each end and each named stage. */
+export function listKeyStates(sliders: FigureSlider[]): SliderValues[] {
+  return removeDuplicates(
+    sweepSliders(sliders, (slider) =>
+      slider.valueLabels ? listValues(slider) : [slider.min, slider.max],
+    ),
+  );
+}
+
+/** The key states, and every combination of the sliders' critical values. */
+export function listExtremeStates(sliders: FigureSlider[]): SliderValues[] {
+  return removeDuplicates([
+    ...listKeyStates(sliders),
+    ...combineSliders(sliders, listCriticalValues),
+  ]);
+}
+
+/** Every state if there are few; otherwise the extreme states and every value of each slider. */
+export function listLintStates(sliders: FigureSlider[]): SliderValues[] {
+  const stateCount = sliders.reduce((count, slider) => count * listValues(slider).length, 1);
+  const listStates = stateCount <= MAX_EXHAUSTIVE_STATE_COUNT ? combineSliders : sweepSliders;
+  return removeDuplicates([...listExtremeStates(sliders), ...listStates(sliders, listValues)]);
+}

@@ -1,0 +1,49 @@
+import type { FigureModel, FigureSlider } from './figureSchema';
+import {
+  attachUnit,
+  clampValue,
+  evaluateExpression,
+  formatFixed,
+  type Scope,
+} from '../expressions';
+
+/** Slider value by slider name. */
+export type SliderValues = Record<string, number>;
+
+/** A variable and not a parser constant, so that a figure can redefine `e`. */
+export const BASE_SCOPE: Scope = { e: Math.E };
+
+/** Native sliders report single-precision values, such as 0.30000001 for 0.3. */
+export function snapSliderValue(
+  { min, max, step }: Pick<FigureSlider, 'min' | 'max' | 'step'>,
+  value: number,
+): number {
+  const snappedValue = min + Math.round((value - min) / step) * step;
+  return clampValue(Number(snappedValue.toFixed(9)), min, max);
+}
+
+function countDecimals(value: number): number {
+  return value.toFixed(9).replace(/0+$/, '').split('.')[1]?.length ?? 0;
+}
+
+/** Every value of one slider has the same number of decimals, so the text does not jitter. */
+export function formatSliderValue(slider: FigureSlider, value: number): string {
+  const snappedValue = snapSliderValue(slider, value);
+  const decimalCount = Math.max(countDecimals(slider.step), countDecimals(slider.min));
+  return (
+    slider.valueLabels?.[snappedValue] ??
+    attachUnit(formatFixed(snappedValue, decimalCount), slider.unit)
+  );
+}
+
+/** A slider that `values` omits has its initial value. */
+export function createScope({ sliders, variables }: FigureModel, values: SliderValues): Scope {
+  const scope = { ...BASE_SCOPE };
+  for (const slider of sliders) {
+    scope[slider.name] = snapSliderValue(slider, values[slider.name] ?? slider.initialValue);
+  }
+  for (const { name, expression } of variables) {
+    scope[name] = evaluateExpression(expression, scope);
+  }
+  return scope;
+}
