@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../../toolkit';
+import {
+  allowShorthand,
+  CENTER_X,
+  CONTENT_WIDTH,
+  createLinesSchema,
+  MARGIN,
+  translateElements,
+} from '../shared';
+import type { FlowOptions } from './layOutFlow';
+import { parseFlow } from './parseFlow';
+
+const REGULAR_STYLES = [220, 130, 100, 80].map((maxWidth) => ({
+  maxWidth,
+  size: 13,
+  paddingX: 11,
+}));
+const COMPACT_STYLES = [88, 64, 40].map((maxWidth) => ({ maxWidth, size: 12, paddingX: 5 }));
+
+const flowSchema = z.strictObject({
+  edges: createLinesSchema(1, 30),
+  nodes: z.record(z.string(), textSchema).default({}),
+  direction: z.enum(['down', 'up', 'right']).optional(),
+});
+
+/** In order of preference. A flow that is too wide for `right` runs down instead. */
+function listCandidates(direction?: FlowOptions['direction']): FlowOptions[] {
+  const allStyles = [...REGULAR_STYLES, ...COMPACT_STYLES];
+  if (direction === 'down' || direction === 'up') {
+    return allStyles.map((style) => ({ ...style, direction }));
+  }
+  const horizontalStyles = direction === 'right' ? allStyles : REGULAR_STYLES;
+  return [
+    ...horizontalStyles.map((style): FlowOptions => ({ ...style, direction: 'right' })),
+    ...listCandidates('down'),
+  ];
+}
+
+async function renderFlow(source: z.infer<typeof flowSchema>): Promise<FigureLayout> {
+  const { layOutFlow } = await import('./layOutFlow');
+  const flow = parseFlow(source.edges, source.nodes);
+  let minWidth = Infinity;
+  for (const options of listCandidates(source.direction)) {
+    const { width, height, content } = layOutFlow(flow, options);
+    if (width <= CONTENT_WIDTH) {
+      return {
+        height: height + 2 * MARGIN,
+        elements: [translateElements([content], { x: CENTER_X - width / 2, y: MARGIN })],
+      };
+    }
+    minWidth = Math.min(minWidth, width);
+  }
+  throw new FigureError(
+    `flow needs a width of ${Math.ceil(minWidth)} px, expected at most ${CONTENT_WIDTH}: use fewer parallel branches or shorter words`,
+  );
+}
+
+export const flowKind = defineFigureKind(allowShorthand('edges', flowSchema), renderFlow);

@@ -1,0 +1,64 @@
+import { FIGURE_WIDTH, type Point } from '@tawny/domain/figures';
+import { geoAzimuthalEqualArea, geoNaturalEarth1, geoPath, type GeoProjection } from 'd3-geo';
+import type { MultiPoint } from 'geojson';
+
+import { type Box, CENTER_X, clampValue } from '../shared';
+import type { Resolution } from './atlas';
+import type { Coordinates, Region } from './coordinates';
+
+const MIN_HEIGHT = 168;
+const MAX_HEIGHT = 330;
+const MAX_AZIMUTHAL_SPAN_DEGREES = 130;
+/** In px per radian. Below it, the detail of the fine data set is smaller than a pixel. */
+const MIN_FINE_SCALE = 260;
+const GRID_RATIOS = [0, 0.25, 0.5, 0.75, 1];
+
+export interface Viewport {
+  frame: Box;
+  projection: GeoProjection;
+  resolution: Resolution;
+}
+
+function createProjection({ west, south, east, north }: Region): GeoProjection {
+  const longitude = (west + east) / 2;
+  const latitude = (south + north) / 2;
+  if (east - west <= MAX_AZIMUTHAL_SPAN_DEGREES)
+    return geoAzimuthalEqualArea().rotate([-longitude, -latitude]).clipAngle(120);
+  const isPolar = (north === 90 && south > 0) || (south === -90 && north < 0);
+  return isPolar
+    ? geoAzimuthalEqualArea()
+        .rotate([0, -90 * Math.sign(latitude)])
+        .clipAngle(120)
+    : geoNaturalEarth1().rotate([-longitude, 0]);
+}
+
+export function createViewport(region: Region): Viewport {
+  const { west, south, east, north } = region;
+  const grid: MultiPoint = {
+    type: 'MultiPoint',
+    coordinates: GRID_RATIOS.flatMap((ratioX) =>
+      GRID_RATIOS.map((ratioY) => [
+        west + (east - west) * ratioX,
+        south + (north - south) * ratioY,
+      ]),
+    ),
+  };
+  // Without resampling, a route keeps only its waypoints and can be smoothed through them.
+  const projection = createProjection(region).precision(0).fitWidth(FIGURE_WIDTH, grid);
+  const [, [, fittedHeight]] = geoPath(projection).bounds(grid);
+  const height = Math.round(clampValue(fittedHeight, MIN_HEIGHT, MAX_HEIGHT));
+  projection.fitSize([FIGURE_WIDTH, height], grid).clipExtent([
+    [0, 0],
+    [FIGURE_WIDTH, height],
+  ]);
+  return {
+    frame: { x: CENTER_X, y: height / 2, width: FIGURE_WIDTH, height },
+    projection,
+    resolution: projection.scale() < MIN_FINE_SCALE ? '110m' : '50m',
+  };
+}
+
+export function projectPoint({ projection }: Viewport, coordinates: Coordinates): Point {
+  const [x, y] = projection(coordinates) ?? [NaN, NaN];
+  return { x, y };
+}
