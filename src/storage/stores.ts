@@ -1,9 +1,11 @@
+import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
 import { loadStore } from './persistentStore';
 import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
 import { SETTINGS_STORE } from './settingsStore';
 
 export const STORE_DEFINITIONS = {
+  lessonSessions: LESSON_SESSIONS_STORE,
   progress: PROGRESS_STORE,
   settings: SETTINGS_STORE,
 };
