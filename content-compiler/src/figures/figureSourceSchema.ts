@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { DIAGRAM_KINDS } from './diagrams';
+import { NOTATION_KINDS } from './notation';
 import { type FigureKind, type RenderFigure, textSchema } from './toolkit';
 
-const FIGURE_KINDS: Record<string, FigureKind> = {};
+const FIGURE_KINDS: Record<string, FigureKind> = { ...DIAGRAM_KINDS, ...NOTATION_KINDS };
 
 export interface FigureSource {
   /** The kind key, such as "plot". */
