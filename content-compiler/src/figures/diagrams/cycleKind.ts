@@ -2,13 +2,7 @@ import { getDistance, type Point, type SvgElement } from '@tawny/domain/figures'
 import { curveCatmullRom } from 'd3-shape';
 import { z } from 'zod';
 
-import {
-  defineFigureKind,
-  FigureError,
-  type FigureLayout,
-  getSeriesHue,
-  textSchema,
-} from '../toolkit';
+import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../toolkit';
 import {
   allowShorthand,
   type Box,
@@ -127,7 +121,7 @@ function layOutCycle(
     ];
     elements.push(
       ...drawEdge(curvePoints, curveCatmullRom, { hasHead: true, color }),
-      ...drawNode(step.block, box, getSeriesHue(index)),
+      ...drawNode(step.block, box, 'teal'),
     );
     if (step.note.width === 0) continue;
 

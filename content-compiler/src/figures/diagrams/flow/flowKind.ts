@@ -43,14 +43,13 @@ async function renderFlow(source: z.infer<typeof flowSchema>): Promise<FigureLay
   const flow = parseFlow(source.edges, source.nodes);
   let minWidth = Infinity;
   for (const options of listCandidates(source.direction)) {
-    const { width, height, content } = layOutFlow(flow, options);
-    if (width <= CONTENT_WIDTH) {
-      return {
-        height: height + 2 * MARGIN,
-        elements: [translateElements([content], { x: CENTER_X - width / 2, y: MARGIN })],
-      };
+    const { bounds, elements } = layOutFlow(flow, options);
+    if (bounds.width <= CONTENT_WIDTH) {
+      const height = bounds.height + 2 * MARGIN;
+      const offset = { x: CENTER_X - bounds.x, y: height / 2 - bounds.y };
+      return { height, elements: [translateElements(elements, offset)] };
     }
-    minWidth = Math.min(minWidth, width);
+    minWidth = Math.min(minWidth, bounds.width);
   }
   throw new FigureError(
     `flow needs a width of ${Math.ceil(minWidth)} px, expected at most ${CONTENT_WIDTH}: use fewer parallel branches or shorter words`,

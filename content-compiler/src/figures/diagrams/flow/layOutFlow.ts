@@ -1,10 +1,9 @@
 import { type EdgeLabel, Graph, type GraphLabel, layout, type NodeLabel } from '@dagrejs/dagre';
 import type { Point, SvgElement } from '@tawny/domain/figures';
-import { curveMonotoneX, curveMonotoneY } from 'd3-shape';
+import { curveBumpX, curveBumpY } from 'd3-shape';
 
 import {
   type Box,
-  clampValue,
   drawEdge,
   drawEdgeLabel,
   drawNode,
@@ -13,43 +12,20 @@ import {
   getNodeSize,
   measureBlock,
   measureNote,
-  type Size,
-  translateElements,
 } from '../shared';
 import type { Flow } from './parseFlow';
+import { FLOW_AXES, routeEdge } from './routeEdge';
 
-const PORT_GAP = 2;
-const PORT_CORNER_INSET = 10;
-/** The share of an edge's sideways offset by which its port leaves the middle of the node's side. */
-const PORT_OFFSET_RATIO = 0.45;
 const MAX_EDGE_LABEL_WIDTH = 130;
+const CHAIN_RANK_GAP = 30;
+const BRANCH_RANK_GAP = 52;
+const RANK_DIRECTIONS = { down: 'TB', up: 'BT', right: 'LR' } as const;
 
 export interface FlowOptions {
-  direction: 'down' | 'up' | 'right';
+  direction: keyof typeof RANK_DIRECTIONS;
   maxWidth: number;
   size: number;
   paddingX: number;
-}
-
-const RANK_DIRECTIONS = { down: 'TB', up: 'BT', right: 'LR' } as const;
-
-/** dagre aims edges at node centres, which lets them clip neighbours; ports face the next rank. */
-function getPort(box: Box, towards: Point, isHorizontal: boolean): Point {
-  const getOffset = (distance: number, sideLength: number): number => {
-    const limit = sideLength / 2 - PORT_CORNER_INSET;
-    return clampValue(distance * PORT_OFFSET_RATIO, -limit, limit);
-  };
-  const distanceX = towards.x - box.x;
-  const distanceY = towards.y - box.y;
-  return isHorizontal
-    ? {
-        x: box.x + Math.sign(distanceX) * (box.width / 2 + PORT_GAP),
-        y: box.y + getOffset(distanceY, box.height),
-      }
-    : {
-        x: box.x + getOffset(distanceX, box.width),
-        y: box.y + Math.sign(distanceY) * (box.height / 2 + PORT_GAP),
-      };
 }
 
 function isSingleChain({ nodes, edges }: Flow): boolean {
@@ -58,11 +34,19 @@ function isSingleChain({ nodes, edges }: Flow): boolean {
   return [edges.length, sourceIds.size, targetIds.size].every((count) => count === nodes.size - 1);
 }
 
-export function layOutFlow(flow: Flow, options: FlowOptions): Size & { content: SvgElement } {
+function listCorners({ x, y, width, height }: Box): Point[] {
+  return [-0.5, 0.5].map((ratio) => ({ x: x + ratio * width, y: y + ratio * height }));
+}
+
+export function layOutFlow(
+  flow: Flow,
+  options: FlowOptions,
+): { bounds: Box; elements: SvgElement[] } {
   const { direction, maxWidth, size, paddingX } = options;
   const isHorizontal = direction === 'right';
+  const axes = isHorizontal ? FLOW_AXES.horizontal : FLOW_AXES.vertical;
   const isChain = isSingleChain(flow);
-  const iconPosition = isChain && !isHorizontal ? 'left' : 'top';
+  const iconPosition = isChain === isHorizontal ? 'top' : 'left';
   const nodes = [...flow.nodes].map(([id, label]) => ({
     id,
     block: measureBlock(label, { maxWidth, size, iconPosition }),
@@ -72,16 +56,15 @@ export function layOutFlow(flow: Flow, options: FlowOptions): Size & { content: 
     key: { v: edge.sourceId, w: edge.targetId, name: String(index) },
     block: measureNote(edge.label, Math.min(maxWidth, MAX_EDGE_LABEL_WIDTH)),
   }));
-  const largest = getMaxSize(nodes.map(({ block }) => block));
-  const chainSize = isHorizontal ? { height: largest.height } : { width: largest.width };
 
   const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>({ multigraph: true });
   graph.setGraph({
     rankdir: RANK_DIRECTIONS[direction],
-    nodesep: paddingX * 1.5,
+    nodesep: paddingX * 1.3,
     edgesep: 14,
-    ranksep: isChain ? 28 : 38,
+    ranksep: isChain ? CHAIN_RANK_GAP : BRANCH_RANK_GAP,
   });
+  const chainSize = { [axes.breadth]: getMaxSize(nodes.map(({ block }) => block))[axes.breadth] };
   for (const { id, block } of nodes) {
     graph.setNode(id, { ...getNodeSize(isChain ? { ...block, ...chainSize } : block, paddingX) });
   }
@@ -90,38 +73,52 @@ export function layOutFlow(flow: Flow, options: FlowOptions): Size & { content: 
   }
   layout(graph);
 
-  const getBox = (id: string): Box => ({ x: 0, y: 0, ...graph.node(id) });
-  const edgeElements: SvgElement[] = [];
-  const labelElements: SvgElement[] = [];
-  const { width = 0, height = 0 } = graph.graph();
-  const extremePoints = [
-    { x: 0, y: 0 },
-    { x: width, y: height },
+  // dagre orders siblings from last to first, so the cross axis is mirrored. Every box also takes
+  // the full depth of its rank, which keeps curves out of the ranks.
+  const occupants = [
+    ...graph.nodes().map((id) => graph.node(id)),
+    ...graph.edges().map((key) => graph.edge(key)),
   ];
-  for (const { key, block, style, label } of edges) {
-    const { points = [], x = 0, y = 0 } = graph.edge(key);
-    const bends = points.slice(1, -1);
-    const source = getBox(key.v);
-    const target = getBox(key.w);
-    const path = [
-      getPort(source, bends[0] ?? target, isHorizontal),
-      ...bends,
-      getPort(target, bends.at(-1) ?? source, isHorizontal),
-    ];
-    const curve = isHorizontal ? curveMonotoneX : curveMonotoneY;
-    edgeElements.push(...drawEdge(path, curve, { ...style, color: label.hue ?? 'muted' }));
-    labelElements.push(...drawEdgeLabel(block, { x, y }));
-    extremePoints.push(...bends);
-  }
-  const nodeElements = nodes.flatMap(({ id, block }) =>
-    drawNode(block, getBox(id), block.label.title.endsWith('?') ? 'yellow' : 'blue'),
-  );
-
-  // dagre's own size omits the bends of unlabelled edges.
-  const bounds = getBounds(extremePoints);
-  const offset = { x: bounds.width / 2 - bounds.x, y: bounds.height / 2 - bounds.y };
-  return {
-    ...bounds,
-    content: translateElements([...edgeElements, ...labelElements, ...nodeElements], offset),
+  const createBox = ({ x = 0, y = 0, width = 0, height = 0 }: Partial<Box>): Box => {
+    const box = { x, y, width, height };
+    const rank = occupants.filter((other) => other[axes.main] === box[axes.main]);
+    box[axes.depth] = Math.max(0, ...rank.map((other) => other[axes.depth] ?? 0));
+    box[axes.cross] *= -1;
+    return box;
   };
+  const positionedNodes = nodes.map((node) => ({ ...node, box: createBox(graph.node(node.id)) }));
+  const routes = edges.flatMap((edge) => {
+    const [source, target] = [edge.sourceId, edge.targetId].map(
+      (id) => positionedNodes.find((node) => node.id === id)?.box,
+    );
+    const { points = [], ...labelBox } = graph.edge(edge.key);
+    const waypoints = points
+      .slice(1, -1)
+      .map(createBox)
+      .filter((box) => box[axes.depth] > 0);
+    return source && target
+      ? [{ ...edge, source, target, waypoints, labelBox: createBox(labelBox) }]
+      : [];
+  });
+  const labelledRoutes = routes.filter(({ block }) => block.width > 0);
+
+  const boxes = [
+    ...positionedNodes.map(({ box }) => box),
+    ...routes.flatMap(({ waypoints }) => waypoints),
+    ...labelledRoutes.map(({ labelBox }) => labelBox),
+  ];
+  const curve = isHorizontal ? curveBumpX : curveBumpY;
+  const elements = [
+    ...routes.flatMap((route) =>
+      drawEdge(routeEdge(route, routes, axes, route.style.isDoubleHeaded), curve, {
+        ...route.style,
+        color: route.label.hue ?? 'muted',
+      }),
+    ),
+    ...labelledRoutes.flatMap(({ block, labelBox }) => drawEdgeLabel(block, labelBox)),
+    ...positionedNodes.flatMap(({ block, box }) =>
+      drawNode(block, box, block.label.title.endsWith('?') ? 'yellow' : 'blue'),
+    ),
+  ];
+  return { bounds: getBounds(boxes.flatMap(listCorners)), elements };
 }

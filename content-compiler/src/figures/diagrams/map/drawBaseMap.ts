@@ -53,7 +53,7 @@ export function drawBaseMap(
   const outlinePaint = { stroke: 'grey-mid', 'stroke-width': 0.5 };
   const seaPath = `M0 0H${frame.width}V${frame.height}H0z${formatPaths(coasts, tolerance, true)}`;
   return [
-    drawBox(frame, { fill: 'surface' }),
+    drawBox(frame, { fill: 'brown-soft', 'fill-opacity': 0.65 }),
     ...highlights.map(({ rings, hue }) =>
       createElement('path', {
         d: formatPaths(rings, tolerance, true),

@@ -65,7 +65,8 @@ function createLegendParser(hues: Hue[]): (line: string) => LegendEntry & { data
   return (line) => {
     const label = parseLabel(line);
     const [data, title] = splitEntry(label.title.replace(/:$/, ''));
-    const hue = label.hue ?? hueByTitle.get(title) ?? hues[hueByTitle.size] ?? 'grey';
+    const unusedHue = hues.find((candidate) => ![...hueByTitle.values()].includes(candidate));
+    const hue = label.hue ?? hueByTitle.get(title) ?? unusedHue ?? 'grey';
     hueByTitle.set(title, hue);
     return { data, title, hue };
   };

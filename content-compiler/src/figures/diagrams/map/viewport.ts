@@ -6,7 +6,7 @@ import { type Box, CENTER_X, clampValue } from '../shared';
 import type { Resolution } from './atlas';
 import type { Coordinates, Region } from './coordinates';
 
-const MIN_HEIGHT = 168;
+const MIN_HEIGHT = 148;
 const MAX_HEIGHT = 330;
 const MAX_AZIMUTHAL_SPAN_DEGREES = 130;
 /** In px per radian. Below it, the detail of the fine data set is smaller than a pixel. */

@@ -81,12 +81,10 @@ async function renderMolecules({
   style,
 }: z.infer<typeof moleculeSchema>): Promise<FigureLayout> {
   const { parseSmiles } = await import('./parseSmiles');
-  const molecules = lines
-    .map(splitEntry)
-    .map(([key, value]) => ({
-      label: parseLabel(value ? key : ''),
-      structure: parseSmiles(value || key, style),
-    }));
+  const molecules = lines.map(splitEntry).map(([key, value]) => ({
+    label: parseLabel(value ? key : ''),
+    structure: parseSmiles(value || key, style),
+  }));
   const maxColumnCount = molecules.length === 4 ? 2 : Math.min(3, molecules.length);
   for (let columnCount = maxColumnCount; columnCount >= 1; columnCount--) {
     for (const scale of columnCount > 1 ? SCALES : [...SCALES, ...COMPACT_SCALES]) {

@@ -6,6 +6,8 @@ import { FigureError } from '../../toolkit';
 
 /** Above this, showing every hydrogen hides the shape of the molecule. */
 const MAX_DISPLAYED_HEAVY_ATOM_COUNT = 3;
+/** A structure keeps its conventional orientation unless turning it reduces its height this far. */
+const MAX_HEIGHT_RATIO = 0.7;
 
 export type MoleculeStyle = 'displayed' | 'skeletal';
 
@@ -45,16 +47,38 @@ function readMolecule(smiles: string): Molecule {
   }
 }
 
+/** Marked atoms keep their coordinates, so the hydrogens do not distort the skeleton. */
+function addHydrogens(molecule: Molecule): void {
+  const atomCount = molecule.getAllAtoms();
+  for (let index = 0; index < atomCount; index++)
+    molecule.setAtomMarker(index, molecule.getConnAtoms(index) > 0);
+  molecule.addImplicitHydrogens();
+  molecule.inventCoordinates({ keepHydrogens: true, keepMarkedAtomCoordinates: true });
+}
+
+/** Turns a structure so that it is wide rather than tall. A rotation preserves chirality. */
+function orientPositions(positions: Point[]): Point[] {
+  const [flattest = positions] = [-90, -60, -30, 30, 60]
+    .map((degrees) => (degrees * Math.PI) / 180)
+    .map((angle) =>
+      positions.map(({ x, y }) => ({
+        x: x * Math.cos(angle) - y * Math.sin(angle),
+        y: x * Math.sin(angle) + y * Math.cos(angle),
+      })),
+    )
+    .sort((first, second) => getBounds(first).height - getBounds(second).height);
+  return getBounds(flattest).height < MAX_HEIGHT_RATIO * getBounds(positions).height
+    ? flattest
+    : positions;
+}
+
 export function parseSmiles(smiles: string, style?: MoleculeStyle): Structure {
   const molecule = readMolecule(smiles);
   molecule.ensureHelperArrays(Molecule.cHelperParities);
   const isDisplayed = style
     ? style === 'displayed'
     : molecule.getAtoms() <= MAX_DISPLAYED_HEAVY_ATOM_COUNT;
-  if (isDisplayed) {
-    molecule.addImplicitHydrogens();
-    molecule.inventCoordinates({ keepHydrogens: true });
-  }
+  if (isDisplayed) addHydrogens(molecule);
   molecule.ensureHelperArrays(Molecule.cHelperRings);
 
   const bondLength = molecule.getAllBonds() > 0 ? molecule.getAverageBondLength(false) : 1;
@@ -62,14 +86,11 @@ export function parseSmiles(smiles: string, style?: MoleculeStyle): Structure {
     x: molecule.getAtomX(index) / bondLength,
     y: molecule.getAtomY(index) / bondLength,
   }));
-  const bounds = getBounds(positions);
-  const atoms = positions.map(({ x, y }, index): Atom => {
+  const atoms = orientPositions(positions).map((position, index): Atom => {
     const symbol = molecule.getAtomLabel(index);
     const charge = molecule.getAtomCharge(index);
     const isVertex =
       !isDisplayed && symbol === 'C' && charge === 0 && molecule.getConnAtoms(index) > 0;
-    // A rotation, unlike a reflection, preserves chirality.
-    const position = bounds.height > bounds.width + 0.5 ? { x: -y, y: x } : { x, y };
     return {
       ...position,
       symbol: isVertex ? '' : symbol,

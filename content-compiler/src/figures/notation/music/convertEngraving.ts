@@ -10,7 +10,7 @@ import {
 
 import { type Label, MARGIN } from '../../diagrams/shared';
 import type { AnchoredLabel } from './drawLabelRows';
-import type { Engraving } from './engraveTune';
+import type { Engraving } from './engraveTunes';
 
 const LABELLED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
 const MIDDLE_LINE_INDEX = 2;

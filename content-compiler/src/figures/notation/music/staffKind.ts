@@ -9,12 +9,12 @@ import { createAbcTunes, staffSchema, type StaffSource } from './staffSource';
 const SYSTEM_GAP = 6;
 
 async function renderStaff(source: StaffSource): Promise<FigureLayout> {
-  const { engraveTune } = await import('./engraveTune');
+  const { engraveTunes } = await import('./engraveTunes');
   const labels = source.labels.map(parseLabel);
   const elements: SvgElement[] = [];
   let eventCount = 0;
   let bottom = 0;
-  for (const engraving of createAbcTunes(source).map(engraveTune)) {
+  for (const engraving of engraveTunes(createAbcTunes(source))) {
     const system = convertEngraving(engraving, labels.slice(eventCount), source.clef === 'rhythm');
     const labelRows = drawLabelRows(system.anchors, 1);
     const top = bottom + SYSTEM_GAP;

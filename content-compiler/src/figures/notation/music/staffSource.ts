@@ -45,6 +45,13 @@ export const staffSchema = z.strictObject({
 
 export type StaffSource = z.infer<typeof staffSchema>;
 
+/** Verovio ignores a length after a chord, so `[CEG]2` becomes `[C2E2G2]`. */
+function distributeChordLengths(line: string): string {
+  return line.replace(/(\[[A-Ga-g,'^_=]+\])([\d/]+)/g, (_, chord: string, length: string) =>
+    chord.replace(/[A-Ga-g][,']*/g, (pitch) => pitch + length),
+  );
+}
+
 /** Returns one complete ABC tune for each line of notes. */
 export function createAbcTunes({ notes, clef, key, time, unit }: StaffSource): string[] {
   return notes.map((line, index) => {
@@ -54,9 +61,9 @@ export function createAbcTunes({ notes, clef, key, time, unit }: StaffSource): s
         `unsupported ABC "${unsupported}" in notes "${line}"; a sharp is ^F, a flat _B and a rest z`,
       );
     }
-    const meter = (index === 0 && time) || 'none';
+    const meterField = time && index === 0 ? `M:${time}\n` : '';
     // Verovio omits a bar that has no closing bar line.
     const closedLine = /\|\]?$/.test(line) ? line : `${line}|`;
-    return `X:1\nT:Figure\nM:${meter}\nL:${unit}\nK:${key} clef=${clef === 'rhythm' ? 'treble' : clef}\n${closedLine}\n`;
+    return `X:1\nT:Figure\n${meterField}L:${unit}\nK:${key} clef=${clef === 'rhythm' ? 'treble' : clef}\n${distributeChordLengths(closedLine)}\n`;
   });
 }

@@ -6,8 +6,8 @@ import createVerovioModule from 'verovio/wasm';
 import { CONTENT_WIDTH } from '../../diagrams/shared';
 import { FigureError, parseSvg } from '../../toolkit';
 
-/** In px per Verovio unit. Staff lines are 180 units apart, so 9.9 px at most and 5.8 px at least. */
-const MAX_SCALE = 0.055;
+/** In px per Verovio unit. Staff lines are 180 units apart, so 9 px at most and 5.8 px at least. */
+const MAX_SCALE = 0.05;
 const MIN_SCALE = 0.032;
 const UNITS_PER_PAGE_UNIT = 10;
 
@@ -17,12 +17,12 @@ const BASE_OPTIONS: VerovioOptions = {
   footer: 'none',
   adjustPageHeight: true,
   pageMarginTop: 0,
-  pageMarginBottom: 8,
+  pageMarginBottom: 0,
   pageMarginLeft: 0,
   pageMarginRight: 0,
   spacingStaff: 4,
-  spacingLinear: 0.2,
-  spacingNonLinear: 0.55,
+  spacingLinear: 0.75,
+  spacingNonLinear: 0.28,
   minLastJustification: 0,
   svgRemoveXlink: true,
 };
@@ -54,16 +54,21 @@ function renderPage(
   return { page, glyphs, width, height };
 }
 
-/** Measures the natural width of the tune, then engraves it as one system of `CONTENT_WIDTH`. */
-export function engraveTune(tune: string): Engraving {
-  const naturalWidth = renderPage(tune, { breaks: 'none' }).width;
-  const scale = Math.min(MAX_SCALE, CONTENT_WIDTH / naturalWidth);
+function getFittingScale(tune: string): number {
+  const scale = CONTENT_WIDTH / renderPage(tune, { breaks: 'none' }).width;
   if (scale < MIN_SCALE) {
-    throw new FigureError(
-      `staff line "${tune.trim().split('\n').at(-1)}" is too long: split notes into several lines`,
-    );
+    const notes = tune.trim().split('\n').at(-1);
+    throw new FigureError(`staff line "${notes}" is too long: split notes into several lines`);
   }
+  return scale;
+}
+
+/** Engraves each tune as one system of `CONTENT_WIDTH`, all at the scale that fits the longest. */
+export function engraveTunes(tunes: string[]): Engraving[] {
+  const scale = Math.min(MAX_SCALE, ...tunes.map(getFittingScale));
   const pageWidth = Math.ceil(CONTENT_WIDTH / scale / UNITS_PER_PAGE_UNIT);
-  const { page, glyphs, height } = renderPage(tune, { breaks: 'encoded', pageWidth });
-  return { page, glyphs, scale, height: height * scale };
+  return tunes.map((tune) => {
+    const { page, glyphs, height } = renderPage(tune, { breaks: 'encoded', pageWidth });
+    return { page, glyphs, scale, height: height * scale };
+  });
 }
