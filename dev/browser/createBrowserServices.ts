@@ -1,4 +1,5 @@
 import type { AppServices } from '../../src/services/AppServices';
+import { createAudioOutput } from '../../src/services/device/audioOutput';
 import { createBundledContent } from '../../src/services/device/bundledContent';
 import { createFakeHaptics } from '../haptics.fake';
 import { configureLottiePlayer } from './lottiePlayer';
@@ -7,6 +8,7 @@ import { configureLottiePlayer } from './lottiePlayer';
 export function createBrowserServices(): Partial<AppServices> {
   configureLottiePlayer();
   return {
+    audio: createAudioOutput(({ base64Mp3 }) => `data:audio/mpeg;base64,${base64Mp3}`),
     bundledContent: createBundledContent(async (asset) => (await fetch(asset.uri)).text()),
     haptics: createFakeHaptics(),
   };

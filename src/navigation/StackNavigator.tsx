@@ -7,6 +7,7 @@ import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 import { useSetting } from '../hooks/useSettings';
+import { LessonScreen } from '../screens/Learn/LessonScreen';
 import { SubjectScreen } from '../screens/Learn/SubjectScreen';
 import { TrailScreen } from '../screens/Learn/TrailScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -40,6 +41,12 @@ export function StackNavigator(): ReactNode {
       )}
       <Stack.Screen name="Subject" getComponent={() => SubjectScreen} />
       <Stack.Screen name="Trail" getComponent={() => TrailScreen} />
+      <Stack.Screen
+        name="Lesson"
+        getComponent={() => LessonScreen}
+        // The back swipe would take over a slider drag that starts near the left edge.
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
     </Stack.Navigator>

@@ -10,6 +10,23 @@ export interface BundledContent {
   readPackText(packId: string): Promise<string>;
 }
 
+export interface Sound {
+  id: string;
+  base64Mp3: string;
+}
+
+export interface Utterance {
+  text: string;
+  /** A BCP 47 tag. */
+  language: string;
+}
+
+/** Each call resolves when playback ends or `signal` aborts it, and rejects when it cannot play. */
+export interface AudioOutput {
+  playSound(sound: Sound, signal: AbortSignal): Promise<void>;
+  speakText(utterance: Utterance, signal: AbortSignal): Promise<void>;
+}
+
 export interface Haptics {
   notifySuccess(): void;
 }
@@ -25,6 +42,7 @@ export interface Locale {
 
 /** Everything that depends on the device. An entry point creates these and passes them to `App`. */
 export interface AppServices {
+  audio: AudioOutput;
   bundledContent: BundledContent;
   clock: Clock;
   haptics: Haptics;

@@ -5,6 +5,7 @@ import {
   buildLesson,
 } from '@tawny/domain/testing';
 
+import { createFakeAudio } from '../../dev/audio.fake';
 import { createFakeBundledContent } from '../../dev/bundledContent.fake';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeHaptics } from '../../dev/haptics.fake';
@@ -40,6 +41,7 @@ function serializeStores(statesByName) {
 export function createTestServices({ packs = {}, stores = {}, ...overrides } = {}) {
   const settings = { isOnboarded: true, ...stores.settings };
   return {
+    audio: createFakeAudio(),
     bundledContent: createFakeBundledContent({ ...DEFAULT_PACKS, ...packs }),
     clock: createFakeClock(NOW),
     haptics: createFakeHaptics(),

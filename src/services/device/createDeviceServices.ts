@@ -4,10 +4,13 @@ import { getLocales } from 'expo-localization';
 
 import type { AppServices } from '../AppServices';
 import { resolveAssetFile } from './assetFile';
+import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
+import { writeSoundFile } from './soundFile';
 
 export function createDeviceServices(): AppServices {
   return {
+    audio: createAudioOutput(writeSoundFile),
     bundledContent: createBundledContent(async (asset) => (await resolveAssetFile(asset)).text()),
     clock: { getNow: () => new Date() },
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },

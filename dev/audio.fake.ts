@@ -1,0 +1,36 @@
+import type { AudioOutput, Sound, Utterance } from '../src/services/AppServices';
+
+export interface FakeAudio extends AudioOutput {
+  /** What is audible now. A source plays until it is aborted or `finishPlayback` is called. */
+  listActiveSources(): (Sound | Utterance)[];
+  finishPlayback(): void;
+  /** While true, playback rejects as it does without a decoder or a voice. */
+  isFailing: boolean;
+}
+
+export function createFakeAudio(): FakeAudio {
+  const finishBySource = new Map<Sound | Utterance, () => void>();
+
+  async function playSource(source: Sound | Utterance, signal: AbortSignal): Promise<void> {
+    if (audio.isFailing) {
+      throw new Error('fake audio has isFailing set to true');
+    }
+    if (signal.aborted) {
+      return;
+    }
+    await new Promise<void>((resolve) => {
+      finishBySource.set(source, resolve);
+      signal.addEventListener('abort', () => resolve());
+    });
+    finishBySource.delete(source);
+  }
+
+  const audio: FakeAudio = {
+    isFailing: false,
+    listActiveSources: () => [...finishBySource.keys()],
+    finishPlayback: () => finishBySource.forEach((finish) => finish()),
+    playSound: playSource,
+    speakText: playSource,
+  };
+  return audio;
+}

@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Confetti } from './Confetti';
+import { StepLayout } from './StepLayout';
+import { useTheme } from '../../context/ThemeContext';
+import { SPACE } from '../../theme';
+import type { OwlMood } from '../../utils/owl/moods';
+import { AppText } from '../AppText';
+import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
+import { RichText } from '../RichText';
+
+const OWL_WINDOW_HEIGHT_FRACTION = 0.25;
+
+interface EndLayoutProps {
+  /** A celebrating owl comes with confetti. */
+  mood: OwlMood;
+  title: string;
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of an end screen: the owl, a title and a message above result cards. */
+export function EndLayout({ mood, title, message, footer, children }: EndLayoutProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <LinearGradient
+      colors={[...colors.headerGradient, colors.background]}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {mood === 'celebrating' && <Confetti />}
+      <StepLayout footer={footer}>
+        <View style={styles.content}>
+          <View style={styles.summary}>
+            <AnimatedLearnerOwl
+              size={Math.round(height * OWL_WINDOW_HEIGHT_FRACTION)}
+              mood={mood}
+            />
+            <AppText role="heading" variant="display" isCentered>
+              {title}
+            </AppText>
+            <RichText text={message} variant="smallProse" tone="textSecondary" isCentered />
+          </View>
+          {children}
+        </View>
+      </StepLayout>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
+  summary: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.md },
+});

@@ -1,0 +1,73 @@
+import type { CoursePack, LessonSummary, TaskInput } from '@tawny/domain/content';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { HintButton } from './HintButton';
+import { PreviewNotice } from './PreviewNotice';
+import { ReadingStep } from './ReadingStep';
+import { StepHeader } from './StepHeader';
+import { TaskStep } from './TaskStep';
+import type { LessonController } from '../../hooks/useLessonSession';
+import { findAnswer } from '../../utils/lesson/lessonSession';
+import { StepMediaView } from '../Media/StepMediaView';
+
+interface LessonStepsProps {
+  controller: LessonController;
+  summary: LessonSummary;
+  pack: CoursePack;
+  onClose: () => void;
+}
+
+export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsProps): ReactNode {
+  const { session, step, stepIndex, isPreview, saveAnswer, showNextStep, showPreviousStep } =
+    controller;
+  // Keeps unchecked input while the learner looks back at earlier steps.
+  const [draft, setDraft] = useState<{ stepId: string; input: TaskInput }>();
+  const answer = findAnswer(session, step.id);
+  const progressLabel = `Step ${stepIndex + 1} of ${session.stepCount}`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(progressLabel);
+  }, [progressLabel]);
+
+  return (
+    <>
+      <StepHeader
+        closeLabel="Close lesson"
+        onClose={onClose}
+        fraction={(stepIndex + (answer ? 1 : 0)) / session.stepCount}
+        progressLabel={progressLabel}
+        action={step.task && <HintButton hint={step.task.hint} />}
+      />
+      {isPreview && <PreviewNotice />}
+      {step.task ? (
+        <TaskStep
+          key={step.id}
+          task={step.task}
+          body={step.body}
+          media={<StepMediaView pack={pack} mediaRef={step.mediaRef} />}
+          icons={pack.icons}
+          seed={session.seed + stepIndex}
+          initialAnswer={answer}
+          initialInput={draft?.stepId === step.id ? draft.input : undefined}
+          onInputChange={(input) => setDraft({ stepId: step.id, input })}
+          onCheck={saveAnswer}
+          onContinue={showNextStep}
+          onBack={showPreviousStep}
+        />
+      ) : (
+        <ReadingStep
+          key={step.id}
+          step={step}
+          pack={pack}
+          tint={summary.subject.tint}
+          overline={stepIndex === 0 ? summary.title : undefined}
+          isCompleted={session.completedStepIds.includes(step.id)}
+          onContinue={showNextStep}
+          onBack={showPreviousStep}
+        />
+      )}
+    </>
+  );
+}

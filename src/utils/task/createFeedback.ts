@@ -1,0 +1,72 @@
+import type { EstimateTask, Task } from '@tawny/domain/content';
+import { gradeAnswer, gradeItems, isWithinTolerance, parseNumber } from '@tawny/domain/grading';
+import type { ArrangementTask } from '@tawny/domain/grading';
+
+import { formatQuantity } from './formatQuantity';
+import { readText } from './taskInput';
+import type { CheckedAnswer } from '../lesson/lessonSession';
+
+const CORRECT_HEADLINE = 'That’s right!';
+const INCORRECT_HEADLINE = 'Not quite.';
+
+/** What is said about one answer, beside the task's explanation. */
+export interface Feedback {
+  headline: string;
+  misconception?: string;
+  solution?: { label: string; lines: string[] };
+}
+
+function createEstimateFeedback(
+  task: EstimateTask,
+  { input, status }: CheckedAnswer,
+  locale: string,
+): Feedback {
+  const parsed = parseNumber(readText(input), locale, task.unit);
+  if ('reason' in parsed) {
+    throw new RangeError(`checked input "${readText(input)}" is invalid: ${parsed.reason}`);
+  }
+  if (isWithinTolerance(parsed.value, task.answer, 0)) {
+    return { headline: CORRECT_HEADLINE };
+  }
+  const direction = parsed.value > task.answer ? 'high' : 'low';
+  return {
+    headline:
+      status === 'correct' ? 'Close enough!' : `${INCORRECT_HEADLINE} That’s too ${direction}.`,
+    solution: { label: 'Answer', lines: [formatQuantity(task.answer, task.unit, locale)] },
+  };
+}
+
+function createArrangementFeedback(task: ArrangementTask, { input }: CheckedAnswer): Feedback {
+  const isCorrectByItem = gradeItems(task, input);
+  const incorrectCount = Object.values(isCorrectByItem).filter((isCorrect) => !isCorrect).length;
+  const headline = incorrectCount === 2 ? 'Nearly. Two are swapped.' : INCORRECT_HEADLINE;
+  if (task.type === 'match') {
+    const lines = task.answer
+      .filter(([term]) => !isCorrectByItem[term])
+      .map(([term, option]) => `${term} → ${option}`);
+    return { headline, solution: { label: 'These belong together', lines } };
+  }
+  const lines = task.answer.map((option, index) => `${index + 1}. ${option}`);
+  return { headline, solution: { label: 'Correct order', lines } };
+}
+
+export function createFeedback(task: Task, answer: CheckedAnswer, locale: string): Feedback {
+  if (task.type === 'estimate') {
+    return createEstimateFeedback(task, answer, locale);
+  }
+  const grade = gradeAnswer(task, answer.input, locale);
+  if (grade.status === 'correct') {
+    const solution = grade.correctSpelling
+      ? { label: 'It’s spelled', lines: [grade.correctSpelling] }
+      : undefined;
+    return { headline: CORRECT_HEADLINE, solution };
+  }
+  if (task.type !== 'tap' && task.type !== 'gap') {
+    return createArrangementFeedback(task, answer);
+  }
+  return {
+    headline: INCORRECT_HEADLINE,
+    misconception: task.type === 'tap' ? task.optionFeedback[readText(answer.input)] : undefined,
+    solution: { label: 'Answer', lines: [task.answer] },
+  };
+}
