@@ -1,5 +1,5 @@
-import { defineFigureKind } from '../../toolkit';
 import { mapSchema } from './mapSource';
+import { defineFigureKind } from '../../toolkit';
 
 export const mapKind = defineFigureKind(mapSchema, async (source) => {
   const { renderMap } = await import('./renderMap');

@@ -11,9 +11,9 @@ import {
   type SvgElement,
 } from '@tawny/domain/figures';
 
-import { measureLines, wrapText } from '../../toolkit';
 import { type Box, drawBox, type Size } from './geometry';
 import type { Label } from './sourceSyntax';
+import { measureLines, wrapText } from '../../toolkit';
 
 const ICON_SIZES = { top: 28, left: 22 };
 const ICON_GAPS = { top: 3, left: 6 };

@@ -9,9 +9,9 @@ import {
   type TextStyle,
 } from '@tawny/domain/figures';
 
+import type { Atom, Bond, Structure } from './parseSmiles';
 import { type Box, drawPolyline, getBounds, sumValues } from '../../diagrams/shared';
 import { measureText } from '../../toolkit';
-import type { Atom, Bond, Structure } from './parseSmiles';
 
 const ELEMENT_COLORS: Record<string, string> = {
   O: 'red',

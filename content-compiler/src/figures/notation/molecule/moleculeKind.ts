@@ -1,6 +1,8 @@
 import type { SvgElement } from '@tawny/domain/figures';
 import { z } from 'zod';
 
+import { drawStructure, type StructureScale } from './drawStructure';
+import type { Structure } from './parseSmiles';
 import {
   allowShorthand,
   CENTER_X,
@@ -16,8 +18,6 @@ import {
   translateElements,
 } from '../../diagrams/shared';
 import { defineFigureKind, FigureError, type FigureLayout } from '../../toolkit';
-import { drawStructure, type StructureScale } from './drawStructure';
-import type { Structure } from './parseSmiles';
 
 const COLUMN_GAP = 12;
 const ROW_GAP = 20;

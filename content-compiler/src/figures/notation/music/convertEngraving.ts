@@ -8,9 +8,9 @@ import {
   type SvgElement,
 } from '@tawny/domain/figures';
 
-import { type Label, MARGIN } from '../../diagrams/shared';
 import type { AnchoredLabel } from './drawLabelRows';
 import type { Engraving } from './engraveTunes';
+import { type Label, MARGIN } from '../../diagrams/shared';
 
 const LABELLED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
 const MIDDLE_LINE_INDEX = 2;

@@ -1,6 +1,7 @@
 import { getShade } from '@tawny/domain/figures';
 import { z } from 'zod';
 
+import { drawLabelRows } from './drawLabelRows';
 import {
   allowShorthand,
   type Box,
@@ -15,7 +16,6 @@ import {
   translateElements,
 } from '../../diagrams/shared';
 import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../../toolkit';
-import { drawLabelRows } from './drawLabelRows';
 
 /** The letter of each semitone of an octave; a space is a black key. */
 const OCTAVE_LETTERS = 'C D EF G A B';

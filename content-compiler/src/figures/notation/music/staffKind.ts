@@ -1,10 +1,10 @@
 import type { SvgElement } from '@tawny/domain/figures';
 
-import { allowShorthand, MARGIN, parseLabel, translateElements } from '../../diagrams/shared';
-import { defineFigureKind, FigureError, type FigureLayout } from '../../toolkit';
 import { convertEngraving } from './convertEngraving';
 import { drawLabelRows } from './drawLabelRows';
 import { createAbcTunes, staffSchema, type StaffSource } from './staffSource';
+import { allowShorthand, MARGIN, parseLabel, translateElements } from '../../diagrams/shared';
+import { defineFigureKind, FigureError, type FigureLayout } from '../../toolkit';
 
 const SYSTEM_GAP = 6;
 

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+
+import { describe, expect, it } from 'vitest';
+import { parse } from 'yaml';
+
+import { compileFigure } from './compileFigure';
+import { figureSourceSchema } from './figureSourceSchema';
+
+const PAGES = ['diagrams.md'];
+const LIBRARY_LOAD_TIMEOUT_MS = 30_000;
+
+function readExamples(page) {
+  const markdown = readFileSync(new URL(`../../../docs/${page}`, import.meta.url), 'utf8');
+  return [...markdown.matchAll(/```yaml\n([^]*?)```/g)].map(([, source]) =>
+    parse(source, { schema: 'failsafe' }),
+  );
+}
+
+describe.each(PAGES)('docs/%s', { timeout: LIBRARY_LOAD_TIMEOUT_MS }, (page) => {
+  it.each(readExamples(page))('compiles the example $alt', async (example) => {
+    const figure = await compileFigure(figureSourceSchema.parse(example));
+
+    expect(figure.height).toBeGreaterThan(0);
+  });
+});
