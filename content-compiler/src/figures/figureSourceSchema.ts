@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
+import { CHART_KINDS } from './charts';
 import { DIAGRAM_KINDS } from './diagrams';
+import { drawingKind } from './drawing/drawingKind';
 import { NOTATION_KINDS } from './notation';
 import { type FigureKind, type RenderFigure, textSchema } from './toolkit';
 
-const FIGURE_KINDS: Record<string, FigureKind> = { ...DIAGRAM_KINDS, ...NOTATION_KINDS };
+const FIGURE_KINDS: Record<string, FigureKind> = {
+  drawing: drawingKind,
+  ...CHART_KINDS,
+  ...DIAGRAM_KINDS,
+  ...NOTATION_KINDS,
+};
 
 export interface FigureSource {
   /** The kind key, such as "plot". */

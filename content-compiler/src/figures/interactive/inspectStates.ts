@@ -86,13 +86,12 @@ export function inspectStates(
   const problems: string[] = [];
   const reportedKeys = new Set<string>();
   for (const state of listLintStates(model.sliders)) {
-    const suffix = model.sliders.length > 0 ? ` (at ${describeState(state)})` : '';
     const newProblems = catchExpressionError(() => lintState(state)).filter(
       (problem) => !reportedKeys.has(getProblemKey(problem)),
     );
     for (const problem of newProblems) {
       reportedKeys.add(getProblemKey(problem));
-      problems.push(problem + suffix);
+      problems.push(problem + describeState(state));
     }
   }
   return { problems, externalIds: [...externalIds], characterWidths };

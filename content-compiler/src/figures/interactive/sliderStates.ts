@@ -37,10 +37,10 @@ function sweepSliders(sliders: FigureSlider[], list: ListValues): SliderValues[]
   ];
 }
 
+/** Returns a suffix for messages, such as " (at a = 1, b = 2)"; empty without sliders. */
 export function describeState(state: SliderValues): string {
-  return Object.entries(state)
-    .map(([name, value]) => `${name} = ${value}`)
-    .join(', ');
+  const assignments = Object.entries(state).map(([name, value]) => `${name} = ${value}`);
+  return assignments.length > 0 ? ` (at ${assignments.join(', ')})` : '';
 }
 
 function removeDuplicates(states: SliderValues[]): SliderValues[] {

@@ -9,7 +9,7 @@ const MAX_NESTING_DEPTH = 32;
 export function parseSvg(markup: string): SvgElement[] {
   const root = createElement('g');
   const openElements = [root];
-  const parser = new SaxesParser({ fragment: true, position: false });
+  const parser = new SaxesParser({ fragment: true, position: false, xmlns: false });
   const appendText = (text: string): unknown => openElements.at(-1)?.children.push(text);
 
   parser.on('opentag', ({ name, attributes }) => {

@@ -14,7 +14,7 @@ interface Sample {
 const INTERVAL_COUNT = 23;
 const MAX_BISECTION_DEPTH = 5;
 const FLATNESS_TOLERANCE_PX = 0.15;
-const MAX_COORDINATE = 3000;
+const MAX_COORDINATE = 600;
 
 function isFlat(start?: Point, middle?: Point, end?: Point): boolean {
   if (!start || !middle || !end) {
@@ -52,11 +52,12 @@ function collectSamples(
 
 /**
  * Returns the continuous segments of a `<curve>`. It breaks where it is not finite, and where `y`
- * reverses with a step larger than `max-jump`, as it does at a pole.
+ * jumps between its limits `min-y` and `max-y`, as it does at a pole.
  */
 export function sampleCurve(attributes: Attributes, outerScope: Scope): Point[][] {
   const { x = '', y = '', from = '0', to = '1', as: parameterName = 't' } = attributes;
-  const maxJump = readNumber(attributes, 'max-jump', MAX_COORDINATE);
+  const minY = readNumber(attributes, 'min-y', -MAX_COORDINATE);
+  const maxY = readNumber(attributes, 'max-y', MAX_COORDINATE);
   const scope = { ...outerScope };
 
   function getSample(parameter: number): Sample {
@@ -69,24 +70,21 @@ export function sampleCurve(attributes: Attributes, outerScope: Scope): Point[][
       return { parameter };
     }
     point.x = clampValue(point.x, -MAX_COORDINATE, MAX_COORDINATE);
-    point.y = clampValue(point.y, -MAX_COORDINATE, MAX_COORDINATE);
+    point.y = clampValue(point.y, minY, maxY);
     return { parameter, point };
   }
 
   const samples = collectSamples(evaluateNumber(from, scope), evaluateNumber(to, scope), getSample);
   const segments: Point[][] = [[]];
-  let previousStep = 0;
   for (const { point } of samples) {
     const previous = segments.at(-1)?.at(-1);
-    const step = point && previous ? point.y - previous.y : 0;
-    const isPole = Math.abs(step) > maxJump && step * previousStep < 0;
+    const isPole = point && previous && Math.abs(point.y - previous.y) === maxY - minY;
     if (!point || isPole) {
       segments.push([]);
     }
     if (point) {
       segments.at(-1)?.push(point);
     }
-    previousStep = isPole ? 0 : step || previousStep;
   }
   const drawableSegments = segments.filter((segment) => segment.length > 1);
   if (drawableSegments.length === 0) {
@@ -96,7 +94,7 @@ export function sampleCurve(attributes: Attributes, outerScope: Scope): Point[][
 }
 
 export const curveShorthand: Shorthand = {
-  attributeNames: ['x', 'y', 'y2', 'from', 'to', 'as', 'max-jump'],
+  attributeNames: ['x', 'y', 'y2', 'from', 'to', 'as', 'min-y', 'max-y'],
   expand({ attributes }, { scope }) {
     const segments = sampleCurve(attributes, scope);
     if (attributes.y2 === undefined) {

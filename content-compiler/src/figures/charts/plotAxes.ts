@@ -1,0 +1,80 @@
+import { evaluateExpression, evaluateNumber, type Scope } from '@tawny/domain/expressions';
+
+import { type Axis, createScale, resolveAxis } from './axis';
+import type { Plot, Series } from './plotSchema';
+import { FigureError } from '../toolkit';
+
+type AxisName = 'x' | 'y';
+
+const SAMPLE_COUNT = 61;
+const RANGE_TOLERANCE = 1.004;
+
+function sampleExpression(
+  expression: string,
+  series: Series,
+  scope: Scope,
+  xAxis?: Axis,
+): number[] {
+  const range = series.x || !xAxis ? { min: 0, max: 1 } : xAxis;
+  const from = series.from ? evaluateNumber(series.from, scope) : range.min;
+  const to = series.to ? evaluateNumber(series.to, scope) : range.max;
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+    const fraction = index / (SAMPLE_COUNT - 1);
+    const parameter =
+      xAxis?.log && !series.x ? from * (to / from) ** fraction : from + (to - from) * fraction;
+    return Number(evaluateExpression(expression, { ...scope, [series.x ? 't' : 'x']: parameter }));
+  });
+}
+
+function listValues(plot: Plot, name: AxisName, scope: Scope, xAxis?: Axis): number[] {
+  const positions = [
+    ...plot.points,
+    ...plot.guides,
+    ...plot.series.flatMap((series) => series.points ?? []),
+  ];
+  return [
+    ...positions.flatMap(({ [name]: expression }) =>
+      expression ? Number(evaluateExpression(expression, scope)) : [],
+    ),
+    ...plot.series.flatMap((series) =>
+      series[name] ? sampleExpression(series[name], series, scope, xAxis) : [],
+    ),
+  ];
+}
+
+/** A slider may move a point out of range, but a point that is never in range is a mistake. */
+function lintRange(plot: Plot, name: AxisName, axis: Axis, scopes: Scope[]): string[] {
+  const { toPixel: normaliseValue } = createScale(axis, -1, 1);
+  return [...plot.points, ...plot.guides]
+    .flatMap((position) => position[name] ?? [])
+    .filter((expression) =>
+      scopes.every(
+        (scope) =>
+          Math.abs(normaliseValue(Number(evaluateExpression(expression, scope)))) > RANGE_TOLERANCE,
+      ),
+    )
+    .map(
+      (expression) => `${name} "${expression}" is outside the axis from ${axis.min} to ${axis.max}`,
+    );
+}
+
+/** A limit that the author omits covers the data in every one of `scopes`. */
+export function resolvePlotAxes(plot: Plot, scopes: Scope[]): Record<AxisName, Axis> {
+  function resolvePlotAxis(name: AxisName, xAxis?: Axis): Axis {
+    const source = plot[name];
+    const hasLimits = source.min !== undefined && source.max !== undefined;
+    return resolveAxis(
+      name,
+      source,
+      hasLimits ? [] : scopes.flatMap((scope) => listValues(plot, name, scope, xAxis)),
+    );
+  }
+
+  const x = resolvePlotAxis('x');
+  const y = resolvePlotAxis('y', x);
+  const problems = [...lintRange(plot, 'x', x, scopes), ...lintRange(plot, 'y', y, scopes)];
+  if (problems.length > 0) {
+    throw new FigureError(problems);
+  }
+  return { x, y };
+}
