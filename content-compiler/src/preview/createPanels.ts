@@ -1,11 +1,20 @@
 import type { Formula } from '@tawny/domain/content';
-import { type Figure, FIGURE_WIDTH } from '@tawny/domain/figures';
+import {
+  createFigureRenderer,
+  type Figure,
+  FIGURE_WIDTH,
+  type FigureSlider,
+  formatSliderValue,
+  type InteractiveFigure,
+} from '@tawny/domain/figures';
 
 import type { Panel } from './renderSheet';
+import { wrapText } from '../figures/toolkit';
 import type { GlyphTable } from '../formulas/simplifyElement';
 import type { CompiledLesson } from '../lessons/compileLesson';
 
 const FORMULA_FONT_SIZE = 20;
+const OTHER_POSITION_RATIO = 0.8;
 
 function createFormulaPanel(formula: Formula, glyphs: GlyphTable, label: string): Panel {
   const { body, viewBox, widthEm, heightEm, glyphIds } = formula;
@@ -18,8 +27,42 @@ function createFormulaPanel(formula: Formula, glyphs: GlyphTable, label: string)
   };
 }
 
+/** Returns a value most of the way from the initial one to the farther end of the range. */
+function chooseOtherValue({ min, max, initialValue }: FigureSlider): number {
+  const fartherEnd = max - initialValue >= initialValue - min ? max : min;
+  return initialValue + OTHER_POSITION_RATIO * (fartherEnd - initialValue);
+}
+
+function createFramePanel(
+  figure: InteractiveFigure,
+  label: string,
+  chooseValue: (slider: FigureSlider) => number,
+): Panel {
+  const values = Object.fromEntries(
+    figure.sliders.map((slider) => [slider.name, chooseValue(slider)]),
+  );
+  const { overlaySvg, readouts } = createFigureRenderer(figure)(values);
+  const settings = [
+    ...figure.sliders.map(
+      (slider) => `${slider.label} = ${formatSliderValue(slider, chooseValue(slider))}`,
+    ),
+    ...readouts.map((readout) => `${readout.label}: ${readout.text}`),
+  ];
+  return {
+    labels: [label, ...wrapText(settings.join(' · '), 2 * FIGURE_WIDTH)],
+    height: figure.height,
+    markup: figure.svg + overlaySvg,
+  };
+}
+
 function createFigurePanels(figure: Figure, label: string): Panel[] {
-  return [{ labels: [label], height: figure.height, markup: figure.svg }];
+  if (figure.kind === 'static') {
+    return [{ labels: [label], height: figure.height, markup: figure.svg }];
+  }
+  return [
+    createFramePanel(figure, label, ({ initialValue }) => initialValue),
+    createFramePanel(figure, label, chooseOtherValue),
+  ];
 }
 
 /** Returns panels for the lesson's figures and formulas. A reused one appears once. */

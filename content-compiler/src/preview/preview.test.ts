@@ -1,0 +1,38 @@
+import { buildInteractiveFigure } from '@tawny/domain/testing';
+import { describe, expect, it } from 'vitest';
+
+import { createPanels } from './createPanels';
+import { renderSheet } from './renderSheet';
+import { compileExtraStep } from '../testing/contentFixture';
+
+const PNG_WIDTH_OFFSET = 16;
+const PNG_HEIGHT_OFFSET = 20;
+
+describe('createPanels', () => {
+  it('shows a reused figure once, labelled by lesson and step', async () => {
+    const { lesson } = await compileExtraStep('{ text: Again., figure: ball }');
+
+    expect(createPanels(lesson)).toMatchObject([{ labels: ['lesson-1 / ball'] }]);
+  });
+
+  it('shows an interactive figure at two slider positions', () => {
+    const steps = [{ id: 'circle', media: { figure: buildInteractiveFigure() } }];
+
+    const panels = createPanels({ id: 'lesson', steps, glyphs: {} });
+
+    expect(new Set(panels.map(({ markup }) => markup)).size).toBe(2);
+  });
+});
+
+describe('renderSheet', () => {
+  it('lays out many panels on a roughly square sheet', () => {
+    const panels = Array(24).fill({ labels: ['label'], markup: '', height: 200 });
+
+    const png = renderSheet(panels);
+
+    expect(png.readUInt32BE(PNG_WIDTH_OFFSET) / png.readUInt32BE(PNG_HEIGHT_OFFSET)).toBeCloseTo(
+      1,
+      0,
+    );
+  });
+});
