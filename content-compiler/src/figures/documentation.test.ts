@@ -6,7 +6,7 @@ import { parse } from 'yaml';
 import { compileFigure } from './compileFigure';
 import { figureSourceSchema } from './figureSourceSchema';
 
-const PAGES = ['diagrams.md'];
+const PAGES = ['figures.md', 'diagrams.md'];
 const LIBRARY_LOAD_TIMEOUT_MS = 30_000;
 
 function readExamples(page) {
