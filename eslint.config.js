@@ -53,6 +53,8 @@ module.exports = defineConfig([
         },
       ],
       'no-nested-ternary': 'error',
+      // Playwright reads a fixture's dependencies from its destructured first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
