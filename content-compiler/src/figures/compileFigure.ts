@@ -55,6 +55,9 @@ export async function compileFigure({ alt, caption, render }: FigureSource): Pro
   if (model.sliders.length === 0 && model.readouts.length > 0) {
     problems.push('expected at least one slider in a figure with readouts');
   }
+  if (model.sliders.length > 0 && dynamicTemplate.length + model.readouts.length === 0) {
+    problems.push('expected an element or a readout that depends on a slider');
+  }
   if (problems.length > 0) {
     throw new FigureError(problems);
   }

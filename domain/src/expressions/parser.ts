@@ -13,6 +13,11 @@ function calculateSine(degrees: number): number {
   return degrees % 180 === 0 ? 0 : Math.sin(degrees * RADIANS_PER_DEGREE);
 }
 
+/** Returns a value from 0 to 1 that looks random and is the same for the same `seed`. */
+function calculateNoise(seed: number): number {
+  return Math.abs(Math.sin(seed + 1) * 1e4) % 1;
+}
+
 /** Functions that return text call this, because "NaN" in a string would pass later checks. */
 function requireFinite(value: number): number {
   if (!Number.isFinite(value)) {
@@ -66,6 +71,7 @@ parser.functions = {
   atan2: Math.atan2,
   clamp: clampValue,
   lerp: (start: number, end: number, fraction: number) => start + (end - start) * fraction,
+  noise: calculateNoise,
   fixed: (value: number, decimalCount: number) => formatFixed(requireFinite(value), decimalCount),
   sci: (value: number) => formatScientific(requireFinite(value)),
   rgb: formatRgb,

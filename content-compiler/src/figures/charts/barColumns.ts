@@ -51,7 +51,8 @@ export function layOutColumns(chart: BarChart, categories: Category[]): FigureLa
     .map((lines, index) => ({ value: index + 0.5, label: lines.join('\n') }))
     .filter((_, index) => index % labelStride === 0);
   const { min, max } = getValueExtent(categories);
-  const headroom = (max - min) * HEADROOM_RATIO;
+  const valueWidth = measureBarTexts(categories.flatMap(({ bars }) => bars));
+  const headroom = valueWidth > 0 ? (max - min) * HEADROOM_RATIO : 0;
   const { xScale, yScale, height, elements } = createFrame(
     { min: 0, max: categories.length, ticks, title: chart.xTitle },
     {
@@ -66,9 +67,7 @@ export function layOutColumns(chart: BarChart, categories: Category[]): FigureLa
   const bandWidth = xScale.toPixel(1) - xScale.toPixel(0);
   const barCount = categories[0]?.bars.length ?? 1;
   const barWidth = Math.min(MAX_BAR_WIDTH, (bandWidth * BAND_FILL_RATIO) / barCount);
-  const hasValues =
-    measureBarTexts(categories.flatMap(({ bars }) => bars)) + 1 <=
-    (barCount > 1 ? barWidth : bandWidth);
+  const hasValues = valueWidth + 1 <= (barCount > 1 ? barWidth : bandWidth);
 
   const marks = categories.flatMap(({ bars }, categoryIndex) =>
     bars.flatMap(({ segments, end, text }, barIndex) => {

@@ -7,6 +7,8 @@ import { FigureError } from '../toolkit';
 type AxisName = 'x' | 'y';
 
 const SAMPLE_COUNT = 61;
+const DEFAULT_X_RANGE = { min: 0, max: 10 };
+const DEFAULT_T_RANGE = { min: 0, max: 1 };
 const RANGE_TOLERANCE = 1.004;
 
 function sampleExpression(
@@ -15,7 +17,7 @@ function sampleExpression(
   scope: Scope,
   xAxis?: Axis,
 ): number[] {
-  const range = series.x || !xAxis ? { min: 0, max: 1 } : xAxis;
+  const range = series.x ? DEFAULT_T_RANGE : (xAxis ?? DEFAULT_X_RANGE);
   const from = series.from ? evaluateNumber(series.from, scope) : range.min;
   const to = series.to ? evaluateNumber(series.to, scope) : range.max;
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
@@ -37,7 +39,7 @@ function listValues(plot: Plot, name: AxisName, scope: Scope, xAxis?: Axis): num
       expression ? Number(evaluateExpression(expression, scope)) : [],
     ),
     ...plot.series.flatMap((series) =>
-      series[name] ? sampleExpression(series[name], series, scope, xAxis) : [],
+      series.points ? [] : sampleExpression(series[name] ?? 'x', series, scope, xAxis),
     ),
   ];
 }

@@ -10,6 +10,7 @@ import {
 } from './annotationMarks';
 import { createFrame, type Frame } from './frame';
 import { appendLegend } from './legend';
+import { lintPlotExpressions } from './lintPlotExpressions';
 import { resolvePlotAxes } from './plotAxes';
 import {
   createLegendEntries,
@@ -63,6 +64,10 @@ function convertErrors<Result>(layOut: () => Result, suffix = ''): Result {
 
 function layOutPlot(plot: Plot): FigureLayout {
   const model = createModel(plot);
+  const problems = lintPlotExpressions(plot, createScope(model, {}));
+  if (problems.length > 0) {
+    throw new FigureError(problems);
+  }
   const axes = resolvePlotAxes(
     plot,
     listExtremeStates(model.sliders).map((state) => createScope(model, state)),

@@ -45,15 +45,19 @@ function convertToXml(source: string): string {
   });
 }
 
+function replaceBraces(expression: string): string {
+  return expression.replaceAll('{', '(').replaceAll('}', ')');
+}
+
 function normaliseAttribute(elementName: string, name: string, value: string): [string, string] {
   if (name === 'font-weight') {
     return ['bold', String(value === 'bold' || Number(value) >= 500)];
   }
-  if (name === 'if' && !value.includes('{')) {
-    return [name, `{${value}}`];
+  if (name === 'if') {
+    return [name, `{${replaceBraces(value)}}`];
   }
   if (elementName === 'curve' && CURVE_EXPRESSION_NAMES.includes(name)) {
-    return [name, value.replaceAll('{', '(').replaceAll('}', ')')];
+    return [name, replaceBraces(value)];
   }
   return [ATTRIBUTE_ALIASES[name] ?? name, value];
 }

@@ -1,4 +1,4 @@
-import { ExpressionError, interpolateText } from '@tawny/domain/expressions';
+import { interpolateText } from '@tawny/domain/expressions';
 import {
   createScope,
   expandTemplate,
@@ -12,6 +12,7 @@ import {
 } from '@tawny/domain/figures';
 
 import { describeState, listKeyStates, listLintStates } from './sliderStates';
+import { catchExpressionError } from '../lint/catchExpressionError';
 import { lintMarkup } from '../lint/lintMarkup';
 import { lintCollisions, lintTextBox } from '../lint/lintText';
 import { listTextBoxes, type TextBox } from '../lint/textBoxes';
@@ -28,17 +29,6 @@ interface Inspection {
   /** The ids that the template refers to but does not define. */
   externalIds: string[];
   characterWidths: InteractiveFigure['characterWidths'];
-}
-
-function catchExpressionError(lint: () => string[]): string[] {
-  try {
-    return lint();
-  } catch (error) {
-    if (error instanceof ExpressionError) {
-      return [error.message];
-    }
-    throw error;
-  }
 }
 
 /** Identifies a problem across states, in which only its numbers differ. */

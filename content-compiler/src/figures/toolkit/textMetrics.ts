@@ -1,10 +1,12 @@
+import { readFileSync } from 'node:fs';
+
 import {
   breakLines,
   DEFAULT_FONT_SIZE,
   type FontName,
   type TextStyle,
 } from '@tawny/domain/figures';
-import { type Font, openSync } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 import { FONT_FILES } from './fonts';
 
@@ -17,7 +19,7 @@ const fonts: Partial<Record<FontName, Font>> = {};
 const widthCache = new Map<string, number>();
 
 function openFont(fontName: FontName): Font {
-  const font = openSync(FONT_FILES[fontName]);
+  const font = createFont(readFileSync(FONT_FILES[fontName]));
   if ('fonts' in font) {
     throw new TypeError(`expected one font in ${FONT_FILES[fontName]}, received a collection`);
   }

@@ -28,6 +28,8 @@ export interface Expansion {
 interface ExpansionContext extends ShorthandContext {
   inheritedStyle: Attributes;
   isDefinition: boolean;
+  /** True inside an element with an id, which a `<use>` may draw again. */
+  isReusable: boolean;
   /** The product of the counts of the enclosing `<repeat>` elements. */
   repeatCount: number;
   problems: string[];
@@ -64,7 +66,8 @@ function expandShorthand(
   element: SvgElement,
   context: ExpansionContext,
 ): SvgElement[] {
-  const groupAttributes: Attributes = {};
+  // Text and arrowheads must not inherit the default outline of a <use>.
+  const groupAttributes: Attributes = context.isReusable ? { stroke: 'none' } : {};
   for (const [name, value] of Object.entries(element.attributes)) {
     if (GROUP_ATTRIBUTE_NAMES.includes(name)) {
       groupAttributes[name] = value;
@@ -104,6 +107,9 @@ function expandElement(template: SvgElement, parentContext: ExpansionContext): S
   }
 
   if (SHAPE_NAMES.has(name)) {
+    if (children.some((child) => isElement(child) || child.trim())) {
+      throw new TemplateError('expected no content; use <text> or <box> for text');
+    }
     const inheritsFromUse = isDefinition && Object.keys(style).length === 0;
     return [
       inheritsFromUse ? createElement(name, attributes) : createShape(name, attributes, style),
@@ -114,6 +120,7 @@ function expandElement(template: SvgElement, parentContext: ExpansionContext): S
     ...parentContext,
     inheritedStyle: style,
     isDefinition: isDefinition || name === 'defs',
+    isReusable: parentContext.isReusable || 'id' in attributes,
   };
   const shorthand = SHORTHANDS.get(name);
   if (shorthand) {
@@ -151,6 +158,7 @@ export function expandTemplate(
     measureText,
     inheritedStyle: {},
     isDefinition: false,
+    isReusable: false,
     repeatCount: 1,
     problems,
   };
