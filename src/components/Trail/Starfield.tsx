@@ -10,18 +10,22 @@ import { RADIUS, TRAIL_COLORS } from '../../theme';
 const STAR_COUNT = 64;
 const STAR_SEED = 7;
 const STAR_SIZES = [1, 1, 1.5, 1.5, 2, 3];
-const STAR_OPACITIES = [0.2, 0.3, 0.45, 0.7];
+/** Stars dim towards the centre line, where a bright one would read as punctuation in a title. */
+const CENTER_OPACITY = 0.14;
+const EDGE_OPACITY = 0.95;
 
 function createStarStyles(): ViewStyle[] {
   const random = createRandom(STAR_SEED);
   return Array.from({ length: STAR_COUNT }, () => {
     const size = pickItem(STAR_SIZES, random);
+    const leftPercentage = random.drawInteger(1, 98);
+    const edgeWeight = Math.abs(leftPercentage / 50 - 1) ** 3;
     return {
-      left: `${random.drawInteger(1, 98)}%`,
+      left: `${leftPercentage}%`,
       top: `${random.drawInteger(1, 98)}%`,
       width: size,
       height: size,
-      opacity: pickItem(STAR_OPACITIES, random),
+      opacity: CENTER_OPACITY + (EDGE_OPACITY - CENTER_OPACITY) * edgeWeight,
     };
   });
 }

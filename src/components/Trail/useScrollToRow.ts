@@ -7,7 +7,7 @@ import type { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** The part of the window's height that stays visible above the target row. */
-const LEADING_SPACE_RATIO = 0.35;
+const LEADING_SPACE_RATIO = 0.42;
 
 interface RowScroller {
   scrollRef: RefObject<ScrollView | null>;

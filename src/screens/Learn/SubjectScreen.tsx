@@ -28,7 +28,7 @@ export function SubjectScreen({ route }: ScreenProps<'Subject'>): ReactNode {
         subtitle={`${formatCount(courses.length, 'course')} · ${formatLessonProgress(progress)}`}
       />
       <ScreenScroll>
-        <Grid minColumnWidth={290}>
+        <Grid minColumnWidth={290} maxColumnCount={2}>
           {courses.map((course) => (
             <CourseCard key={course.id} course={course} />
           ))}
