@@ -1,4 +1,6 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** The calendar date of `date` in the device's time zone, as yyyy-MM-dd. */
 export function formatLocalDate(date: Date): string {
