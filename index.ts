@@ -1,4 +1,9 @@
 import { registerApp } from './registerApp';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
 
-registerApp(createDeviceServices());
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_BASE_URL;
+if (!apiBaseUrl) {
+  throw new Error('EXPO_PUBLIC_API_BASE_URL was not set when the app was bundled');
+}
+
+registerApp(createDeviceServices(apiBaseUrl));

@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 
+import { getDevApiBaseUrl } from './apiBaseUrl';
 import { registerApp } from '../registerApp';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 
 registerApp({
-  ...createDeviceServices(),
+  ...createDeviceServices(getDevApiBaseUrl()),
   ...(Platform.OS === 'web' && createBrowserServices()),
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { ApiContext } from './ApiContext';
 import { ContentContext } from './ContentContext';
 import type { StartupData } from './startup';
 import { StoresContext } from './StoresContext';
@@ -12,12 +13,14 @@ interface StateProvidersProps {
 }
 
 export function StateProviders({ startupData, children }: StateProvidersProps): ReactNode {
-  const { stores, content } = startupData;
+  const { stores, content, api } = startupData;
   const theme = useStore(stores.settings, (settings) => settings.theme);
   return (
     <StoresContext value={stores}>
       <ContentContext value={content}>
-        <ThemeContext value={theme}>{children}</ThemeContext>
+        <ApiContext value={api}>
+          <ThemeContext value={theme}>{children}</ThemeContext>
+        </ApiContext>
       </ContentContext>
     </StoresContext>
   );

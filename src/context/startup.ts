@@ -1,6 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 
+import { createApiClient, sendApiRequest } from '../services/api/apiClient';
+import type { ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/AppServices';
 import { loadContent } from '../services/content/loadContent';
 import type { Content } from '../services/content/loadContent';
@@ -15,6 +17,7 @@ export interface StartupData {
   stores: Stores;
   storageHealth: StorageHealth;
   content: Content;
+  api: ApiClient;
 }
 
 export async function loadStartupData(services: AppServices): Promise<StartupData> {
@@ -25,5 +28,6 @@ export async function loadStartupData(services: AppServices): Promise<StartupDat
     loadContent(bundledContent),
     loadAsync({ ...FONT_ASSETS, ...Ionicons.font }),
   ]);
-  return { stores, storageHealth, content };
+  const api = createApiClient((request) => sendApiRequest(services.apiTransport, request));
+  return { stores, storageHealth, content, api };
 }

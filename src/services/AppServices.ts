@@ -1,3 +1,8 @@
+export interface ApiTransport {
+  /** `path` is relative to the API's base URL. */
+  sendRequest(path: string, init: RequestInit): Promise<Response>;
+}
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -42,6 +47,7 @@ export interface Locale {
 
 /** Everything that depends on the device. An entry point creates these and passes them to `App`. */
 export interface AppServices {
+  apiTransport: ApiTransport;
   audio: AudioOutput;
   bundledContent: BundledContent;
   clock: Clock;

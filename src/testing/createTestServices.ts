@@ -5,6 +5,7 @@ import {
   buildLesson,
 } from '@tawny/domain/testing';
 
+import { createFakeApiTransport } from '../../dev/apiTransport.fake';
 import { createFakeAudio } from '../../dev/audio.fake';
 import { createFakeBundledContent } from '../../dev/bundledContent.fake';
 import { createFakeClock } from '../../dev/clock.fake';
@@ -41,6 +42,7 @@ function serializeStores(statesByName) {
 export function createTestServices({ packs = {}, stores = {}, ...overrides } = {}) {
   const settings = { isOnboarded: true, ...stores.settings };
   return {
+    apiTransport: createFakeApiTransport(),
     audio: createFakeAudio(),
     bundledContent: createFakeBundledContent({ ...DEFAULT_PACKS, ...packs }),
     clock: createFakeClock(NOW),

@@ -8,8 +8,11 @@ import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
 import { writeSoundFile } from './soundFile';
 
-export function createDeviceServices(): AppServices {
+export function createDeviceServices(apiBaseUrl: string): AppServices {
   return {
+    apiTransport: {
+      sendRequest: (path, init) => fetch(apiBaseUrl.replace(/\/$/, '') + path, init),
+    },
     audio: createAudioOutput(writeSoundFile),
     bundledContent: createBundledContent(async (asset) => (await resolveAssetFile(asset)).text()),
     clock: { getNow: () => new Date() },
