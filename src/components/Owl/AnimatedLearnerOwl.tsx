@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { OwlAnimation } from './OwlAnimation';
+import { OwlPicture } from './OwlPicture';
 import { useOwlAppearance } from '../../hooks/useOwlAppearance';
 import type { OwlMood } from '../../utils/owl/moods';
 
@@ -14,5 +16,14 @@ interface AnimatedLearnerOwlProps {
 export function AnimatedLearnerOwl({ size, mood }: AnimatedLearnerOwlProps): ReactNode {
   const appearance = useOwlAppearance();
   const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) {
+    setHasBeenFocused(true);
+  }
+
+  // An owl that mounts behind another screen builds no animation until it is visible.
+  if (!hasBeenFocused) {
+    return <OwlPicture appearance={appearance} size={size} mood={mood} />;
+  }
   return <OwlAnimation appearance={appearance} size={size} mood={mood} isPlaying={isFocused} />;
 }
