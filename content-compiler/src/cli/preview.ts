@@ -5,7 +5,7 @@ import { CONTENT_DIRECTORY, createBuildOptions } from './buildOptions';
 import { runCommand, UsageError } from './runCommand';
 import { loadCourses } from '../lessons/loadCourses';
 import { createPanels } from '../preview/createPanels';
-import { renderSheet } from '../preview/renderSheet';
+import { paginatePanels, renderSheet } from '../preview/renderSheet';
 import {
   createBuildContext,
   isFullySelected,
@@ -14,19 +14,28 @@ import {
 import { writeOutputFile } from '../sources/files';
 
 await runCommand(async () => {
-  const { positionals } = parseArgs({ allowPositionals: true });
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { pages: { type: 'boolean' } },
+  });
   if (positionals.length === 0) {
-    throw new UsageError('usage: npm run content:preview -- <course id or lesson file>...');
+    throw new UsageError(
+      'usage: npm run content:preview -- <course id or lesson file>... [--pages]',
+    );
   }
   const context = createBuildContext(createBuildOptions(positionals));
   for (const { id, directory, lessons } of await loadCourses(context)) {
     const panels = lessons.flatMap(createPanels);
-    if (panels.length > 0) {
-      const name = isFullySelected(context, directory) ? id : `${id}.${lessons[0]?.id}`;
-      const path = join(CONTENT_DIRECTORY, 'preview', `${name}.png`);
-      writeOutputFile(path, renderSheet(panels));
-      console.log(path);
-    }
+    const name = isFullySelected(context, directory) ? id : `${id}.${lessons[0]?.id}`;
+    const sheets = values.pages ? paginatePanels(panels) : [panels];
+    sheets
+      .filter((sheet) => sheet.length > 0)
+      .forEach((sheet, index) => {
+        const pageSuffix = values.pages ? `.${index + 1}` : '';
+        const path = join(CONTENT_DIRECTORY, 'preview', `${name}${pageSuffix}.png`);
+        writeOutputFile(path, renderSheet(sheet));
+        console.log(path);
+      });
   }
   return listSelectedDiagnostics(context);
 });

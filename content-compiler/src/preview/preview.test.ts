@@ -2,7 +2,7 @@ import { buildInteractiveFigure } from '@tawny/domain/testing';
 import { describe, expect, it } from 'vitest';
 
 import { createPanels } from './createPanels';
-import { renderSheet } from './renderSheet';
+import { paginatePanels, renderSheet } from './renderSheet';
 import { compileExtraStep } from '../testing/contentFixture';
 
 const PNG_WIDTH_OFFSET = 16;
@@ -21,6 +21,14 @@ describe('createPanels', () => {
     const panels = createPanels({ id: 'lesson', steps, glyphs: {} });
 
     expect(new Set(panels.map(({ markup }) => markup)).size).toBe(2);
+  });
+});
+
+describe('paginatePanels', () => {
+  it('starts a new page when the next panel does not fit', () => {
+    const panels = Array(5).fill({ labels: [], markup: '', height: 1000 });
+
+    expect(paginatePanels(panels).map((page) => page.length)).toEqual([2, 2, 1]);
   });
 });
 

@@ -27,9 +27,15 @@ const SHEET_COLOR = '#CBD5E1';
 /** A sheet smaller than this is magnified, by at most MAX_SCALE. */
 const TARGET_SIZE_PIXELS = 2000;
 const MAX_SCALE = 1.5;
+/** Fills two columns of a page of about 1,350 × 1,050 pixels. */
+const MAX_PAGE_CONTENT_HEIGHT = 2100;
 
 function measurePanel({ labels, height }: Panel): number {
   return labels.length * LABEL_HEIGHT + height + 3 * PADDING;
+}
+
+function sumHeights(panels: Panel[]): number {
+  return panels.reduce((sum, panel) => sum + measurePanel(panel), 0);
 }
 
 /** Ids are prefixed because the same markup appears once for each colour scheme. */
@@ -58,9 +64,22 @@ function drawPanel(panel: Panel, panelIndex: number): string {
   return [...labels, ...cards].join('');
 }
 
+export function paginatePanels(panels: Panel[]): Panel[][] {
+  const pages: Panel[][] = [];
+  for (const panel of panels) {
+    const page = pages.at(-1);
+    if (page && sumHeights([...page, panel]) <= MAX_PAGE_CONTENT_HEIGHT) {
+      page.push(panel);
+    } else {
+      pages.push([panel]);
+    }
+  }
+  return pages;
+}
+
 /** Renders `panels` in both colour schemes, in columns that make the PNG roughly square. */
 export function renderSheet(panels: Panel[]): Buffer {
-  const totalHeight = panels.reduce((sum, panel) => sum + measurePanel(panel), 0);
+  const totalHeight = sumHeights(panels);
   const columnCount = Math.max(1, Math.round(Math.sqrt(totalHeight / COLUMN_WIDTH)));
   const columnHeights = Array.from({ length: columnCount }, () => PADDING);
   let precedingHeight = 0;

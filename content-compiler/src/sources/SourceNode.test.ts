@@ -45,6 +45,12 @@ describe('parseSource', () => {
     expect(diagnostics).toEqual([]);
   });
 
+  it('still reads the keys that follow an unquoted ": "', () => {
+    const root = parseSource('a.yaml', 'step:\n  text: Note: this\n  hint: Look.', []);
+
+    expect(root.getChild('step').keys).toEqual(['text', 'hint']);
+  });
+
   it('reports a list item that ": " turned into a map at its line and path', () => {
     const diagnostics = [];
     const root = parseSource('a.yaml', 'items:\n  - One\n  - Note: two', diagnostics);

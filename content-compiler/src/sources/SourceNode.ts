@@ -3,10 +3,12 @@ import type { z } from 'zod';
 
 import { describeIssue } from './describeIssue';
 import { type Diagnostic, SourceError, type SourceLocation } from './diagnostics';
-import { lintYaml, listSyntaxErrors } from './lintYaml';
+import { lintYaml, listSyntaxErrors, maskUnquotedColons } from './lintYaml';
 import { convertNode } from './yamlValue';
 import { FigureError } from '../figures/toolkit/FigureError';
 import { UnknownIconError } from '../icons';
+
+const YAML_OPTIONS = { schema: 'failsafe', prettyErrors: false };
 
 interface SourceFile {
   file: string;
@@ -93,9 +95,11 @@ export class SourceNode {
 /** Parses `text` with every scalar as a string. Problems are appended to `diagnostics`. */
 export function parseSource(file: string, text: string, diagnostics: Diagnostic[]): SourceNode {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
+  const original = parseDocument(text, { ...YAML_OPTIONS, lineCounter });
+  const maskedText = maskUnquotedColons(original, text);
+  const document = maskedText === text ? original : parseDocument(maskedText, YAML_OPTIONS);
   const malformedLines = new Set<number>();
-  for (const { offset, message } of [...listSyntaxErrors(document), ...lintYaml(document, text)]) {
+  for (const { offset, message } of [...listSyntaxErrors(original), ...lintYaml(document, text)]) {
     const { line } = lineCounter.linePos(offset);
     if (!malformedLines.has(line)) {
       malformedLines.add(line);

@@ -80,6 +80,21 @@ export function lintYaml(document: Document, text: string): YamlProblem[] {
   return problems;
 }
 
+/**
+ * An unquoted ": " makes the parser nest the keys that follow it. Replacing that colon, at the same
+ * offset, lets the rest of the file be checked in the same run.
+ */
+export function maskUnquotedColons(document: Document, text: string): string {
+  return document.errors
+    .filter(({ code }) => code === 'BLOCK_AS_IMPLICIT_KEY')
+    .reduce(
+      (result, { pos: [offset] }) =>
+        result.slice(0, offset) +
+        result.slice(offset).replace(/.*/, (line) => line.replace(/:(?= |$)/g, ';')),
+      text,
+    );
+}
+
 export function listSyntaxErrors(document: Document): YamlProblem[] {
   return document.errors.map(({ code, message, pos: [offset] }) => {
     switch (code) {
