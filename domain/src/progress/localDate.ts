@@ -11,3 +11,11 @@ export function formatLocalDate(date: Date): string {
 export function addLocalDays(localDate: string, dayCount: number): string {
   return formatLocalDate(addDays(parseISO(`${localDate}T12:00`), dayCount));
 }
+
+/** Equals `addLocalDays(localDate, -1)`, but a walk over a long streak parses one date a month. */
+export function getPreviousLocalDate(localDate: string): string {
+  const dayOfMonth = Number(localDate.slice(-2));
+  return dayOfMonth > 1
+    ? localDate.slice(0, -2) + String(dayOfMonth - 1).padStart(2, '0')
+    : addLocalDays(localDate, -1);
+}

@@ -1,4 +1,4 @@
-import { addLocalDays, formatLocalDate } from './localDate';
+import { addLocalDays, formatLocalDate, getPreviousLocalDate } from './localDate';
 import type { Progress } from './progressSchema';
 
 export interface Streak {
@@ -10,7 +10,9 @@ export interface Streak {
 
 function countDaysEndingOn(progress: Progress, lastDate: string): number {
   let dayCount = 0;
-  while (addLocalDays(lastDate, -dayCount) in progress.activeDate) dayCount += 1;
+  for (let date = lastDate; date in progress.activeDate; date = getPreviousLocalDate(date)) {
+    dayCount += 1;
+  }
   return dayCount;
 }
 
@@ -36,11 +38,9 @@ export function getStreak(progress: Progress, now: Date): Streak {
 export function getLongestStreakDays(progress: Progress, now: Date): number {
   let longestDayCount = 0;
   let dayCount = 0;
-  let expectedDate: string | undefined;
   for (const date of listActiveDates(progress, now).sort()) {
-    dayCount = date === expectedDate ? dayCount + 1 : 1;
+    dayCount = getPreviousLocalDate(date) in progress.activeDate ? dayCount + 1 : 1;
     longestDayCount = Math.max(longestDayCount, dayCount);
-    expectedDate = addLocalDays(date, 1);
   }
   return longestDayCount;
 }
