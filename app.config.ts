@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAndroidBackupRules.ts',
     './plugins/withAsyncStorageSize.ts',
+    './plugins/withIosSourceMap.ts',
   ],
 };
 

@@ -30,4 +30,6 @@ export const EXPECTED_IOS_SETTINGS: NativeSettings = {
     'UIInterfaceOrientationLandscapeRight',
   ],
   excludesAsyncStorageFromBackup: false,
+  // Without it the release bytecode is larger than the exported bytecode that is checked here.
+  writesReleaseSourceMap: true,
 };

@@ -15,6 +15,7 @@ function readPlist(filePath: string): Record<string, unknown> {
 export function readIosSettings(projectDirectory: string): NativeSettings {
   const infoPlist = readPlist(IOSConfig.Paths.getInfoPlistPath(projectDirectory));
   const entitlementsPaths = IOSConfig.Paths.getAllEntitlementsPaths(projectDirectory);
+  const xcodeProject = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
 
   return {
     usageDescriptions: Object.keys(infoPlist).filter((key) => key.includes('UsageDescription')),
@@ -23,5 +24,6 @@ export function readIosSettings(projectDirectory: string): NativeSettings {
     iphoneOrientations: infoPlist.UISupportedInterfaceOrientations,
     ipadOrientations: infoPlist['UISupportedInterfaceOrientations~ipad'],
     excludesAsyncStorageFromBackup: infoPlist.RCTAsyncStorageExcludeFromBackup,
+    writesReleaseSourceMap: Boolean(xcodeProject.getBuildProperty('SOURCEMAP_FILE', 'Release')),
   };
 }
