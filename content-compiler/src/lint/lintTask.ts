@@ -10,7 +10,7 @@ import { CONTENT_LOCALE, getCorrectInput, gradeAnswer } from '@tawny/domain/grad
 import { containsAnswer } from '@tawny/domain/hints';
 import { stripInlineMarkup } from '@tawny/domain/text';
 
-import { parseYearRange } from './parseYearRange';
+import { parseDateRange } from '../figures/diagrams/timeline/parseDate';
 import { countWords } from '../sources/prose';
 import type { SourceNode } from '../sources/SourceNode';
 import { numberSchema } from '../sources/sourceSchemas';
@@ -73,14 +73,13 @@ function lintEstimate(node: SourceNode, { answer, prompt, unit }: EstimateTask):
 
 function lintTimeline(node: SourceNode, { answer, dates }: TimelineTask): void {
   const labels = answer.map((event) => dates[event] ?? '');
-  const ranges = labels.map(parseYearRange);
+  const years = labels.map((label) => parseDateRange(label)?.start);
   answer.forEach((event, index) => {
-    const latest = ranges[index]?.latest ?? Infinity;
+    const year = years[index] ?? Infinity;
     const conflictingLabel = labels
       .slice(0, index)
       .find(
-        (label, otherIndex) =>
-          label === labels[index] || (ranges[otherIndex]?.earliest ?? -Infinity) >= latest,
+        (label, otherIndex) => label === labels[index] || (years[otherIndex] ?? -Infinity) > year,
       );
     if (conflictingLabel) {
       const cause = `expected a date after "${conflictingLabel}", received "${labels[index]}"`;

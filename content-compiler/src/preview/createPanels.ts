@@ -1,6 +1,7 @@
 import type { Formula } from '@tawny/domain/content';
 import {
   createFigureRenderer,
+  createSvgDocument,
   type Figure,
   FIGURE_WIDTH,
   type FigureSlider,
@@ -23,7 +24,12 @@ function createFormulaPanel(formula: Formula, glyphs: GlyphTable, label: string)
   return {
     labels: [label],
     height,
-    markup: `<svg viewBox="${viewBox}"><defs>${paths}</defs>${body}</svg>`,
+    layers: [
+      createSvgDocument(
+        `<svg viewBox="${viewBox}" color="ink"><defs>${paths}</defs>${body}</svg>`,
+        height,
+      ),
+    ],
   };
 }
 
@@ -51,13 +57,13 @@ function createFramePanel(
   return {
     labels: [label, ...wrapText(settings.join(' · '), 2 * FIGURE_WIDTH)],
     height: figure.height,
-    markup: figure.svg + overlaySvg,
+    layers: [figure.svg, overlaySvg],
   };
 }
 
 function createFigurePanels(figure: Figure, label: string): Panel[] {
   if (figure.kind === 'static') {
-    return [{ labels: [label], height: figure.height, markup: figure.svg }];
+    return [{ labels: [label], height: figure.height, layers: [figure.svg] }];
   }
   return [
     createFramePanel(figure, label, ({ initialValue }) => initialValue),
@@ -74,5 +80,7 @@ export function createPanels({ id, steps, glyphs }: CompiledLesson): Panel[] {
       ...(formula ? [createFormulaPanel(formula, glyphs, label)] : []),
     ];
   });
-  return panels.filter((panel) => panels.find(({ markup }) => markup === panel.markup) === panel);
+  return panels.filter(
+    (panel) => panels.find(({ layers }) => layers.join() === panel.layers.join()) === panel,
+  );
 }

@@ -1,3 +1,4 @@
+import { createSvgDocument } from '@tawny/domain/figures';
 import { buildInteractiveFigure } from '@tawny/domain/testing';
 import { describe, expect, it } from 'vitest';
 
@@ -20,21 +21,32 @@ describe('createPanels', () => {
 
     const panels = createPanels({ id: 'lesson', steps, glyphs: {} });
 
-    expect(new Set(panels.map(({ markup }) => markup)).size).toBe(2);
+    expect(new Set(panels.map(({ layers }) => layers.join())).size).toBe(2);
   });
 });
 
 describe('paginatePanels', () => {
   it('starts a new page when the next panel does not fit', () => {
-    const panels = Array(5).fill({ labels: [], markup: '', height: 1000 });
+    const panels = Array(5).fill({ labels: [], layers: [], height: 1000 });
 
     expect(paginatePanels(panels).map((page) => page.length)).toEqual([2, 2, 1]);
   });
 });
 
 describe('renderSheet', () => {
+  it('renders a translucent shape beside one that extends far outside the figure', () => {
+    const markup =
+      '<circle cx="160" cy="3150" r="3000"/><circle cx="100" cy="50" r="20" opacity="0.5"/>';
+
+    const png = renderSheet([
+      { labels: [], layers: [createSvgDocument(markup, 200)], height: 200 },
+    ]);
+
+    expect(png.toString('ascii', 1, 4)).toBe('PNG');
+  });
+
   it('lays out many panels on a roughly square sheet', () => {
-    const panels = Array(24).fill({ labels: ['label'], markup: '', height: 200 });
+    const panels = Array(24).fill({ labels: ['label'], layers: [], height: 200 });
 
     const png = renderSheet(panels);
 

@@ -12,8 +12,8 @@ import { rasteriseSvg } from '../figures/rasterise';
 export interface Panel {
   /** Lines above the picture; the first is its title. */
   labels: string[];
-  /** SVG markup with palette tokens, FIGURE_WIDTH wide. */
-  markup: string;
+  /** SVG documents with palette tokens, FIGURE_WIDTH wide, lowest first. */
+  layers: string[];
   height: number;
 }
 
@@ -38,17 +38,17 @@ function sumHeights(panels: Panel[]): number {
   return panels.reduce((sum, panel) => sum + measurePanel(panel), 0);
 }
 
-/** Ids are prefixed because the same markup appears once for each colour scheme. */
-function drawCard({ markup, height }: Panel, scheme: ColorScheme, idPrefix: string): string {
-  const picture = markup.replace(/ id="|href="#|url\(#/g, (match) => match + idPrefix);
-  return applyFigurePalette(
-    `<rect width="${CARD_WIDTH}" height="${height + 2 * PADDING}" fill="card"/>` +
-      `<svg x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" color="ink">${picture}</svg>`,
-    scheme,
-  );
+/** Each layer is rasterised alone: resvg aborts on some nested documents with oversized shapes. */
+function drawCard({ layers, height }: Panel, scheme: ColorScheme): string {
+  const images = layers.map((layer) => {
+    const png = rasteriseSvg(applyFigurePalette(layer, scheme), MAX_SCALE).toString('base64');
+    return `<image x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" href="data:image/png;base64,${png}"/>`;
+  });
+  const background = `<rect width="${CARD_WIDTH}" height="${height + 2 * PADDING}" fill="card"/>`;
+  return applyFigurePalette(background, scheme) + images.join('');
 }
 
-function drawPanel(panel: Panel, panelIndex: number): string {
+function drawPanel(panel: Panel): string {
   const labels = panel.labels.map((label, index) => {
     const attributes = {
       y: index * LABEL_HEIGHT + LABEL_FONT_SIZE - 1,
@@ -58,7 +58,7 @@ function drawPanel(panel: Panel, panelIndex: number): string {
     return serialiseNode(createElement('text', attributes, [label]));
   });
   const cards = COLOR_SCHEMES.map((scheme, index) => {
-    const card = drawCard(panel, scheme, `${scheme}-${panelIndex}-`);
+    const card = drawCard(panel, scheme);
     return `<g transform="translate(${index * CARD_WIDTH} ${labels.length * LABEL_HEIGHT})">${card}</g>`;
   });
   return [...labels, ...cards].join('');
@@ -83,7 +83,7 @@ export function renderSheet(panels: Panel[]): Buffer {
   const columnCount = Math.max(1, Math.round(Math.sqrt(totalHeight / COLUMN_WIDTH)));
   const columnHeights = Array.from({ length: columnCount }, () => PADDING);
   let precedingHeight = 0;
-  const groups = panels.map((panel, index) => {
+  const groups = panels.map((panel) => {
     const panelHeight = measurePanel(panel);
     const columnIndex = Math.floor(
       ((precedingHeight + panelHeight / 2) / totalHeight) * columnCount,
@@ -92,7 +92,7 @@ export function renderSheet(panels: Panel[]): Buffer {
     columnHeights[columnIndex] = top + panelHeight;
     precedingHeight += panelHeight;
     const left = PADDING + columnIndex * COLUMN_WIDTH;
-    return `<g transform="translate(${left} ${top})">${drawPanel(panel, index)}</g>`;
+    return `<g transform="translate(${left} ${top})">${drawPanel(panel)}</g>`;
   });
 
   const width = PADDING + columnCount * COLUMN_WIDTH;
