@@ -7,11 +7,11 @@ import type { ViewStyle } from 'react-native';
 
 import { RADIUS, TRAIL_COLORS } from '../../theme';
 
-const STAR_COUNT = 64;
+const STAR_COUNT = 90;
 const STAR_SEED = 7;
 const STAR_SIZES = [1, 1, 1.5, 1.5, 2, 3];
 /** Stars dim towards the centre line, where a bright one would read as punctuation in a title. */
-const CENTER_OPACITY = 0.14;
+const CENTER_OPACITY = 0.18;
 const EDGE_OPACITY = 0.95;
 
 function createStarStyles(): ViewStyle[] {

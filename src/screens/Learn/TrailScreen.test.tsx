@@ -1,8 +1,12 @@
+import { buildCoursePack, buildLesson } from '@tawny/domain/testing';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 
 import { createLearnerServices, MOTION_LESSON_IDS } from '../../testing/createLearnerServices';
+import { createTestServices } from '../../testing/createTestServices';
+import { checkOption } from '../../testing/lessonActions';
 import {
   PHONE,
   pressControl,
@@ -35,6 +39,15 @@ async function samplePulseOpacity() {
   return getAnimatedStyle(screen.getByTestId('trail-pulse', INCLUDE_HIDDEN)).opacity;
 }
 
+async function getSettledDashOffset() {
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  // In Jest, Reanimated writes shared animated props only to the last component that uses them.
+  const path = screen
+    .UNSAFE_getAllByType(Path)
+    .findLast(({ props }) => props.testID === 'lit-path');
+  return path.props.jestAnimatedProps.value.strokeDashoffset;
+}
+
 describe('TrailScreen', () => {
   beforeEach(() => jest.clearAllMocks());
 
@@ -50,6 +63,21 @@ describe('TrailScreen', () => {
     await renderTrail({ doneLessonIds: ['speed'] });
 
     expect(MOTION_LESSON_IDS.map(isSegmentLit)).toEqual([true, false, false]);
+  });
+
+  it('draws a newly finished segment only after the return from the lesson', async () => {
+    const coursePack = buildCoursePack({ lessons: [buildLesson({ id: 'speed', taskCount: 1 })] });
+    const services = createTestServices({ packs: { 'course-motion': coursePack } });
+    await renderApp({ services, path: 'courses/motion' });
+    await pressControl('Lesson 1, available');
+    await checkOption('Jupiter');
+    await pressControl('Continue');
+    const offsetBeforeReturn = await getSettledDashOffset();
+
+    await pressControl('Back to the trail');
+
+    expect(offsetBeforeReturn).toBeGreaterThan(0);
+    expect(await getSettledDashOffset()).toBe(0);
   });
 
   it('uses the dark palette in the light theme', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { OnboardingFooter } from '../../components/Onboarding/OnboardingFooter';
@@ -14,24 +14,26 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
     <Screen hasDarkTop>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <WelcomeHero />
-        <OnboardingFooter>
+        <View style={styles.introduction}>
           <AppText variant="title" isCentered>
             A little wiser every day
           </AppText>
-          <AppText tone="textSecondary" isCentered style={styles.description}>
+          <AppText tone="textSecondary" isCentered>
             Swap a few minutes of scrolling for one short lesson. No ads, no tracking, no pressure.
           </AppText>
-          <PrimaryButton
-            label="Continue without account"
-            onPress={() => navigation.navigate('OnboardingSubjects')}
-          />
-        </OnboardingFooter>
+        </View>
       </ScrollView>
+      <OnboardingFooter>
+        <PrimaryButton
+          label="Continue without account"
+          onPress={() => navigation.navigate('OnboardingSubjects')}
+        />
+      </OnboardingFooter>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  description: { marginBottom: SPACE.xl },
+  introduction: { maxWidth: 420, alignSelf: 'center', gap: SPACE.sm, padding: SPACE.lg },
 });
