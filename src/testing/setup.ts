@@ -9,6 +9,8 @@ jest.mock(
 );
 
 setUpTests();
+// Reanimated creates its frame callback registry in a timer, which importing Testing Library would clear.
+jest.runOnlyPendingTimers();
 
 // @react-navigation/stack reads this deprecated export on import, and React Native warns once.
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
