@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Chip } from '../Chip';
+import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 import { PrimaryButton } from '../PrimaryButton';
 import { RichText } from '../RichText';
@@ -22,10 +23,10 @@ export function HintButton({ hint }: HintButtonProps): ReactNode {
 
   return (
     <>
-      <Chip label="Hint" leading={<LearnerOwl size={26} />} onPress={openHint} />
+      <Chip label="Hint" leading={<LearnerOwl size={30} />} onPress={openHint} />
       <Sheet
         title="A hint from Tawny"
-        leading={<LearnerOwl size={56} mood="thinking" />}
+        leading={<AnimatedLearnerOwl size={56} mood="thinking" />}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
       >

@@ -5,9 +5,8 @@ import { CourseFinishedCard } from './CourseFinishedCard';
 import { EndLayout } from './EndLayout';
 import { LevelCard } from './LevelCard';
 import { MilestoneCard } from './MilestoneCard';
-import { listResultStats } from './resultStats';
-import type { ScoredAttempt } from './resultStats';
-import { StatTiles } from './StatTiles';
+import { ResultTiles } from './ResultTiles';
+import type { ScoredAttempt } from './ResultTiles';
 import { StepFooter } from './StepFooter';
 import { IconTile } from '../IconTile';
 import { BADGE_DETAILS } from '../Profile/badgeDetails';
@@ -33,7 +32,7 @@ export function LessonPassedView({
       message={takeaway}
       footer={<StepFooter label="Back to the trail" onPress={() => onOpenTrail(course.id)} />}
     >
-      <StatTiles stats={listResultStats(attempt)} />
+      <ResultTiles {...attempt} />
       {isFirstPass && result.isCourseComplete && (
         <CourseFinishedCard course={course} onOpenTrail={onOpenTrail} />
       )}

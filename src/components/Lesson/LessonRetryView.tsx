@@ -2,10 +2,9 @@ import { PASS_MARK } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 
 import { EndLayout } from './EndLayout';
-import { listResultStats } from './resultStats';
-import type { ScoredAttempt } from './resultStats';
+import { ResultTiles } from './ResultTiles';
+import type { ScoredAttempt } from './ResultTiles';
 import { SecondaryActions } from './SecondaryActions';
-import { StatTiles } from './StatTiles';
 import { StepFooter } from './StepFooter';
 import type { SessionScope } from '../../utils/lesson/lessonSession';
 
@@ -36,7 +35,7 @@ export function LessonRetryView({
         </StepFooter>
       }
     >
-      <StatTiles stats={listResultStats(attempt)} />
+      <ResultTiles {...attempt} />
     </EndLayout>
   );
 }

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { RichText } from '../RichText';
 import { Touchable } from '../Touchable';
-import { StepScrollContext } from './StepLayout';
+import { StepScrollContext } from './StepScroll';
 
 interface RevealCardProps {
   text: string;

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   progress: { flex: 1 },
   // Keeps the progress bar the same width with and without an action.
-  action: { minWidth: 100, alignItems: 'flex-end' },
+  action: { minWidth: 108, alignItems: 'flex-end' },
 });

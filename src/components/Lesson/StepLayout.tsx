@@ -1,18 +1,9 @@
-import { createContext, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_READING_WIDTH, SPACE } from '../../theme';
-
-/** Lets a dragged row scroll the step when it nears an edge. */
-export const StepScrollContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(
-  undefined,
-);
+import { StepScroll } from './StepScroll';
 
 interface StepLayoutProps {
   footer: ReactNode;
@@ -25,36 +16,13 @@ interface StepLayoutProps {
  */
 export function StepLayout({ footer, children }: StepLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const viewportHeightRef = useRef(0);
-
-  // The input is last in a step, so it stays visible when the keyboard or the feedback takes space.
-  function handleViewportLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < viewportHeightRef.current) {
-      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
-    }
-    viewportHeightRef.current = layout.height;
-  }
-
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.container}
     >
-      <Animated.ScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        onLayout={handleViewportLayout}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <Animated.View entering={FadeIn} style={styles.column}>
-          <StepScrollContext value={scrollRef}>{children}</StepScrollContext>
-        </Animated.View>
-      </Animated.ScrollView>
+      <StepScroll>{children}</StepScroll>
       {footer}
     </KeyboardAvoidingView>
   );
@@ -62,13 +30,4 @@ export function StepLayout({ footer, children }: StepLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  scrollContent: { flexGrow: 1, alignItems: 'center' },
-  column: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_READING_WIDTH,
-    gap: SPACE.lg,
-    padding: SPACE.lg,
-    paddingTop: SPACE.sm,
-  },
 });

@@ -14,6 +14,11 @@ interface SliderRowProps {
   onChange: (value: number) => void;
 }
 
+/** Native accessibility ranges accept only integers. */
+function getStepIndex({ min, step }: FigureSlider, value: number): number {
+  return Math.round((value - min) / step);
+}
+
 export function SliderRow({ slider, value, onChange }: SliderRowProps): ReactNode {
   const { colors } = useTheme();
   const valueText = formatSliderValue(slider, value);
@@ -29,6 +34,9 @@ export function SliderRow({ slider, value, onChange }: SliderRowProps): ReactNod
       </View>
       <Slider
         aria-label={slider.label}
+        aria-valuemin={0}
+        aria-valuemax={getStepIndex(slider, slider.max)}
+        aria-valuenow={getStepIndex(slider, value)}
         aria-valuetext={valueText}
         minimumValue={slider.min}
         maximumValue={slider.max}

@@ -24,10 +24,10 @@ export const StepMediaView = memo(function StepMediaView({
   const { figure, formula, audioClips } = media;
   return (
     <>
+      {audioClips && <AudioCard clips={audioClips} />}
       {figure?.kind === 'static' && <FigureCard figure={figure} />}
       {figure?.kind === 'interactive' && <InteractiveFigureCard figure={figure} />}
       {formula && <FormulaCard formula={formula} glyphs={pack.glyphs} />}
-      {audioClips && <AudioCard clips={audioClips} />}
     </>
   );
 });

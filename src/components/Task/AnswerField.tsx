@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
@@ -10,6 +10,7 @@ import { BRAND, FONT_FAMILY, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../the
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
+import { StepScrollContext } from '../Lesson/StepScroll';
 
 interface AnswerFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -27,6 +28,7 @@ export function AnswerField({
   ...inputProps
 }: AnswerFieldProps): ReactNode {
   const { scheme, colors } = useTheme();
+  const scrollRef = use(StepScrollContext);
   const [isFocused, setIsFocused] = useState(false);
   const { backgroundColor, color } = getOptionColors(colors, status);
   const borderColor = errorMessage
@@ -63,7 +65,7 @@ export function AnswerField({
         {status && <StatusMark status={status} />}
       </View>
       {errorMessage !== undefined && (
-        <View style={styles.error}>
+        <View onLayout={() => scrollRef?.current?.scrollToEnd()} style={styles.error}>
           <Glyph name="alert-circle" size={18} color={colors.danger} />
           <AppText role="alert" variant="smallLabel" tone="danger" style={styles.errorText}>
             {errorMessage}

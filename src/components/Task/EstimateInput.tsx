@@ -1,5 +1,6 @@
 import type { EstimateTask } from '@tawny/domain/content';
-import { CONTENT_LOCALE, DEFAULT_TOLERANCE } from '@tawny/domain/grading';
+import { formatExact } from '@tawny/domain/expressions';
+import { DEFAULT_TOLERANCE } from '@tawny/domain/grading';
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,14 +10,13 @@ import { AnswerField } from './AnswerField';
 import { NumberKey } from './NumberKey';
 import type { TaskInputProps } from './taskInputProps';
 import { SPACE } from '../../theme';
-import { formatQuantity } from '../../utils/task/formatQuantity';
 import { appendPowerOfTen, toggleSign } from '../../utils/task/numberEntry';
 import { AppText } from '../AppText';
 
 function describeTolerance(tolerance = DEFAULT_TOLERANCE): string {
   return tolerance === 0
     ? 'Give the exact number'
-    : `Within ${formatQuantity(tolerance * 100, '%', CONTENT_LOCALE)} counts`;
+    : `Within ${formatExact(tolerance * 100)}% counts`;
 }
 
 /** The decimal keypad has no minus or exponent key, so the component supplies both. */

@@ -12,7 +12,7 @@ import { TaskInstruction } from './TaskInstruction';
 import { MIN_TOUCH_SIZE, SPACE } from '../../theme';
 import { swapOptions } from '../../utils/task/taskInput';
 import { AppText } from '../AppText';
-import { StepScrollContext } from '../Lesson/StepLayout';
+import { StepScrollContext } from '../Lesson/StepScroll';
 
 /** The handle starts a drag at once, however fast the finger moves, and the row stays in its column. */
 const DRAG_SETTINGS = {

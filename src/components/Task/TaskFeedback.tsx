@@ -5,10 +5,13 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useServices } from '../../context/ServicesContext';
-import { FONT_FAMILY, SPACE } from '../../theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useContentBelow } from '../../hooks/useContentBelow';
+import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
 import { createFeedback } from '../../utils/task/createFeedback';
 import { AppText } from '../AppText';
+import { ScrollDownButton } from '../Lesson/ScrollDownButton';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { RichText } from '../RichText';
 
@@ -21,7 +24,9 @@ interface TaskFeedbackProps {
 
 export function TaskFeedback({ task, answer }: TaskFeedbackProps): ReactNode {
   const { locale } = useServices();
+  const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const { hasContentBelow, scrollProps } = useContentBelow();
   const scrollRef = useRef<ScrollView>(null);
   const { headline, misconception, solution } = createFeedback(
     task,
@@ -34,43 +39,63 @@ export function TaskFeedback({ task, answer }: TaskFeedbackProps): ReactNode {
   }, [headline]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      persistentScrollbar
-      onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
-      style={{ maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
-    >
-      <Animated.View entering={FadeInDown} style={styles.row}>
-        <AnimatedLearnerOwl
-          size={68}
-          mood={answer.status === 'correct' ? 'celebrating' : 'encouraging'}
-        />
-        <View style={styles.texts}>
-          <AppText role="heading" variant="heading" tone={answer.status}>
-            {headline}
-          </AppText>
-          {misconception !== undefined && <RichText text={misconception} variant="smallProse" />}
+    <View>
+      <ScrollView
+        {...scrollProps}
+        ref={scrollRef}
+        tabIndex={0}
+        alwaysBounceVertical={false}
+
+        style={{ maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
+      >
+        <Animated.View entering={FadeInDown} style={styles.content}>
+          <View style={styles.verdict}>
+            <AnimatedLearnerOwl
+              size={64}
+              mood={answer.status === 'correct' ? 'celebrating' : 'encouraging'}
+            />
+            <View style={styles.verdictTexts}>
+              <AppText role="heading" variant="heading" tone={answer.status}>
+                {headline}
+              </AppText>
+              {misconception !== undefined && (
+                <RichText text={misconception} variant="smallProse" />
+              )}
+            </View>
+          </View>
           {solution && (
-            <View>
-              <AppText variant="overline" tone={answer.status}>
+            <View style={[styles.solution, { backgroundColor: colors.card }]}>
+              <AppText variant="overline" tone="correct">
                 {solution.label}
               </AppText>
               {solution.lines.map((line) => (
-                <RichText key={line} text={line} variant="smallProse" style={styles.solution} />
+                <RichText
+                  key={line}
+                  text={line}
+                  variant="smallProse"
+                  style={solution.lines.length > 1 ? styles.listLine : styles.singleLine}
+                />
               ))}
             </View>
           )}
           <RichText text={task.explanation} variant="smallProse" />
-        </View>
-      </Animated.View>
-    </ScrollView>
+        </Animated.View>
+      </ScrollView>
+      {hasContentBelow && <ScrollDownButton onPress={() => scrollRef.current?.scrollToEnd()} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.sm },
-  texts: { flex: 1, gap: SPACE.sm },
-  solution: { fontFamily: FONT_FAMILY.proseBold },
+  content: { gap: SPACE.sm },
+  verdict: { flexDirection: 'row', gap: SPACE.sm },
+  verdictTexts: { flex: 1, justifyContent: 'center', gap: SPACE.xs },
+  solution: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.sm,
+  },
+  listLine: { fontSize: 14, lineHeight: 19 },
+  singleLine: { fontFamily: FONT_FAMILY.proseBold },
 });

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskInputView } from './TaskInputView';
+import { TaskPrompt } from './TaskPrompt';
 import type { TaskAttempt } from '../../hooks/useTaskAttempt';
 import { SPACE } from '../../theme';
 import { RichText } from '../RichText';
-
-const MAX_TITLE_LENGTH = 60;
 
 export interface TaskViewProps {
   attempt: TaskAttempt;
@@ -21,15 +20,10 @@ export interface TaskViewProps {
 
 export function TaskView({ attempt, body = '', media, icons = {} }: TaskViewProps): ReactNode {
   const { task } = attempt;
-  const heading = task.type === 'gap' ? 'Fill in the gap' : task.prompt;
   return (
     <View style={styles.container}>
       <View style={styles.texts}>
-        <RichText
-          role="heading"
-          text={heading}
-          variant={heading.length <= MAX_TITLE_LENGTH ? 'title' : 'heading'}
-        />
+        <TaskPrompt prompt={task.type === 'gap' ? 'Fill in the gap' : task.prompt} />
         {body !== '' && <RichText text={body} variant="smallProse" tone="textSecondary" />}
       </View>
       {media}

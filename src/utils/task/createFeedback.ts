@@ -1,8 +1,8 @@
 import type { EstimateTask, Task } from '@tawny/domain/content';
+import { attachUnit, formatExact } from '@tawny/domain/expressions';
 import { gradeAnswer, gradeItems, isWithinTolerance, parseNumber } from '@tawny/domain/grading';
 import type { ArrangementTask } from '@tawny/domain/grading';
 
-import { formatQuantity } from './formatQuantity';
 import { readText } from './taskInput';
 import type { CheckedAnswer } from '../lesson/lessonSession';
 
@@ -32,7 +32,7 @@ function createEstimateFeedback(
   return {
     headline:
       status === 'correct' ? 'Close enough!' : `${INCORRECT_HEADLINE} That’s too ${direction}.`,
-    solution: { label: 'Answer', lines: [formatQuantity(task.answer, task.unit, locale)] },
+    solution: { label: 'Answer', lines: [attachUnit(formatExact(task.answer), task.unit)] },
   };
 }
 
