@@ -30,7 +30,7 @@ steps:
           <text x=160 y=193>about 150 m</text>
   rubbish:
     text: Rubbish heaps remember meals. Caral's hold squash, beans and fruit from fields watered by the river, and a great many cotton seeds. The town is over 20 km from the coast. Which animal's bones would you expect to be commonest?
-    reveal: "**Anchovies**, with sardines next: little fish from the open sea."
+    reveal: "**Anchovies**, with sardines next: little fish that live only in the sea."
     icon: bone
   fish-inland:
     tap: Inland Caral grew cotton, and its rubbish is full of sea fish. Fishing villages on the desert coast had little farmland, yet used plenty of cotton. What best explains both facts?
@@ -80,7 +80,7 @@ steps:
     hint: Find the hole size that works. Then multiply its twine by the number of square metres.
     why: Only the 1 cm holes work, at 200 m of twine per square metre. The net has 10 × 3 = 30 square metres, so it takes 6,000 m. That is six kilometres, all spun by hand.
   exchange:
-    text: So Caral's farmers could get food by growing something that nobody can eat. Cotton went down the valley, and dried fish came back up. Each side ended with more than it could have had alone. Scholars still debate how much of the diet was fish and how much was crops.
+    text: So Caral's farmers could get food by growing something that nobody can eat. Cotton seems to have gone down the valley, while dried fish came back up. Each side ended with more than it could have had alone. Scholars still debate how much of the diet was fish and how much was crops.
     figure:
       alt: A slice from the Pacific up to the Andes. Cotton travels from the fields beside Caral down to a fishing village, and fish travel back, a little over 20 km.
       drawing:

@@ -76,7 +76,7 @@ steps:
           <text x=72 y=178 w=130 bold>{victims[rank]}</text>
           <text x=248 y=178 w=124 bold color=orange>{penalties[rank]}</text>
   a-tooth:
-    tap: In Babylon, a man of the top rank lost an eye for blinding his equal, but paid 60 shekels for blinding a commoner. He lost a tooth for knocking out an equal's tooth. Predict his penalty for a commoner's tooth.
+    tap: Under Hammurabi's laws, a man of the top rank lost an eye for blinding his equal, but paid 60 shekels for blinding a commoner. He lost a tooth for knocking out an equal's tooth. Predict his penalty for a commoner's tooth.
     answer: He pays 20 shekels of silver
     wrong:
       He loses one of his own teeth: Like for like applied between men of the top rank. Harm to someone lower was settled in silver.
@@ -106,7 +106,7 @@ steps:
     match: Match each of Hammurabi's laws to what it gives away about life in Babylon.
     answer:
       Whoever neglects his canal bank repays his neighbours: Farms depended on shared waterworks
-      No interest is due in a year when the crop fails: Farmers often lived on loans
+      No interest is due in a year when the crop fails: Farmers were often in debt
       A builder dies if his work falls and kills the owner: People hired others to make their homes
       A merchant's agent must get a sealed receipt: Business relied on written records
     hint: Ask what must have been going on for anyone to need each rule.

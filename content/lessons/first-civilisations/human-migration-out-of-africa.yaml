@@ -136,10 +136,10 @@ steps:
       People land in Australia: about 50,000 years ago
       People camp in southern Chile: about 14,500 years ago
       People sail to New Zealand, far out in the Pacific: about 750 years ago
-    hint: Think about what barred each route. Short sea crossings were mastered before deep cold, and open ocean last.
+    hint: Trace the route to each place, and ask how hard its worst barrier was to cross.
     why: Australia took short sea crossings from warm coasts. Chile lay beyond Siberia and the whole length of the Americas. New Zealand needed ships that could cross thousands of kilometres of ocean.
   share-in-africa:
-    gap: Our species is about 300,000 years old, and its lasting spread beyond Africa began about 60,000 years ago. Told in ten equal chapters, our story would stay in Africa for the first ___ chapters.
+    gap: Our species is about 300,000 years old, and its lasting spread beyond Africa began about 60,000 years ago. Told in ten equal chapters, our story would reach that spread only after ___ chapters.
     answer: 8
     accept: [eight]
     hint: Work out how many years one chapter covers.

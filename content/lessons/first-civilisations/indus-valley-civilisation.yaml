@@ -42,7 +42,7 @@ steps:
           <label x=236 y=92 to=236,140 w=90>Cover lifts for cleaning</label>
           <text x=236 y=204 bold>Shared drain</text>
   bricks:
-    text: The agreement went far beyond one street. Harappa lies nearly 600 km from Mohenjo-daro, yet its bricks have the same shape. Large or small, an Indus brick is twice as wide as it is thick, and twice as long as it is wide. A shared rule like this is a **standard**.
+    text: The agreement went far beyond one street. Harappa lies nearly 600 km from Mohenjo-daro, yet its bricks have the same shape. Large or small, a typical Indus brick is twice as wide as it is thick, and twice as long as it is wide. A shared rule like this is a **standard**.
     figure:
       alt: A brick marked off in equal cubes. It is one cube thick, two wide and four long, or 7 by 14 by 28 cm.
       caption: A common size for house bricks.
@@ -72,13 +72,13 @@ steps:
   weights:
     text: Merchants shared a standard too. They weighed goods against polished stone cubes, and in the common sizes each was double the one before. A cube from one Indus city closely matches its twin from another, so strangers could trust each other's scales.
     figure:
-      alt: Four stone cubes of growing size weigh about 1.7, 3.4, 6.85 and 13.7 grams. Each is twice as heavy as the last, and the series continues.
+      alt: Four stone cubes of growing size weigh about 1.71, 3.43, 6.85 and 13.7 grams. Each is twice as heavy as the last, and the series continues.
       caption: Masses are rounded.
       drawing:
         height: 142
         let:
           lefts: [18, 80, 148, 226]
-          masses: [1.7, 3.4, 6.85, 13.7]
+          masses: [1.71, 3.43, 6.85, 13.7]
         svg: |
           <rect x=8 y=82 w=304 h=6 rx=3 fill=line/>
           <repeat n=4>
@@ -111,7 +111,7 @@ steps:
           Indus: 33.5N 68.8E @blue
     answer: 54.8
     wrong: [16.6, 24.9, 41.5]
-    hint: Double the Indus weight, then double it again.
+    hint: List the next few weights in each system, and compare the lists with the finds.
     why: 13.7 doubles to 27.4 and then to 54.8. The others are 2, 3 and 5 times 8.3. Indus weights and beads really have turned up in Mesopotamia, over 2,000 km away.
   missing-kings:
     title: So who was in charge?

@@ -92,6 +92,7 @@ steps:
     text: These kingdoms had survived droughts and raids before. The cause is still debated, but many historians think that several blows came at once, and that the links spread the damage. A palace ran on a loop, and a break anywhere weakened all the rest.
     figure:
       alt: A loop. Grain feeds craft workers, whose goods are traded for metal, which arms soldiers, who guard the fields and collect the grain.
+      caption: A much simplified picture of how a palace worked.
       cycle: |
         Grain @sheaf-of-rice @yellow: feeds weavers
         Cloth @thread @blue: buys
@@ -117,13 +118,13 @@ steps:
     hint: Count what each person needs from other people in order to keep working.
     why: The herder needs neither rations nor imports. A collapse ended palaces and the specialists whom they fed, while village life went on. In time, new cities grew from it.
   whole-story:
-    timeline: From the first foragers to the fall of the palaces, each step rested on the one before. Put them in order.
+    timeline: Order these turning points of the ancient world.
     answer:
       Foragers spread out from Africa: about 60,000 years ago
       Villagers begin to sow wheat: about 9500 BCE
       Spare grain feeds the first cities: about 3500 BCE
       Hammurabi has his laws carved in stone: about 1750 BCE
-      A web of trading kingdoms falls apart: about 1200 BCE
+      The trading palaces of the Bronze Age fall: about 1200 BCE
     icons: [footprints, seedling, brick, balance-scale, fire]
-    hint: Ask what had to exist already for each one to happen.
-    why: Farming made a surplus, the surplus fed cities, and cities needed writing and law. Each step let people do more together, and left them more dependent on one another.
+    hint: Ask what had to exist already for each one to happen, and which one closed an age.
+    why: Farming made a surplus, the surplus fed cities, and some cities went on to writing and written law. Each step let people do more together, and left them more dependent on one another.

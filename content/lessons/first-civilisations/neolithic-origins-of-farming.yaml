@@ -52,7 +52,7 @@ steps:
     hint: The samples differ in size. Compare the share that is torn in each.
     why: The torn share climbs from almost none to a quarter, a half and nine tenths. At real sites the change took 2,000 years or more, too slow for anyone to notice in a lifetime.
   many-beginnings:
-    text: Wheat was first sown around 9500 BCE in the **Fertile Crescent**, an arc of rain-fed hills in the Middle East, and spread from there. But people in other places, who had never heard of wheat, tamed their own local plants.
+    text: Wheat farming began around 9500 BCE in the **Fertile Crescent**, an arc of rain-fed hills in the Middle East, and spread from there. But people in other places, most of whom had never heard of wheat, tamed their own local plants.
     figure:
       alt: A world map of six birthplaces of crops. Wheat comes from the Middle East, rice from China, taro from New Guinea, sorghum from Sudan, maize from Mexico and potatoes from the Andes.
       caption: Some of the places where wild plants became crops.

@@ -105,7 +105,7 @@ steps:
     hint: Set each height, then check both the fields and the houses.
     why: At 5 m the river stays in its bed. At 6.5 m it reaches three fields, and at 8 m all six. Any more adds no farmland, and by 9 m it is in the houses.
   counting-ahead:
-    text: From about 3100 BCE one king, the **pharaoh**, ruled the whole valley. His scribes recorded each flood's height, which told them months ahead roughly how much grain he could demand. A ruler, officials and taxes over a wide land make a **state**, and Egypt was among the first.
+    text: From about 3100 BCE one king, later called the **pharaoh**, ruled the whole valley. His scribes recorded each flood's height, which told them months ahead roughly how much grain he could demand. A ruler, officials and taxes over a wide land make a **state**, and Egypt was among the first.
     icon: scroll
   set-the-tax:
     estimate: You are a pharaoh's scribe. Your district has 600 fields, and this year's flood reaches two thirds of them. Suppose that a watered field yields 10 sacks and the king takes one sack in five. What tax do you expect?

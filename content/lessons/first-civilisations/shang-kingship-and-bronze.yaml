@@ -7,7 +7,7 @@ steps:
     reveal: His **dead relatives**. Royal ancestors were thought to sway sickness, harvests and wars, and the king was the man who could reach them.
     icon: tooth
   oracle-bone:
-    text: He put his questions to a turtle's shell or an ox's shoulder blade, now called an **oracle bone**. Tens of thousands of pieces have been dug up at his capital, near Anyang. They carry China's oldest known writing. Slide through one consultation.
+    text: He put his questions to a turtle's shell or an ox's shoulder blade, now called an **oracle bone**. Over 100,000 pieces have been dug up at his capital, near Anyang. They carry China's oldest known writing. Slide through one consultation.
     figure:
       alt: The flat belly shell of a turtle in four stages. Hollows are cut in its back, a hot stick is pressed into one, cracks appear on the front, and writing is carved beside them.
       caption: A sketch. The Chinese character for divining still has the shape of the crack.
@@ -124,7 +124,7 @@ steps:
     text: Scholars first recognised the writing on oracle bones in 1899. In time they read of **Fu Hao**, a wife of Wu Ding who led armies. Then, in 1976, archaeologists at Anyang opened an unrobbed tomb. It held 1.6 tonnes of bronze, including battle axes cast with her name.
     icon: axe
   two-witnesses:
-    match: Historians trust a claim more when objects back up texts. Match each thing said about Lady Fu Hao on oracle bones to the find in her tomb that supports it best.
+    match: Historians trust a claim more when objects back up texts. Match each thing that China's oracle bones suggest about Lady Fu Hao to the find in her tomb that supports it best.
     answer:
       A woman of this name existed: The same name cast into bronzes
       She led troops: Battle axes and dozens of blades

@@ -3,8 +3,8 @@ keywords: [Uruk, first city, Mesopotamia, Sumer, surplus, jobs, barley, clay tab
 steps:
   ugly-bowl:
     title: A very ugly bowl
-    text: By 3100 BCE, Uruk in Iraq was probably the largest city on Earth, with tens of thousands of people. Its skilled potters turned out this rough bowl in heaps. What for?
-    reveal: Probably **pay**. Many archaeologists think that it held a worker's ration of barley or bread.
+    text: By 3100 BCE, Uruk in Iraq was probably the largest city on Earth, with tens of thousands of people. It had skilled potters, yet it turned out this rough bowl in heaps. What for?
+    reveal: Perhaps **pay**. Its use is debated, but many archaeologists think that it held a worker's ration of barley or bread.
     figure:
       alt: A thick, lumpy clay bowl with sloping sides, about 18 cm across. Stacks of the same bowl stand farther back.
       drawing:
@@ -23,7 +23,7 @@ steps:
           <arrow from=20,28 to=180,28 both color=muted sw=1.2/>
           <text x=100 y=14 color=muted>about 18 cm</text>
   two-rivers:
-    text: To pay workers in food, someone must grow more than they eat. That extra is a **surplus**. Uruk stood in Mesopotamia, "the land between the rivers", where water led on to deep, rich mud gave huge harvests of barley.
+    text: To pay workers in food, someone must grow more than they eat. That extra is a **surplus**. Uruk stood in Mesopotamia, "the land between the rivers", where ditches carried river water to deep, rich soil. The barley harvests were huge.
     figure:
       alt: The Tigris and the Euphrates run south-east through Mesopotamia to the Persian Gulf. Uruk lies on the lower Euphrates.
       caption: Today's coast. The Gulf then reached much closer to Uruk.
@@ -76,7 +76,7 @@ steps:
     hint: Everyone still eats. Share the town's whole need among those left farming.
     why: The town needs 300 sacks, and 20 farming families must grow them, which is 15 each. Every two farms then have enough to spare for one family of potters, weavers or builders.
   storehouse:
-    text: People who do one job all day, **specialists**, get very good at it. But they cannot eat pots or cloth. In Uruk, great temple households gathered in the farmers' surplus and handed it out again. Whoever ran the storehouse now had power over everyone's dinner.
+    text: People who do one job all day, **specialists**, get very good at it. But they cannot eat pots or cloth. In Uruk, great households, probably temples, gathered in farmers' surplus and handed it out again. Whoever ran the storehouse now had power over other people's dinner.
     figure:
       alt: Barley goes from farmers into the temple storehouse, and out as rations to potters, weavers and builders.
       flow: |
