@@ -45,7 +45,7 @@ steps:
     hint: How many one-second gains does it take to build that speed?
     why: Each second adds 2 m/s, so it takes 76 ÷ 2 = 38 s. Count on your next flight and you will often get something close.
   acceleration-rule:
-    text: To measure an acceleration, find how much the speed changed and share that among the seconds. A bus that goes from 5 m/s to 11 m/s has gained 6 m/s. If that took 4 seconds, its acceleration was 1.5 m/s².
+    text: To measure an acceleration along a straight line, find how much the speed changed and share that among the seconds. A bus that goes from 5 m/s to 11 m/s has gained 6 m/s. If that took 4 seconds, its acceleration was 1.5 m/s².
     formula: \text{acceleration} = \frac{\text{change in speed}}{\text{time}}
     spoken: Acceleration equals change in speed divided by time
   quickest-gain:

@@ -30,7 +30,7 @@ steps:
           <g fill=#CBD2DC><circle cx=92 cy=77 r=7/><circle cx=227 cy=78 r=7/></g>
           <g color=yellow-mid dashed><arrow from=86,100 to=86,172/><arrow from=234,100 to=234,172/></g>
   two-iron-balls:
-    tap: A 2 kg iron ball falls from a balcony in 1.2 seconds. How long does a 6 kg iron ball take?
+    tap: A 2 kg iron ball falls from a balcony in 1.2 seconds. How long does a 6 kg iron ball take from the same balcony?
     text: Air barely affects either of them.
     answer: About 1.2 seconds
     wrong:

@@ -88,7 +88,7 @@ steps:
       300 N: That is the most it can give. If friction beat your push, the wardrobe would slide towards you.
       200 N: That is how much grip is still in reserve.
       0 N: With no friction, even your gentle push would set it moving.
-    hint: The wardrobe stays still, so neither force is winning.
+    hint: Does the wardrobe move? What does that tell you about the forces on it?
     why: Until its limit is reached, friction supplies just enough force to prevent sliding. It answers your 100 N with 100 N, and vanishes when you let go.
   force-to-spare:
     gap: Push this crate with 280 N, and your push beats friction by ___ N.
@@ -97,7 +97,7 @@ steps:
     hint: Set the push with the slider, and see what friction does once the crate is moving.
     why: Sliding friction stays at 150 N however hard you push. That leaves 280 − 150 = 130 N to speed the crate up.
   grip-number:
-    text: Sliding friction is a fixed share of the force pressing the surfaces together. The share is called **μ** ("mew"), and it depends on both materials. A wooden crate pressing on floorboards with 500 N meets 0.3 × 500 = 150 N.
+    text: Sliding friction is a roughly fixed share of the force pressing the surfaces together. The share is called **μ** ("mew"), and it depends on both materials. A wooden crate pressing on floorboards with 500 N meets 0.3 × 500 = 150 N.
     formula: \text{friction} = \mu \times \text{pressing force}
     spoken: Friction equals mu times the pressing force
     figure:

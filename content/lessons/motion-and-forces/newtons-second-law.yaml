@@ -104,7 +104,7 @@ steps:
     why: The net force is 800 − 200 = 600 N, and 600 N ÷ 500 kg = 1.2 m/s².
   falling-explained:
     title: Why everything falls together
-    text: Gravity pulls each kilogram with about 10 N. That pull is an object's **weight**. A 4 kg stone is pulled four times as hard as a 1 kg stone, and has four times the mass to move. Divide one by the other, and you always get the same acceleration.
+    text: On Earth, gravity pulls each kilogram with about 10 N. That pull is an object's **weight**. A 4 kg stone is pulled four times as hard as a 1 kg stone, and has four times the mass to move. Divide one by the other, and you always get the same acceleration.
     figure:
       alt: A 1 kilogram stone has a weight arrow of 10 newtons. A 4 kilogram stone has an arrow four times as long, 40 newtons. Both accelerate at 10 metres per second squared.
       drawing:

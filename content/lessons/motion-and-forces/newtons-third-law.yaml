@@ -95,7 +95,7 @@ steps:
     hint: Both get the same push. How many times lighter is the canoe?
     why: The canoe has a third of her mass, so the same force gives it three times her speed, 1.5 m/s. This is how people end up in the water beside the bank.
   rocket:
-    text: To go forwards, push something backwards. Your foot pushes the ground, and a paddle pushes water. A rocket in empty space has nothing around it, so it brings its own. It hurls gas out behind, and **the gas pushes the rocket** ahead.
+    text: To go forwards, push something backwards. Your foot pushes the ground, and a paddle pushes water. A rocket in empty space has nothing around it to push, so it carries its own supply. It hurls gas out behind, and **the gas pushes the rocket** ahead.
     figure:
       alt: A rocket in space. One arrow shows the rocket pushing its exhaust gas backwards, and an equal arrow shows the gas pushing the rocket forwards.
       drawing:

@@ -59,6 +59,7 @@ steps:
     text: Every throw leaves level ground at 20 m/s, with no air to slow it. Drag the slider and watch.
     figure:
       alt: The arc of a ball thrown at 20 metres per second, with its landing distance marked. A slider sets the launch angle. A dashed arc shows a throw at 20 degrees for comparison.
+      caption: The dashed arc is a throw at 20°.
       plot:
         sliders:
           angle: { label: Angle, min: 10, max: 80, step: 5, value: 60, unit: ° }

@@ -4,7 +4,7 @@ steps:
   fallen-rock:
     title: A rock in the road
     text: Two drivers spot a rockfall just over 20 m ahead. The one doing 10 m/s (36 km/h) stops with almost nothing to spare. The other is doing 20 m/s. How fast is that car going after the same 20 m?
-    reveal: "**Still 20 m/s.** The driver's foot has only just reached the brake."
+    reveal: "**Still 20 m/s.** Reacting takes about a second, so the driver's foot has only just reached the brake."
     figure:
       alt: Seen from above, two cars are side by side, 20 metres from rocks that block the road. One moves at 10 metres per second and the other at 20.
       drawing:
