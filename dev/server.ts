@@ -1,3 +1,5 @@
+import { createSecretKey, randomUUID } from 'node:crypto';
+
 import { DEV_DATABASE_URL } from './backend/devDatabase';
 import { replaceContent } from './backend/replaceContent';
 import { waitForDatabase } from './backend/waitForDatabase';
@@ -11,6 +13,8 @@ import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/servic
 
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, {
+    // Refresh tokens outlive a change of secret, so a restart signs nobody out.
+    JWT_SECRET: randomUUID(),
     ...process.env,
     DATABASE_URL: DEV_DATABASE_URL,
   });
@@ -24,6 +28,7 @@ async function main(): Promise<void> {
   await runServer(config.PORT, {
     database,
     logger,
+    secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
     // The browser preview's host and port vary.
     corsOrigins: '*',
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,

@@ -1,3 +1,5 @@
+import type { KeyObject } from 'node:crypto';
+
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -14,6 +16,7 @@ import { createHealthRouter } from './routes/healthRouter';
 export interface AppDependencies {
   database: Database;
   logger: Logger;
+  secretKey: KeyObject;
   /** The browser origins that may read responses. Native apps are not subject to CORS. */
   corsOrigins: string[] | '*';
   /** The number of reverse proxies whose X-Forwarded-For entries determine `request.ip`. */
@@ -26,7 +29,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use(cors({ origin: dependencies.corsOrigins }));
+  app.use(cors({ origin: dependencies.corsOrigins, exposedHeaders: ['Retry-After'] }));
   app.use(compression());
   app.use(createJsonBodyParser());
 

@@ -1,11 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { parseConfig, serverConfigSchema } from './config';
+import { REQUIRED_TEST_VARIABLES } from './testing';
 
 const DATABASE_URL = 'postgres://tawny:secret@localhost/tawny';
 
 function parseServerConfig(variables) {
-  return parseConfig(serverConfigSchema, { DATABASE_URL, ...variables });
+  return parseConfig(serverConfigSchema, {
+    ...REQUIRED_TEST_VARIABLES,
+    DATABASE_URL,
+    ...variables,
+  });
 }
 
 describe('parseConfig', () => {
@@ -29,6 +34,7 @@ describe('parseConfig', () => {
   it.each([
     ['DATABASE_URL', 'mysql://localhost/tawny'],
     ['DATABASE_URL', 'localhost:5432'],
+    ['JWT_SECRET', 'short'],
     ['PORT', 'http'],
     ['PORT', '65536'],
     ['LOG_LEVEL', 'verbose'],

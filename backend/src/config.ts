@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const DEFAULT_PORT = 4000;
 const MAX_PORT = 65_535;
+const MIN_SECRET_LENGTH = 32;
 
 const originSchema = z
   .url({ protocol: /^https?$/, error: 'expected comma-separated http:// or https:// origins' })
@@ -12,6 +13,9 @@ export const serverConfigSchema = z.object({
     protocol: /^postgres(ql)?$/,
     error: 'expected a URL such as postgres://user:password@host:5432/tawny',
   }),
+  JWT_SECRET: z
+    .string(`expected at least ${MIN_SECRET_LENGTH} random characters`)
+    .min(MIN_SECRET_LENGTH),
   PORT: z.coerce
     .number(`expected an integer from 0 to ${MAX_PORT}`)
     .int()

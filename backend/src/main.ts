@@ -1,3 +1,5 @@
+import { createSecretKey } from 'node:crypto';
+
 import { exitWithError } from './cli/exitWithError';
 import { parseConfig, serverConfigSchema } from './config';
 import { createDatabase } from './database';
@@ -13,6 +15,7 @@ async function main(): Promise<void> {
   await runServer(config.PORT, {
     database: createDatabase(config.DATABASE_URL, logger),
     logger,
+    secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
     corsOrigins: config.CORS_ORIGINS,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   });

@@ -32,10 +32,16 @@ export function handleError(
     next(error);
     return;
   }
-  const { status, code, message } = convertToApiError(error);
+  const { status, code, message, retryAfterSeconds } = convertToApiError(error);
   // pino-http logs `response.err`. Client errors stay out of the log, because they can quote input.
   if (status >= 500) {
     response.err = error;
+  }
+  if (retryAfterSeconds !== undefined) {
+    response.set('Retry-After', String(retryAfterSeconds));
+  }
+  if (code === 'unauthorized') {
+    response.set('WWW-Authenticate', 'Bearer');
   }
   response.status(status).set('Cache-Control', 'no-store').json({ error: { code, message } });
 }

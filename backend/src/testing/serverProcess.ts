@@ -6,13 +6,18 @@ import { fileURLToPath } from 'node:url';
 
 import { onTestFinished, vi } from 'vitest';
 
+import { TEST_JWT_SECRET } from './testAccount';
+
 const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 const LOG_ENTRY_TIMEOUT_MS = 50_000;
 
-/** Runs the production entry point on a free port, with only the variables in `environment`. */
+/** Valid values for every required variable but DATABASE_URL. */
+export const REQUIRED_TEST_VARIABLES = { JWT_SECRET: TEST_JWT_SECRET };
+
+/** Runs the production entry point on a free port. It inherits no variable from this process. */
 export function spawnServer(environment) {
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
-    env: { PORT: '0', ...environment },
+    env: { PORT: '0', ...REQUIRED_TEST_VARIABLES, ...environment },
   });
   const exit = Promise.all([once(child, 'close'), text(child.stderr)]);
   const logEntries = [];

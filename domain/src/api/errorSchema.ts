@@ -2,9 +2,14 @@ import { z } from 'zod';
 
 const errorCodeSchema = z.enum([
   'invalid_request',
+  'invalid_code',
+  'expired_code',
+  'unauthorized',
   'not_found',
+  'quota_exceeded',
   'payload_too_large',
   'unsupported_media_type',
+  'rate_limited',
   'internal_error',
   'service_unavailable',
 ]);

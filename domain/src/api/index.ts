@@ -1,1 +1,2 @@
+export * from './authSchemas';
 export * from './errorSchema';
