@@ -1,2 +1,3 @@
 export { gradeAnswer } from './grading';
 export { containsAnswer } from './hints';
+export { createLessonIndex, searchLessons } from './search';

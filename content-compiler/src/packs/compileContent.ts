@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
 import { catalogueBuilder } from '../catalogue/catalogueBuilder';
 import { courseBuilder } from '../lessons/courseBuilder';
+import { lessonIndexBuilder } from '../search/lessonIndexBuilder';
 import {
   type BuildContext,
   type BuildOptions,
@@ -17,7 +18,7 @@ import { compileSource } from '../sources/compileSource';
 import type { Diagnostic } from '../sources/diagnostics';
 import { numberSchema } from '../sources/sourceSchemas';
 
-const PACK_BUILDERS: PackBuilder[] = [catalogueBuilder, courseBuilder];
+const PACK_BUILDERS: PackBuilder[] = [catalogueBuilder, courseBuilder, lessonIndexBuilder];
 
 const versionSchema = z.strictObject({ contentVersion: numberSchema.pipe(z.int().positive()) });
 

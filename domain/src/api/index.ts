@@ -1,2 +1,3 @@
 export * from './authSchemas';
 export * from './errorSchema';
+export * from './owlSchema';

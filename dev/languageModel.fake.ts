@@ -1,0 +1,28 @@
+import type { LanguageModel, ModelRequest } from '@tawny/domain/owl';
+
+export interface FakeLanguageModel extends LanguageModel {
+  requests: ModelRequest[];
+}
+
+/** Quotes the takeaway of the first lesson in an owl prompt. */
+export function createFakeOwlReply({ messages }: ModelRequest): string {
+  const takeaway = messages[0]?.content.match(/^Lesson ".*?": (.*)$/m)?.[1];
+  return [
+    takeaway ?? 'No lesson covers that question.',
+    '(This reply is from the fake development model. Set MODEL_BASE_URL for a real one.)',
+    'Topics: Gravity | The first cities | Musical rhythm',
+  ].join('\n\n');
+}
+
+export function createFakeLanguageModel(
+  createReply: (request: ModelRequest) => string | Promise<string> = createFakeOwlReply,
+): FakeLanguageModel {
+  const requests: ModelRequest[] = [];
+  return {
+    requests,
+    async generateText(request) {
+      requests.push(request);
+      return createReply(request);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './answerQuestion';
+export * from './filterReply';
+export * from './languageModel';
+export * from './lessonLibrary';
+export * from './owlFocus';

@@ -1,0 +1,3 @@
+export * from './lessonIndex';
+export * from './searchLessons';
+export * from './splitSearchWords';

@@ -1,0 +1,17 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 200;
+
+/** Returns the initial `value` at once, and each later one when it has stopped changing. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_DELAY_MS), []);
+
+  useEffect(() => {
+    scheduleUpdate(value);
+    return scheduleUpdate.cancel;
+  }, [scheduleUpdate, value]);
+
+  return debouncedValue;
+}
