@@ -1,4 +1,5 @@
 import type { Formula } from '@tawny/domain/content';
+import { createFormulaSvg } from '@tawny/domain/figures';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -14,14 +15,6 @@ interface FormulaCardProps {
   formula: Formula;
   /** SVG path data by glyph id. */
   glyphs: Record<string, string>;
-}
-
-function createFormulaSvg(
-  { viewBox, glyphIds, body }: Formula,
-  glyphs: Record<string, string>,
-): string {
-  const definitions = glyphIds.map((id) => `<path id="${id}" d="${glyphs[id] ?? ''}"/>`).join('');
-  return `<svg viewBox="${viewBox}" fill="currentColor"><defs>${definitions}</defs>${body}</svg>`;
 }
 
 /** A formula that is wider than the card shrinks to fit. */
