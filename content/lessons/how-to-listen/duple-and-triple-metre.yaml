@@ -7,7 +7,7 @@ steps:
     audio:
       - { label: Striding, alt: "DUM da DUM da DUM da DUM da DUM da DUM da.", tempo: 138, instrument: drum, notes: (ff A4 mp A4)*6 }
       - { label: Swaying, alt: "DUM da da DUM da da DUM da da DUM da da.", tempo: 138, instrument: drum, notes: (ff A4 mp A4 A4)*4 }
-    reveal: Only which strokes are **stronger**. Stress every second beat and you have a march. Stress every third and you have a waltz.
+    reveal: Only which strokes are **stronger**. Stress every second beat and it feels like a march. Stress every third and it feels like a waltz.
   bars:
     text: Each strong beat starts a new group, called a **bar**. The way that the beats are grouped is the music's **metre**. To find it, say "one" on a strong beat and count on until the next arrives. Regroup these twelve beats and count them aloud.
     figure:
@@ -136,7 +136,7 @@ steps:
           - { notes: (r E4+G4. E4+G4.)*2 (r F4+B4. F4+B4.)*5 E4+G4:3, volume: 0.55 }
     reveal: "The triangle: down, out, up. It is in **three**."
   waltzing-matilda:
-    gap: Australia's "Waltzing Matilda" is played here with a drum on every downbeat. Each bar has ___ beats.
+    gap: Australia's "Waltzing Matilda" is played here with a drum on every downbeat and a tick on the remaining beats. Each bar has ___ beats.
     audio:
       - label: Waltzing Matilda
         alt: Under the chorus runs BOOM tick tick tick BOOM tick tick tick, and so on.

@@ -5,7 +5,7 @@ steps:
     title: A quiet little tune
     text: London, 1792. Joseph Haydn's new symphony reaches its slow movement, and the tune is as simple as a nursery rhyme. Keep your volume moderate, and listen to the very end.
     audio:
-      - label: Haydn's tune
+      - label: Haydn's tune, shortened
         alt: A very quiet tune tiptoes along. Just as it seems to have finished, a huge chord crashes in.
         tempo: 132
         notes:

@@ -127,7 +127,7 @@ steps:
     answer: Major, since its gaps are 4 and then 3
     wrong:
       Minor, since its gaps are 3 and then 4: "Count again from D: D♯, E, F, F♯."
-      Minor, since its middle key is black: The colour of a key makes no difference to its sound. Only the distances matter.
+      Minor, since its middle key is black: Black keys turn up in both major and minor chords. Only the distances matter.
       Major, since its outer keys are white: D minor has the same two outer keys. The middle note decides.
     hint: Count the semitones from the bottom note to the middle one.
     why: D to F♯ is four semitones, and F♯ to A is three, so this is D major. It is D minor, with F in the middle, that uses only white keys.

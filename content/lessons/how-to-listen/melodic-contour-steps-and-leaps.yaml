@@ -57,7 +57,7 @@ steps:
       - { label: "All steps: Joy to the World", alt: Eight notes walk down through neighbouring keys., tempo: 88, notes: C5 B4:0.75 A4:0.25 G4:1.5 F4:0.5 E4 D4 C4:2 }
       - { label: "All leaps: a fanfare", alt: The notes bound up and down across wide gaps., tempo: 108, notes: G4:0.5 C5:0.5 E5:0.5 C5:0.5 G5 E5:0.5 C5:0.5 G4 E5 C5:2 }
   london-bridge:
-    gap: This is the last line of "London Bridge Is Falling Down". It contains ___ leaps.
+    gap: This is the ending of "London Bridge Is Falling Down". It contains ___ leaps.
     figure:
       alt: Eleven notes on a ladder of letters from C up to A. They run G A G F E F G D G E C.
       drawing:

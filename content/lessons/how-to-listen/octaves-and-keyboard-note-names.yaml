@@ -136,7 +136,7 @@ steps:
     hint: Going down an octave keeps the letter. Bring the frequency into range, then find it with the slider.
     why: Half of 784 is 392 Hz, which is a G, and so is half of that, 196 Hz. Halving or doubling never changes the letter.
   out-of-reach:
-    gap: A song starts on an E that is too high for you. To blend with the other singers, start on the note that lies ___ white keys to its left.
+    gap: A song starts on an E that is too high for you. To sing a lower version of that same note, go ___ white keys to its left.
     answer: seven
     wrong: [five, eight, twelve]
     hint: You want the same letter again. Go backwards through the letters, counting each move.

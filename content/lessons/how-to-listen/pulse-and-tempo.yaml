@@ -81,7 +81,7 @@ steps:
           <line x1=160 y1=134 x2=212 y2=22 sw=3/>
           <circle cx=160 cy=134 r=5 fill=ink/>
           <text x=54 y=76 w=92 color=muted>One tick for each swing</text>
-          <text x=266 y=84 w=92 color=muted>Lower weight, faster swing</text>
+          <text x=266 y=88 w=92 color=muted>Slide the weight down to speed up</text>
           <line x1=16 y1=216 x2=304 y2=216 color=muted sw=1.5/>
           <repeat n=7>
             <line x1={16+i*48} y1=211 x2={16+i*48} y2=221 color=muted sw=1.5/>

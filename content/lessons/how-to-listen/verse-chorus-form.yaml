@@ -88,7 +88,7 @@ steps:
     why: The opening comes twice, something different follows, and the opening returns. "Over the Rainbow" and many jazz standards follow this plan.
   song-map:
     title: A map of three minutes
-    text: A full song adds a few more parts. An **intro** sets the beat going. A **pre-chorus** builds from verse to chorus. And just when you know the pattern, a **bridge** breaks it with new music, so that the last chorus sounds fresh. Slide through this song.
+    text: A full song often adds more parts. An **intro** sets the beat going. A **pre-chorus** builds from verse to chorus. And just when you know the pattern, a **bridge** breaks it with new music, so that the last chorus sounds fresh. Slide through this song.
     figure:
       alt: A sound trace of a song. After an 8-second intro come two 56-second rounds of quiet verse, swelling pre-chorus and loud chorus. A quiet bridge, a long last chorus and a fade follow.
       caption: An invented but typical pop song. Taller means louder.
@@ -161,7 +161,7 @@ steps:
     why: Clip 1 is a pre-chorus. Its contour rises, its dynamics grow and its drum splits the beat ever more finely, all pointing at the next downbeat.
   four-questions:
     title: Four questions for any music
-    text: "You now have a way into anything that you hear. **Beat**: how fast is it, and in groups of how many? **Tune**: what shape does it draw? **Mood**: is it major or minor, loud or soft, smooth or spiky? **Shape**: which layers are playing, and what comes back? Ask one question each time you listen."
+    text: "You now have a way into anything that you hear. **Beat**: how fast is it, and in groups of how many? **Tune**: what shape does it draw? **Mood**: is it major or minor, loud or soft, smooth or spiky? **Plan**: which layers are playing, and what comes back? Ask one question each time you listen."
     icon: headphone
   describe-a-piece:
     tap: Here is a piece that you have never heard. Which description fits it?
