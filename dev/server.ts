@@ -2,6 +2,7 @@ import { createSecretKey, randomUUID } from 'node:crypto';
 
 import { DEV_DATABASE_URL } from './backend/devDatabase';
 import { replaceContent } from './backend/replaceContent';
+import { startSmtpReceiver } from './backend/smtpReceiver';
 import { waitForDatabase } from './backend/waitForDatabase';
 import { exitWithError } from '../backend/src/cli/exitWithError';
 import { parseConfig, serverConfigSchema } from '../backend/src/config';
@@ -10,11 +11,17 @@ import { createLogger } from '../backend/src/logger';
 import { migrateDatabase } from '../backend/src/migrateDatabase';
 import { runServer } from '../backend/src/server';
 import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
+import { createMailer } from '../backend/src/services/mailer';
 
 async function main(): Promise<void> {
+  const smtpReceiver = await startSmtpReceiver(({ recipients, subject }) => {
+    console.log(`Local SMTP receiver, not delivered to ${recipients.join()}: ${subject}`);
+  });
   const config = parseConfig(serverConfigSchema, {
     // Refresh tokens outlive a change of secret, so a restart signs nobody out.
     JWT_SECRET: randomUUID(),
+    SMTP_URL: smtpReceiver.url,
+    MAIL_FROM: 'hello@tawny.test',
     ...process.env,
     DATABASE_URL: DEV_DATABASE_URL,
   });
@@ -28,11 +35,13 @@ async function main(): Promise<void> {
   await runServer(config.PORT, {
     database,
     logger,
+    mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
     secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
     // The browser preview's host and port vary.
     corsOrigins: '*',
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   });
+  await smtpReceiver.close();
 }
 
 main().catch(exitWithError);

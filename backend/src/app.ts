@@ -10,12 +10,17 @@ import type { Database } from './database';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandlers';
 import { createJsonBodyParser } from './middleware/jsonBodyParser';
 import { createRequestLogger } from './middleware/requestLogger';
+import { createAccountRouter } from './routes/accountRouter';
+import { createAuthRouter } from './routes/authRouter';
 import { createContentRouter } from './routes/contentRouter';
 import { createHealthRouter } from './routes/healthRouter';
+import { createSyncRouter } from './routes/syncRouter';
+import type { Mailer } from './services/mailer';
 
 export interface AppDependencies {
   database: Database;
   logger: Logger;
+  mailer: Mailer;
   secretKey: KeyObject;
   /** The browser origins that may read responses. Native apps are not subject to CORS. */
   corsOrigins: string[] | '*';
@@ -34,6 +39,9 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createJsonBodyParser());
 
   app.use('/health', createHealthRouter(dependencies));
+  app.use('/auth', createAuthRouter(dependencies));
+  app.use('/account', createAccountRouter(dependencies));
+  app.use('/sync', createSyncRouter(dependencies));
   app.use('/content', createContentRouter(dependencies));
 
   app.use(rejectUnknownRoute);

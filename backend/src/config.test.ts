@@ -35,6 +35,8 @@ describe('parseConfig', () => {
     ['DATABASE_URL', 'mysql://localhost/tawny'],
     ['DATABASE_URL', 'localhost:5432'],
     ['JWT_SECRET', 'short'],
+    ['SMTP_URL', 'mail.example.com'],
+    ['MAIL_FROM', 'Tawny'],
     ['PORT', 'http'],
     ['PORT', '65536'],
     ['LOG_LEVEL', 'verbose'],

@@ -16,6 +16,11 @@ export const serverConfigSchema = z.object({
   JWT_SECRET: z
     .string(`expected at least ${MIN_SECRET_LENGTH} random characters`)
     .min(MIN_SECRET_LENGTH),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'expected a URL such as smtps://user:password@host:465',
+  }),
+  MAIL_FROM: z.email('expected an address such as hello@example.com'),
   PORT: z.coerce
     .number(`expected an integer from 0 to ${MAX_PORT}`)
     .int()

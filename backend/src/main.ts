@@ -6,6 +6,7 @@ import { createDatabase } from './database';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrateDatabase';
 import { runServer } from './server';
+import { createMailer } from './services/mailer';
 
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
@@ -15,6 +16,7 @@ async function main(): Promise<void> {
   await runServer(config.PORT, {
     database: createDatabase(config.DATABASE_URL, logger),
     logger,
+    mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
     secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
     corsOrigins: config.CORS_ORIGINS,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,

@@ -3,3 +3,4 @@ export * from './serverProcess';
 export * from './testAccount';
 export * from './testClient';
 export * from './testDatabase';
+export * from './testMailbox';

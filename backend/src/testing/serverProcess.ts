@@ -12,7 +12,11 @@ const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 const LOG_ENTRY_TIMEOUT_MS = 50_000;
 
 /** Valid values for every required variable but DATABASE_URL. */
-export const REQUIRED_TEST_VARIABLES = { JWT_SECRET: TEST_JWT_SECRET };
+export const REQUIRED_TEST_VARIABLES = {
+  JWT_SECRET: TEST_JWT_SECRET,
+  SMTP_URL: 'smtp://mail.invalid',
+  MAIL_FROM: 'hello@tawny.test',
+};
 
 /** Runs the production entry point on a free port. It inherits no variable from this process. */
 export function spawnServer(environment) {

@@ -1,0 +1,3 @@
+export * from './mergeRecord';
+export * from './syncRecord';
+export * from './syncReplica';
