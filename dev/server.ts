@@ -4,12 +4,14 @@ import { DEV_DATABASE_URL } from './backend/devDatabase';
 import { replaceContent } from './backend/replaceContent';
 import { startSmtpReceiver } from './backend/smtpReceiver';
 import { waitForDatabase } from './backend/waitForDatabase';
+import { createFakeLanguageModel } from './languageModel.fake';
 import { exitWithError } from '../backend/src/cli/exitWithError';
 import { parseConfig, serverConfigSchema } from '../backend/src/config';
 import { createDatabase } from '../backend/src/database';
 import { createLogger } from '../backend/src/logger';
 import { migrateDatabase } from '../backend/src/migrateDatabase';
 import { runServer } from '../backend/src/server';
+import { createConfiguredModel } from '../backend/src/services/configuredModel';
 import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
 import { createMailer } from '../backend/src/services/mailer';
 
@@ -40,6 +42,8 @@ async function main(): Promise<void> {
     // The browser preview's host and port vary.
     corsOrigins: '*',
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    languageModel: createConfiguredModel(process.env) ?? createFakeLanguageModel(),
+    owlDailyLimit: config.OWL_DAILY_LIMIT,
   });
   await smtpReceiver.close();
 }

@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
+import type { LanguageModel } from '@tawny/domain/owl';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -14,6 +15,7 @@ import { createAccountRouter } from './routes/accountRouter';
 import { createAuthRouter } from './routes/authRouter';
 import { createContentRouter } from './routes/contentRouter';
 import { createHealthRouter } from './routes/healthRouter';
+import { createOwlRouter } from './routes/owlRouter';
 import { createSyncRouter } from './routes/syncRouter';
 import type { Mailer } from './services/mailer';
 
@@ -26,6 +28,10 @@ export interface AppDependencies {
   corsOrigins: string[] | '*';
   /** The number of reverse proxies whose X-Forwarded-For entries determine `request.ip`. */
   trustedProxyCount: number;
+  /** Without one, the routes that need it answer 503. */
+  languageModel?: LanguageModel;
+  /** The number of owl questions a day for all senders together. */
+  owlDailyLimit?: number;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
@@ -43,6 +49,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/account', createAccountRouter(dependencies));
   app.use('/sync', createSyncRouter(dependencies));
   app.use('/content', createContentRouter(dependencies));
+  app.use('/owl', createOwlRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

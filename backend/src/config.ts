@@ -33,6 +33,7 @@ export const serverConfigSchema = z.object({
     .pipe(z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']))
     .default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number('expected an integer of at least 0').int().min(0).default(0),
+  OWL_DAILY_LIMIT: z.coerce.number('expected an integer of at least 1').int().min(1).optional(),
   CORS_ORIGINS: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

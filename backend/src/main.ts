@@ -6,10 +6,12 @@ import { createDatabase } from './database';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrateDatabase';
 import { runServer } from './server';
+import { createConfiguredModel } from './services/configuredModel';
 import { createMailer } from './services/mailer';
 
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
+  const languageModel = createConfiguredModel(process.env);
   const logger = createLogger(config.LOG_LEVEL);
 
   await migrateDatabase(config.DATABASE_URL, logger);
@@ -20,6 +22,8 @@ async function main(): Promise<void> {
     secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
     corsOrigins: config.CORS_ORIGINS,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    languageModel,
+    owlDailyLimit: config.OWL_DAILY_LIMIT,
   });
 }
 
