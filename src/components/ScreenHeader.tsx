@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OwlButton } from './Owl/OwlButton';
 import { useTheme } from '../context/ThemeContext';
 import { useIsTabScreen } from '../hooks/useIsTabScreen';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
+import type { OwlTarget } from '../utils/tutor/owlTarget';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
 import { HorizontalGradient } from './HorizontalGradient';
@@ -15,12 +17,20 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** Controls at the end of the title row. */
   actions?: ReactNode;
+  /** Puts the owl button into hint mode. */
+  owlTarget?: OwlTarget;
   /** Content below the title row, such as a search field or a chip bar. */
   children?: ReactNode;
 }
 
-/** The pastel header. A tab screen has a large title; every other screen has a back button. */
-export function ScreenHeader({ title, subtitle, actions, children }: ScreenHeaderProps): ReactNode {
+/** The pastel header. A tab screen has a large title; every other screen has back and owl buttons. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  owlTarget,
+  children,
+}: ScreenHeaderProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -51,6 +61,7 @@ export function ScreenHeader({ title, subtitle, actions, children }: ScreenHeade
           )}
         </View>
         {actions}
+        {!isTabScreen && <OwlButton target={owlTarget} />}
       </View>
       {children}
     </HorizontalGradient>

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ApiContext } from './ApiContext';
 import { ContentContext } from './ContentContext';
+import { createOwlPanelStore, OwlPanelContext } from './OwlPanelContext';
 import type { StartupData } from './startup';
 import { StoresContext } from './StoresContext';
 import { ThemeContext } from './ThemeContext';
@@ -15,11 +17,14 @@ interface StateProvidersProps {
 export function StateProviders({ startupData, children }: StateProvidersProps): ReactNode {
   const { stores, content, api } = startupData;
   const theme = useStore(stores.settings, (settings) => settings.theme);
+  const [owlPanelStore] = useState(createOwlPanelStore);
   return (
     <StoresContext value={stores}>
       <ContentContext value={content}>
         <ApiContext value={api}>
-          <ThemeContext value={theme}>{children}</ThemeContext>
+          <ThemeContext value={theme}>
+            <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
+          </ThemeContext>
         </ApiContext>
       </ContentContext>
     </StoresContext>

@@ -1,14 +1,15 @@
-import { DEFAULT_OWL_APPEARANCE } from '@tawny/domain/companion';
+import { getOwlAppearance } from '@tawny/domain/companion';
 import type { OwlAppearance } from '@tawny/domain/companion';
-import { getGrowthStage, getLevel, getTotals } from '@tawny/domain/progress';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useLevel } from './useLevel';
+import { useOwnedItems } from './useOwnedItems';
 import { useStores } from '../context/StoresContext';
 
 export function useOwlAppearance(): OwlAppearance {
-  const growthStage = useStore(useStores().progress, (progress) =>
-    getGrowthStage(getLevel(getTotals(progress).xp)),
-  );
-  return useMemo(() => ({ ...DEFAULT_OWL_APPEARANCE, growthStage }), [growthStage]);
+  const profile = useStore(useStores().owlProfile);
+  const level = useLevel();
+  const ownedItems = useOwnedItems();
+  return useMemo(() => getOwlAppearance(profile, level, ownedItems), [profile, level, ownedItems]);
 }

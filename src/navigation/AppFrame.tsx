@@ -9,10 +9,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OwlPanel } from '../components/Tutor/OwlPanel';
 import { LayoutContext } from '../context/LayoutContext';
 import { useTheme } from '../context/ThemeContext';
 import { TABLET_MIN_WIDTH } from '../theme';
 import { getSidebarWidth, Sidebar } from './Sidebar';
+import { useOwlPanelLayout } from './useOwlPanelLayout';
 
 interface AppFrameProps {
   stackState: NavigationState;
@@ -20,8 +22,8 @@ interface AppFrameProps {
 }
 
 /**
- * Surrounds the root stack, so that the sidebar stays beside every screen. The stack keeps its
- * position in the tree, and so its state, when the sidebar appears or disappears.
+ * Surrounds the root stack, so that the sidebar and the owl stay beside every screen. The stack
+ * keeps its position in the tree, and so its state, when either appears or disappears.
  */
 export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
   const { colors } = useTheme();
@@ -32,7 +34,9 @@ export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
   const isTablet = width >= TABLET_MIN_WIDTH;
   const tabsRoute = stackState.routes.find((route) => route.name === 'Tabs');
   const sidebarWidth = isTablet && tabsRoute ? getSidebarWidth(width) : 0;
-  const contentWidth = width - insets.left - insets.right - sidebarWidth;
+  const availableWidth = width - insets.left - insets.right - sidebarWidth;
+  const owlPanel = useOwlPanelLayout(availableWidth, stackState.routes[stackState.index]?.key);
+  const contentWidth = availableWidth - owlPanel.sideWidth;
   const layout = useMemo(() => ({ isTablet, contentWidth }), [isTablet, contentWidth]);
 
   return (
@@ -54,7 +58,12 @@ export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
             onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
           />
         )}
-        <View style={styles.content}>{children}</View>
+        <View aria-hidden={owlPanel.isCoveringScreen} style={styles.content}>
+          {children}
+        </View>
+        {owlPanel.isOpen && (
+          <OwlPanel sideWidth={owlPanel.sideWidth} onClose={owlPanel.closePanel} />
+        )}
       </View>
     </LayoutContext>
   );

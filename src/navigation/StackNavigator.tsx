@@ -8,6 +8,7 @@ import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 import { useSetting } from '../hooks/useSettings';
 import { LessonScreen } from '../screens/Learn/LessonScreen';
+import { SearchScreen } from '../screens/Learn/SearchScreen';
 import { SubjectScreen } from '../screens/Learn/SubjectScreen';
 import { TrailScreen } from '../screens/Learn/TrailScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -47,6 +48,7 @@ export function StackNavigator(): ReactNode {
         // The back swipe would take over a slider drag that starts near the left edge.
         options={{ gestureEnabled: false }}
       />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
     </Stack.Navigator>

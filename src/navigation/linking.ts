@@ -15,6 +15,7 @@ export function createLinking(
         Subject: 'subjects/:subjectId',
         Trail: 'courses/:courseId',
         Lesson: 'lessons/:lessonId',
+        Search: 'search',
         Settings: 'settings',
         SubjectSettings: 'settings/subjects',
       },

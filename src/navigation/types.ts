@@ -14,6 +14,7 @@ export type StackRoutes = {
   Subject: { subjectId: string };
   Trail: { courseId: string };
   Lesson: { lessonId: string };
+  Search: undefined;
   Settings: undefined;
   SubjectSettings: undefined;
 };

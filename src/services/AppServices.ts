@@ -1,3 +1,5 @@
+import type { LanguageModel } from '@tawny/domain/owl';
+
 export interface ApiTransport {
   /** `path` is relative to the API's base URL. */
   sendRequest(path: string, init: RequestInit): Promise<Response>;
@@ -51,6 +53,8 @@ export interface AppServices {
   audio: AudioOutput;
   bundledContent: BundledContent;
   clock: Clock;
+  /** Asked each time, because the learner can turn the system's model on or off. */
+  findOnDeviceModel: () => LanguageModel | undefined;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   locale: Locale;

@@ -1,4 +1,6 @@
 import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
+import { OWL_CHATS_STORE } from './owlChatsStore';
+import { OWL_PROFILE_STORE } from './owlProfileStore';
 import { loadStore } from './persistentStore';
 import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
@@ -6,6 +8,8 @@ import { SETTINGS_STORE } from './settingsStore';
 
 export const STORE_DEFINITIONS = {
   lessonSessions: LESSON_SESSIONS_STORE,
+  owlChats: OWL_CHATS_STORE,
+  owlProfile: OWL_PROFILE_STORE,
   progress: PROGRESS_STORE,
   settings: SETTINGS_STORE,
 };

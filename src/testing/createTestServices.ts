@@ -46,6 +46,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     audio: createFakeAudio(),
     bundledContent: createFakeBundledContent({ ...DEFAULT_PACKS, ...packs }),
     clock: createFakeClock(NOW),
+    findOnDeviceModel: () => undefined,
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
     locale: { getLanguageTag: () => 'en-GB' },

@@ -5,6 +5,8 @@ export const RADIUS = { sm: 12, md: 16, lg: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const FLOATING_BUTTON_SIZE = 56;
+
 /** The widest column of running text or form controls. */
 export const MAX_READING_WIDTH = 680;
 

@@ -1,3 +1,4 @@
 export * from './itemUnlocks';
 export * from './owlAppearance';
 export * from './owlItems';
+export * from './owlProfile';

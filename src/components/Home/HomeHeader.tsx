@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getStreak } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { BRAND, MAX_BAR_FONT_SCALE, PALETTES, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
 import { getGreeting } from '../../utils/text/getGreeting';
 import { AppText } from '../AppText';
+import { GlyphButton } from '../GlyphButton';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 
 export const EXPANDED_HEADER_HEIGHT = 92;
@@ -34,6 +36,7 @@ interface HomeHeaderProps {
 
 export function HomeHeader({ scrollY }: HomeHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const now = useNow();
   const { isActiveToday } = getStreak(useProgress(), now);
 
@@ -78,6 +81,12 @@ export function HomeHeader({ scrollY }: HomeHeaderProps): ReactNode {
             {isActiveToday ? 'Nicely done today' : 'Time for one lesson?'}
           </AppText>
         </Animated.View>
+        <GlyphButton
+          glyph="search"
+          label="Search lessons"
+          color={BRAND.onGradient}
+          onPress={() => navigation.navigate('Search')}
+        />
       </Animated.View>
     </View>
   );

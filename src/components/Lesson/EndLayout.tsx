@@ -11,6 +11,7 @@ import { SPACE } from '../../theme';
 import type { OwlMood } from '../../utils/owl/moods';
 import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
+import { OwlButton } from '../Owl/OwlButton';
 import { RichText } from '../RichText';
 
 const OWL_WINDOW_HEIGHT_FRACTION = 0.25;
@@ -40,6 +41,7 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {mood === 'celebrating' && <Confetti />}
+      <OwlButton style={styles.owlButton} />
       <StepLayout footer={footer}>
         <View style={styles.content}>
           <View style={styles.summary}>
@@ -61,6 +63,7 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  owlButton: { alignSelf: 'flex-end', marginTop: SPACE.sm, marginRight: SPACE.sm },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
   summary: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.md },
 });

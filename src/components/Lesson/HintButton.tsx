@@ -1,38 +1,23 @@
-import { useState } from 'react';
+import { isHintMode } from '@tawny/domain/owl';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
+import { useOpenOwl } from '../../hooks/useOpenOwl';
+import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { Chip } from '../Chip';
-import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { LearnerOwl } from '../Owl/LearnerOwl';
-import { PrimaryButton } from '../PrimaryButton';
-import { RichText } from '../RichText';
-import { Sheet } from '../Sheet';
 
 interface HintButtonProps {
-  hint: string;
+  target: OwlTarget;
 }
 
-export function HintButton({ hint }: HintButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openHint(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
+/** Opens the owl: for hints until the task is checked, otherwise for explanations. */
+export function HintButton({ target }: HintButtonProps): ReactNode {
+  const openOwl = useOpenOwl(target);
   return (
-    <>
-      <Chip label="Hint" leading={<LearnerOwl size={30} />} onPress={openHint} />
-      <Sheet
-        title="A hint from Tawny"
-        leading={<AnimatedLearnerOwl size={56} mood="thinking" />}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        <RichText text={hint} />
-        <PrimaryButton label="Got it" onPress={() => setIsOpen(false)} />
-      </Sheet>
-    </>
+    <Chip
+      label={isHintMode(target) ? 'Hint' : 'Ask'}
+      leading={<LearnerOwl size={30} />}
+      onPress={openOwl}
+    />
   );
 }

@@ -26,6 +26,12 @@ export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsP
   const [draft, setDraft] = useState<{ stepId: string; input: TaskInput }>();
   const answer = findAnswer(session, step.id);
   const progressLabel = `Step ${stepIndex + 1} of ${session.stepCount}`;
+  const owlTarget = {
+    reference: { lessonId: summary.id, stepId: step.id },
+    body: step.body,
+    task: step.task,
+    isChecked: answer !== undefined,
+  };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(progressLabel);
@@ -38,7 +44,7 @@ export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsP
         onClose={onClose}
         fraction={(stepIndex + (answer ? 1 : 0)) / session.stepCount}
         progressLabel={progressLabel}
-        action={step.task && <HintButton hint={step.task.hint} />}
+        action={<HintButton target={owlTarget} />}
       />
       {isPreview && <PreviewNotice />}
       {step.task ? (

@@ -4,6 +4,7 @@ import { SubjectSection } from '../../components/Learn/SubjectSection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { SearchLink } from '../../components/Search/SearchLink';
 import { useCatalogue } from '../../context/ContentContext';
 import { useSetting } from '../../hooks/useSettings';
 
@@ -14,7 +15,9 @@ export function LearnScreen(): ReactNode {
   const otherSubjects = subjects.filter(({ id }) => !selectedSubjectIds.includes(id));
   return (
     <Screen>
-      <ScreenHeader title="Learn" />
+      <ScreenHeader title="Learn">
+        <SearchLink />
+      </ScreenHeader>
       <ScreenScroll>
         <SubjectSection title="Your subjects" subjects={selectedSubjects} />
         <SubjectSection

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { GlyphButton } from '../../components/GlyphButton';
 import { Grid } from '../../components/Grid';
 import { BadgeSection } from '../../components/Profile/BadgeSection';
-import { LevelSummary } from '../../components/Profile/LevelSummary';
+import { OwlEditor } from '../../components/Profile/OwlEditor';
 import { StreakSection } from '../../components/Profile/StreakSection';
 import { TotalsRow } from '../../components/Profile/TotalsRow';
 import { Screen } from '../../components/Screen';
@@ -26,7 +26,7 @@ export function ProfileScreen(): ReactNode {
         }
       />
       <ScreenScroll>
-        <LevelSummary />
+        <OwlEditor />
         <TotalsRow />
         <Grid minColumnWidth={320} maxColumnCount={2}>
           <StreakSection />

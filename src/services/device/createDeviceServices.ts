@@ -6,6 +6,7 @@ import type { AppServices } from '../AppServices';
 import { resolveAssetFile } from './assetFile';
 import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
+import { findOnDeviceModel } from './onDeviceModel';
 import { writeSoundFile } from './soundFile';
 
 export function createDeviceServices(apiBaseUrl: string): AppServices {
@@ -16,6 +17,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     audio: createAudioOutput(writeSoundFile),
     bundledContent: createBundledContent(async (asset) => (await resolveAssetFile(asset)).text()),
     clock: { getNow: () => new Date() },
+    findOnDeviceModel,
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
     keyValueStore: AsyncStorage,
     locale: { getLanguageTag: () => getLocales()[0].languageTag },

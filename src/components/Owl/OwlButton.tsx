@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { LearnerOwl } from './LearnerOwl';
+import { useOpenOwl } from '../../hooks/useOpenOwl';
+import type { OwlTarget } from '../../utils/tutor/owlTarget';
+import { Touchable } from '../Touchable';
+
+interface OwlButtonProps {
+  target?: OwlTarget;
+  owlSize?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OwlButton({ target, owlSize = 38, style }: OwlButtonProps): ReactNode {
+  const openOwl = useOpenOwl(target);
+  return (
+    <Touchable aria-label="Ask Tawny" onPress={openOwl} style={[styles.button, style]}>
+      <LearnerOwl size={owlSize} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The artwork leaves room for a hat above the owl, so it looks centred when aligned to the top.
+  button: { alignItems: 'center' },
+});

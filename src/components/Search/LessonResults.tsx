@@ -1,0 +1,57 @@
+import { searchLessons } from '@tawny/domain/search';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LessonResultRow } from './LessonResultRow';
+import { useCatalogue } from '../../context/ContentContext';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLessonIndex } from '../../hooks/useLessonIndex';
+import { SPACE } from '../../theme';
+import { QueryBoundary } from '../QueryBoundary';
+
+interface LessonResultsProps {
+  query: string;
+  maxCount?: number;
+  /** Shown while `query` is blank. */
+  initialState?: ReactNode;
+  /** Shown when no lesson fits. */
+  emptyState: ReactNode;
+}
+
+export function LessonResults({
+  query,
+  maxCount,
+  initialState,
+  emptyState,
+}: LessonResultsProps): ReactNode {
+  const catalogue = useCatalogue();
+  const indexQuery = useLessonIndex();
+  const index = indexQuery.data;
+  const debouncedQuery = useDebouncedValue(query.trim());
+  const lessons = useMemo(
+    () =>
+      (index ? searchLessons(index, debouncedQuery) : []).flatMap(
+        ({ lessonId }) => catalogue.findLesson(lessonId) ?? [],
+      ),
+    [catalogue, index, debouncedQuery],
+  );
+
+  if (debouncedQuery === '') {
+    return initialState;
+  }
+  if (lessons.length === 0) {
+    return <QueryBoundary query={indexQuery}>{() => emptyState}</QueryBoundary>;
+  }
+  return (
+    <View style={styles.list}>
+      {lessons.slice(0, maxCount).map((lesson) => (
+        <LessonResultRow key={lesson.id} lesson={lesson} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+});
