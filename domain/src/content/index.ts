@@ -7,3 +7,4 @@ export * from './manifestSchema';
 export * from './mediaSchema';
 export * from './packs';
 export * from './taskSchema';
+export * from './taskSteps';

@@ -1,1 +1,2 @@
+export * from './createSeed';
 export * from './random';

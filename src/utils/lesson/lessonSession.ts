@@ -1,9 +1,8 @@
-import { taskInputSchema } from '@tawny/domain/content';
+import { listTaskSteps, taskInputSchema } from '@tawny/domain/content';
 import type { Lesson, Step } from '@tawny/domain/content';
 import { gradeAnswer } from '@tawny/domain/grading';
+import { createSeed } from '@tawny/domain/random';
 import { z } from 'zod';
-
-const SEED_MODULUS = 2 ** 30;
 
 const checkedAnswerSchema = z.object({
   input: taskInputSchema,
@@ -27,7 +26,7 @@ export type LessonSession = z.infer<typeof lessonSessionSchema>;
 export type SessionScope = LessonSession['scope'];
 
 export function listSessionSteps(lesson: Lesson, scope: SessionScope): Step[] {
-  const taskSteps = lesson.steps.filter((step) => step.task);
+  const taskSteps = listTaskSteps(lesson);
   return scope === 'tasks' && taskSteps.length > 0 ? taskSteps : lesson.steps;
 }
 
@@ -35,7 +34,7 @@ export function createSession(lesson: Lesson, scope: SessionScope, now: Date): L
   return {
     lessonId: lesson.id,
     scope,
-    seed: now.getTime() % SEED_MODULUS,
+    seed: createSeed(now),
     stepCount: listSessionSteps(lesson, scope).length,
     completedStepIds: [],
     answers: [],

@@ -1,0 +1,3 @@
+export * from './applyPlacement';
+export * from './placementBands';
+export * from './placementTest';

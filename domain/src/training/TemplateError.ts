@@ -1,0 +1,6 @@
+export class TemplateError extends Error {
+  constructor(templateId: string, reason: string) {
+    super(`template "${templateId}": ${reason}`);
+    this.name = 'TemplateError';
+  }
+}

@@ -1,0 +1,6 @@
+export * from './chooseNextTask';
+export * from './generateTask';
+export * from './renderText';
+export * from './TemplateError';
+export * from './templateSchema';
+export * from './trainingSession';
