@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { AppServices } from '../../src/services/AppServices';
 import { createAudioOutput } from '../../src/services/device/audioOutput';
 import { createBundledContent } from '../../src/services/device/bundledContent';
 import { createFakeHaptics } from '../haptics.fake';
 import { configureLottiePlayer } from './lottiePlayer';
+import { createFakeTokenStore } from '../tokenStore.fake';
 
 /** Replacements for the device services that do not work in the browser preview. */
 export function createBrowserServices(): Partial<AppServices> {
@@ -11,5 +14,6 @@ export function createBrowserServices(): Partial<AppServices> {
     audio: createAudioOutput(({ base64Mp3 }) => `data:audio/mpeg;base64,${base64Mp3}`),
     bundledContent: createBundledContent(async (asset) => (await fetch(asset.uri)).text()),
     haptics: createFakeHaptics(),
+    tokenStore: createFakeTokenStore(AsyncStorage),
   };
 }

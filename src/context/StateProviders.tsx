@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { AccountContext } from './AccountContext';
 import { ApiContext } from './ApiContext';
 import { ContentContext } from './ContentContext';
 import { createOwlPanelStore, OwlPanelContext } from './OwlPanelContext';
@@ -15,17 +16,19 @@ interface StateProvidersProps {
 }
 
 export function StateProviders({ startupData, children }: StateProvidersProps): ReactNode {
-  const { stores, content, api } = startupData;
+  const { stores, content, accountServices } = startupData;
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const [owlPanelStore] = useState(createOwlPanelStore);
   return (
     <StoresContext value={stores}>
       <ContentContext value={content}>
-        <ApiContext value={api}>
-          <ThemeContext value={theme}>
-            <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
-          </ThemeContext>
-        </ApiContext>
+        <AccountContext value={accountServices}>
+          <ApiContext value={accountServices.session.api}>
+            <ThemeContext value={theme}>
+              <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
+            </ThemeContext>
+          </ApiContext>
+        </AccountContext>
       </ContentContext>
     </StoresContext>
   );

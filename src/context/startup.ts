@@ -1,11 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 
-import { createApiClient, sendApiRequest } from '../services/api/apiClient';
-import type { ApiClient } from '../services/api/apiClient';
+import type { AccountServices } from './AccountContext';
+import { loadSession } from '../services/account/session';
 import type { AppServices } from '../services/AppServices';
 import { loadContent } from '../services/content/loadContent';
 import type { Content } from '../services/content/loadContent';
+import { loadReplica } from '../storage/replica';
 import { createStorageHealth } from '../storage/storageHealth';
 import type { StorageHealth } from '../storage/storageHealth';
 import { loadStores } from '../storage/stores';
@@ -17,17 +18,21 @@ export interface StartupData {
   stores: Stores;
   storageHealth: StorageHealth;
   content: Content;
-  api: ApiClient;
+  accountServices: AccountServices;
 }
 
 export async function loadStartupData(services: AppServices): Promise<StartupData> {
   const { keyValueStore, clock, bundledContent } = services;
   const storageHealth = createStorageHealth();
+  const storeDependencies = { keyValueStore, clock, health: storageHealth };
   const [stores, content] = await Promise.all([
-    loadStores({ keyValueStore, clock, health: storageHealth }),
+    loadStores(storeDependencies),
     loadContent(bundledContent),
     loadAsync({ ...FONT_ASSETS, ...Ionicons.font }),
   ]);
-  const api = createApiClient((request) => sendApiRequest(services.apiTransport, request));
-  return { stores, storageHealth, content, api };
+  const accountServices: AccountServices = {
+    session: await loadSession(services, stores.account),
+    loadReplica: () => loadReplica(stores, storeDependencies),
+  };
+  return { stores, storageHealth, content, accountServices };
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { createLinking } from './linking';
 import { StackNavigator } from './StackNavigator';
 import { useTheme } from '../context/ThemeContext';
@@ -16,6 +17,7 @@ export function AppNavigation(): ReactNode {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StackNavigator />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -7,6 +7,8 @@ import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 import { useSetting } from '../hooks/useSettings';
+import { DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
+import { SignInScreen } from '../screens/Account/SignInScreen';
 import { LessonScreen } from '../screens/Learn/LessonScreen';
 import { SearchScreen } from '../screens/Learn/SearchScreen';
 import { SubjectScreen } from '../screens/Learn/SubjectScreen';
@@ -49,6 +51,8 @@ export function StackNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
     </Stack.Navigator>

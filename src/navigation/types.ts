@@ -15,6 +15,9 @@ export type StackRoutes = {
   Trail: { courseId: string };
   Lesson: { lessonId: string };
   Search: undefined;
+  /** `reason` is a sentence that tells the learner why sign-in is offered. */
+  SignIn: { reason?: string; isOnboarding?: boolean } | undefined;
+  DeleteAccount: undefined;
   Settings: undefined;
   SubjectSettings: undefined;
 };

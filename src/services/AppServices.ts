@@ -11,6 +11,13 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+/** One encrypted value. */
+export interface TokenStore {
+  readText(): Promise<string | null>;
+  writeText(text: string): Promise<void>;
+  deleteText(): Promise<void>;
+}
+
 /** The output of `content:build` that ships inside the app. */
 export interface BundledContent {
   manifest: unknown;
@@ -58,4 +65,5 @@ export interface AppServices {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   locale: Locale;
+  tokenStore: TokenStore;
 }

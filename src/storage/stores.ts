@@ -1,3 +1,4 @@
+import { ACCOUNT_STORE } from './accountStore';
 import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
 import { OWL_CHATS_STORE } from './owlChatsStore';
 import { OWL_PROFILE_STORE } from './owlProfileStore';
@@ -7,6 +8,7 @@ import { PROGRESS_STORE } from './progressStore';
 import { SETTINGS_STORE } from './settingsStore';
 
 export const STORE_DEFINITIONS = {
+  account: ACCOUNT_STORE,
   lessonSessions: LESSON_SESSIONS_STORE,
   owlChats: OWL_CHATS_STORE,
   owlProfile: OWL_PROFILE_STORE,

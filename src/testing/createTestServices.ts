@@ -11,6 +11,7 @@ import { createFakeBundledContent } from '../../dev/bundledContent.fake';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeHaptics } from '../../dev/haptics.fake';
 import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { createFakeTokenStore } from '../../dev/tokenStore.fake';
 import { serializeState } from '../storage/storeFormat';
 import { STORE_DEFINITIONS } from '../storage/stores';
 
@@ -50,6 +51,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
     locale: { getLanguageTag: () => 'en-GB' },
+    tokenStore: createFakeTokenStore(createFakeKeyValueStore()),
     ...overrides,
   };
 }

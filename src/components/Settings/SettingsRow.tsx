@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
+import type { TextTone } from '../AppText';
 import { Glyph } from '../Glyph';
 import type { GlyphName } from '../Glyph';
 import { Touchable } from '../Touchable';
@@ -14,6 +15,7 @@ interface SettingsRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' 
   glyph: GlyphName;
   tint: Tint;
   label: string;
+  tone?: TextTone;
   detail?: string;
   /** Replaces the chevron. A row without `onPress` holds its control here. */
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export function SettingsRow({
   glyph,
   tint,
   label,
+  tone,
   detail,
   trailing,
   ...touchableProps
@@ -35,7 +38,9 @@ export function SettingsRow({
         <Glyph name={glyph} size={20} color={colors.text} />
       </View>
       <View style={styles.labels}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" tone={tone}>
+          {label}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="caption" tone="textSecondary">
             {detail}

@@ -6,10 +6,13 @@ import { OnboardingFooter } from '../../components/Onboarding/OnboardingFooter';
 import { WelcomeHero } from '../../components/Onboarding/WelcomeHero';
 import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
+import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import type { ScreenProps } from '../../navigation/types';
 import { SPACE } from '../../theme';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen hasDarkTop>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -25,9 +28,15 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       </ScrollView>
       <OnboardingFooter>
         <PrimaryButton
-          label="Continue without account"
+          label={isSignedIn ? 'Continue' : 'Continue without account'}
           onPress={() => navigation.navigate('OnboardingSubjects')}
         />
+        {!isSignedIn && (
+          <TextButton
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn', { isOnboarding: true })}
+          />
+        )}
       </OnboardingFooter>
     </Screen>
   );

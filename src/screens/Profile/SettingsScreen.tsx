@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { AccountSettings } from '../../components/Settings/AccountSettings';
 import { LearningSettings } from '../../components/Settings/LearningSettings';
+import { LeaveAccountSettings } from '../../components/Settings/LeaveAccountSettings';
 import { ThemeSettings } from '../../components/Settings/ThemeSettings';
 
 export function SettingsScreen(): ReactNode {
@@ -11,8 +13,10 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScroll isNarrow>
+        <AccountSettings />
         <LearningSettings />
         <ThemeSettings />
+        <LeaveAccountSettings />
       </ScreenScroll>
     </Screen>
   );

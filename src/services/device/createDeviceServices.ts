@@ -8,6 +8,7 @@ import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
 import { findOnDeviceModel } from './onDeviceModel';
 import { writeSoundFile } from './soundFile';
+import { createTokenStore } from './tokenStore';
 
 export function createDeviceServices(apiBaseUrl: string): AppServices {
   return {
@@ -21,5 +22,6 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
     keyValueStore: AsyncStorage,
     locale: { getLanguageTag: () => getLocales()[0].languageTag },
+    tokenStore: createTokenStore(),
   };
 }
