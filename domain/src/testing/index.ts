@@ -1,4 +1,5 @@
 export * from './contentFactories';
 export * from './figureFactories';
+export * from './libraryFactories';
 export * from './progressFactories';
 export * from './propertyOptions';
