@@ -11,6 +11,7 @@ export function createFakeKeyValueStore(items: Record<string, string> = {}): Fak
     items: new Map(Object.entries(items)),
     isFull: false,
     getItem: async (key) => store.items.get(key) ?? null,
+    getAllKeys: async () => [...store.items.keys()],
     setItem: async (key, value) => {
       if (store.isFull) {
         throw new Error(`fake storage is full, cannot write key "${key}"`);

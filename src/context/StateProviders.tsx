@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 import { AccountContext } from './AccountContext';
 import { ApiContext } from './ApiContext';
@@ -17,11 +17,12 @@ interface StateProvidersProps {
 
 export function StateProviders({ startupData, children }: StateProvidersProps): ReactNode {
   const { stores, content, accountServices } = startupData;
+  const [contentStore] = useState(() => createStore(() => content));
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const [owlPanelStore] = useState(createOwlPanelStore);
   return (
     <StoresContext value={stores}>
-      <ContentContext value={content}>
+      <ContentContext value={contentStore}>
         <AccountContext value={accountServices}>
           <ApiContext value={accountServices.session.api}>
             <ThemeContext value={theme}>

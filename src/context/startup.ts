@@ -4,8 +4,8 @@ import { loadAsync } from 'expo-font';
 import type { AccountServices } from './AccountContext';
 import { loadSession } from '../services/account/session';
 import type { AppServices } from '../services/AppServices';
-import { loadContent } from '../services/content/loadContent';
 import type { Content } from '../services/content/loadContent';
+import { loadLatestContent } from '../services/content/loadLatestContent';
 import { loadReplica } from '../storage/replica';
 import { createStorageHealth } from '../storage/storageHealth';
 import type { StorageHealth } from '../storage/storageHealth';
@@ -22,12 +22,12 @@ export interface StartupData {
 }
 
 export async function loadStartupData(services: AppServices): Promise<StartupData> {
-  const { keyValueStore, clock, bundledContent } = services;
+  const { keyValueStore, clock } = services;
   const storageHealth = createStorageHealth();
   const storeDependencies = { keyValueStore, clock, health: storageHealth };
   const [stores, content] = await Promise.all([
     loadStores(storeDependencies),
-    loadContent(bundledContent),
+    loadLatestContent(services),
     loadAsync({ ...FONT_ASSETS, ...Ionicons.font }),
   ]);
   const accountServices: AccountServices = {

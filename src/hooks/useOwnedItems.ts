@@ -2,9 +2,11 @@ import { getUnlockedItems } from '@tawny/domain/companion';
 import type { OwlItem } from '@tawny/domain/companion';
 import { useMemo } from 'react';
 
+import { useIsSupporter } from './useEntitlements';
 import { useLevel } from './useLevel';
 
 export function useOwnedItems(): OwlItem[] {
   const level = useLevel();
-  return useMemo(() => getUnlockedItems(level), [level]);
+  const isSupporter = useIsSupporter();
+  return useMemo(() => getUnlockedItems(level, { isSupporter }), [level, isSupporter]);
 }

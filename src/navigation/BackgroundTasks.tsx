@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
+import { useEntitlementRefresh } from '../hooks/useEntitlements';
 
 /** A leaf component, so that the progress of a task renders no screen again. */
 export function BackgroundTasks(): ReactNode {
   useAutomaticSync();
+  useEntitlementRefresh();
   return null;
 }

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppFrame } from './AppFrame';
+import { ContentUpdater } from './ContentUpdater';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
+import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../hooks/useSettings';
 import { DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
 import { SignInScreen } from '../screens/Account/SignInScreen';
+import { SupporterScreen } from '../screens/Account/SupporterScreen';
 import { LessonScreen } from '../screens/Learn/LessonScreen';
 import { SearchScreen } from '../screens/Learn/SearchScreen';
 import { SubjectScreen } from '../screens/Learn/SubjectScreen';
@@ -23,6 +26,7 @@ const Stack = createStackNavigator<StackRoutes>();
 /** With Metro's inline requires, `getComponent` defers a screen's modules until it first opens. */
 export function StackNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const { billing } = useServices();
   const isOnboarded = useSetting('isOnboarded');
   return (
     <Stack.Navigator
@@ -31,7 +35,12 @@ export function StackNavigator(): ReactNode {
         cardStyle: { flex: 1 },
         ...(isMotionReduced && { animation: 'none' }),
       }}
-      layout={({ state, children }) => <AppFrame stackState={state}>{children}</AppFrame>}
+      layout={({ state, children }) => (
+        <AppFrame stackState={state}>
+          {children}
+          <ContentUpdater stackState={state} />
+        </AppFrame>
+      )}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       {isOnboarded ? (
@@ -53,6 +62,9 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      {billing && (
+        <Stack.Screen name="Supporter">{() => <SupporterScreen billing={billing} />}</Stack.Screen>
+      )}
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
     </Stack.Navigator>

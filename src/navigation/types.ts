@@ -18,6 +18,7 @@ export type StackRoutes = {
   /** `reason` is a sentence that tells the learner why sign-in is offered. */
   SignIn: { reason?: string; isOnboarding?: boolean } | undefined;
   DeleteAccount: undefined;
+  Supporter: undefined;
   Settings: undefined;
   SubjectSettings: undefined;
 };

@@ -1,5 +1,7 @@
 import type { LanguageModel } from '@tawny/domain/owl';
 
+import type { Billing } from './Billing';
+
 export interface ApiTransport {
   /** `path` is relative to the API's base URL. */
   sendRequest(path: string, init: RequestInit): Promise<Response>;
@@ -9,6 +11,12 @@ export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface Hasher {
+  /** Resolves to the hexadecimal digest of the UTF-8 bytes of `text`. */
+  calculateSha256(text: string): Promise<string>;
 }
 
 /** One encrypted value. */
@@ -58,11 +66,14 @@ export interface Locale {
 export interface AppServices {
   apiTransport: ApiTransport;
   audio: AudioOutput;
+  /** Absent in a build without a store adapter, which then has no supporter screen. */
+  billing?: Billing;
   bundledContent: BundledContent;
   clock: Clock;
   /** Asked each time, because the learner can turn the system's model on or off. */
   findOnDeviceModel: () => LanguageModel | undefined;
   haptics: Haptics;
+  hasher: Hasher;
   keyValueStore: KeyValueStore;
   locale: Locale;
   tokenStore: TokenStore;

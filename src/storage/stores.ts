@@ -1,4 +1,5 @@
 import { ACCOUNT_STORE } from './accountStore';
+import { ENTITLEMENTS_STORE } from './entitlementsStore';
 import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
 import { OWL_CHATS_STORE } from './owlChatsStore';
 import { OWL_PROFILE_STORE } from './owlProfileStore';
@@ -9,6 +10,7 @@ import { SETTINGS_STORE } from './settingsStore';
 
 export const STORE_DEFINITIONS = {
   account: ACCOUNT_STORE,
+  entitlements: ENTITLEMENTS_STORE,
   lessonSessions: LESSON_SESSIONS_STORE,
   owlChats: OWL_CHATS_STORE,
   owlProfile: OWL_PROFILE_STORE,

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import {
   buildCataloguePack,
   buildCourse,
@@ -49,6 +51,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     clock: createFakeClock(NOW),
     findOnDeviceModel: () => undefined,
     haptics: createFakeHaptics(),
+    hasher: { calculateSha256: async (text) => hash('sha256', text) },
     keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
     locale: { getLanguageTag: () => 'en-GB' },
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),

@@ -6,6 +6,7 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { AccountSettings } from '../../components/Settings/AccountSettings';
 import { LearningSettings } from '../../components/Settings/LearningSettings';
 import { LeaveAccountSettings } from '../../components/Settings/LeaveAccountSettings';
+import { SupporterSettings } from '../../components/Settings/SupporterSettings';
 import { ThemeSettings } from '../../components/Settings/ThemeSettings';
 
 export function SettingsScreen(): ReactNode {
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
         <AccountSettings />
         <LearningSettings />
         <ThemeSettings />
+        <SupporterSettings />
         <LeaveAccountSettings />
       </ScreenScroll>
     </Screen>

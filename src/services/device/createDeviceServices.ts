@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 
@@ -20,6 +21,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     clock: { getNow: () => new Date() },
     findOnDeviceModel,
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
+    hasher: { calculateSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
     keyValueStore: AsyncStorage,
     locale: { getLanguageTag: () => getLocales()[0].languageTag },
     tokenStore: createTokenStore(),

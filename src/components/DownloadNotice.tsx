@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../context/LayoutContext';
+import { useTheme } from '../context/ThemeContext';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
+
+/** A shorter download is not worth the learner's attention. */
+const DISPLAY_DELAY_MS = 1500;
+const TAB_BAR_CLEARANCE = 60;
+const LABEL = 'Getting new lessons';
+
+interface DownloadNoticeProps {
+  fraction: number;
+}
+
+/** Floats opposite the owl button and lets touches through. */
+export function DownloadNotice({ fraction }: DownloadNoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const { isTablet } = useLayout();
+  const bottom = useSafeAreaInsets().bottom + SPACE.lg + (isTablet ? 0 : TAB_BAR_CLEARANCE);
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Animated.View entering={FadeInDown} style={[styles.notice, { bottom }]}>
+      <Card style={[styles.card, { borderColor: colors.track }]}>
+        <AppText aria-hidden variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {LABEL}
+        </AppText>
+        <ProgressBar fraction={fraction} label={LABEL} />
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
+  card: { minWidth: 200, gap: SPACE.xs, paddingVertical: SPACE.md, borderWidth: 1 },
+});

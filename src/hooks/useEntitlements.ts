@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+
+import { useForegroundEffect } from './useForegroundEffect';
+import { useServices } from '../context/ServicesContext';
+import { useStores } from '../context/StoresContext';
+import { SUPPORTER_ENTITLEMENT_ID } from '../services/Billing';
+
+export function useIsSupporter(): boolean {
+  return useStore(useStores().entitlements, ({ entitlementIds }) =>
+    entitlementIds.includes(SUPPORTER_ENTITLEMENT_ID),
+  );
+}
+
+/** Adopts refunds and purchases on other devices, on launch and in the foreground. */
+export function useEntitlementRefresh(): void {
+  const { billing } = useServices();
+  const { entitlements } = useStores();
+
+  async function refreshEntitlements(): Promise<void> {
+    const previousState = entitlements.getState();
+    const entitlementIds = await billing?.getEntitlements().catch(() => undefined);
+    // Closing the store's payment sheet starts a refresh, whose answer can predate the purchase.
+    if (entitlementIds && entitlements.getState() === previousState) {
+      entitlements.updateState(() => ({ entitlementIds }));
+    }
+  }
+
+  useForegroundEffect(() => void refreshEntitlements());
+  const handleLaunch = useEffectEvent(refreshEntitlements);
+  useEffect(() => void handleLaunch(), []);
+}
