@@ -3,7 +3,7 @@ import type { InteractiveFigure } from './figureSchema';
 import { createScope, type SliderValues } from './sliders';
 import { isElement, serialiseNode } from './svgElement';
 import { expandTemplate } from './template/expandTemplate';
-import { DEFAULT_FONT_SIZE, type TextStyle } from './text';
+import { convertApostrophes, DEFAULT_FONT_SIZE, type TextStyle } from './text';
 import { ExpressionError, interpolateText, type Scope } from '../expressions';
 
 export interface FigureFrame {
@@ -17,7 +17,7 @@ const UNDEFINED_READOUT_TEXT = '–';
 
 function renderReadout(template: string, scope: Scope): string {
   try {
-    return interpolateText(template, scope);
+    return convertApostrophes(interpolateText(template, scope));
   } catch (error) {
     if (error instanceof ExpressionError) {
       return UNDEFINED_READOUT_TEXT;

@@ -1,6 +1,7 @@
 export * from './arrow';
 export * from './assembleSvg';
 export * from './createFigureRenderer';
+export * from './createFormulaSvg';
 export * from './figureSchema';
 export * from './icon';
 export * from './palette';

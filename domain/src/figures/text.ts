@@ -1,5 +1,6 @@
 import {
   createElement,
+  isElement,
   type Point,
   type SvgAttributes,
   type SvgElement,
@@ -59,6 +60,19 @@ export function breakLines(
   });
 }
 
+/** Inside a word or after a plural. Primes, as in f'(x) and A'B', and quotations do not match. */
+const APOSTROPHE_PATTERN = /(\p{L})'(?=\p{L}?\p{Ll})|^([^']*\p{L}s)'/gu;
+
+export function convertApostrophes(text: string): string {
+  return text.includes("'") ? text.replace(APOSTROPHE_PATTERN, '$1$2’') : text;
+}
+
+function convertSpan(span: SvgNode): SvgNode {
+  return isElement(span)
+    ? { ...span, children: span.children.map(convertSpan) }
+    : convertApostrophes(span);
+}
+
 const HALO_ATTRIBUTES: SvgAttributes = { fill: 'card', stroke: 'card', 'stroke-width': 3.5 };
 
 /** A stroked copy goes below the text, because react-native-svg has no `paint-order`. */
@@ -83,7 +97,12 @@ export function createText(
       'text-anchor': options.anchor ?? 'middle',
       fill: options.fill ?? 'ink',
     };
-    const element = createElement('text', attributes, [line].flat());
+    const spans = [line].flat();
+    const element = createElement(
+      'text',
+      attributes,
+      font === 'mono' ? spans : spans.map(convertSpan),
+    );
     return options.hasHalo ? addHalo(element) : [element];
   });
   const [firstElement] = elements;

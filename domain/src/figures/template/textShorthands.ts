@@ -56,7 +56,13 @@ export const labelShorthand: Shorthand = {
         stroke: color ?? 'muted',
         'stroke-width': 1.2,
       }),
-      createElement('circle', { cx: target.x, cy: target.y, r: 2.2, fill: color ?? 'ink' }),
+      createElement('circle', {
+        cx: target.x,
+        cy: target.y,
+        r: 2.7,
+        fill: color ?? 'ink',
+        stroke: 'card',
+      }),
       ...block.draw({ x, y }, anchor),
     ];
   },
