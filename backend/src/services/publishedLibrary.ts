@@ -1,6 +1,5 @@
-import { CATALOGUE_PACK, createCatalogue, type PackDescriptor } from '@tawny/domain/content';
-import type { LessonLibrary } from '@tawny/domain/owl';
-import { LESSON_INDEX_PACK, loadLessonIndex } from '@tawny/domain/search';
+import type { PackDescriptor } from '@tawny/domain/content';
+import { type LessonLibrary, loadLessonLibrary } from '@tawny/domain/owl';
 
 import { ApiError } from '../apiError';
 import type { Queryable } from '../database';
@@ -21,9 +20,7 @@ export function createLibraryLoader(database: Queryable): () => Promise<LessonLi
   return async function loadLibrary() {
     const manifestText = JSON.stringify((await findManifest(database)) ?? null);
     if (cache?.manifestText !== manifestText) {
-      const catalogue = createCatalogue(await readPack(CATALOGUE_PACK));
-      const index = loadLessonIndex(await readPack(LESSON_INDEX_PACK));
-      cache = { manifestText, library: { catalogue, index, readPack } };
+      cache = { manifestText, library: await loadLessonLibrary(readPack) };
     }
     return cache.library;
   };

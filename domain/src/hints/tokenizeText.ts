@@ -59,6 +59,7 @@ function prepareText(text: string): string {
   const isList = (text.match(LIST_MARKER_PATTERN) ?? []).length > 1;
   const prose = stripInlineMarkup(isList ? text.replace(LIST_MARKER_PATTERN, '') : text)
     .trim()
+    .replace(/:\s+/g, ': ')
     .replace(/[—\n]/g, ', ');
   return SPOKEN_OPERATORS.reduce(
     (result, [pattern, operator]) => result.replace(pattern, operator),

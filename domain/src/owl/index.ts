@@ -1,4 +1,5 @@
 export * from './answerQuestion';
+export * from './buildPrompt';
 export * from './filterReply';
 export * from './languageModel';
 export * from './lessonLibrary';

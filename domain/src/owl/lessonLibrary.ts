@@ -1,11 +1,28 @@
-import { type Catalogue, describeCoursePack, type Lesson, type PackDescriptor } from '../content';
-import type { LessonIndex } from '../search';
+import {
+  type Catalogue,
+  CATALOGUE_PACK,
+  createCatalogue,
+  describeCoursePack,
+  type Lesson,
+  type PackDescriptor,
+} from '../content';
+import { LESSON_INDEX_PACK, type LessonIndex, loadLessonIndex } from '../search';
 
 /** One version of the content: the app's packs, or those published on the server. */
 export interface LessonLibrary {
   catalogue: Catalogue;
   index: LessonIndex;
   readPack<Pack>(descriptor: PackDescriptor<Pack>): Promise<Pack>;
+}
+
+export async function loadLessonLibrary(
+  readPack: LessonLibrary['readPack'],
+): Promise<LessonLibrary> {
+  return {
+    catalogue: createCatalogue(await readPack(CATALOGUE_PACK)),
+    index: loadLessonIndex(await readPack(LESSON_INDEX_PACK)),
+    readPack,
+  };
 }
 
 export async function readLesson(

@@ -63,7 +63,7 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  owlButton: { alignSelf: 'flex-end', marginTop: SPACE.sm, marginRight: SPACE.sm },
+  owlButton: { alignSelf: 'flex-end', marginRight: SPACE.sm },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
   summary: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.md },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.md,
   },
-  texts: { flexGrow: 1, flexBasis: 140, gap: SPACE.xs },
+  texts: { flexGrow: 1, flexBasis: 120, gap: SPACE.xs },
 });

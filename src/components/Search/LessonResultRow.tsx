@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
@@ -18,13 +19,14 @@ interface LessonResultRowProps {
 export const LessonResultRow = memo(function LessonResultRow({
   lesson: { id, title, course, subject },
 }: LessonResultRowProps): ReactNode {
+  const { colors } = useTheme();
   const { icons } = useCatalogue();
   const openLesson = useOpenLesson();
   return (
     <Card
       aria-label={`${title}, ${subject.name}, ${course.title}`}
       onPress={() => openLesson(id)}
-      style={styles.row}
+      style={[styles.row, { borderColor: colors.border }]}
     >
       <IconTile icon={icons[course.icon]} tint={subject.tint} size={44} />
       <View style={styles.texts}>
@@ -39,6 +41,12 @@ export const LessonResultRow = memo(function LessonResultRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderWidth: 1,
+  },
   texts: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { MAX_QUESTION_LENGTH } from '@tawny/domain/api';
 import { isHintMode } from '@tawny/domain/owl';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
@@ -14,6 +14,12 @@ import { HorizontalGradient } from '../HorizontalGradient';
 import { Touchable } from '../Touchable';
 
 const CONTROL_SIZE = 46;
+const MAX_LINE_COUNT = 5;
+
+function getInputHeight(lineCount: number, fontScale: number): number {
+  const lineHeight = TEXT_VARIANTS.smallProse.lineHeight * Math.min(fontScale, MAX_BAR_FONT_SCALE);
+  return lineCount * lineHeight + 2 * SPACE.md;
+}
 
 interface QuestionInputProps {
   chat: OwlChatController;
@@ -22,12 +28,14 @@ interface QuestionInputProps {
 export function QuestionInput({ chat }: QuestionInputProps): ReactNode {
   const { target, isPending, sendQuestion, cancelQuestion } = chat;
   const { scheme, colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const panelStore = useOwlPanelStore();
   const draft = useStore(panelStore, (state) => state.draft);
   const question = draft.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const canSend = question !== '' && !isTooLong && !isPending;
   const isButtonDisabled = !canSend && !isPending;
+  const maxHeight = getInputHeight(draft === '' ? 1 : MAX_LINE_COUNT, fontScale);
 
   function sendDraft(): void {
     if (canSend) {
@@ -57,7 +65,7 @@ export function QuestionInput({ chat }: QuestionInputProps): ReactNode {
           keyboardAppearance={scheme}
           cursorColor={BRAND.fill}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={[styles.input, { color: colors.text, backgroundColor: colors.surface }]}
+          style={[styles.input, { maxHeight, color: colors.text, backgroundColor: colors.surface }]}
         />
         <Touchable
           aria-label={isPending ? 'Stop' : 'Send'}
@@ -81,7 +89,6 @@ const styles = StyleSheet.create({
     ...TEXT_VARIANTS.smallProse,
     flex: 1,
     minHeight: CONTROL_SIZE,
-    maxHeight: 3 * CONTROL_SIZE,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.lg,
