@@ -1,24 +1,22 @@
 import { hash } from 'node:crypto';
 
-import type { AudioClip, AudioPack } from '@tawny/domain/content';
+import type { AudioClip } from '@tawny/domain/content';
 import { z } from 'zod';
 
-import { encodeMp3 } from './encodeMp3';
-import { INSTRUMENTS } from './instruments';
-import { mixVoices } from './mixVoices';
 import { parseNotes } from './parseNotes';
+import { INSTRUMENT_NAMES, type Sound } from './sound';
+import { SourceError } from '../sources/diagnostics';
 import type { SourceNode } from '../sources/SourceNode';
 import { limitCharacters, limitWords, numberSchema, textSchema } from '../sources/sourceSchemas';
 
 const MAX_CLIP_COUNT = 6;
 const MAX_VOICE_COUNT = 8;
 const MAX_NOTES_LENGTH = 2000;
-const CLIP_ID_LENGTH = 12;
+const MAX_CLIP_SECONDS = 20;
 
-const instrumentSchema = z.custom<keyof typeof INSTRUMENTS>(
-  (name) => typeof name === 'string' && Object.hasOwn(INSTRUMENTS, name),
-  { error: ({ input }) => `expected ${Object.keys(INSTRUMENTS).join(', ')}; received "${input}"` },
-);
+const instrumentSchema = z.enum(INSTRUMENT_NAMES, {
+  error: ({ input }) => `expected ${INSTRUMENT_NAMES.join(', ')}; received "${input}"`,
+});
 
 const voiceSchema = z.preprocess(
   (voice) => (typeof voice === 'string' ? { notes: voice } : voice),
@@ -50,26 +48,34 @@ const speechSchema = z.strictObject({
 });
 
 export interface CompiledAudio {
+  /** Until the packs are built, the `clipId` of a sound clip is its key in `sounds`. */
   audioClips: AudioClip[];
-  clips: AudioPack['clips'];
+  sounds: Record<string, Sound>;
 }
 
 export function getAudioPackId(lessonId: string): string {
   return `audio-${lessonId}`;
 }
 
-function synthesiseSound(sound: z.infer<typeof soundSchema>): Promise<Buffer> {
-  const voices = sound.notes.map(({ notes, instrument = sound.instrument, volume }) => ({
-    ...parseNotes(notes),
-    instrument: INSTRUMENTS[instrument],
+function compileSound(source: z.infer<typeof soundSchema>): Sound {
+  const voices = source.notes.map(({ notes, instrument = source.instrument, volume }) => ({
+    notes,
+    instrument,
     volume,
   }));
-  return encodeMp3(mixVoices(voices, sound.tempo));
+  const beatCount = Math.max(...voices.map(({ notes }) => parseNotes(notes).beatCount));
+  const durationSeconds = (beatCount * 60) / source.tempo;
+  if (durationSeconds > MAX_CLIP_SECONDS) {
+    throw new SourceError(
+      `expected a clip of at most ${MAX_CLIP_SECONDS} s, received ${durationSeconds.toFixed(1)} s`,
+    );
+  }
+  return { voices, tempo: source.tempo };
 }
 
 /** Compiles the list of clips at `node`. Sound clips refer to the audio pack `packId`. */
 export async function compileAudio(node: SourceNode, packId: string): Promise<CompiledAudio> {
-  const audio: CompiledAudio = { audioClips: [], clips: {} };
+  const audio: CompiledAudio = { audioClips: [], sounds: {} };
   const items = node.parseValue(z.array(z.unknown()).min(1).max(MAX_CLIP_COUNT)) ?? [];
   for (const clipNode of items.map((_item, index) => node.getChild(index))) {
     if (clipNode.keys.includes('say')) {
@@ -79,16 +85,16 @@ export async function compileAudio(node: SourceNode, packId: string): Promise<Co
         audio.audioClips.push({ kind: 'speech', text, ...fields });
       }
     } else {
-      const sound = clipNode.parseValue(soundSchema);
-      const mp3 =
-        sound && (await clipNode.getChild('notes').captureProblems(() => synthesiseSound(sound)));
-      if (mp3) {
-        const clipId = hash('sha256', mp3).slice(0, CLIP_ID_LENGTH);
-        audio.clips[clipId] = mp3.toString('base64');
+      const source = clipNode.parseValue(soundSchema);
+      const sound =
+        source && (await clipNode.getChild('notes').captureProblems(() => compileSound(source)));
+      if (sound) {
+        const clipId = hash('sha256', JSON.stringify(sound));
+        audio.sounds[clipId] = sound;
         audio.audioClips.push({
           kind: 'sound',
-          label: sound.label,
-          alt: sound.alt,
+          label: source.label,
+          alt: source.alt,
           packId,
           clipId,
         });

@@ -1,6 +1,7 @@
 import { SAMPLE_RATE_HZ } from './synthesiseNote';
 
-const BIT_RATE_KBPS = 32;
+/** Constant, because the encoder writes no header from which a player could time a variable rate. */
+const BIT_RATE_KBPS = 24;
 
 export async function encodeMp3(samples: Float32Array): Promise<Buffer> {
   // Most runs compile no audio, so the encoder is loaded on first use.

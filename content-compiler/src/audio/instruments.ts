@@ -1,5 +1,7 @@
+import type { InstrumentName } from './sound';
+
 /** One sine component: its frequency as a multiple of the note's, and its decay rate per second. */
-type SinePartial = [ratio: number, amplitude: number, decayRate: number];
+export type SinePartial = [ratio: number, amplitude: number, decayRate: number];
 
 export interface NoiseBurst {
   centreHz: number;
@@ -15,6 +17,8 @@ export interface Instrument {
   /** The peak frequency deviation, as a fraction of the frequency. */
   vibratoDepth?: number;
   noise?: NoiseBurst;
+  /** Gain into a soft limiter, which makes a short hit louder without raising its peak. */
+  limiterGain?: number;
 }
 
 const WAVEFORM_HARMONICS = Array.from({ length: 32 }, (_value, index) => index + 1);
@@ -98,29 +102,32 @@ export const INSTRUMENTS = {
     partials: createHarmonics(WAVEFORM_HARMONICS.map((ratio) => 0.5 / ratio)),
   },
   drum: {
-    // The modes of a circular membrane, an octave below the written pitch.
+    // The modes of a circular membrane.
     partials: [
-      [0.5, 0.7, 13],
-      [0.8, 0.35, 18],
-      [1.07, 0.25, 24],
-      [1.46, 0.18, 32],
+      [1, 0.7, 13],
+      [1.59, 0.35, 18],
+      [2.14, 0.25, 24],
+      [2.92, 0.18, 32],
     ],
+    limiterGain: 3.2,
     attackSeconds: 0.001,
     releaseSeconds: 0.2,
     noise: { centreHz: 900, amplitude: 0.9, decayRate: 55 },
   },
   clap: {
     partials: [],
+    limiterGain: 5,
     attackSeconds: 0.002,
     releaseSeconds: 0.1,
     noise: { centreHz: 1400, amplitude: 2, decayRate: 32 },
   },
   click: {
     partials: [
-      [4.5, 0.9, 70],
+      [4.5, 0.9, 50],
       [7.3, 0.35, 110],
     ],
+    limiterGain: 5,
     attackSeconds: 0.0005,
     releaseSeconds: 0.05,
   },
-} satisfies Record<string, Instrument>;
+} satisfies Record<InstrumentName, Instrument>;

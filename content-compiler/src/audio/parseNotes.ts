@@ -2,12 +2,15 @@ import { freq as getNoteFrequency } from '@tonaljs/note';
 
 import { SourceError } from '../sources/diagnostics';
 
-export interface NoteEvent {
+export interface Glide {
+  startHz: number;
+  /** Equals `startHz` for a steady pitch. */
+  endHz: number;
+}
+
+export interface NoteEvent extends Glide {
   startBeat: number;
   beatCount: number;
-  startHz: number;
-  /** Differs from `startHz` in a glide. */
-  endHz: number;
   gain: number;
 }
 
@@ -17,8 +20,8 @@ export interface NoteSequence {
 }
 
 const MIN_FREQUENCY_HZ = 20;
-/** The MP3 encoder's low-pass filter removes higher frequencies at the bit rate in use. */
-export const MAX_FREQUENCY_HZ = 8000;
+/** The MP3 encoder's low-pass filter removes higher frequencies at the sample rate in use. */
+export const MAX_FREQUENCY_HZ = 7000;
 const DEFAULT_GAIN = 0.7;
 const GAIN_BY_DYNAMIC = new Map(
   Object.entries({ pp: 0.12, p: 0.25, mp: 0.45, mf: DEFAULT_GAIN, f: 1.05, ff: 1.5 }),
@@ -45,7 +48,7 @@ function parsePitch(pitch: string): number {
   return frequencyHz;
 }
 
-function parseGlide(glide: string): Pick<NoteEvent, 'startHz' | 'endHz'> {
+function parseGlide(glide: string): Glide {
   const [startPitch = '', endPitch = startPitch, ...otherPitches] = glide.split('>');
   if (otherPitches.length > 0) {
     throw new SourceError(`expected a glide between two pitches, received "${glide}"`);

@@ -1,9 +1,9 @@
 import { createRandom } from '@tawny/domain/random';
 
-import type { Instrument, NoiseBurst } from './instruments';
-import { MAX_FREQUENCY_HZ, type NoteEvent } from './parseNotes';
+import type { Instrument, NoiseBurst, SinePartial } from './instruments';
+import { MAX_FREQUENCY_HZ, type Glide } from './parseNotes';
 
-export const SAMPLE_RATE_HZ = 24_000;
+export const SAMPLE_RATE_HZ = 16_000;
 
 const VIBRATO_RATE_HZ = 5.5;
 /** A note's release starts this early, so that repeated notes are heard separately. */
@@ -11,6 +11,7 @@ const ARTICULATION_GAP_SECONDS = 0.025;
 const NOISE_SEED = 1;
 const NOISE_RESOLUTION = 32_767;
 const SILENCE_LEVEL = 1e-4;
+const LIMITER_PEAK = 1.4;
 
 /** A table lookup is several times faster than Math.sin. The size is a power of two. */
 const SINE_TABLE_SIZE = 16_384;
@@ -24,7 +25,7 @@ function getSine(cycleCount: number): number {
 
 /** Returns the fundamental's phase, in cycles, at each sample. A glide is linear in pitch. */
 function calculatePhases(
-  { startHz, endHz }: NoteEvent,
+  { startHz, endHz }: Glide,
   vibratoDepth: number,
   glideSampleCount: number,
   sampleCount: number,
@@ -57,33 +58,45 @@ function writeNoise(samples: Float32Array, { centreHz, amplitude, decayRate }: N
   }
 }
 
+function addPartial(
+  samples: Float32Array,
+  phases: Float64Array,
+  [ratio, amplitude, decayRate]: SinePartial,
+): void {
+  const decayFactor = Math.exp(-decayRate / SAMPLE_RATE_HZ);
+  let level = amplitude;
+  for (let index = 0; index < samples.length && Math.abs(level) > SILENCE_LEVEL; index++) {
+    samples[index] = (samples[index] ?? 0) + level * getSine(ratio * (phases[index] ?? 0));
+    level *= decayFactor;
+  }
+}
+
 /** Returns the samples of one note, including its release, by additive synthesis. */
 export function synthesiseNote(
-  event: NoteEvent,
+  glide: Glide,
   durationSeconds: number,
-  { partials, attackSeconds, releaseSeconds, vibratoDepth = 0, noise }: Instrument,
+  { partials, attackSeconds, releaseSeconds, vibratoDepth = 0, noise, limiterGain }: Instrument,
 ): Float32Array {
   const heldSeconds = Math.max(durationSeconds - ARTICULATION_GAP_SECONDS, durationSeconds / 2);
   const sampleCount = Math.floor((heldSeconds + releaseSeconds) * SAMPLE_RATE_HZ);
-  const phases = calculatePhases(event, vibratoDepth, heldSeconds * SAMPLE_RATE_HZ, sampleCount);
+  const phases = calculatePhases(glide, vibratoDepth, heldSeconds * SAMPLE_RATE_HZ, sampleCount);
   const samples = new Float32Array(sampleCount);
   if (noise) {
     writeNoise(samples, noise);
   }
 
-  const maxRatio = MAX_FREQUENCY_HZ / Math.max(event.startHz, event.endHz);
-  for (const [ratio, amplitude, decayRate] of partials.filter(([ratio]) => ratio <= maxRatio)) {
-    const decayFactor = Math.exp(-decayRate / SAMPLE_RATE_HZ);
-    let level = amplitude;
-    for (let index = 0; index < sampleCount && Math.abs(level) > SILENCE_LEVEL; index++) {
-      samples[index] = (samples[index] ?? 0) + level * getSine(ratio * (phases[index] ?? 0));
-      level *= decayFactor;
-    }
+  const maxRatio = MAX_FREQUENCY_HZ / Math.max(glide.startHz, glide.endHz);
+  for (const partial of partials.filter(([ratio]) => ratio <= maxRatio)) {
+    addPartial(samples, phases, partial);
   }
 
-  return samples.map((sample, index) => {
+  for (let index = 0; index < sampleCount; index++) {
     const attack = Math.min(1, index / (attackSeconds * SAMPLE_RATE_HZ));
     const release = Math.min(1, (sampleCount - index) / (releaseSeconds * SAMPLE_RATE_HZ));
-    return sample * event.gain * attack * release * release;
-  });
+    const sample = (samples[index] ?? 0) * attack * release * release;
+    samples[index] = limiterGain
+      ? LIMITER_PEAK * Math.tanh((sample * limiterGain) / LIMITER_PEAK)
+      : sample;
+  }
+  return samples;
 }

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
 
 import { UsageError } from './runCommand';
+import { hashModule } from '../cache/hashModule';
 import { LESSONS_DIRECTORY } from '../lessons/loadCourses';
 import type { BuildOptions } from '../sources/buildContext';
-import { hashCompiler } from '../sources/hashCompiler';
 
 const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../../..');
 export const CONTENT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'content');
@@ -27,7 +27,7 @@ export function createBuildOptions(targets: string[]): BuildOptions {
   return {
     contentDirectory: CONTENT_DIRECTORY,
     cacheDirectory: join(REPOSITORY_DIRECTORY, '.cache/content'),
-    compilerHash: hashCompiler(REPOSITORY_DIRECTORY),
+    compilerHash: hashModule(new URL('../packs/compileContent.ts', import.meta.url).href),
     selectedPaths: targets.map(resolveTarget),
   };
 }

@@ -28,14 +28,12 @@ await runCommand(async () => {
     const panels = lessons.flatMap(createPanels);
     const name = isFullySelected(context, directory) ? id : `${id}.${lessons[0]?.id}`;
     const sheets = values.pages ? paginatePanels(panels) : [panels];
-    sheets
-      .filter((sheet) => sheet.length > 0)
-      .forEach((sheet, index) => {
-        const pageSuffix = values.pages ? `.${index + 1}` : '';
-        const path = join(CONTENT_DIRECTORY, 'preview', `${name}${pageSuffix}.png`);
-        writeOutputFile(path, renderSheet(sheet));
-        console.log(path);
-      });
+    for (const [index, sheet] of sheets.filter(({ length }) => length > 0).entries()) {
+      const pageSuffix = values.pages ? `.${index + 1}` : '';
+      const path = join(CONTENT_DIRECTORY, 'preview', `${name}${pageSuffix}.png`);
+      writeOutputFile(path, await renderSheet(sheet));
+      console.log(path);
+    }
   }
   return listSelectedDiagnostics(context);
 });

@@ -16,6 +16,7 @@ import { splitTemplate } from './interactive/splitTemplate';
 import { lintMarkup } from './lint/lintMarkup';
 import { lintCollisions, lintTextBox } from './lint/lintText';
 import { listTextBoxes } from './lint/textBoxes';
+import { minifyElements } from './minifyElements';
 import { FigureError } from './toolkit';
 
 const EMPTY_MODEL: FigureModel = { sliders: [], variables: [], readouts: [] };
@@ -35,7 +36,9 @@ export async function compileFigure({ alt, caption, render }: FigureSource): Pro
   const constantBoxes = listTextBoxes(elements);
   const inspection = inspectStates(dynamicTemplate, { model, height, constantBoxes });
 
-  const markup = [...layout.elements, ...background].map(serialiseNode).join('');
+  const markup = minifyElements([...layout.elements, ...background])
+    .map(serialiseNode)
+    .join('');
   const backgroundReferences = resolveDefinitions(listExternalIds(markup), elements);
   const dynamicIds = indexElementsById(dynamicTemplate);
   const overlayIds = [

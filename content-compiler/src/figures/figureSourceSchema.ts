@@ -5,6 +5,7 @@ import { DIAGRAM_KINDS } from './diagrams';
 import { drawingKind } from './drawing/drawingKind';
 import { NOTATION_KINDS } from './notation';
 import { type FigureKind, type RenderFigure, textSchema } from './toolkit';
+import { convertQuotes } from '../sources/prose';
 
 const FIGURE_KINDS: Record<string, FigureKind> = {
   drawing: drawingKind,
@@ -31,8 +32,8 @@ const kindShape = Object.fromEntries(
 export const figureSourceSchema: z.ZodType<FigureSource> = z
   .strictObject({
     ...kindShape,
-    alt: z.string(ALT_MESSAGE).trim().min(1, ALT_MESSAGE),
-    caption: textSchema.optional(),
+    alt: z.string(ALT_MESSAGE).trim().min(1, ALT_MESSAGE).transform(convertQuotes),
+    caption: textSchema.transform(convertQuotes).optional(),
   })
   .transform(({ alt, caption, ...renderByKind }, context) => {
     const entries = Object.entries<RenderFigure>(renderByKind);

@@ -1,4 +1,3 @@
 export { compileFigure } from './compileFigure';
 export { type FigureSource, figureSourceSchema } from './figureSourceSchema';
-export { rasteriseSvg } from './rasterise';
 export { FigureError } from './toolkit';

@@ -1,9 +1,12 @@
+import { basename } from 'node:path';
+
 import type { Step, StepMedia } from '@tawny/domain/content';
 import { z } from 'zod';
 
 import { compileMedia, type LessonAssets } from './compileMedia';
 import { compileStep } from './compileStep';
 import { lintStructure } from '../lint/lintStructure';
+import { type CompiledText, compileText, type SourceText } from '../sources/compileText';
 import type { SourceLocation } from '../sources/diagnostics';
 import { splitSentences } from '../sources/prose';
 import type { SourceNode } from '../sources/SourceNode';
@@ -31,12 +34,12 @@ export interface CompiledLesson extends LessonAssets {
 }
 
 /** Reports every problem of a lesson file, and returns the parts that compile. */
-export async function compileLesson(root: SourceNode, id: string): Promise<CompiledLesson> {
+async function compileLesson(root: SourceNode, id: string): Promise<CompiledLesson> {
   const { takeaway = '', keywords = [] } = root.parseValue(lessonSourceSchema) ?? {};
   const stepsNode = root.getChild('steps');
   lintStructure(stepsNode);
 
-  const assets: LessonAssets = { glyphs: {}, icons: {}, clips: {}, figureKinds: [] };
+  const assets: LessonAssets = { glyphs: {}, icons: {}, sounds: {}, figureKinds: [] };
   const mediaByStepId = await compileMedia(stepsNode, id, assets);
   const steps: CompiledStep[] = [];
   for (const stepId of new Set(stepsNode.keys)) {
@@ -48,3 +51,9 @@ export async function compileLesson(root: SourceNode, id: string): Promise<Compi
   }
   return { id, takeaway, keywords, steps, ...assets };
 }
+
+export function compileLessonFile(source: SourceText): Promise<CompiledText<CompiledLesson>> {
+  return compileText(source, (root) => compileLesson(root, basename(source.file, '.yaml')));
+}
+
+export const LESSON_JOB = { moduleUrl: import.meta.url, run: compileLessonFile };

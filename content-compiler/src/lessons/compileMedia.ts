@@ -1,6 +1,7 @@
-import type { AudioPack, IconTable, StepMedia } from '@tawny/domain/content';
+import type { IconTable, StepMedia } from '@tawny/domain/content';
 
 import { compileAudio, getAudioPackId } from '../audio/compileAudio';
+import type { Sound } from '../audio/sound';
 import { compileFormula, formulaSourceSchema } from '../formulas/compileFormula';
 import type { GlyphTable } from '../formulas/simplifyElement';
 import type { SourceNode } from '../sources/SourceNode';
@@ -9,7 +10,7 @@ import type { SourceNode } from '../sources/SourceNode';
 export interface LessonAssets {
   glyphs: GlyphTable;
   icons: IconTable;
-  clips: AudioPack['clips'];
+  sounds: Record<string, Sound>;
   /** The kind of each distinct figure, for the summary. */
   figureKinds: string[];
 }
@@ -35,8 +36,8 @@ async function compileDefinition(
 ): Promise<StepMedia> {
   const node = stepNode.getChild(key);
   if (key === 'audio') {
-    const { audioClips, clips } = await compileAudio(node, getAudioPackId(lessonId));
-    Object.assign(assets.clips, clips);
+    const { audioClips, sounds } = await compileAudio(node, getAudioPackId(lessonId));
+    Object.assign(assets.sounds, sounds);
     return { audioClips };
   }
   if (key === 'formula') {

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
+import { join } from 'node:path';
 
 import {
+  type AudioClip,
   type CoursePack,
   DEFAULT_FEATHER_REWARD,
   describeAudioPack,
@@ -12,14 +14,41 @@ import type { CompiledStep } from './compileLesson';
 import { type CompiledCourse, LESSONS_DIRECTORY, loadCourses } from './loadCourses';
 import { summariseCourses } from './summariseCourses';
 import { getAudioPackId } from '../audio/compileAudio';
+import { type RenderedSound, SOUND_JOB } from '../audio/renderSound';
+import { runCachedJob } from '../cache/runCachedJob';
 import { lintRepetition } from '../lint/lintRepetition';
 import { lintOptionLengths } from '../lint/optionLengths';
 import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
+import { summarisePacks } from '../packs/packSizes';
 
 const MEDIA_REF_LENGTH = 12;
 
-function createCoursePack(course: CompiledCourse): Pack {
+/** By the keys of the lessons' `sounds`. */
+type RenderedSounds = Map<string, RenderedSound>;
+
+function renderSounds(courses: CompiledCourse[], cacheDirectory: string): Promise<RenderedSounds> {
+  const entries = courses
+    .flatMap(({ lessons }) => lessons)
+    .flatMap(({ sounds }) => Object.entries(sounds));
+  return runCachedJob(SOUND_JOB, new Map(entries), join(cacheDirectory, 'sounds'));
+}
+
+function getRenderedSound(renderedSounds: RenderedSounds, soundKey: string): RenderedSound {
+  const sound = renderedSounds.get(soundKey);
+  if (!sound) {
+    throw new RangeError(`soundKey "${soundKey}" was not rendered`);
+  }
+  return sound;
+}
+
+function createCoursePack(course: CompiledCourse, renderedSounds: RenderedSounds): Pack {
   const pack: CoursePack = { lessons: [], media: {}, glyphs: {}, icons: {} };
+
+  function resolveClipId(clip: AudioClip): AudioClip {
+    return clip.kind === 'sound'
+      ? { ...clip, clipId: getRenderedSound(renderedSounds, clip.clipId).clipId }
+      : clip;
+  }
 
   /** Media is keyed by its hash, so steps with the same media share one entry. */
   function extractMedia({ media, ...step }: CompiledStep): Step {
@@ -27,7 +56,7 @@ function createCoursePack(course: CompiledCourse): Pack {
       return step;
     }
     const mediaRef = hash('sha256', JSON.stringify(media)).slice(0, MEDIA_REF_LENGTH);
-    pack.media[mediaRef] = media;
+    pack.media[mediaRef] = { ...media, audioClips: media.audioClips?.map(resolveClipId) };
     return { ...step, mediaRef };
   }
 
@@ -44,12 +73,24 @@ function createCoursePack(course: CompiledCourse): Pack {
   return createPack(describeCoursePack(course.id), pack, course.directory);
 }
 
-function createAudioPacks({ directory, lessons }: CompiledCourse): Pack[] {
+function createAudioPacks(
+  { directory, lessons }: CompiledCourse,
+  renderedSounds: RenderedSounds,
+): Pack[] {
   return lessons
-    .filter(({ clips }) => Object.keys(clips).length > 0)
-    .map(({ id, clips }) =>
-      createPack(describeAudioPack(getAudioPackId(id)), { clips }, `${directory}/${id}.yaml`),
-    );
+    .filter(({ sounds }) => Object.keys(sounds).length > 0)
+    .map(({ id, sounds }) => {
+      const clips = Object.fromEntries(
+        Object.keys(sounds)
+          .map((soundKey) => getRenderedSound(renderedSounds, soundKey))
+          .map(({ clipId, base64Mp3 }) => [clipId, base64Mp3]),
+      );
+      return createPack(
+        describeAudioPack(getAudioPackId(id)),
+        { clips },
+        `${directory}/${id}.yaml`,
+      );
+    });
 }
 
 export const courseBuilder: PackBuilder = {
@@ -60,9 +101,11 @@ export const courseBuilder: PackBuilder = {
       ...courses.flatMap(lintOptionLengths),
       ...lintRepetition(courses.flatMap(({ lessons }) => lessons)),
     );
+    const renderedSounds = await renderSounds(courses, context.cacheDirectory);
+    const audioPacks = courses.flatMap((course) => createAudioPacks(course, renderedSounds));
     return {
-      packs: courses.flatMap((course) => [createCoursePack(course), ...createAudioPacks(course)]),
-      summaryLines: summariseCourses(courses),
+      packs: [...courses.map((course) => createCoursePack(course, renderedSounds)), ...audioPacks],
+      summaryLines: [...summariseCourses(courses), `Audio packs: ${summarisePacks(audioPacks)}`],
     };
   },
 };

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { type CompiledLesson, compileLesson } from './compileLesson';
+import { type CompiledLesson, LESSON_JOB } from './compileLesson';
 import { loadCurriculum, type PlannedCourse } from '../catalogue/loadCurriculum';
 import {
   type BuildContext,
@@ -8,7 +8,7 @@ import {
   isSelected,
   memoiseLoader,
 } from '../sources/buildContext';
-import { compileSource } from '../sources/compileSource';
+import { compileSources } from '../sources/compileSource';
 import { listDirectory } from '../sources/files';
 
 export const LESSONS_DIRECTORY = 'lessons';
@@ -23,22 +23,20 @@ export interface CompiledCourse extends Omit<PlannedCourse, 'lessons'> {
   lessons: TitledLesson[];
 }
 
-async function loadCourse(context: BuildContext, course: PlannedCourse): Promise<CompiledCourse> {
+/** Returns the selected lesson files of `course`, and reports missing and unlisted ones. */
+function listLessonFiles(context: BuildContext, course: PlannedCourse): string[] {
   const directory = `${LESSONS_DIRECTORY}/${course.id}`;
   const unlistedNames = new Set(listDirectory(join(context.contentDirectory, directory)));
   const missingNames: string[] = [];
-  const lessons: TitledLesson[] = [];
+  const files: string[] = [];
 
-  for (const [id, title] of course.lessons) {
+  for (const [id] of course.lessons) {
     const name = `${id}.yaml`;
     const file = `${directory}/${name}`;
     if (!unlistedNames.delete(name)) {
       missingNames.push(name);
     } else if (isSelected(context, file)) {
-      const lesson = await compileSource(context, file, (root) => compileLesson(root, id));
-      if (lesson && lesson.steps.length > 0) {
-        lessons.push({ ...lesson, title });
-      }
+      files.push(file);
     }
   }
 
@@ -50,6 +48,18 @@ async function loadCourse(context: BuildContext, course: PlannedCourse): Promise
     const message = `missing lesson files: ${missingNames.join(', ')}`;
     context.diagnostics.push({ file: directory, line: 1, message });
   }
+  return files;
+}
+
+function assembleCourse(
+  course: PlannedCourse,
+  lessonByFile: Map<string, CompiledLesson>,
+): CompiledCourse {
+  const directory = `${LESSONS_DIRECTORY}/${course.id}`;
+  const lessons = course.lessons.flatMap(([id, title]) => {
+    const lesson = lessonByFile.get(`${directory}/${id}.yaml`);
+    return lesson && lesson.steps.length > 0 ? { ...lesson, title } : [];
+  });
   return { ...course, directory, lessons };
 }
 
@@ -62,15 +72,14 @@ export const loadCourses = memoiseLoader(async (context): Promise<CompiledCourse
     ),
   );
 
-  const courses: CompiledCourse[] = [];
-  for (const course of curriculum.courses) {
-    if (unlistedIds.delete(course.id)) {
-      courses.push(await loadCourse(context, course));
-    }
-  }
+  const courses = curriculum.courses.filter(({ id }) => unlistedIds.delete(id));
   for (const id of unlistedIds) {
     const message = `no valid course has the id "${id}"; check content/curriculum`;
     context.diagnostics.push({ file: `${LESSONS_DIRECTORY}/${id}`, line: 1, message });
   }
-  return courses.filter(({ lessons }) => lessons.length > 0);
+  const files = courses.flatMap((course) => listLessonFiles(context, course));
+  const lessonByFile = await compileSources(context, files, LESSON_JOB);
+  return courses
+    .map((course) => assembleCourse(course, lessonByFile))
+    .filter(({ lessons }) => lessons.length > 0);
 });

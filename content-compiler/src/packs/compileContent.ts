@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 
-import { type Manifest, MAX_PACK_BYTE_COUNT, PACK_FORMAT_VERSION } from '@tawny/domain/content';
+import { type Manifest, PACK_FORMAT_VERSION } from '@tawny/domain/content';
 import { z } from 'zod';
 
 import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
+import { lintPackSizes, summarisePacks } from './packSizes';
 import { catalogueBuilder } from '../catalogue/catalogueBuilder';
 import { courseBuilder } from '../lessons/courseBuilder';
 import { lessonIndexBuilder } from '../search/lessonIndexBuilder';
@@ -42,11 +43,6 @@ async function createManifest(context: BuildContext, packs: Pack[]): Promise<Man
   };
 }
 
-function lintPackSize({ id, bytes, sourcePath }: Pack): Diagnostic[] {
-  const message = `expected at most ${MAX_PACK_BYTE_COUNT} bytes in pack "${id}", received ${bytes.length}`;
-  return bytes.length > MAX_PACK_BYTE_COUNT ? [{ file: sourcePath, line: 1, message }] : [];
-}
-
 /** Runs the pack builders that own the selected paths. Writes nothing but the cache. */
 export async function compileContent(options: BuildOptions): Promise<CompiledContent> {
   const context = createBuildContext(options);
@@ -60,9 +56,8 @@ export async function compileContent(options: BuildOptions): Promise<CompiledCon
     }
   }
 
-  context.diagnostics.push(...packs.flatMap(lintPackSize));
-  const byteCount = packs.reduce((sum, { bytes }) => sum + bytes.length, 0);
-  summaryLines.push(`Packs: ${packs.length} (${(byteCount / 1e6).toFixed(2)} MB)`);
+  context.diagnostics.push(...lintPackSizes(packs));
+  summaryLines.push(`All packs: ${summarisePacks(packs)}`);
   const manifest = await createManifest(context, packs);
   return { packs, summaryLines, manifest, diagnostics: listSelectedDiagnostics(context) };
 }

@@ -1,6 +1,7 @@
 import type { Formula } from '@tawny/domain/content';
 import {
   createFigureRenderer,
+  createFormulaSvg,
   createSvgDocument,
   type Figure,
   FIGURE_WIDTH,
@@ -15,21 +16,16 @@ import type { GlyphTable } from '../formulas/simplifyElement';
 import type { CompiledLesson } from '../lessons/compileLesson';
 
 const FORMULA_FONT_SIZE = 20;
+const LABEL_WIDTH = 2 * FIGURE_WIDTH;
 const OTHER_POSITION_RATIO = 0.8;
 
 function createFormulaPanel(formula: Formula, glyphs: GlyphTable, label: string): Panel {
-  const { body, viewBox, widthEm, heightEm, glyphIds } = formula;
+  const { widthEm, heightEm } = formula;
   const height = heightEm * Math.min(FORMULA_FONT_SIZE, FIGURE_WIDTH / widthEm);
-  const paths = glyphIds.map((id) => `<path id="${id}" d="${glyphs[id]}"/>`).join('');
   return {
     labels: [label],
     height,
-    layers: [
-      createSvgDocument(
-        `<svg viewBox="${viewBox}" color="ink"><defs>${paths}</defs>${body}</svg>`,
-        height,
-      ),
-    ],
+    layers: [createSvgDocument(`<g color="ink">${createFormulaSvg(formula, glyphs)}</g>`, height)],
   };
 }
 
@@ -41,7 +37,7 @@ function chooseOtherValue({ min, max, initialValue }: FigureSlider): number {
 
 function createFramePanel(
   figure: InteractiveFigure,
-  label: string,
+  labels: string[],
   chooseValue: (slider: FigureSlider) => number,
 ): Panel {
   const values = Object.fromEntries(
@@ -55,19 +51,29 @@ function createFramePanel(
     ...readouts.map((readout) => `${readout.label}: ${readout.text}`),
   ];
   return {
-    labels: [label, ...wrapText(settings.join(' · '), 2 * FIGURE_WIDTH)],
+    labels: [...labels, ...wrapText(settings.join(' · '), LABEL_WIDTH)],
     height: figure.height,
     layers: [figure.svg, overlaySvg],
   };
 }
 
 function createFigurePanels(figure: Figure, label: string): Panel[] {
+  const captionLines = figure.caption ? wrapText(`Caption: ${figure.caption}`, LABEL_WIDTH) : [];
+  const labels = [label, ...captionLines];
   if (figure.kind === 'static') {
-    return [{ labels: [label], height: figure.height, layers: [figure.svg] }];
+    return [{ labels, height: figure.height, layers: [figure.svg] }];
+  }
+  const stageSlider = figure.sliders.find(({ valueLabels }) => valueLabels);
+  if (stageSlider?.valueLabels) {
+    return stageSlider.valueLabels.map((_name, stageIndex) =>
+      createFramePanel(figure, stageIndex === 0 ? labels : [label], (slider) =>
+        slider === stageSlider ? stageIndex : slider.initialValue,
+      ),
+    );
   }
   return [
-    createFramePanel(figure, label, ({ initialValue }) => initialValue),
-    createFramePanel(figure, label, chooseOtherValue),
+    createFramePanel(figure, labels, ({ initialValue }) => initialValue),
+    createFramePanel(figure, [label], chooseOtherValue),
   ];
 }
 

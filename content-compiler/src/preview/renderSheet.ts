@@ -27,8 +27,8 @@ const SHEET_COLOR = '#CBD5E1';
 /** A sheet smaller than this is magnified, by at most MAX_SCALE. */
 const TARGET_SIZE_PIXELS = 2000;
 const MAX_SCALE = 1.5;
-/** Fills two columns of a page of about 1,350 × 1,050 pixels. */
-const MAX_PAGE_CONTENT_HEIGHT = 2100;
+/** Fills three columns of a page of about 2,000 × 1,500 pixels. */
+const MAX_PAGE_CONTENT_HEIGHT = 4200;
 
 function measurePanel({ labels, height }: Panel): number {
   return labels.length * LABEL_HEIGHT + height + 3 * PADDING;
@@ -38,17 +38,17 @@ function sumHeights(panels: Panel[]): number {
   return panels.reduce((sum, panel) => sum + measurePanel(panel), 0);
 }
 
-/** Each layer is rasterised alone: resvg aborts on some nested documents with oversized shapes. */
-function drawCard({ layers, height }: Panel, scheme: ColorScheme): string {
-  const images = layers.map((layer) => {
-    const png = rasteriseSvg(applyFigurePalette(layer, scheme), MAX_SCALE).toString('base64');
-    return `<image x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" href="data:image/png;base64,${png}"/>`;
+/** Each layer is rasterised alone, because its ids recur in the other colour scheme. */
+async function drawCard({ layers, height }: Panel, scheme: ColorScheme): Promise<string> {
+  const images = layers.map(async (layer) => {
+    const png = await rasteriseSvg(applyFigurePalette(layer, scheme), MAX_SCALE);
+    return `<image x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" href="data:image/png;base64,${png.toString('base64')}"/>`;
   });
   const background = `<rect width="${CARD_WIDTH}" height="${height + 2 * PADDING}" fill="card"/>`;
-  return applyFigurePalette(background, scheme) + images.join('');
+  return applyFigurePalette(background, scheme) + (await Promise.all(images)).join('');
 }
 
-function drawPanel(panel: Panel): string {
+async function drawPanel(panel: Panel): Promise<string> {
   const labels = panel.labels.map((label, index) => {
     const attributes = {
       y: index * LABEL_HEIGHT + LABEL_FONT_SIZE - 1,
@@ -57,11 +57,11 @@ function drawPanel(panel: Panel): string {
     };
     return serialiseNode(createElement('text', attributes, [label]));
   });
-  const cards = COLOR_SCHEMES.map((scheme, index) => {
-    const card = drawCard(panel, scheme);
+  const cards = COLOR_SCHEMES.map(async (scheme, index) => {
+    const card = await drawCard(panel, scheme);
     return `<g transform="translate(${index * CARD_WIDTH} ${labels.length * LABEL_HEIGHT})">${card}</g>`;
   });
-  return [...labels, ...cards].join('');
+  return [...labels, ...(await Promise.all(cards))].join('');
 }
 
 export function paginatePanels(panels: Panel[]): Panel[][] {
@@ -78,12 +78,13 @@ export function paginatePanels(panels: Panel[]): Panel[][] {
 }
 
 /** Renders `panels` in both colour schemes, in columns that make the PNG roughly square. */
-export function renderSheet(panels: Panel[]): Buffer {
+export async function renderSheet(panels: Panel[]): Promise<Buffer> {
   const totalHeight = sumHeights(panels);
-  const columnCount = Math.max(1, Math.round(Math.sqrt(totalHeight / COLUMN_WIDTH)));
+  const columnCount = Math.min(panels.length, Math.ceil(Math.sqrt(totalHeight / COLUMN_WIDTH)));
   const columnHeights = Array.from({ length: columnCount }, () => PADDING);
   let precedingHeight = 0;
-  const groups = panels.map((panel) => {
+  const drawings = await Promise.all(panels.map(drawPanel));
+  const groups = panels.map((panel, index) => {
     const panelHeight = measurePanel(panel);
     const columnIndex = Math.floor(
       ((precedingHeight + panelHeight / 2) / totalHeight) * columnCount,
@@ -92,7 +93,7 @@ export function renderSheet(panels: Panel[]): Buffer {
     columnHeights[columnIndex] = top + panelHeight;
     precedingHeight += panelHeight;
     const left = PADDING + columnIndex * COLUMN_WIDTH;
-    return `<g transform="translate(${left} ${top})">${drawPanel(panel)}</g>`;
+    return `<g transform="translate(${left} ${top})">${drawings[index]}</g>`;
   });
 
   const width = PADDING + columnCount * COLUMN_WIDTH;

@@ -85,7 +85,7 @@ export class SourceNode {
         this.reportProblem(error.message);
       } else {
         const { file, line } = this.location;
-        throw new Error(`compiler failure at ${file}:${line}`, { cause: error });
+        throw new Error(`compiler failure at ${file}:${line}: ${error}`, { cause: error });
       }
       return undefined;
     }

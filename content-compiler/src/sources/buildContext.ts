@@ -3,7 +3,7 @@ import type { Diagnostic } from './diagnostics';
 export interface BuildOptions {
   contentDirectory: string;
   cacheDirectory: string;
-  /** Identifies the compiler's code and dependencies in cache keys. */
+  /** Identifies the compiler's code and dependencies in the cache keys of `compileSource`. */
   compilerHash: string;
   /** Files and directories relative to `contentDirectory`. An empty list selects everything. */
   selectedPaths: string[];

@@ -1,33 +1,22 @@
-import { hash } from 'node:crypto';
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { BuildContext } from './buildContext';
-import type { Diagnostic } from './diagnostics';
-import { readText, writeOutputFile } from './files';
-import { parseSource, type SourceNode } from './SourceNode';
+import { type CompiledText, type CompileRoot, compileText, type SourceText } from './compileText';
+import { readText } from './files';
+import { openCacheEntry } from '../cache/cacheEntries';
+import { type Job, runCachedJob } from '../cache/runCachedJob';
 
 const MAX_SOURCE_BYTE_COUNT = 500_000;
 
-interface CacheEntry<Result> {
-  key: string;
-  result?: Result;
-  diagnostics: Diagnostic[];
-}
-
-function readCacheEntry<Result>(cachePath: string): CacheEntry<Result> | undefined {
-  try {
-    return JSON.parse(readFileSync(cachePath, 'utf8'));
-  } catch {
-    // A missing or truncated entry is a cache miss.
+function readSource(context: BuildContext, file: string): SourceText | undefined {
+  const path = join(context.contentDirectory, file);
+  if (!existsSync(path) || statSync(path).size > MAX_SOURCE_BYTE_COUNT) {
+    const message = `expected an existing file of at most ${MAX_SOURCE_BYTE_COUNT} bytes`;
+    context.diagnostics.push({ file, line: 1, message });
     return undefined;
   }
-}
-
-function findEncodingProblems(file: string, text: string): Diagnostic[] {
-  const lineIndex = text.split('\n').findIndex((line) => line.includes('\uFFFD'));
-  const message = 'invalid UTF-8; save the file as UTF-8';
-  return lineIndex < 0 ? [] : [{ file, line: lineIndex + 1, message }];
+  return { file, text: readText(path) };
 }
 
 /**
@@ -37,24 +26,35 @@ function findEncodingProblems(file: string, text: string): Diagnostic[] {
 export async function compileSource<Result>(
   context: BuildContext,
   file: string,
-  compile: (root: SourceNode) => Result | Promise<Result>,
+  compile: CompileRoot<Result>,
 ): Promise<Result | undefined> {
-  const path = join(context.contentDirectory, file);
-  if (!existsSync(path) || statSync(path).size > MAX_SOURCE_BYTE_COUNT) {
-    const message = `expected an existing file of at most ${MAX_SOURCE_BYTE_COUNT} bytes`;
-    context.diagnostics.push({ file, line: 1, message });
+  const source = readSource(context, file);
+  if (!source) {
     return undefined;
   }
-
-  const text = readText(path);
-  const key = hash('sha256', context.compilerHash + text);
-  const cachePath = join(context.cacheDirectory, `${file}.json`);
-  let entry = readCacheEntry<Result>(cachePath);
-  if (entry?.key !== key) {
-    const diagnostics = findEncodingProblems(file, text);
-    entry = { key, result: await compile(parseSource(file, text, diagnostics)), diagnostics };
-    writeOutputFile(cachePath, JSON.stringify(entry));
+  const { cacheDirectory, compilerHash } = context;
+  const entry = openCacheEntry<CompiledText<Result>>(cacheDirectory, file, compilerHash, source);
+  let output = entry.readOutput();
+  if (!output) {
+    output = await compileText(source, compile);
+    entry.writeOutput(output);
   }
-  context.diagnostics.push(...entry.diagnostics);
-  return entry.result;
+  context.diagnostics.push(...output.diagnostics);
+  return output.result;
+}
+
+/** The parallel form of `compileSource`. Returns the results by file, in the order of `files`. */
+export async function compileSources<Result>(
+  context: BuildContext,
+  files: string[],
+  job: Job<SourceText, CompiledText<Result>>,
+): Promise<Map<string, Result>> {
+  const sources = files.flatMap((file) => readSource(context, file) ?? []);
+  const sourceByFile = new Map(sources.map((source) => [source.file, source]));
+  const resultByFile = new Map<string, Result>();
+  for (const [file, output] of await runCachedJob(job, sourceByFile, context.cacheDirectory)) {
+    context.diagnostics.push(...output.diagnostics);
+    resultByFile.set(file, output.result);
+  }
+  return resultByFile;
 }

@@ -17,6 +17,14 @@ describe('cycle', () => {
     expect(listShapes('muted')).toHaveLength(length);
   });
 
+  it('keeps a long arrow label outside the ring', async () => {
+    const { getText } = await inspectDiagram({
+      cycle: ['Water: evaporation', 'Vapour: condenses'],
+    });
+
+    expect(getText('evaporation').x).toBeGreaterThan(260);
+  });
+
   it('rejects labels that cannot fit', async () => {
     await expect(inspectDiagram({ cycle: ['W'.repeat(20), 'B', 'C', 'D'] })).rejects.toThrow(
       'does not fit',

@@ -33,7 +33,13 @@ const SAMPLES_PER_CURVE_POINT = 8;
 const RELAXATION_STEP_COUNT = 40;
 const MIN_ARROW_LENGTH = 22;
 const NODE_GAP = 4;
-const MAX_RADIUS_X = 118;
+/** In order of preference. A narrower ring leaves room for the arrow labels beside it. */
+const RING_STYLES = [
+  { maxRadiusX: 118, allowsInnerNotes: false },
+  { maxRadiusX: 96, allowsInnerNotes: false },
+  { maxRadiusX: 72, allowsInnerNotes: false },
+  { maxRadiusX: 118, allowsInnerNotes: true },
+];
 const RADII_Y = [70, 85, 100, 115, 130, 150, 175, 200];
 const TEXT_STYLES = [
   { maxWidth: 104, size: 13 },
@@ -46,6 +52,12 @@ const cycleSchema = z.strictObject({
   center: textSchema.optional(),
 });
 
+interface Ring {
+  maxRadiusX: number;
+  radiusY: number;
+  allowsInnerNotes: boolean;
+}
+
 interface Step {
   block: LabelBlock;
   /** Labels the arrow that leaves the step. */
@@ -53,8 +65,12 @@ interface Step {
 }
 
 /** Positions nodes clockwise on an ellipse around y = 0, so that the arcs between them are equal. */
-function arrangeNodes(count: number, size: Size, radiusY: number): { box: Box; arc: Point[] }[] {
-  const radiusX = Math.min(MAX_RADIUS_X, (CONTENT_WIDTH - size.width) / 2);
+function arrangeNodes(
+  count: number,
+  size: Size,
+  radiusX: number,
+  radiusY: number,
+): { box: Box; arc: Point[] }[] {
   const getPoint = (sampleIndex: number): Point => {
     const angle = (2 * Math.PI * sampleIndex) / SAMPLE_COUNT;
     return { x: CENTER_X + radiusX * Math.sin(angle), y: -radiusY * Math.cos(angle) };
@@ -82,14 +98,15 @@ function arrangeNodes(count: number, size: Size, radiusY: number): { box: Box; a
   return traceNodes(positions);
 }
 
-/** Returns undefined if a node, arrow or label does not fit at `radiusY`. */
+/** Returns undefined if a node, arrow or label does not fit on the ring. */
 function layOutCycle(
   steps: Step[],
   centerBlock: LabelBlock,
-  radiusY: number,
+  { maxRadiusX, radiusY, allowsInnerNotes }: Ring,
 ): FigureLayout | undefined {
   const size = getNodeSize(getMaxSize(steps.map(({ block }) => block)), 8);
-  const nodes = arrangeNodes(steps.length, size, radiusY);
+  const radiusX = Math.min(maxRadiusX, (CONTENT_WIDTH - size.width) / 2);
+  const nodes = arrangeNodes(steps.length, size, radiusX, radiusY);
   const center = { x: CENTER_X, y: 0 };
   const boxes = nodes.map(({ box }) => box);
   if (centerBlock.width > 0) boxes.push({ ...centerBlock, ...center });
@@ -100,7 +117,10 @@ function layOutCycle(
   )
     return undefined;
 
+  const isOutsideRing = ({ x, y }: Point): boolean =>
+    Math.hypot((x - CENTER_X) / radiusX, y / radiusY) > 1;
   const isFree = (box: Box): boolean =>
+    (allowsInnerNotes || isOutsideRing(box)) &&
     clampCenterX(box.x, box.width) === box.x &&
     !boxes.some((other) => hasOverlap(box, other, 2)) &&
     !nodes.some(({ arc }) => arc.some((point) => containsPoint(box, point, 2)));
@@ -147,13 +167,14 @@ function renderCycle(source: z.infer<typeof cycleSchema>): FigureLayout {
     maxWidth: 80,
     iconPosition: 'top',
   });
-  for (const radiusY of RADII_Y) {
+  const rings = RING_STYLES.flatMap((style) => RADII_Y.map((radiusY) => ({ ...style, radiusY })));
+  for (const ring of rings) {
     for (const style of TEXT_STYLES) {
       const steps = source.steps.map(splitEntry).map(([label, note]) => ({
         block: measureBlock(parseLabel(label), { ...style, iconPosition: 'top' }),
         note: measureNote(parseLabel(note), style.maxWidth - 16),
       }));
-      const layout = layOutCycle(steps, centerBlock, radiusY);
+      const layout = layOutCycle(steps, centerBlock, ring);
       if (layout) return layout;
     }
   }

@@ -1,5 +1,10 @@
 import { isReservedName } from '@tawny/domain/expressions';
-import { type FigureModel, type FigureSlider, snapSliderValue } from '@tawny/domain/figures';
+import {
+  convertApostrophes,
+  type FigureModel,
+  type FigureSlider,
+  snapSliderValue,
+} from '@tawny/domain/figures';
 import { z } from 'zod';
 
 import { numberSchema, textSchema } from '../toolkit';
@@ -54,10 +59,10 @@ const sliderSchema = z
     const range = { min, max, step };
     return {
       ...range,
-      label,
+      label: convertApostrophes(label),
       unit,
       initialValue: snapSliderValue(range, initialValue),
-      valueLabels: stages,
+      valueLabels: stages?.map(convertApostrophes),
     };
   });
 
@@ -110,6 +115,9 @@ export function createModel(source: z.infer<typeof modelSchema>): FigureModel {
   return {
     sliders: Object.entries(source.sliders).map(([name, slider]) => ({ name, ...slider })),
     variables: Object.entries(source.let).map(([name, expression]) => ({ name, expression })),
-    readouts: Object.entries(source.readouts).map(([label, template]) => ({ label, template })),
+    readouts: Object.entries(source.readouts).map(([label, template]) => ({
+      label: convertApostrophes(label),
+      template,
+    })),
   };
 }

@@ -8,6 +8,7 @@ import {
   type SvgNode,
 } from '@tawny/domain/figures';
 
+import { minifyElements } from '../minifyElements';
 import { measureText } from '../toolkit';
 
 interface TemplateParts {
@@ -57,7 +58,7 @@ export function splitTemplate(template: SvgElement[], model: FigureModel): Templ
     if (parts.overlayTemplate.length === 0) {
       parts.background.push(...elements);
     } else {
-      parts.overlayTemplate.push(elements.map(serialiseNode).join(''));
+      parts.overlayTemplate.push(minifyElements(elements).map(serialiseNode).join(''));
     }
   }
   return parts;

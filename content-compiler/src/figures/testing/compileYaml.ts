@@ -20,14 +20,25 @@ export function listProblems(compilation) {
   );
 }
 
-export function findElements(svg, name) {
-  const listDescendants = (element) => [
-    element,
-    ...element.children.filter(isElement).flatMap(listDescendants),
+/** Lists `element` and its descendants, each with the paint and font that its groups give it. */
+function listDescendants(element, inherited = {}) {
+  const attributes = { ...inherited, ...element.attributes };
+  const styles = Object.entries(attributes).filter(([name]) =>
+    /^(fill|stroke|font|text)/.test(name),
+  );
+  const childStyles = element.name === 'g' ? Object.fromEntries(styles) : {};
+  return [
+    { ...element, attributes },
+    ...element.children.filter(isElement).flatMap((child) => listDescendants(child, childStyles)),
   ];
-  return parseSvg(svg)
-    .flatMap(listDescendants)
-    .filter((element) => element.name === name);
+}
+
+export function listElements(svg) {
+  return parseSvg(svg).flatMap((element) => listDescendants(element));
+}
+
+export function findElements(svg, name) {
+  return listElements(svg).filter((element) => element.name === name);
 }
 
 /** Omits halos, which are stroked copies. */

@@ -9,7 +9,7 @@ import { projectPoint, type Viewport } from './viewport';
 
 export const FILL_OPACITY = 0.62;
 
-const MAX_PATH_BYTES = 17_000;
+const MAX_PATH_BYTES = 10_000;
 const MIN_TOLERANCE = 0.35;
 const TOLERANCE_FACTOR = 1.35;
 const CORNER_RADIUS = 12;

@@ -46,4 +46,13 @@ describe('map', () => {
   ])('rejects %j', async (map, message) => {
     await expect(inspectDiagram({ map })).rejects.toThrow(message);
   });
+
+  it.each(['Congo: 8S 22E | basin', 'Congo | basin: 8S 22E'])(
+    'reads the label "%s"',
+    async (label) => {
+      const { texts } = await inspectDiagram({ map: { region: 'africa', labels: [label] } });
+
+      expect(new Set(texts)).toEqual(new Set(['Congo', 'basin']));
+    },
+  );
 });

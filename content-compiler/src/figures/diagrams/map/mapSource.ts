@@ -72,15 +72,22 @@ function createLegendParser(hues: Hue[]): (line: string) => LegendEntry & { data
   };
 }
 
+/** Parses `Name: position | detail` and `Name | detail: position`. The position may be absent. */
+export function parsePositionedLabel(line: string): { label: Label; position: string } {
+  const label = parseLabel(line);
+  const [title, position] = splitEntry(label.title);
+  if (position || !label.detail) {
+    return { label: { ...label, title: parseLabel(title).title }, position };
+  }
+  const [detail, trailingPosition] = splitEntry(label.detail);
+  return { label: { ...label, detail }, position: trailingPosition };
+}
+
 export function parseMapFeatures(source: MapSource): MapFeatures {
   const places = source.places.map((line): Place => {
-    const label = parseLabel(line);
-    const [title, position] = splitEntry(label.title);
+    const { label, position } = parsePositionedLabel(line);
     if (!position) throw createSyntaxError('a place such as "Rome: 41.9N 12.5E"', line);
-    return {
-      label: { ...label, title: parseLabel(title).title },
-      coordinates: parseCoordinates(position),
-    };
+    return { label, coordinates: parseCoordinates(position) };
   });
   const resolvePoint = (text: string): Coordinates =>
     places.find(({ label }) => label.title === text.trim())?.coordinates ?? parseCoordinates(text);

@@ -20,6 +20,7 @@ import {
   type MapFeatures,
   type MapSource,
   parseMapFeatures,
+  parsePositionedLabel,
   type Place,
   type Route,
 } from './mapSource';
@@ -120,13 +121,10 @@ function drawParallel(viewport: Viewport, line: string): MapLabel & { element: S
 
 export function renderMap(source: MapSource): FigureLayout {
   const features = parseMapFeatures(source);
-  const names = source.labels.map(parseLabel).map((label) => {
-    const [title, position] = splitEntry(label.title);
-    return {
-      label: { ...label, title },
-      coordinates: position ? parseCoordinates(position) : geoCentroid(findMainland(title)),
-    };
-  });
+  const names = source.labels.map(parsePositionedLabel).map(({ label, position }) => ({
+    label,
+    coordinates: position ? parseCoordinates(position) : geoCentroid(findMainland(label.title)),
+  }));
   const viewport = createViewport(
     source.region
       ? parseRegion(source.region)

@@ -1,16 +1,12 @@
-import { getTextContent, isElement } from '@tawny/domain/figures';
+import { getTextContent } from '@tawny/domain/figures';
 
 import { compileFigure, figureSourceSchema } from '../..';
-import { parseSvg } from '../../toolkit';
-
-function listElements(element) {
-  return [element, ...element.children.filter(isElement).flatMap(listElements)];
-}
+import { listElements } from '../../testing/compileYaml';
 
 /** Compiles and lints a figure. Text positions are relative to the enclosing group. */
 export async function inspectDiagram(source) {
   const { svg } = await compileFigure(figureSourceSchema.parse({ alt: 'A diagram', ...source }));
-  const elements = parseSvg(svg).flatMap(listElements);
+  const elements = listElements(svg).filter(({ name }) => name !== 'g');
   const texts = elements.filter(({ name }) => name === 'text');
   return {
     svg,
