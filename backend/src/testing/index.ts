@@ -1,4 +1,5 @@
 export * from './contentFactories';
+export * from './dumpTables';
 export * from './serverProcess';
 export * from './testAccount';
 export * from './testClient';

@@ -3,3 +3,4 @@ export * from './figureFactories';
 export * from './libraryFactories';
 export * from './progressFactories';
 export * from './propertyOptions';
+export * from './recordFactories';
