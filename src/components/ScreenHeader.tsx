@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from './AppText';
+import { GlyphButton } from './GlyphButton';
+import { HorizontalGradient } from './HorizontalGradient';
 import { OwlButton } from './Owl/OwlButton';
 import { useTheme } from '../context/ThemeContext';
 import { useIsTabScreen } from '../hooks/useIsTabScreen';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
 import type { OwlTarget } from '../utils/tutor/owlTarget';
-import { AppText } from './AppText';
-import { GlyphButton } from './GlyphButton';
-import { HorizontalGradient } from './HorizontalGradient';
 
 interface ScreenHeaderProps {
   title: string;

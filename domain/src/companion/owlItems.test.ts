@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findOwlItem, LEVEL_ITEMS, OWL_ITEMS, OWL_SLOTS, STARTER_ITEMS } from './owlItems';
+import { LEVEL_ITEMS, OWL_ITEMS, OWL_SLOTS, STARTER_ITEMS } from './owlItems';
 
 const RELEASED_UNLOCK_ORDER = `
   hat-party outfit-bow-tie plumage-forest glasses-sun hat-beanie eyes-emerald outfit-jumper
@@ -26,15 +26,5 @@ describe('owl items', () => {
     const itemIds = LEVEL_ITEMS.map((item) => item.id);
 
     expect(itemIds.slice(0, RELEASED_UNLOCK_ORDER.length)).toEqual(RELEASED_UNLOCK_ORDER);
-  });
-});
-
-describe('findOwlItem', () => {
-  it('returns the item with the given id', () => {
-    expect(findOwlItem('hat-beanie')?.name).toBe('Wool beanie');
-  });
-
-  it('returns undefined for an unknown id', () => {
-    expect(findOwlItem('hat-unreleased')).toBeUndefined();
   });
 });

@@ -75,8 +75,3 @@ export const OWL_ITEMS = [...STARTER_ITEMS, ...LEVEL_ITEMS, ...SUPPORTER_ITEMS] 
 export type OwlItem = (typeof OWL_ITEMS)[number];
 
 export type OwlItemId<Slot extends OwlSlot = OwlSlot> = Extract<OwlItem, { slot: Slot }>['id'];
-
-/** Returns undefined for an unknown `itemId`, such as one synced from a newer app version. */
-export function findOwlItem(itemId: string): OwlItem | undefined {
-  return OWL_ITEMS.find((item) => item.id === itemId);
-}

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { getUnlockedItems } from './itemUnlocks';
-import { findOwlItem } from './owlItems';
 import { getOwlAppearance, wearItem } from './owlProfile';
 
 function getHat(itemId, level) {
@@ -11,7 +10,7 @@ function getHat(itemId, level) {
 
 describe('wearItem', () => {
   it('writes only the record of the item’s slot', () => {
-    const profile = wearItem({ owlSlots: {} }, findOwlItem('hat-bow'), new Date(5000));
+    const profile = wearItem({ owlSlots: {} }, { id: 'hat-bow', slot: 'hat' }, new Date(5000));
 
     expect(profile.owlSlots).toEqual({ hat: { itemId: 'hat-bow', updatedAt: 5000 } });
   });

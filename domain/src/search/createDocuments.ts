@@ -56,7 +56,7 @@ export function createDocuments(lessons: SearchableLesson[]): LessonDocument[] {
     return [...countTerms(terms)]
       .map(([term, count]) => ({
         term,
-        weight: Math.sqrt(count) * Math.log(1 + lessons.length / (lessonCounts.get(term) ?? 1)),
+        weight: count * Math.log(1 + lessons.length / (lessonCounts.get(term) ?? 1)),
       }))
       .sort((left, right) => right.weight - left.weight)
       .map(({ term }) => term);

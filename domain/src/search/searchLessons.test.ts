@@ -38,6 +38,10 @@ describe('searchLessons', () => {
     },
   );
 
+  it('does not list a lesson for one doubtful correction in an unrelated query', () => {
+    expect(searchLessonIds('counting a subset of integers')).toEqual([]);
+  });
+
   it('ignores a word that is too long to be one', () => {
     expect(searchLessonIds(`gravity ${'x'.repeat(100_000)}`)).toEqual(['free-fall']);
   });

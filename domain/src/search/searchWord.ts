@@ -32,12 +32,19 @@ function searchMisspeltWord(index: LessonIndex, word: string): SearchResult[] {
   });
 }
 
+interface WordSearch {
+  results: SearchResult[];
+  isCorrected: boolean;
+}
+
 /** Tries `word` as written, then as a prefix if `canBePrefix`, then as a misspelling. */
-export function searchWord(index: LessonIndex, word: string, canBePrefix: boolean): SearchResult[] {
+export function searchWord(index: LessonIndex, word: string, canBePrefix: boolean): WordSearch {
   const exactResults = index.search(stemmer(word));
-  if (exactResults.length > 0) return exactResults;
+  if (exactResults.length > 0) return { results: exactResults, isCorrected: false };
 
   const prefixResults =
     canBePrefix && word.length >= MIN_PREFIX_LENGTH ? index.search(word, { prefix: true }) : [];
-  return prefixResults.length > 0 ? prefixResults : searchMisspeltWord(index, word);
+  if (prefixResults.length > 0) return { results: prefixResults, isCorrected: false };
+
+  return { results: searchMisspeltWord(index, word), isCorrected: true };
 }

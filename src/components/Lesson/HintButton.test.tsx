@@ -48,7 +48,7 @@ describe('HintButton', () => {
     await checkTypedAnswer('water');
 
     await pressControl('Ask');
-    await pressControl('Explain the answer');
+    await pressControl('Why is that?');
 
     expect(await screen.findByText(LEAK)).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('HintButton', () => {
     await checkTypedAnswer('chlorophyll');
     await pressControl('Continue');
 
-    expect(screen.getByRole('button', { name: 'Explain it more simply' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Explain it another way' })).toBeOnTheScreen();
     expect(screen.queryByText(HINT)).toBeNull();
   });
 });

@@ -13,9 +13,9 @@ export const EXAMPLE_QUESTIONS = [
 /** Offered until the learner asks something, and once more after a task is checked. */
 export function suggestQuestions(target: OwlTarget | undefined, messages: ChatMessage[]): string[] {
   if (target?.isChecked) {
-    return messages.some(({ isAfterCheck }) => isAfterCheck) ? [] : ['Explain the answer'];
+    return messages.some(({ isAfterCheck }) => isAfterCheck) ? [] : ['Why is that?'];
   }
   if (messages.length > 0) return [];
   if (isHintMode(target)) return ['I’m still stuck', 'Where do I start?'];
-  return target ? ['Explain it more simply', 'Give me an example'] : EXAMPLE_QUESTIONS;
+  return target ? ['Explain it another way', 'Where is this used?'] : EXAMPLE_QUESTIONS;
 }
