@@ -1,3 +1,4 @@
 export { compileFigure } from './compileFigure';
 export { type FigureSource, figureSourceSchema } from './figureSourceSchema';
+export { applyFigureVariant, figureVariantSchema } from './figureVariant';
 export { FigureError } from './toolkit';

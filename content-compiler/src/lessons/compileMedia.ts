@@ -2,6 +2,7 @@ import type { IconTable, StepMedia } from '@tawny/domain/content';
 
 import { compileAudio, getAudioPackId } from '../audio/compileAudio';
 import type { Sound } from '../audio/sound';
+import type { FigureSource } from '../figures';
 import { compileFormula, formulaSourceSchema } from '../formulas/compileFormula';
 import type { GlyphTable } from '../formulas/simplifyElement';
 import type { SourceNode } from '../sources/SourceNode';
@@ -28,12 +29,40 @@ function getReference(stepsNode: SourceNode, stepId: string, key: MediaKey): str
   return key !== 'formula' || (isStepId && !stepNode.keys.includes('spoken')) ? value : undefined;
 }
 
+function describeInvalidReference(key: MediaKey, stepId: string): string {
+  return `expected the id of a step that defines its own ${key}, received "${stepId}"`;
+}
+
+async function parseFigure(
+  node: SourceNode,
+  stepsNode: SourceNode,
+): Promise<FigureSource | undefined> {
+  const { applyFigureVariant, figureSourceSchema, figureVariantSchema } =
+    await import('../figures');
+  if (!node.keys.includes('from')) {
+    return node.parseValue(figureSourceSchema);
+  }
+  const variant = node.parseValue(figureVariantSchema);
+  if (!variant) {
+    return undefined;
+  }
+  const definitionNode = stepsNode.getChild(variant.from).getChild('figure');
+  if (definitionNode.keys.length === 0 || definitionNode.keys.includes('from')) {
+    node.getChild('from').reportProblem(describeInvalidReference('figure', variant.from));
+    return undefined;
+  }
+  const source = definitionNode.parseValue(figureSourceSchema);
+  return source && applyFigureVariant(source, variant);
+}
+
 async function compileDefinition(
-  stepNode: SourceNode,
+  stepsNode: SourceNode,
+  stepId: string,
   key: MediaKey,
   lessonId: string,
   assets: LessonAssets,
 ): Promise<StepMedia> {
+  const stepNode = stepsNode.getChild(stepId);
   const node = stepNode.getChild(key);
   if (key === 'audio') {
     const { audioClips, sounds } = await compileAudio(node, getAudioPackId(lessonId));
@@ -47,12 +76,14 @@ async function compileDefinition(
     return { formula: compiled?.formula };
   }
   // Loading the figure libraries would dominate a run in which every lesson is cached.
-  const { compileFigure, figureSourceSchema } = await import('../figures');
-  const source = node.parseValue(figureSourceSchema);
+  const { compileFigure } = await import('../figures');
+  const source = await parseFigure(node, stepsNode);
   if (!source) {
     return {};
   }
-  assets.figureKinds.push(source.kind);
+  if (!node.keys.includes('from')) {
+    assets.figureKinds.push(source.kind);
+  }
   return { figure: await node.captureProblems(() => compileFigure(source)) };
 }
 
@@ -67,8 +98,7 @@ export async function compileMedia(
     const stepIds = stepsNode.keys.filter((id) => stepsNode.getChild(id).keys.includes(key));
     const definitions = new Map<string, StepMedia>();
     for (const stepId of stepIds.filter((id) => getReference(stepsNode, id, key) === undefined)) {
-      const stepNode = stepsNode.getChild(stepId);
-      definitions.set(stepId, await compileDefinition(stepNode, key, lessonId, assets));
+      definitions.set(stepId, await compileDefinition(stepsNode, stepId, key, lessonId, assets));
     }
     for (const stepId of stepIds) {
       const definitionId = getReference(stepsNode, stepId, key) ?? stepId;
@@ -76,7 +106,7 @@ export async function compileMedia(
       if (definition) {
         mediaByStepId.set(stepId, { ...mediaByStepId.get(stepId), ...definition });
       } else {
-        const cause = `expected the id of a step that defines its own ${key}, received "${definitionId}"`;
+        const cause = describeInvalidReference(key, definitionId);
         stepsNode.getChild(stepId).getChild(key).reportProblem(cause);
       }
     }

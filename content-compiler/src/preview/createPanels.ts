@@ -17,6 +17,7 @@ import type { CompiledLesson } from '../lessons/compileLesson';
 
 const FORMULA_FONT_SIZE = 20;
 const LABEL_WIDTH = 2 * FIGURE_WIDTH;
+const MAX_STAGE_PANEL_COUNT = 5;
 const OTHER_POSITION_RATIO = 0.8;
 
 function createFormulaPanel(formula: Formula, glyphs: GlyphTable, label: string): Panel {
@@ -65,9 +66,12 @@ function createFigurePanels(figure: Figure, label: string): Panel[] {
   }
   const stageSlider = figure.sliders.find(({ valueLabels }) => valueLabels);
   if (stageSlider?.valueLabels) {
-    return stageSlider.valueLabels.map((_name, stageIndex) =>
-      createFramePanel(figure, stageIndex === 0 ? labels : [label], (slider) =>
-        slider === stageSlider ? stageIndex : slider.initialValue,
+    const length = Math.min(stageSlider.valueLabels.length, MAX_STAGE_PANEL_COUNT);
+    return Array.from({ length }, (_, index) =>
+      createFramePanel(figure, index === 0 ? labels : [label], (slider) =>
+        slider === stageSlider
+          ? Math.round((index * slider.max) / (length - 1))
+          : slider.initialValue,
       ),
     );
   }

@@ -6,8 +6,8 @@ import { formatSliderValue } from './sliders';
 describe('formatSliderValue', () => {
   it.each([
     [0.30000001, '0.3 cm'],
-    [1, '1.0 cm'],
-  ])('formats %d with the decimals of the step', (value, expected) => {
+    [1, '1 cm'],
+  ])('formats %d without rounding error or trailing zeros', (value, expected) => {
     const slider = buildFigureSlider({ min: 0, max: 2, step: 0.1 });
 
     expect(formatSliderValue(slider, value)).toBe(expected);

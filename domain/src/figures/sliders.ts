@@ -3,7 +3,7 @@ import {
   attachUnit,
   clampValue,
   evaluateExpression,
-  formatFixed,
+  formatExact,
   type Scope,
 } from '../expressions';
 
@@ -22,18 +22,9 @@ export function snapSliderValue(
   return clampValue(Number(snappedValue.toFixed(9)), min, max);
 }
 
-function countDecimals(value: number): number {
-  return value.toFixed(9).replace(/0+$/, '').split('.')[1]?.length ?? 0;
-}
-
-/** Every value of one slider has the same number of decimals, so the text does not jitter. */
 export function formatSliderValue(slider: FigureSlider, value: number): string {
   const snappedValue = snapSliderValue(slider, value);
-  const decimalCount = Math.max(countDecimals(slider.step), countDecimals(slider.min));
-  return (
-    slider.valueLabels?.[snappedValue] ??
-    attachUnit(formatFixed(snappedValue, decimalCount), slider.unit)
-  );
+  return slider.valueLabels?.[snappedValue] ?? attachUnit(formatExact(snappedValue), slider.unit);
 }
 
 /** A slider that `values` omits has its initial value. */

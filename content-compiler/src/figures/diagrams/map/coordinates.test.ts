@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getBoundingRegion, parseCoordinates } from './coordinates';
+import { getBoundingRegion, parseCoordinates, sampleGreatCircles } from './coordinates';
 
 describe('parseCoordinates', () => {
   it.each(['12S 77W', '12° s, 77° w', '-12, -77', '−12 −77'])('reads %s', (source) => {
@@ -20,5 +20,16 @@ describe('getBoundingRegion', () => {
     ]);
 
     expect((west + east) / 2).toBe(180);
+  });
+});
+
+describe('sampleGreatCircles', () => {
+  it('passes nearer the pole than two waypoints of equal latitude', () => {
+    const points = sampleGreatCircles([
+      [-60, 45],
+      [60, 45],
+    ]);
+
+    expect(Math.max(...points.map(([, latitude]) => latitude))).toBeCloseTo(63.4, 1);
   });
 });

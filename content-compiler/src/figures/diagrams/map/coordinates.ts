@@ -1,3 +1,5 @@
+import { geoDistance, geoInterpolate } from 'd3-geo';
+
 import { createSyntaxError } from '../shared';
 
 export type Coordinates = [longitude: number, latitude: number];
@@ -13,6 +15,7 @@ export interface Region {
 const COORDINATES_PATTERN = /^(-?\d+(?:\.\d+)?)°? ?([NS])?[, ]+(-?\d+(?:\.\d+)?)°? ?([EW])?$/i;
 const MIN_PADDING_DEGREES = 3;
 const PADDING_RATIO = 0.16;
+const SAMPLE_SPACING_RADIANS = 0.25;
 
 const NAMED_REGIONS = new Map([
   ['world', '58S 180W to 84N 180E'],
@@ -42,6 +45,17 @@ export function parseCoordinates(source: string): Coordinates {
   const longitude = match[4] === 'W' ? -Math.abs(Number(match[3])) : Number(match[3]);
   if (Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180) return [longitude, latitude];
   throw createSyntaxError('coordinates such as "41.9N 12.5E", latitude first', source);
+}
+
+/** Adds points along the shortest path between consecutive `waypoints`. */
+export function sampleGreatCircles(waypoints: Coordinates[]): Coordinates[] {
+  return waypoints.flatMap((start, index) => {
+    const end = waypoints[index + 1];
+    if (!end) return [start];
+    const interpolate = geoInterpolate(start, end);
+    const length = Math.ceil(geoDistance(start, end) / SAMPLE_SPACING_RADIANS);
+    return Array.from({ length }, (_, sampleIndex) => interpolate(sampleIndex / length));
+  });
 }
 
 export function parseRegion(source: string): Region {

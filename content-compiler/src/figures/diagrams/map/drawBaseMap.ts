@@ -1,6 +1,7 @@
 import { createElement, getShade, type SvgElement } from '@tawny/domain/figures';
 import { curveCardinalClosed, line } from 'd3-shape';
 
+import { FigureError } from '../../toolkit';
 import { drawBox } from '../shared';
 import { findCountry, loadAtlas } from './atlas';
 import type { Area, MapFeatures } from './mapSource';
@@ -16,10 +17,11 @@ const CORNER_RADIUS = 12;
 
 const formatOutline = line().curve(curveCardinalClosed.tension(0.3)).digits(1);
 
-function drawArea(viewport: Viewport, { points, hue }: Area): SvgElement {
-  const outline = formatOutline(
-    points.map((point) => projectPoint(viewport, point)).map(({ x, y }) => [x, y]),
-  );
+function drawArea(viewport: Viewport, { points, hue, title }: Area): SvgElement {
+  const vertices = points.map((point) => projectPoint(viewport, point));
+  if (vertices.some(({ x }) => Number.isNaN(x)))
+    throw new FigureError(`area "${title}" has a point on the far side of the globe`);
+  const outline = formatOutline(vertices.map(({ x, y }) => [x, y]));
   return createElement('path', {
     d: outline ?? '',
     fill: getShade(hue, 'mid'),
@@ -77,16 +79,25 @@ export function drawBaseMap(
   ].filter(({ attributes }) => attributes.d !== '');
 }
 
-/** Covers whatever lies outside the rounded frame, down to `figureHeight`, without a clip path id. */
-export function drawFrameMask({ frame }: Viewport, figureHeight: number): SvgElement {
+function formatOpening({ frame, projection, globeCenter }: Viewport): string {
+  if (globeCenter) {
+    const radius = projection.scale();
+    const arc = `a${radius} ${radius} 0 1 0`;
+    return `M${frame.x - radius} ${frame.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
+  }
   const { width, height } = frame;
   const radius = CORNER_RADIUS;
-  const opening =
+  return (
     `M${radius} 0H${width - radius}Q${width} 0 ${width} ${radius}` +
     `V${height - radius}Q${width} ${height} ${width - radius} ${height}` +
-    `H${radius}Q0 ${height} 0 ${height - radius}V${radius}Q0 0 ${radius} 0z`;
+    `H${radius}Q0 ${height} 0 ${height - radius}V${radius}Q0 0 ${radius} 0z`
+  );
+}
+
+/** Covers whatever lies outside the rounded frame or globe, down to `figureHeight`, without a clip path. */
+export function drawFrameMask(viewport: Viewport, figureHeight: number): SvgElement {
   return createElement('path', {
-    d: `M0 0H${width}V${figureHeight + 1}H0z${opening}`,
+    d: `M0 0H${viewport.frame.width}V${figureHeight + 1}H0z${formatOpening(viewport)}`,
     fill: 'card',
     'fill-rule': 'evenodd',
     stroke: 'card',

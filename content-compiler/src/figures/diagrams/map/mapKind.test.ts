@@ -55,4 +55,28 @@ describe('map', () => {
       expect(new Set(texts)).toEqual(new Set(['Congo', 'basin']));
     },
   );
+
+  it('rejects a place on the far side of a globe', async () => {
+    const map = { projection: 'globe', center: '50N 0E', places: ['Sydney: 34S 151E'] };
+
+    await expect(inspectDiagram({ map })).rejects.toThrow('Sydney');
+  });
+
+  it('spreads parallels towards the pole in the Mercator projection', async () => {
+    const labels = ['A: 0N 0E', 'B: 35N 0E', 'C: 70N 0E'];
+
+    const { getText } = await inspectDiagram({
+      map: { projection: 'mercator', region: 'world', labels },
+    });
+
+    expect(getText('B').y - getText('C').y).toBeGreaterThan(
+      1.5 * (getText('A').y - getText('B').y),
+    );
+  });
+
+  it('labels the prime meridian in the middle of a world map', async () => {
+    const { getText } = await inspectDiagram({ map: { meridians: ['Greenwich: 0'] } });
+
+    expect(getText('Greenwich').x).toBeCloseTo(160, 0);
+  });
 });

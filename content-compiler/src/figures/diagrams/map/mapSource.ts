@@ -1,7 +1,7 @@
 import type { Hue } from '@tawny/domain/figures';
 import { z } from 'zod';
 
-import { booleanSchema, textSchema } from '../../toolkit';
+import { booleanSchema, numberSchema, textSchema } from '../../toolkit';
 import {
   createLinesSchema,
   createSyntaxError,
@@ -11,7 +11,7 @@ import {
   parseLabel,
   splitEntry,
 } from '../shared';
-import { type Coordinates, parseCoordinates } from './coordinates';
+import { type Coordinates, parseCoordinates, sampleGreatCircles } from './coordinates';
 
 /** Blue is left to the sea, and routes start with hues that fills take last. */
 const FILL_HUES: Hue[] = ['orange', 'green', 'purple', 'yellow', 'pink', 'teal', 'brown', 'red'];
@@ -19,17 +19,27 @@ const ROUTE_HUES: Hue[] = ['red', 'purple', 'teal', 'brown', 'blue', 'pink', 'gr
 
 const linesSchema = createLinesSchema(0, 14).default([]);
 
-export const mapSchema = z.strictObject({
-  region: textSchema.optional(),
-  borders: booleanSchema.optional(),
-  highlight: linesSchema,
-  areas: linesSchema,
-  seaAreas: linesSchema,
-  routes: linesSchema,
-  places: linesSchema,
-  labels: linesSchema,
-  parallels: linesSchema,
-});
+export const mapSchema = z
+  .strictObject({
+    region: textSchema.optional(),
+    projection: z.enum(['auto', 'globe', 'mercator']).default('auto'),
+    center: textSchema.optional(),
+    graticule: numberSchema.pipe(z.number().min(5).max(90)).optional(),
+    borders: booleanSchema.optional(),
+    highlight: linesSchema,
+    areas: linesSchema,
+    seaAreas: linesSchema,
+    routes: linesSchema,
+    greatCircles: linesSchema,
+    places: linesSchema,
+    labels: linesSchema,
+    parallels: linesSchema,
+    meridians: linesSchema,
+  })
+  .refine(
+    ({ projection, center, region }) => (projection === 'globe' ? !region : !center),
+    'expected center only with projection globe, and region only without it',
+  );
 
 export type MapSource = z.infer<typeof mapSchema>;
 
@@ -99,6 +109,14 @@ export function parseMapFeatures(source: MapSource): MapFeatures {
       throw createSyntaxError('an area of at least 3 points separated by ";"', line);
     return { ...entry, points: vertices.map(resolvePoint) };
   };
+  const parseRouteLegend = createLegendParser(ROUTE_HUES);
+  const parseRoute = (line: string): Route => {
+    const { data, ...entry } = parseRouteLegend(line);
+    const { operands, connectors } = parseChain(data);
+    const style = connectors.at(-1);
+    if (!style) throw createSyntaxError('a route such as "Rome -> 36N 15E -> Alexandria"', data);
+    return { ...entry, style, points: operands.map(resolvePoint) };
+  };
 
   return {
     places,
@@ -107,11 +125,11 @@ export function parseMapFeatures(source: MapSource): MapFeatures {
       .map(({ data, ...entry }) => ({ ...entry, countryNames: data.split(/\s*[,;]\s*/) })),
     areas: source.areas.map(parseArea),
     seaAreas: source.seaAreas.map(parseArea),
-    routes: source.routes.map(createLegendParser(ROUTE_HUES)).map(({ data, ...entry }) => {
-      const { operands, connectors } = parseChain(data);
-      const style = connectors.at(-1);
-      if (!style) throw createSyntaxError('a route such as "Rome -> 36N 15E -> Alexandria"', data);
-      return { ...entry, style, points: operands.map(resolvePoint) };
-    }),
+    routes: [
+      ...source.routes.map(parseRoute),
+      ...source.greatCircles
+        .map(parseRoute)
+        .map((route) => ({ ...route, points: sampleGreatCircles(route.points) })),
+    ],
   };
 }

@@ -1,5 +1,4 @@
 import {
-  createArrowShaft,
   getDistance,
   getShade,
   movePoint,
@@ -10,10 +9,11 @@ import { geoCentroid, geoDistance, geoPath } from 'd3-geo';
 import { curveCatmullRom } from 'd3-shape';
 
 import { FigureError, type FigureLayout } from '../../toolkit';
-import { containsPoint, drawDot, drawEdge, parseLabel, splitEntry } from '../shared';
+import { containsPoint, drawDot, drawEdge } from '../shared';
 import { findCountry, findMainland } from './atlas';
 import { type Coordinates, getBoundingRegion, parseCoordinates, parseRegion } from './coordinates';
 import { drawBaseMap, drawFrameMask } from './drawBaseMap';
+import { drawGraticule, drawMeridian, drawParallel } from './drawGridLines';
 import { drawLegend } from './drawLegend';
 import { drawMapLabels, type MapLabel } from './drawMapLabels';
 import {
@@ -25,13 +25,18 @@ import {
   type Route,
 } from './mapSource';
 import { formatPaths, projectPaths } from './projectPaths';
-import { createViewport, projectPoint, type Viewport } from './viewport';
+import {
+  createGlobeViewport,
+  createMercatorViewport,
+  createViewport,
+  projectPoint,
+  type Viewport,
+} from './viewport';
 
 const ROUTE_SAMPLE_SPACING = 4;
 const ARROWHEAD_GAP = 4;
 const MIN_VISIBLE_AREA = 14;
 const MAX_TERRITORY_DISTANCE_RADIANS = 0.45;
-const PARALLEL_LABEL_OFFSET = 9;
 
 function listCountryPoints(name: string): Coordinates[] {
   const centroid = geoCentroid(findMainland(name));
@@ -100,23 +105,18 @@ function drawRoute(
   return { elements, samples: parts.flatMap(samplePolyline) };
 }
 
-function drawParallel(viewport: Viewport, line: string): MapLabel & { element: SvgElement } {
-  const { title: entry, hue } = parseLabel(line);
-  const [title, latitudeText] = splitEntry(entry);
-  const [, latitude] = parseCoordinates(`${latitudeText} 0E`);
-  const coordinates = Array.from({ length: 361 }, (_, index) => [index - 180, latitude]);
-  const paths = projectPaths(viewport, [{ type: 'LineString', coordinates }]);
-  const [leftmost] = paths.flat().sort((first, second) => first.x - second.x);
-  if (!leftmost) throw new FigureError(`parallel "${line}" is outside the map region`);
-  return {
-    label: { title, hue },
-    point: { x: leftmost.x + 1, y: Math.max(1, leftmost.y - PARALLEL_LABEL_OFFSET) },
-    element: createArrowShaft(formatPaths(paths, 0.2, false), {
-      color: hue ?? 'muted',
-      strokeWidth: 1,
-      isDashed: true,
-    }),
-  };
+function chooseViewport(
+  { projection, center, region }: MapSource,
+  points: Coordinates[],
+): Viewport {
+  const bounds = region ? parseRegion(region) : getBoundingRegion(points);
+  if (projection === 'globe') {
+    const { west, south, east, north } = bounds;
+    return createGlobeViewport(
+      center ? parseCoordinates(center) : [(west + east) / 2, (south + north) / 2],
+    );
+  }
+  return projection === 'mercator' ? createMercatorViewport(bounds) : createViewport(bounds);
 }
 
 export function renderMap(source: MapSource): FigureLayout {
@@ -125,25 +125,24 @@ export function renderMap(source: MapSource): FigureLayout {
     label,
     coordinates: position ? parseCoordinates(position) : geoCentroid(findMainland(label.title)),
   }));
-  const viewport = createViewport(
-    source.region
-      ? parseRegion(source.region)
-      : getBoundingRegion([
-          ...listFeaturePoints(features),
-          ...names.map(({ coordinates }) => coordinates),
-        ]),
-  );
+  const viewport = chooseViewport(source, [
+    ...listFeaturePoints(features),
+    ...names.map(({ coordinates }) => coordinates),
+  ]);
   const projectLabel = ({ label, coordinates }: Place): MapLabel => ({
     label,
     point: projectPoint(viewport, coordinates),
   });
 
   const routes = features.routes.map((route) => drawRoute(viewport, route));
-  const parallels = source.parallels.map((line) => drawParallel(viewport, line));
+  const gridLines = [
+    ...source.parallels.map((line) => drawParallel(viewport, line)),
+    ...source.meridians.map((line) => drawMeridian(viewport, line)),
+  ];
   const legend = drawLegend(features, viewport.frame.height);
   const labels = {
     places: features.places.map(projectLabel),
-    names: [...parallels, ...names.map(projectLabel)],
+    names: [...gridLines, ...names.map(projectLabel)],
     routeSamples: routes.flatMap(({ samples }) => samples),
   };
   return {
@@ -151,7 +150,8 @@ export function renderMap(source: MapSource): FigureLayout {
     elements: [
       ...drawBaseMap(viewport, features, source.borders ?? features.highlights.length > 0),
       ...drawSmallCountries(viewport, features),
-      ...parallels.map(({ element }) => element),
+      ...(source.graticule ? [drawGraticule(viewport, source.graticule)] : []),
+      ...gridLines.map(({ element }) => element),
       ...routes.flatMap(({ elements }) => elements),
       drawFrameMask(viewport, legend.height),
       ...drawMapLabels(labels, viewport.frame),

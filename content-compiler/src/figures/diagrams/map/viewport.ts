@@ -1,8 +1,16 @@
 import { FIGURE_WIDTH, type Point } from '@tawny/domain/figures';
-import { geoAzimuthalEqualArea, geoNaturalEarth1, geoPath, type GeoProjection } from 'd3-geo';
+import {
+  geoAzimuthalEqualArea,
+  geoDistance,
+  geoMercator,
+  geoNaturalEarth1,
+  geoOrthographic,
+  geoPath,
+  type GeoProjection,
+} from 'd3-geo';
 import type { MultiPoint } from 'geojson';
 
-import { type Box, CENTER_X, clampValue } from '../shared';
+import { type Box, CENTER_X, clampValue, MARGIN } from '../shared';
 import type { Resolution } from './atlas';
 import type { Coordinates, Region } from './coordinates';
 
@@ -11,12 +19,17 @@ const MAX_HEIGHT = 330;
 const MAX_AZIMUTHAL_SPAN_DEGREES = 130;
 /** In px per radian. Below it, the detail of the fine data set is smaller than a pixel. */
 const MIN_FINE_SCALE = 260;
+const GLOBE_HEIGHT = 260;
+/** Mercator places the poles at infinity. */
+const MAX_MERCATOR_LATITUDE = 84;
 const GRID_RATIOS = [0, 0.25, 0.5, 0.75, 1];
 
 export interface Viewport {
   frame: Box;
   projection: GeoProjection;
   resolution: Resolution;
+  /** Defined only for a globe. */
+  globeCenter?: Coordinates;
 }
 
 function createProjection({ west, south, east, north }: Region): GeoProjection {
@@ -32,7 +45,29 @@ function createProjection({ west, south, east, north }: Region): GeoProjection {
     : geoNaturalEarth1().rotate([-longitude, 0]);
 }
 
-export function createViewport(region: Region): Viewport {
+export function createGlobeViewport([longitude, latitude]: Coordinates): Viewport {
+  const frame = { x: CENTER_X, y: GLOBE_HEIGHT / 2, width: FIGURE_WIDTH, height: GLOBE_HEIGHT };
+  const projection = geoOrthographic()
+    .rotate([-longitude, -latitude])
+    .precision(0)
+    .scale(GLOBE_HEIGHT / 2 - MARGIN)
+    .translate([frame.x, frame.y]);
+  return { frame, projection, resolution: '110m', globeCenter: [longitude, latitude] };
+}
+
+export function createMercatorViewport({ west, south, east, north }: Region): Viewport {
+  return createViewport(
+    {
+      west,
+      east,
+      south: Math.max(south, -MAX_MERCATOR_LATITUDE),
+      north: Math.min(north, MAX_MERCATOR_LATITUDE),
+    },
+    geoMercator().rotate([-(west + east) / 2, 0]),
+  );
+}
+
+export function createViewport(region: Region, projection = createProjection(region)): Viewport {
   const { west, south, east, north } = region;
   const grid: MultiPoint = {
     type: 'MultiPoint',
@@ -44,7 +79,7 @@ export function createViewport(region: Region): Viewport {
     ),
   };
   // Without resampling, a route keeps only its waypoints and can be smoothed through them.
-  const projection = createProjection(region).precision(0).fitWidth(FIGURE_WIDTH, grid);
+  projection.precision(0).fitWidth(FIGURE_WIDTH, grid);
   const [, [, fittedHeight]] = geoPath(projection).bounds(grid);
   const height = Math.round(clampValue(fittedHeight, MIN_HEIGHT, MAX_HEIGHT));
   projection.fitSize([FIGURE_WIDTH, height], grid).clipExtent([
@@ -58,7 +93,12 @@ export function createViewport(region: Region): Viewport {
   };
 }
 
-export function projectPoint({ projection }: Viewport, coordinates: Coordinates): Point {
+/** A point on the far side of a globe has NaN coordinates, and so lies outside the frame. */
+export function projectPoint(
+  { projection, globeCenter }: Viewport,
+  coordinates: Coordinates,
+): Point {
+  if (globeCenter && geoDistance(globeCenter, coordinates) > Math.PI / 2) return { x: NaN, y: NaN };
   const [x, y] = projection(coordinates) ?? [NaN, NaN];
   return { x, y };
 }
