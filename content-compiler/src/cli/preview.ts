@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { CONTENT_DIRECTORY, createBuildOptions } from './buildOptions';
 import { runCommand, UsageError } from './runCommand';
+import { renderHubSheets } from '../hub/previewHub';
 import { loadCourses } from '../lessons/loadCourses';
 import { createPanels } from '../preview/createPanels';
 import { paginatePanels, renderSheet } from '../preview/renderSheet';
@@ -20,7 +21,7 @@ await runCommand(async () => {
   });
   if (positionals.length === 0) {
     throw new UsageError(
-      'usage: npm run content:preview -- <course id or lesson file>... [--pages]',
+      'usage: npm run content:preview -- <course id or content file>... [--pages]',
     );
   }
   const context = createBuildContext(createBuildOptions(positionals));
@@ -34,6 +35,11 @@ await runCommand(async () => {
       writeOutputFile(path, await renderSheet(sheet));
       console.log(path);
     }
+  }
+  for (const [name, png] of await renderHubSheets(context)) {
+    const path = join(CONTENT_DIRECTORY, 'preview', `${name}.png`);
+    writeOutputFile(path, png);
+    console.log(path);
   }
   return listSelectedDiagnostics(context);
 });

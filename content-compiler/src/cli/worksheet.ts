@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { createBuildOptions } from './buildOptions';
 import { runCommand, UsageError } from './runCommand';
+import { loadQuizSections } from '../hub/loadQuizSections';
 import { listTasks } from '../lessons/listTasks';
 import { loadCourses } from '../lessons/loadCourses';
 import { createBuildContext, listSelectedDiagnostics } from '../sources/buildContext';
@@ -36,10 +37,15 @@ await runCommand(async () => {
     options: { answers: { type: 'string' } },
   });
   if (positionals.length === 0) {
-    throw new UsageError('usage: npm run content:worksheet -- <course> [--answers <file.yaml>]');
+    throw new UsageError(
+      'usage: npm run content:worksheet -- <course or posts file> [--answers <file.yaml>]',
+    );
   }
   const context = createBuildContext(createBuildOptions(positionals));
-  const lessons = (await loadCourses(context)).flatMap((course) => course.lessons);
+  const lessons = [
+    ...(await loadCourses(context)).flatMap((course) => course.lessons),
+    ...(await loadQuizSections(context)),
+  ];
   if (values.answers === undefined) {
     console.log(formatWorksheet(lessons));
   } else {

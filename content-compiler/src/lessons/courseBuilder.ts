@@ -11,6 +11,7 @@ import {
 } from '@tawny/domain/content';
 
 import type { CompiledStep } from './compileLesson';
+import { listTasks } from './listTasks';
 import { type CompiledCourse, LESSONS_DIRECTORY, loadCourses } from './loadCourses';
 import { summariseCourses } from './summariseCourses';
 import { getAudioPackId } from '../audio/compileAudio';
@@ -98,7 +99,9 @@ export const courseBuilder: PackBuilder = {
   async buildPacks(context) {
     const courses = await loadCourses(context);
     context.diagnostics.push(
-      ...courses.flatMap(lintOptionLengths),
+      ...courses.flatMap(({ directory, lessons }) =>
+        lintOptionLengths(directory, listTasks(lessons)),
+      ),
       ...lintRepetition(courses.flatMap(({ lessons }) => lessons)),
     );
     const renderedSounds = await renderSounds(courses, context.cacheDirectory);

@@ -1,8 +1,6 @@
 import type { TapTask, Task } from '@tawny/domain/content';
 import { stripInlineMarkup } from '@tawny/domain/text';
 
-import { listTasks } from '../lessons/listTasks';
-import type { CompiledCourse } from '../lessons/loadCourses';
 import type { Diagnostic } from '../sources/diagnostics';
 
 const SIGNIFICANCE_LEVEL = 0.001;
@@ -47,17 +45,15 @@ function calculateBinomialTail(
   return tail;
 }
 
-export function lintOptionLengths({ directory, lessons }: CompiledCourse): Diagnostic[] {
-  const { tapCount, chanceCount, longestCount, shortestCount } = measureOptionLengths(
-    listTasks(lessons),
-  );
+export function lintOptionLengths(sourcePath: string, tasks: Task[]): Diagnostic[] {
+  const { tapCount, chanceCount, longestCount, shortestCount } = measureOptionLengths(tasks);
   return Object.entries({ longest: Math.floor(longestCount), shortest: Math.floor(shortestCount) })
     .filter(
       ([, count]) =>
         calculateBinomialTail(count, tapCount, chanceCount / tapCount) < SIGNIFICANCE_LEVEL,
     )
     .map(([extreme, count]) => ({
-      file: directory,
+      file: sourcePath,
       line: 1,
       message: `the ${extreme} option is correct in ${count} of ${tapCount} tap tasks; chance gives ${chanceCount.toFixed(1)} (p < ${SIGNIFICANCE_LEVEL})`,
     }));

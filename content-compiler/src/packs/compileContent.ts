@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
 import { lintPackSizes, summarisePacks } from './packSizes';
 import { catalogueBuilder } from '../catalogue/catalogueBuilder';
+import { hubBuilder } from '../hub/hubBuilder';
 import { courseBuilder } from '../lessons/courseBuilder';
 import { lessonIndexBuilder } from '../search/lessonIndexBuilder';
 import {
@@ -19,7 +20,12 @@ import { compileSource } from '../sources/compileSource';
 import type { Diagnostic } from '../sources/diagnostics';
 import { numberSchema } from '../sources/sourceSchemas';
 
-const PACK_BUILDERS: PackBuilder[] = [catalogueBuilder, courseBuilder, lessonIndexBuilder];
+const PACK_BUILDERS: PackBuilder[] = [
+  catalogueBuilder,
+  courseBuilder,
+  lessonIndexBuilder,
+  hubBuilder,
+];
 
 const versionSchema = z.strictObject({ contentVersion: numberSchema.pipe(z.int().positive()) });
 

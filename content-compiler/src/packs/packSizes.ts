@@ -20,12 +20,16 @@ function lintSize(
   return byteCount > maxByteCount ? [{ file, line: 1, message }] : [];
 }
 
+export function lintTotalSize(packs: Pack[], name: string, maxByteCount: number): Diagnostic[] {
+  return lintSize('dist', name, countBytes(packs), maxByteCount);
+}
+
 export function lintPackSizes(packs: Pack[]): Diagnostic[] {
   return [
     ...packs.flatMap(({ id, bytes, sourcePath }) =>
       lintSize(sourcePath, `pack "${id}"`, bytes.length, MAX_PACK_BYTE_COUNT),
     ),
-    ...lintSize('dist', 'all packs', countBytes(packs), MAX_TOTAL_BYTE_COUNT),
+    ...lintTotalSize(packs, 'all packs', MAX_TOTAL_BYTE_COUNT),
   ];
 }
 

@@ -4,6 +4,8 @@ import { assignLetters } from './optionLetters';
 import type { CompiledStep } from '../lessons/compileLesson';
 import type { TitledLesson } from '../lessons/loadCourses';
 
+export type WorksheetSection = Pick<TitledLesson, 'id' | 'title' | 'steps'>;
+
 function formatMedia({ figure, formula, audioClips = [] }: StepMedia): string[] {
   const lines: string[] = [];
   if (figure) {
@@ -51,7 +53,7 @@ function formatStep(step: CompiledStep, lessonId: string): string {
 }
 
 /** Formats lessons as a learner meets them, without answers, hints, feedback or explanations. */
-export function formatWorksheet(lessons: TitledLesson[]): string {
+export function formatWorksheet(lessons: WorksheetSection[]): string {
   return lessons
     .map(({ id, title, steps }) =>
       [`# ${id}: ${title}`, ...steps.map((step) => formatStep(step, id))].join('\n'),

@@ -2,8 +2,8 @@ import type { Task, TaskInput } from '@tawny/domain/content';
 import { CONTENT_LOCALE, gradeAnswer } from '@tawny/domain/grading';
 import { z } from 'zod';
 
+import type { WorksheetSection } from './formatWorksheet';
 import { assignLetters } from './optionLetters';
-import type { CompiledLesson } from '../lessons/compileLesson';
 import type { Diagnostic } from '../sources/diagnostics';
 
 /** Answer by step id by lesson id. */
@@ -48,7 +48,10 @@ function findDisagreement(
 }
 
 /** Returns a diagnostic for each task that is unanswered or whose answer disagrees with its key. */
-export function gradeWorksheet(lessons: CompiledLesson[], answers: WorksheetAnswers): Diagnostic[] {
+export function gradeWorksheet(
+  lessons: WorksheetSection[],
+  answers: WorksheetAnswers,
+): Diagnostic[] {
   return lessons.flatMap((lesson) => {
     const answerByStepId = new Map(Object.entries(answers[lesson.id] ?? {}));
     return lesson.steps.flatMap(({ id, task, location }) => {

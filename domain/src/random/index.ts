@@ -1,2 +1,3 @@
 export * from './createSeed';
+export * from './hashText';
 export * from './random';

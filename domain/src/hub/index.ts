@@ -1,0 +1,3 @@
+export * from './hubPacks';
+export * from './postSchema';
+export * from './scene';
