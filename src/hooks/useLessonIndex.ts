@@ -12,7 +12,7 @@ interface LessonIndexQuery {
   queryFn: () => Promise<LessonIndex>;
 }
 
-/** Caches the loaded index and lets the much larger parsed pack be collected. */
+/** Caches the loaded index instead of its pack. */
 export function createLessonIndexQuery(content: Content): LessonIndexQuery {
   const packQuery = createPackQuery(content, LESSON_INDEX_PACK);
   return {

@@ -1,4 +1,4 @@
-import { createLessonIndex, LESSON_INDEX_PACK } from '@tawny/domain/search';
+import { createLessonIndexPack, LESSON_INDEX_PACK } from '@tawny/domain/search';
 
 import { CURRICULUM_DIRECTORY, loadCurriculum } from '../catalogue/loadCurriculum';
 import { LESSONS_DIRECTORY, loadCourses } from '../lessons/loadCourses';
@@ -13,10 +13,10 @@ export const lessonIndexBuilder: PackBuilder = {
       const subjectName = subjects.find(({ id }) => id === course.subjectId)?.name ?? '';
       return course.lessons.map((lesson) => ({ ...lesson, topics: [subjectName, course.title] }));
     });
-    const index = createLessonIndex(lessons);
+    const index = createLessonIndexPack(lessons);
     return {
-      packs: [createPack(LESSON_INDEX_PACK, index.toJSON(), LESSONS_DIRECTORY)],
-      summaryLines: [`Search terms: ${index.termCount}`],
+      packs: [createPack(LESSON_INDEX_PACK, index, LESSONS_DIRECTORY)],
+      summaryLines: [`Search terms: ${Object.keys(index.postings).length}`],
     };
   },
 };

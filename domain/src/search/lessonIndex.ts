@@ -1,29 +1,94 @@
-import MiniSearch, { type AsPlainObject, type Options } from 'minisearch';
+import { stemmer } from 'stemmer';
 import { z } from 'zod';
 
-import { createDocuments, type LessonDocument, type SearchableLesson } from './createDocuments';
-import type { PackDescriptor } from '../content';
+import { encodePosting, HEADING_WEIGHT } from './postings';
+import { splitSearchWords } from './splitSearchWords';
+import type { Lesson, PackDescriptor } from '../content';
 
-export type LessonIndex = MiniSearch<LessonDocument>;
+/** As in BM25, repetition saturates: this many occurrences give half of the highest text weight. */
+const HALF_WEIGHT_OCCURRENCE_COUNT = 2;
 
-const INDEX_OPTIONS: Options<LessonDocument> = {
-  fields: ['title', 'keywords', 'text'],
-  tokenize: (terms) => terms.split(' '),
-  searchOptions: { boost: { title: 1.2, keywords: 1.5 } },
-};
+const lessonIndexPackSchema = z.object({
+  lessonIds: z.array(z.string()),
+  /** Concatenated `encodePosting` results, by word stem. */
+  postings: z.record(z.string(), z.string()),
+  /** The words of titles and keywords by first letter, for completion and spelling correction. */
+  headingWords: z.record(z.string(), z.array(z.string())),
+});
 
-/** MiniSearch owns this format and checks its version in `loadLessonIndex`. */
-export const LESSON_INDEX_PACK: PackDescriptor<AsPlainObject> = {
+type LessonIndexPack = z.infer<typeof lessonIndexPackSchema>;
+
+export const LESSON_INDEX_PACK: PackDescriptor<LessonIndexPack> = {
   id: 'lesson-index',
-  schema: z.custom<AsPlainObject>((value) => typeof value === 'object' && value !== null),
+  schema: lessonIndexPackSchema,
 };
 
-export function createLessonIndex(lessons: SearchableLesson[]): LessonIndex {
-  const index = new MiniSearch(INDEX_OPTIONS);
-  index.addAll(createDocuments(lessons));
-  return index;
+export interface LessonIndex extends Omit<LessonIndexPack, 'postings'> {
+  postings: Map<string, string>;
 }
 
-export function loadLessonIndex(pack: AsPlainObject): LessonIndex {
-  return MiniSearch.loadJS(pack, INDEX_OPTIONS);
+interface SearchableLesson extends Omit<Lesson, 'courseId' | 'featherReward'> {
+  /** The names of the lesson's subject and course. */
+  topics?: string[];
+}
+
+function listHeadingWords({ title, keywords }: SearchableLesson): string[] {
+  return splitSearchWords([title, ...keywords].join(' '));
+}
+
+export function getSearchableText({
+  title,
+  takeaway,
+  keywords,
+  topics = [],
+  steps,
+}: SearchableLesson): string {
+  const stepTexts = steps.flatMap((step) => [
+    step.title,
+    step.body,
+    step.reveal,
+    step.task?.prompt,
+    step.task?.explanation,
+  ]);
+  return [title, takeaway, ...keywords, ...topics, ...stepTexts].join(' ');
+}
+
+function calculateStemWeights(lesson: SearchableLesson): [string, number][] {
+  const headingStems = new Set(listHeadingWords(lesson).map(stemmer));
+  const counts = new Map<string, number>();
+  for (const stem of splitSearchWords(getSearchableText(lesson)).map(stemmer)) {
+    counts.set(stem, (counts.get(stem) ?? 0) + 1);
+  }
+  return [...counts].map(([stem, count]) => {
+    const saturation = count / (count + HALF_WEIGHT_OCCURRENCE_COUNT);
+    const textWeight = Math.round((HEADING_WEIGHT - 1) * saturation);
+    return [stem, textWeight + (headingStems.has(stem) ? HEADING_WEIGHT : 0)];
+  });
+}
+
+export function createLessonIndexPack(lessons: SearchableLesson[]): LessonIndexPack {
+  const postings = new Map<string, string>();
+  lessons.forEach((lesson, lessonIndex) => {
+    for (const [stem, weight] of calculateStemWeights(lesson)) {
+      postings.set(stem, (postings.get(stem) ?? '') + encodePosting({ lessonIndex, weight }));
+    }
+  });
+
+  const headingWords: Record<string, string[]> = {};
+  for (const word of new Set(lessons.flatMap(listHeadingWords))) {
+    (headingWords[word.charAt(0)] ??= []).push(word);
+  }
+  return {
+    lessonIds: lessons.map(({ id }) => id),
+    postings: Object.fromEntries(postings),
+    headingWords,
+  };
+}
+
+export function loadLessonIndex(pack: LessonIndexPack): LessonIndex {
+  return { ...pack, postings: new Map(Object.entries(pack.postings)) };
+}
+
+export function createLessonIndex(lessons: SearchableLesson[]): LessonIndex {
+  return loadLessonIndex(createLessonIndexPack(lessons));
 }

@@ -1,19 +1,19 @@
-import type { SearchResult } from 'minisearch';
-
 import type { LessonIndex } from './lessonIndex';
-import { HEADING_FIELDS, searchWord } from './searchWord';
+import { lookUpWord } from './lookUpWord';
+import { HEADING_WEIGHT } from './postings';
 import { splitSearchWords } from './splitSearchWords';
 
 const MAX_QUERY_WORD_COUNT = 16;
-/** Fuzzy matching needs memory quadratic in a word's length. */
 const MAX_WORD_LENGTH = 40;
 const MAX_RESULT_COUNT = 20;
-/** The share of the query's weight that a lesson must match. */
+/** The share of the query's rarity that a lesson must match. */
 const MIN_COVERAGE = 0.55;
 const HEADING_COVERAGE_FACTOR = 2;
 /** Lower, because the supposed misspelling can be a real word that no lesson has. */
 const CORRECTED_COVERAGE_FACTOR = 1.5;
-const MIN_FRACTION_OF_BEST_SCORE = 0.3;
+/** Added for each matched word, which favours several words over many repeats of one. */
+const MATCH_WEIGHT = 3;
+const MIN_FRACTION_OF_BEST_SCORE = 0.35;
 
 /** Topics by themselves, but beside other words they only frame the question: "How do X work?" */
 const FRAMING_WORD_PATTERN = /^(?:work|mean|cause)s?$/;
@@ -22,7 +22,8 @@ export interface LessonMatch {
   lessonId: string;
 }
 
-interface Candidate extends LessonMatch {
+interface Candidate {
+  lessonIndex: number;
   score: number;
   coverage: number;
 }
@@ -35,31 +36,25 @@ function listQueryWords(query: string): string[] {
   return (topicWords.length > 0 ? topicWords : words).slice(0, MAX_QUERY_WORD_COUNT);
 }
 
-function isHeadingMatch({ match }: SearchResult): boolean {
-  return Object.values(match).some((fields) =>
-    fields.some((field) => HEADING_FIELDS.includes(field)),
-  );
-}
-
-/** A word weighs more the fewer lessons have it, and most when none has it. */
+/** A word's rarity is its inverse document frequency, which is highest when no lesson has it. */
 function collectCandidates(index: LessonIndex, words: string[]): Candidate[] {
-  const searches = words.map((word) => {
-    const { results, isCorrected } = searchWord(index, word, word === words.at(-1));
+  const lookups = words.map((word) => {
+    const lookup = lookUpWord(index, word, word === words.at(-1));
     return {
-      results,
-      headingFactor: isCorrected ? CORRECTED_COVERAGE_FACTOR : HEADING_COVERAGE_FACTOR,
-      weight: Math.log(1 + index.documentCount / (results.length + 1)),
+      ...lookup,
+      rarity: Math.log(1 + index.lessonIds.length / (lookup.postings.length + 1)),
     };
   });
-  const totalWeight = searches.reduce((sum, { weight }) => sum + weight, 0);
+  const totalRarity = lookups.reduce((sum, { rarity }) => sum + rarity, 0);
 
-  const candidates = new Map<string, Candidate>();
-  for (const { results, headingFactor, weight } of searches) {
-    for (const result of results) {
-      const candidate = candidates.get(result.id) ?? { lessonId: result.id, score: 0, coverage: 0 };
-      candidate.score += result.score;
-      candidate.coverage += ((isHeadingMatch(result) ? headingFactor : 1) * weight) / totalWeight;
-      candidates.set(result.id, candidate);
+  const candidates = new Map<number, Candidate>();
+  for (const { postings, isCorrected, rarity } of lookups) {
+    const headingFactor = isCorrected ? CORRECTED_COVERAGE_FACTOR : HEADING_COVERAGE_FACTOR;
+    for (const { lessonIndex, weight } of postings) {
+      const candidate = candidates.get(lessonIndex) ?? { lessonIndex, score: 0, coverage: 0 };
+      candidate.score += rarity * (MATCH_WEIGHT + weight);
+      candidate.coverage += ((weight >= HEADING_WEIGHT ? headingFactor : 1) * rarity) / totalRarity;
+      candidates.set(lessonIndex, candidate);
     }
   }
   return [...candidates.values()];
@@ -74,5 +69,6 @@ export function searchLessons(index: LessonIndex, query: string): LessonMatch[] 
   return candidates
     .filter(({ score }) => score >= minScore)
     .slice(0, MAX_RESULT_COUNT)
-    .map(({ lessonId }) => ({ lessonId }));
+    .flatMap(({ lessonIndex }) => index.lessonIds[lessonIndex] ?? [])
+    .map((lessonId) => ({ lessonId }));
 }

@@ -7,7 +7,7 @@ import {
   buildTaskStep,
   buildTextStep,
 } from './contentFactories';
-import { createLessonIndex } from '../search';
+import { createLessonIndexPack } from '../search';
 
 export const SEARCHABLE_LESSONS = [
   buildLesson({
@@ -36,6 +36,6 @@ export function buildLibraryPacks(lessons = SEARCHABLE_LESSONS) {
   return {
     catalogue: buildCataloguePack({ courses: [course] }),
     'course-motion': buildCoursePack({ lessons }),
-    'lesson-index': createLessonIndex(lessons).toJSON(),
+    'lesson-index': createLessonIndexPack(lessons),
   };
 }
