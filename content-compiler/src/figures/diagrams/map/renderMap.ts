@@ -8,7 +8,7 @@ import {
 import { geoCentroid, geoDistance, geoPath } from 'd3-geo';
 import { curveCatmullRom } from 'd3-shape';
 
-import { FigureError, type FigureLayout } from '../../toolkit';
+import type { FigureLayout } from '../../toolkit';
 import { containsPoint, drawDot, drawEdge } from '../shared';
 import { findCountry, findMainland } from './atlas';
 import { type Coordinates, getBoundingRegion, parseCoordinates, parseRegion } from './coordinates';
@@ -24,7 +24,7 @@ import {
   type Place,
   type Route,
 } from './mapSource';
-import { formatPaths, projectPaths } from './projectPaths';
+import { projectPaths } from './projectPaths';
 import {
   createGlobeViewport,
   createMercatorViewport,
