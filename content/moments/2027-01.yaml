@@ -27,7 +27,7 @@
   number: 70,000 km
   title: An Arctic tern's yearly round trip
   text: This seabird weighs about as much as a small apple. Terns tracked from Greenland flew to Antarctic waters and back, following winding routes that keep the wind behind them. The reward is two summers a year, with long days for fishing in both.
-  scene: ice bird globe-showing-americas
+  scene: ice game:seagull globe-showing-americas
   source: British Antarctic Survey
   lesson: animal-migration-trade-offs
 2027-01-06:
@@ -79,7 +79,7 @@
   number: 10.9 km
   title: The deepest sea could swallow Everest
   text: Stand Everest in the Pacific's Challenger Deep and two kilometres of water would cover its summit. The trench marks where old, cold, dense sea floor bends and sinks beneath another plate. The pressure at the bottom is over a thousand times that at the surface.
-  scene: sea snow-capped-mountain anchor
+  scene: sea snow-capped-mountain squid
   source: US National Oceanic and Atmospheric Administration
 2027-01-14:
   title: On Titan, the rain is methane
@@ -128,7 +128,7 @@
   number: 3,800 years
   title: The Great Pyramid's run as tallest building
   text: Finished around 2560 BCE at about 146 metres, it was not clearly overtaken until medieval Europe's cathedral spires. Its shape is the reason. Most of the stone lies near the ground, and every layer rests on a wider one.
-  scene: desert game:great-pyramid camel
+  scene: desert game:egyptian-pyramids camel
   source: Encyclopaedia Britannica
   lesson: nile-flood-and-egyptian-state
 2027-01-22:

@@ -100,11 +100,11 @@ export function drawLibrary(random: Random): string {
 
 export function drawStage(random: Random): string {
   const beams = [330, 570].map((x) =>
-    fillPath(`M${x + random.drawInteger(-50, 50)} -20L580 268H320z`, '#FEF3C7', 0.13),
+    fillPath(`M${x + random.drawInteger(-50, 50)} -20L580 268H320z`, '#FEF3C7', 0.22),
   );
   const folds = repeatShape(9, (index) => `M${index * 28} 0v262M${900 - index * 28} 0v262`);
   return (
-    drawGround('#2E1065', '#7A2A8C', 0.35) +
+    drawGround('#4C1D95', '#9D4BB0', 0.8) +
     strokePath(scatterShapes(random, 50, traceDot), '#FDE68A', 2.5, 0.5) +
     fillPath('M0 252h900v48H0z', '#35143F') +
     beams.join('') +
