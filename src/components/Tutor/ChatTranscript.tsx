@@ -21,16 +21,24 @@ export function ChatTranscript({ chat }: ChatTranscriptProps): ReactNode {
   const headerSource = useReplySource();
   const scrollRef = useRef<ScrollView>(null);
   const lastQuestionY = useRef(0);
+  const statusY = useRef(0);
+  const focusedSearchY = useRef(0);
   const lastQuestionIndex = messages.findLastIndex(({ role }) => role === 'user');
 
-  /** Scrolling to the end instead would hide the start of a long reply. */
-  function scrollToLastQuestion(): void {
-    scrollRef.current?.scrollTo({ y: lastQuestionY.current, animated: false });
+  /** Scrolls to the last question or the search below it. The end would hide a long reply's start. */
+  function scrollToAnchor(): void {
+    const anchorY = Math.max(lastQuestionY.current, chat.error ? focusedSearchY.current : 0);
+    scrollRef.current?.scrollTo({ y: anchorY, animated: false });
   }
 
   function handleQuestionLayout({ nativeEvent }: LayoutChangeEvent): void {
     lastQuestionY.current = nativeEvent.layout.y - SPACE.sm;
-    scrollToLastQuestion();
+    scrollToAnchor();
+  }
+
+  function handleSearchFocus(offsetY: number): void {
+    focusedSearchY.current = statusY.current + offsetY - SPACE.sm;
+    scrollToAnchor();
   }
 
   return (
@@ -38,8 +46,8 @@ export function ChatTranscript({ chat }: ChatTranscriptProps): ReactNode {
       ref={scrollRef}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToLastQuestion}
-      onContentSizeChange={scrollToLastQuestion}
+      onLayout={scrollToAnchor}
+      onContentSizeChange={scrollToAnchor}
       contentContainerStyle={styles.content}
     >
       <ChatIntroduction target={target} />
@@ -48,16 +56,22 @@ export function ChatTranscript({ chat }: ChatTranscriptProps): ReactNode {
           <ChatMessageView message={message} headerSource={headerSource} />
         </View>
       ))}
-      <ReplyStatus chat={chat} />
-      <View style={styles.suggestions}>
-        {suggestQuestions(target, messages).map((question) => (
-          <Chip
-            key={question}
-            label={question}
-            isHighlighted
-            onPress={() => sendQuestion(question)}
-          />
-        ))}
+      <View
+        onLayout={({ nativeEvent }) => {
+          statusY.current = nativeEvent.layout.y;
+        }}
+      >
+        <ReplyStatus chat={chat} onSearchFocus={handleSearchFocus} />
+        <View style={styles.suggestions}>
+          {suggestQuestions(target, messages).map((question) => (
+            <Chip
+              key={question}
+              label={question}
+              isHighlighted
+              onPress={() => sendQuestion(question)}
+            />
+          ))}
+        </View>
       </View>
     </ScrollView>
   );

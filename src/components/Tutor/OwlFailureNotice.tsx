@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -38,10 +38,18 @@ interface OwlFailureNoticeProps {
   /** The initial text of the lesson search. */
   question: string;
   onRetry: (options: { prefersCloud: boolean }) => void;
+  /** Receives the search field's offset in the notice, to scroll it above the keyboard. */
+  onSearchFocus?: (offsetY: number) => void;
 }
 
-export function OwlFailureNotice({ error, question, onRetry }: OwlFailureNoticeProps): ReactNode {
+export function OwlFailureNotice({
+  error,
+  question,
+  onRetry,
+  onSearchFocus,
+}: OwlFailureNoticeProps): ReactNode {
   const [query, setQuery] = useState(question);
+  const searchOffsetY = useRef(0);
   const { title, detail } = describeFailure(error);
 
   useEffect(() => {
@@ -66,7 +74,14 @@ export function OwlFailureNotice({ error, question, onRetry }: OwlFailureNoticeP
         <AppText variant="label">{title}</AppText>
         <AppText variant="smallProse">{detail}</AppText>
       </ChatBubble>
-      <SearchField label="Search lessons" value={query} onChangeText={setQuery} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          searchOffsetY.current = nativeEvent.layout.y;
+        }}
+        onFocus={() => onSearchFocus?.(searchOffsetY.current)}
+      >
+        <SearchField label="Search lessons" value={query} onChangeText={setQuery} />
+      </View>
       <LessonResults
         query={query}
         maxCount={MAX_RESULT_COUNT}

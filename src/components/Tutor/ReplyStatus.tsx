@@ -14,10 +14,11 @@ const DOT_DELAYS_MS = [0, 140, 280];
 
 interface ReplyStatusProps {
   chat: OwlChatController;
+  onSearchFocus: (offsetY: number) => void;
 }
 
 /** What stands in for the reply to a question that is pending, failed or was cancelled. */
-export function ReplyStatus({ chat }: ReplyStatusProps): ReactNode {
+export function ReplyStatus({ chat, onSearchFocus }: ReplyStatusProps): ReactNode {
   const { target, unansweredQuestion, isPending, error, retryQuestion } = chat;
   if (unansweredQuestion === undefined) {
     return null;
@@ -50,6 +51,7 @@ export function ReplyStatus({ chat }: ReplyStatusProps): ReactNode {
       error={error}
       question={taskPrompt ?? unansweredQuestion}
       onRetry={retryQuestion}
+      onSearchFocus={onSearchFocus}
     />
   );
 }
