@@ -33,7 +33,9 @@ export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
 
   const isTablet = width >= TABLET_MIN_WIDTH;
   const tabsRoute = stackState.routes.find((route) => route.name === 'Tabs');
-  const sidebarWidth = isTablet && tabsRoute ? getSidebarWidth(width) : 0;
+  const isFullScreen = stackState.routes[stackState.index]?.name === 'World';
+  const hasSidebar = isTablet && tabsRoute !== undefined && !isFullScreen;
+  const sidebarWidth = hasSidebar ? getSidebarWidth(width) : 0;
   const availableWidth = width - insets.left - insets.right - sidebarWidth;
   const owlPanel = useOwlPanelLayout(availableWidth, stackState.routes[stackState.index]?.key);
   const contentWidth = availableWidth - owlPanel.sideWidth;
@@ -51,7 +53,7 @@ export function AppFrame({ stackState, children }: AppFrameProps): ReactNode {
           },
         ]}
       >
-        {isTablet && tabsRoute && (
+        {hasSidebar && (
           <Sidebar
             width={sidebarWidth}
             selectedTabName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home'}

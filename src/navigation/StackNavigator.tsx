@@ -20,6 +20,7 @@ import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { OnboardingSubjectsScreen } from '../screens/Onboarding/OnboardingSubjectsScreen';
 import { SettingsScreen } from '../screens/Profile/SettingsScreen';
 import { SubjectSettingsScreen } from '../screens/Profile/SubjectSettingsScreen';
+import { WorldScreen } from '../screens/Worlds/WorldScreen';
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -57,6 +58,11 @@ export function StackNavigator(): ReactNode {
         name="Lesson"
         getComponent={() => LessonScreen}
         // The back swipe would take over a slider drag that starts near the left edge.
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="World"
+        getComponent={() => WorldScreen}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />

@@ -7,6 +7,7 @@ import { useLayout } from '../context/LayoutContext';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { WorldsScreen } from '../screens/Worlds/WorldsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Learn" getComponent={() => LearnScreen} />
+      <Tabs.Screen name="Worlds" getComponent={() => WorldsScreen} />
       <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tabs.Navigator>
   );

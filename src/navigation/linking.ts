@@ -11,11 +11,12 @@ export function createLinking(
     config: {
       initialRouteName,
       screens: {
-        Tabs: { screens: { Home: 'home', Learn: 'learn', Profile: 'profile' } },
+        Tabs: { screens: { Home: 'home', Learn: 'learn', Worlds: 'worlds', Profile: 'profile' } },
         Subject: 'subjects/:subjectId',
         Trail: 'courses/:courseId',
         Lesson: 'lessons/:lessonId',
         Search: 'search',
+        World: 'worlds/:worldId',
         Settings: 'settings',
         SubjectSettings: 'settings/subjects',
       },

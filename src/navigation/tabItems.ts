@@ -11,5 +11,6 @@ export interface TabItem {
 export const TAB_ITEMS: TabItem[] = [
   { name: 'Home', glyph: 'home-outline', selectedGlyph: 'home' },
   { name: 'Learn', glyph: 'school-outline', selectedGlyph: 'school' },
+  { name: 'Worlds', glyph: 'planet-outline', selectedGlyph: 'planet' },
   { name: 'Profile', glyph: 'person-circle-outline', selectedGlyph: 'person-circle' },
 ];

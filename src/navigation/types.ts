@@ -4,6 +4,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 export type TabRoutes = {
   Home: undefined;
   Learn: undefined;
+  Worlds: undefined;
   Profile: undefined;
 };
 
@@ -15,6 +16,7 @@ export type StackRoutes = {
   Trail: { courseId: string };
   Lesson: { lessonId: string };
   Search: undefined;
+  World: { worldId: string };
   /** `reason` is a sentence that tells the learner why sign-in is offered. */
   SignIn: { reason?: string; isOnboarding?: boolean } | undefined;
   DeleteAccount: undefined;

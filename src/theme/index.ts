@@ -4,3 +4,4 @@ export * from './shadows';
 export * from './spacing';
 export * from './trailColors';
 export * from './typography';
+export * from './worldColors';

@@ -4,3 +4,4 @@ export * from './libraryFactories';
 export * from './progressFactories';
 export * from './propertyOptions';
 export * from './recordFactories';
+export * from './worldFactories';

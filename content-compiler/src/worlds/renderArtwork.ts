@@ -1,0 +1,53 @@
+import { isElement, serialiseNode, type SvgNode } from '@tawny/domain/figures';
+import sharp from 'sharp';
+
+import { ARTWORK_ELEMENTS, artworkAttributesSchema } from './artworkElements';
+import { parseSvg } from '../figures/toolkit/parseSvg';
+import { SourceError } from '../sources/diagnostics';
+
+interface ArtworkFormat {
+  /** "minX minY width height" */
+  viewBox: string;
+  /** Pixels per view box unit. */
+  scale: number;
+  /** WebP quality, from 1 to 100. */
+  quality?: number;
+}
+
+function expandNode(node: SvgNode, id: string): SvgNode[] {
+  if (!isElement(node)) {
+    return [node];
+  }
+  const children = node.children.flatMap((child, index) => expandNode(child, `${id}-${index}`));
+  const drawElement = ARTWORK_ELEMENTS.get(node.name);
+  if (!drawElement) {
+    return [{ ...node, children }];
+  }
+  const { data, error } = artworkAttributesSchema.safeParse(node.attributes);
+  if (error) {
+    throw new SourceError(
+      ...error.issues.map(({ path, message }) => `<${[node.name, ...path].join(' ')}>: ${message}`),
+    );
+  }
+  const transform = `translate(${data.x} ${data.y}) rotate(${data.rotate}) scale(1 ${data.flatten})`;
+  const markup = drawElement(data, id, children.map(serialiseNode).join(''));
+  return parseSvg(`<g transform="${transform}" opacity="${data.opacity}">${markup}</g>`);
+}
+
+/**
+ * Rasterises SVG markup to a WebP data URI. A bitmap can use filters and thousands of shapes, and
+ * costs the app one image view.
+ */
+export async function renderArtwork(
+  markup: string,
+  { viewBox, scale, quality = 82 }: ArtworkFormat,
+): Promise<string> {
+  // The rasteriser registers fonts on import, which a build with a warm cache does not need.
+  const { rasteriseSvg } = await import('../figures/rasterise');
+  const nodes = parseSvg(markup).flatMap((node, index) => expandNode(node, `element-${index}`));
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
+  const bytes = await sharp(await rasteriseSvg(svg, scale))
+    .webp({ quality, smartSubsample: true })
+    .toBuffer();
+  return `data:image/webp;base64,${bytes.toString('base64')}`;
+}

@@ -1,0 +1,103 @@
+import { basename, join } from 'node:path';
+
+import { idSchema } from '@tawny/domain/content';
+import { describeCoverPack, type World, WORLD_INDEX_PACK } from '@tawny/domain/worlds';
+import { z } from 'zod';
+
+import { checkLessonIds } from './checkLessonIds';
+import { renderArtwork } from './renderArtwork';
+import { createPack, type PackBuilder } from '../packs/packBuilder';
+import { isSelected } from '../sources/buildContext';
+import { compileSource } from '../sources/compileSource';
+import type { SourceLocation } from '../sources/diagnostics';
+import { listDirectory } from '../sources/files';
+import type { SourceNode } from '../sources/SourceNode';
+import {
+  booleanSchema,
+  limitCharacters,
+  limitWords,
+  numberSchema,
+  proseSchema,
+  textSchema,
+} from '../sources/sourceSchemas';
+
+const WORLDS_DIRECTORY = 'worlds';
+const COVER_FORMAT = { viewBox: '0 0 320 240', scale: 3 };
+
+const colorSchema = z.string().regex(/^#[\da-f]{6}$/i, "expected a colour such as '#0B1026'");
+
+const worldSourceSchema = z.strictObject({
+  title: limitCharacters(32),
+  order: numberSchema,
+  kind: idSchema,
+  group: z.enum(['Space', 'Expeditions', 'Experiments', 'Puzzles', 'Patterns']),
+  blurb: limitCharacters(60),
+  about: limitWords(120),
+  credit: proseSchema.optional(),
+  needsNetwork: booleanSchema.default(false),
+  needsSensors: booleanSchema.default(false),
+  lessons: z.array(idSchema).min(1),
+  cover: z.strictObject({ background: z.tuple([colorSchema, colorSchema]), svg: textSchema }),
+});
+
+interface CompiledWorld {
+  world: World;
+  order: number;
+  imageUri: string;
+  lessonsLocation: SourceLocation;
+}
+
+function drawBackground([topColor, bottomColor]: [string, string]): string {
+  return `<linearGradient id="background" x2=".3" y2="1"><stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/></linearGradient><rect width="100%" height="100%" fill="url(#background)"/>`;
+}
+
+async function compileWorld(root: SourceNode): Promise<CompiledWorld | undefined> {
+  const id = basename(root.location.file, '.yaml');
+  if (!idSchema.safeParse(id).success) {
+    root.reportProblem('expected a file name such as deep-sea.yaml');
+    return undefined;
+  }
+  const source = root.parseValue(worldSourceSchema);
+  if (!source) {
+    return undefined;
+  }
+  const { order, cover, lessons, ...fields } = source;
+  const imageUri = await root
+    .getChild('cover')
+    .captureProblems(() =>
+      renderArtwork(drawBackground(cover.background) + cover.svg, COVER_FORMAT),
+    );
+  const world = { id, ...fields, lessonIds: lessons };
+  const lessonsLocation = root.getChild('lessons').location;
+  return imageUri === undefined ? undefined : { world, order, imageUri, lessonsLocation };
+}
+
+export const worldIndexBuilder: PackBuilder = {
+  sourcePaths: [WORLDS_DIRECTORY],
+  async buildPacks(context) {
+    const files = listDirectory(join(context.contentDirectory, WORLDS_DIRECTORY))
+      .map((name) => `${WORLDS_DIRECTORY}/${name}`)
+      .filter((file) => isSelected(context, file));
+    if (files.length === 0) {
+      return { packs: [], summaryLines: [] };
+    }
+    const entries: CompiledWorld[] = [];
+    for (const file of files) {
+      const entry = await compileSource(context, file, compileWorld);
+      if (entry) {
+        await checkLessonIds(context, entry.world.lessonIds, entry.lessonsLocation);
+        entries.push(entry);
+      }
+    }
+    const worlds = entries
+      .sort((left, right) => left.order - right.order)
+      .map(({ world }) => world);
+    const coverPacks = entries.map(({ world, imageUri, lessonsLocation }) =>
+      createPack(describeCoverPack(world.id), { imageUri }, lessonsLocation.file),
+    );
+    return {
+      packs: [createPack(WORLD_INDEX_PACK, { worlds }, WORLDS_DIRECTORY), ...coverPacks],
+      summaryLines: [`Worlds: ${worlds.length}`],
+    };
+  },
+};

@@ -1,0 +1,3 @@
+export * from './fractalPack';
+export * from './worldOfTheDay';
+export * from './worldPacks';

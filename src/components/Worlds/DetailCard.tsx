@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { RADIUS, SPACE, WORLD_COLORS } from '../../theme';
+import { AppText } from '../AppText';
+import { GlyphButton } from '../GlyphButton';
+import { LessonChips } from '../LessonChips';
+
+interface DetailCardProps {
+  title: string;
+  subtitle?: string;
+  body?: string;
+  lessonId?: string;
+  /** A picture before the title. */
+  leading?: ReactNode;
+  onClose?: () => void;
+  children?: ReactNode;
+}
+
+export function DetailCard({
+  title,
+  subtitle,
+  body,
+  lessonId,
+  leading,
+  onClose,
+  children,
+}: DetailCardProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-live="polite" style={styles.card}>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" tone="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {onClose && (
+          <GlyphButton
+            glyph="close"
+            label="Close details"
+            color={colors.textSecondary}
+            onPress={onClose}
+          />
+        )}
+      </View>
+      {body !== undefined && <AppText variant="smallProse">{body}</AppText>}
+      {children}
+      {lessonId !== undefined && <LessonChips lessonIds={[lessonId]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACE.sm,
+    padding: SPACE.lg,
+    paddingTop: SPACE.md,
+    borderRadius: RADIUS.lg,
+    backgroundColor: WORLD_COLORS.detailCard,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginRight: -SPACE.sm },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { FractalLandmark } from '@tawny/domain/worlds';
+import type { ReactNode } from 'react';
+import type { StoreApi } from 'zustand';
+
+import { useSampledValue } from '../../../hooks/useSampledValue';
+import { formatComplex, toggleJuliaSet, zoomView } from '../../../utils/fractal/fractalView';
+import type { FractalView } from '../../../utils/fractal/fractalView';
+import { formatRounded } from '../../../utils/worlds/formatRounded';
+import { ChoiceChips } from '../ChoiceChips';
+import { ControlRow } from '../ControlRow';
+import { ReadOuts } from '../ReadOuts';
+import { ZoomButtons } from '../ZoomButtons';
+
+interface FractalControlsProps {
+  store: StoreApi<FractalView>;
+  landmarks: FractalLandmark[];
+}
+
+function getSetName({ juliaConstant }: FractalView): string {
+  return juliaConstant ? 'Julia' : 'Mandelbrot';
+}
+
+export function FractalControls({ store, landmarks }: FractalControlsProps): ReactNode {
+  const view = useSampledValue(store.getState);
+
+  function selectSet(name: string): void {
+    store.setState(
+      (current) => (name === getSetName(current) ? current : toggleJuliaSet(current)),
+      true,
+    );
+  }
+
+  function selectLandmark(name: string): void {
+    store.setState(
+      (current) => landmarks.find((landmark) => landmark.name === name) ?? current,
+      true,
+    );
+  }
+
+  return (
+    <>
+      <ReadOuts
+        values={{
+          [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(
+            view.juliaConstant ?? view.center,
+          ),
+          Zoom: `${formatRounded(view.magnification)}×`,
+        }}
+      />
+      <ControlRow
+        buttons={
+          <ZoomButtons
+            factor={2}
+            onZoom={(factor) => store.setState((current) => zoomView(current, factor))}
+          />
+        }
+      >
+        <ChoiceChips
+          label="Set"
+          options={['Mandelbrot', 'Julia']}
+          selectedOption={getSetName(view)}
+          onSelect={selectSet}
+        />
+      </ControlRow>
+      <ChoiceChips
+        label="Places to visit"
+        options={landmarks.map(({ name }) => name)}
+        selectedOption={landmarks.find(({ center }) => center === view.center)?.name}
+        onSelect={selectLandmark}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { PackDescriptor } from '@tawny/domain/content';
+import type { ReactNode } from 'react';
+
+import { SceneLayout } from './SceneLayout';
+import { usePack } from '../../hooks/usePack';
+import { QueryBoundary } from '../QueryBoundary';
+
+interface SceneBoundaryProps<Pack> {
+  descriptor: PackDescriptor<Pack>;
+  children: (pack: Pack) => ReactNode;
+}
+
+/** Reads a scene's pack. The loading and error states keep the header, and so the back button. */
+export function SceneBoundary<Pack>({ descriptor, children }: SceneBoundaryProps<Pack>): ReactNode {
+  const query = usePack(descriptor);
+  return query.isSuccess ? (
+    children(query.data)
+  ) : (
+    <SceneLayout renderStage={() => <QueryBoundary query={query}>{() => null}</QueryBoundary>} />
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { LayoutRectangle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
+import { useLayout } from '../../context/LayoutContext';
+import { MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../theme';
+import type { Stage } from '../../utils/worlds/stage';
+
+const SIDE_PANEL_WIDTH = 360;
+
+interface SceneLayoutProps {
+  /** Called once the stage has been measured. */
+  renderStage: (stage: Stage) => ReactNode;
+  /** The panel's content: below the stage, or beside it in landscape. */
+  controls?: ReactNode;
+  /** A card that appears without resizing the stage: over its bottom edge, or in the side panel. */
+  detail?: ReactNode;
+  /** Header buttons. */
+  actions?: ReactNode;
+  /** Shrinks the scene to the area above the keyboard. */
+  hasTextInput?: boolean;
+}
+
+export function SceneLayout({
+  renderStage,
+  controls,
+  detail,
+  actions,
+  hasTextInput = false,
+}: SceneLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { contentWidth } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
+  const [size, setSize] = useState<LayoutRectangle>();
+  const hasPanel = Boolean(controls);
+  const hasSidePanel = hasPanel && contentWidth > windowHeight;
+  const topInset = insets.top + SCENE_HEADER_HEIGHT;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={hasTextInput}
+      style={[styles.scene, hasSidePanel && styles.row]}
+    >
+      <View
+        // A covered screen can report a width of zero, which must not reset the stage.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+        style={styles.stage}
+      >
+        <SceneHeader actions={actions} />
+        {size && renderStage({ width: size.width, height: size.height, topInset })}
+        {!hasSidePanel && Boolean(detail) && (
+          <View style={[styles.overlay, !hasPanel && { bottom: insets.bottom }]}>
+            <ScrollView alwaysBounceVertical={false} style={styles.detail}>
+              {detail}
+            </ScrollView>
+          </View>
+        )}
+      </View>
+      {hasPanel && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.panel, hasSidePanel ? styles.sidePanel : styles.bottomPanel]}
+          contentContainerStyle={[
+            styles.controls,
+            { paddingBottom: insets.bottom + SPACE.md },
+            hasSidePanel && { paddingTop: insets.top + SPACE.xl, gap: SPACE.lg },
+          ]}
+        >
+          {controls}
+          {hasSidePanel && detail}
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, backgroundColor: WORLD_COLORS.stage },
+  row: { flexDirection: 'row' },
+  stage: { flex: 1, overflow: 'hidden' },
+  overlay: {
+    position: 'absolute',
+    top: '40%',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  detail: { flexGrow: 0, width: '100%', maxWidth: MAX_READING_WIDTH },
+  panel: { flexGrow: 0, backgroundColor: WORLD_COLORS.panel },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+  bottomPanel: { maxHeight: '50%' },
+  controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+});
