@@ -19,12 +19,14 @@ import {
 import { compileSource } from '../sources/compileSource';
 import type { Diagnostic } from '../sources/diagnostics';
 import { numberSchema } from '../sources/sourceSchemas';
+import { trainingBuilder } from '../training/trainingBuilder';
 import { WORLD_BUILDERS } from '../worlds/worldBuilders';
 
 const PACK_BUILDERS: PackBuilder[] = [
   catalogueBuilder,
   courseBuilder,
   lessonIndexBuilder,
+  trainingBuilder,
   hubBuilder,
   ...WORLD_BUILDERS,
 ];

@@ -1,7 +1,20 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+
 import type { ReviewCard, Reviews } from './reviewSchema';
 
 export function isCardDue(card: ReviewCard, now: Date): boolean {
   return card.dueAt <= now.getTime();
+}
+
+/** A lesson's first pass is not a review. */
+export function hasReviewedToday({ reviewCard }: Reviews, now: Date): boolean {
+  const startTime = startOfDay(now).getTime();
+  const endTime = endOfDay(now).getTime();
+  return Object.values(reviewCard).some(
+    ({ reviewCount, lastReviewAt }) =>
+      reviewCount > 1 && lastReviewAt >= startTime && lastReviewAt <= endTime,
+  );
 }
 
 /** Lessons with missed tasks come first. Within each group the longest overdue comes first. */

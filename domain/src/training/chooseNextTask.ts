@@ -96,17 +96,16 @@ async function findItem(
   const cooldownIds = session.history
     .slice(-TEMPLATE_COOLDOWN_TASK_COUNT)
     .map(({ templateId }) => templateId);
-  // The second and fourth tasks of a set come from lessons, and the others from templates.
-  const isLessonTurn = (session.answerCount % SET_SIZE) % 2 === 1;
+  // The second and fourth tasks of a mixed set come from lessons, and the others from templates.
+  const isLessonTurn = session.mode === 'review' || (session.answerCount % SET_SIZE) % 2 === 1;
 
   let item: TrainingItem | undefined;
-  if (isLessonTurn || session.mode === 'review') {
+  if (isLessonTurn) {
     const lessonIds = listDueLessonIds(pool.reviews, now).filter((id) => doneIds.has(id));
     item = await findLessonItem(search, { lessonIds, isDue: true });
-  }
-  if (!isLessonTurn) {
+  } else {
     const readyTemplates = templates.filter(({ id }) => !cooldownIds.includes(id));
-    item ??= findGeneratedItem(search, readyTemplates);
+    item = findGeneratedItem(search, readyTemplates);
   }
   item ??= await findLessonItem(search, {
     lessonIds: rotateItems(pool.lessonIds, random),

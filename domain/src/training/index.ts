@@ -1,4 +1,5 @@
 export * from './chooseNextTask';
+export * from './doneLessons';
 export * from './generateTask';
 export * from './renderText';
 export * from './TemplateError';

@@ -4,7 +4,7 @@ import type { Lesson, Task, TaskStep } from '../content';
 export const SET_SIZE = 5;
 export const MAX_HISTORY_LENGTH = 60;
 
-/** `review` asks every due lesson before anything else; `mixed` alternates them with templates. */
+/** `review` asks the lessons' own tasks; `mixed` alternates them with generated ones. */
 export type TrainingMode = 'mixed' | 'review';
 
 export interface GeneratedItem {

@@ -1,0 +1,136 @@
+tables:
+  distances:
+    columns: name | seconds | delay
+    rows: |
+      A meteor overhead | 0.0003 | a third of a millisecond
+      A space station overhead | 0.0014 | about a millisecond
+      A television satellite | 0.12 | about an eighth of a second
+      The Moon | 1.3 | 1.3 seconds
+      The Sun | 499 | about 8 minutes
+      Jupiter | 2600 | about three quarters of an hour
+      Saturn | 4800 | about 80 minutes
+      Neptune | 15000 | about 4 hours
+      Proxima Centauri, the Sun’s nearest star | 1.3e8 | about 4 years
+      The star Sirius | 2.7e8 | about 9 years
+      The star Vega | 7.9e8 | about 25 years
+      The Pleiades star cluster | 1.4e10 | about 440 years
+      The Orion Nebula | 4.2e10 | about 1300 years
+      The centre of the Milky Way | 8.2e11 | about 26,000 years
+      The Large Magellanic Cloud, a small galaxy | 5e12 | about 160,000 years
+      The Andromeda Galaxy | 7.9e13 | about 2.5 million years
+      The Triangulum Galaxy | 9e13 | nearly 3 million years
+      The Virgo Cluster of galaxies | 1.7e15 | about 54 million years
+      The Coma Cluster of galaxies | 1e16 | about 320 million years
+      The afterglow of the Big Bang | 4.35e17 | about 13.8 billion years
+templates:
+  turning-sky:
+    lesson: earth-rotation-day-and-night
+    values: { start: 5 to 11, end: 1 to 7, hours: 12 - start + end }
+    gap: Between {start}:00 and {end + 12}:00, the Sun seems to move ___° on its daily circle.
+    answer: '{15 * hours}'
+    hint: Share a full turn among the hours of a day.
+    why: The Sun seems to move 15° every hour, and {hours} × 15° = {answer}°.
+  dawn-sweeps-west:
+    lesson: earth-rotation-day-and-night
+    values:
+      hours: 1 to 8
+      direction | side | other: [east | earlier | later, west | later | earlier]
+      event: [sunrise, sunset]
+    tap: You and a friend both live on the equator. Your friend is {hours * 15}° farther {direction}. When does your friend see the {event}?
+    answer: '{hours} [hour/hours] {side}'
+    options:
+      '{hours} [hour/hours] {side}': Earth turns 15° eastwards every hour.
+      '{hours} [hour/hours] {other}': Earth turns eastwards, so places to the east get everything first.
+      '{hours * 1.5} hours {side}': Earth turns 15° in an hour, not 10°.
+      At the same moment: The line between day and night takes time to sweep round the planet.
+    hint: Think about which way Earth spins, and how many degrees it covers hourly.
+    why: Earth needs {hours * 15} ÷ 15 = {hours} [hour/hours] to turn that far. It turns eastwards, so the {event} comes {side} in the {direction}.
+  noon-sun:
+    lesson: axial-tilt-and-seasons
+    values:
+      city | latitude | north: [Cairo | 30 | 1, Beijing | 40 | 1, Oslo | 60 | 1, Vancouver | 49 | 1, Delhi | 29 | 1, Rome | 42 | 1, Cape Town | 34 | -1, Melbourne | 38 | -1, Wellington | 41 | -1, Ushuaia | 55 | -1, Santiago | 33 | -1]
+      month | lean: [June | 1, December | -1]
+      half: "north > 0 ? 'northern' : 'southern'"
+      way: "north * lean > 0 ? 'towards' : 'away from'"
+      height: 90 - latitude
+    gap: In {city}, in the {half} hemisphere, the noon Sun is {height}° high at an equinox. Earth’s axis tilts by 23°. At the {month} solstice the noon Sun is ___° high.
+    answer: '{height + 23 * north * lean}'
+    hint: Decide whether that month brings summer or winter there.
+    why: In {month} the {half} hemisphere leans {way} the Sun. That shifts the noon Sun by 23°, from {height}° to {answer}°.
+  next-phase:
+    lesson: moon-phases
+    values:
+      start: 0 to 3
+      weeks: [1, 2, 3, 5, 6, 7]
+      phases: "['new Moon', 'first quarter', 'full Moon', 'last quarter']"
+      labels: "['New Moon', 'First quarter', 'Full Moon', 'Last quarter']"
+      end: (start + weeks) % 4
+    tap: It is {phases[start]} today. Which phase is nearest in {weeks} [week/weeks]?
+    answer: '{labels[end]}'
+    options:
+      New Moon: New Moon comes about a week after last quarter.
+      First quarter: First quarter comes about a week after new Moon.
+      Full Moon: Full Moon comes about two weeks after new Moon.
+      Last quarter: Last quarter comes about a week after full Moon.
+    hint: A whole cycle takes a little over four weeks.
+    why: The order is new, first quarter, full, last quarter, about a week apart. Going {weeks} [step/steps] on from {phases[start]} reaches {phases[end]}.
+  later-tides:
+    lesson: lunar-tides
+    values: { hour: 4 to 9, days: 2 to 6 }
+    estimate: High tides at a harbour come 12 hours 25 minutes apart. One is at {hour}:00 this morning. How many minutes after {hour}:00 is the matching tide in {days} days?
+    answer: 50 * days
+    unit: minutes
+    hint: Count how many high tides pass, and how much each one slips.
+    why: Two tides take 24 hours 50 minutes, because the Moon has moved on. {days} × 50 = {answer} minutes.
+  oldest-light:
+    lesson: light-years-and-lookback-time
+    table: distances
+    sort: Order these by how long their light takes to reach you.
+    item: name
+    answer: seconds
+    separation: 2000%
+    ends: [Shortest time, Longest time]
+    hint: The farther away something is, the older its light.
+    why: '**{name}**: {delay}.'
+  scale-model:
+    lesson: solar-system-scale-and-au
+    values:
+      planet | au: [Mercury | 0.4, Venus | 0.7, Mars | 1.5, Jupiter | 5.2, Saturn | 9.5, Uranus | 19, Neptune | 30]
+      metres: [2, 4, 5, 10, 20]
+    estimate: In a model, Earth orbits {metres} m from the Sun. {planet} orbits at about {au} AU. How wide is the gap between the two orbits in the model?
+    answer: abs(au - 1) * metres
+    unit: m
+    hint: An astronomical unit is Earth’s own distance from the Sun.
+    why: Earth is at 1 AU, so the gap is {abs(au - 1)} AU. At {metres} m for each, that is {answer} m.
+  inverse-square-weight:
+    lesson: universal-gravitation
+    values: { k: 2 to 6, pull: 20 to 200 by 20 }
+    estimate: Earth pulls on a probe with {pull * k ^ 2} N at the surface. How hard does it pull when the probe is {k} Earth radii from Earth’s centre?
+    answer: pull
+    unit: N
+    hint: Gravity weakens with the square of the distance from the centre.
+    why: At {k} times the distance the pull is divided by {k}² = {k ^ 2}, which leaves {answer} N.
+  parallax-distance:
+    lesson: stellar-parallax
+    values: { parsecs: [2, 4, 5, 8, 10, 20, 25, 40, 50, 100, 125, 200], factor | what: [1 | has a parallax of, 2 | shifts between opposite sides of Earth’s orbit by] }
+    estimate: A star {what} {factor * 1000 / parsecs} milliarcseconds. Parallax is half of the full shift, and distance in parsecs is 1 ÷ parallax in arcseconds. How far away is it?
+    answer: parsecs
+    unit: parsecs
+    hint: Check which angle you are given, and convert it to arcseconds.
+    why: The parallax is {1 / parsecs} arcseconds, and 1 ÷ {1 / parsecs} = {answer} parsecs.
+  horizon-width:
+    lesson: schwarzschild-radius
+    values: { mass: 5 to 60 }
+    estimate: The Sun’s Schwarzschild radius is about 3 km. What is the diameter of the horizon of a non-spinning black hole of {mass} solar masses?
+    answer: 6 * mass
+    unit: km
+    hint: The radius grows in proportion to the mass. Note which length is asked for.
+    why: The radius is {mass} × 3 = {3 * mass} km, so the diameter is {answer} km.
+  hubble-distance:
+    lesson: hubble-lemaitre-law
+    values: { d: 40 to 400 by 10 }
+    estimate: A galaxy recedes at {70 * d} km/s. Taking H₀ as 70 km/s per megaparsec, how far away is it?
+    answer: d
+    unit: Mpc
+    hint: Recession speed is proportional to distance.
+    why: d = v ÷ H₀ = {70 * d} ÷ 70 = {answer} Mpc.
