@@ -16,6 +16,9 @@ export const owlMessageSchema = z.object({
 const owlReferenceSchema = z.object({
   lessonId: idSchema.optional(),
   stepId: idSchema.optional(),
+  /** With `seed`, identifies a generated training task. */
+  templateId: idSchema.optional(),
+  seed: z.int32().optional(),
 });
 
 function endsWithQuestion(messages: OwlMessage[]): boolean {

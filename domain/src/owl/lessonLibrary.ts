@@ -26,7 +26,7 @@ export async function loadLessonLibrary(
 }
 
 export async function readLesson(
-  { catalogue, readPack }: LessonLibrary,
+  { catalogue, readPack }: Omit<LessonLibrary, 'index'>,
   lessonId: string,
 ): Promise<Lesson | undefined> {
   const summary = catalogue.findLesson(lessonId);
