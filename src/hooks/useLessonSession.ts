@@ -1,6 +1,7 @@
 import type { Course, Lesson, Step } from '@tawny/domain/content';
 import { completeLesson, getLessonProgress } from '@tawny/domain/progress';
 import type { LessonResult } from '@tawny/domain/progress';
+import { recordLessonAttempt } from '@tawny/domain/review';
 import { useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
@@ -37,7 +38,7 @@ export interface LessonController {
 /** Stores the session after each step and check. Progress is written once, after the last step. */
 export function useLessonSession(lesson: Lesson, course: Course): LessonController {
   const { clock, locale } = useServices();
-  const { progress, lessonSessions } = useStores();
+  const { progress, lessonSessions, reviews } = useStores();
   const [isPreview] = useState(
     () => getLessonProgress(progress.getState(), course, lesson.id).state === 'locked',
   );
@@ -67,13 +68,14 @@ export function useLessonSession(lesson: Lesson, course: Course): LessonControll
 
   function saveResult(): LessonResult {
     const correctCount = countCorrectAnswers(session);
-    const result = completeLesson(progress.getState(), {
-      lesson,
-      course,
-      correctCount,
-      now: clock.getNow(),
-    });
+    const missedStepIds = session.answers
+      .filter(({ status }) => status === 'incorrect')
+      .map(({ stepId }) => stepId);
+    const now = clock.getNow();
+    const result = completeLesson(progress.getState(), { lesson, course, correctCount, now });
+    const attempt = { lessonId: lesson.id, isPassed: result.isPassed, missedStepIds, now };
     progress.updateState(() => result.progress);
+    reviews.updateState((state) => recordLessonAttempt(state, attempt));
     lessonSessions.updateState((state) => removeSession(state, lesson.id));
     return result;
   }

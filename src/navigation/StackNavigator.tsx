@@ -14,12 +14,16 @@ import { SignInScreen } from '../screens/Account/SignInScreen';
 import { SupporterScreen } from '../screens/Account/SupporterScreen';
 import { LessonScreen } from '../screens/Learn/LessonScreen';
 import { SearchScreen } from '../screens/Learn/SearchScreen';
+import { PlacementScreen } from '../screens/Learn/PlacementScreen';
 import { SubjectScreen } from '../screens/Learn/SubjectScreen';
 import { TrailScreen } from '../screens/Learn/TrailScreen';
+import { OnboardingPlacementScreen } from '../screens/Onboarding/OnboardingPlacementScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { OnboardingSubjectsScreen } from '../screens/Onboarding/OnboardingSubjectsScreen';
 import { SettingsScreen } from '../screens/Profile/SettingsScreen';
 import { SubjectSettingsScreen } from '../screens/Profile/SubjectSettingsScreen';
+import { TrainingScreen } from '../screens/Training/TrainingScreen';
+import { TrainingSessionScreen } from '../screens/Training/TrainingSessionScreen';
 import { WorldScreen } from '../screens/Worlds/WorldScreen';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -50,6 +54,7 @@ export function StackNavigator(): ReactNode {
         <>
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
           <Stack.Screen name="OnboardingSubjects" getComponent={() => OnboardingSubjectsScreen} />
+          <Stack.Screen name="OnboardingPlacement" getComponent={() => OnboardingPlacementScreen} />
         </>
       )}
       <Stack.Screen name="Subject" getComponent={() => SubjectScreen} />
@@ -63,6 +68,19 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen
         name="World"
         getComponent={() => WorldScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="Placement"
+        // A new key closes the screen, so finishing onboarding from a result leads to Home.
+        navigationKey={isOnboarded ? 'onboarded' : 'onboarding'}
+        getComponent={() => PlacementScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="Training" getComponent={() => TrainingScreen} />
+      <Stack.Screen
+        name="TrainingSession"
+        getComponent={() => TrainingSessionScreen}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />

@@ -14,6 +14,8 @@ export function createLinking(
         Tabs: { screens: { Home: 'home', Learn: 'learn', Worlds: 'worlds', Profile: 'profile' } },
         Subject: 'subjects/:subjectId',
         Trail: 'courses/:courseId',
+        Placement: 'courses/:courseId/placement',
+        Training: 'training',
         Lesson: 'lessons/:lessonId',
         Search: 'search',
         World: 'worlds/:worldId',

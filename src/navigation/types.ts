@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { TrainingMode } from '@tawny/domain/training';
 
 export type TabRoutes = {
   Home: undefined;
@@ -11,10 +12,15 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   OnboardingSubjects: undefined;
+  OnboardingPlacement: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Subject: { subjectId: string };
   Trail: { courseId: string };
   Lesson: { lessonId: string };
+  Placement: { courseId: string };
+  Training: undefined;
+  /** An empty `subjectIds` selects every subject. */
+  TrainingSession: { mode: TrainingMode; subjectIds: string[] };
   Search: undefined;
   World: { worldId: string };
   /** `reason` is a sentence that tells the learner why sign-in is offered. */

@@ -6,6 +6,7 @@ import { OWL_PROFILE_STORE } from './owlProfileStore';
 import { loadStore } from './persistentStore';
 import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
+import { REVIEWS_STORE } from './reviewsStore';
 import { SETTINGS_STORE } from './settingsStore';
 
 export const STORE_DEFINITIONS = {
@@ -15,6 +16,7 @@ export const STORE_DEFINITIONS = {
   owlChats: OWL_CHATS_STORE,
   owlProfile: OWL_PROFILE_STORE,
   progress: PROGRESS_STORE,
+  reviews: REVIEWS_STORE,
   settings: SETTINGS_STORE,
 };
 

@@ -1,7 +1,7 @@
 import books from '@iconify-icons/fluent-emoji-flat/books';
+import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
 import feather from '@iconify-icons/fluent-emoji-flat/feather';
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
-import glowingStar from '@iconify-icons/fluent-emoji-flat/glowing-star';
 import { useNavigation } from '@react-navigation/native';
 import { getStats } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { Card } from '../Card';
 export function ShortcutCard(): ReactNode {
   const navigation = useNavigation();
   const progress = useProgress();
-  const { streakDays, feathers, level } = getStats(progress, useNow());
+  const { streakDays, feathers } = getStats(progress, useNow());
   const doneCount = useDoneLessonCount();
   const dayCountText = formatCount(streakDays, 'day');
   const lessonCountText = formatCount(doneCount, 'lesson');
@@ -46,7 +46,12 @@ export function ShortcutCard(): ReactNode {
         label={formatCount(feathers, 'feather')}
         onPress={openProfile}
       />
-      <Shortcut icon={glowingStar} tint="green" label={`Level ${level}`} onPress={openProfile} />
+      <Shortcut
+        icon={bullseye}
+        tint="green"
+        label="Training"
+        onPress={() => navigation.navigate('Training')}
+      />
       <Shortcut
         icon={books}
         tint="blue"

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { LessonSummary } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 
@@ -22,8 +23,14 @@ export function PreviewEndView({
   onOpenTrail,
   onClose,
 }: PreviewEndViewProps): ReactNode {
+  const navigation = useNavigation();
   const { icons } = useCatalogue();
   const { course, subject, index } = summary;
+
+  function openPlacement(): void {
+    navigation.dispatch(StackActions.replace('Placement', { courseId: course.id }));
+  }
+
   return (
     <EndLayout
       mood="idle"
@@ -31,7 +38,12 @@ export function PreviewEndView({
       message={takeaway}
       footer={
         <StepFooter label="Go to the trail" onPress={onOpenTrail}>
-          <SecondaryActions actions={[{ label: 'Close preview', onPress: onClose }]} />
+          <SecondaryActions
+            actions={[
+              { label: 'Placement test', onPress: openPlacement },
+              { label: 'Close preview', onPress: onClose },
+            ]}
+          />
         </StepFooter>
       }
     >

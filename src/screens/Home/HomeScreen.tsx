@@ -4,6 +4,7 @@ import { Grid } from '../../components/Grid';
 import { CatalogueCompleteCard } from '../../components/Home/CatalogueCompleteCard';
 import { ContinueCard } from '../../components/Home/ContinueCard';
 import { HomeScroll } from '../../components/Home/HomeScroll';
+import { ReviewInvitation } from '../../components/Home/ReviewInvitation';
 import { ShortcutCard } from '../../components/Home/ShortcutCard';
 import { SuggestedLessons } from '../../components/Home/SuggestedLessons';
 import { Screen } from '../../components/Screen';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactNode {
           <ShortcutCard />
           {firstLesson ? <ContinueCard lesson={firstLesson} /> : <CatalogueCompleteCard />}
         </Grid>
+        <ReviewInvitation />
         <SuggestedLessons lessons={otherLessons} />
       </HomeScroll>
     </Screen>

@@ -2,6 +2,7 @@ import { getCourseProgress } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 
 import { MissingContent } from '../../components/MissingContent';
+import { PlacementButton } from '../../components/Placement/PlacementButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TrailScene } from '../../components/Trail/TrailScene';
@@ -16,13 +17,14 @@ export function TrailScreen({ route }: ScreenProps<'Trail'>): ReactNode {
   if (!course) {
     return <MissingContent />;
   }
-  const { doneCount, lessonCount } = getCourseProgress(progress, course);
+  const { doneCount, lessonCount, isComplete } = getCourseProgress(progress, course);
   return (
     <ThemeContext value="dark">
       <Screen>
         <ScreenHeader
           title={course.title}
           subtitle={`Level ${course.level} · ${doneCount} of ${lessonCount} done`}
+          actions={!isComplete && <PlacementButton courseId={course.id} />}
         />
         <TrailScene key={course.id} course={course} />
       </Screen>

@@ -7,9 +7,13 @@ import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { TextButton } from '../../components/TextButton';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import type { ScreenProps } from '../../navigation/types';
 
-export function OnboardingSubjectsScreen(): ReactNode {
+export function OnboardingSubjectsScreen({
+  navigation,
+}: ScreenProps<'OnboardingSubjects'>): ReactNode {
   const hasSelection = useSetting('selectedSubjectIds').length > 0;
   const updateSettings = useUpdateSettings();
   return (
@@ -25,6 +29,10 @@ export function OnboardingSubjectsScreen(): ReactNode {
         <PrimaryButton
           label={hasSelection ? 'Start learning' : 'Choose later'}
           onPress={() => updateSettings({ isOnboarded: true })}
+        />
+        <TextButton
+          label="Take a placement test"
+          onPress={() => navigation.navigate('OnboardingPlacement')}
         />
       </OnboardingFooter>
     </Screen>

@@ -1,0 +1,46 @@
+import type { CoursePack, TaskStep } from '@tawny/domain/content';
+import type { ReactNode } from 'react';
+
+import { useTaskAttempt } from '../../hooks/useTaskAttempt';
+import { SecondaryActions } from '../Lesson/SecondaryActions';
+import { StepFooter } from '../Lesson/StepFooter';
+import { StepLayout } from '../Lesson/StepLayout';
+import { StepMediaView } from '../Media/StepMediaView';
+import { TaskView } from '../Task/TaskView';
+
+interface PlacementQuestionProps {
+  step: TaskStep;
+  pack: CoursePack;
+  seed: number;
+  onAnswer: (isCorrect: boolean) => void;
+}
+
+export function PlacementQuestion({
+  step,
+  pack,
+  seed,
+  onAnswer,
+}: PlacementQuestionProps): ReactNode {
+  const attempt = useTaskAttempt({
+    task: step.task,
+    seed,
+    hasHaptics: false,
+    onCheck: ({ status }) => onAnswer(status === 'correct'),
+  });
+  return (
+    <StepLayout
+      footer={
+        <StepFooter label="Next" isDisabled={!attempt.canCheck} onPress={attempt.checkAnswer}>
+          <SecondaryActions actions={[{ label: 'I don’t know', onPress: () => onAnswer(false) }]} />
+        </StepFooter>
+      }
+    >
+      <TaskView
+        attempt={attempt}
+        body={step.body}
+        media={<StepMediaView pack={pack} mediaRef={step.mediaRef} />}
+        icons={pack.icons}
+      />
+    </StepLayout>
+  );
+}

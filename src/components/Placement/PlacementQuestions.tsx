@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CoursePack } from '@tawny/domain/content';
+import {
+  createPlacementTest,
+  estimateCompletion,
+  findCurrentQuestion,
+  recordPlacementAnswer,
+} from '@tawny/domain/placement';
+import type { PlacementTest } from '@tawny/domain/placement';
+import { createSeed } from '@tawny/domain/random';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { LeaveTestSheet } from './LeaveTestSheet';
+import { PlacementQuestion } from './PlacementQuestion';
+import { useServices } from '../../context/ServicesContext';
+import { StepHeader } from '../Lesson/StepHeader';
+import { MissingContent } from '../MissingContent';
+
+interface PlacementQuestionsProps {
+  pack: CoursePack;
+  onFinish: (test: PlacementTest) => void;
+}
+
+export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps): ReactNode {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const [seed] = useState(() => createSeed(clock.getNow()));
+  const [test, setTest] = useState(() => createPlacementTest(pack.lessons, seed));
+  const [completion, setCompletion] = useState(0);
+  const step = findCurrentQuestion(test);
+  const progressLabel = `Question ${test.answerCount + 1}`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(progressLabel);
+  }, [progressLabel]);
+
+  function saveAnswer(isCorrect: boolean): void {
+    const nextTest = recordPlacementAnswer(test, isCorrect);
+    if (findCurrentQuestion(nextTest)) {
+      setTest(nextTest);
+      // A bar that moved back would reveal an incorrect answer.
+      setCompletion(Math.max(completion, estimateCompletion(nextTest)));
+    } else {
+      onFinish(nextTest);
+    }
+  }
+
+  if (!step) {
+    return <MissingContent />;
+  }
+  return (
+    <>
+      <StepHeader
+        closeLabel="Leave the test"
+        onClose={() => navigation.goBack()}
+        fraction={completion}
+        progressLabel={progressLabel}
+      />
+      <PlacementQuestion
+        key={test.answerCount}
+        step={step}
+        pack={pack}
+        seed={seed + test.answerCount}
+        onAnswer={saveAnswer}
+      />
+      <LeaveTestSheet hasAnswers={test.answerCount > 0} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
+import type { ReactNode } from 'react';
+
+import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+import { EmptyState } from '../EmptyState';
+import { ScreenScroll } from '../ScreenScroll';
+
+export function TrainingEmptyState(): ReactNode {
+  const [lesson] = useSuggestedLessons();
+  const openLesson = useOpenLesson();
+  return (
+    <ScreenScroll>
+      <EmptyState
+        icon={bullseye}
+        message="Finish a lesson to start training"
+        detail="Training makes new tasks from what you’ve learned, for as long as you like. One lesson is enough."
+        action={lesson && { label: 'Start a lesson', onPress: () => openLesson(lesson.id) }}
+      />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { describeCoursePack } from '@tawny/domain/content';
+import type { CoursePack, PackDescriptor } from '@tawny/domain/content';
+import { readLesson } from '@tawny/domain/owl';
+import {
+  chooseNextTask,
+  describeTrainingPack,
+  listDoneLessonIds,
+  listTrainableSubjects,
+} from '@tawny/domain/training';
+import type { TrainingItem, TrainingSession, TrainingTemplate } from '@tawny/domain/training';
+
+import { createPackQuery } from './usePack';
+import { useContent } from '../context/ContentContext';
+import { useServices } from '../context/ServicesContext';
+import { useStores } from '../context/StoresContext';
+
+export interface LoadedTask {
+  /** The number of answers that came before this task. */
+  taskIndex: number;
+  item: TrainingItem;
+  /** Holds the media and icons of a task that comes from a lesson. */
+  pack?: CoursePack;
+}
+
+/** The returned function resolves to null if the subjects have no task. No id selects them all. */
+export function useTrainingTaskLoader(
+  subjectIds: readonly string[],
+): (session: TrainingSession) => Promise<LoadedTask | null> {
+  const content = useContent();
+  const queryClient = useQueryClient();
+  const { clock } = useServices();
+  const { progress, reviews } = useStores();
+  const { catalogue, manifest } = content;
+
+  function readPack<Pack>(descriptor: PackDescriptor<Pack>): Promise<Pack> {
+    return queryClient.fetchQuery(createPackQuery(content, descriptor));
+  }
+
+  async function readTemplates(): Promise<TrainingTemplate[]> {
+    const packIds = new Set(manifest.packs.map(({ id }) => id));
+    const descriptors = listTrainableSubjects(catalogue, progress.getState())
+      .filter(({ id }) => subjectIds.length === 0 || subjectIds.includes(id))
+      .map(({ id }) => describeTrainingPack(id))
+      .filter(({ id }) => packIds.has(id));
+    const packs = await Promise.all(descriptors.map(readPack));
+    return packs.flatMap(({ templates }) => templates);
+  }
+
+  return async (session) => {
+    const item = await chooseNextTask(
+      session,
+      {
+        lessonIds: listDoneLessonIds(catalogue, progress.getState(), subjectIds),
+        templates: await readTemplates(),
+        reviews: reviews.getState(),
+        readLesson: (lessonId) => readLesson({ catalogue, readPack }, lessonId),
+      },
+      clock.getNow(),
+    );
+    if (!item) {
+      return null;
+    }
+    const task = { taskIndex: session.answerCount, item };
+    return item.source === 'lesson'
+      ? { ...task, pack: await readPack(describeCoursePack(item.lesson.courseId)) }
+      : task;
+  };
+}

@@ -1,0 +1,19 @@
+import { listTrainableSubjects, SET_SIZE } from '@tawny/domain/training';
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TrainingEmptyState } from '../../components/Training/TrainingEmptyState';
+import { TrainingSetup } from '../../components/Training/TrainingSetup';
+import { useCatalogue } from '../../context/ContentContext';
+import { useProgress } from '../../hooks/useProgress';
+
+export function TrainingScreen(): ReactNode {
+  const subjects = listTrainableSubjects(useCatalogue(), useProgress());
+  return (
+    <Screen>
+      <ScreenHeader title="Training" subtitle={`${SET_SIZE} tasks count for your streak`} />
+      {subjects.length > 0 ? <TrainingSetup subjects={subjects} /> : <TrainingEmptyState />}
+    </Screen>
+  );
+}
