@@ -19,6 +19,9 @@ import { createOwlRouter } from './routes/owlRouter';
 import { createSyncRouter } from './routes/syncRouter';
 import type { Mailer } from './services/mailer';
 
+/** A smaller response fits TCP's initial window, so compressing it saves no round trip. */
+const MIN_COMPRESSED_BYTE_COUNT = 8192;
+
 export interface AppDependencies {
   database: Database;
   logger: Logger;
@@ -41,7 +44,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(cors({ origin: dependencies.corsOrigins, exposedHeaders: ['Retry-After'] }));
-  app.use(compression());
+  app.use(compression({ threshold: MIN_COMPRESSED_BYTE_COUNT }));
   app.use(createJsonBodyParser());
 
   app.use('/health', createHealthRouter(dependencies));
