@@ -1,3 +1,4 @@
 export * from './authSchemas';
 export * from './errorSchema';
 export * from './owlSchema';
+export * from './runSchema';

@@ -21,6 +21,8 @@ const statsRecordSchema = recordValueSchema.extend({
 export const progressSchema = z.looseObject({
   /** By lesson id. */
   lesson: z.record(z.string(), lessonRecordSchema),
+  /** Passed studio lessons and solved adventure levels, by exercise id. */
+  exercise: z.record(z.string(), recordValueSchema).default({}),
   /** By local date, as yyyy-MM-dd. */
   activeDate: z.record(z.iso.date(), recordValueSchema),
   /** By badge id. */
@@ -30,4 +32,10 @@ export const progressSchema = z.looseObject({
 
 export type Progress = z.infer<typeof progressSchema>;
 
-export const EMPTY_PROGRESS: Progress = { lesson: {}, activeDate: {}, badge: {}, stats: {} };
+export const EMPTY_PROGRESS: Progress = {
+  lesson: {},
+  exercise: {},
+  activeDate: {},
+  badge: {},
+  stats: {},
+};

@@ -31,6 +31,7 @@ export function buildProgress({
         },
       ]),
     ),
+    exercise: {},
     activeDate: Object.fromEntries(activeDates.map((date) => [date, { updatedAt: 1 }])),
     badge: Object.fromEntries(badges.map((badgeId) => [badgeId, { updatedAt: 1 }])),
     stats: xp > 0 || feathers > 0 ? { [TOTALS_KEY]: { xp, feathers, updatedAt: 1 } } : {},
