@@ -19,13 +19,14 @@ export function StateProviders({ startupData, children }: StateProvidersProps): 
   const { stores, content, accountServices } = startupData;
   const [contentStore] = useState(() => createStore(() => content));
   const theme = useStore(stores.settings, (settings) => settings.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [owlPanelStore] = useState(createOwlPanelStore);
   return (
     <StoresContext value={stores}>
       <ContentContext value={contentStore}>
         <AccountContext value={accountServices}>
           <ApiContext value={accountServices.session.api}>
-            <ThemeContext value={theme}>
+            <ThemeContext value={theme === 'system' ? systemScheme : theme}>
               <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
             </ThemeContext>
           </ApiContext>

@@ -1,7 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
-import type { Settings } from '../storage/settingsStore';
 import { PALETTES } from '../theme';
 import type { ColorScheme, Palette } from '../theme';
 
@@ -11,11 +9,9 @@ export interface Theme {
 }
 
 /** A screen that is always dark, such as the light trail, provides "dark" to its subtree. */
-export const ThemeContext = createContext<Settings['theme']>('system');
+export const ThemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): Theme {
-  const preference = use(ThemeContext);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = preference === 'system' ? systemScheme : preference;
+  const scheme = use(ThemeContext);
   return { scheme, colors: PALETTES[scheme] };
 }
