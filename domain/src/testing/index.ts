@@ -5,3 +5,4 @@ export * from './progressFactories';
 export * from './propertyOptions';
 export * from './recordFactories';
 export * from './worldFactories';
+export * from './trainingFactories';
