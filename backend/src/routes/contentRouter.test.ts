@@ -34,7 +34,7 @@ describe('GET /content/packs/{id}', () => {
   });
 
   it('compresses a large pack', async () => {
-    await publishContent(database, buildContent({ packs: { owls: ['owl'.repeat(1000)] } }));
+    await publishContent(database, buildContent({ packs: { owls: ['owl'.repeat(10_000)] } }));
 
     const response = await client.get('/content/packs/owls').set('Accept-Encoding', 'gzip');
 

@@ -59,8 +59,8 @@ export function CodeForm({ email, onSubmit, onResend, onEditEmail }: CodeFormPro
   return (
     <>
       <FormHeading title="Check your email">
-        We sent a code to <AppText variant="label">{email}</AppText>. It works for{' '}
-        {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+        A code, good for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes, was sent to{' '}
+        <AppText variant="label">{email}</AppText>
       </FormHeading>
       <CodeField code={code} onChange={changeCode} />
       {error && <FormMessage kind="error" message={describeFailure(error)} />}

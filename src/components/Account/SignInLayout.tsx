@@ -6,13 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
-import { BRAND, RADIUS, SPACE } from '../../theme';
+import { BRAND, PALETTES, RADIUS, SPACE } from '../../theme';
 import { GlyphButton } from '../GlyphButton';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 import { Screen } from '../Screen';
 
-const OWL_HEIGHT_RATIO = 0.2;
-const HALO_SIZE_RATIOS = [1.7, 2.7];
+const OWL_HEIGHT_RATIO = 0.22;
+/** Sizes are relative to the owl's. The opaque circle separates brown plumage from the gradient. */
+const HALOS = [
+  { sizeRatio: 2.7, color: BRAND.heroCircle },
+  { sizeRatio: 1.9, color: BRAND.heroCircle },
+  { sizeRatio: 1.25, color: PALETTES.light.tints.orange },
+];
 const MAX_SHEET_WIDTH = 460;
 
 interface SignInLayoutProps {
@@ -38,8 +43,11 @@ export function SignInLayout({ onClose, children }: SignInLayoutProps): ReactNod
         <View style={[styles.body, isTablet && styles.tabletBody]}>
           {!isKeyboardVisible && (
             <View style={styles.hero}>
-              {HALO_SIZE_RATIOS.map((ratio) => (
-                <View key={ratio} style={[styles.halo, { width: owlSize * ratio }]} />
+              {HALOS.map(({ sizeRatio, color }) => (
+                <View
+                  key={sizeRatio}
+                  style={[styles.halo, { width: owlSize * sizeRatio, backgroundColor: color }]}
+                />
               ))}
               <LearnerOwl size={owlSize} />
             </View>
@@ -68,7 +76,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     aspectRatio: 1,
     borderRadius: RADIUS.pill,
-    backgroundColor: BRAND.heroCircle,
+    transform: [{ translateY: SPACE.xxl }],
     pointerEvents: 'none',
   },
   sheet: { flexGrow: 0, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
