@@ -66,7 +66,7 @@ describe('PUT /sync', () => {
 
   it.each([
     ['an xp that is not a number', [buildStatsRecord('many', 1)]],
-    ['an invalid active date', [{ type: 'activeDate', key: 'today', value: { updatedAt: 1 } }]],
+    ['a bestScore over 1', [buildLessonRecord('force', { bestScore: 2 })]],
     ['a NUL in a key', [buildLessonRecord('\0')]],
     ['the key __proto__', [buildLessonRecord('__proto__')]],
     ['an oversized value', [buildHatRecord('x'.repeat(MAX_VALUE_LENGTH))]],

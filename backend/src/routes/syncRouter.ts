@@ -29,11 +29,13 @@ const pullQuerySchema = z.object({
 
 const batchSchema = z.compile(recordBatchSchema);
 
-/** The merge reads fields of the progress types. The server stores any other type unread. */
+const { lesson, stats } = progressSchema.shape;
+
+/** The merge reads fields of these types. The server stores any other type unread. */
 const SCHEMA_BY_RECORD_TYPE = new Map<string, z.ZodType>(
-  Object.entries(progressSchema.shape).map(([type, table]) => [
+  Object.entries({ lesson, stats }).map(([type, table]) => [
     type,
-    z.compile(z.object({ key: table.keyType, value: table.valueType })),
+    z.compile(z.object({ value: table.valueType })),
   ]),
 );
 

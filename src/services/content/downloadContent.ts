@@ -1,7 +1,6 @@
 import { CATALOGUE_PACK, describeCoursePack, manifestSchema } from '@tawny/domain/content';
 import type { Manifest, PackEntry } from '@tawny/domain/content';
 
-import type { ApiClient } from '../api/apiClient';
 import { isUpgrade, listChangedPacks } from './compareManifests';
 import {
   clearCache,
@@ -13,6 +12,7 @@ import {
   verifyPackText,
 } from './contentCache';
 import type { ContentServices } from './contentCache';
+import type { ApiClient } from '../api/apiClient';
 
 /** The largest pack takes about this long on a slow mobile connection. */
 const PACK_TIMEOUT_MS = 60_000;
