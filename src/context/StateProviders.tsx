@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { AccountContext } from './AccountContext';
