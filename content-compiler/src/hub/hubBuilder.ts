@@ -5,9 +5,9 @@ import {
   MOMENT_SCHEDULE,
   POST_SCHEDULE,
   type Schedule,
+  groupItems,
 } from '@tawny/domain/hub';
 
-import { groupItems } from './groupItems';
 import type { HubEntry } from './hubEntry';
 import { lintEntries, lintMomentDates, lintMomentPictures, lintPosts } from './lintEntries';
 import { loadMoments, MOMENTS_DIRECTORY } from './loadMoments';

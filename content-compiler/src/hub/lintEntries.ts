@@ -1,7 +1,6 @@
-import { createQuizTask } from '@tawny/domain/hub';
+import { createQuizTask, groupItems } from '@tawny/domain/hub';
 import { addLocalDays } from '@tawny/domain/progress';
 
-import { groupItems } from './groupItems';
 import type { HubEntry } from './hubEntry';
 import type { CompiledMoment } from './loadMoments';
 import { type CompiledPost, POSTS_DIRECTORY } from './loadPosts';

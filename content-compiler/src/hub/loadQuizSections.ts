@@ -1,8 +1,7 @@
 import { basename } from 'node:path';
 
-import { createQuizTask } from '@tawny/domain/hub';
+import { createQuizTask, groupItems } from '@tawny/domain/hub';
 
-import { groupItems } from './groupItems';
 import { filterSelected } from './hubBuilder';
 import { loadPosts } from './loadPosts';
 import type { BuildContext } from '../sources/buildContext';

@@ -7,9 +7,8 @@ import {
   FONT_FAMILIES,
   serialiseNode,
 } from '@tawny/domain/figures';
-import { composeScene } from '@tawny/domain/hub';
+import { composeScene, groupItems } from '@tawny/domain/hub';
 
-import { groupItems } from './groupItems';
 import { filterSelected } from './hubBuilder';
 import type { HubEntry } from './hubEntry';
 import { loadMoments } from './loadMoments';

@@ -1,6 +1,4 @@
-import type { DailyMoment, HubPost } from '@tawny/domain/hub';
-
-import { groupItems } from './groupItems';
+import { type DailyMoment, type HubPost, groupItems } from '@tawny/domain/hub';
 
 function findLastDate(dates: string[]): string {
   return dates.toSorted().at(-1) ?? 'none';

@@ -27,6 +27,13 @@ export const hubPostSchema = z.object({
   figure: figureSchema.optional(),
 });
 
+/** The topic that every generated post has, after its subject. */
+export const REQUESTED_TOPIC = 'requested';
+
+export const generatedPostSchema = hubPostSchema
+  .pick({ id: true, topics: true, kind: true, title: true, body: true, publishedAt: true })
+  .extend({ aiGenerated: z.literal(true) });
+
 export const dailyMomentSchema = z.object({
   date: z.string(),
   kind: z.enum(['image', 'number']),
@@ -40,6 +47,7 @@ export const dailyMomentSchema = z.object({
 });
 
 export type HubPost = z.infer<typeof hubPostSchema>;
+export type GeneratedPost = z.infer<typeof generatedPostSchema>;
 export type DailyMoment = z.infer<typeof dailyMomentSchema>;
 
 /** Returns the post's quiz as a task, so that it is shuffled, shown and graded like any other. */

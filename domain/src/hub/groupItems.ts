@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Node 20 lacks. */
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupItems<Item>(
   items: Item[],
   getKey: (item: Item) => string,
@@ -6,7 +6,9 @@ export function groupItems<Item>(
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
   }
   return groups;
 }
