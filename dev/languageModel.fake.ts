@@ -14,8 +14,21 @@ export function createFakeOwlReply({ messages }: ModelRequest): string {
   ].join('\n\n');
 }
 
+export function createFakeTopicReply({ messages }: ModelRequest): string {
+  const { topic }: { topic?: string } = JSON.parse(messages.at(-1)?.content ?? '{}');
+  const posts = [1, 2, 3].map((postNumber) => ({
+    title: `Fake post ${postNumber} about ${topic}`,
+    body: 'This post is from the fake development model. Set MODEL_BASE_URL for a real one.',
+  }));
+  return JSON.stringify({ isSuitable: true, subjectId: 'geography', posts });
+}
+
+function createFakeReply(request: ModelRequest): string {
+  return request.jsonSchema ? createFakeTopicReply(request) : createFakeOwlReply(request);
+}
+
 export function createFakeLanguageModel(
-  createReply: (request: ModelRequest) => string | Promise<string> = createFakeOwlReply,
+  createReply: (request: ModelRequest) => string | Promise<string> = createFakeReply,
 ): FakeLanguageModel {
   const requests: ModelRequest[] = [];
   return {

@@ -9,6 +9,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   quota_exceeded: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  unsuitable_topic: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

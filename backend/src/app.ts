@@ -17,6 +17,7 @@ import { createContentRouter } from './routes/contentRouter';
 import { createHealthRouter } from './routes/healthRouter';
 import { createOwlRouter } from './routes/owlRouter';
 import { createSyncRouter } from './routes/syncRouter';
+import { createTopicsRouter } from './routes/topicsRouter';
 import type { Mailer } from './services/mailer';
 
 /** A smaller response fits TCP's initial window, so compressing it saves no round trip. */
@@ -53,6 +54,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/sync', createSyncRouter(dependencies));
   app.use('/content', createContentRouter(dependencies));
   app.use('/owl', createOwlRouter(dependencies));
+  app.use('/topics', createTopicsRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

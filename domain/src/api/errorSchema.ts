@@ -9,6 +9,7 @@ const errorCodeSchema = z.enum([
   'quota_exceeded',
   'payload_too_large',
   'unsupported_media_type',
+  'unsuitable_topic',
   'rate_limited',
   'internal_error',
   'service_unavailable',

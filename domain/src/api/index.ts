@@ -2,3 +2,4 @@ export * from './authSchemas';
 export * from './errorSchema';
 export * from './owlSchema';
 export * from './runSchema';
+export * from './topicSchema';

@@ -1,0 +1,68 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { type TopicReply, topicRequestSchema } from '@tawny/domain/api';
+import { type LanguageModel, LanguageModelError } from '@tawny/domain/owl';
+import { formatLocalDate } from '@tawny/domain/progress';
+import { type Response, Router } from 'express';
+
+import { ApiError } from '../apiError';
+import { parseInput } from './parseInput';
+import { requireUid } from '../middleware/authentication';
+import { generatePosts } from '../services/generatePosts';
+import { createLibraryLoader } from '../services/publishedLibrary';
+import { createRateLimiter } from '../services/rateLimiter';
+import type { AuthDependencies } from '../services/sessions';
+import { runWithinQuota } from '../services/topicQuota';
+
+/** Refusals and failures are outside the daily quota, but each still costs a model call. */
+const MODEL_CALL_LIMIT = { name: 'topic-model-calls', maxCount: 30, windowSeconds: 3600 };
+
+interface TopicDependencies extends AuthDependencies {
+  languageModel?: LanguageModel;
+}
+
+function rethrowModelError(error: unknown): never {
+  if (error instanceof LanguageModelError) {
+    throw new ApiError(
+      error.reason === 'refused' ? 'unsuitable_topic' : 'service_unavailable',
+      error.message,
+    );
+  }
+  throw error;
+}
+
+export function createTopicsRouter(dependencies: TopicDependencies): Router {
+  const { database, languageModel } = dependencies;
+  const loadLibrary = createLibraryLoader(database);
+  const modelCallLimiter = createRateLimiter(dependencies, MODEL_CALL_LIMIT);
+
+  return Router().post('/', async (request, response: Response<TopicReply>) => {
+    // A client that disconnects receives no posts, so its request is aborted and not counted.
+    const controller = new AbortController();
+    response.on('close', () => controller.abort());
+
+    const uid = await requireUid(dependencies, request);
+    const { text, timeZone } = parseInput(topicRequestSchema, request.body);
+    const now = new Date();
+    if (Number.isNaN(tzOffset(timeZone, now))) {
+      throw new ApiError(
+        'invalid_request',
+        `timeZone: expected an IANA name, received "${timeZone}"`,
+      );
+    }
+    if (!languageModel) {
+      throw new ApiError('service_unavailable', 'MODEL_BASE_URL is not configured');
+    }
+
+    const posts = await runWithinQuota(database, { uid, timeZone, now }, async () => {
+      await modelCallLimiter.countRequest(uid);
+      const { catalogue } = await loadLibrary();
+      return generatePosts(languageModel, {
+        text,
+        subjectIds: catalogue.subjects.map(({ id }) => id),
+        publishedAt: formatLocalDate(new TZDate(now, timeZone)),
+        signal: controller.signal,
+      }).catch(rethrowModelError);
+    });
+    response.json({ posts });
+  });
+}
