@@ -22,7 +22,7 @@ export const progressSchema = z.looseObject({
   /** By lesson id. */
   lesson: z.record(z.string(), lessonRecordSchema),
   /** Passed studio lessons and solved adventure levels, by exercise id. */
-  exercise: z.record(z.string(), recordValueSchema).default({}),
+  exercise: z.record(z.string(), recordValueSchema),
   /** By local date, as yyyy-MM-dd. */
   activeDate: z.record(z.iso.date(), recordValueSchema),
   /** By badge id. */
