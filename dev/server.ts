@@ -10,6 +10,7 @@ import { parseConfig, serverConfigSchema } from '../backend/src/config';
 import { createDatabase } from '../backend/src/database';
 import { createLogger } from '../backend/src/logger';
 import { migrateDatabase } from '../backend/src/migrateDatabase';
+import { createCodeRunner } from '../backend/src/sandbox/codeRunner';
 import { runServer } from '../backend/src/server';
 import { createConfiguredModel } from '../backend/src/services/configuredModel';
 import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
@@ -44,6 +45,7 @@ async function main(): Promise<void> {
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel: createConfiguredModel(process.env) ?? createFakeLanguageModel(),
     owlDailyLimit: config.OWL_DAILY_LIMIT,
+    codeRunner: createCodeRunner(process.env, logger),
   });
   await smtpReceiver.close();
 }

@@ -16,8 +16,10 @@ import { createAuthRouter } from './routes/authRouter';
 import { createContentRouter } from './routes/contentRouter';
 import { createHealthRouter } from './routes/healthRouter';
 import { createOwlRouter } from './routes/owlRouter';
+import { createRunRouter } from './routes/runRouter';
 import { createSyncRouter } from './routes/syncRouter';
 import { createTopicsRouter } from './routes/topicsRouter';
+import type { CodeRunner } from './sandbox/codeRunner';
 import type { Mailer } from './services/mailer';
 
 /** A smaller response fits TCP's initial window, so compressing it saves no round trip. */
@@ -36,6 +38,8 @@ export interface AppDependencies {
   languageModel?: LanguageModel;
   /** The number of owl questions a day for all senders together. */
   owlDailyLimit?: number;
+  /** Without one, POST /run answers 503. */
+  codeRunner?: CodeRunner;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
@@ -54,6 +58,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/sync', createSyncRouter(dependencies));
   app.use('/content', createContentRouter(dependencies));
   app.use('/owl', createOwlRouter(dependencies));
+  app.use('/run', createRunRouter(dependencies));
   app.use('/topics', createTopicsRouter(dependencies));
 
   app.use(rejectUnknownRoute);

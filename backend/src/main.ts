@@ -5,6 +5,7 @@ import { parseConfig, serverConfigSchema } from './config';
 import { createDatabase } from './database';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrateDatabase';
+import { createCodeRunner } from './sandbox/codeRunner';
 import { runServer } from './server';
 import { createConfiguredModel } from './services/configuredModel';
 import { createMailer } from './services/mailer';
@@ -24,6 +25,7 @@ async function main(): Promise<void> {
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel,
     owlDailyLimit: config.OWL_DAILY_LIMIT,
+    codeRunner: createCodeRunner(process.env, logger),
   });
 }
 

@@ -34,5 +34,6 @@ export async function runServer(port: number, dependencies: AppDependencies): Pr
 
   logger.info({ signal: await shutdownSignal }, 'API shutting down');
   await closeServer(server);
+  await dependencies.codeRunner?.close();
   await database.close();
 }

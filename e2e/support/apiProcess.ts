@@ -18,7 +18,12 @@ export async function startApiProcess() {
   const databaseName = `tawny_flow_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, databaseName);
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server.ts'], {
-    env: { PATH: process.env.PATH, PORT: '0', DATABASE_URL: databaseUrl },
+    env: {
+      PATH: process.env.PATH,
+      PORT: '0',
+      SANDBOX_JAVA_POOL_SIZE: '0',
+      DATABASE_URL: databaseUrl,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'close');

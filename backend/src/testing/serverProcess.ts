@@ -21,7 +21,7 @@ export const REQUIRED_TEST_VARIABLES = {
 /** Runs the production entry point on a free port. It inherits no variable from this process. */
 export function spawnServer(environment) {
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
-    env: { PORT: '0', ...REQUIRED_TEST_VARIABLES, ...environment },
+    env: { PORT: '0', SANDBOX_JAVA_POOL_SIZE: '0', ...REQUIRED_TEST_VARIABLES, ...environment },
   });
   const exit = Promise.all([once(child, 'close'), text(child.stderr)]);
   const logEntries = [];
