@@ -6,6 +6,9 @@ const BRAND_COLOR = '#F97316';
 const LIGHT_BACKGROUND_COLOR = '#F8FAFC';
 const DARK_BACKGROUND_COLOR = '#121212';
 const SPLASH_IMAGE = './assets/generated/splash-icon.png';
+const WIDGET = { name: 'TawnyWidget', description: 'Your owl, your streak and the daily moment.' };
+/** The shortest period that Android allows. */
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
 /** Release builds block cleartext HTTP, except that the iOS simulator can reach its host. */
 const apiBaseUrlSchema = z.union([
@@ -72,6 +75,39 @@ const config: ExpoConfig = {
         imageWidth: 160,
         backgroundColor: LIGHT_BACKGROUND_COLOR,
         dark: { image: SPLASH_IMAGE, backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    './plugins/withoutPushEntitlement.ts',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widget`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: 'Tawny',
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: 'Tawny',
+            minWidth: '180dp',
+            minHeight: '110dp',
+            targetCellWidth: 3,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            previewImage: SPLASH_IMAGE,
+            updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+          },
+        ],
       },
     ],
     './plugins/withAndroidBackupRules.ts',

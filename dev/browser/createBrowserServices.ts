@@ -4,6 +4,7 @@ import type { AppServices } from '../../src/services/AppServices';
 import { createAudioOutput } from '../../src/services/device/audioOutput';
 import { createBundledContent } from '../../src/services/device/bundledContent';
 import { createFakeHaptics } from '../haptics.fake';
+import { downloadView } from './downloadView';
 import { configureLottiePlayer } from './lottiePlayer';
 import { createFakeTokenStore } from '../tokenStore.fake';
 
@@ -14,6 +15,7 @@ export function createBrowserServices(): Partial<AppServices> {
     audio: createAudioOutput(({ base64Mp3 }) => `data:audio/mpeg;base64,${base64Mp3}`),
     bundledContent: createBundledContent(async (asset) => (await fetch(asset.uri)).text()),
     haptics: createFakeHaptics(),
+    sharing: { shareView: downloadView },
     tokenStore: createFakeTokenStore(AsyncStorage),
   };
 }

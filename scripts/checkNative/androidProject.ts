@@ -19,9 +19,14 @@ const LIBRARY_MANIFEST_PATHS = [
   'src/release/AndroidManifest.xml',
 ];
 
+const WIDGET_UPDATE_ACTION = 'android.appwidget.action.APPWIDGET_UPDATE';
+const IOS_WIDGET_PACKAGES = ['expo-widgets', '@expo/ui'];
+
 const gradleProjectSchema = z.object({ sourceDir: z.string() });
 const expoModulesSchema = z.object({
-  modules: z.array(z.object({ projects: z.array(gradleProjectSchema) })).nonempty(),
+  modules: z
+    .array(z.object({ packageName: z.string(), projects: z.array(gradleProjectSchema) }))
+    .nonempty(),
 });
 const reactNativeModulesSchema = z.object({
   dependencies: z.record(
@@ -71,6 +76,16 @@ export function mergePermissions(
   return [...new Set(names)];
 }
 
+function listWidgetReceivers(manifest: AndroidManifest): string[] {
+  return (getMainApplicationOrThrow(manifest).receiver ?? [])
+    .filter((receiver) =>
+      (receiver['intent-filter'] ?? [])
+        .flatMap(({ action }) => action ?? [])
+        .some((action) => action.$['android:name'] === WIDGET_UPDATE_ACTION),
+    )
+    .map((receiver) => receiver.$['android:name']);
+}
+
 export async function readAndroidSettings(projectDirectory: string): Promise<NativeSettings> {
   const mainDirectory = path.join(projectDirectory, 'android/app/src/main');
   const manifest = await readAndroidManifestAsync(path.join(mainDirectory, 'AndroidManifest.xml'));
@@ -85,5 +100,9 @@ export async function readAndroidSettings(projectDirectory: string): Promise<Nat
     fullBackupContent: application['android:fullBackupContent'],
     dataExtractionRules: application['android:dataExtractionRules'],
     asyncStorageSizeMb: /^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(properties)?.[1],
+    widgetReceivers: listWidgetReceivers(manifest),
+    iosWidgetPackages: queryAutolinking('resolve', expoModulesSchema)
+      .modules.map(({ packageName }) => packageName)
+      .filter((packageName) => IOS_WIDGET_PACKAGES.includes(packageName)),
   };
 }

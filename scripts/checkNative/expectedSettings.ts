@@ -1,4 +1,5 @@
 import type { NativeSettings } from './compareSettings';
+import { WIDGET_NAME } from '../../src/widgets/widgetName';
 
 export const EXPECTED_ANDROID_SETTINGS: NativeSettings = {
   permissions: [
@@ -13,6 +14,9 @@ export const EXPECTED_ANDROID_SETTINGS: NativeSettings = {
   fullBackupContent: '@xml/backup_rules',
   dataExtractionRules: '@xml/data_extraction_rules',
   asyncStorageSizeMb: '200',
+  widgetReceivers: [`.widget.${WIDGET_NAME}`],
+  // Linked together with react-native-android-widget, these break release builds.
+  iosWidgetPackages: [],
 };
 
 export const EXPECTED_IOS_SETTINGS: NativeSettings = {
@@ -20,7 +24,10 @@ export const EXPECTED_IOS_SETTINGS: NativeSettings = {
     // expo-dev-client finds Metro with it, and its build phase deletes the key from release builds.
     'NSLocalNetworkUsageDescription',
   ],
-  entitlements: [],
+  // The app and its widget extension share files through an app group.
+  entitlements: ['com.apple.security.application-groups'],
+  extensionPoints: ['com.apple.widgetkit-extension'],
+  widgetKinds: [WIDGET_NAME],
   backgroundModes: [],
   iphoneOrientations: ['UIInterfaceOrientationPortrait'],
   ipadOrientations: [

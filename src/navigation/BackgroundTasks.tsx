@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { useEntitlementRefresh } from '../hooks/useEntitlements';
+import { WidgetUpdater } from '../widgets/WidgetUpdater';
 
 /** A leaf component, so that the progress of a task renders no screen again. */
 export function BackgroundTasks(): ReactNode {
   useAutomaticSync();
   useEntitlementRefresh();
-  return null;
+  return <WidgetUpdater />;
 }

@@ -12,6 +12,11 @@ import { useSetting } from '../hooks/useSettings';
 import { DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
 import { SignInScreen } from '../screens/Account/SignInScreen';
 import { SupporterScreen } from '../screens/Account/SupporterScreen';
+import { MomentScreen } from '../screens/Home/MomentScreen';
+import { CollectionScreen } from '../screens/Hub/CollectionScreen';
+import { PostScreen } from '../screens/Hub/PostScreen';
+import { SharePostScreen } from '../screens/Hub/SharePostScreen';
+import { TopicRequestScreen } from '../screens/Hub/TopicRequestScreen';
 import { LessonScreen } from '../screens/Learn/LessonScreen';
 import { SearchScreen } from '../screens/Learn/SearchScreen';
 import { PlacementScreen } from '../screens/Learn/PlacementScreen';
@@ -84,6 +89,11 @@ export function StackNavigator(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Moment" getComponent={() => MomentScreen} />
+      <Stack.Screen name="Collection" getComponent={() => CollectionScreen} />
+      <Stack.Screen name="Post" getComponent={() => PostScreen} />
+      <Stack.Screen name="SharePost" getComponent={() => SharePostScreen} />
+      <Stack.Screen name="TopicRequest" getComponent={() => TopicRequestScreen} />
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       {billing && (

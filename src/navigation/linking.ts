@@ -11,13 +11,24 @@ export function createLinking(
     config: {
       initialRouteName,
       screens: {
-        Tabs: { screens: { Home: 'home', Learn: 'learn', Worlds: 'worlds', Profile: 'profile' } },
+        Tabs: {
+          screens: {
+            Home: 'home',
+            Learn: 'learn',
+            Hub: { path: 'hub', parse: { firstPostIds: (text: string) => text.split(',') } },
+            Worlds: 'worlds',
+            Profile: 'profile',
+          },
+        },
         Subject: 'subjects/:subjectId',
         Trail: 'courses/:courseId',
         Placement: 'courses/:courseId/placement',
         Training: 'training',
         Lesson: 'lessons/:lessonId',
         Search: 'search',
+        Moment: 'moment',
+        Post: 'posts/:postId',
+        Collection: 'collection',
         World: 'worlds/:worldId',
         Settings: 'settings',
         SubjectSettings: 'settings/subjects',

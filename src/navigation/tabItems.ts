@@ -11,6 +11,7 @@ export interface TabItem {
 export const TAB_ITEMS: TabItem[] = [
   { name: 'Home', glyph: 'home-outline', selectedGlyph: 'home' },
   { name: 'Learn', glyph: 'school-outline', selectedGlyph: 'school' },
+  { name: 'Hub', glyph: 'albums-outline', selectedGlyph: 'albums' },
   { name: 'Worlds', glyph: 'planet-outline', selectedGlyph: 'planet' },
   { name: 'Profile', glyph: 'person-circle-outline', selectedGlyph: 'person-circle' },
 ];

@@ -5,6 +5,8 @@ import type { TrainingMode } from '@tawny/domain/training';
 export type TabRoutes = {
   Home: undefined;
   Learn: undefined;
+  /** The feed restarts when either parameter changes. */
+  Hub: { firstPostIds?: string[]; openedAt?: number } | undefined;
   Worlds: undefined;
   Profile: undefined;
 };
@@ -22,6 +24,11 @@ export type StackRoutes = {
   /** An empty `subjectIds` selects every subject. */
   TrainingSession: { mode: TrainingMode; subjectIds: string[] };
   Search: undefined;
+  Moment: undefined;
+  Post: { postId: string };
+  SharePost: { postId: string };
+  Collection: undefined;
+  TopicRequest: undefined;
   World: { worldId: string };
   /** `reason` is a sentence that tells the learner why sign-in is offered. */
   SignIn: { reason?: string; isOnboarding?: boolean } | undefined;

@@ -1,6 +1,8 @@
 import type { LanguageModel } from '@tawny/domain/owl';
+import type { View } from 'react-native';
 
 import type { Billing } from './Billing';
+import type { WidgetTimeline } from '../utils/widget/widgetTimeline';
 
 export interface ApiTransport {
   /** `path` is relative to the API's base URL. */
@@ -53,6 +55,16 @@ export interface Haptics {
   notifySuccess(): void;
 }
 
+export interface Sharing {
+  /** Opens the share sheet with an image of `view`. On iPad the sheet points at `anchorView`. */
+  shareView(view: View, anchorView: View): Promise<void>;
+}
+
+export interface HomeWidget {
+  /** `owlView` displays `timeline.owlSvg`, for a platform whose widgets need a bitmap. */
+  updateTimeline(timeline: WidgetTimeline, owlView: View): Promise<void>;
+}
+
 export interface Clock {
   getNow(): Date;
 }
@@ -76,5 +88,7 @@ export interface AppServices {
   hasher: Hasher;
   keyValueStore: KeyValueStore;
   locale: Locale;
+  sharing: Sharing;
   tokenStore: TokenStore;
+  widget: HomeWidget;
 }

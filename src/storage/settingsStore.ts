@@ -6,6 +6,8 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   haptics: z.boolean(),
   selectedSubjectIds: z.array(z.string()),
+  /** The Hub's topic filter. Empty selects every topic. */
+  selectedTopics: z.array(z.string()),
   isOnboarded: z.boolean(),
 });
 
@@ -14,6 +16,12 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS_STORE: StoreDefinition<Settings> = {
   key: 'tawny.settings',
   schema: settingsSchema,
-  initialState: { theme: 'system', haptics: true, selectedSubjectIds: [], isOnboarded: false },
+  initialState: {
+    theme: 'system',
+    haptics: true,
+    selectedSubjectIds: [],
+    selectedTopics: [],
+    isOnboarded: false,
+  },
   migrations: [],
 };

@@ -1,5 +1,7 @@
 import { ACCOUNT_STORE } from './accountStore';
+import { COLLECTION_STORE } from './collectionStore';
 import { ENTITLEMENTS_STORE } from './entitlementsStore';
+import { FEED_HISTORY_STORE } from './feedHistoryStore';
 import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
 import { OWL_CHATS_STORE } from './owlChatsStore';
 import { OWL_PROFILE_STORE } from './owlProfileStore';
@@ -8,16 +10,20 @@ import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
 import { REVIEWS_STORE } from './reviewsStore';
 import { SETTINGS_STORE } from './settingsStore';
+import { TOPIC_REQUESTS_STORE } from './topicRequestsStore';
 
 export const STORE_DEFINITIONS = {
   account: ACCOUNT_STORE,
+  collection: COLLECTION_STORE,
   entitlements: ENTITLEMENTS_STORE,
+  feedHistory: FEED_HISTORY_STORE,
   lessonSessions: LESSON_SESSIONS_STORE,
   owlChats: OWL_CHATS_STORE,
   owlProfile: OWL_PROFILE_STORE,
   progress: PROGRESS_STORE,
   reviews: REVIEWS_STORE,
   settings: SETTINGS_STORE,
+  topicRequests: TOPIC_REQUESTS_STORE,
 };
 
 type StoreDefinitions = typeof STORE_DEFINITIONS;

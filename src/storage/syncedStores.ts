@@ -8,4 +8,5 @@ export const SYNCED_STORE_NAMES = [
   'progress',
   'reviews',
   'owlProfile',
+  'collection',
 ] as const satisfies (keyof Stores)[];

@@ -13,7 +13,9 @@ import { createFakeBundledContent } from '../../dev/bundledContent.fake';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeHaptics } from '../../dev/haptics.fake';
 import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { createFakeSharing } from '../../dev/sharing.fake';
 import { createFakeTokenStore } from '../../dev/tokenStore.fake';
+import { createFakeWidget } from '../../dev/widget.fake';
 import { serializeState } from '../storage/storeFormat';
 import { STORE_DEFINITIONS } from '../storage/stores';
 
@@ -54,7 +56,9 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     hasher: { calculateSha256: async (text) => hash('sha256', text) },
     keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
     locale: { getLanguageTag: () => 'en-GB' },
+    sharing: createFakeSharing(),
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),
+    widget: createFakeWidget(),
     ...overrides,
   };
 }

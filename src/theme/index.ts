@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './fonts';
+export * from './hubColors';
 export * from './shadows';
 export * from './spacing';
 export * from './trailColors';

@@ -36,14 +36,14 @@ export function setPostFlag(
   };
 }
 
-/** Returns those of `posts` that have `flag`, most recently changed first. */
+/** Returns those of `posts` that have any of `flags`, most recently changed first. */
 export function listFlaggedPosts(
   { postInteraction }: Collection,
   posts: HubPost[],
-  flag: PostFlag,
+  flags: PostFlag[],
 ): HubPost[] {
   const getUpdatedAt = ({ id }: HubPost): number => postInteraction[id]?.updatedAt ?? 0;
   return posts
-    .filter(({ id }) => postInteraction[id]?.[flag])
+    .filter(({ id }) => flags.some((flag) => postInteraction[id]?.[flag]))
     .sort((left, right) => getUpdatedAt(right) - getUpdatedAt(left));
 }

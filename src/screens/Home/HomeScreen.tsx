@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Grid } from '../../components/Grid';
 import { CatalogueCompleteCard } from '../../components/Home/CatalogueCompleteCard';
 import { ContinueCard } from '../../components/Home/ContinueCard';
+import { DailyCards } from '../../components/Home/DailyCards';
 import { HomeScroll } from '../../components/Home/HomeScroll';
 import { ReviewInvitation } from '../../components/Home/ReviewInvitation';
 import { ShortcutCard } from '../../components/Home/ShortcutCard';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
           {firstLesson ? <ContinueCard lesson={firstLesson} /> : <CatalogueCompleteCard />}
         </Grid>
         <ReviewInvitation />
+        <DailyCards />
         <SuggestedLessons lessons={otherLessons} />
       </HomeScroll>
     </Screen>

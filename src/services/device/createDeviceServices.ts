@@ -8,10 +8,12 @@ import { resolveAssetFile } from './assetFile';
 import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
 import { findOnDeviceModel } from './onDeviceModel';
+import { shareView } from './shareView';
 import { writeSoundFile } from './soundFile';
 import { createTokenStore } from './tokenStore';
 
-export function createDeviceServices(apiBaseUrl: string): AppServices {
+/** The widget renders components, which services cannot import, so an entry point adds it. */
+export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'widget'> {
   return {
     apiTransport: {
       sendRequest: (path, init) => fetch(apiBaseUrl.replace(/\/$/, '') + path, init),
@@ -24,6 +26,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     hasher: { calculateSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
     keyValueStore: AsyncStorage,
     locale: { getLanguageTag: () => getLocales()[0].languageTag },
+    sharing: { shareView },
     tokenStore: createTokenStore(),
   };
 }

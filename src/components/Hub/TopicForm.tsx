@@ -1,0 +1,62 @@
+import { MAX_TOPIC_COUNT_PER_DAY, topicTextSchema } from '@tawny/domain/api';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { TopicSuggestions } from './TopicSuggestions';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { RADIUS, SPACE } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { OutlinedField } from '../OutlinedField';
+import { PrimaryButton } from '../PrimaryButton';
+
+interface TopicFormProps {
+  onSubmit: (text: string) => void;
+}
+
+export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
+  const [text, setText] = useState('');
+  const [showsError, setShowsError] = useState(false);
+  const debouncedText = useDebouncedValue(text);
+  const result = topicTextSchema.safeParse(text);
+
+  function handleSubmit(): void {
+    setShowsError(!result.success);
+    if (result.success) {
+      Keyboard.dismiss();
+      setText('');
+      onSubmit(result.data);
+    }
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <AppText role="heading" variant="heading">
+          What are you curious about?
+        </AppText>
+        <AppText tone="textSecondary">
+          An AI model writes a few posts on it, just for you. You can ask for{' '}
+          {MAX_TOPIC_COUNT_PER_DAY} topics a day.
+        </AppText>
+        <OutlinedField
+          label="Topic"
+          value={text}
+          errorMessage={showsError ? result.error?.issues[0]?.message : undefined}
+          enterKeyHint="send"
+          onChangeText={setText}
+          onSubmitEditing={handleSubmit}
+        />
+        <PrimaryButton label="Create posts" onPress={handleSubmit} />
+      </Card>
+      {topicTextSchema.safeParse(debouncedText).success && (
+        <TopicSuggestions query={debouncedText} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, borderRadius: RADIUS.lg },
+});
