@@ -37,8 +37,13 @@ export function DownloadNotice({ fraction }: DownloadNoticeProps): ReactNode {
   }
   return (
     <Animated.View entering={FadeInDown} style={[styles.notice, { bottom }]}>
-      <Card style={[styles.card, { borderColor: colors.track }]}>
-        <AppText aria-hidden variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Card style={[styles.card, { backgroundColor: colors.brandSoft, borderColor: colors.brand }]}>
+        <AppText
+          aria-hidden
+          variant="smallLabel"
+          tone="brand"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {LABEL}
         </AppText>
         <ProgressBar fraction={fraction} label={LABEL} />
