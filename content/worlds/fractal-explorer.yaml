@@ -8,8 +8,8 @@ about: >-
   away form the Mandelbrot set, drawn dark. The colours show how quickly the others escape. Fix c and
   vary the starting number instead, and you get a Julia set. Drag to move, and pinch or tap to zoom.
   The detail never ends, but the zoom stops where the graphics chip runs out of digits.
-lessons: [dispersion-and-rainbows]
+lessons: [recursion-and-base-cases, infinite-geometric-series, python-while-loops]
 cover:
   background: ['#0B1026', '#2A1458']
   svg: |
-    <glow x="160" y="120" r="140" color="#F97316"/>
+    <julia x="160" y="120" r="170"/>

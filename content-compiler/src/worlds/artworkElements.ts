@@ -1,31 +1,6 @@
-import { createRandom } from '@tawny/domain/random';
-import { z } from 'zod';
-
+import { createFractionSource, type DrawElement } from './artworkAttributes';
+import { drawEarth, drawFilaments, drawJuliaSet, drawNoise, drawSpiral } from './computedElements';
 import { resolveIcon } from '../icons';
-
-export const artworkAttributesSchema = z.strictObject({
-  x: z.coerce.number().default(0),
-  y: z.coerce.number().default(0),
-  r: z.coerce.number().positive().default(50),
-  color: z.string().default('#fff'),
-  name: z.string().default(''),
-  count: z.coerce.number().int().max(5000).default(90),
-  seed: z.coerce.number().int().default(1),
-  opacity: z.coerce.number().default(1),
-  rotate: z.coerce.number().default(0),
-  /** Scales the height, which shows a disc at an angle. */
-  flatten: z.coerce.number().default(1),
-});
-
-type ArtworkAttributes = z.infer<typeof artworkAttributesSchema>;
-
-/** Returns markup centred on the origin. `id` is unique in the document. */
-type DrawElement = (attributes: ArtworkAttributes, id: string, childMarkup: string) => string;
-
-function createFractionSource(seed: number): () => number {
-  const random = createRandom(seed);
-  return () => random.drawInteger(0, 1e6) / 1e6;
-}
 
 const drawIcon: DrawElement = ({ name, r: radius, color }) => {
   const { body, width, height } = resolveIcon(name);
@@ -59,4 +34,9 @@ export const ARTWORK_ELEMENTS = new Map<string, DrawElement>([
   ['glow', drawGlow],
   ['sphere', drawSphere],
   ['stars', drawStars],
+  ['noise', drawNoise],
+  ['spiral', drawSpiral],
+  ['filaments', drawFilaments],
+  ['earth', drawEarth],
+  ['julia', drawJuliaSet],
 ]);

@@ -1,7 +1,8 @@
 import { isElement, serialiseNode, type SvgNode } from '@tawny/domain/figures';
 import sharp from 'sharp';
 
-import { ARTWORK_ELEMENTS, artworkAttributesSchema } from './artworkElements';
+import { artworkAttributesSchema } from './artworkAttributes';
+import { ARTWORK_ELEMENTS } from './artworkElements';
 import { parseSvg } from '../figures/toolkit/parseSvg';
 import { SourceError } from '../sources/diagnostics';
 
@@ -14,11 +15,18 @@ interface ArtworkFormat {
   quality?: number;
 }
 
-function expandNode(node: SvgNode, id: string): SvgNode[] {
+async function expandNodes(nodes: SvgNode[], parentId: string): Promise<SvgNode[]> {
+  const results = await Promise.all(
+    nodes.map((node, index) => expandNode(node, `${parentId}-${index}`)),
+  );
+  return results.flat();
+}
+
+async function expandNode(node: SvgNode, id: string): Promise<SvgNode[]> {
   if (!isElement(node)) {
     return [node];
   }
-  const children = node.children.flatMap((child, index) => expandNode(child, `${id}-${index}`));
+  const children = await expandNodes(node.children, id);
   const drawElement = ARTWORK_ELEMENTS.get(node.name);
   if (!drawElement) {
     return [{ ...node, children }];
@@ -30,7 +38,7 @@ function expandNode(node: SvgNode, id: string): SvgNode[] {
     );
   }
   const transform = `translate(${data.x} ${data.y}) rotate(${data.rotate}) scale(1 ${data.flatten})`;
-  const markup = drawElement(data, id, children.map(serialiseNode).join(''));
+  const markup = await drawElement(data, id, children.map(serialiseNode).join(''));
   return parseSvg(`<g transform="${transform}" opacity="${data.opacity}">${markup}</g>`);
 }
 
@@ -44,7 +52,7 @@ export async function renderArtwork(
 ): Promise<string> {
   // The rasteriser registers fonts on import, which a build with a warm cache does not need.
   const { rasteriseSvg } = await import('../figures/rasterise');
-  const nodes = parseSvg(markup).flatMap((node, index) => expandNode(node, `element-${index}`));
+  const nodes = await expandNodes(parseSvg(markup), 'element');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
   const bytes = await sharp(await rasteriseSvg(svg, scale))
     .webp({ quality, smartSubsample: true })

@@ -1,3 +1,4 @@
 export * from './fractalPack';
+export * from './textureImage';
 export * from './worldOfTheDay';
 export * from './worldPacks';

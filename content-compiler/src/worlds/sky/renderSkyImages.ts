@@ -1,0 +1,162 @@
+import { createElement, FONT_FAMILIES, serialiseNode } from '@tawny/domain/figures';
+import {
+  COMPASS_POINTS,
+  type SkyImagesPack,
+  type SkyLabel,
+  type SkyPack,
+  type Vector,
+} from '@tawny/domain/sky';
+import { geoEquirectangular, geoPath } from 'd3-geo';
+import type { MultiPolygon } from 'geojson';
+import sharp, { type Sharp } from 'sharp';
+
+import { readFeatures } from './celestialData';
+import { encodeTexture } from '../encodeTexture';
+
+/** At 3 pixels a point the atlas is under 2,048 pixels wide, which every OpenGL ES 3 device accepts. */
+const ATLAS_WIDTH = 680;
+const ATLAS_SCALE = 3;
+const LABEL_HEIGHT = 20;
+/** The distance in points below which two labels can overlap. */
+const MIN_LABEL_DISTANCE = 50;
+const MAX_LABELLED_MAGNITUDE = 2.5;
+
+const LABEL_STYLES = {
+  compass: {
+    fontSize: 15,
+    spacing: 1,
+    fill: '#FB923C',
+    family: FONT_FAMILIES.bold,
+    minFocalLength: 0,
+  },
+  body: {
+    fontSize: 13,
+    spacing: 0,
+    fill: '#FDE3B8',
+    family: FONT_FAMILIES.bold,
+    minFocalLength: 0,
+  },
+  majorStar: {
+    fontSize: 12,
+    spacing: 0,
+    fill: '#C3CBDD',
+    family: FONT_FAMILIES.regular,
+    minFocalLength: 0,
+  },
+  constellation: {
+    fontSize: 11,
+    spacing: 2,
+    fill: '#62AEDC',
+    family: FONT_FAMILIES.regular,
+    minFocalLength: 280,
+  },
+  minorStar: {
+    fontSize: 12,
+    spacing: 0,
+    fill: '#9AA4BA',
+    family: FONT_FAMILIES.regular,
+    minFocalLength: 650,
+  },
+};
+
+type LabelStyle = (typeof LABEL_STYLES)['body'];
+type StyledLabel = Pick<SkyLabel, 'name' | 'direction'> & { style: LabelStyle };
+
+/** In order of priority. */
+function listLabels({ stars, constellations, bodies }: SkyPack): StyledLabel[] {
+  const applyStyle = (objects: Omit<StyledLabel, 'style'>[], style: LabelStyle): StyledLabel[] =>
+    objects.map(({ name, direction }) => ({ name, direction, style }));
+  const minorStars = stars.filter(
+    ({ fact, magnitude }) => !fact && magnitude <= MAX_LABELLED_MAGNITUDE,
+  );
+  return [
+    ...applyStyle(
+      COMPASS_POINTS.map((name) => ({ name })),
+      LABEL_STYLES.compass,
+    ),
+    ...applyStyle(bodies, LABEL_STYLES.body),
+    ...applyStyle(
+      stars.filter(({ fact }) => fact),
+      LABEL_STYLES.majorStar,
+    ),
+    ...applyStyle(constellations, LABEL_STYLES.constellation),
+    ...applyStyle(minorStars, LABEL_STYLES.minorStar),
+  ];
+}
+
+function measureSeparation(first: Vector | undefined, second: Vector | undefined): number {
+  return first && second
+    ? Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2])
+    : Infinity;
+}
+
+function layOutLabels(labels: StyledLabel[]): (StyledLabel & SkyLabel)[] {
+  let nextX = 0;
+  let y = 0;
+  return labels.map((label, index) => {
+    const { fontSize, spacing } = label.style;
+    const width = Math.ceil(label.name.length * (0.68 * fontSize + spacing) + fontSize);
+    if (nextX + width > ATLAS_WIDTH) {
+      nextX = 0;
+      y += LABEL_HEIGHT;
+    }
+    const x = nextX;
+    nextX += width;
+    const separation = Math.min(
+      ...labels
+        .slice(0, index)
+        .map(({ direction }) => measureSeparation(direction, label.direction)),
+    );
+    const minFocalLength = Math.max(
+      label.style.minFocalLength,
+      Math.round(MIN_LABEL_DISTANCE / separation),
+    );
+    return { ...label, x, y, width, height: LABEL_HEIGHT, minFocalLength };
+  });
+}
+
+function drawLabel({ name, x, y, width, style }: StyledLabel & SkyLabel): string {
+  const attributes = {
+    x: x + width / 2,
+    y: y + 0.72 * LABEL_HEIGHT,
+    fill: style.fill,
+    'text-anchor': 'middle',
+    'font-family': style.family,
+    'font-size': style.fontSize,
+    'letter-spacing': style.spacing,
+  };
+  const text = style === LABEL_STYLES.constellation ? name.toUpperCase() : name;
+  return serialiseNode(createElement('text', attributes, [text]));
+}
+
+async function renderOnBlack(
+  markup: string,
+  [width, height]: [number, number],
+  scale: number,
+): Promise<Sharp> {
+  const { rasteriseSvg } = await import('../../figures/rasterise');
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"><rect width="100%" height="100%"/>${markup}</svg>`;
+  return sharp(await rasteriseSvg(svg, scale));
+}
+
+async function renderMilkyWay(): Promise<Sharp> {
+  const size: [number, number] = [1024, 512];
+  const formatPath = geoPath(geoEquirectangular().fitSize(size, { type: 'Sphere' }));
+  const contours = readFeatures<MultiPolygon>('mw').map(
+    ({ geometry }) =>
+      `<path d="${formatPath(geometry)}" fill="#fff" fill-rule="evenodd" opacity=".22"/>`,
+  );
+  return (await renderOnBlack(contours.join(''), size, 1)).blur(3).greyscale();
+}
+
+export async function renderSkyImages(sky: SkyPack): Promise<SkyImagesPack> {
+  const labels = layOutLabels(listLabels(sky));
+  const atlasSize: [number, number] = [ATLAS_WIDTH, (labels.at(-1)?.y ?? 0) + LABEL_HEIGHT];
+  const atlas = await renderOnBlack(labels.map(drawLabel).join(''), atlasSize, ATLAS_SCALE);
+  return {
+    labels,
+    atlasSize,
+    labelAtlas: await encodeTexture(atlas, 'png'),
+    milkyWay: await encodeTexture(await renderMilkyWay(), 'jpeg'),
+  };
+}

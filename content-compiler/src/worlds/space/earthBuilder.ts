@@ -1,0 +1,23 @@
+import { EARTH_PACK } from '@tawny/domain/weather';
+import { z } from 'zod';
+
+import { openEarthMap } from './earthMaps';
+import { numberSchema } from '../../sources/sourceSchemas';
+import { createSceneBuilder } from '../createSceneBuilder';
+import { encodeTexture } from '../encodeTexture';
+
+const sourceSchema = z.strictObject({ mapWidth: numberSchema.pipe(z.int().min(256).max(2048)) });
+
+export const earthBuilder = createSceneBuilder({
+  file: 'scenes/weather.yaml',
+  descriptor: EARTH_PACK,
+  async compileScene(root) {
+    const source = root.parseValue(sourceSchema);
+    return (
+      source && {
+        dayMap: await encodeTexture(openEarthMap('day').resize(source.mapWidth), 'jpeg'),
+        nightMap: await encodeTexture(openEarthMap('night').resize(source.mapWidth), 'jpeg'),
+      }
+    );
+  },
+});

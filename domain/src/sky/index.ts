@@ -1,0 +1,4 @@
+export * from './bodyPosition';
+export * from './planetOrbits';
+export * from './skyPacks';
+export * from './vectors';

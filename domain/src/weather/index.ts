@@ -1,0 +1,2 @@
+export * from './earthPack';
+export * from './weatherGrid';
