@@ -6,6 +6,9 @@ const BRAND_COLOR = '#F97316';
 const LIGHT_BACKGROUND_COLOR = '#F8FAFC';
 const DARK_BACKGROUND_COLOR = '#121212';
 const SPLASH_IMAGE = './assets/generated/splash-icon.png';
+const LOCATION_PURPOSE =
+  'Live sky shows the stars above you. Your location never leaves this device.';
+const MOTION_PURPOSE = 'Live sky turns the star map as you move. Nothing leaves this device.';
 const WIDGET = { name: 'TawnyWidget', description: 'Your owl, your streak and the daily moment.' };
 /** The shortest period that Android allows. */
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
@@ -41,6 +44,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      NSLocationDefaultAccuracyReduced: true,
       RCTAsyncStorageExcludeFromBackup: false,
       // iPads read a key of their own and rotate. Android has one setting for all devices, so
       // `orientation` keeps its default and the app locks Android phones at run time.
@@ -54,8 +58,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/generated/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // The Expo template and expo-file-system declare these.
+    // Without it, expo-sensors reports orientation only five times a second from Android 12.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    // The Expo template, expo-file-system, expo-location and expo-sensors declare these.
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -66,6 +74,16 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
     // Its own backup rules would exclude the database that holds a guest's progress.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -4,6 +4,7 @@ import { DEV_DATABASE_URL } from './backend/devDatabase';
 import { replaceContent } from './backend/replaceContent';
 import { startSmtpReceiver } from './backend/smtpReceiver';
 import { waitForDatabase } from './backend/waitForDatabase';
+import { createFakeWeatherSource } from './backend/weatherSource.fake';
 import { createFakeLanguageModel } from './languageModel.fake';
 import { exitWithError } from '../backend/src/cli/exitWithError';
 import { parseConfig, serverConfigSchema } from '../backend/src/config';
@@ -15,6 +16,7 @@ import { runServer } from '../backend/src/server';
 import { createConfiguredModel } from '../backend/src/services/configuredModel';
 import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
 import { createMailer } from '../backend/src/services/mailer';
+import { createOpenMeteoSource } from '../backend/src/services/openMeteoSource';
 
 async function main(): Promise<void> {
   const smtpReceiver = await startSmtpReceiver(({ recipients, subject }) => {
@@ -45,6 +47,9 @@ async function main(): Promise<void> {
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel: createConfiguredModel(process.env) ?? createFakeLanguageModel(),
     owlDailyLimit: config.OWL_DAILY_LIMIT,
+    weatherSource: config.WEATHER_BASE_URL
+      ? createOpenMeteoSource(config.WEATHER_BASE_URL)
+      : createFakeWeatherSource(),
     codeRunner: createCodeRunner(process.env, logger),
   });
   await smtpReceiver.close();

@@ -20,6 +20,8 @@ import { createRunRouter } from './routes/runRouter';
 import { createSyncRouter } from './routes/syncRouter';
 import { createTopicsRouter } from './routes/topicsRouter';
 import type { CodeRunner } from './sandbox/codeRunner';
+import { createWeatherRouter } from './routes/weatherRouter';
+import type { WeatherSource } from './services/liveWeather';
 import type { Mailer } from './services/mailer';
 
 /** A smaller response fits TCP's initial window, so compressing it saves no round trip. */
@@ -38,6 +40,7 @@ export interface AppDependencies {
   languageModel?: LanguageModel;
   /** The number of owl questions a day for all senders together. */
   owlDailyLimit?: number;
+  weatherSource?: WeatherSource;
   /** Without one, POST /run answers 503. */
   codeRunner?: CodeRunner;
 }
@@ -57,6 +60,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/account', createAccountRouter(dependencies));
   app.use('/sync', createSyncRouter(dependencies));
   app.use('/content', createContentRouter(dependencies));
+  app.use('/weather', createWeatherRouter(dependencies));
   app.use('/owl', createOwlRouter(dependencies));
   app.use('/run', createRunRouter(dependencies));
   app.use('/topics', createTopicsRouter(dependencies));

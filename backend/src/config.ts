@@ -34,6 +34,12 @@ export const serverConfigSchema = z.object({
     .default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number('expected an integer of at least 0').int().min(0).default(0),
   OWL_DAILY_LIMIT: z.coerce.number('expected an integer of at least 1').int().min(1).optional(),
+  WEATHER_BASE_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'expected the http:// or https:// URL of an Open-Meteo server',
+    })
+    .optional(),
   CORS_ORIGINS: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

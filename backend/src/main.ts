@@ -9,6 +9,7 @@ import { createCodeRunner } from './sandbox/codeRunner';
 import { runServer } from './server';
 import { createConfiguredModel } from './services/configuredModel';
 import { createMailer } from './services/mailer';
+import { createOpenMeteoSource } from './services/openMeteoSource';
 
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
@@ -25,6 +26,9 @@ async function main(): Promise<void> {
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel,
     owlDailyLimit: config.OWL_DAILY_LIMIT,
+    weatherSource: config.WEATHER_BASE_URL
+      ? createOpenMeteoSource(config.WEATHER_BASE_URL)
+      : undefined,
     codeRunner: createCodeRunner(process.env, logger),
   });
 }

@@ -5,7 +5,9 @@ import { createAudioOutput } from '../../src/services/device/audioOutput';
 import { createBundledContent } from '../../src/services/device/bundledContent';
 import { createFakeHaptics } from '../haptics.fake';
 import { downloadView } from './downloadView';
+import { loadBrowserImage } from './loadBrowserImage';
 import { configureLottiePlayer } from './lottiePlayer';
+import { createFakeMotionSensor } from '../sensors.fake';
 import { createFakeTokenStore } from '../tokenStore.fake';
 
 /** Replacements for the device services that do not work in the browser preview. */
@@ -15,6 +17,8 @@ export function createBrowserServices(): Partial<AppServices> {
     audio: createAudioOutput(({ base64Mp3 }) => `data:audio/mpeg;base64,${base64Mp3}`),
     bundledContent: createBundledContent(async (asset) => (await fetch(asset.uri)).text()),
     haptics: createFakeHaptics(),
+    loadTextureSource: loadBrowserImage,
+    motionSensor: createFakeMotionSensor(),
     sharing: { shareView: downloadView },
     tokenStore: createFakeTokenStore(AsyncStorage),
   };

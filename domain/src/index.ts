@@ -1,4 +1,5 @@
 export { gradeAnswer } from './grading';
 export { containsAnswer } from './hints';
 export { createLessonIndex, searchLessons } from './search';
+export { calculateBodyPosition } from './sky';
 export { generateTask } from './training';

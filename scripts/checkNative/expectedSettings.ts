@@ -3,6 +3,9 @@ import { WIDGET_NAME } from '../../src/widgets/widgetName';
 
 export const EXPECTED_ANDROID_SETTINGS: NativeSettings = {
   permissions: [
+    // Live sky needs the position to within a few kilometres.
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.HIGH_SAMPLING_RATE_SENSORS',
     'android.permission.INTERNET',
     // expo-audio sets the audio mode for lesson clips.
     'android.permission.MODIFY_AUDIO_SETTINGS',
@@ -23,6 +26,8 @@ export const EXPECTED_IOS_SETTINGS: NativeSettings = {
   usageDescriptions: [
     // expo-dev-client finds Metro with it, and its build phase deletes the key from release builds.
     'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ],
   // The app and its widget extension share files through an app group.
   entitlements: ['com.apple.security.application-groups'],

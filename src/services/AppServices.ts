@@ -2,6 +2,8 @@ import type { LanguageModel } from '@tawny/domain/owl';
 import type { View } from 'react-native';
 
 import type { Billing } from './Billing';
+import type { LocationSensor, MotionSensor } from './Sensors';
+import type { LoadTextureSource } from '../utils/gl/imageTexture';
 import type { WidgetTimeline } from '../utils/widget/widgetTimeline';
 
 export interface ApiTransport {
@@ -87,7 +89,10 @@ export interface AppServices {
   haptics: Haptics;
   hasher: Hasher;
   keyValueStore: KeyValueStore;
+  loadTextureSource: LoadTextureSource;
   locale: Locale;
+  locationSensor: LocationSensor;
+  motionSensor: MotionSensor;
   sharing: Sharing;
   tokenStore: TokenStore;
   widget: HomeWidget;

@@ -10,6 +10,7 @@ import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
 import { REVIEWS_STORE } from './reviewsStore';
 import { SETTINGS_STORE } from './settingsStore';
+import { SKY_STORE } from './skyStore';
 import { TOPIC_REQUESTS_STORE } from './topicRequestsStore';
 
 export const STORE_DEFINITIONS = {
@@ -23,6 +24,7 @@ export const STORE_DEFINITIONS = {
   progress: PROGRESS_STORE,
   reviews: REVIEWS_STORE,
   settings: SETTINGS_STORE,
+  sky: SKY_STORE,
   topicRequests: TOPIC_REQUESTS_STORE,
 };
 

@@ -13,6 +13,7 @@ import { createFakeBundledContent } from '../../dev/bundledContent.fake';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeHaptics } from '../../dev/haptics.fake';
 import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { createFakeLocationSensor, createFakeMotionSensor } from '../../dev/sensors.fake';
 import { createFakeSharing } from '../../dev/sharing.fake';
 import { createFakeTokenStore } from '../../dev/tokenStore.fake';
 import { createFakeWidget } from '../../dev/widget.fake';
@@ -56,6 +57,8 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     hasher: { calculateSha256: async (text) => hash('sha256', text) },
     keyValueStore: createFakeKeyValueStore(serializeStores({ ...stores, settings })),
     locale: { getLanguageTag: () => 'en-GB' },
+    locationSensor: createFakeLocationSensor(),
+    motionSensor: createFakeMotionSensor(),
     sharing: createFakeSharing(),
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),
     widget: createFakeWidget(),

@@ -5,4 +5,5 @@ export * from './shadows';
 export * from './spacing';
 export * from './trailColors';
 export * from './typography';
+export * from './weatherColors';
 export * from './worldColors';

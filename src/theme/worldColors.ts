@@ -4,6 +4,8 @@ export const WORLD_COLORS = {
   panel: '#10131F',
   detailCard: '#1C2030',
   badge: 'rgba(6, 9, 19, 0.72)',
+  nightFilter: 'rgba(170, 0, 0, 0.82)',
+  orbit: 'rgba(252, 217, 168, 0.32)',
   onCover: '#FFFFFF',
   coverAccent: '#FDBA74',
   headerScrim: ['rgba(6, 9, 19, 0.85)', 'rgba(6, 9, 19, 0.6)', 'rgba(6, 9, 19, 0)'],

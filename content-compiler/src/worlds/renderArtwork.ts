@@ -13,6 +13,8 @@ interface ArtworkFormat {
   scale: number;
   /** WebP quality, from 1 to 100. */
   quality?: number;
+  /** As `quality`, for the alpha channel, which is lossless at 100. */
+  alphaQuality?: number;
 }
 
 async function expandNodes(nodes: SvgNode[], parentId: string): Promise<SvgNode[]> {
@@ -48,14 +50,14 @@ async function expandNode(node: SvgNode, id: string): Promise<SvgNode[]> {
  */
 export async function renderArtwork(
   markup: string,
-  { viewBox, scale, quality = 82 }: ArtworkFormat,
+  { viewBox, scale, quality = 82, alphaQuality = 100 }: ArtworkFormat,
 ): Promise<string> {
   // The rasteriser registers fonts on import, which a build with a warm cache does not need.
   const { rasteriseSvg } = await import('../figures/rasterise');
   const nodes = await expandNodes(parseSvg(markup), 'element');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
   const bytes = await sharp(await rasteriseSvg(svg, scale))
-    .webp({ quality, smartSubsample: true })
+    .webp({ quality, alphaQuality, smartSubsample: true })
     .toBuffer();
   return `data:image/webp;base64,${bytes.toString('base64')}`;
 }

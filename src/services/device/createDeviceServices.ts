@@ -7,9 +7,12 @@ import type { AppServices } from '../AppServices';
 import { resolveAssetFile } from './assetFile';
 import { createAudioOutput } from './audioOutput';
 import { createBundledContent } from './bundledContent';
+import { createLocationSensor } from './locationSensor';
+import { createMotionSensor } from './motionSensor';
 import { findOnDeviceModel } from './onDeviceModel';
 import { shareView } from './shareView';
 import { writeSoundFile } from './soundFile';
+import { writeTextureFile } from './textureFile';
 import { createTokenStore } from './tokenStore';
 
 /** The widget renders components, which services cannot import, so an entry point adds it. */
@@ -25,7 +28,10 @@ export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'wid
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
     hasher: { calculateSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
     keyValueStore: AsyncStorage,
+    loadTextureSource: writeTextureFile,
     locale: { getLanguageTag: () => getLocales()[0].languageTag },
+    locationSensor: createLocationSensor(),
+    motionSensor: createMotionSensor(),
     sharing: { shareView },
     tokenStore: createTokenStore(),
   };

@@ -19,8 +19,9 @@ import { renderArtwork } from '../renderArtwork';
 const PICTURE_SIZE = 100 * PICTURE_TO_SUBJECT_RATIO;
 const PICTURE_FORMAT = {
   viewBox: `${-PICTURE_SIZE / 2} ${-PICTURE_SIZE / 2} ${PICTURE_SIZE} ${PICTURE_SIZE}`,
-  scale: 3.5,
-  quality: 65,
+  scale: 3.2,
+  quality: 60,
+  alphaQuality: 72,
 };
 
 const BACKDROP_MARKUP =

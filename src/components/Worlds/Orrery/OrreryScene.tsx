@@ -1,0 +1,93 @@
+import { ORRERY_PACK } from '@tawny/domain/space';
+import type { OrreryPack, Planet } from '@tawny/domain/space';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { OrreryDateControls } from './OrreryDateControls';
+import { OrreryStage } from './OrreryStage';
+import { PlanetCard } from './PlanetCard';
+import { useServices } from '../../../context/ServicesContext';
+import { MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
+import type { OrreryState, OrreryView } from '../../../utils/orrery/orreryModel';
+import { zoomOrbit } from '../../../utils/worlds/orbitCamera';
+import { GlyphButton } from '../../GlyphButton';
+import { ChoiceChips } from '../ChoiceChips';
+import { ControlRow } from '../ControlRow';
+import { SceneBoundary } from '../SceneBoundary';
+import { SceneLayout } from '../SceneLayout';
+import { ZoomButtons } from '../ZoomButtons';
+
+const INITIAL_VIEW: OrreryView = { latitude: 55, longitude: 0, zoom: 1, isTrueScale: false };
+
+export function OrreryScene(): ReactNode {
+  const { clock } = useServices();
+  const [store] = useState(() =>
+    createStore<OrreryState>(() => ({ timeMs: clock.getNow().getTime(), view: INITIAL_VIEW })),
+  );
+  const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);
+  const [selection, setSelection] = useState<Planet>();
+
+  function selectSpacing(spacing: string): void {
+    store.setState(({ view }) => ({
+      view: { ...view, zoom: 1, isTrueScale: spacing === 'True scale' },
+    }));
+  }
+
+  function zoomView(factor: number): void {
+    store.setState(({ view }) => ({ view: zoomOrbit(view, factor, MAX_ORRERY_ZOOM) }));
+  }
+
+  function selectNextPlanet({ planets }: OrreryPack): void {
+    setSelection(
+      planets[(planets.findIndex((planet) => planet === selection) + 1) % planets.length],
+    );
+  }
+
+  return (
+    <SceneBoundary descriptor={ORRERY_PACK}>
+      {(pack) => (
+        <SceneLayout
+          renderStage={(stage) => (
+            <OrreryStage
+              pack={pack}
+              store={store}
+              stage={stage}
+              selection={selection}
+              onSelect={setSelection}
+            />
+          )}
+          actions={
+            <GlyphButton
+              glyph="planet-outline"
+              label="Next planet"
+              onPress={() => selectNextPlanet(pack)}
+            />
+          }
+          controls={
+            <>
+              <OrreryDateControls store={store} />
+              <ControlRow buttons={<ZoomButtons factor={1.8} onZoom={zoomView} />}>
+                <ChoiceChips
+                  label="Orbit spacing"
+                  options={['Even orbits', 'True scale']}
+                  selectedOption={isTrueScale ? 'True scale' : 'Even orbits'}
+                  onSelect={selectSpacing}
+                />
+              </ControlRow>
+            </>
+          }
+          detail={
+            selection && (
+              <PlanetCard
+                planet={selection}
+                store={store}
+                onClose={() => setSelection(undefined)}
+              />
+            )
+          }
+        />
+      )}
+    </SceneBoundary>
+  );
+}

@@ -1,0 +1,103 @@
+import type { OrreryPack, Planet } from '@tawny/domain/space';
+import { useEffect, useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+import { PlanetMarker } from './PlanetMarker';
+import { MIN_TOUCH_SIZE, WORLD_COLORS } from '../../../theme';
+import { createOrreryModel, MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
+import type { OrreryState } from '../../../utils/orrery/orreryModel';
+import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';
+import type { Stage, StagePoint } from '../../../utils/worlds/stage';
+import { GestureArea } from '../GestureArea';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** The model's radius on a phone, for which the picture sizes are given. */
+const PHONE_RADIUS = 170;
+const SUN_PICTURE_SIZE = { evenSpacing: 96, trueScale: 28 };
+
+interface OrreryStageProps {
+  pack: OrreryPack;
+  store: StoreApi<OrreryState>;
+  stage: Stage;
+  selection: Planet | undefined;
+  onSelect: (planet: Planet | undefined) => void;
+}
+
+export function OrreryStage({
+  pack,
+  store,
+  stage,
+  selection,
+  onSelect,
+}: OrreryStageProps): ReactNode {
+  const { width, height } = stage;
+  const radius = 0.44 * Math.min(width, height);
+  const pictureScale = Math.sqrt(radius / PHONE_RADIUS);
+  const model = useMemo(() => createOrreryModel(pack.planets, radius), [pack, radius]);
+  const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);
+  const sunSize = pictureScale * SUN_PICTURE_SIZE[isTrueScale ? 'trueScale' : 'evenSpacing'];
+  const positions = useSharedValue<StagePoint[]>([]);
+  const orbitPath = useSharedValue('M0 0');
+  const pathProps = useAnimatedProps(() => ({ d: orbitPath.get() }));
+
+  useEffect(() => {
+    function drawState(state: OrreryState, previousState?: OrreryState): void {
+      positions.set(model.locatePlanets(state));
+      if (state.view !== previousState?.view) {
+        orbitPath.set(model.formatOrbits(state.view));
+      }
+    }
+    drawState(store.getState());
+    return store.subscribe(drawState);
+  }, [model, store, positions, orbitPath]);
+
+  function selectPlanetAt(point: StagePoint): void {
+    const distances = model
+      .locatePlanets(store.getState())
+      .map(({ x, y }) => Math.hypot(width / 2 + x - point.x, height / 2 + y - point.y));
+    onSelect(pack.planets[distances.indexOf(Math.min(...distances, MIN_TOUCH_SIZE))]);
+  }
+
+  return (
+    <>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image source={{ uri: pack.backdropUri }} style={StyleSheet.absoluteFill} />
+        <Svg
+          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+          style={StyleSheet.absoluteFill}
+        >
+          <AnimatedPath animatedProps={pathProps} fill="none" stroke={WORLD_COLORS.orbit} />
+        </Svg>
+        <View style={{ left: width / 2, top: height / 2 }}>
+          <Image
+            source={{ uri: pack.sunUri }}
+            style={{ width: sunSize, height: sunSize, left: -sunSize / 2, top: -sunSize / 2 }}
+          />
+          {pack.planets.map((planet, index) => (
+            <PlanetMarker
+              key={planet.name}
+              planet={planet}
+              index={index}
+              positions={positions}
+              pictureScale={isTrueScale ? 0.6 * pictureScale : pictureScale}
+              isSelected={planet === selection}
+            />
+          ))}
+        </View>
+      </View>
+      <GestureArea
+        label="The planets around the Sun. Drag to turn and tilt."
+        onDrag={(change) => store.setState(({ view }) => ({ view: dragOrbit(view, change) }))}
+        onPinch={(factor) =>
+          store.setState(({ view }) => ({ view: zoomOrbit(view, factor, MAX_ORRERY_ZOOM) }))
+        }
+        onTap={selectPlanetAt}
+      />
+    </>
+  );
+}

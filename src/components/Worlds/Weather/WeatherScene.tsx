@@ -1,0 +1,128 @@
+import { RADIANS_PER_DEGREE } from '@tawny/domain/sky';
+import { EARTH_PACK, findCellIndex, getCellCenter } from '@tawny/domain/weather';
+import type { EarthPack } from '@tawny/domain/weather';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createStore, useStore } from 'zustand';
+
+import { useLiveWeather } from './useLiveWeather';
+import { WeatherLegend } from './WeatherLegend';
+import { WeatherStatus } from './WeatherStatus';
+import { useServices } from '../../../context/ServicesContext';
+import { useFrameLoop } from '../../../hooks/useFrameLoop';
+import { useSampledValue } from '../../../hooks/useSampledValue';
+import { createGlobeRenderer } from '../../../utils/weather/createGlobeRenderer';
+import type { GlobeState } from '../../../utils/weather/createGlobeRenderer';
+import {
+  calculateSunVector,
+  findCoordinatesAt,
+  getGlobeRadius,
+} from '../../../utils/weather/globeGeometry';
+import {
+  describeWeatherAt,
+  formatCoordinates,
+  WEATHER_LAYERS,
+} from '../../../utils/weather/weatherLayers';
+import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';
+import type { Stage, StagePoint } from '../../../utils/worlds/stage';
+import { ChoiceChips } from '../ChoiceChips';
+import { DetailCard } from '../DetailCard';
+import { GestureArea } from '../GestureArea';
+import { GlCanvas } from '../GlCanvas';
+import { ReadOuts } from '../ReadOuts';
+import { SceneBoundary } from '../SceneBoundary';
+import { SceneLayout } from '../SceneLayout';
+import { ZoomButtons } from '../ZoomButtons';
+
+/** The globe opens on mid-afternoon, so that both day and dusk are in view. */
+const INITIAL_DEGREES_EAST_OF_SUN = 50;
+
+function createInitialState(now: Date): GlobeState {
+  const sun = calculateSunVector(now);
+  const longitude = Math.atan2(sun[0], sun[2]) / RADIANS_PER_DEGREE + INITIAL_DEGREES_EAST_OF_SUN;
+  return { latitude: 15, longitude, zoom: 1, layer: 'Cloud', sun, seconds: 0 };
+}
+
+export function WeatherScene(): ReactNode {
+  const { clock, loadTextureSource } = useServices();
+  const result = useLiveWeather();
+  const { weather } = result;
+  const [store] = useState(() => createStore(() => createInitialState(clock.getNow())));
+  const layer = useStore(store, (state) => state.layer);
+  const marker = useStore(store, (state) => state.marker);
+  const minute = useSampledValue(() => Math.floor(clock.getNow().getTime() / millisecondsInMinute));
+  const zoomGlobe = (factor: number): void => store.setState((state) => zoomOrbit(state, factor));
+
+  useEffect(() => {
+    store.setState({ weather, sun: calculateSunVector(new Date(minute * millisecondsInMinute)) });
+  }, [store, weather, minute]);
+  useFrameLoop(
+    (elapsedSeconds) => store.setState(({ seconds }) => ({ seconds: seconds + elapsedSeconds })),
+    !useReducedMotion() && layer === 'Wind',
+  );
+
+  function selectCellAt(stage: Stage, point: StagePoint): void {
+    const position = findCoordinatesAt(store.getState(), stage, point);
+    store.setState({ marker: position && getCellCenter(findCellIndex(position)) });
+  }
+
+  function renderStage(stage: Stage, earth: EarthPack): ReactNode {
+    return (
+      <>
+        <GlCanvas
+          stage={stage}
+          store={store}
+          createRenderer={(gl) => createGlobeRenderer(gl, stage, earth, loadTextureSource)}
+        />
+        <GestureArea
+          label="Earth. Drag to spin it, and tap to read the weather."
+          onDrag={(change) =>
+            store.setState((state) =>
+              dragOrbit(state, change, 1 / getGlobeRadius(state, stage) / RADIANS_PER_DEGREE),
+            )
+          }
+          onPinch={zoomGlobe}
+          onTap={(point) => selectCellAt(stage, point)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <SceneBoundary descriptor={EARTH_PACK}>
+      {(earth) => (
+        <SceneLayout
+          renderStage={(stage) => renderStage(stage, earth)}
+          controls={
+            <>
+              <ChoiceChips
+                label="Layer"
+                options={WEATHER_LAYERS}
+                selectedOption={layer}
+                onSelect={(option) => store.setState({ layer: option })}
+              />
+              <WeatherLegend layer={layer} />
+              <WeatherStatus
+                result={result}
+                buttons={<ZoomButtons factor={1.4} onZoom={zoomGlobe} />}
+              />
+            </>
+          }
+          detail={
+            weather &&
+            marker && (
+              <DetailCard
+                title={formatCoordinates(marker)}
+                onClose={() => store.setState({ marker: undefined })}
+              >
+                <ReadOuts values={describeWeatherAt(weather, marker)} />
+              </DetailCard>
+            )
+          }
+        />
+      )}
+    </SceneBoundary>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import type { LiveWeatherResult } from './useLiveWeather';
+import { formatDateTime } from '../../../utils/worlds/formatDateTime';
+import { AppText } from '../../AppText';
+import { GlyphButton } from '../../GlyphButton';
+import { ControlRow } from '../ControlRow';
+
+interface WeatherStatusProps {
+  result: LiveWeatherResult;
+  buttons: ReactNode;
+}
+
+function describeStatus({ weather, isOffline }: LiveWeatherResult): string {
+  if (!weather) {
+    return isOffline ? 'Offline' : 'Fetching the weather…';
+  }
+  return `${isOffline ? 'Offline ·' : 'Updated'} ${formatDateTime(new Date(weather.fetchedAt))}`;
+}
+
+export function WeatherStatus({ result, buttons }: WeatherStatusProps): ReactNode {
+  const { weather, isOffline, isFetching, refetchWeather } = result;
+  return (
+    <ControlRow
+      buttons={
+        <>
+          {isOffline && (
+            <GlyphButton
+              glyph="refresh"
+              label="Try again"
+              isDisabled={isFetching}
+              onPress={refetchWeather}
+            />
+          )}
+          {buttons}
+        </>
+      }
+    >
+      <AppText variant="smallLabel" tone={isOffline ? 'incorrect' : 'text'} aria-live="polite">
+        {describeStatus(result)}
+      </AppText>
+      <AppText variant="caption" tone="textSecondary">
+        {weather?.credit ?? 'Weather needs a connection.'}
+      </AppText>
+    </ControlRow>
+  );
+}
