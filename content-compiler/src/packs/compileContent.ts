@@ -19,6 +19,8 @@ import {
 import { compileSource } from '../sources/compileSource';
 import type { Diagnostic } from '../sources/diagnostics';
 import { numberSchema } from '../sources/sourceSchemas';
+import { adventureBuilder } from '../studio/adventureBuilder';
+import { studioBuilder } from '../studio/studioBuilder';
 import { trainingBuilder } from '../training/trainingBuilder';
 import { WORLD_BUILDERS } from '../worlds/worldBuilders';
 
@@ -27,6 +29,8 @@ const PACK_BUILDERS: PackBuilder[] = [
   courseBuilder,
   lessonIndexBuilder,
   trainingBuilder,
+  studioBuilder,
+  adventureBuilder,
   hubBuilder,
   ...WORLD_BUILDERS,
 ];

@@ -9,6 +9,10 @@ import { type Job, runCachedJob } from '../cache/runCachedJob';
 
 const MAX_SOURCE_BYTE_COUNT = 500_000;
 
+export function hasSource(context: BuildContext, sourcePath: string): boolean {
+  return existsSync(join(context.contentDirectory, sourcePath));
+}
+
 function readSource(context: BuildContext, file: string): SourceText | undefined {
   const path = join(context.contentDirectory, file);
   if (!existsSync(path) || statSync(path).size > MAX_SOURCE_BYTE_COUNT) {
