@@ -9,7 +9,11 @@ const toolingProject = {
   },
 };
 
+const webViewProject = {
+  test: { ...toolingProject.test, name: 'webview', include: ['webview/**/*.test.ts'] },
+};
+
 // The app's tests run under jest-expo (jest.config.js); these projects need no React Native.
 export default defineConfig({
-  test: { projects: ['domain', 'backend', 'content-compiler', toolingProject] },
+  test: { projects: ['domain', 'backend', 'content-compiler', toolingProject, webViewProject] },
 });

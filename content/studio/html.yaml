@@ -3,7 +3,7 @@ description: Build a web page, then make it look good.
 icon: artist-palette
 tint: pink
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       <h1>Hello!</h1>
   - title: Profile card

@@ -3,7 +3,7 @@ description: Types, classes and objects, checked before they run.
 icon: hot-beverage
 tint: orange
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       public class Main {
         public static void main(String[] args) {

@@ -3,7 +3,7 @@ description: The language that every web browser speaks.
 icon: high-voltage
 tint: amber
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       console.log("Hello!");
   - title: Rocket launch

@@ -3,7 +3,7 @@ description: Short, readable programs. A good first language.
 icon: snake
 tint: green
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       print("Hello!")
   - title: Your age on Mars

@@ -3,7 +3,7 @@ description: Interactive screens from small parts. Best after JavaScript and HTM
 icon: atom-symbol
 tint: purple
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       export default function App() {
         return <h1>Hello!</h1>;

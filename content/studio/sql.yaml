@@ -3,7 +3,7 @@ description: Ask questions of a database of planets and moons.
 icon: card-file-box
 tint: blue
 examples:
-  - title: Blank
+  - title: Hello
     source: |
       SELECT * FROM planets;
   - title: Moons to scale

@@ -7,6 +7,16 @@ import type { AppTextProps } from './AppText';
 import { useTheme } from '../context/ThemeContext';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../theme';
 
+const OPERATOR_PAIR_PATTERN = /[-=<>!&|+*/.?](?=[-=<>!&|+*/.?])/g;
+
+/**
+ * The code font draws `>=` as one sign, which a learner cannot type. React Native's renderer ignores
+ * the font variant that turns this off, so a zero-width non-joiner separates the characters.
+ */
+function preventLigatures(code: string): string {
+  return code.replace(OPERATOR_PAIR_PATTERN, '$&\u200C');
+}
+
 interface RichTextProps extends Omit<AppTextProps, 'children'> {
   /** May hold `**bold**`, `*italic*` and `` `code` `` spans. */
   text: string;
@@ -16,7 +26,7 @@ interface RichTextProps extends Omit<AppTextProps, 'children'> {
 
 export function RichText({
   text,
-  renderSpan,
+  renderSpan = (spanText) => spanText,
   variant = 'prose',
   ...textProps
 }: RichTextProps): ReactNode {
@@ -33,7 +43,7 @@ export function RichText({
     <AppText variant={variant} {...textProps}>
       {parseInlineMarkup(text).map((span, index) => (
         <Text key={index} style={spanStyles[span.style]}>
-          {renderSpan ? renderSpan(span.text) : span.text}
+          {renderSpan(span.style === 'code' ? preventLigatures(span.text) : span.text)}
         </Text>
       ))}
     </AppText>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +33,10 @@ export function Sheet({ title, isVisible, onClose, leading, children }: SheetPro
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           entering={FadeInDown}
@@ -53,12 +57,13 @@ export function Sheet({ title, isVisible, onClose, leading, children }: SheetPro
           </View>
           <ScrollView
             alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
           >
             {children}
           </ScrollView>
         </Animated.View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -12,6 +12,12 @@ import { useSetting } from '../hooks/useSettings';
 import { DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
 import { SignInScreen } from '../screens/Account/SignInScreen';
 import { SupporterScreen } from '../screens/Account/SupporterScreen';
+import { AdventureLevelScreen } from '../screens/Code/AdventureLevelScreen';
+import { AdventureScreen } from '../screens/Code/AdventureScreen';
+import { CodeLessonScreen } from '../screens/Code/CodeLessonScreen';
+import { CodeProjectScreen } from '../screens/Code/CodeProjectScreen';
+import { CodeStudioScreen } from '../screens/Code/CodeStudioScreen';
+import { CodeTrackScreen } from '../screens/Code/CodeTrackScreen';
 import { MomentScreen } from '../screens/Home/MomentScreen';
 import { CollectionScreen } from '../screens/Hub/CollectionScreen';
 import { PostScreen } from '../screens/Hub/PostScreen';
@@ -94,6 +100,12 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Post" getComponent={() => PostScreen} />
       <Stack.Screen name="SharePost" getComponent={() => SharePostScreen} />
       <Stack.Screen name="TopicRequest" getComponent={() => TopicRequestScreen} />
+      <Stack.Screen name="CodeStudio" getComponent={() => CodeStudioScreen} />
+      <Stack.Screen name="CodeTrack" getComponent={() => CodeTrackScreen} />
+      <Stack.Screen name="CodeLesson" getComponent={() => CodeLessonScreen} />
+      <Stack.Screen name="CodeProject" getComponent={() => CodeProjectScreen} />
+      <Stack.Screen name="Adventure" getComponent={() => AdventureScreen} />
+      <Stack.Screen name="AdventureLevel" getComponent={() => AdventureLevelScreen} />
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       {billing && (

@@ -24,6 +24,12 @@ export type StackRoutes = {
   /** An empty `subjectIds` selects every subject. */
   TrainingSession: { mode: TrainingMode; subjectIds: string[] };
   Search: undefined;
+  CodeStudio: undefined;
+  CodeTrack: { language: string };
+  CodeLesson: { lessonId: string };
+  CodeProject: { projectId: string };
+  Adventure: undefined;
+  AdventureLevel: { levelId: string };
   Moment: undefined;
   Post: { postId: string };
   SharePost: { postId: string };

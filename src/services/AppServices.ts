@@ -5,6 +5,7 @@ import type { Billing } from './Billing';
 import type { LocationSensor, MotionSensor } from './Sensors';
 import type { LoadTextureSource } from '../utils/gl/imageTexture';
 import type { WidgetTimeline } from '../utils/widget/widgetTimeline';
+import type { WebViewHost } from './WebViewHost';
 
 export interface ApiTransport {
   /** `path` is relative to the API's base URL. */
@@ -95,5 +96,6 @@ export interface AppServices {
   motionSensor: MotionSensor;
   sharing: Sharing;
   tokenStore: TokenStore;
+  webViewHost: WebViewHost;
   widget: HomeWidget;
 }

@@ -1,4 +1,6 @@
 import { ACCOUNT_STORE } from './accountStore';
+import { CODE_DRAFTS_STORE } from './codeDraftsStore';
+import { CODE_PROJECTS_STORE } from './codeProjectsStore';
 import { COLLECTION_STORE } from './collectionStore';
 import { ENTITLEMENTS_STORE } from './entitlementsStore';
 import { FEED_HISTORY_STORE } from './feedHistoryStore';
@@ -15,6 +17,8 @@ import { TOPIC_REQUESTS_STORE } from './topicRequestsStore';
 
 export const STORE_DEFINITIONS = {
   account: ACCOUNT_STORE,
+  codeDrafts: CODE_DRAFTS_STORE,
+  codeProjects: CODE_PROJECTS_STORE,
   collection: COLLECTION_STORE,
   entitlements: ENTITLEMENTS_STORE,
   feedHistory: FEED_HISTORY_STORE,

@@ -16,6 +16,7 @@ import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
 import { createFakeLocationSensor, createFakeMotionSensor } from '../../dev/sensors.fake';
 import { createFakeSharing } from '../../dev/sharing.fake';
 import { createFakeTokenStore } from '../../dev/tokenStore.fake';
+import { createFakeWebViewHost } from '../../dev/webViewHost.fake';
 import { createFakeWidget } from '../../dev/widget.fake';
 import { serializeState } from '../storage/storeFormat';
 import { STORE_DEFINITIONS } from '../storage/stores';
@@ -61,6 +62,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     motionSensor: createFakeMotionSensor(),
     sharing: createFakeSharing(),
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),
+    webViewHost: createFakeWebViewHost(),
     widget: createFakeWidget(),
     ...overrides,
   };

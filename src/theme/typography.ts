@@ -19,6 +19,7 @@ export const TEXT_VARIANTS = {
   },
   prose: { fontFamily: FONT_FAMILY.prose, fontSize: 18, lineHeight: 27 },
   smallProse: { fontFamily: FONT_FAMILY.prose, fontSize: 16, lineHeight: 22 },
+  code: { fontFamily: FONT_FAMILY.code, fontSize: 14, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -66,3 +66,7 @@ export const ADVENTURE_PACK: PackDescriptor<AdventurePack> = {
   id: 'adventure',
   schema: adventurePackSchema,
 };
+
+export function listLevels({ chapters }: AdventurePack): AdventureLevel[] {
+  return chapters.flatMap(({ levels }) => levels);
+}

@@ -41,7 +41,7 @@ export type EditorCommand =
 export const editorMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('change'), source: z.string() }),
-  z.object({ type: z.literal('focus'), isFocused: z.boolean() }),
+  z.object({ type: z.literal('focus') }),
   z.object({ type: z.literal('lengthExceeded') }),
 ]);
 

@@ -1,14 +1,13 @@
-import books from '@iconify-icons/fluent-emoji-flat/books';
 import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
 import feather from '@iconify-icons/fluent-emoji-flat/feather';
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
+import laptop from '@iconify-icons/fluent-emoji-flat/laptop';
 import { useNavigation } from '@react-navigation/native';
 import { getStats } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Shortcut } from './Shortcut';
-import { useDoneLessonCount } from '../../hooks/useDoneLessonCount';
 import { useNow } from '../../hooks/useNow';
 import { useProgress } from '../../hooks/useProgress';
 import { ELEVATION, RADIUS, SPACE } from '../../theme';
@@ -19,9 +18,7 @@ export function ShortcutCard(): ReactNode {
   const navigation = useNavigation();
   const progress = useProgress();
   const { streakDays, feathers } = getStats(progress, useNow());
-  const doneCount = useDoneLessonCount();
   const dayCountText = formatCount(streakDays, 'day');
-  const lessonCountText = formatCount(doneCount, 'lesson');
 
   function openProfile(): void {
     navigation.navigate('Tabs', { screen: 'Profile' });
@@ -53,11 +50,10 @@ export function ShortcutCard(): ReactNode {
         onPress={() => navigation.navigate('Training')}
       />
       <Shortcut
-        icon={books}
+        icon={laptop}
         tint="blue"
-        label={lessonCountText}
-        accessibleLabel={`${lessonCountText} done`}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Learn' })}
+        label="Code studio"
+        onPress={() => navigation.navigate('CodeStudio')}
       />
     </Card>
   );

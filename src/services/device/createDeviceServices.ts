@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -14,6 +15,11 @@ import { shareView } from './shareView';
 import { writeSoundFile } from './soundFile';
 import { writeTextureFile } from './textureFile';
 import { createTokenStore } from './tokenStore';
+import { createWebViewHost } from './webViewHost';
+
+async function readAssetText(asset: Asset): Promise<string> {
+  return (await resolveAssetFile(asset)).text();
+}
 
 /** The widget renders components, which services cannot import, so an entry point adds it. */
 export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'widget'> {
@@ -22,7 +28,7 @@ export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'wid
       sendRequest: (path, init) => fetch(apiBaseUrl.replace(/\/$/, '') + path, init),
     },
     audio: createAudioOutput(writeSoundFile),
-    bundledContent: createBundledContent(async (asset) => (await resolveAssetFile(asset)).text()),
+    bundledContent: createBundledContent(readAssetText),
     clock: { getNow: () => new Date() },
     findOnDeviceModel,
     haptics: { notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
@@ -34,5 +40,6 @@ export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'wid
     motionSensor: createMotionSensor(),
     sharing: { shareView },
     tokenStore: createTokenStore(),
+    webViewHost: createWebViewHost(readAssetText),
   };
 }

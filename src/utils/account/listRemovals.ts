@@ -3,7 +3,7 @@ import type { SyncRecord } from '@tawny/domain/sync';
 
 import { formatCount } from '../text/formatCount';
 
-const PROGRESS_RECORD_TYPES = ['lesson', 'activeDate', 'badge', 'stats'];
+const PROGRESS_RECORD_TYPES = ['lesson', 'exercise', 'activeDate', 'badge', 'stats'];
 
 function getTotal(records: SyncRecord[], fieldName: 'xp' | 'feathers'): number {
   return Number(records.find(({ type }) => type === 'stats')?.value[fieldName] ?? 0);
@@ -21,7 +21,7 @@ export function listRemovals(localRecords: SyncRecord[], cloudRecords: SyncRecor
   }
 
   const lessonCount = countLocalOnly(
-    ({ type, value }) => type === 'lesson' && value.state === 'done',
+    ({ type, value }) => type === 'exercise' || (type === 'lesson' && value.state === 'done'),
   );
   const dayCount = countLocalOnly(({ type }) => type === 'activeDate');
   const badgeCount = countLocalOnly(({ type }) => type === 'badge');

@@ -1,0 +1,111 @@
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { DeviceLanguage } from '@tawny/domain/studio';
+import { buildSync } from 'esbuild';
+
+import { NONCE_PLACEHOLDER } from '../src/services/studio/pageProtocol';
+
+const SOURCE_DIRECTORY = path.join(__dirname, '../webview');
+const OUTPUT_DIRECTORY = path.join(SOURCE_DIRECTORY, 'dist');
+const CHUNK_LENGTH = 1_000_000;
+
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "script-src 'unsafe-inline' 'unsafe-eval' blob:",
+  'worker-src blob:',
+  "style-src 'unsafe-inline'",
+  'img-src data:',
+  'font-src data:',
+  "form-action 'none'",
+  "base-uri 'none'",
+].join('; ');
+
+const BINARIES_BY_LANGUAGE: Record<DeviceLanguage, { wasm?: string; library?: string }> = {
+  python: { wasm: 'pyodide/pyodide.asm.wasm', library: 'pyodide/python_stdlib.zip' },
+  sql: { wasm: '@sqlite.org/sqlite-wasm/sqlite3.wasm' },
+  javascript: {},
+  html: {},
+  react: {},
+};
+
+function readPackageFile(specifier: string, encoding: BufferEncoding): string {
+  return readFileSync(require.resolve(specifier), encoding);
+}
+
+function bundleEntryPoint(
+  directoryName: string,
+  define: Record<string, string> = {},
+): { script: string; style: string } {
+  const { outputFiles } = buildSync({
+    entryPoints: [path.join(SOURCE_DIRECTORY, directoryName, 'main.ts')],
+    outdir: OUTPUT_DIRECTORY,
+    write: false,
+    bundle: true,
+    minify: true,
+    target: ['safari16.4', 'chrome100'],
+    loader: { '.py': 'text', '.ttf': 'dataurl' },
+    // Pyodide imports these only under Node.js.
+    external: ['node:*', 'ws'],
+    define: {
+      // React's production build replaces its error messages with numbers.
+      'process.env.NODE_ENV': '"development"',
+      // A classic worker has no import.meta, from which SQLite derives the URL of its binary.
+      'import.meta.url': '"memory://runtime/"',
+      ...define,
+    },
+  });
+  const getText = (extension: string): string =>
+    outputFiles.find((file) => file.path.endsWith(extension))?.text ?? '';
+  return { script: getText('.js'), style: getText('.css') };
+}
+
+function buildRuntimeChunks(language: string, wasm?: string, library?: string): string[] {
+  // loadPyodide downloads this script unless it has run already.
+  const prelude = language === 'python' ? readPackageFile('pyodide/pyodide.asm.js', 'utf8') : '';
+  const archive = JSON.stringify({
+    script: prelude + bundleEntryPoint(`runtimes/${language}`).script,
+    wasmBase64: wasm && readPackageFile(wasm, 'base64'),
+    libraryBase64: library && readPackageFile(library, 'base64'),
+  });
+  return Array.from({ length: Math.ceil(archive.length / CHUNK_LENGTH) }, (_value, index) =>
+    archive.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+  );
+}
+
+function buildPage(directoryName: string, define?: Record<string, string>): string {
+  const { script, style } = bundleEntryPoint(directoryName, define);
+  return `<!doctype html>
+<html lang="en" data-nonce="${NONCE_PLACEHOLDER}">
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<title>Code ${directoryName}</title>
+<style>${style}</style>
+<body><script>${script.replaceAll('<!--', '\\x3C!--')}</script></body>
+</html>`;
+}
+
+function main(): void {
+  const textByFileName = new Map<string, string>();
+  const chunkCounts: Record<string, number> = {};
+  for (const [language, { wasm, library }] of Object.entries(BINARIES_BY_LANGUAGE)) {
+    const chunks = buildRuntimeChunks(language, wasm, library);
+    chunks.forEach((chunk, index) => textByFileName.set(`${language}-${index}.pack`, chunk));
+    chunkCounts[language] = chunks.length;
+  }
+  const runnerDefinitions = { CHUNK_COUNT_BY_LANGUAGE: JSON.stringify(chunkCounts) };
+  textByFileName.set('runner.html', buildPage('runner', runnerDefinitions));
+  textByFileName.set('editor.html', buildPage('editor'));
+
+  // A running Metro fails on a missing directory, so only stale files are removed.
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const fileName of readdirSync(OUTPUT_DIRECTORY)) {
+    if (!textByFileName.has(fileName)) rmSync(path.join(OUTPUT_DIRECTORY, fileName));
+  }
+  for (const [fileName, text] of textByFileName) {
+    writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), text);
+  }
+}
+
+main();

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { ADVENTURE_PACK, countDoneExercises, listLevels } from '@tawny/domain/studio';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BoardTerrain } from './BoardTerrain';
+import { useTheme } from '../../context/ThemeContext';
+import { usePack } from '../../hooks/usePack';
+import { useProgress } from '../../hooks/useProgress';
+import { RADIUS, SPACE } from '../../theme';
+import { BOARD_COLORS } from '../../theme/boardColors';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { LearnerOwl } from '../Owl/LearnerOwl';
+import { ProgressBar } from '../ProgressBar';
+
+const PICTURE_GRID = ['##.', '...', '~.#'];
+
+export function AdventureCard(): ReactNode {
+  const navigation = useNavigation();
+  const { grass } = BOARD_COLORS[useTheme().scheme];
+  const pack = usePack(ADVENTURE_PACK).data;
+  const levels = pack ? listLevels(pack) : [];
+  const solvedCount = countDoneExercises(useProgress(), levels);
+  const caption =
+    solvedCount > 0
+      ? `${solvedCount} of ${levels.length} levels solved`
+      : 'Real Python, from first steps to mazes.';
+  return (
+    <Card
+      aria-label={`Code adventure. ${caption}`}
+      onPress={() => navigation.navigate('Adventure')}
+      style={styles.card}
+    >
+      <View aria-hidden style={[styles.picture, { backgroundColor: grass }]}>
+        <BoardTerrain grid={PICTURE_GRID} cellSize={32} />
+        <View style={styles.owl}>
+          <LearnerOwl size={60} />
+        </View>
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="overline" tone="brand">
+          Code adventure
+        </AppText>
+        <AppText variant="heading">Guide your owl home</AppText>
+        <AppText variant="caption" tone="textSecondary">
+          {caption}
+        </AppText>
+        {solvedCount > 0 && <ProgressBar fraction={solvedCount / levels.length} label={caption} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.sm,
+  },
+  owl: { position: 'absolute' },
+  texts: { flex: 1, gap: SPACE.xs },
+});

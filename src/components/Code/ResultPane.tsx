@@ -1,0 +1,99 @@
+import { isPreviewLanguage, isRunActive } from '@tawny/domain/studio';
+import type { Language, Run } from '@tawny/domain/studio';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+
+import { OutputBlockView } from './OutputBlockView';
+import { RunnerView } from './RunnerView';
+import type { CodeRunner } from '../../hooks/useCodeRunner';
+import { BRAND, MIN_TOUCH_SIZE, SPACE } from '../../theme';
+import { splitOutput } from '../../utils/studio/splitOutput';
+import { AppText } from '../AppText';
+import { GlyphButton } from '../GlyphButton';
+
+const EMPTY_TEXT_BY_STATUS: Partial<Record<Run['status'] | 'idle', string>> = {
+  idle: 'Run your code to see what it does.',
+  starting: 'Getting ready…',
+  running: 'Running…',
+  success: 'Your code finished without printing anything.',
+};
+
+interface ResultPaneProps {
+  language: Language;
+  runner: CodeRunner;
+  /** For a verdict that shows the output itself. */
+  isOutputHidden?: boolean;
+  /** The verdict. */
+  children: ReactNode;
+}
+
+/** The console, and the preview of a language that has one. It also hosts the runner's WebView. */
+export function ResultPane({
+  language,
+  runner,
+  isOutputHidden = false,
+  children,
+}: ResultPaneProps): ReactNode {
+  const { run, clearRun, attachClient } = runner;
+  const output = isOutputHidden ? undefined : run?.output;
+  const rows = useMemo(() => splitOutput(output ?? []), [output]);
+  const hasPreview = isPreviewLanguage(language) && run !== undefined;
+  const isEmpty = rows.length === 0 && !hasPreview && !isOutputHidden;
+
+  return (
+    <View style={styles.pane}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="overline" tone="textSecondary">
+          {isPreviewLanguage(language) ? 'Preview' : 'Output'}
+        </AppText>
+        {isRunActive(run) ? (
+          <ActivityIndicator aria-label="Running" color={BRAND.fill} style={styles.spinner} />
+        ) : (
+          run && <GlyphButton glyph="close" label="Close the result" onPress={clearRun} />
+        )}
+      </View>
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => <OutputBlockView block={item} />}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        ListHeaderComponent={
+          <View style={styles.verdict}>
+            {children}
+            <View>
+              {isEmpty && (
+                <AppText tone="textSecondary">
+                  {EMPTY_TEXT_BY_STATUS[run?.status ?? 'idle']}
+                </AppText>
+              )}
+            </View>
+          </View>
+        }
+        style={hasPreview && styles.consoleAbovePreview}
+        contentContainerStyle={[styles.console, !hasPreview && styles.fullConsole]}
+      />
+      {language !== 'java' && (
+        <RunnerView language={language} isVisible={hasPreview} onClientChange={attachClient} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
+  spinner: { width: MIN_TOUCH_SIZE },
+  verdict: { gap: SPACE.sm },
+  console: { paddingHorizontal: SPACE.lg },
+  fullConsole: { paddingBottom: SPACE.lg },
+  consoleAbovePreview: { flexGrow: 0, maxHeight: '50%' },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLayout } from '../../context/LayoutContext';
+import { useTheme } from '../../context/ThemeContext';
+
+const SIDE_BY_SIDE_MIN_WIDTH = 680;
+
+interface WorkspacePanesProps {
+  brief: ReactNode;
+  pane: ReactNode;
+  /** On a wide screen `pane` is always beside the editor. */
+  phonePanePosition: 'above' | 'below' | 'hidden';
+  /** The editor. */
+  children: ReactNode;
+}
+
+/** Every arrangement has the same tree, because a WebView that is remounted loses its state. */
+export function WorkspacePanes({
+  brief,
+  pane,
+  phonePanePosition,
+  children,
+}: WorkspacePanesProps): ReactNode {
+  const borderStyle = { borderColor: useTheme().colors.border };
+  const position =
+    useLayout().contentWidth >= SIDE_BY_SIDE_MIN_WIDTH ? 'beside' : phonePanePosition;
+  return (
+    <View
+      style={[
+        styles.fill,
+        position === 'beside' && styles.row,
+        position === 'above' && styles.reversed,
+      ]}
+    >
+      <View style={styles.fill}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} style={[styles.brief, borderStyle]}>
+          {brief}
+        </ScrollView>
+        {children}
+      </View>
+      <View
+        aria-hidden={position === 'hidden'}
+        collapsable={false}
+        style={[styles[position], borderStyle]}
+      >
+        {pane}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  reversed: { flexDirection: 'column-reverse' },
+  brief: { flexGrow: 0, maxHeight: '55%', borderBottomWidth: 1 },
+  beside: { flex: 0.85, borderLeftWidth: 1 },
+  above: { flex: 0.52 },
+  below: { flex: 1.1, borderTopWidth: 1 },
+  hidden: { height: 1, opacity: 0, overflow: 'hidden' },
+});

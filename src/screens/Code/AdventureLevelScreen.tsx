@@ -1,0 +1,36 @@
+import { ADVENTURE_PACK, listLevels } from '@tawny/domain/studio';
+import type { AdventurePack } from '@tawny/domain/studio';
+import type { ReactNode } from 'react';
+
+import { LevelWorkspace } from '../../components/Adventure/LevelWorkspace';
+import { MissingContent } from '../../components/MissingContent';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { usePack } from '../../hooks/usePack';
+import type { ScreenProps } from '../../navigation/types';
+
+export function AdventureLevelScreen({
+  route,
+  navigation,
+}: ScreenProps<'AdventureLevel'>): ReactNode {
+  function renderLevel(pack: AdventurePack): ReactNode {
+    const levels = listLevels(pack);
+    const index = levels.findIndex(({ id }) => id === route.params.levelId);
+    const level = levels[index];
+    if (!level) return <MissingContent />;
+
+    // Changing the parameter keeps the runner mounted, and so Python loaded.
+    const nextLevel = levels[index + 1];
+    const nextAction = nextLevel
+      ? { label: 'Next', onPress: () => navigation.setParams({ levelId: nextLevel.id }) }
+      : { label: 'Finish', onPress: () => navigation.goBack() };
+    const subtitle = `Level ${index + 1} of ${levels.length}`;
+    return <LevelWorkspace pack={pack} level={level} subtitle={subtitle} nextAction={nextAction} />;
+  }
+
+  return (
+    <Screen>
+      <QueryBoundary query={usePack(ADVENTURE_PACK)}>{renderLevel}</QueryBoundary>
+    </Screen>
+  );
+}

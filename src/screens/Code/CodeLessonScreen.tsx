@@ -1,0 +1,35 @@
+import { STUDIO_PACK } from '@tawny/domain/studio';
+import type { StudioPack } from '@tawny/domain/studio';
+import type { ReactNode } from 'react';
+
+import { LessonWorkspace } from '../../components/Code/LessonWorkspace';
+import { MissingContent } from '../../components/MissingContent';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { usePack } from '../../hooks/usePack';
+import type { ScreenProps } from '../../navigation/types';
+
+export function CodeLessonScreen({ route, navigation }: ScreenProps<'CodeLesson'>): ReactNode {
+  const { lessonId } = route.params;
+
+  function renderLesson({ tracks, database }: StudioPack): ReactNode {
+    const track = tracks.find(({ lessons }) => lessons.some(({ id }) => id === lessonId));
+    const lesson = track?.lessons.find(({ id }) => id === lessonId);
+    if (!track || !lesson) return <MissingContent />;
+
+    // Changing the parameter keeps the runner mounted, and so its runtime loaded.
+    const nextLesson = track.lessons[track.lessons.indexOf(lesson) + 1];
+    const nextAction = nextLesson
+      ? { label: 'Next', onPress: () => navigation.setParams({ lessonId: nextLesson.id }) }
+      : { label: 'Finish', onPress: () => navigation.goBack() };
+    return (
+      <LessonWorkspace track={track} lesson={lesson} database={database} nextAction={nextAction} />
+    );
+  }
+
+  return (
+    <Screen>
+      <QueryBoundary query={usePack(STUDIO_PACK)}>{renderLesson}</QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { STUDIO_PACK } from '@tawny/domain/studio';
+import type { StudioPack } from '@tawny/domain/studio';
+import type { ReactNode } from 'react';
+
+import { ExampleChips } from '../../components/Code/ExampleChips';
+import { ExerciseBadge } from '../../components/Code/ExerciseBadge';
+import { ListCard } from '../../components/Code/ListCard';
+import { SignInNotice } from '../../components/Code/SignInNotice';
+import { Grid } from '../../components/Grid';
+import { MissingContent } from '../../components/MissingContent';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { Section } from '../../components/Section';
+import { usePack } from '../../hooks/usePack';
+import { useProgress } from '../../hooks/useProgress';
+import type { ScreenProps } from '../../navigation/types';
+import { CAPTION_BY_STATE, getExerciseState } from '../../utils/studio/exerciseState';
+
+export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>): ReactNode {
+  const progress = useProgress();
+
+  function renderTrack({ tracks }: StudioPack): ReactNode {
+    const track = tracks.find(({ language }) => language === route.params.language);
+    if (!track) return <MissingContent />;
+    return (
+      <>
+        <ScreenHeader title={track.name} subtitle={track.description} />
+        <SignInNotice language={track.language} />
+        <ScreenScroll>
+          <Section title="Start a project">
+            <ExampleChips track={track} />
+          </Section>
+          <Section title="Lessons">
+            <Grid minColumnWidth={300} maxColumnCount={2}>
+              {track.lessons.map(({ id, title }, index) => {
+                const state = getExerciseState(progress, track.lessons, id);
+                return (
+                  <ListCard
+                    key={id}
+                    leading={<ExerciseBadge number={index + 1} state={state} />}
+                    title={title}
+                    caption={CAPTION_BY_STATE[state]}
+                    onPress={() => navigation.navigate('CodeLesson', { lessonId: id })}
+                  />
+                );
+              })}
+            </Grid>
+          </Section>
+        </ScreenScroll>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <QueryBoundary query={usePack(STUDIO_PACK)}>{renderTrack}</QueryBoundary>
+    </Screen>
+  );
+}

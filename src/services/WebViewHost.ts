@@ -1,0 +1,24 @@
+import type { ComponentType, Ref } from 'react';
+
+export interface WebViewHandle {
+  postMessage(text: string): void;
+}
+
+export interface WebViewProps {
+  ref: Ref<WebViewHandle>;
+  /** A complete document. It gets no origin and cannot navigate. */
+  html: string;
+  label: string;
+  onMessage: (text: string) => void;
+  /** The system has ended the page's process, usually for its memory use. */
+  onCrash: () => void;
+}
+
+/** Shows the pages that are built from webview/. */
+export interface WebViewHost {
+  View: ComponentType<WebViewProps>;
+  /** Returns an unguessable string. */
+  createNonce(): string;
+  /** Reads a file of webview/dist. */
+  readAssetText(fileName: string): Promise<string>;
+}

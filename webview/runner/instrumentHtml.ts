@@ -1,0 +1,42 @@
+import MagicString from 'magic-string';
+import { type DefaultTreeAdapterMap, parse } from 'parse5';
+
+import { instrumentScript } from './instrumentScript';
+
+type Element = DefaultTreeAdapterMap['element'];
+
+const SCRIPT_TYPE_PATTERN = /^(|module|(text|application)\/javascript)$/i;
+
+function listElements({ childNodes }: DefaultTreeAdapterMap['parentNode']): Element[] {
+  return childNodes.flatMap((node) => ('tagName' in node ? [node, ...listElements(node)] : []));
+}
+
+function isScript({ tagName, attrs }: Element): boolean {
+  const type = attrs.find(({ name }) => name === 'type')?.value ?? '';
+  return tagName === 'script' && SCRIPT_TYPE_PATTERN.test(type);
+}
+
+function escapeAttribute(value: string): string {
+  return value.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
+}
+
+/** Applies `instrumentScript` to a document's script elements and event handler attributes. */
+export function instrumentHtml(source: string): string {
+  const output = new MagicString(source);
+  for (const element of listElements(parse(source, { sourceCodeLocationInfo: true }))) {
+    const textLocation = element.childNodes[0]?.sourceCodeLocation;
+    if (isScript(element) && textLocation) {
+      const { startOffset, endOffset, startLine } = textLocation;
+      const script = instrumentScript(source.slice(startOffset, endOffset), startLine);
+      output.update(startOffset, endOffset, script);
+    }
+    for (const { name, value } of element.attrs) {
+      const location = element.sourceCodeLocation?.attrs?.[name];
+      if (name.startsWith('on') && name in HTMLBodyElement.prototype && location) {
+        const handler = escapeAttribute(instrumentScript(value, location.startLine));
+        output.update(location.startOffset, location.endOffset, `${name}="${handler}"`);
+      }
+    }
+  }
+  return output.toString();
+}
