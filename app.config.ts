@@ -135,7 +135,8 @@ const config: ExpoConfig = {
 };
 
 export default function createConfig(): ExpoConfig {
-  if (process.env.NODE_ENV === 'production') {
+  // Xcode bundles the widget runtime in production mode even when its CONFIGURATION is Debug.
+  if (process.env.NODE_ENV === 'production' && process.env.CONFIGURATION !== 'Debug') {
     verifyApiBaseUrl(process.env.EXPO_PUBLIC_API_BASE_URL);
   }
   return config;

@@ -28,7 +28,7 @@ const PRODUCTION_PATHS = [
   'content-compiler',
   'webview',
 ];
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.test.{ios,android}.ts', '**/testing/**', 'e2e/**'];
 const HERMES_FILES = ['index.ts', '*.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**/*.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const BROWSER_MESSAGE = 'Browser stand-ins belong in dev/.';

@@ -57,6 +57,10 @@ test('a guest calls only the public routes, without credentials', async ({
   await passFirstLesson(page);
   await page.goto('/');
   await expect(findControl(page, 'Home', 'tab')).toBeVisible();
+  await findControl(page, 'Hub', 'tab').click();
+  for (const label of ['Like', 'Save', 'Request a topic', 'Back']) {
+    await findControl(page, label).click();
+  }
   for (const label of await page.getByRole('tab').allInnerTexts()) {
     await findControl(page, label.match(/\w+/)[0], 'tab').click();
   }

@@ -6,6 +6,7 @@ import { type Response, Router } from 'express';
 
 import { ApiError } from '../apiError';
 import { parseInput } from './parseInput';
+import type { Database } from '../database';
 import { requireUid } from '../middleware/authentication';
 import { generatePosts } from '../services/generatePosts';
 import { createLibraryLoader } from '../services/publishedLibrary';
@@ -17,6 +18,7 @@ import { runWithinQuota } from '../services/topicQuota';
 const MODEL_CALL_LIMIT = { name: 'topic-model-calls', maxCount: 30, windowSeconds: 3600 };
 
 interface TopicDependencies extends AuthDependencies {
+  database: Database;
   languageModel?: LanguageModel;
 }
 

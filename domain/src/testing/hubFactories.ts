@@ -1,4 +1,19 @@
-export function buildPost(overrides = {}) {
+import {
+  type DailyMoment,
+  describeMonthPack,
+  groupItems,
+  type HubPost,
+  MOMENT_SCHEDULE,
+  type PackSource,
+  POST_SCHEDULE,
+} from '../hub';
+
+interface HubEntries {
+  posts?: HubPost[];
+  moments?: DailyMoment[];
+}
+
+export function buildPost(overrides: Partial<HubPost> = {}): HubPost {
   const id = overrides.id ?? 'octopus';
   return {
     id,
@@ -12,7 +27,7 @@ export function buildPost(overrides = {}) {
   };
 }
 
-export function buildMoment(overrides = {}) {
+export function buildMoment(overrides: Partial<DailyMoment> = {}): DailyMoment {
   const date = overrides.date ?? '2027-03-10';
   return {
     date,
@@ -26,24 +41,22 @@ export function buildMoment(overrides = {}) {
 }
 
 /** Returns month packs by pack id. */
-export function buildHubPacks({ posts = [], moments = [] }) {
-  const packs = {};
-  const addEntry = (packId, entry) => (packs[packId] ??= []).push(entry);
-  posts.forEach((post) => addEntry(`posts-${post.publishedAt.slice(0, 7)}`, post));
-  moments.forEach((moment) => addEntry(`moments-${moment.date.slice(0, 7)}`, moment));
-  return packs;
+export function buildHubPacks({ posts = [], moments = [] }: HubEntries): Record<string, unknown> {
+  return {
+    ...Object.fromEntries(
+      groupItems(posts, ({ publishedAt }) => describeMonthPack(POST_SCHEDULE, publishedAt).id),
+    ),
+    ...Object.fromEntries(
+      groupItems(moments, ({ date }) => describeMonthPack(MOMENT_SCHEDULE, date).id),
+    ),
+  };
 }
 
-/** `readPackIds` records every read. */
-export function buildPackSource(entries) {
+export function buildPackSource(entries: HubEntries): PackSource {
   const packs = buildHubPacks(entries);
-  const readPackIds = [];
+  const packEntries = Object.keys(packs).map((id) => ({ id, hash: '', byteCount: 1 }));
   return {
-    readPackIds,
-    manifest: { packs: Object.keys(packs).map((id) => ({ id })) },
-    readPack: async ({ id, schema }) => {
-      readPackIds.push(id);
-      return schema.parse(packs[id]);
-    },
+    manifest: { formatVersion: 1, contentVersion: 1, packs: packEntries },
+    readPack: async ({ id, schema }) => schema.parse(packs[id]),
   };
 }
