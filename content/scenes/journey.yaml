@@ -214,12 +214,12 @@
     <path d="M-47.3 0A47.3 47.3 0 0 0 47.3 0" stroke="#B5A483" stroke-width="5.4"/></g></g>
 - name: The Moon's orbit
   size: 7.69e8
-  isCentered: true
   fact: Light crosses from Earth to the Moon in 1.3 seconds. Apollo crews took three days.
   lessonId: lunar-tides
   svg: |
     <circle r="50" fill="#CBD5E1" fill-opacity=".04" stroke="#CBD5E1" stroke-width=".45"/>
     <glow x="35.4" y="-35.4" r="5" color="#CBD5E1"/><circle cx="35.4" cy="-35.4" r=".9" fill="#fff"/>
+    <glow r="5" color="#60A5FA"/><circle r=".83" fill="#BFDBFE"/>
 - name: The Sun
   size: 1.392e9
   fact: It is 109 Earths wide and holds over 99.8% of the solar system's mass.
@@ -267,12 +267,12 @@
     <noise color="#93C5FD" count="10" opacity=".3"/>
 - name: Earth's orbit
   size: 2.99e11
-  isCentered: true
   fact: You travel around this path at 30 km a second. Its radius is one astronomical unit, about 150 million km.
   lessonId: solar-system-scale-and-au
   svg: |
     <circle r="50" fill="#60A5FA" fill-opacity=".04" stroke="#60A5FA" stroke-width=".45"/>
     <glow x="-35.4" y="-35.4" r="5" color="#60A5FA"/><circle cx="-35.4" cy="-35.4" r=".9" fill="#fff"/>
+    <glow r="7" color="#FDBA74"/><circle r=".5" fill="#FFF3C4"/>
 - name: Betelgeuse
   size: 1.0e12
   fact: Roughly 700 Suns would fit across this red supergiant. Its size is uncertain because its distance is hard to measure.
@@ -284,20 +284,20 @@
     <noise color="#8F1508" count="4" opacity=".3"/>
 - name: Jupiter's orbit
   size: 1.56e12
-  isCentered: true
   fact: Five times as far from the Sun as we are, Jupiter needs almost twelve years for one lap.
   lessonId: keplers-third-law
   svg: |
     <circle r="50" fill="#E7C59A" fill-opacity=".04" stroke="#E7C59A" stroke-width=".45"/>
     <glow x="35.4" y="35.4" r="5" color="#E7C59A"/><circle cx="35.4" cy="35.4" r=".9" fill="#fff"/>
+    <glow r="7" color="#FDBA74"/><circle r=".5" fill="#FFF3C4"/>
 - name: Neptune's orbit
   size: 9.0e12
-  isCentered: true
   fact: Sunlight takes four hours to get here. In 2011 Neptune finished its first orbit since its discovery.
   lessonId: keplers-third-law
   svg: |
     <circle r="50" fill="#7DA9F0" fill-opacity=".04" stroke="#7DA9F0" stroke-width=".45"/>
     <glow x="35.4" y="-35.4" r="5" color="#7DA9F0"/><circle cx="35.4" cy="-35.4" r=".9" fill="#fff"/>
+    <glow r="7" color="#FDBA74"/><circle r=".5" fill="#FFF3C4"/>
 - name: Black hole M87*
   size: 3.8e13
   fact: The first black hole ever imaged has the mass of about 6.5 billion Suns. Its event horizon is four times as wide as Neptune's orbit.
@@ -333,7 +333,6 @@
     <ellipse rx="24" ry="15" stroke="#A5F3FC" transform="rotate(-50)"/></g><glow r="9"/>
 - name: Oort cloud
   size: 3e16
-  isCentered: true
   fact: Nobody has seen it, but the paths of comets point to a vast shell of icy bodies around the Sun. Its size is a rough estimate.
   lessonId: kuiper-belt-and-dwarf-planets
   svg: |
@@ -417,14 +416,14 @@
     <spiral color="#7DB7F0" count="1500" seed="3"/><glow r="30" color="#FFD9A0"/><glow r="14"/></g>
 - name: Local Group
   size: 9.5e22
-  isCentered: true
   fact: The Milky Way, Andromeda and dozens of smaller galaxies are bound together by gravity.
   lessonId: cepheid-period-luminosity-relation
   svg: |
     <radialGradient id="shell"><stop offset=".5" stop-color="#818CF8" stop-opacity="0"/>
     <stop offset=".92" stop-color="#818CF8" stop-opacity=".4"/>
     <stop offset="1" stop-color="#818CF8" stop-opacity="0"/></radialGradient><circle r="53" fill="url(#shell)"/>
-    <g transform="scale(.6)"><stars r="76" count="60" color="#DDD6FE"/></g>
+    <g transform="scale(.6)"><stars r="76" count="60" color="#DDD6FE"/>
+    <glow x="-18" y="11" r="6"/><glow x="18" y="-11" r="8" flatten=".5" rotate="-35"/></g>
 - name: Coma Cluster
   size: 2e23
   fact: More than a thousand galaxies swarm here. In 1933 their speeds led Fritz Zwicky to argue that most of the mass is unseen.
@@ -459,7 +458,6 @@
     <filaments count="200" seed="6" color="#A78BFA"/>
 - name: Observable universe
   size: 8.8e26
-  isCentered: true
   fact: This is all that light has had time to reach us from in 13.8 billion years. Space stretched meanwhile, so it is now about 93 billion light-years across.
   lessonId: particle-and-cosmic-event-horizons
   svg: |

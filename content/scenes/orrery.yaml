@@ -12,7 +12,7 @@ planets:
       <noise color="#E5DED3" count="14" seed="12" opacity=".3"/></sphere>
   - name: Venus
     semiMajorAxis: 0.723
-    pictureSize: 19
+    pictureSize: 17
     fact: Venus comes closer to Earth than any other planet does, overtaking us every 584 days.
     lessonId: venus-runaway-greenhouse
     svg: |
@@ -20,7 +20,7 @@ planets:
       </sphere>
   - name: Earth
     semiMajorAxis: 1
-    pictureSize: 20
+    pictureSize: 18
     fact: We are nearest to the Sun in early January. The seasons come from the tilt of our axis, not from distance.
     lessonId: axial-tilt-and-seasons
     svg: |
@@ -38,7 +38,7 @@ planets:
       </sphere>
   - name: Jupiter
     semiMajorAxis: 5.203
-    pictureSize: 38
+    pictureSize: 30
     fact: Probes bound for the outer planets often swing past Jupiter to gain speed from its orbital motion.
     lessonId: gravity-assist
     svg: |
@@ -55,7 +55,7 @@ planets:
       <ellipse cx="-14" cy="18" rx="9" ry="5.5" fill="#C8552F" stroke="#F3E3CB" stroke-width="1.5"/></g></sphere>
   - name: Saturn
     semiMajorAxis: 9.537
-    pictureSize: 68
+    pictureSize: 56
     fact: Jupiter overtakes Saturn about every 20 years. In December 2020 they appeared a tenth of a degree apart.
     lessonId: planetary-rings-and-roche-limit
     svg: |
@@ -76,7 +76,7 @@ planets:
       <path d="M-47.3 0A47.3 47.3 0 0 0 47.3 0" stroke="#B5A483" stroke-width="5.4"/></g></g>
   - name: Uranus
     semiMajorAxis: 19.19
-    pictureSize: 26
+    pictureSize: 22
     fact: Uranus is tipped on its side, so each pole has about 42 years of daylight and then 42 of darkness.
     lessonId: keplers-third-law
     svg: |
@@ -87,7 +87,7 @@ planets:
       <path d="M-55 10Q0 17 55 10" stroke="#9AD4DC" stroke-width="10"/></g></sphere>
   - name: Neptune
     semiMajorAxis: 30.07
-    pictureSize: 26
+    pictureSize: 22
     fact: The outermost planet has the longest path and also moves slowest, at 5.4 km a second.
     lessonId: keplers-third-law
     svg: |

@@ -50,7 +50,8 @@ export function LabelledSlider({
         maximumValue={max}
         step={step}
         // Passing each value back to the native slider during a drag would make its thumb jump.
-        value={dragStartValue ?? value}
+        // The library treats a value of 0 as absent.
+        value={(dragStartValue ?? value) || Number.EPSILON}
         onSlidingStart={() => setDragStartValue(value)}
         onSlidingComplete={() => setDragStartValue(undefined)}
         onValueChange={onChange}

@@ -4,7 +4,7 @@ export const WORLD_COLORS = {
   panel: '#10131F',
   detailCard: '#1C2030',
   badge: 'rgba(6, 9, 19, 0.72)',
-  nightFilter: 'rgba(170, 0, 0, 0.82)',
+  nightFilter: '#FF3018',
   orbit: 'rgba(252, 217, 168, 0.32)',
   onCover: '#FFFFFF',
   coverAccent: '#FDBA74',

@@ -4,25 +4,28 @@ import { join } from 'node:path';
 import type { PackDescriptor } from '@tawny/domain/content';
 
 import { checkLessonIds } from './checkLessonIds';
-import { createPack, type PackBuilder } from '../packs/packBuilder';
+import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
 import { compileSource } from '../sources/compileSource';
 import type { CompileRoot } from '../sources/compileText';
 
-interface SceneDefinition<Data> {
+interface SceneDefinition<Data, Compiled> {
   file: string;
   descriptor: PackDescriptor<Data>;
-  compileScene: CompileRoot<NoInfer<Data> | undefined>;
+  compileScene: CompileRoot<NoInfer<Compiled> | undefined>;
   /** The lessons that the scene links to, which must be in the curriculum. */
   listLessonIds?: (data: Data) => string[];
+  /** For the fields of the compiled scene that `descriptor` omits. */
+  createExtraPacks?: (compiled: NoInfer<Compiled>) => Pack[];
 }
 
-/** Returns the builder of a scene that has one source file and one pack. */
-export function createSceneBuilder<Data>({
+/** Returns the builder of a scene that has one source file. */
+export function createSceneBuilder<Data, Compiled extends Data = Data>({
   file,
   descriptor,
   compileScene,
   listLessonIds,
-}: SceneDefinition<Data>): PackBuilder {
+  createExtraPacks,
+}: SceneDefinition<Data, Compiled>): PackBuilder {
   return {
     sourcePaths: [file],
     async buildPacks(context) {
@@ -32,7 +35,10 @@ export function createSceneBuilder<Data>({
         return { packs: [], summaryLines: [] };
       }
       await checkLessonIds(context, listLessonIds?.(data) ?? [], { file, line: 1 });
-      return { packs: [createPack(descriptor, data, file)], summaryLines: [] };
+      return {
+        packs: [createPack(descriptor, data, file), ...(createExtraPacks?.(data) ?? [])],
+        summaryLines: [],
+      };
     },
   };
 }

@@ -8,18 +8,16 @@ export const PICTURE_TO_SUBJECT_RATIO = 1.2;
 
 const imageUriSchema = z.string().startsWith('data:image/');
 
-const illustratedSchema = z.object({
-  fact: z.string(),
-  lessonId: idSchema.optional(),
-  imageUri: imageUriSchema,
-});
+const describedSchema = z.object({ fact: z.string(), lessonId: idSchema.optional() });
 
-/** Lengths are in metres. `x` and `y` arrange the objects around the centre of the zoom. */
-const journeyObjectSchema = illustratedSchema.extend({
+const journeyObjectSchema = describedSchema.extend({
   name: z.string(),
+  /** In metres. */
   size: z.number().positive(),
-  x: z.number(),
-  y: z.number(),
+  /** In metres along the line on which the objects stand in order of size. */
+  position: z.number(),
+  /** The argument of `describePicturesPack` for the pack that holds its picture. */
+  picturesIndex: z.int(),
 });
 
 const journeyPackSchema = z.object({
@@ -28,7 +26,8 @@ const journeyPackSchema = z.object({
   objects: z.array(journeyObjectSchema),
 });
 
-const planetSchema = illustratedSchema.extend({
+const planetSchema = describedSchema.extend({
+  imageUri: imageUriSchema,
   name: planetNameSchema,
   /** In astronomical units. */
   semiMajorAxis: z.number().positive(),
@@ -52,6 +51,13 @@ export const JOURNEY_PACK: PackDescriptor<JourneyPack> = {
   id: 'scene-journey',
   schema: journeyPackSchema,
 };
+
+const picturesPackSchema = z.record(z.string(), imageUriSchema);
+
+/** Image URIs by object name. */
+export function describePicturesPack(index: number): PackDescriptor<Record<string, string>> {
+  return { id: `scene-journey-pictures-${index}`, schema: picturesPackSchema };
+}
 
 export const ORRERY_PACK: PackDescriptor<OrreryPack> = {
   id: 'scene-orrery',

@@ -18,7 +18,7 @@ export function WorldCard({ world, isWorldOfTheDay }: WorldCardProps): ReactNode
   const badges = [
     isWorldOfTheDay && 'Today',
     world.needsNetwork && 'Online',
-    world.needsSensors && 'Point up',
+    world.needsSensors && 'Sensors',
   ].filter((badge) => badge !== false);
   return (
     <Card onPress={() => navigation.navigate('World', { worldId: world.id })} style={styles.card}>
@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
   cover: {
     width: '100%',
     aspectRatio: 4 / 3,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: SPACE.xs,
     padding: SPACE.sm,

@@ -26,7 +26,7 @@ void main() {
     z = vec2(z.x * z.x - z.y * z.y, 2. * z.x * z.y) + c;
     if (dot(z, z) > 256.) {
       float smoothCount = max(count + 2. - log2(log2(dot(z, z))), 0.);
-      outputColor.rgb = getPaletteColor(.62 * log(1. + smoothCount / 36.));
+      outputColor.rgb = getPaletteColor(.55 * log(1. + smoothCount / 20.));
       break;
     }
   }

@@ -1,3 +1,4 @@
+import { formatFixed } from '@tawny/domain/expressions';
 import type { Complex, FractalLandmark } from '@tawny/domain/worlds';
 
 import { clampValue } from '../worlds/clampValue';
@@ -58,5 +59,5 @@ export function toggleJuliaSet({ center, juliaConstant }: FractalView): FractalV
 
 export function formatComplex([real, imaginary]: Complex): string {
   const sign = imaginary < 0 ? '−' : '+';
-  return `${real.toFixed(3).replace('-', '−')} ${sign} ${Math.abs(imaginary).toFixed(3)}i`;
+  return `${formatFixed(real, 3)} ${sign} ${Math.abs(imaginary).toFixed(3)}i`;
 }

@@ -43,7 +43,7 @@ vec4 sampleDisc(vec3 position, float angularMomentum) {
   float angularSpeed = sqrt(.5 / pow(radius, 3.));
   float frequencyRatio = sqrt(1. - 1.5 / radius) / (1. - angularSpeed * angularMomentum);
   float gas = sampleGas(radius, atan(position.x, position.z), angularSpeed);
-  float intensity = pow(frequencyRatio, 3.) * pow(INNER_RADIUS / radius, 2.) * (.8 + 9. * gas * gas);
+  float intensity = pow(frequencyRatio, 4.) * pow(INNER_RADIUS / radius, 2.) * (1.2 + 12. * gas * gas);
   return vec4(1. - exp(-intensity * vec3(3, 1.15, .42)), 1) * opacity;
 }
 

@@ -1,4 +1,5 @@
 import type { JourneyObject } from '@tawny/domain/space';
+import { interpolate } from 'react-native-reanimated';
 
 import { clampValue } from '../worlds/clampValue';
 import { formatRounded } from '../worlds/formatRounded';
@@ -8,8 +9,6 @@ import type { Stage, StagePoint } from '../worlds/stage';
 export const MAX_EXPONENT = 27;
 
 const MIN_TAP_RADIUS = 22;
-/** In points. A smaller object is lost among its neighbours at the centre. */
-const MIN_TAPPABLE_SIZE = 12;
 const LIGHT_YEAR_METRES = 9.4607e15;
 
 const LENGTH_UNITS = [
@@ -21,29 +20,48 @@ const LENGTH_UNITS = [
   { metres: 1e3, name: 'km' },
 ];
 
+/** The camera is at each position when the stage has the span of the same index. Both are in metres. */
+export interface CameraPath {
+  spans: number[];
+  positions: number[];
+}
+
 export function formatLength(metres: number): string {
   const unit = LENGTH_UNITS.find((candidate) => metres >= candidate.metres) ?? {
     metres: 1,
     name: 'm',
   };
-  return `${formatRounded(metres / unit.metres)} ${unit.name}`;
+  return `${formatRounded(Number((metres / unit.metres).toPrecision(2)))} ${unit.name}`;
 }
 
 export function clampExponent(exponent: number): number {
   return clampValue(exponent, 0, MAX_EXPONENT);
 }
 
-/** The exponent at which `object` just fits on the stage. */
-export function getFramingExponent({ x, y, size }: JourneyObject): number {
-  return clampExponent(Math.log10(2.2 * (Math.max(Math.abs(x), Math.abs(y)) + size / 2)));
+/** The exponent at which `object` is in the centre, spanning about half of the stage. */
+export function getFramingExponent({ size }: JourneyObject): number {
+  return clampExponent(Math.log10(2 * size));
+}
+
+/** The position at the centre of the stage, which moves from one framed object to the next. */
+export function getCameraPosition({ spans, positions }: CameraPath, exponent: number): number {
+  'worklet';
+  return interpolate(10 ** exponent, spans, positions, 'clamp');
+}
+
+export function createCameraPath(objects: JourneyObject[]): CameraPath {
+  // Objects at either end of the range can share a span, and the last of them is kept.
+  const positionBySpan = new Map(
+    objects.map((object) => [10 ** getFramingExponent(object), object.position]),
+  );
+  return { spans: [...positionBySpan.keys()], positions: [...positionBySpan.values()] };
 }
 
 /** The objects that can be seen within about one power of ten of `exponent`. */
 export function listNearbyObjects(objects: JourneyObject[], exponent: number): JourneyObject[] {
-  return objects.filter(({ size }) => size > 10 ** (exponent - 3.5) && size < 10 ** (exponent + 2));
+  return objects.filter(({ size }) => size > 10 ** (exponent - 3) && size < 10 ** (exponent + 2));
 }
 
-/** Returns the smallest object under `point`, since smaller ones are drawn in front. */
 export function findObjectAt(
   objects: JourneyObject[],
   exponent: number,
@@ -51,15 +69,11 @@ export function findObjectAt(
   point: StagePoint,
 ): JourneyObject | undefined {
   const pointsPerMetre = Math.min(stage.width, stage.height) / 10 ** exponent;
-  return objects.find(({ x, y, size }) => {
-    const diameter = size * pointsPerMetre;
-    const distance = Math.hypot(
-      stage.width / 2 + x * pointsPerMetre - point.x,
-      stage.height / 2 + y * pointsPerMetre - point.y,
-    );
-    const isVisible =
-      diameter >= MIN_TAPPABLE_SIZE && diameter <= Math.hypot(stage.width, stage.height);
-    return isVisible && distance <= Math.max(diameter / 2, MIN_TAP_RADIUS);
+  const cameraPosition = getCameraPosition(createCameraPath(objects), exponent);
+  return objects.findLast(({ position, size }) => {
+    const y = stage.height / 2 - (position - cameraPosition) * pointsPerMetre;
+    const distance = Math.hypot(stage.width / 2 - point.x, y - point.y);
+    return distance <= Math.max((size * pointsPerMetre) / 2, MIN_TAP_RADIUS);
   });
 }
 

@@ -1,3 +1,4 @@
+import { formatFixed } from '@tawny/domain/expressions';
 import {
   calculateBodyPosition,
   calculateIllumination,
@@ -87,7 +88,7 @@ export function describeObject(object: SkyObject, snapshot: SkySnapshot): string
   if (name === 'Moon') {
     parts.push(`${Math.round(100 * litFraction)}% lit`);
   } else if (magnitude !== undefined) {
-    parts.push(`magnitude ${String(Number(magnitude.toFixed(1))).replace('-', '−')}`);
+    parts.push(`magnitude ${formatFixed(magnitude, 1)}`);
   }
   parts.push(
     altitude < 0 ? 'below the horizon' : `${Math.round(altitude)}° up, ${getCompassPoint(azimuth)}`,

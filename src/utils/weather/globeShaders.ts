@@ -38,8 +38,9 @@ vec3 drawSurface(vec3 normal) {
   vec4 layer = sampleLayer(mapPosition);
   vec3 color = pow(texture(dayMap, mapPosition).rgb, vec3(.72));
   float cloud = smoothstep(.3, 1.15, layer.r + 1.3 * (sampleCloudTexture(normal) - .5) * min(4. * layer.r, 1.));
-  vec3 tint = getRampColor(layer.r) * (.66 + .5 * min(2. * color.r, .7));
-  vec4 opacities = layer.a * layerWeights * vec4(.92 * cloud, .84, .9 * smoothstep(.04, .24, layer.r), .55);
+  float land = smoothstep(-.05, -.01, color.g - color.b);
+  vec3 tint = getRampColor(layer.r) * mix(.7, 1.05, land);
+  vec4 opacities = layer.a * layerWeights * vec4(.92 * cloud, .88, .9 * smoothstep(.04, .24, layer.r), .55);
   color = mix(color, vec3(1), opacities.x);
   color = mix(color, tint, opacities.y);
   color = mix(color, getRampColor(layer.r), opacities.z);

@@ -1,3 +1,4 @@
+import { formatFixed } from '@tawny/domain/expressions';
 import { type Coordinates, RADIANS_PER_DEGREE } from '@tawny/domain/sky';
 import {
   findCellIndex,
@@ -72,9 +73,7 @@ export function encodeLayer(weather: LiveWeather | undefined, layer: WeatherLaye
 }
 
 function formatValue(value: number | null | undefined, unit: string, decimalCount = 0): string {
-  return typeof value === 'number'
-    ? `${Number(value.toFixed(decimalCount))}${unit}`.replace('-', '−')
-    : 'No data';
+  return typeof value === 'number' ? formatFixed(value, decimalCount) + unit : 'No data';
 }
 
 /** Returns formatted read-outs by label. */

@@ -17,8 +17,8 @@ import { encodeTexture } from '../encodeTexture';
 const ATLAS_WIDTH = 680;
 const ATLAS_SCALE = 3;
 const LABEL_HEIGHT = 20;
-/** The distance in points below which two labels can overlap. */
-const MIN_LABEL_DISTANCE = 50;
+/** Two labels can overlap when they are nearer than this fraction of their summed widths. */
+const OVERLAP_FRACTION = 0.4;
 const MAX_LABELLED_MAGNITUDE = 2.5;
 
 const LABEL_STYLES = {
@@ -46,7 +46,7 @@ const LABEL_STYLES = {
   constellation: {
     fontSize: 11,
     spacing: 2,
-    fill: '#62AEDC',
+    fill: '#86BFE6',
     family: FONT_FAMILIES.regular,
     minFocalLength: 280,
   },
@@ -59,7 +59,7 @@ const LABEL_STYLES = {
   },
 };
 
-type LabelStyle = (typeof LABEL_STYLES)['body'];
+type LabelStyle = (typeof LABEL_STYLES)[keyof typeof LABEL_STYLES];
 type StyledLabel = Pick<SkyLabel, 'name' | 'direction'> & { style: LabelStyle };
 
 /** In order of priority. */
@@ -90,27 +90,29 @@ function measureSeparation(first: Vector | undefined, second: Vector | undefined
     : Infinity;
 }
 
+function estimateWidth({ name, style: { fontSize, spacing } }: StyledLabel): number {
+  return Math.ceil(name.length * (0.68 * fontSize + spacing) + fontSize);
+}
+
 function layOutLabels(labels: StyledLabel[]): (StyledLabel & SkyLabel)[] {
   let nextX = 0;
   let y = 0;
   return labels.map((label, index) => {
-    const { fontSize, spacing } = label.style;
-    const width = Math.ceil(label.name.length * (0.68 * fontSize + spacing) + fontSize);
+    const width = estimateWidth(label);
     if (nextX + width > ATLAS_WIDTH) {
       nextX = 0;
       y += LABEL_HEIGHT;
     }
     const x = nextX;
     nextX += width;
-    const separation = Math.min(
-      ...labels
-        .slice(0, index)
-        .map(({ direction }) => measureSeparation(direction, label.direction)),
-    );
-    const minFocalLength = Math.max(
-      label.style.minFocalLength,
-      Math.round(MIN_LABEL_DISTANCE / separation),
-    );
+    const clearFocalLengths = labels
+      .slice(0, index)
+      .map(
+        (other) =>
+          (OVERLAP_FRACTION * (width + estimateWidth(other))) /
+          measureSeparation(other.direction, label.direction),
+      );
+    const minFocalLength = Math.round(Math.max(label.style.minFocalLength, ...clearFocalLengths));
     return { ...label, x, y, width, height: LABEL_HEIGHT, minFocalLength };
   });
 }
@@ -146,7 +148,7 @@ async function renderMilkyWay(): Promise<Sharp> {
     ({ geometry }) =>
       `<path d="${formatPath(geometry)}" fill="#fff" fill-rule="evenodd" opacity=".22"/>`,
   );
-  return (await renderOnBlack(contours.join(''), size, 1)).blur(3).greyscale();
+  return (await renderOnBlack(contours.join(''), size, 1)).blur(5).greyscale();
 }
 
 export async function renderSkyImages(sky: SkyPack): Promise<SkyImagesPack> {

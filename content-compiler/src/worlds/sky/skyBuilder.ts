@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { idSchema } from '@tawny/domain/content';
 import {
   bodyNameSchema,
@@ -16,11 +13,10 @@ import { z } from 'zod';
 import { readConstellations, readLineSegments, readStars } from './celestialData';
 import { readCities } from './readCities';
 import { renderSkyImages } from './renderSkyImages';
-import { createPack, type PackBuilder } from '../../packs/packBuilder';
-import { compileSource } from '../../sources/compileSource';
+import { createPack } from '../../packs/packBuilder';
 import type { SourceNode } from '../../sources/SourceNode';
 import { limitWords, numberSchema, proseSchema } from '../../sources/sourceSchemas';
-import { checkLessonIds } from '../checkLessonIds';
+import { createSceneBuilder } from '../createSceneBuilder';
 
 const SKY_FILE = 'scenes/sky.yaml';
 
@@ -37,8 +33,7 @@ const sourceSchema = z.strictObject({
   constellations: z.record(z.string(), proseSchema),
 });
 
-interface CompiledSky {
-  sky: SkyPack;
+interface CompiledSky extends SkyPack {
   images: SkyImagesPack;
   cities: City[];
 }
@@ -62,29 +57,17 @@ async function compileSky(root: SourceNode): Promise<CompiledSky | undefined> {
   checkNames(root.getChild('stars'), stars);
   checkNames(root.getChild('constellations'), constellations);
   const sky = { stars, constellations, lineSegments: readLineSegments(), bodies: source.bodies };
-  return { sky, images: await renderSkyImages(sky), cities: readCities() };
+  return { ...sky, images: await renderSkyImages(sky), cities: readCities() };
 }
 
-export const skyBuilder: PackBuilder = {
-  sourcePaths: [SKY_FILE],
-  async buildPacks(context) {
-    const hasSource = existsSync(join(context.contentDirectory, SKY_FILE));
-    const compiled = hasSource ? await compileSource(context, SKY_FILE, compileSky) : undefined;
-    if (!compiled) {
-      return { packs: [], summaryLines: [] };
-    }
-    const { sky, images, cities } = compiled;
-    const lessonIds = [...sky.stars, ...sky.bodies].flatMap(({ lessonId }) => lessonId ?? []);
-    await checkLessonIds(context, lessonIds, { file: SKY_FILE, line: 1 });
-    return {
-      packs: [
-        createPack(SKY_PACK, sky, SKY_FILE),
-        createPack(SKY_IMAGES_PACK, images, SKY_FILE),
-        createPack(CITIES_PACK, { cities }, SKY_FILE),
-      ],
-      summaryLines: [
-        `Sky: ${sky.stars.length} stars, ${sky.constellations.length} constellations, ${cities.length} cities`,
-      ],
-    };
-  },
-};
+export const skyBuilder = createSceneBuilder<SkyPack, CompiledSky>({
+  file: SKY_FILE,
+  descriptor: SKY_PACK,
+  compileScene: compileSky,
+  listLessonIds: ({ stars, bodies }) =>
+    [...stars, ...bodies].flatMap(({ lessonId }) => lessonId ?? []),
+  createExtraPacks: ({ images, cities }) => [
+    createPack(SKY_IMAGES_PACK, images, SKY_FILE),
+    createPack(CITIES_PACK, { cities }, SKY_FILE),
+  ],
+});

@@ -1,3 +1,4 @@
+import { formatFixed } from '@tawny/domain/expressions';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,7 +37,7 @@ export function BlackHoleControls({ store }: BlackHoleControlsProps): ReactNode 
         max={90}
         step={1}
         value={angle}
-        valueText={`${angle}°`.replace('-', '−')}
+        valueText={`${formatFixed(angle, 0)}°`}
         onChange={(latitude) => store.setState({ latitude })}
       />
     </ControlRow>

@@ -10,7 +10,7 @@ import { SceneBoundary } from '../SceneBoundary';
 
 const VIEWS = ['Zoom', 'Black hole'] as const;
 /** Frames Earth. */
-const INITIAL_EXPONENT = 7.52;
+const INITIAL_EXPONENT = 7.41;
 
 export function JourneyScene(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('Zoom');

@@ -1,11 +1,18 @@
 import type { JourneyPack } from '@tawny/domain/space';
+import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { JourneyObjectView } from './JourneyObjectView';
+import { ScaleBar } from './ScaleBar';
 import { useSampledValue } from '../../../hooks/useSampledValue';
-import { listNearbyObjects } from '../../../utils/journey/journeyScale';
+import {
+  createCameraPath,
+  getCameraPosition,
+  listNearbyObjects,
+} from '../../../utils/journey/journeyScale';
 import type { Stage } from '../../../utils/worlds/stage';
 
 interface JourneyStageProps {
@@ -17,21 +24,24 @@ interface JourneyStageProps {
 /** Renders once per power of ten, to mount the objects of that size. */
 export function JourneyStage({ pack, exponent, stage }: JourneyStageProps): ReactNode {
   const roundedExponent = useSampledValue(() => Math.round(exponent.get()));
+  const cameraPath = useMemo(() => createCameraPath(pack.objects), [pack]);
+  const cameraPosition = useDerivedValue(() => getCameraPosition(cameraPath, exponent.get()));
+  const stageSize = Math.min(stage.width, stage.height);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Image source={{ uri: pack.backdropUri }} style={StyleSheet.absoluteFill} />
       <View style={styles.origin}>
-        {listNearbyObjects(pack.objects, roundedExponent)
-          .reverse()
-          .map((object) => (
-            <JourneyObjectView
-              key={object.name}
-              object={object}
-              exponent={exponent}
-              stageSize={Math.min(stage.width, stage.height)}
-            />
-          ))}
+        {listNearbyObjects(pack.objects, roundedExponent).map((object) => (
+          <JourneyObjectView
+            key={object.name}
+            object={object}
+            exponent={exponent}
+            cameraPosition={cameraPosition}
+            stageSize={stageSize}
+          />
+        ))}
       </View>
+      <ScaleBar exponent={exponent} stageSize={stageSize} />
     </View>
   );
 }

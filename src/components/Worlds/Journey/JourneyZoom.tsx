@@ -1,7 +1,6 @@
 import type { JourneyObject, JourneyPack } from '@tawny/domain/space';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import { Easing, withTiming } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -21,7 +20,7 @@ import { DetailCard } from '../DetailCard';
 import { GestureArea } from '../GestureArea';
 import { SceneLayout } from '../SceneLayout';
 
-const DRAG_POINTS_PER_POWER = 260;
+const DRAG_POINTS_PER_POWER = 420;
 const ZOOM_TIMING = { duration: 450, easing: Easing.out(Easing.cubic) };
 
 interface JourneyZoomProps {
@@ -50,7 +49,7 @@ export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): Re
         <JourneyStage pack={pack} exponent={exponent} stage={stage} />
         <GestureArea
           label="Objects at their true relative sizes. Drag or pinch to zoom."
-          onDrag={({ y }) => shiftExponent(-y / DRAG_POINTS_PER_POWER)}
+          onDrag={({ y }) => shiftExponent(y / DRAG_POINTS_PER_POWER)}
           onPinch={(factor) => shiftExponent(-Math.log10(factor))}
           onTap={(point) => setSelection(findObjectAt(pack.objects, exponent.get(), stage, point))}
         />
@@ -97,7 +96,6 @@ export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): Re
             subtitle={`About ${formatLength(selection.size)} across`}
             body={selection.fact}
             lessonId={selection.lessonId}
-            leading={<Image source={{ uri: selection.imageUri }} style={styles.thumbnail} />}
             onClose={() => setSelection(undefined)}
           />
         )
@@ -105,7 +103,3 @@ export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): Re
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 56 },
-});

@@ -18,7 +18,7 @@ import { SceneBoundary } from '../SceneBoundary';
 import { SceneLayout } from '../SceneLayout';
 import { ZoomButtons } from '../ZoomButtons';
 
-const INITIAL_VIEW: OrreryView = { latitude: 55, longitude: 0, zoom: 1, isTrueScale: false };
+const INITIAL_VIEW: OrreryView = { latitude: 75, longitude: 0, zoom: 1, isTrueScale: false };
 
 export function OrreryScene(): ReactNode {
   const { clock } = useServices();

@@ -36,7 +36,7 @@ export function OrreryStage({
   onSelect,
 }: OrreryStageProps): ReactNode {
   const { width, height } = stage;
-  const radius = 0.44 * Math.min(width, height);
+  const radius = 0.45 * Math.min(width, height - stage.topInset);
   const pictureScale = Math.sqrt(radius / PHONE_RADIUS);
   const model = useMemo(() => createOrreryModel(pack.planets, radius), [pack, radius]);
   const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);

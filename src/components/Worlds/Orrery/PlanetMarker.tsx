@@ -9,6 +9,8 @@ import type { StagePoint } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
 
 const MARKER_WIDTH = 160;
+/** Saturn's picture is much higher than the planet in it. */
+const MAX_LABEL_OFFSET = 12;
 /** Nearer to the Sun than this many points, a marker shrinks so that it does not hide the others. */
 const FULL_SIZE_DISTANCE = 18;
 
@@ -40,7 +42,10 @@ export function PlanetMarker({
         variant="smallLabel"
         tone={isSelected ? 'brand' : 'textSecondary'}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={[styles.name, { top: size / 2 + Math.min(size / 2, 17 * pictureScale) }]}
+        style={[
+          styles.name,
+          { top: size / 2 + Math.min(size / 2, MAX_LABEL_OFFSET * pictureScale) },
+        ]}
       >
         {planet.name}
       </AppText>

@@ -1,7 +1,7 @@
 import type { SkyImagesPack, SkyPack } from '@tawny/domain/sky';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { CityPicker } from './CityPicker';
 import { NamePicker } from './NamePicker';
@@ -19,6 +19,9 @@ import { GlyphButton } from '../../GlyphButton';
 import { GestureArea } from '../GestureArea';
 import { GlCanvas } from '../GlCanvas';
 import { SceneLayout } from '../SceneLayout';
+
+/** Before Android 10 the night filter would be opaque, so there only the map turns red. */
+const SUPPORTS_BLEND_MODES = Platform.OS !== 'android' || Platform.Version >= 29;
 
 interface SkyMapProps {
   sky: SkyPack;
@@ -117,7 +120,9 @@ export function SkyMap({ sky, images, observer, onSelectCity }: SkyMapProps): Re
           )
         }
       />
-      {view.isNightMode && <View style={[StyleSheet.absoluteFill, styles.nightFilter]} />}
+      {view.isNightMode && SUPPORTS_BLEND_MODES && (
+        <View style={[StyleSheet.absoluteFill, styles.nightFilter]} />
+      )}
     </>
   );
 }
