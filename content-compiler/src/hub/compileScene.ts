@@ -3,8 +3,8 @@ import { type Scene, SCENE_HEIGHT, SCENE_WIDTH } from '@tawny/domain/hub';
 import { createRandom, hashText } from '@tawny/domain/random';
 
 import { type BackdropName, BACKDROPS, getIconColor, isBackdropName } from './backdrops';
-import { drawSpaceSubject } from './space/drawSpaceSubject';
 import { resolveIcon } from '../icons';
+import { drawSpaceSubject } from './space/drawSpaceSubject';
 import { SourceError } from '../sources/diagnostics';
 import { textSchema } from '../sources/sourceSchemas';
 

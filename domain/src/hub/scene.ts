@@ -32,9 +32,9 @@ const ICON_SLOTS_BY_COUNT: Record<number, IconSlot[]> = {
     { offsetX: 96, offsetY: 44, size: 92 },
   ],
   3: [
-    { offsetX: 0, offsetY: -6, size: 160 },
-    { offsetX: -126, offsetY: 54, size: 76 },
-    { offsetX: 126, offsetY: 54, size: 76 },
+    { offsetX: 0, offsetY: -10, size: 152 },
+    { offsetX: -112, offsetY: 58, size: 72 },
+    { offsetX: 112, offsetY: 58, size: 72 },
   ],
 };
 const ID_PATTERN = / id="|href="#|url\(#/g;

@@ -29,14 +29,19 @@ export const FeedPost = memo(function FeedPost({ post, layout, onNext }: FeedPos
   const minHeight = post.figure
     ? Math.min(post.figure.height * MIN_FIGURE_SCALE, pageHeight * MAX_FIGURE_PAGE_FRACTION)
     : MIN_SCENE_HEIGHT;
+  // A small page has room for a quiz's options and explanation only without its scene.
+  const hasPicture = !(textSize === 'small' && post.quiz && !post.figure);
+  const isTextCentered = hasTwoColumns || !hasPicture;
   return (
     <View role="article" style={[styles.post, hasTwoColumns && styles.columns]}>
-      <View style={[styles.picture, { minHeight }]}>
-        <PostPicture post={post} />
-        <DoubleTapLike post={post} />
-      </View>
-      <View style={hasTwoColumns ? styles.textColumn : styles.textBlock}>
-        <View style={styles.textArea}>
+      {hasPicture && (
+        <View style={[styles.picture, { minHeight }]}>
+          <PostPicture post={post} />
+          <DoubleTapLike post={post} />
+        </View>
+      )}
+      <View style={isTextCentered ? styles.filling : styles.shrinking}>
+        <View style={isTextCentered ? styles.filling : styles.shrinking}>
           <ClippedText onShowAll={() => navigation.navigate('Post', { postId: post.id })}>
             <PostText post={post} size={textSize} />
           </ClippedText>
@@ -50,8 +55,7 @@ export const FeedPost = memo(function FeedPost({ post, layout, onNext }: FeedPos
 const styles = StyleSheet.create({
   post: { flex: 1 },
   columns: { flexDirection: 'row' },
-  picture: { flex: 1 },
-  textBlock: { flexShrink: 1 },
-  textColumn: { width: '46%' },
-  textArea: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  picture: { flex: 1.15 },
+  filling: { flex: 1, justifyContent: 'center' },
+  shrinking: { flexShrink: 1 },
 });

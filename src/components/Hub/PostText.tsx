@@ -14,7 +14,7 @@ import { RichText } from '../RichText';
 const TEXT_SIZES = {
   small: { title: 'heading', body: 'smallProse', padding: SPACE.lg },
   medium: { title: 'title', body: 'smallProse', padding: SPACE.lg },
-  large: { title: 'display', body: 'prose', padding: SPACE.xxl },
+  large: { title: 'title', body: 'prose', padding: SPACE.xl },
 } as const;
 
 interface PostTextProps {

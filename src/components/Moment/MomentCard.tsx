@@ -4,7 +4,6 @@ import { formatLocalDate } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IllustrationNote } from '../Hub/IllustrationNote';
 import { useLayout } from '../../context/LayoutContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
@@ -12,6 +11,7 @@ import { MOMENT_COLORS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { HorizontalGradient } from '../HorizontalGradient';
+import { IllustrationNote } from '../Hub/IllustrationNote';
 import { SceneImage } from '../Hub/SceneImage';
 import { RichText } from '../RichText';
 
@@ -78,10 +78,10 @@ const styles = StyleSheet.create({
     backgroundColor: MOMENT_COLORS.background,
   },
   scene: { flex: 1 },
-  // Centres the subject at 76% of the card's width, clear of the text.
-  offsetScene: { width: '152%' },
+  // Centres the subject at 74% of the card's width, clear of the text.
+  offsetScene: { width: '148%' },
   texts: { gap: 2, padding: SPACE.lg },
-  overlaidTexts: { width: '56%', paddingRight: 0 },
+  overlaidTexts: { width: '54%', paddingRight: 0 },
   label: { color: MOMENT_COLORS.accent },
   text: { color: MOMENT_COLORS.text },
 });
