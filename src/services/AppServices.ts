@@ -3,9 +3,9 @@ import type { View } from 'react-native';
 
 import type { Billing } from './Billing';
 import type { LocationSensor, MotionSensor } from './Sensors';
+import type { WebViewHost } from './WebViewHost';
 import type { LoadTextureSource } from '../utils/gl/imageTexture';
 import type { WidgetTimeline } from '../utils/widget/widgetTimeline';
-import type { WebViewHost } from './WebViewHost';
 
 export interface ApiTransport {
   /** `path` is relative to the API's base URL. */
