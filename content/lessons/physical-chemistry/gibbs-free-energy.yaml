@@ -61,7 +61,8 @@ steps:
         series:
           - { y: 4.8 - 0.035*(x - 273), label: Ice, color: purple }
           - { y: 4.8 - 0.09*(x - 273), label: Liquid, color: teal }
-        points: [{ x: 273, y: 0 }]
+        guides: [{ x: 273 }]
+        points: [{ x: 273, y: 4.8 }]
   boiling:
     estimate: Water boils at 373 K, taking in 40.7 kJ/mol. How much entropy does it gain?
     answer: 109
