@@ -3,7 +3,7 @@ import type { ColorScheme } from './colors';
 /** A moment's picture and the text over it are the same in both schemes. */
 export const MOMENT_COLORS = {
   background: '#0D1230',
-  /** Keeps white text above 4.5:1 on the lightest backdrop. */
+  /** Darkens the rings, tails and glows that reach behind the text. */
   scrim: ['rgba(13, 18, 48, 0.94)', 'rgba(13, 18, 48, 0.72)', 'rgba(13, 18, 48, 0)'],
   text: '#FFFFFF',
   textSecondary: '#D5D9EC',

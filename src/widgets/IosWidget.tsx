@@ -1,16 +1,22 @@
-import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
-  containerBackground,
-  font,
-  foregroundStyle,
-  frame,
-  lineLimit,
-  minimumScaleFactor,
-  resizable,
-  widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
+import type * as SwiftUi from '@expo/ui/swift-ui';
+import type * as Modifiers from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
+
+// The extension provides these as globals. Value imports would add @expo/ui to the app's bytecode.
+declare const HStack: typeof SwiftUi.HStack;
+declare const Image: typeof SwiftUi.Image;
+declare const Spacer: typeof SwiftUi.Spacer;
+declare const Text: typeof SwiftUi.Text;
+declare const VStack: typeof SwiftUi.VStack;
+declare const containerBackground: typeof Modifiers.containerBackground;
+declare const font: typeof Modifiers.font;
+declare const foregroundStyle: typeof Modifiers.foregroundStyle;
+declare const frame: typeof Modifiers.frame;
+declare const lineLimit: typeof Modifiers.lineLimit;
+declare const minimumScaleFactor: typeof Modifiers.minimumScaleFactor;
+declare const resizable: typeof Modifiers.resizable;
+declare const widgetURL: typeof Modifiers.widgetURL;
 
 /** Empty in the widget gallery, before the app has written a timeline. */
 interface IosWidgetProps {
@@ -21,7 +27,7 @@ interface IosWidgetProps {
 
 /**
  * Babel replaces this function with its source text, which the widget extension evaluates. It can
- * therefore use nothing from the module scope except @expo/ui, so theme values are repeated here.
+ * therefore use nothing from the module scope, so theme values are repeated here.
  */
 export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment): ReactElement {
   'widget';

@@ -55,7 +55,7 @@ export const FeedPost = memo(function FeedPost({ post, layout, onNext }: FeedPos
 const styles = StyleSheet.create({
   post: { flex: 1 },
   columns: { flexDirection: 'row' },
-  picture: { flex: 1.15 },
+  picture: { flex: 1.35 },
   filling: { flex: 1, justifyContent: 'center' },
   shrinking: { flexShrink: 1 },
 });

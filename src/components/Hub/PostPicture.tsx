@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '../../theme';
 import { Illustration } from '../Illustration';
 import { FigureLayer } from '../Media/FigureLayer';
 
-const RING_DIAMETERS = [150, 250, 370];
+const RING_DIAMETERS = [190, 290, 400];
 
 interface PostPictureProps {
   post: HubPost;
@@ -45,7 +45,7 @@ export function PostPicture({ post }: PostPictureProps): ReactNode {
               ]}
             />
           ))}
-          <Illustration icon={icon} size={88} />
+          <Illustration icon={icon} size={120} />
         </>
       )}
     </View>

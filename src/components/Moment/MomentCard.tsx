@@ -4,13 +4,13 @@ import { formatLocalDate } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MomentCardPicture } from './MomentCardPicture';
 import { useLayout } from '../../context/LayoutContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { MOMENT_COLORS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { HorizontalGradient } from '../HorizontalGradient';
 import { IllustrationNote } from '../Hub/IllustrationNote';
 import { SceneImage } from '../Hub/SceneImage';
 import { RichText } from '../RichText';
@@ -33,16 +33,7 @@ export function MomentCard({ moment }: MomentCardProps): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('Moment')} style={[styles.card, { minHeight }]}>
       <View style={isLargeText ? { minHeight } : StyleSheet.absoluteFill}>
-        <View style={[styles.scene, !isLargeText && styles.offsetScene]}>
-          <SceneImage scene={scene} />
-        </View>
-        {!isLargeText && (
-          <HorizontalGradient
-            colors={MOMENT_COLORS.scrim}
-            locations={[0, 0.48, 0.7]}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {isLargeText ? <SceneImage scene={scene} /> : <MomentCardPicture scene={scene} />}
         <IllustrationNote scene={scene} />
       </View>
       <View style={[styles.texts, !isLargeText && styles.overlaidTexts]}>
@@ -77,9 +68,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: MOMENT_COLORS.background,
   },
-  scene: { flex: 1 },
-  // Centres the subject at 74% of the card's width, clear of the text.
-  offsetScene: { width: '148%' },
   texts: { gap: 2, padding: SPACE.lg },
   overlaidTexts: { width: '54%', paddingRight: 0 },
   label: { color: MOMENT_COLORS.accent },

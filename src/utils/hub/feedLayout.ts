@@ -2,7 +2,7 @@ const MIN_MEDIUM_TEXT_HEIGHT = 540;
 const MIN_LARGE_TEXT_WIDTH = 540;
 const MIN_TWO_COLUMN_WIDTH = 720;
 /** As multiples of the page width. A taller card would crop the sides of the scene's icons. */
-const MAX_HEIGHT_RATIOS = { twoColumns: 0.54, large: 1.45, regular: 1.9 };
+const MAX_HEIGHT_RATIOS = { twoColumns: 0.54, large: 1.25, regular: 1.9 };
 
 export type PostTextSize = 'small' | 'medium' | 'large';
 
