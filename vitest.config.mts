@@ -10,7 +10,12 @@ const toolingProject = {
 };
 
 const webViewProject = {
-  test: { ...toolingProject.test, name: 'webview', include: ['webview/**/*.test.ts'] },
+  test: {
+    ...toolingProject.test,
+    name: 'webview',
+    include: ['webview/**/*.test.ts'],
+    maxConcurrency: 3,
+  },
 };
 
 // The app's tests run under jest-expo (jest.config.js); these projects need no React Native.

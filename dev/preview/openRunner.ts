@@ -12,7 +12,6 @@ import type { RunnerClient } from '../../src/services/studio/runnerClient';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../webview/dist');
 
-/** As on Android, every frame gets the bridge. */
 const BRIDGE_SCRIPT =
   'window.ReactNativeWebView = { postMessage: (text) => void postToHost(text) }';
 
@@ -60,7 +59,6 @@ export function openRunner(
       const message = decodeMessage(text, nonce, runnerMessageSchema);
       if (message) client.handleMessage(message);
     });
-    await page.addInitScript(BRIDGE_SCRIPT);
     await page.evaluate(`${BRIDGE_SCRIPT};${setupScript};undefined`);
     await page.setContent(insertNonce(await readAssetText('runner.html'), nonce));
     return page;

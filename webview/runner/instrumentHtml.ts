@@ -6,6 +6,8 @@ import { instrumentScript } from './instrumentScript';
 type Element = DefaultTreeAdapterMap['element'];
 
 const SCRIPT_TYPE_PATTERN = /^(|module|(text|application)\/javascript)$/i;
+/** Chromium opens a connection for these even when the content security policy blocks the request. */
+const CONNECTING_ATTRIBUTES = ['iframe src', 'frame src', 'link href', 'meta http-equiv'];
 
 function listElements({ childNodes }: DefaultTreeAdapterMap['parentNode']): Element[] {
   return childNodes.flatMap((node) => ('tagName' in node ? [node, ...listElements(node)] : []));
@@ -20,7 +22,7 @@ function escapeAttribute(value: string): string {
   return value.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
 }
 
-/** Applies `instrumentScript` to a document's script elements and event handler attributes. */
+/** Instruments a document's scripts and event handlers, and disables `CONNECTING_ATTRIBUTES`. */
 export function instrumentHtml(source: string): string {
   const output = new MagicString(source);
   for (const element of listElements(parse(source, { sourceCodeLocationInfo: true }))) {
@@ -32,7 +34,10 @@ export function instrumentHtml(source: string): string {
     }
     for (const { name, value } of element.attrs) {
       const location = element.sourceCodeLocation?.attrs?.[name];
-      if (name.startsWith('on') && name in HTMLBodyElement.prototype && location) {
+      if (!location) continue;
+      if (CONNECTING_ATTRIBUTES.includes(`${element.tagName} ${name}`)) {
+        output.appendLeft(location.startOffset, 'data-');
+      } else if (name.startsWith('on') && name in HTMLBodyElement.prototype) {
         const handler = escapeAttribute(instrumentScript(value, location.startLine));
         output.update(location.startOffset, location.endOffset, `${name}="${handler}"`);
       }

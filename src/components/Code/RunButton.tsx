@@ -16,10 +16,10 @@ export interface RunAction {
 
 interface RunButtonProps extends RunAction {
   /** Shows the glyph alone. */
-  isCompact: boolean;
+  isCompact?: boolean;
 }
 
-export function RunButton({ label, onPress, isCompact }: RunButtonProps): ReactNode {
+export function RunButton({ label, onPress, isCompact = false }: RunButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <HorizontalGradient

@@ -92,27 +92,29 @@ export function Workspace({
         ]}
       >
         {isEditing ? (
-          <>
-            <SymbolBar
-              keys={[...extraKeys, ...listSymbolKeys(codeDocument.language)]}
-              onCommand={sendCommand}
-            />
-            <GlyphButton glyph="chevron-down" label="Finish typing" onPress={stopEditing} />
-          </>
-        ) : (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.actions}
+          <SymbolBar
+            keys={[...extraKeys, ...listSymbolKeys(codeDocument.language)]}
+            onCommand={sendCommand}
           >
-            {actions}
-            {starter !== undefined && (
-              <ResetButton onReset={() => sendCommand({ type: 'replace', source: starter })} />
-            )}
-          </ScrollView>
+            <GlyphButton glyph="chevron-down" label="Finish typing" onPress={stopEditing} />
+            <RunButton {...getRunAction()} isCompact />
+          </SymbolBar>
+        ) : (
+          <>
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.actions}
+            >
+              {actions}
+              {starter !== undefined && (
+                <ResetButton onReset={() => sendCommand({ type: 'replace', source: starter })} />
+              )}
+            </ScrollView>
+            <RunButton {...getRunAction()} />
+          </>
         )}
-        <RunButton {...getRunAction()} isCompact={isEditing} />
       </View>
     </KeyboardAvoidingView>
   );

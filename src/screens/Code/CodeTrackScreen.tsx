@@ -2,6 +2,7 @@ import { STUDIO_PACK } from '@tawny/domain/studio';
 import type { StudioPack } from '@tawny/domain/studio';
 import type { ReactNode } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { ExampleChips } from '../../components/Code/ExampleChips';
 import { ExerciseBadge } from '../../components/Code/ExerciseBadge';
 import { ListCard } from '../../components/Code/ListCard';
@@ -26,9 +27,10 @@ export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>)
     if (!track) return <MissingContent />;
     return (
       <>
-        <ScreenHeader title={track.name} subtitle={track.description} />
+        <ScreenHeader title={track.name} />
         <SignInNotice language={track.language} />
         <ScreenScroll>
+          <AppText tone="textSecondary">{track.description}</AppText>
           <Section title="Start a project">
             <ExampleChips track={track} />
           </Section>

@@ -12,7 +12,7 @@ import type {
 const PING_INTERVAL_MS = 1000;
 /** Pings are counted instead of time, so a suspended app does not take the page for frozen. */
 const MAX_MISSED_PING_COUNT = 8;
-const MAX_MISSED_PING_COUNT_AT_START = 30;
+const MAX_MISSED_PING_COUNT_AT_START = 60;
 
 export interface RunnerPage {
   /** The runtime to load as soon as the page is ready. */

@@ -22,6 +22,8 @@ function readElement(element: Element, { attribute, style }: DomCheck): string {
 
 /** Performs `checks` in order on the same page. Each value has one line per matching element. */
 export async function readDomValues(checks: DomCheck[]): Promise<string[]> {
+  // The page's own load handlers run first.
+  await waitForNextTask();
   const values: string[] = [];
   for (const check of checks) {
     if (check.typedText !== undefined) typeText(check.typedText);

@@ -1,0 +1,75 @@
+import { expect, openApp, test } from './support/fixtures';
+import { findControl } from './support/lessonDriver';
+
+function findEditor(page) {
+  return page.frameLocator('iframe[title="Code editor"]').getByRole('textbox', { name: 'Code' });
+}
+
+async function openProject(page, language, source = '') {
+  const project = { id: 'test', name: 'Test', language, source, stdin: '', updatedAt: 1 };
+  await openApp(page, '/code/projects/test', { codeProjects: { projects: [project] } });
+  await findEditor(page).click();
+}
+
+test('acceptance check 10: an endless Python loop stops with a message for an offline guest', async ({
+  page,
+}) => {
+  await openProject(page, 'python');
+  await page.keyboard.type('while True: pass');
+
+  await findControl(page, 'Run').click();
+
+  await expect(page.getByText('Stopped after 5 seconds')).toBeVisible({ timeout: 60_000 });
+});
+
+test('the editor inserts ASCII quotes for the curly quotes of a keyboard', async ({ page }) => {
+  await openProject(page, 'python');
+
+  await page.keyboard.type('print(“owl”)');
+
+  await expect(findEditor(page)).toHaveText('print("owl")');
+});
+
+test('Undo removes what a symbol key inserted', async ({ page }) => {
+  await openProject(page, 'javascript', 'hoot');
+  await findControl(page, '(').click();
+  await expect(findEditor(page)).toHaveText('hoot()');
+
+  await findControl(page, 'Undo').click();
+
+  await expect(findEditor(page)).toHaveText('hoot');
+});
+
+test('the editor refuses text past its length limit and keeps the code', async ({ page }) => {
+  await openProject(page, 'javascript', 'hoot');
+
+  await page.keyboard.insertText('x'.repeat(20_000));
+
+  await expect(page.getByText('That doesn’t fit')).toBeVisible();
+  await expect(findEditor(page)).toHaveText('hoot');
+});
+
+test('a preview runs again after an endless loop in its click handler', async ({ page }) => {
+  await openProject(page, 'html', '<button onclick="while (true);">Spin</button>');
+  const button = page
+    .frameLocator('iframe[title="Preview"]')
+    .frameLocator('iframe')
+    .getByRole('button');
+  await findControl(page, 'Run').click();
+  await button.evaluate((element) => void setTimeout(() => element.click()));
+  await expect(page.getByText('Stopped after 5 seconds')).toBeVisible();
+
+  await findControl(page, 'Run').click();
+
+  await expect(button).toBeVisible();
+});
+
+test('Python that reaches the nest solves the first level', async ({ page }) => {
+  await openApp(page, '/adventure/adventure-first-steps');
+  await findEditor(page).click();
+  await page.keyboard.type('for step in range(2):\nmove()');
+
+  await findControl(page, 'Run').click();
+
+  await expect(page.getByText('Home safe!')).toBeVisible({ timeout: 60_000 });
+});

@@ -1,0 +1,71 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { buildRunEvents, STUDIO_PACKS, typeCode } from './testing/studioFixtures';
+import { createTestServices } from '../../testing/createTestServices';
+import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
+
+async function createProject() {
+  const services = await renderApp({ services: createTestServices({ packs: STUDIO_PACKS }) });
+  await pressControl('Code studio');
+  await pressControl('New project');
+  await pressControl('Hello');
+  await screen.findByDisplayValue('example code');
+  return services;
+}
+
+describe('a code project', () => {
+  it('keeps its code and new name across a restart', async () => {
+    const services = await createProject();
+    await typeCode('print("mine")');
+    await pressControl('Rename or delete');
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), '  Dice   game ');
+    await pressControl('Save name');
+
+    await restartApp({ services, path: 'code' });
+    await pressControl('Dice game, Python');
+
+    expect(await screen.findByDisplayValue('print("mine")')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await createProject();
+
+    await pressControl('Rename or delete');
+    await pressControl('Delete project');
+    await pressControl('Delete for good');
+
+    expect(await screen.findByText(/Tap New project/)).toBeOnTheScreen();
+  });
+
+  it('asks for missing input and runs again with it', async () => {
+    const { webViewHost } = await createProject();
+    webViewHost.runEvents = buildRunEvents('', { status: 'inputRequired' });
+    await pressControl('Run');
+
+    await pressControl('Add input');
+    await fireEventAsync.changeText(screen.getByLabelText('Lines of input'), '21');
+    await pressControl('Run with this input');
+
+    expect(webViewHost.programs.map(({ stdin }) => stdin)).toEqual(['', '21']);
+  });
+
+  it('can be stopped while it runs', async () => {
+    await createProject();
+    await pressControl('Run');
+
+    await pressControl('Stop');
+
+    expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  });
+
+  it('loads no page or runtime before one is opened', async () => {
+    const services = await renderApp({
+      services: createTestServices({ packs: STUDIO_PACKS }),
+      path: 'code',
+    });
+
+    await screen.findByText('Your projects');
+
+    expect(services.webViewHost.readFileNames).toEqual([]);
+  });
+});

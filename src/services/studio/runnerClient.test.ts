@@ -1,0 +1,74 @@
+import { createRunnerClient } from './runnerClient';
+
+const PREVIEW = { language: 'html', source: '<p>Hello</p>' };
+
+function createClient() {
+  const page = {
+    language: 'html',
+    sendCommand: jest.fn(),
+    readAssetText: jest.fn(),
+    remountPage: jest.fn(),
+  };
+  const client = createRunnerClient(page);
+  const sendEvent = (event, runId = 1) => client.handleMessage({ type: 'runEvent', runId, event });
+  return { client, page, sendEvent };
+}
+
+function startPreview() {
+  const { client, page, sendEvent } = createClient();
+  const statuses = [];
+  client.handleMessage({ type: 'ready' });
+  void client.startRun(PREVIEW, ({ status }) => statuses.push(status));
+  sendEvent({ type: 'started' });
+  return { client, page, sendEvent, statuses };
+}
+
+describe('createRunnerClient', () => {
+  it('sends a run that was started before the page was ready', () => {
+    const { client, page } = createClient();
+    void client.startRun(PREVIEW);
+
+    client.handleMessage({ type: 'ready' });
+
+    expect(page.sendCommand.mock.calls).toEqual([[{ type: 'run', runId: 1, program: PREVIEW }]]);
+  });
+
+  it('replaces a page that freezes after its preview has loaded', () => {
+    const { page, sendEvent, statuses } = startPreview();
+    sendEvent({ type: 'finished', result: { status: 'success' } });
+
+    jest.advanceTimersByTime(10_000);
+
+    expect(statuses.at(-1)).toBe('timeout');
+    expect(page.remountPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps a page that answers pings', () => {
+    const { client, page } = startPreview();
+    page.sendCommand.mockImplementation(() => client.handleMessage({ type: 'pong' }));
+
+    jest.advanceTimersByTime(60_000);
+
+    expect(page.remountPage).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['handleCrash', 'crashed'],
+    ['stopRun', 'stopped'],
+  ])('replaces the page on %s', (methodName, expectedStatus) => {
+    const { client, page, statuses } = startPreview();
+
+    client[methodName]();
+
+    expect(statuses.at(-1)).toBe(expectedStatus);
+    expect(page.remountPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores an event of another run', () => {
+    const { sendEvent, statuses } = startPreview();
+
+    sendEvent({ type: 'finished', result: { status: 'error' } }, 0);
+
+    expect(statuses.at(-1)).toBe('running');
+  });
+});

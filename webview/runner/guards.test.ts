@@ -1,0 +1,204 @@
+import { pathToFileURL } from 'node:url';
+
+import { getOutputText, MAX_OUTPUT_BYTE_COUNT } from '@tawny/domain/studio';
+import { describe, expect, vi } from 'vitest';
+
+import { createCanaryFile, startLoopbackListener } from '../../backend/src/testing/canaries';
+import { extendWithRunner, setUpBrowser } from '../testing/setUpRunner';
+
+const WAIT_OPTIONS = { timeout: 30_000 };
+const COUNTER_TABLE = 'WITH RECURSIVE n(x) AS (SELECT 1 UNION ALL SELECT x + 1 FROM n)';
+
+// Each test's page is closed when the test ends, which bounds a program whose limit fails.
+const it = extendWithRunner(await setUpBrowser());
+
+describe.concurrent('the time limit', () => {
+  it.for([
+    ['python', 'while True: pass'],
+    ['sql', `${COUNTER_TABLE} SELECT MAX(x) FROM n`],
+    ['javascript', 'for (;;) try { while (true); } catch {}'],
+    ['javascript', 'setInterval(() => {}, 100)'],
+    ['javascript', 'eval("while (true);")'],
+    ['html', '<script>while (true);</script>'],
+    ['html', '<body onload="do {} while (true)">'],
+    [
+      'html',
+      '<script>const spin = () => Promise.resolve().then(() => { spin(); }); spin();</script>',
+    ],
+    ['react', 'function App() { for (;;); }'],
+  ])(
+    'stops the %s program %j without replacing the page',
+    async ([language, source], { runner }) => {
+      const page = await runner.getPage();
+
+      const run = await runner.startRun({ language, source });
+
+      expect(run.status).toBe('timeout');
+      expect(await page.locator('iframe').count()).toBe(0);
+    },
+  );
+
+  it('replaces the page when Python misses its deadline, and runs the next program', async ({
+    runner,
+  }) => {
+    const page = await runner.getPage();
+
+    const run = await runner.startRun({
+      language: 'python',
+      source: 'import time\ntime.sleep(20)',
+    });
+    const nextRun = await runner.startRun({ language: 'javascript', source: '' });
+
+    expect([run.status, page.isClosed(), nextRun.status]).toEqual(['timeout', true, 'success']);
+  });
+
+  it('keeps what a program printed before its loop', async ({ runner }) => {
+    const source = 'for (let n = 1; n <= 500; n++) console.log(n); while (true);';
+
+    const run = await runner.startRun({ language: 'javascript', source });
+
+    expect(getOutputText(run, 'stdout')).toMatch(/\n500\n$/);
+  });
+
+  it('leaves only the idle spare worker after a timeout', async ({ runner }) => {
+    await runner.startRun({ language: 'javascript', source: 'eval("while (true);")' });
+    const page = await runner.getPage();
+
+    await vi.waitFor(() => expect(page.workers()).toHaveLength(1), WAIT_OPTIONS);
+  });
+});
+
+describe.concurrent('the output and memory limits', () => {
+  it.for([
+    ['python', 'while True: print("🦉" * 250)'],
+    ['javascript', 'while (true) console.log("🦉".repeat(250))'],
+    ['html', '<script>while (true) console.log("🦉".repeat(250))</script>'],
+  ])('stops endless output from %s at 1 MB', async ([language, source], { runner }) => {
+    const run = await runner.startRun({ language, source });
+
+    // The last byte of the limit cannot hold another four-byte character.
+    expect(Buffer.byteLength(getOutputText(run, 'stdout'))).toBe(MAX_OUTPUT_BYTE_COUNT - 1);
+    expect(run.status).toBe('outputLimit');
+  });
+
+  it('stops a query with endless rows', async ({ runner }) => {
+    const run = await runner.startRun({
+      language: 'sql',
+      source: `${COUNTER_TABLE} SELECT hex(zeroblob(500)) FROM n`,
+    });
+
+    expect(run.status).toBe('outputLimit');
+  });
+
+  it.for([
+    ['python', 'bytearray(400_000_000)', 'MemoryError'],
+    ['sql', 'SELECT length(randomblob(400000000))', 'out of memory'],
+  ])('refuses a 400 MB allocation in %s', async ([language, source, expectedError], { runner }) => {
+    expect(getOutputText(await runner.startRun({ language, source }), 'stderr')).toContain(
+      expectedError,
+    );
+  });
+
+  it('gives JavaScript no way to start a thread', async ({ runner }) => {
+    const run = await runner.startRun({ language: 'javascript', source: 'new Worker("data:,")' });
+
+    expect(getOutputText(run, 'stderr')).toContain('Worker is not defined');
+  });
+});
+
+describe.concurrent('clean state', () => {
+  it.for([
+    ['python', 'import math\nassert math.pi > 3\nmath.pi = 3'],
+    ['javascript', 'if (self.hasRun) throw new Error(); self.hasRun = true;'],
+    ['sql', 'CREATE TABLE owls (name)'],
+    ['html', '<script>if (self.hasRun) throw new Error(); self.hasRun = true;</script>'],
+  ])('hides the changes of one %s run from the next', async ([language, source], { runner }) => {
+    await runner.startRun({ language, source });
+
+    expect((await runner.startRun({ language, source })).status).toBe('success');
+  });
+});
+
+describe('isolation', () => {
+  const createRequestScript = (url) =>
+    `const request = new XMLHttpRequest(); request.open('GET', '${url}', false); request.send();`;
+
+  it.for([
+    ['javascript', createRequestScript],
+    ['html', (url) => `<script>${createRequestScript(url)}</script>`],
+    [
+      'python',
+      (url) =>
+        `import pyodide_js\npyodide_js.runPython.constructor("${createRequestScript(url)}")()`,
+    ],
+  ])('keeps %s from a loopback listener', async ([language, createSource], { runner }) => {
+    const listener = await startLoopbackListener();
+
+    const run = await runner.startRun({
+      language,
+      source: createSource(`http://127.0.0.1:${listener.port}`),
+    });
+
+    expect(getOutputText(run, 'stderr')).toContain('NetworkError');
+    expect(listener.connectionCount).toBe(0);
+  });
+
+  it('loads no image, script, style sheet or frame in a preview', async ({ runner }) => {
+    const listener = await startLoopbackListener();
+    const url = `http://127.0.0.1:${listener.port}`;
+    const source = `<img src="${url}"><script src="${url}"></script><link rel="stylesheet" href="${url}"><iframe src="${url}"></iframe>`;
+
+    const run = await runner.startRun({ language: 'html', source });
+
+    expect([run.status, listener.connectionCount]).toEqual(['success', 0]);
+  });
+
+  it('sends no request when a script navigates the preview', async ({ runner }) => {
+    const listener = await startLoopbackListener();
+    const page = await runner.getPage();
+    const refusal = page.waitForEvent('console', (message) => message.text().includes('frame-src'));
+
+    void runner.startRun({
+      language: 'html',
+      source: `<script>location = 'http://127.0.0.1:${listener.port}'</script>`,
+    });
+    await refusal;
+
+    // Chromium connects speculatively before it applies the policy, so connectionCount can be 1.
+    expect(listener.requestCount).toBe(0);
+  });
+
+  it('hides a local file', async ({ runner }) => {
+    const canaryPath = createCanaryFile();
+
+    const run = await runner.startRun({
+      language: 'javascript',
+      source: createRequestScript(pathToFileURL(canaryPath)),
+    });
+
+    expect(getOutputText(run, 'stderr')).toContain('NetworkError');
+  });
+
+  it.for(['parent.document', 'localStorage', 'top.location = "about:blank"'])(
+    'denies a preview %s',
+    async (expression, { runner }) => {
+      const run = await runner.startRun({
+        language: 'html',
+        source: `<script>${expression}</script>`,
+      });
+
+      expect(getOutputText(run, 'stderr')).toContain('SecurityError');
+    },
+  );
+
+  it('ignores a command that a preview posts to the runner page', async ({ runner }) => {
+    const message = JSON.stringify({ type: 'clear' });
+
+    const run = await runner.startRun({
+      language: 'html',
+      source: `<script>parent.postMessage('${message}', '*')</script>`,
+    });
+
+    expect(run.status).toBe('success');
+  });
+});
