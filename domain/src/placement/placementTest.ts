@@ -7,8 +7,8 @@ export const MAX_QUESTION_COUNT = 20;
 const SLIP_PROBABILITY = 0.1;
 /** The chance of answering a typed or arrangement task correctly without knowing its lesson. */
 const OPEN_GUESS_PROBABILITY = 0.1;
-/** Two correct answers reach this ratio, or three if they could all be guesses among options. */
-const PASS_RATIO = 20;
+/** Two correct answers reach this ratio, or more if they could all be guesses among options. */
+const PASS_RATIO = 15;
 /** Three incorrect answers reach this ratio. */
 const FAIL_RATIO = 1 / 200;
 const TYPICAL_QUESTIONS_PER_BAND = 2;

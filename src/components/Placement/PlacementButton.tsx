@@ -1,23 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { Chip } from '../Chip';
+import { useTheme } from '../../context/ThemeContext';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
 interface PlacementButtonProps {
   courseId: string;
 }
 
-/** With large text the label is shortened, to leave the header room for the course title. */
+/** Narrower than a `Chip`, so that a phone's header has room for the course title. */
 export function PlacementButton({ courseId }: PlacementButtonProps): ReactNode {
+  const { colors } = useTheme();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   return (
-    <Chip
-      label={isLargeText ? 'Test' : 'Placement test'}
-      aria-label="Placement test"
-      isHighlighted
-      onPress={() => navigation.navigate('Placement', { courseId })}
-    />
+    <Touchable onPress={() => navigation.navigate('Placement', { courseId })} style={styles.target}>
+      <View style={[styles.pill, { backgroundColor: colors.brandSoft, borderColor: colors.brand }]}>
+        <AppText
+          variant="smallLabel"
+          tone="brand"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
+          Placement test
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  pill: { padding: SPACE.sm, borderWidth: 1, borderRadius: RADIUS.pill },
+  label: { fontSize: 13, lineHeight: 17 },
+});

@@ -40,7 +40,7 @@ export function PlacementIntroduction({ course, onStart }: PlacementIntroduction
     <EndLayout
       mood="thinking"
       title="Find your level"
-      message={`Skip what you already know in **${course.title}**.`}
+      message={`Skip what you already know in “${course.title}”.`}
       footer={
         <StepFooter label="Start the test" onPress={onStart}>
           <SecondaryActions actions={[{ label: 'Not now', onPress: () => navigation.goBack() }]} />
@@ -60,7 +60,7 @@ export function PlacementIntroduction({ course, onStart }: PlacementIntroduction
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: SPACE.md },
+  notes: { gap: SPACE.sm, padding: SPACE.md },
   note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function ModePicker({ mode, onSelect }: ModePickerProps): ReactNode {
           icon={seedling}
           tint="green"
           title="Review"
-          detail="Tasks from your lessons, before they fade"
+          detail="Revisit lessons before they fade"
           isSelected={mode === 'review'}
           onSelect={() => onSelect('review')}
         />

@@ -31,7 +31,7 @@ export function SetSummary({ session, onContinue, onClose }: SetSummaryProps): R
     <EndLayout
       mood={correctCount / SET_SIZE >= PASS_MARK ? 'celebrating' : 'encouraging'}
       title="Set done"
-      message="That counts for today. Carry on if you feel like it."
+      message="That counts for today’s streak."
       footer={
         <StepFooter label="Keep training" onPress={onContinue}>
           <SecondaryActions actions={[{ label: 'Finish for now', onPress: onClose }]} />

@@ -12,7 +12,7 @@ export function TrainingScreen(): ReactNode {
   const subjects = listTrainableSubjects(useCatalogue(), useProgress());
   return (
     <Screen>
-      <ScreenHeader title="Training" subtitle={`${SET_SIZE} tasks count for your streak`} />
+      <ScreenHeader title="Training" subtitle={`A set of ${SET_SIZE} counts for your streak`} />
       {subjects.length > 0 ? <TrainingSetup subjects={subjects} /> : <TrainingEmptyState />}
     </Screen>
   );
