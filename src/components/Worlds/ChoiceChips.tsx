@@ -1,6 +1,8 @@
+import { use } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { SidePanelContext } from '../../context/SidePanelContext';
 import { SPACE } from '../../theme';
 import { Chip } from '../Chip';
 
@@ -12,22 +14,24 @@ interface ChoiceChipsProps<Option> {
   onSelect: (option: Option) => void;
 }
 
-/** One row of exclusive choices. It scrolls through its parent's `SPACE.lg` padding. */
+/** Exclusive choices. They wrap in a side panel, or scroll through the parent's `SPACE.lg` padding. */
 export function ChoiceChips<Option extends string>({
   label,
   options,
   selectedOption,
   onSelect,
 }: ChoiceChipsProps<Option>): ReactNode {
+  const isWrapped = use(SidePanelContext);
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWrapped}
+      scrollEnabled={!isWrapped}
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isWrapped && styles.wrapped]}
     >
       {options.map((option) => (
         <Chip
@@ -46,4 +50,5 @@ export function ChoiceChips<Option extends string>({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
 });

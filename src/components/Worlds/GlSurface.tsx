@@ -41,6 +41,8 @@ export function GlSurface<State>({
     const drawUpscaled = createUpscaler(gl);
     const drawFrame = await createRenderer(gl, stage);
     setPresentFrame(() => (maxPixelCount: number) => {
+      // This call waits for the GL thread, so frames cannot queue up behind a slow GPU.
+      gl.getError();
       drawUpscaled(maxPixelCount, () => drawFrame(store.getState()));
       gl.endFrameEXP();
     });

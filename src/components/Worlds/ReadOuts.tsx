@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FONT_FAMILY, SPACE } from '../../theme';
 import { AppText } from '../AppText';
+
+/** At the default text size. Three cells fit across a 360-point phone. */
+const MIN_CELL_WIDTH = 103;
 
 interface ReadOutsProps {
   /** Formatted values by label. */
@@ -10,6 +13,7 @@ interface ReadOutsProps {
 }
 
 export function ReadOuts({ values }: ReadOutsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Object.entries(values).map(([label, value]) => (
@@ -18,7 +22,7 @@ export function ReadOuts({ values }: ReadOutsProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles.cell}
+          style={{ flexGrow: 1, flexBasis: MIN_CELL_WIDTH * fontScale }}
         >
           <AppText variant="overline" tone="textSecondary">
             {label}
@@ -34,6 +38,5 @@ export function ReadOuts({ values }: ReadOutsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  cell: { flexGrow: 1, flexBasis: 96 },
   value: { fontFamily: FONT_FAMILY.proseBold, fontVariant: ['tabular-nums'] },
 });

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WorldAbout } from './WorldAbout';
 import { useWorld } from '../../context/WorldContext';
 import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { GlyphButton } from '../GlyphButton';
-import { LessonChips } from '../LessonChips';
 import { OwlButton } from '../Owl/OwlButton';
 import { Sheet } from '../Sheet';
 
@@ -27,7 +27,11 @@ export function SceneHeader({ actions }: SceneHeaderProps): ReactNode {
   const [isAboutOpen, setIsAboutOpen] = useState(false);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <LinearGradient colors={WORLD_COLORS.headerScrim} style={styles.scrim} />
+      <LinearGradient
+        colors={WORLD_COLORS.headerScrim}
+        locations={[0, 0.62, 1]}
+        style={styles.scrim}
+      />
       <View style={styles.row}>
         <GlyphButton glyph="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         <AppText
@@ -52,13 +56,7 @@ export function SceneHeader({ actions }: SceneHeaderProps): ReactNode {
         isVisible={isAboutOpen && isFocused}
         onClose={() => setIsAboutOpen(false)}
       >
-        <AppText variant="smallProse">{world.about}</AppText>
-        <LessonChips lessonIds={world.lessonIds} />
-        {world.credit !== undefined && (
-          <AppText variant="caption" tone="textSecondary">
-            {world.credit}
-          </AppText>
-        )}
+        <WorldAbout />
       </Sheet>
     </View>
   );

@@ -5,8 +5,11 @@ import type { LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DetailCard } from './DetailCard';
 import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
+import { WorldAbout } from './WorldAbout';
 import { useLayout } from '../../context/LayoutContext';
+import { SidePanelContext } from '../../context/SidePanelContext';
 import { MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../theme';
 import type { Stage } from '../../utils/worlds/stage';
 
@@ -23,6 +26,8 @@ interface SceneLayoutProps {
   actions?: ReactNode;
   /** Shrinks the scene to the area above the keyboard. */
   hasTextInput?: boolean;
+  /** Fills a side panel that has no `detail` with the world's description. */
+  hasAboutCard?: boolean;
 }
 
 export function SceneLayout({
@@ -31,6 +36,7 @@ export function SceneLayout({
   detail,
   actions,
   hasTextInput = false,
+  hasAboutCard = false,
 }: SceneLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { contentWidth } = useLayout();
@@ -71,8 +77,13 @@ export function SceneLayout({
             hasSidePanel && { paddingTop: insets.top + SPACE.xl, gap: SPACE.lg },
           ]}
         >
-          {controls}
+          <SidePanelContext value={hasSidePanel}>{controls}</SidePanelContext>
           {hasSidePanel && detail}
+          {hasSidePanel && hasAboutCard && !detail && (
+            <DetailCard title="About">
+              <WorldAbout />
+            </DetailCard>
+          )}
         </ScrollView>
       )}
     </KeyboardAvoidingView>

@@ -1,7 +1,6 @@
-import { formatFixed } from '@tawny/domain/expressions';
+import { clampValue, formatFixed } from '@tawny/domain/expressions';
 import type { Complex, FractalLandmark } from '@tawny/domain/worlds';
 
-import { clampValue } from '../worlds/clampValue';
 import type { Stage, StagePoint } from '../worlds/stage';
 
 export type FractalView = Omit<FractalLandmark, 'name'>;

@@ -22,7 +22,7 @@ export interface Program {
   drawVertices(uniforms: Uniforms): void;
 }
 
-const SHADER_HEADER = '#version 300 es\nprecision highp float;\n';
+const SHADER_HEADER = '#version 300 es\nprecision highp float;\nprecision highp int;\n';
 
 function linkProgram(gl: Gl, { vertexSource, fragmentSource }: ProgramOptions): WebGLProgram {
   const program = gl.createProgram();

@@ -1,7 +1,7 @@
+import { clampValue } from '@tawny/domain/expressions';
 import type { JourneyObject } from '@tawny/domain/space';
 import { interpolate } from 'react-native-reanimated';
 
-import { clampValue } from '../worlds/clampValue';
 import { formatRounded } from '../worlds/formatRounded';
 import type { Stage, StagePoint } from '../worlds/stage';
 

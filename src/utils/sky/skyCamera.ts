@@ -1,3 +1,4 @@
+import { clampValue } from '@tawny/domain/expressions';
 import {
   convertToHorizontal,
   type HorizontalPosition,
@@ -5,7 +6,6 @@ import {
   type Vector,
 } from '@tawny/domain/sky';
 
-import { clampValue } from '../worlds/clampValue';
 import {
   composeRotation,
   multiplyRotations,

@@ -102,7 +102,8 @@ vec4 drawMoon(vec3 direction) {
 
 float drawMarker(vec2 point) {
   vec2 target = projectDirection(selection);
-  float ring = 1.8 - abs(distance(point, target) - 19.);
+  float ringRadius = selection == moon || selection == sun ? MOON_RADIUS * focalLength + 28. : 19.;
+  float ring = 1.8 - abs(distance(point, target) - ringRadius);
   float arrowRadius = .7 * min(halfSize.x, halfSize.y);
   vec2 heading = normalize(target + 1e-3);
   float behindTip = arrowRadius - dot(point, heading);

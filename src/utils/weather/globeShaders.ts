@@ -37,7 +37,8 @@ vec3 drawSurface(vec3 normal) {
   vec2 mapPosition = getMapPosition(normal);
   vec4 layer = sampleLayer(mapPosition);
   vec3 color = pow(texture(dayMap, mapPosition).rgb, vec3(.72));
-  float cloud = smoothstep(.3, 1.15, layer.r + 1.3 * (sampleCloudTexture(normal) - .5) * min(4. * layer.r, 1.));
+  float detail = layerWeights.x > 0. ? sampleCloudTexture(normal) - .5 : 0.;
+  float cloud = smoothstep(.3, 1.15, layer.r + 1.3 * detail * min(4. * layer.r, 1.));
   float land = smoothstep(-.05, -.01, color.g - color.b);
   vec3 tint = getRampColor(layer.r) * mix(.7, 1.05, land);
   vec4 opacities = layer.a * layerWeights * vec4(.92 * cloud, .88, .9 * smoothstep(.04, .24, layer.r), .55);

@@ -1,4 +1,4 @@
-import { formatFixed } from '@tawny/domain/expressions';
+import { clampValue, formatFixed } from '@tawny/domain/expressions';
 import { type Coordinates, RADIANS_PER_DEGREE } from '@tawny/domain/sky';
 import {
   findCellIndex,
@@ -10,7 +10,6 @@ import {
 
 import type { Bitmap } from '../gl/texture';
 import { getCompassPoint } from '../sky/skySnapshot';
-import { clampValue } from '../worlds/clampValue';
 
 export const WEATHER_LAYERS = ['Cloud', 'Temperature', 'Rain', 'Wind'] as const;
 export type WeatherLayer = (typeof WEATHER_LAYERS)[number];

@@ -1,4 +1,4 @@
-import { clampValue } from './clampValue';
+import { clampValue } from '@tawny/domain/expressions';
 import { composeRotation, type Rotation } from './rotation';
 import type { StagePoint } from './stage';
 

@@ -45,6 +45,7 @@ export function FractalScene(): ReactNode {
     <SceneBoundary descriptor={FRACTAL_PACK}>
       {({ landmarks }) => (
         <SceneLayout
+          hasAboutCard
           renderStage={renderStage}
           controls={<FractalControls store={store} landmarks={landmarks} />}
         />

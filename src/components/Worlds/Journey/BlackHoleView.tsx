@@ -36,6 +36,7 @@ export function BlackHoleView({ viewChips }: BlackHoleViewProps): ReactNode {
   );
   return (
     <SceneLayout
+      hasAboutCard
       renderStage={(stage) => (
         <>
           <GlCanvas

@@ -59,6 +59,7 @@ export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): Re
 
   return (
     <SceneLayout
+      hasAboutCard
       renderStage={renderStage}
       controls={
         <>

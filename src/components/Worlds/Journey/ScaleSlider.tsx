@@ -1,4 +1,4 @@
-import { formatNumber } from '@tawny/domain/expressions';
+import { formatScientific } from '@tawny/domain/expressions';
 import type { ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -20,7 +20,7 @@ export function ScaleSlider({ exponent, onChange }: ScaleSliderProps): ReactNode
       max={MAX_EXPONENT}
       step={0.01}
       value={value}
-      valueText={`${formatNumber(Number((10 ** value).toPrecision(2)))} m`}
+      valueText={`${formatScientific(Number((10 ** value).toPrecision(2)))} m`}
       onChange={onChange}
     />
   );

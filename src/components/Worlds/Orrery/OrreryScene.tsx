@@ -48,6 +48,7 @@ export function OrreryScene(): ReactNode {
     <SceneBoundary descriptor={ORRERY_PACK}>
       {(pack) => (
         <SceneLayout
+          hasAboutCard
           renderStage={(stage) => (
             <OrreryStage
               pack={pack}

@@ -27,7 +27,9 @@ import {
 } from '../../../utils/weather/weatherLayers';
 import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';
 import type { Stage, StagePoint } from '../../../utils/worlds/stage';
+import { GlyphButton } from '../../GlyphButton';
 import { ChoiceChips } from '../ChoiceChips';
+import { ControlRow } from '../ControlRow';
 import { DetailCard } from '../DetailCard';
 import { GestureArea } from '../GestureArea';
 import { GlCanvas } from '../GlCanvas';
@@ -38,6 +40,7 @@ import { ZoomButtons } from '../ZoomButtons';
 
 /** The globe opens on mid-afternoon, so that both day and dusk are in view. */
 const INITIAL_DEGREES_EAST_OF_SUN = 50;
+const SPIN_STEP_DEGREES = 45;
 
 function createInitialState(now: Date): GlobeState {
   const sun = calculateSunVector(now);
@@ -54,6 +57,8 @@ export function WeatherScene(): ReactNode {
   const marker = useStore(store, (state) => state.marker);
   const minute = useSampledValue(() => Math.floor(clock.getNow().getTime() / millisecondsInMinute));
   const zoomGlobe = (factor: number): void => store.setState((state) => zoomOrbit(state, factor));
+  const spinGlobe = (): void =>
+    store.setState(({ longitude }) => ({ longitude: longitude + SPIN_STEP_DEGREES }));
 
   useEffect(() => {
     store.setState({ weather, sun: calculateSunVector(new Date(minute * millisecondsInMinute)) });
@@ -94,6 +99,7 @@ export function WeatherScene(): ReactNode {
     <SceneBoundary descriptor={EARTH_PACK}>
       {(earth) => (
         <SceneLayout
+          hasAboutCard
           renderStage={(stage) => renderStage(stage, earth)}
           controls={
             <>
@@ -103,7 +109,13 @@ export function WeatherScene(): ReactNode {
                 selectedOption={layer}
                 onSelect={(option) => store.setState({ layer: option })}
               />
-              <WeatherLegend layer={layer} />
+              <ControlRow
+                buttons={
+                  <GlyphButton glyph="globe-outline" label="Spin the globe" onPress={spinGlobe} />
+                }
+              >
+                <WeatherLegend layer={layer} />
+              </ControlRow>
               <WeatherStatus
                 result={result}
                 buttons={<ZoomButtons factor={1.4} onZoom={zoomGlobe} />}

@@ -1,0 +1,42 @@
+import { buildCourse } from '@tawny/domain/testing';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../testing/renderApp';
+import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+
+const { 'scene-orrery': pack } = readBuiltPacks('scene-orrery');
+
+async function openOrrery() {
+  const planets = pack.planets.map((planet) => ({
+    ...planet,
+    lessonId: buildCourse().lessonIds[0],
+  }));
+  await renderWorld('orrery', { packs: { 'scene-orrery': { ...pack, planets } } });
+  await screen.findByLabelText('Year');
+}
+
+describe('Orrery', () => {
+  it('stops playing at the last supported year', async () => {
+    await openOrrery();
+    await fireEventAsync(screen.getByLabelText('Year'), 'valueChange', 2298);
+
+    await pressControl('Fastest', 'radio');
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Year')).toHaveAccessibilityValue({ text: '2300' });
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('stops its frame loop while a lesson covers it', async () => {
+    await openOrrery();
+    await pressControl('Next planet');
+    await pressControl('Fast', 'radio');
+
+    await pressControl(/^Lesson:/);
+    await advanceTime(10_000);
+    await pressControl(/^(Close|Leave)/);
+    await advanceTime(200);
+
+    expect(screen.getByLabelText('Year')).toHaveAccessibilityValue({ text: '2027' });
+  });
+});

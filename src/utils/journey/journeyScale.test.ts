@@ -1,0 +1,72 @@
+import {
+  findAdjacentObject,
+  findObjectAt,
+  formatLength,
+  getFramingExponent,
+  MAX_EXPONENT,
+} from './journeyScale';
+import { readBuiltPack } from '../../../e2e/support/builtContent';
+
+const { objects } = readBuiltPack('scene-journey');
+const STAGE = { width: 390, height: 700 };
+const EARTH = objects.find(({ name }) => name === 'Earth');
+
+describe('the built space journey', () => {
+  it('has at least 50 objects', () => {
+    expect(objects.length).toBeGreaterThanOrEqual(50);
+  });
+
+  it('has an object in every power of ten', () => {
+    const exponents = objects.map(({ size }) => Math.floor(Math.log10(size)));
+
+    expect(exponents).toEqual(expect.arrayContaining([...Array(MAX_EXPONENT).keys()]));
+  });
+});
+
+describe('findObjectAt', () => {
+  it('finds each object in the centre of the stage at its framing exponent', () => {
+    const tappedObjects = objects.map((object) =>
+      findObjectAt(objects, getFramingExponent(object), STAGE, { x: 195, y: 350 }),
+    );
+
+    // The two smallest objects share the exponent 0.
+    expect(tappedObjects.slice(1)).toEqual(objects.slice(1));
+  });
+
+  it('finds the next smaller object below the centre', () => {
+    expect(findObjectAt(objects, getFramingExponent(EARTH), STAGE, { x: 195, y: 535 }).name).toBe(
+      'Mars',
+    );
+  });
+
+  it('finds nothing beside the objects', () => {
+    expect(
+      findObjectAt(objects, getFramingExponent(EARTH), STAGE, { x: 20, y: 350 }),
+    ).toBeUndefined();
+  });
+});
+
+describe('findAdjacentObject', () => {
+  it('steps from the current scale without a selection', () => {
+    expect(findAdjacentObject(objects, { exponent: getFramingExponent(EARTH) }, 1).name).toBe(
+      'Neptune',
+    );
+  });
+
+  it('stops at the largest object', () => {
+    expect(
+      findAdjacentObject(objects, { selection: objects.at(-1), exponent: MAX_EXPONENT }, 1),
+    ).toBe(objects.at(-1));
+  });
+});
+
+describe('formatLength', () => {
+  it.each([
+    [0.58, '0.58 m'],
+    [12_742_000, '13,000 km'],
+    [1.392e9, '1.4 million km'],
+    [8.8e26, '93 billion light-years'],
+  ])('formats %d metres as "%s"', (metres, expected) => {
+    expect(formatLength(metres)).toBe(expected);
+  });
+});
