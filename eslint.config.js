@@ -85,7 +85,7 @@ module.exports = defineConfig([
             ...layerZones,
             { target: PRODUCTION_PATHS, from: 'dev' },
             { target: ['domain', 'backend', 'content-compiler'], from: 'src' },
-            { target: ['src', 'domain'], from: ['backend', 'content-compiler'] },
+            { target: ['src', 'domain'], from: ['backend', 'content-compiler', 'webview'] },
           ],
         },
       ],

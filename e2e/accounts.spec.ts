@@ -55,6 +55,9 @@ test('a guest calls only the public routes, without credentials', async ({
   await findControl(page, 'Choose later').click();
   await page.goto(`/lessons/${FIRST_LESSON.id}`);
   await passFirstLesson(page);
+  await page.goto('/code/lessons/java-main');
+  await findControl(page, 'Run').click();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
   await page.goto('/');
   await expect(findControl(page, 'Home', 'tab')).toBeVisible();
   await findControl(page, 'Hub', 'tab').click();

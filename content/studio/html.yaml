@@ -38,13 +38,20 @@ examples:
             gold 20px, transparent 22px);
           animation: spin 6s linear infinite;
         }
-        .planet { translate: 60px -12px; }
+        .planet {
+          width: 18px;
+          height: 18px;
+          margin: auto;
+          translate: 0 -9px;
+          border-radius: 50%;
+          background: deepskyblue;
+        }
         @keyframes spin {
           to { rotate: 360deg; }
         }
       </style>
       <div class="orbit">
-        <div class="planet">🌍</div>
+        <div class="planet"></div>
       </div>
 lessons:
   html-tags:

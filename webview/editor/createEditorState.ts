@@ -13,6 +13,7 @@ import type { EditorCommand, EditorMessage, Language } from '@tawny/domain/studi
 import { EDITOR_THEME } from './editorTheme';
 import { ASCII_PUNCTUATION_FILTER, createLengthFilter } from './inputFilters';
 import { LINE_HIGHLIGHT_FIELD } from './lineHighlight';
+import { INDENTED_LINE_WRAPPING } from './lineWrapping';
 
 const LANGUAGE_SETTINGS: Record<Language, { createSupport(): Extension; indentWidth: number }> = {
   python: { createSupport: python, indentWidth: 4 },
@@ -39,7 +40,7 @@ export function createEditorState(
       bracketMatching(),
       closeBrackets(),
       keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap, indentWithTab]),
-      EditorView.lineWrapping,
+      INDENTED_LINE_WRAPPING,
       // CodeMirror itself turns off autocorrect, autocapitalize and spellcheck.
       EditorView.contentAttributes.of({ 'aria-label': 'Code' }),
       EDITOR_THEME,

@@ -20,7 +20,7 @@ export function ProjectSection({ pack: { tracks, icons } }: ProjectSectionProps)
     <Section title="Your projects">
       {projects.length === 0 && (
         <AppText tone="textSecondary">
-          Tap New project to try an idea of your own. It saves itself on this device as you type.
+          Tap + to try an idea of your own. It saves itself on this device as you type.
         </AppText>
       )}
       <Grid minColumnWidth={280}>

@@ -34,7 +34,7 @@ describe('a code project', () => {
     await pressControl('Delete project');
     await pressControl('Delete for good');
 
-    expect(await screen.findByText(/Tap New project/)).toBeOnTheScreen();
+    expect(await screen.findByText(/an idea of your own/)).toBeOnTheScreen();
   });
 
   it('asks for missing input and runs again with it', async () => {

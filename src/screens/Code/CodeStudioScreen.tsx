@@ -1,5 +1,6 @@
 import { STUDIO_PACK } from '@tawny/domain/studio';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AdventureCard } from '../../components/Adventure/AdventureCard';
 import { NewProjectPicker } from '../../components/Code/NewProjectPicker';
@@ -14,7 +15,12 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { Section } from '../../components/Section';
 import { usePack } from '../../hooks/usePack';
 
+/** At the default text size. A narrower header has no room for the button's label. */
+const LABELLED_BUTTON_MIN_WIDTH = 380;
+
 export function CodeStudioScreen(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= LABELLED_BUTTON_MIN_WIDTH * fontScale;
   const packQuery = usePack(STUDIO_PACK);
   return (
     <Screen>
@@ -22,7 +28,7 @@ export function CodeStudioScreen(): ReactNode {
         title="Code studio"
         actions={
           packQuery.data && (
-            <SheetButton glyph="add" label="New project" isLabelVisible>
+            <SheetButton glyph="add" label="New project" isLabelVisible={isWide}>
               {(closeSheet) => <NewProjectPicker pack={packQuery.data} onCreated={closeSheet} />}
             </SheetButton>
           )
