@@ -9,4 +9,5 @@ export const SYNCED_STORE_NAMES = [
   'reviews',
   'owlProfile',
   'collection',
+  'challenges',
 ] as const satisfies (keyof Stores)[];

@@ -1,4 +1,3 @@
-import { createRandom } from '@tawny/domain/random';
 import { z } from 'zod';
 
 export const artworkAttributesSchema = z.strictObject({
@@ -21,8 +20,3 @@ export type DrawElement = (
   id: string,
   childMarkup: string,
 ) => string | Promise<string>;
-
-export function createFractionSource(seed: number): () => number {
-  const random = createRandom(seed);
-  return () => random.drawInteger(0, 1e6) / 1e6;
-}

@@ -1,4 +1,6 @@
-import { createFractionSource, type DrawElement } from './artworkAttributes';
+import { createFractionSource } from '@tawny/domain/random';
+
+import type { DrawElement } from './artworkAttributes';
 import { drawEarth, drawFilaments, drawJuliaSet, drawNoise, drawSpiral } from './computedElements';
 import { resolveIcon } from '../icons';
 

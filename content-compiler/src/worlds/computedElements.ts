@@ -1,7 +1,8 @@
+import { createFractionSource } from '@tawny/domain/random';
 import { scaleLinear } from 'd3-scale';
 import sharp from 'sharp';
 
-import { createFractionSource, type DrawElement } from './artworkAttributes';
+import type { DrawElement } from './artworkAttributes';
 import { openEarthMap } from './space/earthMaps';
 
 const SPIRAL_TURN_RADIANS = 3.1;

@@ -5,6 +5,7 @@ import { describeCoverPack, type World, WORLD_INDEX_PACK } from '@tawny/domain/w
 import { z } from 'zod';
 
 import { checkLessonIds } from './checkLessonIds';
+import { pictureSchema } from './pictureSchema';
 import { renderArtwork } from './renderArtwork';
 import { createPack, type PackBuilder } from '../packs/packBuilder';
 import { isSelected } from '../sources/buildContext';
@@ -18,13 +19,10 @@ import {
   limitWords,
   numberSchema,
   proseSchema,
-  textSchema,
 } from '../sources/sourceSchemas';
 
 const WORLDS_DIRECTORY = 'worlds';
 const COVER_FORMAT = { viewBox: '0 0 320 240', scale: 3 };
-
-const colorSchema = z.string().regex(/^#[\da-f]{6}$/i, "expected a colour such as '#0B1026'");
 
 const worldSourceSchema = z.strictObject({
   title: limitCharacters(32),
@@ -37,7 +35,7 @@ const worldSourceSchema = z.strictObject({
   needsNetwork: booleanSchema.default(false),
   needsSensors: booleanSchema.default(false),
   lessons: z.array(idSchema).min(1),
-  cover: z.strictObject({ background: z.tuple([colorSchema, colorSchema]), svg: textSchema }),
+  cover: pictureSchema,
 });
 
 interface CompiledWorld {
@@ -45,10 +43,6 @@ interface CompiledWorld {
   order: number;
   imageUri: string;
   lessonsLocation: SourceLocation;
-}
-
-function drawBackground([topColor, bottomColor]: [string, string]): string {
-  return `<linearGradient id="background" x2=".3" y2="1"><stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/></linearGradient><rect width="100%" height="100%" fill="url(#background)"/>`;
 }
 
 async function compileWorld(root: SourceNode): Promise<CompiledWorld | undefined> {
@@ -64,9 +58,7 @@ async function compileWorld(root: SourceNode): Promise<CompiledWorld | undefined
   const { order, cover, lessons, ...fields } = source;
   const imageUri = await root
     .getChild('cover')
-    .captureProblems(() =>
-      renderArtwork(drawBackground(cover.background) + cover.svg, COVER_FORMAT),
-    );
+    .captureProblems(() => renderArtwork(cover, COVER_FORMAT));
   const world = { id, ...fields, lessonIds: lessons };
   const lessonsLocation = root.getChild('lessons').location;
   return imageUri === undefined ? undefined : { world, order, imageUri, lessonsLocation };

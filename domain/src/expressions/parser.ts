@@ -2,7 +2,7 @@ import { Parser } from 'expr-eval-fork';
 
 import { formatFixed, formatScientific } from './formatNumber';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);

@@ -51,6 +51,12 @@ const interactiveFigureSchema = baseFigureSchema.extend({
   readouts: z.array(z.object({ label: z.string(), template: z.string() })),
 });
 
+export const figureModelSchema = interactiveFigureSchema.pick({
+  sliders: true,
+  variables: true,
+  readouts: true,
+});
+
 export const figureSchema = z.discriminatedUnion('kind', [
   staticFigureSchema,
   interactiveFigureSchema,
@@ -60,4 +66,4 @@ export type Figure = z.infer<typeof figureSchema>;
 export type StaticFigure = z.infer<typeof staticFigureSchema>;
 export type InteractiveFigure = z.infer<typeof interactiveFigureSchema>;
 export type FigureSlider = z.infer<typeof sliderSchema>;
-export type FigureModel = Pick<InteractiveFigure, 'sliders' | 'variables' | 'readouts'>;
+export type FigureModel = z.infer<typeof figureModelSchema>;

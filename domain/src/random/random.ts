@@ -14,6 +14,12 @@ export function createRandom(seed: number): Random {
   return { drawInteger: (minimum, maximum) => uniformInt(generator, minimum, maximum) };
 }
 
+/** Returns a function that draws uniform values from 0 to 1, both inclusive. */
+export function createFractionSource(seed: number): () => number {
+  const random = createRandom(seed);
+  return () => random.drawInteger(0, 1e6) / 1e6;
+}
+
 export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
   const shuffledItems: Item[] = [];
   for (const item of items) {
