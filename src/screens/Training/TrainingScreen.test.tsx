@@ -10,6 +10,8 @@ import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { createFakeClock } from '../../../dev/clock.fake';
+import { createAccountApi } from '../../testing/accountActions';
+import { createSignedInServices } from '../../testing/createSignedInServices';
 import { createTestServices, NOW } from '../../testing/createTestServices';
 import { answerTapTasks, checkOption, readStoredProgress } from '../../testing/lessonActions';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
@@ -102,6 +104,20 @@ describe('Review', () => {
     await pressControl('Review');
 
     expect(await screen.findByRole('heading', { name: 'Question 4' })).toBeOnTheScreen();
+  });
+
+  it('is offered on a second device after a sync', async () => {
+    const apiTransport = createAccountApi();
+    const stores = { progress: PROGRESS, reviews: { reviewCard: { speed: buildReviewCard() } } };
+    await renderApp({
+      services: createSignedInServices({ apiTransport, stores }),
+      path: 'settings',
+    });
+    await screen.findByText(/^Last synced/);
+
+    await restartApp({ services: createSignedInServices({ apiTransport }) });
+
+    expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
   });
 
   it('is no longer offered on Home after one review, although another lesson is due', async () => {
