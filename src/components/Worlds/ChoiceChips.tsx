@@ -12,6 +12,7 @@ interface ChoiceChipsProps<Option> {
   options: readonly Option[];
   selectedOption: Option | undefined;
   onSelect: (option: Option) => void;
+  renderIcon?: (option: Option) => ReactNode;
 }
 
 /** Exclusive choices. They wrap in a side panel, or scroll through the parent's `SPACE.lg` padding. */
@@ -20,6 +21,7 @@ export function ChoiceChips<Option extends string>({
   options,
   selectedOption,
   onSelect,
+  renderIcon,
 }: ChoiceChipsProps<Option>): ReactNode {
   const isWrapped = use(SidePanelContext);
   return (
@@ -38,6 +40,7 @@ export function ChoiceChips<Option extends string>({
           key={option}
           role="radio"
           label={option}
+          leading={renderIcon?.(option)}
           aria-checked={option === selectedOption}
           isHighlighted={option === selectedOption}
           onPress={() => onSelect(option)}

@@ -14,12 +14,15 @@ import { MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../theme';
 import type { Stage } from '../../utils/worlds/stage';
 
 const SIDE_PANEL_WIDTH = 360;
+const PAGED_PANEL_HEIGHT = 394;
 
 interface SceneLayoutProps {
   /** Called once the stage has been measured. */
   renderStage: (stage: Stage) => ReactNode;
   /** The panel's content: below the stage, or beside it in landscape. */
   controls?: ReactNode;
+  /** For a panel with several pages: it keeps a fixed height, and scrolls to the top for a new key. */
+  pageKey?: string;
   /** A card that appears without resizing the stage: over its bottom edge, or in the side panel. */
   detail?: ReactNode;
   /** Header buttons. */
@@ -33,6 +36,7 @@ interface SceneLayoutProps {
 export function SceneLayout({
   renderStage,
   controls,
+  pageKey,
   detail,
   actions,
   hasTextInput = false,
@@ -68,9 +72,14 @@ export function SceneLayout({
       </View>
       {hasPanel && (
         <ScrollView
+          key={pageKey}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={[styles.panel, hasSidePanel ? styles.sidePanel : styles.bottomPanel]}
+          style={[
+            styles.panel,
+            hasSidePanel ? styles.sidePanel : styles.bottomPanel,
+            !hasSidePanel && pageKey !== undefined && styles.pagedPanel,
+          ]}
           contentContainerStyle={[
             styles.controls,
             { paddingBottom: insets.bottom + SPACE.md },
@@ -109,5 +118,6 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 0, backgroundColor: WORLD_COLORS.panel },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   bottomPanel: { maxHeight: '50%' },
+  pagedPanel: { height: PAGED_PANEL_HEIGHT },
   controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });
