@@ -1,4 +1,10 @@
+import { elementBuilder } from './elements/elementBuilder';
+import { experimentBuilders } from './experimentBuilders';
 import { fractalBuilder } from './fractalBuilder';
+import { formulaArtBuilder } from './patterns/formulaArtBuilder';
+import { lifeBuilder } from './patterns/lifeBuilder';
+import { caseBuilder } from './puzzles/caseBuilder';
+import { puzzleBuilder } from './puzzles/puzzleBuilder';
 import { skyBuilder } from './sky/skyBuilder';
 import { earthBuilder } from './space/earthBuilder';
 import { journeyBuilder, orreryBuilder } from './space/spaceBuilders';
@@ -11,5 +17,11 @@ export const WORLD_BUILDERS: PackBuilder[] = [
   journeyBuilder,
   orreryBuilder,
   skyBuilder,
+  ...experimentBuilders,
+  caseBuilder,
+  puzzleBuilder,
+  formulaArtBuilder,
+  elementBuilder,
+  lifeBuilder,
   fractalBuilder,
 ];

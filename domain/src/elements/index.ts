@@ -1,0 +1,2 @@
+export * from './elementPack';
+export * from './getPhase';

@@ -1,0 +1,4 @@
+export * from './formulaArtPack';
+export * from './lifeGrid';
+export * from './lifePack';
+export * from './sampleFamily';

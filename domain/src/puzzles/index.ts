@@ -1,0 +1,4 @@
+export * from './casePacks';
+export * from './puzzlePack';
+export * from './puzzleRules';
+export * from './questionSchema';
