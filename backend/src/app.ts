@@ -19,8 +19,8 @@ import { createOwlRouter } from './routes/owlRouter';
 import { createRunRouter } from './routes/runRouter';
 import { createSyncRouter } from './routes/syncRouter';
 import { createTopicsRouter } from './routes/topicsRouter';
-import type { CodeRunner } from './sandbox/codeRunner';
 import { createWeatherRouter } from './routes/weatherRouter';
+import type { CodeRunner } from './sandbox/codeRunner';
 import type { WeatherSource } from './services/liveWeather';
 import type { Mailer } from './services/mailer';
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@tawny/domain/sky';
 
-import type { MotionSample } from '../utils/sky/deviceOrientation';
+import type { MotionSample } from '../utils/sky/motionSample';
 
 export interface LocationSensor {
   /** Shows the system's prompt if it is undecided. Resolves to whether access is granted. */

@@ -13,7 +13,8 @@ interface SceneBoundaryProps<Pack> {
 /** Reads a scene's pack. The loading and error states keep the header, and so the back button. */
 export function SceneBoundary<Pack>({ descriptor, children }: SceneBoundaryProps<Pack>): ReactNode {
   const query = usePack(descriptor);
-  return query.isSuccess ? (
+  // A query notifies only of the fields that were read, and `isSuccess` does not change on failure.
+  return query.status === 'success' ? (
     children(query.data)
   ) : (
     <SceneLayout renderStage={() => <QueryBoundary query={query}>{() => null}</QueryBoundary>} />

@@ -1,20 +1,10 @@
 import { RADIANS_PER_DEGREE } from '@tawny/domain/sky';
 import * as quat from 'gl-matrix/quat';
 
+import type { MotionSample } from './motionSample';
 import { composeRotation, type Rotation } from '../worlds/rotation';
 
 const SMOOTHING_SECONDS = 0.1;
-
-export interface MotionSample {
-  /** Yaw from magnetic north, pitch and roll, in radians. */
-  alpha: number;
-  beta: number;
-  gamma: number;
-  /** The device axis that points north at zero yaw: x on iOS, y on Android. */
-  northAxis: 'x' | 'y';
-  /** How far the device is turned anticlockwise for the interface to be upright. */
-  screenRotationDegrees: number;
-}
 
 /** Returns the rotation from the screen's frame to the local one, or undefined for a bad sample. */
 export function calculateDeviceRotation(

@@ -1,4 +1,5 @@
 import { clampValue } from '@tawny/domain/expressions';
+
 import { composeRotation, type Rotation } from './rotation';
 import type { StagePoint } from './stage';
 
