@@ -1,0 +1,149 @@
+import { getDistance } from '@tawny/domain/figures';
+import type { Point } from '@tawny/domain/figures';
+import { CASE_PICTURE_SIZE, CLUE_RADIUS } from '@tawny/domain/puzzles';
+import type { Clue, DetectiveCase } from '@tawny/domain/puzzles';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { CasePicture } from './CasePicture';
+import { AppText } from '../../AppText';
+import { FormMessage } from '../../FormMessage';
+import { PrimaryButton } from '../../PrimaryButton';
+import { StatusMark } from '../../Task/StatusMark';
+import { TextButton } from '../../TextButton';
+import { ChoiceChips } from '../ChoiceChips';
+import { DetailCard } from '../DetailCard';
+import { QuestionView } from '../QuestionView';
+import { SceneLayout } from '../SceneLayout';
+import { StepIndicator } from '../StepIndicator';
+import { useSolvedIds } from '../useSolvedIds';
+
+const STEPS = ['Examine', 'Decide', 'Prove', 'Solved'] as const;
+
+interface CaseViewProps {
+  detectiveCase: DetectiveCase;
+  onClose: () => void;
+}
+
+export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
+  const { clues, verdict, proof } = detectiveCase;
+  const [, markSolved] = useSolvedIds('solvedCase');
+  const lensPosition = useSharedValue({ x: CASE_PICTURE_SIZE / 2, y: CASE_PICTURE_SIZE / 2 });
+  const [step, setStep] = useState<(typeof STEPS)[number]>('Examine');
+  const [foundClues, setFoundClues] = useState<Clue[]>([]);
+  const [selectedClue, setSelectedClue] = useState<Clue>();
+  const [rejectedClue, setRejectedClue] = useState<Clue>();
+
+  function moveLens({ x, y }: Point): void {
+    lensPosition.set({ x, y });
+    const [nearestClue] = clues
+      .filter((clue) => getDistance(clue, { x, y }) <= CLUE_RADIUS)
+      .sort((left, right) => getDistance(left, { x, y }) - getDistance(right, { x, y }));
+    if (nearestClue && nearestClue !== selectedClue) {
+      setSelectedClue(nearestClue);
+      setFoundClues((found) => (found.includes(nearestClue) ? found : [nearestClue, ...found]));
+    }
+  }
+
+  function showClue(isMatch: (clue: Clue) => boolean): void {
+    const clue = clues.find(isMatch);
+    if (clue) {
+      moveLens(clue);
+    }
+  }
+
+  function submitProof(): void {
+    if (selectedClue?.name === proof.clue) {
+      markSolved(detectiveCase.id);
+      setStep('Solved');
+    } else {
+      setRejectedClue(selectedClue);
+    }
+  }
+
+  const evidence = (
+    <>
+      <ChoiceChips
+        label="Clues"
+        options={foundClues.map(({ name }) => name)}
+        selectedOption={selectedClue?.name}
+        onSelect={(name) => showClue((clue) => clue.name === name)}
+      />
+      <AppText aria-live="polite" variant="smallProse" tone="brand">
+        {selectedClue?.text ??
+          'Drag the magnifying glass over the scene, or tap anything that catches your eye.'}
+      </AppText>
+    </>
+  );
+  const contentByStep = {
+    Examine: (
+      <>
+        <AppText role="heading" variant="heading">
+          {detectiveCase.title}
+        </AppText>
+        <AppText variant="smallProse">{detectiveCase.brief}</AppText>
+        {evidence}
+        {foundClues.length === clues.length ? (
+          <PrimaryButton label="Solve the case" onPress={() => setStep('Decide')} />
+        ) : (
+          <TextButton
+            label={`Show me a clue (${clues.length - foundClues.length} left)`}
+            onPress={() => showClue((clue) => !foundClues.includes(clue))}
+          />
+        )}
+      </>
+    ),
+    Decide: (
+      <>
+        {evidence}
+        <QuestionView question={verdict} onAnswer={() => setStep('Prove')} />
+      </>
+    ),
+    Prove: (
+      <>
+        <AppText variant="label" tone="correct">
+          Yes: {verdict.answer}
+        </AppText>
+        <AppText variant="smallProse">{proof.prompt}</AppText>
+        {evidence}
+        {rejectedClue === selectedClue && (
+          <FormMessage kind="info" message={`That doesn’t settle it. ${proof.hint}`} />
+        )}
+        <PrimaryButton label="Present this clue" onPress={submitProof} />
+      </>
+    ),
+    Solved: (
+      <>
+        <DetailCard
+          title="Case closed"
+          body={detectiveCase.explanation}
+          lessonId={detectiveCase.lessonId}
+          leading={<StatusMark status="correct" />}
+        />
+        <PrimaryButton label="Choose another case" onPress={onClose} />
+      </>
+    ),
+  };
+
+  return (
+    <SceneLayout
+      renderStage={(stage) => (
+        <CasePicture
+          detectiveCase={detectiveCase}
+          stage={stage}
+          foundClues={foundClues}
+          lensPosition={lensPosition}
+          onMoveLens={moveLens}
+        />
+      )}
+      pageKey={step}
+      controls={
+        <>
+          <StepIndicator steps={STEPS} currentStep={step} />
+          {contentByStep[step]}
+        </>
+      }
+    />
+  );
+}

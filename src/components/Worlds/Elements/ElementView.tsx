@@ -1,0 +1,103 @@
+import { getPhase } from '@tawny/domain/elements';
+import type { ElementPack } from '@tawny/domain/elements';
+import { formatFixed } from '@tawny/domain/expressions';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ElementSummary } from './ElementSummary';
+import { ElementTable } from './ElementTable';
+import { WORLD_COLORS } from '../../../theme';
+import { createPhaseColoring } from '../../../utils/elements/createPhaseColoring';
+import type { Stage } from '../../../utils/worlds/stage';
+import { GlyphButton } from '../../GlyphButton';
+import { LabelledSlider } from '../../LabelledSlider';
+import { ChoiceChips } from '../ChoiceChips';
+import { ReadOuts } from '../ReadOuts';
+import { SceneLayout } from '../SceneLayout';
+
+const ZERO_CELSIUS_KELVINS = 273.15;
+const ROOM_KELVINS = 293;
+const MAX_KELVINS = 6000;
+/** The slider is quadratic in temperature, so that the cold end has fine steps. */
+const SLIDER_STEP_COUNT = 300;
+const CARBON_INDEX = 5;
+const MAX_ATOM_SIZE = 210;
+
+export function ElementView({ elements, colorings }: ElementPack): ReactNode {
+  const [selectedIndex, setSelectedIndex] = useState(CARBON_INDEX);
+  const [coloringName, setColoringName] = useState(colorings[0]?.name);
+  const [kelvins, setKelvins] = useState(ROOM_KELVINS);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const phaseColoring = createPhaseColoring(elements, kelvins);
+  const coloringNames = colorings.map(({ name }) => name);
+  const element = elements[selectedIndex];
+
+  function setTemperature(sliderPosition: number): void {
+    setKelvins(Math.round(MAX_KELVINS * (sliderPosition / SLIDER_STEP_COUNT) ** 2));
+    setColoringName(phaseColoring.name);
+  }
+
+  function renderStage({ width, topInset }: Stage): ReactNode {
+    return (
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ marginTop: topInset }}
+        contentContainerStyle={styles.stage}
+      >
+        <ElementTable
+          elements={elements}
+          coloring={colorings.find(({ name }) => name === coloringName) ?? phaseColoring}
+          width={width}
+          isEnlarged={isEnlarged}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        />
+        {element && (
+          <ElementSummary
+            element={element}
+            color={colorings[0]?.colors[selectedIndex] ?? WORLD_COLORS.coverAccent}
+            phaseText={getPhase(element, kelvins) ?? 'state unknown'}
+            atomSize={Math.min(0.38 * width, MAX_ATOM_SIZE)}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <SceneLayout
+      renderStage={renderStage}
+      hasAboutCard
+      actions={
+        <GlyphButton
+          glyph={isEnlarged ? 'contract-outline' : 'expand-outline'}
+          label={isEnlarged ? 'Show the whole table' : 'Enlarge the table'}
+          onPress={() => setIsEnlarged(!isEnlarged)}
+        />
+      }
+      controls={
+        <>
+          <ChoiceChips
+            label="Colour by"
+            options={[...coloringNames.slice(0, 1), phaseColoring.name, ...coloringNames.slice(1)]}
+            selectedOption={coloringName}
+            onSelect={setColoringName}
+          />
+          <LabelledSlider
+            label="Temperature"
+            min={0}
+            max={SLIDER_STEP_COUNT}
+            step={1}
+            value={Math.round(SLIDER_STEP_COUNT * Math.sqrt(kelvins / MAX_KELVINS))}
+            valueText={`${formatFixed(kelvins - ZERO_CELSIUS_KELVINS, 0)} °C · ${kelvins} K`}
+            onChange={setTemperature}
+          />
+          {element && <ReadOuts values={element.facts} />}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1 } });

@@ -1,0 +1,150 @@
+import type { Experiment } from '@tawny/domain/experiments';
+import type { QuestionOption } from '@tawny/domain/puzzles';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { ResultsTable } from './ResultsTable';
+import { useTrials } from './useTrials';
+import { useWorld } from '../../../context/WorldContext';
+import { SPACE } from '../../../theme';
+import { createExperimentRenderer } from '../../../utils/experiments/createExperimentRenderer';
+import { SIMULATIONS } from '../../../utils/experiments/simulations';
+import { fitSquare } from '../../../utils/worlds/fitSquare';
+import type { Stage } from '../../../utils/worlds/stage';
+import { AppText } from '../../AppText';
+import { Chip } from '../../Chip';
+import { LessonChips } from '../../LessonChips';
+import { PrimaryButton } from '../../PrimaryButton';
+import { TextButton } from '../../TextButton';
+import { DetailCard } from '../DetailCard';
+import { GestureArea } from '../GestureArea';
+import { GlCanvas } from '../GlCanvas';
+import { QuestionView } from '../QuestionView';
+import { SceneLayout } from '../SceneLayout';
+import { SliderList } from '../SliderList';
+import { StepIndicator } from '../StepIndicator';
+import { useSliderValues } from '../useSliderValues';
+
+const STEPS = ['Predict', 'Run', 'Measure', 'Conclude'] as const;
+/** A conclusion needs measurements at this many values of the first slider. */
+const REQUIRED_VALUE_COUNT = 3;
+
+type Page = 'prediction' | 'trials' | 'conclusion' | 'summary';
+
+interface ExperimentViewProps {
+  experiment: Experiment;
+}
+
+export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
+  const { lessonIds } = useWorld();
+  const sliderState = useSliderValues(experiment.sliders);
+  const { store, measurements, isRunning, startTrial } = useTrials(experiment, sliderState.values);
+  const [page, setPage] = useState<Page>('prediction');
+  const [prediction, setPrediction] = useState<QuestionOption>();
+  const valueCount = new Set(measurements.map(({ settings }) => Object.values(settings)[0])).size;
+  const canConclude = valueCount >= REQUIRED_VALUE_COUNT;
+
+  function submitPrediction(option: QuestionOption): void {
+    setPrediction(option);
+    setPage('trials');
+  }
+
+  function renderStage(stage: Stage): ReactNode {
+    return (
+      <>
+        <GlCanvas
+          stage={stage}
+          store={store}
+          createRenderer={(gl) => createExperimentRenderer(gl, stage, SIMULATIONS[experiment.id])}
+        />
+        <Image aria-hidden source={{ uri: experiment.overlayUri }} style={fitSquare(stage)} />
+        <GestureArea
+          label={experiment.alt}
+          onDrag={sliderState.dragValues}
+          onTap={prediction && startTrial}
+        />
+      </>
+    );
+  }
+
+  const table = (
+    <ResultsTable
+      labels={experiment.readouts.map(({ label }) => label)}
+      measurements={measurements}
+    />
+  );
+  const returnButton = <TextButton label="Keep experimenting" onPress={() => setPage('trials')} />;
+  const stepByPage = {
+    prediction: 'Predict',
+    trials: valueCount === 0 ? 'Run' : 'Measure',
+    conclusion: 'Conclude',
+    summary: 'Conclude',
+  };
+  const contentByPage = {
+    prediction: (
+      <QuestionView question={experiment.prediction} isGraded={false} onAnswer={submitPrediction} />
+    ),
+    trials: (
+      <>
+        <AppText variant="caption">{experiment.method}</AppText>
+        <SliderList {...sliderState} />
+        <View style={styles.buttons}>
+          <PrimaryButton
+            label={experiment.action}
+            isDisabled={isRunning}
+            onPress={startTrial}
+            style={styles.runButton}
+          />
+          <Chip
+            label={
+              canConclude
+                ? 'Draw a conclusion'
+                : `${valueCount} of ${REQUIRED_VALUE_COUNT} measured`
+            }
+            isHighlighted={canConclude}
+            disabled={!canConclude}
+            onPress={() => setPage('conclusion')}
+          />
+        </View>
+        {table}
+      </>
+    ),
+    conclusion: (
+      <>
+        {table}
+        <QuestionView question={experiment.conclusion} onAnswer={() => setPage('summary')} />
+        {returnButton}
+      </>
+    ),
+    summary: (
+      <>
+        <DetailCard title={experiment.conclusion.answer} body={experiment.explanation}>
+          <AppText variant="smallLabel" tone={prediction?.feedback ? 'brand' : 'correct'}>
+            You predicted “{prediction?.text}”. {prediction?.feedback ?? 'Your results agree.'}
+          </AppText>
+          <LessonChips lessonIds={lessonIds} />
+        </DetailCard>
+        {returnButton}
+      </>
+    ),
+  };
+
+  return (
+    <SceneLayout
+      renderStage={renderStage}
+      pageKey={page}
+      controls={
+        <>
+          <StepIndicator steps={STEPS} currentStep={stepByPage[page]} />
+          {contentByPage[page]}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  runButton: { flexGrow: 1 },
+});

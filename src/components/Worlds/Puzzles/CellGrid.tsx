@@ -1,0 +1,86 @@
+import type { Puzzle } from '@tawny/domain/puzzles';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
+
+import type { CellMark } from '../../../utils/puzzles/cellMarks';
+import type { StagePoint } from '../../../utils/worlds/stage';
+import { CellDragArea } from '../CellDragArea';
+
+export interface BoardProps {
+  puzzle: Puzzle;
+  marks: CellMark[];
+  spriteUri: string;
+  /** The side of the board, in points. */
+  width: number;
+  isSolved: boolean;
+  onPressCell: (index: number) => void;
+  /** Gives `mark` to those of the cells that are empty. */
+  onPaintCells: (indices: number[], mark: CellMark) => void;
+}
+
+interface CellGridProps extends BoardProps {
+  /** The mark that a drag leaves. */
+  dragMark?: CellMark;
+  describeCell: (index: number) => { label: string; style?: ViewStyle; content: ReactNode };
+}
+
+export function CellGrid({
+  puzzle: { size },
+  marks,
+  width,
+  isSolved,
+  dragMark,
+  describeCell,
+  onPressCell,
+  onPaintCells,
+}: CellGridProps): ReactNode {
+  const cellSize = width / size;
+
+  function findCellIndex({ x, y }: StagePoint): number {
+    const isInside = Math.min(x, y) >= 0 && Math.max(x, y) < width;
+    return isInside ? Math.floor(y / cellSize) * size + Math.floor(x / cellSize) : -1;
+  }
+
+  return (
+    <CellDragArea
+      findCellIndex={findCellIndex}
+      onDragCell={dragMark && ((...indices) => onPaintCells(indices, dragMark))}
+      style={{ width, height: width }}
+    >
+      {marks.map((_, index) => {
+        const { label, style, content } = describeCell(index);
+        const row = Math.floor(index / size);
+        const column = index % size;
+        const frame = {
+          left: column * cellSize,
+          top: row * cellSize,
+          width: cellSize,
+          height: cellSize,
+        };
+        return (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={`Row ${row + 1}, column ${column + 1}, ${label}`}
+            disabled={isSolved}
+            onPress={() => onPressCell(index)}
+            style={({ pressed }) => [styles.cell, frame, style, pressed && styles.pressed]}
+          >
+            {content}
+          </Pressable>
+        );
+      })}
+    </CellDragArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+  },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,127 @@
+import type { Puzzle, PuzzlePack, PuzzleSet } from '@tawny/domain/puzzles';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { LightsBoard } from './LightsBoard';
+import { NonogramBoard } from './NonogramBoard';
+import { PuzzlePicker } from './PuzzlePicker';
+import { QueensBoard } from './QueensBoard';
+import { usePuzzleMarks } from './usePuzzleMarks';
+import { SPACE } from '../../../theme';
+import { applyHint, cycleMark, setMarks } from '../../../utils/puzzles/cellMarks';
+import { fitSquare } from '../../../utils/worlds/fitSquare';
+import type { Stage } from '../../../utils/worlds/stage';
+import { AppText } from '../../AppText';
+import { GlyphButton } from '../../GlyphButton';
+import { PrimaryButton } from '../../PrimaryButton';
+import { ChoiceChips } from '../ChoiceChips';
+import { ControlRow } from '../ControlRow';
+import { SceneLayout } from '../SceneLayout';
+import { useSolvedIds } from '../useSolvedIds';
+
+const BOARDS = { queens: QueensBoard, nonogram: NonogramBoard, lights: LightsBoard };
+const MAX_BOARD_WIDTH = 640;
+
+export function PuzzleView({ sets }: PuzzlePack): ReactNode {
+  const [solvedIds, markSolved] = useSolvedIds('solvedPuzzle');
+  const findUnsolved = ({ puzzles }: PuzzleSet): Puzzle | undefined =>
+    puzzles.find(({ id }) => !solvedIds.includes(id));
+  const [puzzle, setPuzzle] = useState(
+    () => sets.map(findUnsolved).find(Boolean) ?? sets[0].puzzles[0],
+  );
+  const { marks, isSolved, updateMarks, resetMarks } = usePuzzleMarks(puzzle, markSolved);
+  const puzzleSet = sets.find(({ puzzles }) => puzzles[0].kind === puzzle.kind) ?? sets[0];
+  const nextPuzzle = [puzzleSet, ...sets].map(findUnsolved).find(Boolean);
+  const Board = BOARDS[puzzle.kind];
+
+  function selectSet(title: string): void {
+    const selectedSet = sets.find((candidate) => candidate.title === title) ?? puzzleSet;
+    setPuzzle(findUnsolved(selectedSet) ?? selectedSet.puzzles[0]);
+  }
+
+  function renderStage(stage: Stage): ReactNode {
+    const frame = fitSquare(
+      stage,
+      Math.max(SPACE.md, (fitSquare(stage).width - MAX_BOARD_WIDTH) / 2),
+    );
+    return (
+      <>
+        <Image
+          aria-hidden
+          source={{ uri: puzzleSet.backgroundUri }}
+          style={StyleSheet.absoluteFill}
+        />
+        <View key={puzzle.id} style={frame}>
+          <Board
+            puzzle={puzzle}
+            marks={marks}
+            spriteUri={puzzleSet.spriteUri}
+            width={frame.width}
+            isSolved={isSolved}
+            onPressCell={(index) => updateMarks((current) => cycleMark(puzzle, current, index))}
+            onPaintCells={(indices, mark) =>
+              updateMarks((current) =>
+                setMarks(
+                  current,
+                  indices.filter((index) => current[index] === 'empty'),
+                  mark,
+                ),
+              )
+            }
+          />
+        </View>
+      </>
+    );
+  }
+
+  const controls = (
+    <>
+      <ControlRow
+        buttons={
+          <>
+            <GlyphButton
+              glyph="bulb-outline"
+              label="Give me a hint"
+              isDisabled={isSolved}
+              onPress={() => updateMarks((current) => applyHint(puzzle, current))}
+            />
+            <GlyphButton glyph="refresh" label="Start again" onPress={resetMarks} />
+          </>
+        }
+      >
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          tone={isSolved ? 'correct' : 'text'}
+        >
+          {isSolved ? `Solved: ${puzzle.title}` : puzzle.title}
+        </AppText>
+      </ControlRow>
+      <View style={styles.rules}>
+        {isSolved && nextPuzzle ? (
+          <PrimaryButton label="Next puzzle" onPress={() => setPuzzle(nextPuzzle)} />
+        ) : (
+          <AppText variant="caption">{puzzleSet.rules}</AppText>
+        )}
+      </View>
+      <ChoiceChips
+        label="Kind of puzzle"
+        options={sets.map(({ title }) => title)}
+        selectedOption={puzzleSet.title}
+        onSelect={selectSet}
+      />
+      <PuzzlePicker
+        puzzles={puzzleSet.puzzles}
+        selectedId={puzzle.id}
+        solvedIds={solvedIds}
+        onSelect={setPuzzle}
+      />
+    </>
+  );
+
+  return <SceneLayout renderStage={renderStage} controls={controls} />;
+}
+
+const styles = StyleSheet.create({ rules: { minHeight: 60 } });

@@ -1,0 +1,121 @@
+import { createFractionSource } from '@tawny/domain/random';
+
+import { getSpectralColor } from './getSpectralColor';
+import type { Simulation } from './simulation';
+import { EXPERIMENT_COLORS } from '../../theme/labColors';
+
+const SCREEN_DISTANCE_MM = 1000;
+const SCREEN_HALF_WIDTH_MM = 12;
+const SLIT_WIDTH_MM = 0.03;
+const PHOTON_COUNT = 2000;
+const BINS_PER_MM = 10;
+/** The range in which the fringe spacing is searched. */
+const MIN_SPACING_MM = 0.8;
+const MAX_SPACING_MM = 6;
+const SCREEN_UNITS_PER_MM = 160 / SCREEN_HALF_WIDTH_MM;
+const BARRIER_UNITS_PER_MM = 200;
+const BARRIER_Y = 290;
+const SCREEN_Y = 100;
+
+/** Adds the two slits' amplitudes in the far field. Returns a probability from 0 to 1. */
+function getDetectionProbability(positionMm: number, gapMm: number, wavelengthMm: number): number {
+  const phasePerMm =
+    (2 * Math.PI * positionMm) / (wavelengthMm * Math.hypot(positionMm, SCREEN_DISTANCE_MM));
+  const edgePhase = (phasePerMm * SLIT_WIDTH_MM) / 2;
+  const slitAmplitude = edgePhase === 0 ? 1 : Math.sin(edgePhase) / edgePhase;
+  const phase = phasePerMm * gapMm;
+  return ((slitAmplitude * Math.hypot(1 + Math.cos(phase), Math.sin(phase))) / 2) ** 2;
+}
+
+/** Returns the period of the cosine that correlates best with the detections. */
+function measureFringeSpacing(positionsMm: number[]): number {
+  const binCounts = new Array<number>(SCREEN_HALF_WIDTH_MM * BINS_PER_MM + 1).fill(0);
+  for (const positionMm of positionsMm) {
+    const binIndex = Math.round(Math.abs(positionMm) * BINS_PER_MM);
+    binCounts[binIndex] = (binCounts[binIndex] ?? 0) + 1;
+  }
+  let best = { spacingMm: 0, correlation: 0 };
+  for (let spacingMm = MIN_SPACING_MM; spacingMm < MAX_SPACING_MM; spacingMm += 0.01) {
+    const phasePerBin = (2 * Math.PI) / (spacingMm * BINS_PER_MM);
+    const correlation = binCounts.reduce(
+      (sum, count, index) => sum + count * Math.cos(index * phasePerBin),
+      0,
+    );
+    if (correlation > best.correlation) {
+      best = { spacingMm, correlation };
+    }
+  }
+  return best.spacingMm;
+}
+
+export const doubleSlit: Simulation = {
+  // The drawn wavelength is scaled so that the paraxial waves' maxima meet the fringes on the screen.
+  shaderSource: `
+uniform float gap, wavelength, progress;
+vec2 getWave(float across, float along) {
+  float path = along + across * across / (2. * along);
+  float drawnWavelength = wavelength * ${(SCREEN_UNITS_PER_MM * BARRIER_UNITS_PER_MM) / 1000 / (BARRIER_Y - SCREEN_Y)};
+  float phase = 6.2832 * path / drawnWavelength - 70. * progress;
+  return vec2(cos(phase), sin(phase)) * exp(-1.1 * across * across / (along * along)) * step(path, 1500. * progress);
+}
+vec3 shadeScene(vec2 point, vec3 color) {
+  if (point.y < ${SCREEN_Y}.) return color * .35;
+  float along = max(${BARRIER_Y}. - point.y, .001), halfGap = gap * ${BARRIER_UNITS_PER_MM / 2}.;
+  vec2 wave = getWave(point.x - 180. - halfGap, along) + getWave(point.x - 180. + halfGap, along);
+  return color + vec3(.55, .7, 1) * (.16 * max(wave.x, 0.) + .05 * dot(wave, wave));
+}`,
+
+  drawApparatus({ drawLine, drawTriangle }, { gap = 0, wavelength = 0 }) {
+    const color = getSpectralColor(wavelength);
+    const halfGap = (gap * BARRIER_UNITS_PER_MM) / 2;
+    drawTriangle(
+      [
+        { x: 180, y: 334 },
+        { x: 120, y: BARRIER_Y },
+        { x: 240, y: BARRIER_Y },
+      ],
+      color,
+      0.35,
+    );
+    for (const side of [-1, 1]) {
+      const slit = { x: 180 + side * halfGap, y: BARRIER_Y };
+      drawLine(
+        { ...slit, x: 180 },
+        { ...slit, x: slit.x - side * 5 },
+        EXPERIMENT_COLORS.steel,
+        2.5,
+      );
+      drawLine(
+        { ...slit, x: slit.x + side * 5 },
+        { ...slit, x: side * 1000 },
+        EXPERIMENT_COLORS.steel,
+        2.5,
+      );
+      drawLine(slit, slit, color, 5, 1, 6);
+    }
+  },
+
+  runTrial({ gap = 0, wavelength = 0 }, seed) {
+    const drawFraction = createFractionSource(seed);
+    const positionsMm = Array.from({ length: PHOTON_COUNT }, () => {
+      let positionMm: number;
+      do {
+        positionMm = (2 * drawFraction() - 1) * SCREEN_HALF_WIDTH_MM;
+      } while (drawFraction() > getDetectionProbability(positionMm, gap, wavelength / 1e6));
+      return positionMm;
+    });
+    const points = positionsMm.map((positionMm) => ({
+      x: 180 + positionMm * SCREEN_UNITS_PER_MM,
+      y: SCREEN_Y - 5 - 66 * drawFraction(),
+    }));
+    const color = getSpectralColor(wavelength);
+    return {
+      results: { spacing: measureFringeSpacing(positionsMm) },
+      durationSeconds: 4,
+      drawFrame({ drawBall }, progress) {
+        // The first photons arrive slowly enough to be seen one by one.
+        points.slice(0, PHOTON_COUNT * progress ** 3).forEach((point) => drawBall(point, color, 1));
+      },
+    };
+  },
+};

@@ -1,0 +1,79 @@
+import type { Point } from '@tawny/domain/figures';
+import { createRandom } from '@tawny/domain/random';
+
+import { interpolatePoint } from './geometry';
+import type { Simulation } from './simulation';
+import { EXPERIMENT_COLORS, type Rgb } from '../../theme/labColors';
+
+/** The two parents' alleles, by the value of the `cross` slider. Y, for yellow, is dominant. */
+const CROSSES = ['YYyy', 'YyYy', 'Yyyy'];
+const PEA_RADIUS = 3.6;
+const PEAS_PER_ROW = 18;
+/** The fraction of a trial for which one pea is moving. */
+const FLIGHT_FRACTION = 0.25;
+
+function getAlleles(cross: number, firstIndex: number, secondIndex: number): string {
+  const alleles = CROSSES[cross] ?? '';
+  return alleles.charAt(firstIndex) + alleles.charAt(secondIndex);
+}
+
+function getSeedColor(alleles: string): Rgb {
+  return alleles.includes('Y') ? EXPERIMENT_COLORS.gold : EXPERIMENT_COLORS.green;
+}
+
+/** The centre of a cell of the Punnett square. */
+function getCellCenter(eggIndex: number, pollenIndex: number): Point {
+  return { x: 160 + 40 * (pollenIndex - 2), y: 62 + 40 * eggIndex };
+}
+
+function getJarPosition(jarLeft: number, index: number): Point {
+  const row = Math.floor(index / PEAS_PER_ROW);
+  return {
+    x: jarLeft + PEA_RADIUS * (2 * (index % PEAS_PER_ROW) + (row % 2)),
+    y: 319 - row * PEA_RADIUS * Math.sqrt(3),
+  };
+}
+
+export const mendelPeas: Simulation = {
+  drawApparatus({ drawBall }, { cross = 0 }, hasTrial) {
+    drawBall({ x: 50, y: 104 }, getSeedColor(getAlleles(cross, 0, 1)), 13);
+    drawBall({ x: 310, y: 104 }, getSeedColor(getAlleles(cross, 2, 3)), 13);
+    for (const eggIndex of [0, 1]) {
+      for (const pollenIndex of [2, 3]) {
+        const center = getCellCenter(eggIndex, pollenIndex);
+        const alleles = getAlleles(cross, eggIndex, pollenIndex);
+        drawBall({ ...center, x: 128 }, getSeedColor(alleles.charAt(0)), 5);
+        drawBall({ ...center, y: 30 }, getSeedColor(alleles.charAt(1)), 5);
+        drawBall(center, getSeedColor(alleles), 12, Number(hasTrial));
+      }
+    }
+  },
+
+  runTrial({ cross = 0, seeds = 0 }, seed) {
+    const random = createRandom(seed);
+    const counts = { yellow: 0, green: 0 };
+    const peas = Array.from({ length: seeds }, () => {
+      const eggIndex = random.drawInteger(0, 1);
+      const pollenIndex = random.drawInteger(2, 3);
+      const alleles = getAlleles(cross, eggIndex, pollenIndex);
+      const end = alleles.includes('Y')
+        ? getJarPosition(37, counts.yellow++)
+        : getJarPosition(197, counts.green++);
+      return { start: getCellCenter(eggIndex, pollenIndex), end, color: getSeedColor(alleles) };
+    });
+    return {
+      results: counts,
+      durationSeconds: 3,
+      drawFrame({ drawBall }, progress) {
+        peas.forEach(({ start, end, color }, index) => {
+          const fraction = (progress - ((1 - FLIGHT_FRACTION) * index) / seeds) / FLIGHT_FRACTION;
+          if (fraction > 0) {
+            const { x } = interpolatePoint(start, end, 1.6 * fraction);
+            const { y } = interpolatePoint(start, end, fraction ** 2);
+            drawBall({ x, y }, color, PEA_RADIUS);
+          }
+        });
+      },
+    };
+  },
+};
