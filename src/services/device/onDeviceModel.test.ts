@@ -1,15 +1,16 @@
-import { AppleFoundationModels } from '@react-native-ai/apple';
+import { codegenConfig } from '@react-native-ai/apple/package.json';
+import { TurboModuleRegistry } from 'react-native';
 
 import { findOnDeviceModel } from './onDeviceModel.ios';
 
-jest.mock('@react-native-ai/apple', () => ({
-  AppleFoundationModels: { isAvailable: jest.fn(), generateText: jest.fn() },
-}));
 jest.mock('expo-device', () => ({ osVersion: null }));
+
+const nativeModule = { isAvailable: jest.fn(), generateText: jest.fn() };
+const getModule = jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue(nativeModule);
 
 function findModel({ osVersion = '26.1', isAvailable = true } = {}) {
   jest.requireMock('expo-device').osVersion = osVersion;
-  AppleFoundationModels.isAvailable.mockReturnValue(isAvailable);
+  nativeModule.isAvailable.mockReturnValue(isAvailable);
   return findOnDeviceModel();
 }
 
@@ -21,13 +22,19 @@ describe('findOnDeviceModel on iOS', () => {
     },
   );
 
+  it('requests a native module that the package registers', () => {
+    findModel();
+
+    expect(codegenConfig.ios.modulesProvider).toHaveProperty(getModule.mock.lastCall[0]);
+  });
+
   it('generates text with Foundation Models', async () => {
     const messages = [{ role: 'user', content: 'Hi' }];
-    AppleFoundationModels.generateText.mockResolvedValue([{ type: 'text', text: 'Hello' }]);
+    nativeModule.generateText.mockResolvedValue([{ type: 'text', text: 'Hello' }]);
 
     const text = await findModel().generateText({ messages, maxTokenCount: 50 });
 
     expect(text).toBe('Hello');
-    expect(AppleFoundationModels.generateText).toHaveBeenCalledWith(messages, { maxTokens: 50 });
+    expect(nativeModule.generateText).toHaveBeenCalledWith(messages, { maxTokens: 50 });
   });
 });
