@@ -9,7 +9,7 @@ import { ScrollDownButton } from './ScrollDownButton';
 import { useContentBelow } from '../../hooks/useContentBelow';
 import { MAX_READING_WIDTH, SPACE } from '../../theme';
 
-/** Lets a step's content scroll it, as a dragged row does near an edge. */
+/** Lets a step's content scroll it. */
 export const StepScrollContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(
   undefined,
 );

@@ -1,6 +1,7 @@
 import { buildSortTask, buildTimelineTask } from '@tawny/domain/testing';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, waitFor, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openTask } from '../../testing/lessonActions';
 import {
@@ -72,12 +73,16 @@ describe('a sort task', () => {
   it('adopts the order at the end of a drag', async () => {
     await openTask(buildSortTask({ answer: ['A', 'B', 'C', 'D', 'E', 'F'] }));
     const [first, ...others] = getOrder();
-    // Jest has no layout, so the gesture itself cannot run.
-    const sortableGrid = screen.UNSAFE_getByProps({ customHandle: true });
 
-    await fireEventAsync(sortableGrid, 'dragEnd', { key: first, data: [...others, first] });
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('row-drag-0'), [
+        { translationY: 0 },
+        { translationY: 1 },
+        { translationY: 1000 },
+      ]),
+    );
 
-    expect(getOrder()).toEqual([...others, first]);
+    await waitFor(() => expect(getOrder()).toEqual([...others, first]));
   });
 
   it('keeps an unsubmitted order when the tablet is rotated', async () => {

@@ -1,34 +1,17 @@
 import type { SortTask, TimelineTask } from '@tawny/domain/content';
 import { stripInlineMarkup } from '@tawny/domain/text';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
-import { OrderRow } from './OrderRow';
+import { DraggableList } from './DraggableList';
+import { MIN_ORDER_ROW_HEIGHT, OrderRow } from './OrderRow';
 import { findOptionIcon } from './taskInputProps';
 import type { TaskInputProps } from './taskInputProps';
 import { TaskInstruction } from './TaskInstruction';
-import { MIN_TOUCH_SIZE, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import { swapOptions } from '../../utils/task/taskInput';
 import { AppText } from '../AppText';
-import { StepScrollContext } from '../Lesson/StepScroll';
-
-/** The handle starts a drag at once, however fast the finger moves, and the row stays in its column. */
-const DRAG_SETTINGS = {
-  customHandle: true,
-  dragActivationDelay: 0,
-  dragActivationFailOffset: MIN_TOUCH_SIZE,
-  activationAnimationDuration: 150,
-  dropAnimationDuration: 200,
-  enableActiveItemSnap: false,
-  overDrag: 'vertical',
-  activeItemScale: 1.02,
-  activeItemShadowOpacity: 0.1,
-  inactiveItemOpacity: 0.75,
-  itemEntering: null,
-  itemExiting: null,
-} as const;
 
 interface OrderListProps extends TaskInputProps<SortTask | TimelineTask, string[]> {
   endLabels: readonly [string, string] | undefined;
@@ -51,7 +34,6 @@ export function OrderList({
   background,
   renderMarker,
 }: OrderListProps): ReactNode {
-  const scrollRef = use(StepScrollContext);
   const [selectedOption, setSelectedOption] = useState<string>();
 
   function reportMove(option: string, nextOrder: string[]): void {
@@ -85,14 +67,12 @@ export function OrderList({
       )}
       <View>
         {background}
-        <Sortable.Grid
-          {...DRAG_SETTINGS}
-          data={order}
-          rowGap={SPACE.sm}
-          sortEnabled={!status}
-          scrollableRef={scrollRef}
-          onDragEnd={({ key, data }) => reportMove(key, data)}
-          renderItem={({ item, index }) => (
+        <DraggableList
+          order={order}
+          estimatedRowHeight={MIN_ORDER_ROW_HEIGHT}
+          isEnabled={!status}
+          onDrop={reportMove}
+          renderRow={(item, index) => (
             <OrderRow
               text={item}
               detail={detailByOption?.[item]}

@@ -1,15 +1,14 @@
 import type { Icon } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
+import { DRAG_HANDLE_WIDTH } from './DraggableRow';
 import { OptionCard } from './OptionCard';
 import { STATUS_MARK_SIZE, StatusMark } from './StatusMark';
 import { SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
-import { Glyph } from '../Glyph';
 
-const HANDLE_WIDTH = 52;
+export const MIN_ORDER_ROW_HEIGHT = 62;
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
@@ -56,13 +55,6 @@ export function OrderRow({
         disabled={status !== undefined}
         style={styles.card}
       />
-      {!status && (
-        <View aria-hidden style={styles.handleArea} testID="drag-handle">
-          <Sortable.Handle style={styles.handle}>
-            <Glyph name="reorder-two" />
-          </Sortable.Handle>
-        </View>
-      )}
     </View>
   );
 }
@@ -70,7 +62,5 @@ export function OrderRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   marker: { width: STATUS_MARK_SIZE, alignItems: 'center' },
-  card: { flex: 1, minHeight: 62, paddingRight: HANDLE_WIDTH - SPACE.sm },
-  handleArea: { position: 'absolute', top: 0, right: 0, bottom: 0, width: HANDLE_WIDTH },
-  handle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { flex: 1, minHeight: MIN_ORDER_ROW_HEIGHT, paddingRight: DRAG_HANDLE_WIDTH - SPACE.sm },
 });
