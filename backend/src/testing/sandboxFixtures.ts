@@ -2,8 +2,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { afterAll, beforeEach } from 'vitest';
 
-import { createCodeRunner } from '../sandbox/codeRunner';
 import { SILENT_LOGGER } from './testDatabase';
+import { createCodeRunner } from '../sandbox/codeRunner';
 
 /** The real sandbox. Without its prerequisites the tests skip, except in CI, where they fail. */
 export function setUpCodeRunner(environment = {}) {
