@@ -19,7 +19,7 @@ import { renderArtwork } from '../renderArtwork';
 /** A subject is 100 units across and centred on the origin. */
 const PICTURE_SIZE = 100 * PICTURE_TO_SUBJECT_RATIO;
 const PICTURE_VIEW_BOX = `${-PICTURE_SIZE / 2} ${-PICTURE_SIZE / 2} ${PICTURE_SIZE} ${PICTURE_SIZE}`;
-const JOURNEY_PICTURE_SCALE = 6;
+const JOURNEY_PICTURE_SCALE = 4.5;
 const ORRERY_PICTURE_SCALE = 2.5;
 const PICTURES_PER_PACK = 6;
 const JOURNEY_FILE = 'scenes/journey.yaml';
@@ -70,7 +70,7 @@ function renderPicture(
   scale: number,
 ): Promise<string | undefined> {
   return node.captureProblems(() =>
-    renderArtwork(markup, { viewBox: PICTURE_VIEW_BOX, scale, quality: 70, alphaQuality: 85 }),
+    renderArtwork(markup, { viewBox: PICTURE_VIEW_BOX, scale, quality: 70, alphaQuality: 76 }),
   );
 }
 
