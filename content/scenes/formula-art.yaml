@@ -14,8 +14,8 @@
   formula: ['x = (60 - r)\cos t + d\cos\tfrac{60 - r}{r}t', 'y = (60 - r)\sin t - d\sin\tfrac{60 - r}{r}t']
   spoken: x and y add a circle of radius 60 minus r to a circle of radius d that turns the other way
   sliders:
-    d: { label: Pen distance d, min: 4, max: 40, step: 0.5, value: 24 }
-    r: { label: Wheel teeth r, min: 7, max: 41, step: 1, value: 23 }
+    d: { label: Pen distance d, min: 4, max: 40, step: 0.5, value: 33 }
+    r: { label: Wheel teeth r, min: 7, max: 41, step: 1, value: 37 }
   points:
     count: 2001
     step: pi * r / 1000
@@ -88,17 +88,17 @@
 
 - name: Wheels on wheels
   note: Three circles turn at once, each riding on the last. Their speeds give n-fold symmetry.
-  formula: z = e^{it} + a\,e^{i(1 + n)t} + b\,i\,e^{i(1 - 3n)t}
-  spoken: z adds three rotations with radii 1, a and b, and speeds 1, 1 plus n, and 1 minus 3 n
+  formula: z = e^{it} + a\,e^{i(1 + n)t} + b\,e^{i(1 - 8n)t}
+  spoken: z adds three rotations with radii 1, a and b, and speeds 1, 1 plus n, and 1 minus 8 n
   sliders:
-    a: { label: Second radius a, min: 0, max: 1.2, step: 0.01, value: 0.56 }
+    a: { label: Second radius a, min: 0, max: 1.2, step: 0.01, value: 0.42 }
     b: { label: Third radius b, min: 0, max: 1, step: 0.01, value: 0.4 }
-    n: { label: Symmetry n, min: 3, max: 12, step: 1, value: 9 }
+    n: { label: Symmetry n, min: 3, max: 9, step: 1, value: 6 }
   points:
-    count: 1201
-    step: pi / 600
-    x: cos(t) + a * cos((1 + n) * t) - b * sin((1 - 3*n) * t)
-    y: sin(t) + a * sin((1 + n) * t) + b * cos((1 - 3*n) * t)
+    count: 1801
+    step: pi / 900
+    x: cos(t) + a * cos((1 + n) * t) + b * cos((1 - 8*n) * t)
+    y: sin(t) + a * sin((1 + n) * t) + b * sin((1 - 8*n) * t)
   strokeWidth: 5
   hues: [20, 380]
 

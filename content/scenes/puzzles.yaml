@@ -6,7 +6,7 @@
     background: ['#0A1030', '#1D4A52']
     svg: |
       <stars x="180" y="120" r="260" count="160"/><glow x="300" y="50" r="110" color="#9CC8FF" opacity=".5"/>
-      <path d="M0 360V300l14-40 14 44 16-64 18 70 14-30 18 50h170l16-46 14 30 18-76 18 66 14-40 16 40v56z" fill="#07161F"/>
+      <path id="pines" d="M0 360v-14l8-24 8 22 10-36 11 38 7-18 7 18 9-28 9 26 10-32 12 34v14z" fill="#07161F"/><use href="#pines" x="90"/><use href="#pines" x="180"/><use href="#pines" x="270"/>
   puzzles:
     - id: first-roost
       title: First roost
@@ -221,7 +221,7 @@
     background: ['#070B24', '#3A1536']
     svg: |
       <stars x="180" y="100" r="260" count="110" seed="4"/><glow x="180" y="380" r="220" color="#D9480F" opacity=".5"/>
-      <path d="M0 360v-26q24-2 40-22 18 22 46 24v12h50q26-2 44-18 18 16 44 18h48v-14q28-2 46-26 16 22 42 24v28z" fill="#0B0716"/>
+      <path id="roofs" d="M0 360v-8h10v-8H2q16-4 22-16h26q6 12 22 16h-8v10h14q8-2 12-10h18q4 8 13 8v8z" fill="#0B0716"/><use href="#roofs" x="120"/><use href="#roofs" x="240"/>
   puzzles:
     - id: one-touch
       title: One touch

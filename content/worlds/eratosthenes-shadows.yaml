@@ -14,6 +14,6 @@ cover:
   svg: |
     <glow x="105" y="48" r="130" color="#FFE9A8"/><circle cx="105" cy="48" r="19" fill="#FFF8DC"/>
     <circle cx="130" cy="420" r="275" fill="#E9B566"/><circle cx="130" cy="462" r="275" fill="#C98544"/><circle cx="130" cy="492" r="275" fill="#8F5430"/>
-    <path d="M105 74v68M226 20v142" stroke="#FFF3C4" stroke-width="1.5" stroke-dasharray="2 6"/>
-    <path d="M182 152 250 182 202 154z" fill="#4A2416" opacity=".8"/><path d="M184 152 206 66l8-9 3 12-15 88z" fill="#FFE7B8"/><path d="M194 155 214 57l3 12-15 88z" fill="#B36B35"/>
+    <path d="M105 74v68M217 20v142" stroke="#FFF3C4" stroke-width="1.5" stroke-dasharray="2 6"/>
+    <path d="M186 154 218 166l-2-7-20-6z" fill="#4A2416" opacity=".8"/><path d="M184 152 206 66l8-9 3 12-15 88z" fill="#FFE7B8"/><path d="M194 155 214 57l3 12-15 88z" fill="#B36B35"/>
     <ellipse cx="105" cy="150" rx="17" ry="6" fill="#1E5AA8" stroke="#FFE7B8" stroke-width="4"/><icon name="palm-tree" x="62" y="130" r="27" rotate="-14"/><icon name="camel" x="150" y="140" r="14"/>

@@ -13,6 +13,8 @@ export const EXPERIMENT_COLORS = {
   steel: [0.5, 0.55, 0.68],
 } as const satisfies Record<string, Rgb>;
 
+export const CLUE_NOTE_COLOR = '#FBEBCB';
+
 export const BOARD_COLORS = {
   ink: '#10131F',
   cell: 'rgba(255, 255, 255, 0.14)',

@@ -6,7 +6,7 @@ alt: A Victorian square with marked doors, a water pump, a rubbish heap, a brewe
 picture:
   background: ['#3D4466', '#D9B48F']
   svg: |
-    <path d="M130 170Q260 40 360 96v120H130z" fill="#6B8A5E"/><icon name="house-with-garden" x="296" y="72" r="24"/><path d="M290 96q-50 30-70 110" fill="none" stroke="#D9C39B" stroke-width="5"/>
+    <path d="M130 170Q260 40 360 96v150H130z" fill="#6B8A5E"/><icon name="house-with-garden" x="296" y="72" r="24"/><path d="M290 96q-66 30-84 146" fill="none" stroke="#D9C39B" stroke-width="5"/>
     <path d="M0 90h150v150H0z" fill="#8A4636"/><path d="M-6 92 14 60h120l22 32zM30 62V42h14v20m56 0V42h14v20" fill="#2E2A3A"/><path d="M16 122h124M16 162h124" stroke="#F6D58A" stroke-width="24" stroke-dasharray="18 16" stroke-linecap="butt"/><path d="M16 216h124" stroke="#2B1A14" stroke-width="46" stroke-dasharray="26 21" stroke-linecap="butt"/><path d="M23 204l12 14m0-14-12 14m47-14 12 14m0-14-12 14m47-14 12 14m0-14-12 14" stroke="#fff" stroke-width="2.5"/>
     <path d="M250 156h110v86H250zM336 156v-42h14v42" fill="#A9693A"/><path d="M242 158l58-30 66 30z" fill="#2E2A3A"/><path d="M284 242v-30a18 18 0 0 1 36 0v30z" fill="#3B1F10"/><icon name="beer-mug" x="302" y="174" r="13"/><icon name="game:barrel" x="266" y="228" r="15" color="#4A2812"/>
     <pattern id="cobbles" width="22" height="12" patternUnits="userSpaceOnUse"><rect x="1" y="1" width="20" height="10" rx="5" fill="#77758A"/></pattern><path d="M0 240h360v120H0z" fill="#5A586E"/><path d="M0 240h360v120H0z" fill="url(#cobbles)"/><glow x="176" y="280" r="110" color="#FFE2A8" opacity=".45"/>

@@ -6,7 +6,7 @@ alt: A Greek hall with a balance, a crown on a cushion, and two jars of water, o
 picture:
   background: ['#2C7FC2', '#BFE6F5']
   svg: |
-    <path d="M0 150h360v70H0z" fill="#1B6AA5"/><icon name="sailboat" x="250" y="142" r="15"/><icon name="cloud" x="110" y="64" r="24"/><path d="M0 0h360v30H0z" fill="#EFE2C6"/><path d="M0 16h360" stroke="#B5532F" stroke-width="9" stroke-dasharray="12 7" stroke-linecap="butt"/>
+    <path d="M0 150h360v70H0z" fill="#1B6AA5"/><icon name="sailboat" x="184" y="142" r="15"/><icon name="cloud" x="110" y="64" r="24"/><path d="M0 0h360v30H0z" fill="#EFE2C6"/><path d="M0 16h360" stroke="#B5532F" stroke-width="9" stroke-dasharray="12 7" stroke-linecap="butt"/>
     <g id="column"><path d="M10 30h48v10h-7v170H17V40h-7z" fill="#F8EFD9"/><path d="M26 44v160M34 44v160M42 44v160" stroke="#D6C39B" stroke-width="2"/></g><use href="#column" x="292"/>
     <path d="M0 200h360v160H0z" fill="#D9B98A"/><path d="M0 240h360M0 296h360M110 200 60 360M250 200l50 160" stroke="#B8935F" stroke-width="2"/>
     <path d="M72 190h68v44H72zM216 196h68v38h-68z" fill="#F8EFD9"/><icon name="balance-scale" x="106" y="150" r="43"/><rect x="214" y="184" width="72" height="16" rx="8" fill="#8E2450"/><glow x="250" y="166" r="50" color="#FFF0A8"/><icon name="crown" x="250" y="164" r="28"/>

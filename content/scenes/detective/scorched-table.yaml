@@ -14,7 +14,7 @@ picture:
     <path d="M84 162h118l60 88H126z" fill="#FFF3B8" opacity=".25"/><ellipse cx="58" cy="224" rx="17" ry="5" fill="#B8862B"/><rect x="51" y="180" width="14" height="44" rx="3" fill="#D9483B"/><path d="M58 180v-8" stroke="#fff" stroke-width="2"/>
     <path d="M134 220l7-16h22l7 16z" fill="#6B3D22"/><circle cx="152" cy="184" r="24" fill="#DDF4FF" fill-opacity=".6" stroke="#fff" stroke-width="1.5"/><path d="M137 180a16 16 0 0 1 12-12" fill="none" stroke="#fff" stroke-width="4"/>
     <glow x="212" y="238" r="34" color="#3B1708" flatten=".45"/><path d="M188 241q26 4 46-10" fill="none" stroke="#241008" stroke-width="4"/><path d="M234 224q-8-12 0-20t0-20" fill="none" stroke="#fff" stroke-width="3" opacity=".4"/>
-    <path d="M320 130v186m-16 0h32" stroke="#22262E" stroke-width="5"/><path d="M302 84h36l14 48h-64z" fill="#F3D9B1"/><path d="M320 316q30 18-4 22" fill="none" stroke="#15171C" stroke-width="2.5"/><icon name="electric-plug" x="306" y="334" r="13"/><icon name="potted-plant" x="22" y="312" r="28"/>
+    <path d="M320 130v186m-16 0h32" stroke="#22262E" stroke-width="5"/><path d="M302 84h36l14 48h-64z" fill="#F3D9B1"/><path d="M320 316q30 18-4 22" fill="none" stroke="#15171C" stroke-width="2.5"/><path d="M304 334h-9m9 8h-9" stroke="#D5DAE3" stroke-width="2.5"/><path d="M303 330h6a8 8 0 0 1 0 16h-6z" fill="#F6EEDC"/><icon name="potted-plant" x="22" y="312" r="28"/>
 clues:
   - { name: Window, x: 122, y: 70, text: The window faces south. Inês opened the curtains this morning for the first time in weeks. }
   - { name: Candle, x: 58, y: 194, text: The wick is still white and the wax is smooth. }

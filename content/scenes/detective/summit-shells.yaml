@@ -6,7 +6,7 @@ alt: A Himalayan cliff of folded rock layers with fossil shells. A survey instru
 picture:
   background: ['#174A9C', '#CDE6FA']
   svg: |
-    <path d="M110 220 220 50l46 66 34-44 80 130v80H110z" fill="#8FA3C9"/><path d="M220 50l-38 60 26-12 12 22 14-24 22 6zM300 72l-22 30 18-4 10 14 16-6z" fill="#fff"/><icon name="cloud" x="320" y="160" r="28" opacity=".9"/>
+    <path d="M110 220 220 50l46 66 34-44 80 130v120H110z" fill="#8FA3C9"/><path d="M220 50l-38 60 26-12 12 22 14-24 22 6zM300 72l-22 30 18-4 10 14 16-6z" fill="#fff"/><icon name="cloud" x="320" y="160" r="28" opacity=".9"/>
     <clipPath id="cliff"><path d="M0 96l110-6 50 30 22 60 40 50 16 100H0z"/></clipPath><g clip-path="url(#cliff)"><path d="M0 80h250v260H0z" fill="#8A6E55"/><g fill="none" stroke-width="17"><path id="bed" d="M-10 190Q50 70 110 140T250 130" stroke="#C9AE86"/><path d="M-10 222Q50 102 110 172T250 162" stroke="#5B4A44"/><use href="#bed" y="64"/><path d="M-10 310Q50 190 110 256T250 250" stroke="#3A3842" stroke-width="52"/></g></g>
     <icon name="game:ammonite" x="142" y="272" r="19" color="#EBD9B4"/><icon name="game:ammonite" x="176" y="284" r="10" color="#C9B890" rotate="80"/><icon name="game:ammonite" x="108" y="254" r="9" color="#C9B890"/>
     <path d="M0 322q180-20 360-34v72H0z" fill="#8A8A55"/><path d="M84 62 70 94m14-32 14 30M84 62v30" stroke="#F6C945" stroke-width="3"/><path d="M70 60a14 11 0 0 1 28 0z" fill="#fff"/>

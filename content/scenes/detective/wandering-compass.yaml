@@ -10,7 +10,7 @@ picture:
     <path d="M0 150h360v70H0z" fill="#0C2C54"/><path d="M190 150q30-30 56-12t50 12z" fill="#071A33"/><path d="M40 168h40m50 12h56m50-14h44M70 190h30" stroke="#6FA8DC" stroke-width="2" opacity=".6"/>
     <path d="M0 0h360v360H0zM34 26 18 204h324L326 26z" fill="#5A3019" fill-rule="evenodd"/><path d="M34 26 18 204h324L326 26z" fill="none" stroke="#A9693A" stroke-width="6"/><path d="M0 212h360v58H0z" fill="#8A5230"/><path d="M0 270h360v90H0z" fill="#3B1F10"/><glow x="180" y="230" r="160" color="#FFB85C" opacity=".4"/>
     <path d="M284 26v22" stroke="#C9973F" stroke-width="3"/><icon name="bell" x="284" y="68" r="24"/><icon name="compass" x="164" y="226" r="33"/>
-    <rect x="208" y="188" width="46" height="68" rx="8" fill="#1C2030"/><circle cx="231" cy="232" r="16" fill="#39404F" stroke="#4DD0E1" stroke-width="2"/><circle cx="231" cy="232" r="5" fill="#10131F"/><circle cx="231" cy="202" r="6" fill="#39404F"/><icon name="musical-notes" x="270" y="186" r="12"/>
+    <rect x="208" y="188" width="46" height="68" rx="8" fill="#1C2030"/><circle cx="231" cy="232" r="16" fill="#39404F" stroke="#4DD0E1" stroke-width="2"/><circle cx="231" cy="232" r="5" fill="#10131F"/><circle cx="231" cy="202" r="6" fill="#39404F"/><icon name="paperclip" x="257" y="234" r="9" rotate="-45"/>
     <icon name="game:ship-wheel" x="180" y="340" r="68" color="#D49A5E"/><path d="M18 298h66v46H18z" fill="#E9DCC3" transform="rotate(-8 50 320)"/><icon name="compass" x="52" y="320" r="16" rotate="-30"/><icon name="ring-buoy" x="318" y="318" r="30"/>
 clues:
   - { name: Pole Star, x: 92, y: 96, text: 'The Pole Star stands well to the left of the bow. The sea is calm, with no wind.' }

@@ -13,7 +13,7 @@ readouts:
   Distance: '{baseline} km'
   Shadow: '{shadowMm} mm'
   Angle: '{fixed(angle, 1)}°'
-  Per degree: '{fixed(baseline / angle, 0)} km'
+  Each 1°: '{fixed(baseline / angle, 0)} km'
 conclusion:
   prompt: A full circle is 360°. Using your last column, how far is it round the Earth?
   answer: About 40,000 km

@@ -5,10 +5,10 @@ prediction:
   wrong:
     Twice as far: That would need a steady speed, but the ball keeps gaining speed.
     Three times as far: It covers three times as much in the second half alone, which makes four in all.
-method: Keep one slope, and roll the ball for three different times. Try doubling the time.
+method: Keep one slope, and roll the ball for three different times. Try halving the time.
 action: Release
 sliders:
-  time: { label: Rolling time, min: 0.4, max: 2, step: 0.2, value: 1, unit: s }
+  time: { label: Rolling time, min: 0.4, max: 2, step: 0.2, value: 2, unit: s }
   slope: { label: Slope, min: 10, max: 30, step: 1, value: 25, unit: ° }
 readouts:
   Time: '{fixed(time, 1)} s'

@@ -4,8 +4,16 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useSuccessHaptics } from '../../hooks/useSuccessHaptics';
+import { WORLD_COLORS } from '../../theme';
+import { BOARD_COLORS } from '../../theme/labColors';
 import { AppText } from '../AppText';
 import { OptionCard } from '../Task/OptionCard';
+
+const OPTION_COLORS = {
+  backgroundColor: WORLD_COLORS.detailCard,
+  borderColor: BOARD_COLORS.cell,
+  color: WORLD_COLORS.onCover,
+};
 
 interface QuestionViewProps {
   question: Question;
@@ -44,6 +52,7 @@ export function QuestionView({
           detail={option === rejectedOption ? option.feedback : undefined}
           status={option === rejectedOption ? 'incorrect' : undefined}
           isSelected={false}
+          customColors={option === rejectedOption ? undefined : OPTION_COLORS}
           onPress={() => selectOption(option)}
         />
       ))}

@@ -58,7 +58,7 @@ void main() {
 export function createExperimentRenderer(
   gl: Gl,
   stage: Stage,
-  { shaderSource = PLAIN_SCENE_SHADER, drawApparatus }: Simulation,
+  { shaderSource = PLAIN_SCENE_SHADER, getUniforms, drawApparatus }: Simulation,
 ): (frame: ExperimentFrame) => void {
   const background = createScreenProgram(gl, shaderSource + BACKGROUND_SHADER);
   const shapes = createProgram(gl, { ...SHAPE_PROGRAM, vertices: [], mode: gl.TRIANGLES });
@@ -75,11 +75,12 @@ export function createExperimentRenderer(
   gl.enable(gl.BLEND);
   gl.blendFuncSeparate(gl.SRC_ALPHA, gl.ONE_MINUS_SRC_ALPHA, gl.ONE, gl.ONE);
 
-  return ({ settings, trial, progress }) => {
+  return (frame) => {
+    const { settings, trial, progress } = frame;
     const drawList = createDrawList();
     drawApparatus(drawList, settings, trial !== undefined);
     trial?.drawFrame(drawList, progress);
-    background.drawVertices({ ...settings, progress, transform });
+    background.drawVertices({ ...getUniforms?.(frame), transform });
     shapes.setVertices(drawList.shapeVertices);
     shapes.drawVertices({ transform });
     balls.setVertices(drawList.ballVertices);

@@ -52,6 +52,7 @@ export const doubleSlit: Simulation = {
   // The drawn wavelength is scaled so that the paraxial waves' maxima meet the fringes on the screen.
   shaderSource: `
 uniform float gap, wavelength, progress;
+uniform vec3 lightColor;
 vec2 getWave(float across, float along) {
   float path = along + across * across / (2. * along);
   float drawnWavelength = wavelength * ${(SCREEN_UNITS_PER_MM * BARRIER_UNITS_PER_MM) / 1000 / (BARRIER_Y - SCREEN_Y)};
@@ -62,8 +63,12 @@ vec3 shadeScene(vec2 point, vec3 color) {
   if (point.y < ${SCREEN_Y}.) return color * .35;
   float along = max(${BARRIER_Y}. - point.y, .001), halfGap = gap * ${BARRIER_UNITS_PER_MM / 2}.;
   vec2 wave = getWave(point.x - 180. - halfGap, along) + getWave(point.x - 180. + halfGap, along);
-  return color + vec3(.55, .7, 1) * (.16 * max(wave.x, 0.) + .05 * dot(wave, wave));
+  return color + (.15 + .85 * lightColor) * (.16 * max(wave.x, 0.) + .05 * dot(wave, wave));
 }`,
+
+  getUniforms({ settings: { gap = 0, wavelength = 0 }, progress }) {
+    return { gap, wavelength, progress, lightColor: getSpectralColor(wavelength) };
+  },
 
   drawApparatus({ drawLine, drawTriangle }, { gap = 0, wavelength = 0 }) {
     const color = getSpectralColor(wavelength);

@@ -13,7 +13,7 @@ const INSET_CENTER = { x: 286, y: 288 };
 const INSET_RADIUS = 63;
 const INSET_UNITS_PER_FM = 0.4;
 const INSET_IMPACTS_FM = [-120, -70, -32, -9, 4, 18, 48, 95];
-const DRAWN_PARTICLE_COUNT = 600;
+const DRAWN_PARTICLE_COUNT = 1000;
 /** The fraction of a trial in which a particle flies from the foil to the screen. */
 const FLIGHT_FRACTION = 0.12;
 

@@ -1,6 +1,7 @@
 import type { SliderValues } from '@tawny/domain/figures';
 
 import type { DrawList } from './drawList';
+import type { Uniforms } from '../gl/program';
 
 export interface Trial {
   /** Measured values by the names that the pack's `readouts` use. */
@@ -11,8 +12,9 @@ export interface Trial {
 }
 
 export interface Simulation {
-  /** GLSL that defines `vec3 shadeScene(vec2 point, vec3 color)`. Each setting is available as a uniform. */
+  /** GLSL that defines `vec3 shadeScene(vec2 point, vec3 color)`. */
   shaderSource?: string;
+  getUniforms?(frame: ExperimentFrame): Uniforms;
   /** Draws what is visible with and without a trial. */
   drawApparatus(drawList: DrawList, settings: SliderValues, hasTrial: boolean): void;
   runTrial(settings: SliderValues, seed: number): Trial;

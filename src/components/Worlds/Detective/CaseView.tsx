@@ -4,9 +4,12 @@ import { CASE_PICTURE_SIZE, CLUE_RADIUS } from '@tawny/domain/puzzles';
 import type { Clue, DetectiveCase } from '@tawny/domain/puzzles';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { CasePicture } from './CasePicture';
+import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
+import { CLUE_NOTE_COLOR } from '../../../theme/labColors';
 import { AppText } from '../../AppText';
 import { FormMessage } from '../../FormMessage';
 import { PrimaryButton } from '../../PrimaryButton';
@@ -70,7 +73,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
         selectedOption={selectedClue?.name}
         onSelect={(name) => showClue((clue) => clue.name === name)}
       />
-      <AppText aria-live="polite" variant="smallProse" tone="brand">
+      <AppText aria-live="polite" variant="smallProse" style={styles.clueText}>
         {selectedClue?.text ??
           'Drag the magnifying glass over the scene, or tap anything that catches your eye.'}
       </AppText>
@@ -147,3 +150,16 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  clueText: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.sm,
+    overflow: 'hidden',
+    fontSize: 15,
+    lineHeight: 20,
+    color: WORLD_COLORS.panel,
+    backgroundColor: CLUE_NOTE_COLOR,
+  },
+});

@@ -1,13 +1,14 @@
 import type { ChemicalElement, ElementColoring } from '@tawny/domain/elements';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ElementTile } from './ElementTile';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../theme';
 import { ELEMENT_COLORS } from '../../../theme/labColors';
 import type { StagePoint } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
-import { CellDragArea } from '../CellDragArea';
+import { useCellDrag } from '../useCellDrag';
 
 const COLUMN_COUNT = 18;
 const PERIOD_COUNT = 7;
@@ -50,30 +51,37 @@ export function ElementTable({
     );
   }
 
+  const { gesture, pressCell } = useCellDrag({
+    findCellIndex: findElementIndex,
+    onDragCell: isEnlarged ? undefined : (index) => onSelect(index),
+    onPressCell: onSelect,
+  });
+
   return (
     <View>
       <ScrollView horizontal scrollEnabled={isEnlarged} contentContainerStyle={styles.table}>
-        <CellDragArea
-          role="radiogroup"
-          aria-label="Elements"
-          findCellIndex={findElementIndex}
-          onDragCell={isEnlarged ? undefined : (index) => onSelect(index)}
-          style={{ width: columnWidth * COLUMN_COUNT, height: getRowTop(ROW_COUNT) }}
-        >
-          {elements.map((element, index) => (
-            <ElementTile
-              key={element.symbol}
-              element={element}
-              color={coloring.colors[index]}
-              left={element.column * columnWidth}
-              top={getRowTop(element.row)}
-              width={columnWidth * TILE_FRACTION}
-              height={rowHeight * TILE_FRACTION}
-              isSelected={index === selectedIndex}
-              onSelect={onSelect}
-            />
-          ))}
-        </CellDragArea>
+        <GestureDetector gesture={gesture}>
+          <View
+            collapsable={false}
+            role="radiogroup"
+            aria-label="Elements"
+            style={{ width: columnWidth * COLUMN_COUNT, height: getRowTop(ROW_COUNT) }}
+          >
+            {elements.map((element, index) => (
+              <ElementTile
+                key={element.symbol}
+                element={element}
+                color={coloring.colors[index]}
+                left={element.column * columnWidth}
+                top={getRowTop(element.row)}
+                width={columnWidth * TILE_FRACTION}
+                height={rowHeight * TILE_FRACTION}
+                isSelected={index === selectedIndex}
+                onSelect={pressCell}
+              />
+            ))}
+          </View>
+        </GestureDetector>
       </ScrollView>
       <View style={styles.legend}>
         {legend.map(({ label, color }) => (

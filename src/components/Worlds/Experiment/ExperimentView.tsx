@@ -96,16 +96,13 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
             onPress={startTrial}
             style={styles.runButton}
           />
-          <Chip
-            label={
-              canConclude
-                ? 'Draw a conclusion'
-                : `${valueCount} of ${REQUIRED_VALUE_COUNT} measured`
-            }
-            isHighlighted={canConclude}
-            disabled={!canConclude}
-            onPress={() => setPage('conclusion')}
-          />
+          {canConclude ? (
+            <Chip label="Draw a conclusion" isHighlighted onPress={() => setPage('conclusion')} />
+          ) : (
+            <AppText variant="smallLabel" tone="textSecondary">
+              {valueCount} of {REQUIRED_VALUE_COUNT} settings tried
+            </AppText>
+          )}
         </View>
         {table}
       </>

@@ -67,6 +67,7 @@ export function FormulaArtView({ families }: FormulaArtPack): ReactNode {
   return (
     <SceneLayout
       renderStage={renderStage}
+      hasAboutCard
       actions={
         <View ref={anchorRef} collapsable={false}>
           <GlyphButton

@@ -156,7 +156,7 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
     </>
   );
 
-  return <SceneLayout renderStage={renderStage} controls={controls} />;
+  return <SceneLayout renderStage={renderStage} hasAboutCard controls={controls} />;
 }
 
 const styles = StyleSheet.create({ note: { minHeight: 2 * TEXT_VARIANTS.caption.lineHeight } });

@@ -1,11 +1,12 @@
 import type { Puzzle } from '@tawny/domain/puzzles';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import type { StagePoint } from '../../../utils/worlds/stage';
-import { CellDragArea } from '../CellDragArea';
+import { useCellDrag } from '../useCellDrag';
 
 export interface BoardProps {
   puzzle: Puzzle;
@@ -42,36 +43,40 @@ export function CellGrid({
     return isInside ? Math.floor(y / cellSize) * size + Math.floor(x / cellSize) : -1;
   }
 
+  const { gesture, pressCell } = useCellDrag({
+    findCellIndex,
+    onDragCell: dragMark && ((...indices) => onPaintCells(indices, dragMark)),
+    onPressCell,
+  });
+
   return (
-    <CellDragArea
-      findCellIndex={findCellIndex}
-      onDragCell={dragMark && ((...indices) => onPaintCells(indices, dragMark))}
-      style={{ width, height: width }}
-    >
-      {marks.map((_, index) => {
-        const { label, style, content } = describeCell(index);
-        const row = Math.floor(index / size);
-        const column = index % size;
-        const frame = {
-          left: column * cellSize,
-          top: row * cellSize,
-          width: cellSize,
-          height: cellSize,
-        };
-        return (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={`Row ${row + 1}, column ${column + 1}, ${label}`}
-            disabled={isSolved}
-            onPress={() => onPressCell(index)}
-            style={({ pressed }) => [styles.cell, frame, style, pressed && styles.pressed]}
-          >
-            {content}
-          </Pressable>
-        );
-      })}
-    </CellDragArea>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ width, height: width }}>
+        {marks.map((_, index) => {
+          const { label, style, content } = describeCell(index);
+          const row = Math.floor(index / size);
+          const column = index % size;
+          const frame = {
+            left: column * cellSize,
+            top: row * cellSize,
+            width: cellSize,
+            height: cellSize,
+          };
+          return (
+            <Pressable
+              key={index}
+              role="button"
+              aria-label={`Row ${row + 1}, column ${column + 1}, ${label}`}
+              disabled={isSolved}
+              onPress={() => pressCell(index)}
+              style={({ pressed }) => [styles.cell, frame, style, pressed && styles.pressed]}
+            >
+              {content}
+            </Pressable>
+          );
+        })}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -121,7 +121,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
     </>
   );
 
-  return <SceneLayout renderStage={renderStage} controls={controls} />;
+  return <SceneLayout renderStage={renderStage} hasAboutCard controls={controls} />;
 }
 
 const styles = StyleSheet.create({ rules: { minHeight: 60 } });

@@ -1,0 +1,124 @@
+import { EXPERIMENT_IDS } from '@tawny/domain/experiments';
+import sharp from 'sharp';
+
+import { readBuiltPack } from './support/builtContent';
+import { expect, openApp, test } from './support/fixtures';
+import { findControl } from './support/lessonDriver';
+
+const findCell = (page, row, column) =>
+  page.getByRole('button', { name: `Row ${row}, column ${column},` });
+
+/** `start` and `end` are fractions of the locator's width and height. */
+async function dragWithin(locator, start, end) {
+  const { width, height } = await locator.boundingBox();
+  const [sourcePosition, targetPosition] = [start, end].map(([x, y]) => ({
+    x: x * width,
+    y: y * height,
+  }));
+  await locator.dragTo(locator, { sourcePosition, targetPosition, steps: 12 });
+}
+
+test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+
+for (const id of EXPERIMENT_IDS) {
+  test(`${id} leads from a prediction through three trials to a conclusion`, async ({ page }) => {
+    const { alt, prediction, conclusion, explanation } = readBuiltPack(`scene-experiment-${id}`);
+    const stage = findControl(page, alt, 'img');
+    await openApp(page, `/worlds/${id}`);
+    await findControl(page, prediction.answer).click();
+
+    for (const [index, [startX, endX]] of [
+      [0.95, 0.05],
+      [0.3, 0.7],
+      [0.3, 0.7],
+    ].entries()) {
+      await dragWithin(stage, [startX, 0.5], [endX, 0.5]);
+      await stage.click();
+      await expect(page.getByRole('group', { name: `Run ${index + 1}:` })).toBeAttached();
+    }
+    await findControl(page, 'Draw a conclusion').click();
+    await findControl(page, conclusion.answer).click();
+
+    await expect(page.getByText(explanation)).toBeVisible();
+    await expect(page.getByText('This scene couldn’t be drawn')).toBeHidden();
+  });
+}
+
+test('a case is solved from clues tapped in its picture', async ({ page }) => {
+  const { title, alt, clues, verdict, proof } = readBuiltPack('scene-case-burst-pipe');
+  const picture = findControl(page, alt, 'img');
+  await openApp(page, '/worlds/knowledge-detective');
+  await findControl(page, title).click();
+  const scale = (await picture.boundingBox()).width / 360;
+
+  for (const { x, y } of clues) {
+    await picture.click({ position: { x: x * scale, y: y * scale } });
+  }
+  await findControl(page, 'Solve the case').click();
+  await findControl(page, verdict.answer).click();
+  await findControl(page, proof.clue, 'radio').click();
+  await findControl(page, 'Present this clue').click();
+
+  await expect(page.getByText('Case closed')).toBeVisible();
+});
+
+test('a nonogram is solved by dragging and tapping', async ({ page }) => {
+  await openApp(page, '/worlds/logic-puzzles');
+  await findControl(page, 'Mosaics', 'radio').click();
+
+  for (const [row, first, last] of [
+    [2, 1, 5],
+    [3, 1, 5],
+    [4, 2, 4],
+  ]) {
+    await findCell(page, row, first).dragTo(findCell(page, row, last), { steps: 12 });
+  }
+  for (const [row, column] of [
+    [1, 2],
+    [1, 4],
+    [5, 3],
+  ]) {
+    await findCell(page, row, column).click();
+  }
+
+  await expect(findControl(page, 'Puzzle 1, solved', 'radio')).toBeVisible();
+});
+
+test('formula art is reshaped by a drag and shared as an image', async ({ page }) => {
+  await openApp(page, '/worlds/formula-art');
+  await findControl(page, 'Sunflower', 'radio').click();
+  await dragWithin(page.getByRole('img', { name: 'Sunflower with' }), [0.2, 0.5], [0.9, 0.5]);
+  await expect(page.getByText('a = 140°')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    findControl(page, 'Share image').click(),
+  ]);
+
+  const [red, , blue] = (await sharp(await download.path()).stats()).channels;
+  expect(red.mean).toBeGreaterThan(blue.mean);
+});
+
+test('a drag across the periodic table selects the element under the finger', async ({ page }) => {
+  await openApp(page, '/worlds/periodic-table');
+
+  await findControl(page, '26, Iron', 'radio').dragTo(findControl(page, '80, Mercury', 'radio'), {
+    steps: 12,
+  });
+
+  await expect(page.getByText('80 · Transition metal · liquid')).toBeVisible();
+});
+
+test('a stroke drawn in the Game of Life can be erased', async ({ page }) => {
+  const grid = page.getByRole('img', { name: 'The grid of cells' });
+  await openApp(page, '/worlds/game-of-life');
+  await findControl(page, 'Clear').click();
+  await expect(findControl(page, 'Alive: 0', 'group')).toBeVisible();
+  await dragWithin(grid, [0.3, 0.4], [0.7, 0.4]);
+  await expect(page.getByRole('group', { name: /^Alive: \d\d$/ })).toBeVisible();
+
+  await findControl(page, 'Erase', 'radio').click();
+  await dragWithin(grid, [0.9, 0.4], [0.1, 0.4]);
+
+  await expect(findControl(page, 'Alive: 0', 'group')).toBeVisible();
+});

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, restartApp } from '../../../testing/renderApp';
+import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+
+const packs = readBuiltPacks('scene-case');
+const { title, clues, verdict, proof } = packs['scene-case-scorched-table'];
+
+async function openCase() {
+  const services = await renderWorld('detective', { packs });
+  await layOutStage();
+  await pressControl(title);
+  return services;
+}
+
+async function openVerdict() {
+  const services = await openCase();
+  for (let remainingCount = clues.length; remainingCount > 0; remainingCount--) {
+    await pressControl(`Show me a clue (${remainingCount} left)`);
+  }
+  await pressControl('Solve the case');
+  return services;
+}
+
+async function presentClue(name) {
+  await pressControl(verdict.answer);
+  await pressControl(name, 'radio');
+  await pressControl('Present this clue');
+}
+
+describe('the knowledge detective', () => {
+  it('explains a wrong verdict', async () => {
+    const wrongOption = verdict.options.find(({ feedback }) => feedback);
+    await openVerdict();
+
+    await pressControl(wrongOption.text);
+
+    expect(screen.getByText(wrongOption.feedback)).toBeOnTheScreen();
+  });
+
+  it('gives a hint for a clue that is not the proof', async () => {
+    await openVerdict();
+
+    await presentClue('Candle');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(proof.hint, { exact: false });
+  });
+
+  it('keeps a case solved after a restart', async () => {
+    const services = await openVerdict();
+    await presentClue(proof.clue);
+
+    await restartApp({ services, path: 'worlds/detective' });
+    await layOutStage();
+
+    expect(await screen.findByRole('button', { name: `${title}, solved` })).toBeOnTheScreen();
+  });
+
+  it('goes back from a case to the list', async () => {
+    await openCase();
+
+    await pressControl('Back');
+    await layOutStage();
+
+    expect(await screen.findByText(/cases solved/)).toBeOnTheScreen();
+  });
+});

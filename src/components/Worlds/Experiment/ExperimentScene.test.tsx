@@ -1,0 +1,59 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../testing/renderApp';
+import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+
+async function openRamp() {
+  const [experiment] = Object.values(readBuiltPacks('scene-experiment-galileo-ramp'));
+  await renderWorld('experiment', { packs: { 'scene-experiment-experiment': experiment } });
+  await pressControl('Twice as far');
+}
+
+const setRollingTime = (seconds) =>
+  fireEventAsync(screen.getByLabelText('Rolling time'), 'valueChange', seconds);
+
+async function runTrials(rollingTimes) {
+  for (const seconds of rollingTimes) {
+    await setRollingTime(seconds);
+    await pressControl('Release');
+    await advanceTime(seconds * 1000 + 100);
+  }
+}
+
+describe('an experiment', () => {
+  it('records a measurement when a trial ends', async () => {
+    await openRamp();
+
+    await runTrials([1]);
+
+    expect(screen.getByLabelText(/^Run 1: .*Distance 1.48 m/)).toBeOnTheScreen();
+  });
+
+  it('discards a trial whose settings change while it runs', async () => {
+    await openRamp();
+    await pressControl('Release');
+
+    await setRollingTime(0.4);
+    await advanceTime(2500);
+
+    expect(screen.queryByLabelText(/^Run 1/)).toBeNull();
+  });
+
+  it('does not count a repeated setting towards the conclusion', async () => {
+    await openRamp();
+
+    await runTrials([0.4, 0.4, 0.6]);
+
+    expect(screen.getByText('2 of 3 settings tried')).toBeOnTheScreen();
+  });
+
+  it('compares the conclusion with the prediction', async () => {
+    await openRamp();
+    await runTrials([0.4, 0.6, 0.8]);
+
+    await pressControl('Draw a conclusion');
+    await pressControl('Distance grows with time squared');
+
+    expect(screen.getByText(/You predicted “Twice as far”. That would need/)).toBeOnTheScreen();
+  });
+});
