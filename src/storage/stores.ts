@@ -11,6 +11,7 @@ import { OWL_PROFILE_STORE } from './owlProfileStore';
 import { loadStore } from './persistentStore';
 import type { PersistentStore, StoreDependencies } from './persistentStore';
 import { PROGRESS_STORE } from './progressStore';
+import { RABBIT_HOLE_STORE } from './rabbitHoleStore';
 import { REVIEWS_STORE } from './reviewsStore';
 import { SETTINGS_STORE } from './settingsStore';
 import { SKY_STORE } from './skyStore';
@@ -28,6 +29,7 @@ export const STORE_DEFINITIONS = {
   owlChats: OWL_CHATS_STORE,
   owlProfile: OWL_PROFILE_STORE,
   progress: PROGRESS_STORE,
+  rabbitHole: RABBIT_HOLE_STORE,
   reviews: REVIEWS_STORE,
   settings: SETTINGS_STORE,
   sky: SKY_STORE,

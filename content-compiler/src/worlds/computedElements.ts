@@ -41,7 +41,7 @@ async function drawPixels(
 /** Patches of `color` within its children, or within a disc. About `count` fit across the diameter. */
 export const drawNoise: DrawElement = ({ r: radius, color, count, seed }, id, childMarkup) =>
   `<filter id="${id}"><feTurbulence type="fractalNoise" baseFrequency="${count / (2 * radius)}" numOctaves="4" seed="${seed}"/><feColorMatrix values="0 0 0 0 0 0 0 0 0 0 0 0 0 0 0 4 0 0 0 -1.7" result="patches"/><feFlood flood-color="${color}"/><feComposite operator="in" in2="patches"/><feComposite operator="in" in2="SourceAlpha"/></filter>` +
-  `<g filter="url(#${id})">${childMarkup || `<circle r="${radius}"/>`}</g>`;
+  `<g filter="url(#${id})">${childMarkup || `<circle r="${radius}" fill="#000"/>`}</g>`;
 
 /** Two logarithmic spiral arms of `count` stars. */
 export const drawSpiral: DrawElement = ({ r: radius, color, count, seed }, id) => {

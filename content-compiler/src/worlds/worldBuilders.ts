@@ -1,13 +1,17 @@
 import { elementBuilder } from './elements/elementBuilder';
+import { expeditionBuilder } from './expeditions/expeditionBuilder';
 import { experimentBuilders } from './experimentBuilders';
 import { fractalBuilder } from './fractalBuilder';
 import { formulaArtBuilder } from './patterns/formulaArtBuilder';
 import { lifeBuilder } from './patterns/lifeBuilder';
 import { caseBuilder } from './puzzles/caseBuilder';
 import { puzzleBuilder } from './puzzles/puzzleBuilder';
+import { rabbitHoleBuilder } from './rabbitHoleBuilder';
 import { skyBuilder } from './sky/skyBuilder';
 import { earthBuilder } from './space/earthBuilder';
 import { journeyBuilder, orreryBuilder } from './space/spaceBuilders';
+import { timeEventsBuilder } from './timeMachine/timeEventsBuilder';
+import { timeSceneryBuilder } from './timeMachine/timeSceneryBuilder';
 import { worldIndexBuilder } from './worldIndexBuilder';
 import type { PackBuilder } from '../packs/packBuilder';
 
@@ -17,6 +21,10 @@ export const WORLD_BUILDERS: PackBuilder[] = [
   journeyBuilder,
   orreryBuilder,
   skyBuilder,
+  timeEventsBuilder,
+  timeSceneryBuilder,
+  rabbitHoleBuilder,
+  expeditionBuilder,
   ...experimentBuilders,
   caseBuilder,
   puzzleBuilder,

@@ -1,16 +1,12 @@
 import { isHintMode } from '@tawny/domain/owl';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ChatBubble } from './ChatBubble';
 import { OwlFailureNotice } from './OwlFailureNotice';
-import { ThinkingDot } from './ThinkingDot';
+import { ThinkingBubble } from './ThinkingBubble';
 import type { OwlChatController } from '../../hooks/useOwlChat';
-import { SPACE } from '../../theme';
 import { Chip } from '../Chip';
 import { Glyph } from '../Glyph';
-
-const DOT_DELAYS_MS = [0, 140, 280];
 
 interface ReplyStatusProps {
   chat: OwlChatController;
@@ -24,15 +20,7 @@ export function ReplyStatus({ chat, onSearchFocus }: ReplyStatusProps): ReactNod
     return null;
   }
   if (isPending) {
-    return (
-      <ChatBubble>
-        <View accessible role="progressbar" aria-label="Tawny is thinking" style={styles.dots}>
-          {DOT_DELAYS_MS.map((delayMs) => (
-            <ThinkingDot key={delayMs} delayMs={delayMs} />
-          ))}
-        </View>
-      </ChatBubble>
-    );
+    return <ThinkingBubble />;
   }
   if (error === undefined) {
     return (
@@ -57,6 +45,5 @@ export function ReplyStatus({ chat, onSearchFocus }: ReplyStatusProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs, paddingTop: SPACE.sm },
   retry: { alignSelf: 'flex-end' },
 });

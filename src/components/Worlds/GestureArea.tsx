@@ -12,15 +12,24 @@ interface GestureAreaProps {
   /** `change` and `scaleChange` are relative to the previous call. */
   onDrag?: (change: StagePoint, position: StagePoint) => void;
   onPinch?: (scaleChange: number, focus: StagePoint) => void;
+  /** `velocity` is in points per second. */
+  onDragEnd?: (velocity: StagePoint) => void;
   onTap?: (position: StagePoint) => void;
 }
 
 /** A transparent layer over a stage's picture. Its handlers run on the JavaScript thread. */
-export function GestureArea({ label, onDrag, onPinch, onTap }: GestureAreaProps): ReactNode {
+export function GestureArea({
+  label,
+  onDrag,
+  onPinch,
+  onDragEnd,
+  onTap,
+}: GestureAreaProps): ReactNode {
   const pan = Gesture.Pan().runOnJS(true).averageTouches(true);
   const pinch = Gesture.Pinch().runOnJS(true);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE);
   pan.onChange((event) => onDrag?.({ x: event.changeX, y: event.changeY }, event));
+  pan.onEnd((event) => onDragEnd?.({ x: event.velocityX, y: event.velocityY }));
   pinch.onChange((event) => onPinch?.(event.scaleChange, { x: event.focalX, y: event.focalY }));
   tap.onStart((event) => onTap?.(event));
   return (

@@ -1,0 +1,73 @@
+import { SCENERY_SIZE, WALL_THICKNESS } from '@tawny/domain/expeditions';
+import { ExpressionError } from '@tawny/domain/expressions';
+import { STRIP_HEIGHT } from '@tawny/domain/timeMachine';
+
+import { expandScenery } from './expandScenery';
+import { SourceError } from '../../sources/diagnostics';
+import { renderArtwork } from '../renderArtwork';
+
+const PANORAMA_TOP = -SCENERY_SIZE / 2;
+
+/** Lights the opaque parts from the top left, so that icons and drawings share one style. */
+const SHADING_FILTER = `<filter id="shading" filterUnits="userSpaceOnUse" x="-60" y="-60" width="120" height="120" color-interpolation-filters="sRGB">
+  <feComponentTransfer in="SourceAlpha" result="solid"><feFuncA type="linear" slope="5" intercept="-4"/></feComponentTransfer>
+  <feGaussianBlur stdDeviation="2.5"/><feOffset dx="-1.5" dy="-3" result="raised"/>
+  <feFlood flood-color="#1B1040" flood-opacity=".26"/><feComposite operator="out" in2="raised"/>
+  <feComposite operator="in" in2="solid"/><feComposite operator="atop" in2="SourceGraphic"/></filter>`;
+
+const EDGE_MASK = `<linearGradient id="edges" x2="0" y2="1"><stop stop-color="#000"/><stop offset=".1" stop-color="#fff"/><stop offset=".68" stop-color="#fff"/><stop offset=".98" stop-color="#000"/></linearGradient>
+  <mask id="edge-mask"><rect y="${PANORAMA_TOP}" width="${SCENERY_SIZE}" height="${SCENERY_SIZE}" fill="url(#edges)"/></mask>`;
+
+/** Whatever crosses one edge of the tile reappears at the opposite edge. */
+function wrapTile(markup: string, axis: 'x' | 'y'): string {
+  return `<use href="#tile" ${axis}="${-SCENERY_SIZE}"/><g id="tile">${markup}</g><use href="#tile" ${axis}="${SCENERY_SIZE}"/>`;
+}
+
+const FORMATS = {
+  sprite: {
+    viewBox: '-60 -60 120 120',
+    scale: 2.75,
+    wrapMarkup: (markup) => `${SHADING_FILTER}<g filter="url(#shading)">${markup}</g>`,
+  },
+  panorama: {
+    viewBox: `0 ${PANORAMA_TOP} ${SCENERY_SIZE} ${SCENERY_SIZE}`,
+    scale: 1.5,
+    wrapMarkup: (markup) => `${EDGE_MASK}<g mask="url(#edge-mask)">${markup}</g>`,
+  },
+  backdrop: {
+    viewBox: `0 0 ${SCENERY_SIZE} ${SCENERY_SIZE}`,
+    scale: 1,
+    wrapMarkup: (markup) => wrapTile(markup, 'y'),
+  },
+  wall: {
+    viewBox: `0 0 ${WALL_THICKNESS} ${SCENERY_SIZE}`,
+    scale: 1.5,
+    wrapMarkup: (markup) => `<g transform="rotate(90)">${wrapTile(markup, 'x')}</g>`,
+  },
+  strip: {
+    viewBox: `0 ${-STRIP_HEIGHT} ${SCENERY_SIZE} ${STRIP_HEIGHT}`,
+    scale: 2,
+    wrapMarkup: (markup) => wrapTile(markup, 'x'),
+  },
+} satisfies Record<
+  string,
+  { viewBox: string; scale: number; wrapMarkup: (markup: string) => string }
+>;
+
+export type SceneryFormat = keyof typeof FORMATS;
+
+/** Returns the result of `evaluate`, and rethrows its `ExpressionError` as an authoring error. */
+export function reportExpressionErrors<Result>(evaluate: () => Result): Result {
+  try {
+    return evaluate();
+  } catch (error) {
+    throw error instanceof ExpressionError ? new SourceError(error.message) : error;
+  }
+}
+
+/** Rasterises a scenery drawing to a WebP data URI. */
+export async function renderScenery(source: string, format: SceneryFormat): Promise<string> {
+  const { wrapMarkup, ...size } = FORMATS[format];
+  const markup = reportExpressionErrors(() => expandScenery(source));
+  return renderArtwork(wrapMarkup(markup), { ...size, quality: 66, alphaQuality: 74 });
+}

@@ -1,0 +1,61 @@
+# date | subject | region | title | text
+- 2 | geography | Asia | A Han census | Officials count nearly 58 million people in China, in about 12 million households.
+- 9 | history | Europe | Ambush in the Teutoburg Forest | Germanic fighters under Arminius destroy three Roman legions.
+- 40 | history | Asia | The Trung sisters rebel | Two sisters lead an uprising against Han rule in northern Vietnam.
+- c. 50 | geography | Africa | A guide to the Indian Ocean | A Greek-speaking merchant from Egypt lists the ports, goods and winds from East Africa to India.
+- c. 65 | botany | Asia | Dioscorides lists healing plants | A Greek physician from Anatolia describes about 600 plants in a guide used for 1,500 years.
+- 79 | geography | Europe | Vesuvius buries Pompeii | Ash and scorching flows seal Pompeii and Herculaneum, preserving homes, food and graffiti.
+- 80 | architecture | Europe | The Colosseum opens | Rome's amphitheatre seats about 50,000 people, who find their places through numbered arches.
+- c. 100 | language | Asia | A dictionary of characters | Xu Shen sorts over 9,000 Chinese characters under 540 shared components.
+- trad. 105 | engineering | Asia | Cai Lun's paper | A Han official presents paper made from bark, rags and fishing nets. Rougher kinds already existed.
+- c. 125 | architecture | Europe | The Pantheon's dome | Roman builders span 43 m with concrete. It is still the largest unreinforced concrete dome.
+- 132 | engineering | Asia | An earthquake detector | Zhang Heng builds a bronze vessel that drops a ball to signal a distant tremor.
+- c. 150 | astrophysics | Africa | Ptolemy's Almagest | His Earth-centred model predicts the planets well enough to be used for 1,400 years.
+- c. 175 | philosophy | Europe | An emperor's notebook | On campaign, Marcus Aurelius writes Stoic reminders to himself, now called the Meditations.
+- c. 200 | architecture | North America | The Pyramid of the Sun | Teotihuacan, a planned city of perhaps 100,000 people in central Mexico, raises its largest monument.
+- c. 200 | philosophy | Asia | Nagarjuna on emptiness | The Buddhist philosopher argues that nothing exists independently of other things.
+- 220 | history | Asia | The Han dynasty ends | The last emperor abdicates, and China splits into the Three Kingdoms.
+- 263 | mathematics | Asia | Liu Hui closes in on pi | By doubling the sides of a polygon inside a circle, he shows that pi is close to 3.14.
+- c. 270 | economics | Africa | Aksum mints coins | The kingdom in today's Ethiopia and Eritrea issues gold, silver and bronze money for its Red Sea trade.
+- c. 300 | art | South America | The Nazca lines | People in Peru clear dark stones from the desert to draw giant animals and lines kilometres long.
+- 313 | history | Europe | Rome tolerates Christianity | Constantine and Licinius agree to allow all religions and to return seized church property.
+- 330 | history | Europe | Constantinople is dedicated | Constantine makes the Greek town of Byzantium a new capital for the Roman Empire.
+- c. 350 | history | Africa | Ezana rules Aksum | In a capital marked by towering granite stelae, the king has adopted Christianity and put the cross on his coins.
+- 378 | history | North America | Strangers arrive at Tikal | Maya inscriptions record a force linked to Teotihuacan, and the death of Tikal's king on the same day.
+- c. 400 | mathematics | Africa | Hypatia of Alexandria | She teaches mathematics, astronomy and philosophy to pagan and Christian students alike.
+- c. 400 | chemistry | Asia | A pillar that resists rust | Indian smiths forge an iron column 7 m tall. Phosphorus in the metal helps it to form a protective film.
+- c. 405 | language | Asia | The Armenian alphabet | Mesrop Mashtots designs 36 letters so that scripture can be read in Armenian.
+- 410 | history | Europe | The Goths sack Rome | Alaric's army is the first foreign force to take the city in about 800 years.
+- c. 475 | art | Asia | The Ajanta murals | Painters cover Buddhist halls, cut into an Indian cliff, with crowded scenes from the Buddha's past lives.
+- 476 | history | Europe | The last western emperor | Odoacer deposes Romulus Augustulus. The eastern Roman Empire lasts almost a thousand years more.
+- c. 499 | astrophysics | Asia | Aryabhata's spinning Earth | The Indian astronomer explains the daily motion of the stars by Earth's rotation.
+- c. 524 | philosophy | Europe | Boethius in prison | Awaiting execution, he writes The Consolation of Philosophy, on luck and true happiness.
+- 537 | architecture | Europe | Hagia Sophia | Justinian's church is finished in under six years, with a vast dome set over a square space.
+- 541 | biology | Africa | The Plague of Justinian | Plague appears at an Egyptian port and spreads around the Mediterranean with the grain ships.
+- c. 552 | economics | Europe | Silkworms are smuggled west | Monks bring eggs to Constantinople, and the Byzantines begin to make their own silk.
+- c. 609 | engineering | Asia | China's Grand Canal | Sui labourers have linked the Yellow River and the Yangtze, so southern grain can feed the north.
+- 622 | history | Asia | The Hijra | Muhammad and his followers move from Mecca to Medina. The Islamic calendar counts from this year.
+- 628 | mathematics | Asia | Rules for zero | Brahmagupta explains how to calculate with zero and with negative numbers, which he calls debts.
+- 645 | language | Asia | Xuanzang comes home | The monk returns to China with over 600 Indian texts, and spends the rest of his life translating them.
+- 683 | history | North America | Pakal of Palenque dies | After a reign of 68 years, the Maya king is buried in a jade mask beneath a pyramid.
+- 690 | history | Asia | Wu Zetian takes the throne | She is the only woman to rule China as emperor in her own name.
+- 711 | history | Europe | Muslim armies enter Iberia | Tariq ibn Ziyad crosses from North Africa and defeats the Visigothic king.
+- c. 750 | literature | Asia | Li Bai and Du Fu | Two friends write the Tang poems on moonlight, war and parting that Chinese children still learn.
+- 752 | art | Asia | The Great Buddha of Nara | Japan dedicates a bronze statue about 15 m tall, whose eyes are painted in by a monk from India.
+- 762 | architecture | Asia | Baghdad is founded | Caliph al-Mansur lays out a round city on the Tigris. It becomes a centre of translation and science.
+- c. 790 | art | North America | The murals of Bonampak | Maya painters fill three rooms with musicians, battle and ceremony.
+- 793 | history | Europe | Raiders at Lindisfarne | An attack on an English island monastery comes to mark the start of the Viking Age.
+- 800 | history | Europe | Charlemagne is crowned | The pope names the Frankish king emperor in Rome on Christmas Day.
+- c. 800 | botany | South America | Raised fields at Tiwanaku | Near Lake Titicaca, farmers grow potatoes between canals whose stored warmth wards off frost.
+- c. 820 | mathematics | Asia | Al-Khwarizmi's algebra | His book solves equations step by step. Its title gives us the word algebra, and his name gives us algorithm.
+- c. 825 | architecture | Asia | Borobudur | Builders in Java complete a Buddhist monument of nine terraces, which pilgrims climb past kilometres of carvings.
+- c. 850 | computer-science | Asia | Al-Kindi breaks ciphers | He explains how to read a secret message by counting how often each symbol occurs.
+- trad. 859 | history | Africa | Al-Qarawiyyin is founded | Fatima al-Fihri is said to endow a mosque in Fez that grows into a lasting centre of learning.
+- c. 863 | language | Europe | An alphabet for Slavic | Cyril and Methodius take the new Glagolitic script to Moravia. Their followers later devise Cyrillic.
+- 868 | literature | Asia | The oldest dated printed book | A copy of the Diamond Sutra is printed in China from carved wooden blocks.
+- c. 900 | art | Africa | The bronzes of Igbo-Ukwu | Metalworkers in today's Nigeria cast vessels covered in fine threads, beads and insects.
+- c. 910 | biology | Asia | Al-Razi on smallpox | The Persian physician explains how to tell smallpox from measles by their symptoms.
+- c. 930 | history | Europe | Iceland's Althing | Chieftains begin to meet each summer to hear the law recited and to settle disputes.
+- 960 | history | Asia | The Song dynasty begins | Under its rule China's cities, printing and iron industry grow rapidly.
+- c. 964 | astrophysics | Asia | Al-Sufi's little cloud | His Book of Fixed Stars contains the first known record of the Andromeda Galaxy.
+- 969 | history | Africa | Cairo is founded | The Fatimids conquer Egypt and build a new palace city beside the Nile.

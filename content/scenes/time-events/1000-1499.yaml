@@ -1,0 +1,98 @@
+# date | subject | region | title | text
+- c. 1002 | literature | Asia | The Pillow Book | Sei Shonagon completes her witty lists and sketches of life at the Japanese court.
+- 1006 | astrophysics | Space | The brightest supernova | Observers from Egypt to Japan record a new star, bright enough to be seen by day.
+- c. 1010 | literature | Asia | The Tale of Genji | Murasaki Shikibu writes a long story of love and loss that is often called the first novel.
+- 1010 | literature | Asia | The Shahnameh | Ferdowsi finishes some 50,000 couplets on the kings and heroes of Persia, after three decades of work.
+- 1010 | architecture | Asia | The great temple of Thanjavur | The Chola king Rajaraja I completes a granite temple with a tower about 60 m high.
+- c. 1020 | physics | Africa | Ibn al-Haytham's optics | In Cairo he argues from experiments that we see because light enters the eye.
+- 1021 | geography | North America | Norse axes in Newfoundland | Tree rings show that Norse visitors cut wood at L'Anse aux Meadows in exactly this year.
+- 1024 | economics | Asia | Government paper money | The Song state issues printed notes in Sichuan, where iron coins are too heavy for trade.
+- c. 1025 | biology | Asia | The Canon of Medicine | Ibn Sina organises medical knowledge in five books, which are taught for six centuries.
+- 1025 | history | Asia | The Chola fleet strikes east | Rajendra I sends ships from southern India to raid the ports of Srivijaya in South-East Asia.
+- c. 1030 | music | Europe | Guido's staff | Guido of Arezzo teaches singers to read unfamiliar tunes from lines and the syllables ut, re, mi.
+- c. 1040 | engineering | Asia | Movable type | Bi Sheng prints with reusable characters made from baked clay.
+- 1044 | chemistry | Asia | Gunpowder recipes | A Song military manual records mixtures of saltpetre, sulfur and carbon-rich fuels.
+- c. 1050 | architecture | North America | Cahokia booms | A city of earthen mounds and wide plazas grows quickly near the Mississippi.
+- 1054 | astrophysics | Space | A guest star | Chinese astronomers record a supernova visible in daylight for 23 days. Its remains are the Crab Nebula.
+- 1066 | history | Europe | The Battle of Hastings | William of Normandy defeats King Harold. French-speaking rulers go on to reshape the English language.
+- c. 1068 | geography | Africa | Al-Bakri describes Ghana | Drawing on travellers' reports, he writes of a West African king who taxes salt and keeps all gold nuggets.
+- c. 1070 | mathematics | Asia | Khayyam solves cubics | Omar Khayyam finds the roots of cubic equations where conic curves cross.
+- c. 1075 | art | Europe | The Bayeux Tapestry | Embroiderers tell the story of the Norman conquest on nearly 70 m of linen.
+- 1086 | economics | Europe | The Domesday survey | Royal officials record who holds England's land, mills and ploughs, and what they are worth.
+- 1088 | engineering | Asia | Su Song's clock tower | A working wooden model is completed for a water-driven tower in Kaifeng that tracks the hours and stars.
+- c. 1088 | physics | Asia | Shen Kuo's compass | He describes a magnetised needle, and notes that it does not point exactly south.
+- 1099 | history | Asia | Crusaders take Jerusalem | The First Crusade ends with a massacre of the city's Muslim and Jewish inhabitants.
+- c. 1100 | architecture | North America | Great houses of Chaco | Ancestral Pueblo people in New Mexico use buildings with hundreds of rooms, roofed with timber from distant mountains.
+- 1103 | architecture | Asia | A Chinese building code | Li Jie's manual is printed, with standard sizes for timber parts and estimates for labour.
+- c. 1110 | art | Asia | Along the River at Qingming | A scroll over 5 m long, credited to Zhang Zeduan, shows hundreds of people in a busy Song city.
+- 1127 | history | Asia | The Song move south | Jurchen armies capture Kaifeng. The dynasty survives beyond the Huai River and turns towards the sea.
+- c. 1136 | geography | Asia | A map on a grid | A map of China's rivers and coast is carved in stone, with squares to show the scale.
+- 1144 | architecture | Europe | Gothic at Saint-Denis | Abbot Suger's new choir near Paris uses pointed arches and ribs to open its walls to stained glass.
+- c. 1150 | architecture | Asia | Angkor Wat | The Khmer king Suryavarman II leaves a vast temple whose five towers represent a sacred mountain.
+- c. 1151 | music | Europe | Hildegard's musical drama | The abbess Hildegard of Bingen composes a play in which the Virtues sing and the Devil can only shout.
+- 1154 | geography | Europe | Al-Idrisi maps the world | Working for the king of Sicily, he completes 70 regional maps with south at the top.
+- c. 1163 | architecture | Europe | Notre-Dame is begun | Work starts on the cathedral of Paris and continues for nearly two centuries.
+- 1173 | architecture | Europe | A tower for Pisa | Builders start a bell tower on soft ground. It is leaning within a few storeys.
+- c. 1180 | philosophy | Europe | Ibn Rushd defends philosophy | The judge from Córdoba argues that reason and revelation cannot truly conflict.
+- 1187 | history | Asia | Saladin retakes Jerusalem | After his victory at Hattin, the city surrenders on terms.
+- c. 1190 | philosophy | Asia | Zhu Xi's Four Books | His edition of Confucian classics later becomes the basis of China's civil service examinations.
+- c. 1190 | philosophy | Africa | The Guide for the Perplexed | In Egypt, Maimonides sets out to reconcile Jewish scripture with Aristotle.
+- 1192 | history | Asia | A shogun in Kamakura | Minamoto no Yoritomo receives the title. Warriors dominate Japan's government for nearly 700 years.
+- c. 1200 | architecture | Africa | The churches of Lalibela | Ethiopian masons carve whole churches downwards out of solid rock.
+- 1202 | mathematics | Europe | Fibonacci's book of calculation | He shows Italian merchants the Hindu-Arabic numerals that he learnt in North Africa.
+- 1206 | history | Asia | Genghis Khan | An assembly proclaims Temüjin ruler of the united Mongol tribes.
+- 1206 | engineering | Asia | Al-Jazari's machines | His illustrated book explains how to build pumps, water clocks and mechanical musicians.
+- 1206 | history | Asia | The Delhi Sultanate | Qutb al-Din Aibak, once an enslaved soldier, becomes ruler in northern India.
+- 1215 | history | Europe | Magna Carta | Rebel barons make King John accept written limits on his power. The pope annuls it within weeks.
+- c. 1220 | architecture | Europe | Chartres is vaulted | Flying buttresses let the rebuilt cathedral carry enormous windows of coloured glass.
+- c. 1235 | history | Africa | Sundiata founds Mali | His victory at Kirina begins an empire, and an epic that griots still perform.
+- 1247 | biology | Asia | A handbook for coroners | Song Ci explains how to tell drowning, strangling and accident apart by examining a body.
+- c. 1250 | art | Africa | The golden rhinoceros | A small wooden figure covered in gold foil is buried at Mapungubwe, a kingdom on the Limpopo.
+- 1258 | history | Asia | The Mongols sack Baghdad | Hulegu's army kills the caliph and ends five centuries of Abbasid rule in the city.
+- c. 1260 | literature | Asia | Rumi's Masnavi | In Konya, the Sufi poet starts to dictate some 25,000 Persian couplets of stories and teaching.
+- c. 1265 | philosophy | Europe | Aquinas begins the Summa | He sets Aristotle beside Christian teaching, stating the objections before each of his answers.
+- 1270 | history | Africa | Ethiopia's Solomonic dynasty | Yekuno Amlak takes the throne. His successors claim descent from Solomon and the Queen of Sheba.
+- 1271 | geography | Asia | Marco Polo sets out | The young Venetian leaves for the court of Kublai Khan and is away for 24 years.
+- c. 1280 | geography | Oceania | Polynesians reach Aotearoa | The ancestors of the Māori settle New Zealand, the last large habitable land that people find.
+- 1281 | history | Asia | A typhoon saves Japan | A storm wrecks Kublai Khan's invasion fleet after weeks of fighting off Kyushu.
+- c. 1286 | physics | Europe | Spectacles | Craftsmen in Italy rivet two convex lenses together, extending the working lives of readers.
+- 1291 | history | Europe | A Swiss alliance | Three Alpine communities promise to defend one another, in a charter later seen as Switzerland's beginning.
+- c. 1300 | art | Africa | The heads of Ife | Yoruba artists cast calm, lifelike portraits in copper and brass.
+- c. 1305 | art | Europe | Giotto's chapel | His frescoes in Padua give sacred figures weight, space and human grief.
+- 1315 | history | Europe | The Great Famine | Relentless rain ruins harvests across northern Europe, and millions die over the next two years.
+- c. 1320 | literature | Europe | The Divine Comedy | Dante completes his journey through Hell, Purgatory and Paradise, written in Tuscan instead of Latin.
+- 1324 | economics | Africa | Mansa Musa's pilgrimage | Mali's ruler spends so much gold in Cairo that chroniclers say its value fell for years.
+- trad. 1325 | history | North America | Tenochtitlan is founded | The Mexica settle on an island in Lake Texcoco, where Mexico City now stands.
+- 1325 | geography | Africa | Ibn Battuta leaves Tangier | A pilgrimage to Mecca turns into nearly 30 years of travel across Africa and Asia.
+- 1337 | history | Europe | The Hundred Years' War begins | A quarrel over Gascony and the French crown sets England against France until 1453.
+- 1347 | biology | Europe | The Black Death arrives | Ships bring plague to Mediterranean ports. Within five years it kills a third to a half of Europeans.
+- c. 1350 | architecture | Africa | Great Zimbabwe | A Shona city grown rich on cattle and gold builds curving granite walls up to 11 m high, without mortar.
+- 1368 | history | Asia | The Ming dynasty begins | Zhu Yuanzhang, born a poor peasant, drives the Mongol court from China.
+- 1377 | economics | Africa | Ibn Khaldun's Muqaddimah | He explains the rise and fall of states through solidarity, taxes and the division of labour.
+- 1377 | engineering | Asia | Metal type in Korea | Monks print the Jikji, the oldest surviving book made with movable metal type.
+- c. 1380 | architecture | Europe | The Court of the Lions | The Alhambra in Granada gains a palace of slender columns, carved plaster and running water.
+- c. 1387 | literature | Europe | The Canterbury Tales | Chaucer begins his stories told by pilgrims, in the everyday English of London.
+- 1392 | history | Asia | Joseon is founded | General Yi Seong-gye starts a dynasty that rules Korea for five centuries.
+- c. 1400 | art | Oceania | The moai of Rapa Nui | Islanders carve hundreds of giant ancestors from volcanic rock and move many to platforms by the coast.
+- 1402 | geography | Asia | The Kangnido map | Korean scholars draw a world that stretches from Japan to Africa and Europe.
+- 1405 | geography | Asia | Zheng He sets sail | A Ming fleet with over 27,000 men begins seven voyages, which eventually reach East Africa.
+- c. 1415 | art | Europe | Linear perspective | Brunelleschi uses a painted panel and a mirror to show how geometry can imitate depth.
+- 1420 | architecture | Asia | The Forbidden City | The Yongle Emperor's palace in Beijing is completed, with hundreds of timber halls under yellow tiles.
+- 1428 | history | North America | The Triple Alliance | Tenochtitlan and its allies defeat their overlords, laying the base of the Aztec Empire.
+- c. 1429 | astrophysics | Asia | Ulugh Beg's observatory | A giant stone arc in Samarkand lets astronomers measure the year to within about a minute.
+- 1431 | history | Europe | Joan of Arc is executed | The teenager who rallied French armies is burnt at Rouen. A retrial clears her 25 years later.
+- 1434 | art | Europe | The Arnolfini Portrait | Jan van Eyck builds up thin layers of oil paint to show fur, brass and a whole room in a mirror.
+- 1436 | architecture | Europe | The dome of Florence | Brunelleschi closes a double shell of brick, built without a supporting timber frame.
+- 1446 | language | Asia | Hangul is published | King Sejong gives Korea an alphabet whose consonants picture the mouth as it speaks them.
+- c. 1450 | architecture | South America | Machu Picchu | Inca builders fit a royal estate and its terraces onto a ridge high in the Andes.
+- 1453 | history | Europe | Constantinople falls | Mehmed II takes the city after a siege with huge cannon, ending the Byzantine Empire.
+- c. 1455 | engineering | Europe | The Gutenberg Bible | Cast metal type, oily ink and a screw press produce about 180 copies in Mainz.
+- 1468 | history | Africa | Songhai takes Timbuktu | Sunni Ali seizes the city of scholars as he builds an empire along the Niger.
+- c. 1470 | history | South America | The Inca conquer Chimor | They capture the great adobe city of Chan Chan and move its metalworkers to Cusco.
+- 1474 | economics | Europe | A patent law | Venice offers inventors ten years of protection for new devices.
+- c. 1480 | mathematics | South America | Accounts in knots | Inca officials record people and stores on khipus, cords whose knots use decimal place value.
+- c. 1485 | art | Europe | The Birth of Venus | Botticelli paints a classical goddess on a scale usually kept for religious subjects.
+- 1488 | geography | Africa | Dias rounds Africa | Portuguese ships pass the continent's southern tip and enter the Indian Ocean.
+- 1492 | geography | North America | Columbus reaches the Caribbean | His landing among the Taíno begins lasting contact, conquest and epidemics in the Americas.
+- 1494 | economics | Europe | Double-entry in print | Luca Pacioli explains the Venetian way of recording each deal as both a debit and a credit.
+- 1498 | geography | Asia | Da Gama reaches India | Guided from East Africa by a local pilot, Portuguese ships arrive at Calicut.

@@ -1,0 +1,151 @@
+# date | subject | region | title | text
+- 1500 | history | South America | Cabral lands in Brazil | A fleet bound for India meets the Tupiniquim and claims their coast for Portugal.
+- c. 1503 | art | Europe | The Mona Lisa | Leonardo starts a portrait that he will refine for years, in layers of almost transparent paint.
+- 1504 | art | Europe | Michelangelo's David | A statue over 5 m tall, cut from a block that others had abandoned, is unveiled in Florence.
+- 1507 | geography | Europe | America gets its name | Martin Waldseemüller's world map names the southern continent after Amerigo Vespucci.
+- 1511 | economics | Asia | Portugal seizes Malacca | It captures the port that controls the spice route between the Indian Ocean and China.
+- 1512 | art | Europe | The Sistine ceiling | Michelangelo finishes over 300 figures after four years of painting on a scaffold.
+- 1513 | philosophy | Europe | The Prince | Machiavelli writes about how rulers really keep power, whatever morality says.
+- 1516 | literature | Europe | Utopia | Thomas More imagines an island without private property. Its name means no place.
+- 1517 | history | Europe | Luther's 95 theses | His attack on the sale of indulgences spreads in print and starts the Reformation.
+- 1521 | history | North America | Tenochtitlan falls | Spaniards and a far larger force of Indigenous allies take a city weakened by smallpox.
+- 1522 | geography | World | Around the world | The Victoria returns to Spain under Elcano with 18 men. Magellan had been killed in the Philippines.
+- 1526 | history | Asia | The Mughal Empire begins | Babur's cannon and cavalry defeat the sultan of Delhi at Panipat.
+- 1526 | history | Africa | Kongo protests at slaving | King Afonso I writes to Portugal's king that traders are emptying his country of people.
+- 1532 | history | South America | Atahualpa is seized | Pizarro ambushes the Inca ruler at Cajamarca, and later kills him despite a huge ransom.
+- 1543 | astrophysics | Europe | Copernicus moves the Earth | His book puts the Sun at the centre and makes Earth one planet among several.
+- 1543 | biology | Europe | Vesalius redraws the body | His own dissections correct errors that had been copied from Galen for centuries.
+- 1545 | economics | South America | Silver at Potosí | Mining begins at an Andean mountain whose silver, dug largely by forced labour, flows as far as China.
+- 1545 | botany | Europe | Padua's botanic garden | A university plants a garden so that medical students can learn to recognise healing herbs.
+- 1545 | mathematics | Europe | Cardano's Great Art | His book prints solutions to cubic and quartic equations, and toys with square roots of negative numbers.
+- c. 1550 | art | Africa | The Benin plaques | Guild casters cover the pillars of the Oba's palace with brass scenes of court life.
+- 1552 | botany | North America | An Aztec herbal | Martín de la Cruz and Juan Badiano produce an illustrated book of Mexican healing plants.
+- 1556 | geography | Asia | The Shaanxi earthquake | Cave homes dug in soft loess collapse. Records put the dead from the quake and its aftermath at about 830,000.
+- 1557 | mathematics | Europe | The equals sign | Robert Recorde chooses two parallel lines, reasoning that no two things could be more equal.
+- 1565 | art | Europe | Hunters in the Snow | Pieter Bruegel makes an ordinary village winter the subject of a great painting.
+- 1569 | geography | Europe | Mercator's projection | His map turns a steady compass course into a straight line, at the cost of swelling polar lands.
+- 1571 | economics | Asia | Manila links the oceans | Spain makes the port its Asian base, where American silver is traded for Chinese silk.
+- 1572 | astrophysics | Space | Tycho's new star | Tycho Brahe finds that a supernova lies far beyond the Moon, in heavens thought to be changeless.
+- c. 1575 | architecture | Europe | The Selimiye Mosque | The Ottoman architect Sinan, in his eighties, completes his masterpiece in Edirne.
+- c. 1577 | language | North America | The Florentine Codex | Nahua scholars and a Spanish friar complete twelve books on Aztec life, in Nahuatl and Spanish.
+- 1582 | astrophysics | Europe | The Gregorian calendar | Several Catholic countries skip ten days in October to bring dates back in step with the seasons.
+- 1588 | history | Europe | The Armada fails | English ships and Atlantic storms defeat Spain's invasion fleet.
+- 1591 | history | Africa | Songhai is defeated | A Moroccan army crosses the Sahara and wins at Tondibi with firearms.
+- 1592 | literature | Asia | Journey to the West | The earliest surviving edition of the Monkey King's adventures is printed in Nanjing.
+- 1596 | botany | Asia | Li Shizhen's compendium | His survey of nearly 1,900 medicinal substances, most of them plants, is printed after his death.
+- c. 1598 | architecture | Asia | Isfahan becomes a capital | Shah Abbas moves his court and rebuilds the city around a square over 500 m long.
+- 1600 | physics | Europe | Earth is a magnet | William Gilbert explains the compass by experimenting with a ball of lodestone.
+- c. 1600 | literature | Europe | Hamlet | Shakespeare turns a revenge story into a study of a mind arguing with itself.
+- 1602 | economics | Europe | Shares for sale | The Dutch East India Company raises money from the public, and its shares are soon traded in Amsterdam.
+- 1603 | history | Asia | The Tokugawa shogunate | Ieyasu governs from Edo, now Tokyo. His family holds power for over 260 years.
+- c. 1603 | art | Asia | Kabuki begins | Izumo no Okuni draws crowds in Kyoto with dances in which she plays a stylish young man.
+- 1605 | literature | Europe | Don Quixote | Cervantes sends out a man who has read too many romances to be a knight in the real world.
+- 1606 | geography | Oceania | The Duyfken reaches Australia | Willem Janszoon makes the first recorded European landing, on a continent inhabited for some 50,000 years or more.
+- 1607 | music | Europe | Monteverdi's Orfeo | The earliest opera that is still regularly staged is performed in Mantua.
+- 1609 | astrophysics | Europe | Telescopes turn to the sky | Thomas Harriot and Galileo draw the Moon through the new Dutch invention.
+- 1609 | astrophysics | Europe | Kepler's ellipses | Years of struggle with the orbit of Mars show that planets do not move in circles.
+- 1610 | astrophysics | Space | The moons of Jupiter | Galileo finds four bodies circling another planet, so not everything orbits Earth.
+- 1614 | mathematics | Europe | Logarithms | John Napier publishes tables that turn long multiplications into additions.
+- c. 1615 | literature | South America | Guaman Poma's chronicle | A Quechua nobleman finishes an illustrated letter of nearly 1,200 pages to Spain's king, denouncing colonial abuse.
+- 1619 | history | North America | Enslaved Africans in Virginia | About 20 captives from Angola are sold in the English colony.
+- 1620 | philosophy | Europe | Bacon's new method | Francis Bacon urges scholars to build knowledge from organised observation and experiment.
+- 1623 | literature | Europe | The First Folio | Shakespeare's colleagues print 36 of his plays. Half of them might otherwise have been lost.
+- 1624 | history | Africa | Njinga takes power | The ruler of Ndongo, in today's Angola, begins three decades of resistance to Portugal.
+- 1628 | biology | Europe | Blood circulates | William Harvey calculates that the heart pumps far more blood than the body could make, so it must go round.
+- 1633 | astrophysics | Europe | Galileo on trial | The Inquisition makes him deny that Earth moves, and confines him for life.
+- c. 1636 | architecture | Africa | The castles of Gondar | Emperor Fasilides gives Ethiopia a fixed capital, where his successors add palace after palace.
+- 1637 | mathematics | Europe | Geometry meets algebra | Descartes shows how to describe curves with equations.
+- 1637 | economics | Europe | Tulip prices crash | Dutch contracts for rare bulbs suddenly lose their value. Later tales greatly exaggerate the damage.
+- 1637 | engineering | Asia | A Chinese book of technology | Song Yingxing describes and illustrates how people make salt, silk, paper, iron and ships.
+- 1641 | philosophy | Europe | Descartes doubts everything | His Meditations look for one certainty, and find it in the existence of the doubter.
+- 1642 | art | Europe | The Night Watch | Rembrandt paints a militia company in motion instead of in a row.
+- 1642 | computer-science | Europe | Pascal's calculator | The teenager starts to design a geared adding machine for his father's tax work.
+- 1642 | geography | Oceania | Tasman meets Māori | Dutch ships reach New Zealand and leave after a deadly clash, without landing.
+- c. 1643 | physics | Europe | The barometer | Torricelli explains that the weight of the air holds up a column of mercury.
+- 1644 | history | Asia | The Qing enter Beijing | Manchu forces take the capital after rebels topple the Ming.
+- 1648 | history | Europe | The Peace of Westphalia | Treaties end the Thirty Years' War, which has killed millions in central Europe.
+- 1651 | philosophy | Europe | Leviathan | Thomas Hobbes argues that people accept a sovereign to escape a war of all against all.
+- 1652 | history | Africa | A Dutch post at the Cape | A supply station for ships is set up on Khoekhoe grazing land. It grows into Cape Town.
+- c. 1653 | architecture | Asia | The Taj Mahal | Shah Jahan's marble tomb for Mumtaz Mahal is completed with its gardens, after about 20 years.
+- 1654 | mathematics | Europe | Probability by post | Pascal and Fermat work out how to divide the stakes of an unfinished game fairly.
+- 1656 | art | Europe | Las Meninas | Velázquez paints himself painting, and leaves the viewer standing where the king and queen would be.
+- 1656 | engineering | Europe | The pendulum clock | Christiaan Huygens cuts the daily error of clocks from minutes to seconds.
+- 1662 | chemistry | Europe | Boyle's law | Experiments with trapped air show that doubling the pressure halves the volume.
+- 1665 | biology | Europe | Hooke names the cell | Micrographia shows a giant flea, a fly's eye and the tiny chambers in cork.
+- 1666 | history | Europe | The Great Fire of London | Some 13,000 houses burn in four days. The city is rebuilt in brick and stone.
+- 1667 | literature | Europe | Paradise Lost | John Milton publishes the epic that he dictated after going blind.
+- c. 1669 | chemistry | Europe | Phosphorus | Hennig Brand boils down urine in search of gold, and finds an element that glows.
+- 1672 | physics | Europe | Newton splits light | He reports prism experiments showing that white light is a mixture of colours.
+- 1676 | biology | Europe | Bacteria are seen | Antonie van Leeuwenhoek spots tiny living things in pepper water through a single lens.
+- 1676 | physics | Europe | Light takes time | Ole Rømer explains delays in the eclipses of Jupiter's moon Io by a finite speed of light.
+- 1680 | history | North America | The Pueblo Revolt | Po'pay coordinates an uprising with knotted cords, and Spain loses New Mexico for twelve years.
+- 1683 | mathematics | Asia | Seki's determinants | Seki Takakazu finds a way to eliminate unknowns from equations, independently of European work.
+- 1684 | mathematics | Europe | Calculus in print | Leibniz publishes the method and notation that students still use. Newton had found his own version earlier.
+- 1687 | physics | Europe | Newton's Principia | Three laws of motion and one of gravity explain both falling objects and orbiting planets.
+- 1689 | literature | Asia | Basho walks north | The poet begins the five-month journey that becomes his travel diary in prose and haiku.
+- 1689 | philosophy | Europe | Locke on government | He argues that rulers depend on consent, and may be removed if they violate people's rights.
+- 1691 | literature | North America | Sor Juana's reply | The Mexican nun and poet writes a defence of women's right to study.
+- 1694 | economics | Europe | The Bank of England | It is founded to lend the government £1.2 million for a war with France.
+- 1694 | botany | Europe | Plants have sexes | Rudolf Camerarius shows that flowers set no fertile seed without pollen.
+- 1695 | history | South America | Zumbi of Palmares is killed | He had led a Brazilian state of people who escaped slavery, which held out for most of a century.
+- c. 1700 | music | Europe | The piano | Bartolomeo Cristofori builds a keyboard with hammers, so that touch controls loudness.
+- 1700 | geography | North America | The Cascadia earthquake | A giant quake strikes the Pacific coast. Japanese records of its tsunami later give the exact night.
+- c. 1701 | history | Africa | The Asante kingdom rises | Osei Tutu defeats Denkyira and unites Akan states around the Golden Stool.
+- 1703 | computer-science | Europe | Leibniz explains binary | He shows how all arithmetic can be done with only 0 and 1.
+- 1705 | biology | South America | Merian's insects of Suriname | Maria Sibylla Merian publishes life cycles drawn from nature, each insect on its food plant.
+- 1705 | astrophysics | Europe | Halley predicts a comet | He argues that three past comets were one object, which will return around 1758.
+- 1709 | engineering | Europe | Iron from coke | Abraham Darby smelts iron with baked coal, freeing furnaces from the supply of charcoal.
+- 1712 | engineering | Europe | Newcomen's engine | Condensing steam lets the atmosphere push a piston, which pumps water out of a coal mine.
+- c. 1714 | physics | Europe | The mercury thermometer | Daniel Fahrenheit makes thermometers that agree with one another.
+- 1719 | literature | Europe | Robinson Crusoe | Daniel Defoe presents his castaway story as a true memoir.
+- 1720 | economics | Europe | The South Sea Bubble | A company's shares rise about eightfold in London and collapse within the year.
+- 1722 | music | Europe | The Well-Tempered Clavier | Bach compiles a prelude and fugue in each of the 24 major and minor keys.
+- 1725 | music | Europe | The Four Seasons | Vivaldi publishes violin concertos that imitate birds, storms and chattering teeth.
+- 1727 | botany | Europe | Hales measures sap | Stephen Hales reports how much water plants draw up and lose through their leaves.
+- 1730 | economics | Asia | Rice futures in Osaka | The shogunate authorises a market where traders deal in rice for later delivery.
+- c. 1734 | astrophysics | Asia | Jaipur's Jantar Mantar | Jai Singh II completes an observatory of masonry instruments, including a sundial over 20 m high.
+- 1735 | mathematics | Europe | The bridges of Königsberg | Euler proves that no walk crosses all seven exactly once, and so begins graph theory.
+- 1736 | geography | South America | Measuring the equator | A French and Spanish expedition reaches Quito to test whether Earth bulges at its middle.
+- 1738 | physics | Europe | Bernoulli's fluids | Daniel Bernoulli links the faster flow of a fluid to lower pressure.
+- 1739 | philosophy | Europe | Hume on cause | He argues that habit, and not logic, makes us expect the future to resemble the past.
+- 1742 | physics | Europe | The Celsius scale | Anders Celsius puts 100 degrees between boiling and freezing, at first with boiling as zero.
+- 1742 | music | Europe | Handel's Messiah | The oratorio is first performed at a charity concert in Dublin.
+- 1747 | biology | Europe | A trial for scurvy | James Lind tests six remedies on twelve sailors. The pair given citrus fruit recover.
+- 1748 | philosophy | Europe | The separation of powers | Montesquieu argues that liberty needs lawmaking, government and courts to be in different hands.
+- 1751 | literature | Europe | The Encyclopédie | Diderot and d'Alembert begin publishing a work that treats crafts as seriously as philosophy.
+- 1752 | physics | Europe | Lightning is electric | An iron rod at Marly in France draws sparks from a storm cloud, as Benjamin Franklin had proposed.
+- 1753 | botany | Europe | Two names for every plant | Linnaeus gives about 6,000 plants a genus and a species name.
+- 1755 | geography | Europe | The Lisbon earthquake | Quake, tsunami and fire wreck the city. A survey of the parishes becomes an early work of seismology.
+- 1755 | language | Europe | Johnson's Dictionary | Samuel Johnson defines over 40,000 English words and illustrates them with quotations.
+- 1757 | history | Asia | The Battle of Plassey | The East India Company's victory begins its control of Bengal.
+- 1759 | physics | Europe | Du Châtelet's Newton | Émilie du Châtelet's French Principia, with her own commentary, appears in full ten years after her death.
+- 1761 | engineering | Europe | Harrison's sea watch | His timekeeper sails for Jamaica, in a trial which shows that a clock can find longitude.
+- 1762 | philosophy | Europe | The Social Contract | Rousseau argues that legitimate law must come from the general will of the people.
+- 1763 | mathematics | Europe | Bayes's theorem | An essay published after his death shows how to update a probability in the light of evidence.
+- 1769 | engineering | Europe | Watt's condenser | James Watt patents a separate cooling chamber that greatly cuts a steam engine's use of coal.
+- 1769 | geography | Oceania | Tupaia joins the Endeavour | The Polynesian navigator charts dozens of islands for James Cook and interprets for him in New Zealand.
+- 1770 | artificial-intelligence | Europe | The chess-playing Turk | A supposed automaton amazes the court in Vienna. A human player is hidden inside.
+- 1773 | literature | North America | Phillis Wheatley's poems | Enslaved in Boston, she becomes the first African American to publish a book of poetry.
+- 1774 | chemistry | Europe | Priestley isolates oxygen | He finds a gas in which candles burn brilliantly. Carl Scheele had made it too, but published later.
+- 1776 | history | North America | American independence is declared | Thirteen colonies proclaim equal rights, while about a fifth of their people are enslaved.
+- 1776 | economics | Europe | The Wealth of Nations | Adam Smith uses a pin factory to show how dividing up work multiplies output.
+- 1779 | botany | Europe | Plants need light | Jan Ingenhousz shows that green leaves give off oxygen only when they are lit.
+- 1779 | architecture | Europe | The Iron Bridge | Cast-iron ribs span the River Severn, joined as if they were timber.
+- 1780 | history | South America | Túpac Amaru II rebels | He and Micaela Bastidas lead a great Andean rising against Spanish rule.
+- 1781 | astrophysics | Space | Uranus is found | William Herschel spots the first planet to be discovered with a telescope.
+- 1781 | philosophy | Europe | The Critique of Pure Reason | Kant argues that the mind itself shapes experience through space, time and cause.
+- 1783 | engineering | Europe | People fly | Two men drift across Paris for about 25 minutes in a Montgolfier hot-air balloon.
+- 1785 | geography | Europe | Hutton's deep time | James Hutton argues that rocks are endlessly worn down and remade, over unimaginable ages.
+- 1786 | language | Asia | A family of languages | In Calcutta, William Jones argues that Sanskrit, Greek and Latin share a lost ancestor.
+- 1786 | music | Europe | The Marriage of Figaro | Mozart's opera, in which servants outwit their master, opens in Vienna.
+- 1788 | history | Oceania | The First Fleet | Britain founds a penal colony at Sydney, on the land of the Eora people.
+- 1789 | history | Europe | The French Revolution | Parisians storm the Bastille, and a national assembly declares the rights of man.
+- 1789 | chemistry | Europe | Lavoisier's elements | His textbook lists 33 simple substances and states that reactions conserve mass.
+- 1789 | literature | Europe | Equiano tells his story | Olaudah Equiano's account of slavery and freedom strengthens Britain's abolition campaign.
+- 1791 | history | North America | The Haitian Revolution begins | Enslaved people rise up in France's richest colony.
+- 1791 | literature | Asia | Dream of the Red Chamber | Cao Xueqin's novel of a great family's decline is printed, after decades of circulating in manuscript.
+- 1792 | philosophy | Europe | The rights of woman | Mary Wollstonecraft argues that women only seem less rational because they are denied education.
+- 1796 | biology | Europe | The first vaccine | Edward Jenner shows that a dose of cowpox protects a boy against smallpox.
+- 1798 | physics | Europe | Weighing the Earth | Henry Cavendish finds the planet's density from the tiny pull between lead balls.
+- 1798 | economics | Europe | Malthus on population | He warns that population can grow faster than the supply of food.
+- 1799 | physics | Europe | The metre and kilogram | France deposits platinum standards, based on the size of Earth and the mass of water.

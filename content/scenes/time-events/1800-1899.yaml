@@ -1,0 +1,289 @@
+# date | subject | region | title | text
+- 1800 | physics | Europe | Volta's battery | A pile of zinc, silver and brine-soaked card gives the first steady electric current.
+- 1800 | astrophysics | Europe | Invisible light | William Herschel finds that a thermometer warms up beyond the red end of the spectrum.
+- 1801 | computer-science | Europe | Jacquard shows a loom | He exhibits a pattern-weaving loom in Paris. His later model reads its designs from punched cards.
+- 1801 | astrophysics | Space | Ceres is spotted | Giuseppe Piazzi finds the first and largest body of the asteroid belt.
+- 1801 | mathematics | Europe | Gauss on numbers | At 24, he publishes a book that organises number theory around the arithmetic of remainders.
+- 1802 | geography | South America | Humboldt climbs Chimborazo | He turns back below the summit, having recorded how plant life changes with height.
+- 1802 | geography | Europe | Clouds get their names | Luke Howard proposes the terms cumulus, stratus and cirrus in a London lecture.
+- 1803 | chemistry | Europe | Dalton weighs atoms | He draws up relative atomic weights, reasoning that elements combine in whole-number ratios.
+- 1803 | history | North America | The Louisiana Purchase | The United States buys France's claim to a vast territory, most of it held by Native nations.
+- 1803 | geography | Oceania | Around Australia | Matthew Flinders completes a circuit of the continent, with the Aboriginal voyager Bungaree aboard.
+- 1804 | engineering | Europe | A steam locomotive | Richard Trevithick's engine hauls ten tonnes of iron along a tramway in Wales.
+- 1804 | history | North America | Haiti is independent | Formerly enslaved people defeat France and found a state that bans slavery.
+- 1804 | biology | Asia | Surgery under anaesthetic in Japan | Hanaoka Seishu removes a breast tumour from a patient made unconscious by a herbal mixture.
+- 1804 | history | Africa | Usman dan Fodio's revolt | A scholar's war on the Hausa kings creates the Sokoto Caliphate, one of Africa's largest states.
+- 1805 | history | Europe | Trafalgar | Nelson dies defeating the French and Spanish fleets, securing British command of the sea.
+- 1805 | geography | North America | Lewis and Clark reach the Pacific | The expedition crosses the Rockies with help from Sacagawea, the Shoshone and the Nez Perce.
+- 1806 | history | Europe | The Holy Roman Empire ends | Francis II gives up the crown after Napoleon reorganises the German states.
+- 1806 | history | South America | Buenos Aires expels the British | Local forces retake the city without help from Spain, and gain confidence in ruling themselves.
+- 1807 | history | Europe | Britain bans its slave trade | Parliament outlaws the trade, though slavery itself continues in the colonies.
+- 1807 | chemistry | Europe | Potassium and sodium | Humphry Davy uses a battery to pull two new metals out of their compounds.
+- 1808 | music | Europe | Beethoven's Fifth | A symphony grown from four notes is first played at a freezing four-hour concert in Vienna.
+- 1808 | literature | Europe | Goethe's Faust | The first part of the drama about a scholar's wager with the Devil is published.
+- 1808 | history | South America | A royal court in Rio | Fleeing Napoleon, Portugal's rulers arrive to govern their empire from Brazil.
+- 1809 | biology | Europe | Lamarck says species change | He offers a full theory of evolution, though his mechanism of use and disuse proves wrong.
+- 1809 | engineering | Europe | Cayley explains flight | George Cayley treats lift and thrust as separate problems, the idea behind fixed wings.
+- 1810 | history | North America | The Cry of Dolores | The priest Miguel Hidalgo calls his parish to revolt, starting Mexico's war of independence.
+- 1810 | chemistry | Europe | Food in sealed jars | Nicolas Appert publishes how to preserve food by heating it, decades before anyone knows why it works.
+- 1810 | history | Oceania | Hawaii is united | Kauai submits to Kamehameha I, who now rules all the islands.
+- 1811 | chemistry | Europe | Avogadro's hypothesis | He proposes that equal volumes of gas, at the same temperature and pressure, hold equal numbers of molecules.
+- 1811 | economics | Europe | The Luddites | English textile workers smash machines that are being used to cut their pay.
+- 1811 | history | South America | Venezuela declares independence | A congress in Caracas breaks with Spain, but its republic falls within about a year.
+- 1812 | history | Europe | Retreat from Moscow | Battle, disease, hunger and cold destroy most of Napoleon's army in Russia.
+- 1812 | literature | Europe | The Grimms' tales | Two brothers publish folk stories, including Hansel and Gretel and Snow White.
+- 1813 | literature | Europe | Pride and Prejudice | Jane Austen's comedy of first impressions appears without her name on it.
+- 1813 | botany | Europe | Taxonomy is named | Augustin de Candolle coins the word in a book on how to classify plants.
+- 1814 | astrophysics | Europe | Dark lines in sunlight | Joseph Fraunhofer begins mapping hundreds of gaps in the spectrum, later traced to chemical elements.
+- 1814 | art | Europe | The Third of May 1808 | Goya paints a firing squad with all the attention on its terrified victims.
+- 1815 | geography | Asia | Tambora erupts | The largest eruption in recorded history kills tens of thousands in Indonesia.
+- 1815 | history | Europe | Waterloo | Armies under Wellington and Blücher end Napoleon's return to power.
+- 1815 | geography | Europe | A map of the rocks | William Smith charts the strata of England and Wales, matching layers by their fossils.
+- 1815 | music | Europe | The metronome | Johann Maelzel patents a ticking timekeeper for musicians, based on Dietrich Winkel's invention.
+- 1816 | geography | World | The year without a summer | Haze from Tambora brings frosts and failed harvests to Europe and North America.
+- 1816 | biology | Europe | The stethoscope | René Laennec listens to a patient's heart through a rolled-up tube of paper.
+- 1816 | history | South America | Argentina declares independence | A congress at Tucumán breaks the United Provinces' ties with Spain.
+- 1817 | engineering | Europe | The running machine | Karl Drais rides a steerable two-wheeler with no pedals, the ancestor of the bicycle.
+- 1817 | history | South America | San Martín crosses the Andes | He leads an army over high passes and defeats the royalists in Chile.
+- 1818 | literature | Europe | Frankenstein | Mary Shelley, aged 20, publishes a novel about what a scientist owes to his creation.
+- 1818 | music | Europe | Silent Night | The carol is first sung in an Austrian village church, with a guitar.
+- 1818 | botany | Asia | The largest flower | A local guide in Sumatra shows Joseph Arnold a Rafflesia, a parasite whose bloom is nearly a metre wide.
+- 1819 | history | South America | Victory at Boyacá | Simón Bolívar's army opens the road to Bogotá and to Colombian independence.
+- 1819 | economics | Asia | A free port at Singapore | The East India Company opens a trading post that attracts merchants by charging no duties.
+- 1820 | geography | Antarctica | Antarctica is sighted | Russian and British expeditions see the southern continent's ice and mountains within days of each other.
+- 1820 | physics | Europe | A current moves a compass | Hans Christian Ørsted shows that electricity produces magnetism.
+- 1820 | language | Oceania | Māori in writing | The chiefs Hongi Hika and Waikato help a Cambridge linguist to settle the spelling of their language.
+- 1821 | language | North America | The Cherokee syllabary | Sequoyah, who reads no other script, completes one for his language. Literacy spreads within a few years.
+- 1821 | physics | Europe | The first electric motor | Michael Faraday makes a current-carrying wire circle round a magnet.
+- 1821 | history | South America | Peru proclaims independence | San Martín makes the declaration in Lima, though royalists still hold the highlands.
+- 1821 | history | North America | Mexico wins independence | An army of former rebels and former royalists enters Mexico City together.
+- 1822 | language | Europe | Hieroglyphs are deciphered | Champollion shows that the signs record sounds as well as ideas.
+- 1822 | history | South America | Brazil breaks away | The Portuguese king's son declares independence and becomes Emperor Pedro I.
+- 1822 | mathematics | Europe | Fourier's waves | His book on heat builds complicated functions out of simple sine waves.
+- 1822 | language | Europe | Grimm's law | Jacob Grimm sets out regular sound shifts, such as the one linking Latin pater and English father.
+- 1823 | biology | Europe | Mary Anning's plesiosaur | She uncovers a nearly complete skeleton with a neck so long that experts suspect a fake.
+- 1823 | history | North America | The Monroe Doctrine | The US president warns European powers against new colonies in the Americas.
+- 1824 | music | Europe | Beethoven's Ninth | Almost totally deaf, he presents a symphony that ends with a choir singing the Ode to Joy.
+- 1824 | physics | Europe | The limit of engines | Sadi Carnot shows that an ideal heat engine's efficiency depends only on its two temperatures.
+- 1824 | history | South America | Ayacucho | Sucre's victory in Peru decides the end of Spanish rule in South America.
+- 1825 | engineering | Europe | Stockton to Darlington | A steam locomotive pulls coal and hundreds of passengers on a public railway.
+- 1825 | economics | North America | The Erie Canal opens | It links the Great Lakes with New York and slashes the cost of moving grain.
+- 1825 | chemistry | Europe | Benzene | Faraday isolates the compound from the oily residue of lighting gas.
+- 1825 | history | South America | Bolivia is founded | Upper Peru declares independence and names itself after Bolívar.
+- 1825 | history | Asia | The Java War | Prince Diponegoro begins a five-year struggle against Dutch rule.
+- 1826 | mathematics | Europe | A new geometry | Nikolai Lobachevsky lectures in Kazan on a geometry in which Euclid's parallel postulate fails.
+- 1826 | music | Europe | A teenage overture | Felix Mendelssohn, aged 17, composes his overture to A Midsummer Night's Dream.
+- c. 1827 | art | Europe | The oldest camera photograph | Nicéphore Niépce captures the view from his window on a pewter plate coated with bitumen.
+- 1827 | physics | Europe | Ohm's law | Georg Ohm publishes his account of how current depends on voltage and resistance.
+- 1827 | botany | Europe | Brownian motion | The botanist Robert Brown sees specks from pollen jiggle in water, and finds that rock dust does so too.
+- 1828 | chemistry | Europe | Urea without a kidney | Friedrich Wöhler makes a substance of living bodies from simple salts.
+- 1828 | history | Africa | Shaka is assassinated | The king who built the Zulu state into a regional power is killed by his half-brothers.
+- 1829 | language | Europe | Braille | Louis Braille, aged 20, publishes a script of raised dots that fit under a fingertip.
+- 1829 | engineering | Europe | Rocket wins at Rainhill | The Stephensons' locomotive, with its many-tubed boiler, is the only one to finish the trials.
+- 1830 | geography | Europe | Principles of Geology | Charles Lyell argues that slow, everyday processes shaped Earth over immense time.
+- 1830 | history | Africa | France invades Algiers | The capture of the city begins a violent conquest and 132 years of colonial rule.
+- c. 1831 | art | Asia | The Great Wave | Hokusai, in his seventies, designs a woodblock print in which a wave dwarfs Mount Fuji.
+- 1831 | physics | Europe | Electricity from magnetism | Faraday finds that a changing magnetic field drives a current, the principle of the generator.
+- 1831 | biology | Europe | The Beagle sails | Charles Darwin, aged 22, leaves Plymouth on a survey voyage that lasts almost five years.
+- 1832 | mathematics | Europe | Galois dies at 20 | Fatally shot in a duel, he leaves papers that use symmetry to show which equations can be solved.
+- 1832 | history | Europe | The Great Reform Act | Britain gives seats to industrial towns, but most men and all women still have no vote.
+- 1833 | history | World | The Slavery Abolition Act | Britain votes to end slavery in most of its empire. It compensates the owners, not the enslaved.
+- 1833 | chemistry | Europe | The first enzyme | Payen and Persoz extract a substance from malt that turns starch into sugar.
+- c. 1833 | language | Africa | The Vai script | Momolu Duwalu Bukele and his companions create a syllabary in today's Liberia.
+- 1834 | economics | Europe | The Zollverein | A customs union removes tariffs between many German states.
+- 1834 | language | Europe | The word scientist | William Whewell puts the new term in print, formed on the pattern of artist.
+- 1835 | biology | South America | Darwin in the Galápagos | He collects mockingbirds that differ from island to island.
+- 1835 | literature | Europe | The Kalevala | Elias Lönnrot weaves Finnish and Karelian folk songs into an epic.
+- 1835 | literature | Europe | Andersen's first fairy tales | A Danish booklet includes The Tinderbox and The Princess and the Pea.
+- 1835 | geography | South America | A coast rises in Chile | After a great earthquake, the Beagle's crew find mussel beds stranded above the tide.
+- 1836 | architecture | Europe | The Arc de Triomphe | The arch that Napoleon ordered is opened in Paris, fifteen years after his death.
+- 1836 | history | North America | Texas breaks from Mexico | Weeks after losing the Alamo, the rebels win at San Jacinto and secure a republic.
+- 1837 | computer-science | Europe | The Analytical Engine | Charles Babbage describes a programmable machine with a separate memory and processor. It is never built.
+- 1837 | geography | Europe | An ice age is proposed | Louis Agassiz argues that scratched rocks and stray boulders were left by vanished glaciers.
+- 1838 | astrophysics | Space | The distance to a star | Friedrich Bessel measures the parallax of 61 Cygni and puts it about ten light-years away.
+- 1838 | botany | Europe | Plants are made of cells | Matthias Schleiden states the idea, which Theodor Schwann soon extends to animals.
+- 1838 | history | North America | The Trail of Tears | The US forces about 16,000 Cherokee from their homeland. Thousands die.
+- 1839 | art | Europe | Photography goes public | France publishes Daguerre's method of fixing images on silvered copper.
+- 1839 | history | Asia | The First Opium War | China destroys British traders' opium, and Britain answers with warships.
+- 1839 | history | North America | Revolt on the Amistad | Captive Africans seize a ship off Cuba. The US Supreme Court later rules that they are free.
+- 1840 | history | Oceania | The Treaty of Waitangi | Māori chiefs and the British Crown sign texts whose two languages disagree about sovereignty.
+- 1840 | economics | Europe | The Penny Black | The first adhesive stamp lets the sender prepay one price for any distance in Britain.
+- 1841 | geography | Antarctica | Ross meets a wall of ice | James Clark Ross finds a vast floating ice shelf and the active volcano Erebus.
+- 1841 | art | Europe | Paint in tubes | John Rand patents a collapsible metal tube, which makes painting outdoors far easier.
+- 1841 | botany | Africa | Vanilla by hand | Edmond Albius, an enslaved boy of twelve on Réunion, finds a quick way to pollinate the orchid.
+- 1842 | biology | Europe | Dinosaurs are named | Richard Owen groups three fossil reptiles under the name Dinosauria.
+- 1842 | physics | Europe | The Doppler effect | Christian Doppler predicts that motion changes the observed frequency of a wave.
+- 1842 | history | Asia | The Treaty of Nanjing | Defeated China must open five ports and cede Hong Kong Island to Britain.
+- 1843 | computer-science | Europe | Ada Lovelace's notes | She publishes a program for Babbage's engine and suggests that such machines could compose music.
+- 1843 | mathematics | Europe | Quaternions | William Rowan Hamilton scratches the rule for a new kind of number on a Dublin bridge.
+- 1843 | botany | Europe | A book of blue seaweeds | Anna Atkins issues the first book illustrated with photographs, made by laying algae on treated paper.
+- 1844 | engineering | North America | Morse's telegraph line | A message in dots and dashes travels from Washington to Baltimore.
+- 1844 | biology | Europe | The last great auks | The last confirmed pair of these flightless seabirds is killed off Iceland.
+- 1844 | economics | Europe | The Rochdale Pioneers | Workers open a shop that shares its profits with members, a model for cooperatives worldwide.
+- 1844 | chemistry | North America | Vulcanised rubber | Charles Goodyear patents heating rubber with sulfur, so that it neither melts in summer nor cracks in winter.
+- 1845 | botany | Europe | Potato blight in Ireland | A water mould ruins the staple crop. With relief inadequate, about a million people die in the following years.
+- 1845 | literature | North America | Frederick Douglass's Narrative | His account of his life in slavery becomes a bestseller and a weapon for abolition.
+- 1846 | astrophysics | Space | Neptune, found by mathematics | Johann Galle sees the planet within a degree of where Le Verrier calculated it should be.
+- 1846 | biology | North America | Ether in the operating theatre | William Morton publicly shows in Boston that a patient can sleep through surgery.
+- 1846 | music | Europe | The saxophone | Adolphe Sax patents a family of brass-bodied instruments played with a reed.
+- 1847 | biology | Europe | Doctors wash their hands | Ignaz Semmelweis orders a chlorine rinse in a Vienna maternity ward, and deaths plunge.
+- 1847 | literature | Europe | Three Brontë novels | Jane Eyre, Wuthering Heights and Agnes Grey appear under the sisters' pen names.
+- 1847 | history | Africa | Liberia declares independence | Black settlers from the United States found a republic, which excludes the Indigenous majority.
+- 1848 | history | Europe | A year of revolutions | Risings from Paris to Budapest demand constitutions and national rights. Most are soon crushed.
+- 1848 | history | North America | Seneca Falls | A convention in New York State demands equal rights for women, including the vote.
+- 1848 | philosophy | Europe | The Communist Manifesto | Marx and Engels present history as a series of struggles between classes.
+- 1849 | physics | Europe | Light is timed on Earth | Hippolyte Fizeau measures its speed with a spinning toothed wheel and a mirror 8 km away.
+- 1849 | history | North America | Harriet Tubman escapes | She flees slavery in Maryland, and later returns to guide about 70 people to freedom.
+- 1850 | physics | Europe | The second law | Rudolf Clausius builds thermodynamics on the fact that heat does not flow from cold to hot by itself.
+- 1850 | psychology | Europe | The speed of a nerve | Hermann von Helmholtz reports that signals in a frog's nerve travel at only about 30 metres a second.
+- 1850 | history | South America | Brazil stops slave imports | Under British pressure, it passes and enforces a law that ends the largest branch of the Atlantic trade.
+- 1851 | architecture | Europe | The Crystal Palace | Prefabricated iron and nearly 300,000 panes of glass house London's Great Exhibition.
+- 1851 | physics | Europe | Foucault's pendulum | Its slowly turning swing lets the people of Paris watch Earth rotate.
+- 1851 | economics | Oceania | Gold in Australia | Finds in New South Wales and Victoria start a rush that nearly triples the settler population in a decade.
+- 1851 | history | Asia | The Taiping kingdom is proclaimed | Hong Xiuquan's revolt against the Qing grows into a civil war that kills at least 20 million.
+- 1852 | literature | North America | Uncle Tom's Cabin | Harriet Beecher Stowe's novel against slavery sells about 300,000 US copies in a year.
+- 1852 | engineering | Europe | A powered airship | Henri Giffard flies about 27 km from Paris beneath a hydrogen balloon with a steam engine.
+- 1853 | history | Asia | Black ships off Japan | US warships under Matthew Perry arrive to demand that Japan open its ports.
+- 1853 | music | Europe | La traviata | Verdi's opera disappoints at its Venice premiere, then becomes one of the most performed of all.
+- 1853 | engineering | Asia | India's first passenger train | About 400 people ride 34 km from Bombay to Thane.
+- 1854 | geography | Europe | Mapping cholera | John Snow traces deaths in Soho to one water pump.
+- 1854 | mathematics | Europe | Boole's laws of thought | He turns logic into an algebra of 0 and 1, later the basis of digital circuits.
+- 1854 | history | Oceania | The Eureka Stockade | Gold miners at Ballarat rebel against licence fees. They lose the fight, but soon win the vote.
+- 1854 | philosophy | North America | Walden | Henry David Thoreau reflects on two years of living simply beside a pond.
+- 1855 | literature | North America | Leaves of Grass | Walt Whitman publishes twelve poems in long, unrhymed lines, setting some of the type himself.
+- 1855 | history | Africa | Tewodros II is crowned | He sets out to reunite Ethiopia after decades of rule by rival princes.
+- 1855 | engineering | North America | A railway across Panama | A line of about 76 km lets travellers cross from the Atlantic to the Pacific in hours.
+- 1856 | chemistry | Europe | Mauve by accident | William Perkin, aged 18, tries to make quinine and gets a purple dye from coal tar.
+- 1856 | engineering | Europe | Cheap steel | Henry Bessemer blows air through molten iron to burn out its carbon.
+- 1856 | geography | North America | Carbon dioxide holds heat | Eunice Foote finds that the gas warms strongly in sunlight, and suggests that more of it would warm Earth.
+- 1856 | geography | Asia | The highest mountain | India's survey announces the height of Peak XV, later named Everest, after calculations by Radhanath Sikdar and others.
+- 1857 | history | Asia | Rebellion in India | A mutiny of soldiers grows into a wide revolt against the East India Company.
+- 1857 | engineering | North America | A safe passenger lift | Elisha Otis installs one in a New York shop, with a catch that holds if the rope breaks.
+- 1858 | engineering | World | A cable under the Atlantic | Telegrams cross the ocean for about three weeks before the line fails.
+- 1858 | mathematics | Europe | The Möbius strip | Möbius and Listing each discover a surface that has only one side.
+- 1858 | history | Asia | The British Raj | The Crown takes over the government of India from the East India Company.
+- 1858 | mathematics | Europe | Nightingale's diagrams | Florence Nightingale's charts show that disease killed far more soldiers in Crimea than wounds did.
+- 1859 | biology | Europe | On the Origin of Species | Darwin sets out the evidence for evolution by natural selection, which Alfred Russel Wallace had also conceived.
+- 1859 | astrophysics | Space | The Carrington storm | A solar eruption brings auroras to the tropics and sparks to telegraph offices.
+- 1859 | mathematics | Europe | The Riemann hypothesis | A short paper on prime numbers makes a guess that becomes one of the great problems of mathematics.
+- 1859 | philosophy | Europe | On Liberty | John Stuart Mill argues that power may be used against someone's will only to prevent harm to others.
+- 1860 | chemistry | Europe | An element found by its light | Bunsen and Kirchhoff discover caesium from two blue lines in a spectrum.
+- 1860 | music | Europe | A voice traced in soot | Scott de Martinville records a French folk song on paper. It is first played back in 2008.
+- 1861 | history | North America | The American Civil War begins | Southern states that have seceded to preserve slavery fire on Fort Sumter.
+- 1861 | history | Europe | Russia frees its serfs | About 23 million people gain legal freedom, but must pay for their land.
+- 1861 | psychology | Europe | A brain area for speech | Paul Broca links a patient's loss of speech to damage in the left frontal lobe.
+- 1861 | biology | Europe | Archaeopteryx is unearthed | A German quarry yields a skeleton with feathers and a long, bony tail.
+- 1862 | literature | Europe | Les Misérables | Victor Hugo publishes his novel of poverty and justice from exile.
+- 1862 | botany | Africa | Darwin predicts a moth | A Madagascan orchid's long nectar spur leads him to expect a moth with a tongue to match. One is described in 1903.
+- 1863 | engineering | Europe | The first underground railway | Steam trains start carrying passengers beneath London.
+- 1863 | history | North America | The Emancipation Proclamation | Lincoln declares the people enslaved in rebel areas to be free.
+- 1863 | history | Europe | The Red Cross | Five citizens of Geneva form a committee to aid wounded soldiers of any side.
+- 1864 | history | South America | The Paraguayan War begins | Paraguay goes to war with Brazil, and soon with Argentina and Uruguay. It loses a huge share of its people.
+- 1864 | literature | Europe | Verne goes underground | Journey to the Centre of the Earth turns the new geology into an adventure.
+- 1865 | botany | Europe | Mendel's peas | He reports that traits pass between generations in separate units and predictable ratios.
+- 1865 | physics | Europe | Light is electromagnetic | Maxwell publishes equations that predict waves travelling at the speed of light.
+- 1865 | literature | Europe | Alice in Wonderland | An Oxford mathematician, writing as Lewis Carroll, sends a girl down a rabbit hole.
+- 1866 | literature | Europe | Crime and Punishment | Dostoevsky's novel of a student's murder and guilt appears in monthly parts.
+- 1866 | biology | Europe | Ecology gets a name | Ernst Haeckel coins a word for the study of organisms in relation to their surroundings.
+- 1867 | chemistry | Europe | Dynamite | Alfred Nobel patents nitroglycerine soaked into porous earth, which makes it safer to handle.
+- 1867 | economics | Europe | Das Kapital | Marx publishes the first volume of his analysis of labour, profit and capital.
+- 1867 | history | North America | Canadian Confederation | British colonies join in a self-governing dominion of four provinces.
+- 1867 | economics | Africa | Diamonds in South Africa | A stone picked up near the Orange River is identified as a diamond. A rush soon follows.
+- 1868 | history | Asia | The Meiji Restoration | Reformers overthrow the shogunate in the emperor's name and begin to industrialise Japan.
+- 1868 | astrophysics | Space | Helium in the Sun | An unknown yellow line in the solar spectrum reveals an element not isolated on Earth until 1895.
+- 1869 | chemistry | Europe | The periodic table | Mendeleev arranges the elements by weight and behaviour, leaving gaps for those not yet found.
+- 1869 | engineering | Africa | The Suez Canal opens | Ships can pass between Europe and Asia without sailing around Africa.
+- 1869 | biology | Europe | DNA is isolated | Friedrich Miescher extracts a new substance from the nuclei of white blood cells.
+- 1869 | engineering | North America | Rails across the United States | Lines built largely by Chinese and Irish workers meet in Utah.
+- 1870 | history | Europe | France and Prussia at war | Napoleon III is captured at Sedan, and France becomes a republic again.
+- 1870 | economics | North America | Standard Oil | John D. Rockefeller founds a firm that soon refines about 90% of US oil.
+- 1871 | history | Europe | Germany is unified | The Prussian king is proclaimed emperor in the Hall of Mirrors at Versailles.
+- 1871 | music | Africa | Aida opens in Cairo | Verdi's opera is staged late, as its sets had been trapped in the siege of Paris.
+- 1871 | economics | Asia | The yen | Japan replaces a tangle of local money with one decimal currency.
+- 1872 | geography | North America | Yellowstone National Park | The US protects a land of geysers, from which Native peoples are then excluded.
+- 1872 | geography | World | The Challenger expedition | A ship sets out to sound and dredge the oceans, and finds over 4,000 new species.
+- 1872 | engineering | Oceania | The Overland Telegraph | About 3,200 km of wire joins Adelaide to Darwin, cutting the delay of news from Europe from weeks to hours.
+- 1872 | literature | South America | Martín Fierro | José Hernández gives Argentina an epic in the voice of a mistreated gaucho.
+- 1873 | economics | World | The Panic of 1873 | Crashes in Vienna and New York end a railway boom and begin years of falling prices.
+- 1873 | engineering | North America | Riveted jeans | Jacob Davis and Levi Strauss patent work trousers with metal rivets at the pockets.
+- 1874 | art | Europe | The Impressionists exhibit | Monet, Morisot, Degas and friends hold their own show. A mocking review gives them their name.
+- 1874 | mathematics | Europe | Infinities differ in size | Georg Cantor proves that the real numbers cannot be listed one by one.
+- 1874 | language | North America | QWERTY goes on sale | Remington markets a typewriter whose keyboard layout outlives the machine.
+- 1875 | music | Europe | Carmen | Bizet's opera shocks Paris. He dies three months later, before its worldwide success.
+- 1875 | physics | World | The Metre Convention | Seventeen states agree to keep common standards of measurement.
+- 1876 | engineering | North America | The telephone | Alexander Graham Bell patents a way to send speech along a wire.
+- 1876 | history | North America | The Little Bighorn | Lakota, Cheyenne and Arapaho fighters defeat Custer's cavalry.
+- 1876 | botany | South America | Rubber seeds leave Brazil | About 70,000 are shipped to Kew. Their seedlings start the plantations of Asia.
+- 1876 | geography | World | Drought across the tropics | Rains fail in India and China, and soon in Brazil. Famines, worsened by official neglect, kill tens of millions.
+- 1877 | music | North America | The phonograph | Thomas Edison records sound on tinfoil and plays it back.
+- 1877 | astrophysics | Space | The moons of Mars | Asaph Hall discovers tiny Phobos and Deimos.
+- 1878 | art | North America | A horse in motion | Eadweard Muybridge's row of cameras shows all four hooves off the ground in a gallop.
+- 1878 | literature | Europe | Anna Karenina | Tolstoy's novel of love and society appears as a complete book.
+- 1879 | psychology | Europe | A laboratory for the mind | Wilhelm Wundt starts experimental research on perception and reaction time in Leipzig.
+- 1879 | engineering | World | Practical light bulbs | Joseph Swan and Thomas Edison each demonstrate lamps with glowing carbon.
+- 1879 | art | Europe | The bison of Altamira | A young girl notices paintings on a cave ceiling in Spain. Experts deny their age for 20 years.
+- 1879 | history | Africa | Isandlwana | A Zulu army destroys an invading British column, though Britain wins the war within months.
+- 1879 | history | South America | The War of the Pacific | Chile fights Bolivia and Peru over nitrate deserts. Bolivia loses its coast.
+- 1879 | philosophy | Europe | Frege's new logic | He invents a notation that can express statements about all and some with complete precision.
+- 1880 | physics | Europe | Electricity from crystals | Pierre and Jacques Curie find that squeezing quartz produces a voltage.
+- 1880 | biology | Africa | The malaria parasite | Alphonse Laveran sees it moving in a patient's blood in Algeria.
+- 1880 | botany | Europe | Seedlings seek the light | Charles and Francis Darwin find that a shoot senses light at its tip, but bends lower down.
+- 1881 | engineering | Europe | An electric tram | Siemens opens a public line in a suburb of Berlin.
+- 1881 | biology | North America | Mosquitoes and yellow fever | The Cuban doctor Carlos Finlay names the carrier. He is proved right about two decades later.
+- 1881 | literature | South America | A dead man's memoirs | Machado de Assis publishes a playful Brazilian novel narrated from the grave by Brás Cubas.
+- 1882 | biology | Europe | The cause of tuberculosis | Robert Koch identifies the bacterium behind about one in seven deaths in Europe.
+- 1882 | architecture | Europe | The Sagrada Família is begun | Antoni Gaudí takes over the Barcelona church a year later and works on it for the rest of his life.
+- 1882 | economics | Oceania | Frozen meat crosses the world | The Dunedin carries a refrigerated cargo from New Zealand to London.
+- 1883 | geography | Asia | Krakatoa explodes | The blast is heard nearly 4,800 km away, and its tsunamis kill over 30,000 people.
+- 1883 | engineering | North America | The Brooklyn Bridge | The steel-wire bridge opens. Emily Roebling had managed much of the work for her bedridden husband.
+- 1884 | geography | World | The prime meridian | An international conference picks Greenwich as longitude zero.
+- 1884 | history | Africa | The Berlin Conference opens | Fourteen powers set rules for claiming African territory. No Africans are invited.
+- 1885 | engineering | Europe | Benz builds a car | His three-wheeler is designed around a petrol engine.
+- 1885 | psychology | Europe | The forgetting curve | Hermann Ebbinghaus tests himself on nonsense syllables and finds that most forgetting happens early.
+- 1885 | biology | Europe | A vaccine for rabies | Louis Pasteur's treatment is given to a boy bitten by a rabid dog, and he survives.
+- 1885 | architecture | North America | A frame of metal | Chicago's ten-storey Home Insurance Building rests much of its weight on iron and steel, pointing to the skyscraper.
+- 1885 | history | Asia | The Indian National Congress | Seventy-two delegates meet in Bombay and found the party that later leads the independence movement.
+- 1886 | architecture | North America | The Statue of Liberty | A thin copper skin on an iron frame by Gustave Eiffel is dedicated in New York Harbour.
+- 1886 | economics | Africa | Gold on the Witwatersrand | The world's richest goldfield draws a rush, and Johannesburg is founded.
+- 1886 | chemistry | World | Affordable aluminium | Charles Hall and Paul Héroult separately find how to extract the metal with electricity.
+- 1886 | geography | Oceania | Tarawera erupts | The eruption buries Māori villages and New Zealand's famous Pink and White Terraces.
+- 1887 | physics | North America | No sign of the ether | Michelson and Morley fail to detect any effect of Earth's motion on the speed of light.
+- 1887 | language | Europe | Esperanto | L. L. Zamenhof publishes a regular, easily learnt language in Warsaw.
+- 1887 | literature | Europe | Sherlock Holmes appears | Arthur Conan Doyle introduces his detective in A Study in Scarlet.
+- 1888 | history | South America | Brazil abolishes slavery | It is the last country in the Americas to do so.
+- 1888 | physics | Europe | Radio waves are measured | Heinrich Hertz shows that waves from sparks reflect and interfere as light does.
+- 1888 | literature | South America | Darío's Azul | The Nicaraguan poet publishes a book in Chile that renews the music of Spanish writing.
+- 1889 | architecture | Europe | The Eiffel Tower | Some 18,000 iron parts form a 300 m tower, almost twice as tall as any earlier structure.
+- 1889 | art | Europe | The Starry Night | Van Gogh paints a swirling sky while staying at an asylum in Provence.
+- 1889 | history | South America | Brazil becomes a republic | Army officers depose Pedro II after a reign of 58 years.
+- 1890 | psychology | North America | The stream of thought | William James's Principles of Psychology explores habit, attention and consciousness.
+- 1890 | history | North America | Wounded Knee | US troops kill some 250 or more Lakota, many of them women and children.
+- 1890 | literature | North America | Emily Dickinson in print | A first collection appears four years after her death. She had left nearly 1,800 poems.
+- 1891 | engineering | Asia | The Trans-Siberian is begun | Work starts at Vladivostok on a railway route of over 9,000 km to Moscow.
+- 1891 | biology | Asia | Java Man | Eugène Dubois's team digs up a skullcap of the species now called Homo erectus.
+- 1892 | botany | Europe | Smaller than bacteria | Dmitri Ivanovsky finds that a tobacco disease passes through the finest filters, the first sign of viruses.
+- 1892 | music | Europe | The Nutcracker | Tchaikovsky's ballet opens in St Petersburg, featuring the newly invented celesta.
+- 1893 | history | Oceania | Women vote in New Zealand | It is the first self-governing country where women, Māori included, vote in national elections.
+- 1893 | art | Europe | The Scream | Edvard Munch paints anxiety as a landscape that ripples around a figure.
+- 1893 | music | North America | From the New World | Dvořák's symphony, inspired partly by African American spirituals, is first played in New York.
+- 1893 | history | Oceania | Hawaii's queen is overthrown | Businessmen backed by US marines depose Liliʻuokalani.
+- 1894 | chemistry | Europe | Argon | Rayleigh and Ramsay find that nearly 1% of the air is an unknown, unreactive gas.
+- 1894 | biology | Asia | The plague bacterium | Alexandre Yersin isolates it during an outbreak in Hong Kong.
+- 1895 | physics | Europe | X-rays | Wilhelm Röntgen discovers rays that show the bones in his wife's hand.
+- 1895 | art | Europe | A night at the cinema | The Lumière brothers project ten short films to a paying audience in Paris.
+- 1896 | history | Africa | Ethiopia wins at Adwa | The army of Menelik II and Empress Taytu defeats Italy and keeps the country independent.
+- 1896 | physics | Europe | Radioactivity | Henri Becquerel finds that uranium salts darken a photographic plate in a closed drawer.
+- 1896 | history | Europe | The Olympics return | Athens hosts the first modern Games, with about 240 athletes, all of them men.
+- 1896 | botany | North America | Carver goes to Tuskegee | George Washington Carver begins his work of teaching farmers to restore cotton-worn soil with legumes.
+- 1896 | botany | Asia | The ginkgo's swimming sperm | Sakugoro Hirase finds that this seed plant still reproduces with swimming cells, as ferns do.
+- 1896 | geography | Europe | Greenhouse warming is calculated | Svante Arrhenius estimates how much doubling carbon dioxide would heat the planet.
+- 1897 | physics | Europe | The electron | J. J. Thomson shows that cathode rays are particles far lighter than any atom.
+- 1897 | biology | Asia | Mosquitoes carry malaria | Working in India, Ronald Ross finds the parasite in a mosquito's gut.
+- 1897 | art | Africa | Benin City is looted | British troops carry off thousands of brass and ivory works, now the subject of claims for return.
+- 1898 | chemistry | Europe | Polonium and radium | Marie and Pierre Curie detect two new elements in uranium ore by their radioactivity.
+- 1898 | history | World | The Spanish-American War | Spain loses Cuba, and cedes Puerto Rico, Guam and the Philippines to the United States.
+- 1898 | geography | Antarctica | A winter in the Antarctic ice | The crew of the trapped Belgica endure the polar night, eating penguin and seal to cure their scurvy.
+- 1899 | music | North America | Maple Leaf Rag | Scott Joplin's piano piece sets offbeat melodies against a marching bass.
+- 1899 | chemistry | Europe | Aspirin | Bayer markets a synthetic relative of the painkiller in willow bark.
+- 1899 | psychology | Europe | Freud on dreams | He claims that dreams disguise wishes. The idea proves hugely influential, but hard to test.
+- c. 1899 | language | Asia | Ancient writing on dragon bones | Chinese scholars recognise the marks on old bones from Henan as an early form of their script.

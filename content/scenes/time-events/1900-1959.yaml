@@ -1,0 +1,231 @@
+# date | subject | region | title | text
+- 1900 | physics | Europe | The quantum | Max Planck explains the glow of hot objects by assuming that energy comes in packets.
+- 1900 | mathematics | Europe | Hilbert's problems | David Hilbert sets out unsolved questions, 23 in the printed list, that steer a century of research.
+- 1900 | history | Africa | Yaa Asantewaa's war | The Asante queen mother leads a rising after a British governor demands the Golden Stool.
+- 1901 | history | Oceania | Australia federates | Six British colonies become the states of one Commonwealth.
+- 1901 | biology | Europe | Blood groups | Karl Landsteiner sorts human blood into types, explaining why transfusions can kill.
+- 1901 | history | Europe | The first Nobel Prizes | Winners include Röntgen for X-rays and Henry Dunant, founder of the Red Cross.
+- 1901 | chemistry | North America | Adrenaline is purified | The Japanese chemist Jokichi Takamine announces crystals of a hormone from the adrenal gland.
+- 1902 | art | Europe | A Trip to the Moon | Georges Méliès uses stage magic and film tricks to land a capsule in the Moon's eye.
+- 1902 | geography | Europe | The stratosphere | Balloon flights reveal a layer in which the air stops getting colder with height.
+- 1902 | geography | North America | Mount Pelée erupts | A glowing cloud destroys Saint-Pierre in Martinique in minutes, killing about 28,000 people.
+- 1902 | history | Oceania | Australian women vote | A law gives white women the federal vote, while excluding most Aboriginal people.
+- 1903 | engineering | North America | The Wright Flyer | Orville Wright makes a controlled, powered flight of 12 seconds near Kitty Hawk.
+- 1903 | psychology | Europe | Pavlov's dogs | Ivan Pavlov reports that dogs learn to salivate at signals which predict food.
+- 1903 | astrophysics | Europe | The rocket equation | Konstantin Tsiolkovsky shows that liquid-fuelled rockets could reach orbit.
+- 1903 | philosophy | North America | The Souls of Black Folk | W. E. B. Du Bois describes the double consciousness of seeing oneself through a prejudiced society's eyes.
+- 1904 | history | Africa | Genocide in Namibia | German forces begin a campaign that kills most of the Herero people and about half of the Nama.
+- 1904 | engineering | Europe | The vacuum diode | John Ambrose Fleming patents a valve that lets current pass one way, a starting point of electronics.
+- 1905 | physics | Europe | Einstein's remarkable year | A patent clerk publishes on light quanta, Brownian motion, relativity and the link between mass and energy.
+- 1905 | psychology | Europe | An intelligence test | Binet and Simon design tasks to find children who need extra help at school.
+- 1905 | history | Asia | Japan defeats Russia | Its naval victory at Tsushima encourages opponents of European empires across Asia.
+- 1905 | history | Africa | The Maji Maji rising | Many peoples in today's Tanzania unite against forced cotton growing under German rule.
+- 1905 | literature | Asia | I Am a Cat | Natsume Soseki begins a satire of modernising Japan, narrated by a teacher's nameless pet.
+- 1906 | geography | North America | The San Francisco earthquake | Ground shifts by up to 6 m along the San Andreas Fault, and fire destroys much of the city.
+- 1906 | biology | Europe | Rivals share a Nobel | Golgi and Cajal are honoured together, while disagreeing over whether the brain is made of separate cells.
+- 1906 | engineering | Europe | Santos-Dumont takes off | The Brazilian aviator flies his 14-bis before a crowd in Paris.
+- 1907 | art | Europe | Les Demoiselles d'Avignon | Picasso's jagged figures, influenced by Iberian and African sculpture, point towards Cubism.
+- 1907 | chemistry | North America | Bakelite | Leo Baekeland makes the first fully synthetic plastic.
+- 1907 | psychology | Europe | Montessori's first school | Maria Montessori lets children in Rome choose their own practical activities.
+- 1907 | architecture | Africa | The Great Mosque of Djenné | Masons in Mali rebuild a huge mosque of mud brick, which the town replasters every year.
+- 1908 | engineering | North America | The Model T | Ford launches a simple, rugged car. Fifteen million are eventually built.
+- 1908 | astrophysics | Asia | The Tunguska blast | An object from space explodes over Siberia and flattens about 2,000 square kilometres of forest.
+- 1908 | chemistry | Asia | Umami | Kikunae Ikeda traces the savoury taste of seaweed broth to glutamate.
+- 1909 | chemistry | Europe | Ammonia from air | Fritz Haber fixes nitrogen under high pressure, opening the way to synthetic fertiliser.
+- 1909 | biology | North America | The Burgess Shale | Charles Walcott finds Canadian fossils that preserve soft bodies over 500 million years old.
+- 1909 | chemistry | Europe | The pH scale | Søren Sørensen devises a measure of acidity at the Carlsberg Laboratory.
+- 1909 | biology | South America | Chagas describes a disease | The Brazilian doctor identifies a new illness, its parasite and the insect that carries it.
+- 1910 | history | North America | The Mexican Revolution | A revolt against Porfirio Díaz opens a decade of war over land and power.
+- 1910 | biology | North America | A white-eyed fly | Thomas Hunt Morgan's fruit flies tie an inherited trait to a sex chromosome.
+- 1910 | history | Asia | Japan annexes Korea | The takeover begins 35 years of colonial rule.
+- 1911 | geography | Antarctica | The South Pole is reached | Roald Amundsen's team arrives with skis and dogs, five weeks ahead of Robert Scott.
+- 1911 | physics | Europe | The atomic nucleus | Rutherford explains why a few alpha particles bounce back from gold foil.
+- 1911 | history | Asia | Revolution in China | An uprising at Wuchang leads within months to the end of over 2,000 years of imperial rule.
+- 1911 | physics | Europe | Superconductivity | Heike Kamerlingh Onnes finds that mercury loses all electrical resistance at about 4 kelvin.
+- 1912 | geography | Europe | Drifting continents | Alfred Wegener argues that the continents were once joined. Most geologists reject the idea for 50 years.
+- 1912 | engineering | World | The Titanic sinks | About 1,500 people die. New rules soon require lifeboat places for everyone.
+- 1912 | astrophysics | North America | Leavitt's law | Henrietta Leavitt shows that brighter Cepheid stars pulse more slowly, giving a way to measure cosmic distances.
+- 1912 | psychology | Europe | Seeing motion that is not there | Max Wertheimer's study of alternating lights launches Gestalt psychology.
+- 1913 | music | Europe | The Rite of Spring | Stravinsky's pounding rhythms and Nijinsky's choreography cause uproar in Paris.
+- 1913 | literature | Asia | A Nobel for Tagore | The Bengali poet is the first Asian to win a Nobel Prize.
+- 1913 | physics | Europe | Bohr's atom | Electrons jumping between fixed energy levels explain the spectrum of hydrogen.
+- 1913 | mathematics | Asia | Ramanujan writes to Hardy | A clerk in Madras posts pages of astonishing formulas to a Cambridge mathematician.
+- 1913 | history | Africa | The Natives Land Act | South Africa restricts its Black majority to about 7% of the land.
+- 1914 | history | Europe | The First World War begins | An assassination in Sarajevo draws rival alliances and their empires into war.
+- 1914 | engineering | North America | The Panama Canal opens | Locks lift ships 26 m to cross between the Atlantic and the Pacific.
+- 1914 | biology | North America | The last passenger pigeon | Martha dies in Cincinnati Zoo. Her species had once numbered billions.
+- 1915 | physics | Europe | General relativity | Einstein describes gravity as curved spacetime and accounts for an oddity in Mercury's orbit.
+- 1915 | history | Asia | The Armenian genocide | Ottoman authorities begin deportations and massacres in which around a million Armenians die.
+- 1915 | literature | Europe | The Metamorphosis | Kafka's salesman wakes as a giant insect and worries about being late for work.
+- 1916 | geography | Antarctica | Shackleton's boat journey | Six men sail about 1,300 km to South Georgia to get help for the stranded crew of the Endurance.
+- 1916 | language | Europe | Saussure's course | His students publish his view of language as a system of signs defined by their differences.
+- 1916 | art | Europe | Dada | Artists in Zurich answer the war with nonsense poems, collage and chance.
+- 1917 | history | Europe | Revolutions in Russia | The tsar abdicates in spring, and Lenin's Bolsheviks seize power in autumn.
+- 1917 | art | North America | Duchamp's Fountain | A urinal submitted to an exhibition raises the question of what makes something art.
+- 1917 | music | South America | Samba on record | Pelo Telefone becomes the hit of Rio's carnival.
+- 1917 | music | North America | Jazz on record | A white band from New Orleans makes the first hit disc of a music created by Black musicians.
+- 1917 | music | South America | Tango finds its voice | Carlos Gardel records Mi noche triste, making a dance into a form of storytelling song.
+- 1918 | biology | World | The influenza pandemic | A new strain spreads around the world and kills tens of millions, many of them young adults.
+- 1918 | history | Europe | The Armistice | Fighting on the Western Front stops at 11 in the morning on 11 November.
+- 1918 | mathematics | Europe | Noether's theorem | Emmy Noether proves that each continuous symmetry of physical laws gives a conserved quantity.
+- 1919 | astrophysics | World | Starlight bends | Eclipse photographs from Brazil and Príncipe support Einstein's theory of gravity.
+- 1919 | architecture | Europe | The Bauhaus opens | Walter Gropius founds a school in Weimar that unites art, craft and building.
+- 1919 | history | Asia | The Amritsar massacre | Troops under a British officer fire on a trapped crowd, killing hundreds.
+- 1919 | history | Asia | The May Fourth Movement | Beijing students protest against the Versailles settlement and call for science and democracy.
+- 1920 | engineering | North America | Radio finds an audience | Station KDKA in Pittsburgh broadcasts election results, and a boom in home receivers follows.
+- 1920 | artificial-intelligence | Europe | The word robot | Karel Čapek's play R.U.R. names its artificial workers after a Czech word for forced labour.
+- 1920 | history | North America | US women win the vote | The 19th Amendment is ratified, though many Black women remain barred in practice.
+- 1920 | astrophysics | Asia | Saha's equation | Meghnad Saha shows how a star's temperature decides which lines appear in its spectrum.
+- 1921 | biology | North America | Insulin | Researchers in Toronto extract the hormone, which soon turns type 1 diabetes into a treatable condition.
+- 1921 | literature | Asia | The True Story of Ah Q | Lu Xun begins publishing a satire in everyday Chinese about a man who calls each defeat a victory.
+- 1921 | philosophy | Europe | Wittgenstein's Tractatus | In numbered remarks, he tries to mark the limits of what language can say.
+- 1922 | history | Africa | Tutankhamun's tomb is found | Howard Carter's Egyptian team uncovers steps leading to an almost intact royal burial.
+- 1922 | literature | Europe | Ulysses | James Joyce follows the thoughts of a few Dubliners through a single day.
+- 1922 | art | South America | Modern Art Week | Painters, poets and composers in São Paulo launch Brazilian modernism.
+- 1923 | economics | Europe | German hyperinflation | Prices double every few days, until one US dollar costs 4.2 trillion marks.
+- 1923 | history | Asia | The Republic of Türkiye | Mustafa Kemal becomes the first president, with Ankara as the capital.
+- 1923 | geography | Asia | The Great Kanto earthquake | Shaking and firestorms kill over 100,000 people around Tokyo and Yokohama.
+- 1923 | art | North America | Rivera's public walls | Diego Rivera begins over 100 frescoes of Mexican work and festivals at the Ministry of Education.
+- 1924 | astrophysics | Space | Other galaxies | Edwin Hubble reports that Andromeda lies far outside the Milky Way.
+- 1924 | biology | Africa | The Taung Child | A small fossil skull from South Africa points to an African origin for humanity.
+- 1924 | physics | Asia | Bose counts photons | Satyendra Nath Bose sends Einstein a new kind of statistics from Dhaka. Bosons are named after him.
+- 1924 | music | North America | Rhapsody in Blue | George Gershwin brings jazz to the concert hall, opening with a sliding clarinet.
+- 1925 | astrophysics | North America | Stars are mostly hydrogen | Cecilia Payne's thesis finds the evidence in their spectra.
+- 1925 | physics | Europe | Quantum mechanics | Heisenberg, Born and Jordan build a theory of atoms from arrays of observable quantities.
+- 1925 | literature | North America | The Great Gatsby | Fitzgerald's novel of wealth and longing sells modestly. Fame comes after his death.
+- 1926 | engineering | North America | A liquid-fuelled rocket | Robert Goddard's rocket rises about 12 m above a farm in Massachusetts.
+- 1926 | engineering | Europe | Television is demonstrated | John Logie Baird shows moving faces scanned by a spinning disc.
+- 1926 | physics | Europe | Schrödinger's equation | It treats the electron as a wave and yields the energy levels of hydrogen.
+- 1926 | botany | Europe | Where crops come from | Nikolai Vavilov argues that a crop was first grown where its varieties are most diverse.
+- 1926 | literature | North America | The Weary Blues | Langston Hughes's first book brings the rhythms of Harlem's music into poetry.
+- 1927 | physics | Europe | The uncertainty principle | Heisenberg shows that position and momentum cannot both be sharply defined.
+- 1927 | astrophysics | Europe | An expanding universe | Georges Lemaître links the redshifts of galaxies to the stretching of space.
+- 1927 | art | North America | Films begin to talk | The Jazz Singer's recorded songs and speech start the decline of silent cinema.
+- 1928 | biology | Europe | Penicillin | Alexander Fleming notices that a stray mould has killed the bacteria around it.
+- 1928 | language | Asia | Turkish changes script | A Latin-based alphabet replaces Arabic letters, backed by a national literacy drive.
+- 1928 | biology | Oceania | The flying doctor | An air ambulance service starts in Queensland to reach patients in the outback.
+- 1928 | art | South America | Abaporu | Tarsila do Amaral's figure with a giant foot inspires a movement to digest foreign art into something Brazilian.
+- 1928 | engineering | Oceania | A flight across the Pacific | Charles Kingsford Smith and three crew fly from California to Brisbane in three hops.
+- 1929 | economics | North America | The Wall Street crash | US shares lose nearly a quarter of their value in two days, as the Great Depression sets in.
+- 1929 | astrophysics | Space | Hubble's law | Measurements show that more distant galaxies are receding faster.
+- 1929 | history | Africa | The Women's War | Thousands of women in south-eastern Nigeria rise against colonial taxes and appointed chiefs.
+- 1929 | psychology | Europe | Brain waves | Hans Berger publishes electrical rhythms recorded from the human scalp.
+- 1930 | history | Asia | The Salt March | Gandhi walks about 385 km to the sea to break Britain's salt monopoly.
+- 1930 | astrophysics | Space | Pluto is discovered | Clyde Tombaugh spots a dot that has moved between two photographs.
+- 1930 | physics | Asia | A Nobel for Raman | C. V. Raman is honoured for showing that molecules change the colour of a little of the light they scatter.
+- 1930 | history | South America | The first football World Cup | Thirteen teams play in Montevideo, and Uruguay beats Argentina in the final.
+- 1931 | mathematics | Europe | Gödel's incompleteness | He proves that any consistent formal system rich enough for arithmetic leaves some statements undecided.
+- 1931 | architecture | North America | The Empire State Building | Its 102 storeys open after little more than a year of construction.
+- 1931 | art | South America | Christ the Redeemer | A 30 m figure of concrete and soapstone tiles is completed above Rio de Janeiro.
+- 1931 | engineering | Europe | The electron microscope | Ernst Ruska and Max Knoll focus electrons with magnetic coils to form an enlarged image.
+- 1932 | physics | Europe | The neutron | James Chadwick identifies an uncharged particle about as heavy as the proton.
+- 1932 | psychology | Europe | Memory rebuilds the past | Frederic Bartlett shows that people reshape an unfamiliar story each time they retell it.
+- 1932 | physics | North America | Antimatter | Carl Anderson photographs the track of a positive electron among cosmic rays.
+- 1932 | history | Asia | Saudi Arabia is proclaimed | Ibn Saud unites his territories in one kingdom, six years before oil is struck there in quantity.
+- 1933 | history | Europe | Hitler takes power | Appointed chancellor in January, he dismantles German democracy within months.
+- 1933 | economics | North America | The New Deal | With a quarter of workers jobless, the US starts public works and insures bank deposits.
+- 1933 | astrophysics | Space | Missing mass | Fritz Zwicky finds galaxies in a cluster moving too fast for their visible matter to hold them.
+- 1934 | history | Asia | The Long March begins | China's encircled Communists start a year-long retreat that few of them complete.
+- 1934 | chemistry | Europe | Artificial radioactivity | Irène and Frédéric Joliot-Curie turn aluminium into radioactive phosphorus.
+- 1934 | biology | North America | Into the deep in a steel ball | William Beebe and Otis Barton descend 923 m off Bermuda and watch glowing animals alive.
+- 1935 | chemistry | North America | Nylon | Wallace Carothers's team makes a strong, fully synthetic fibre.
+- 1935 | geography | North America | The Richter scale | Each step on the new earthquake scale means ten times as much ground motion.
+- 1935 | engineering | Europe | Radar detects a bomber | A British test picks up radio waves reflected from an aircraft.
+- 1935 | psychology | North America | The Stroop effect | People prove slower to name an ink colour when it spells the name of another colour.
+- 1935 | history | Africa | Italy invades Ethiopia | Mussolini's forces use bombers and poison gas, and the League of Nations fails to stop them.
+- 1936 | computer-science | Europe | The Turing machine | Alan Turing defines computation, and proves that some problems are beyond any computer.
+- 1936 | economics | Europe | Keynes's General Theory | He argues that weak demand can keep unemployment high, and that governments can act.
+- 1936 | biology | Oceania | The last known thylacine | It dies in a Hobart zoo, two months after its species gains legal protection.
+- 1936 | history | Europe | The Spanish Civil War | An army revolt against the elected government leads to three years of war and Franco's dictatorship.
+- 1937 | engineering | North America | The Golden Gate Bridge | Its main span of 1,280 m is the longest in the world.
+- 1937 | art | Europe | Guernica | Picasso answers the bombing of a Basque town with a huge canvas in black, white and grey.
+- 1937 | history | Asia | Japan invades China | Full-scale war begins in July. In December, Japanese troops massacre civilians and prisoners in Nanjing.
+- 1938 | chemistry | Europe | Uranium splits | Hahn and Strassmann find barium in irradiated uranium. Lise Meitner and Otto Frisch work out why.
+- 1938 | biology | Africa | A living coelacanth | Marjorie Courtenay-Latimer spots a fish in a South African catch, from a group thought long extinct.
+- 1938 | economics | North America | Mexico nationalises its oil | President Cárdenas takes over foreign companies that have defied a ruling on workers' pay.
+- 1938 | psychology | North America | Learning from consequences | B. F. Skinner reports how the timing of rewards shapes the lever-pressing of rats.
+- 1939 | history | Europe | The Second World War begins | Germany invades Poland, and Britain and France declare war.
+- 1939 | astrophysics | North America | Why stars shine | Hans Bethe sets out the nuclear reactions that turn hydrogen into helium.
+- 1939 | music | North America | Strange Fruit | Billie Holiday records a song of protest against lynching.
+- 1939 | art | North America | The Two Fridas | Frida Kahlo paints herself twice, with two hearts joined by a single vessel.
+- 1940 | art | Europe | Lascaux is found | Four teenagers enter a French cave painted with horses and bulls some 17,000 years earlier.
+- 1940 | engineering | North America | The Tacoma Narrows Bridge falls | Wind twists the new bridge apart, and engineers learn to test decks for flutter.
+- 1940 | chemistry | North America | Carbon-14 is found | Martin Kamen and Sam Ruben make a long-lived radioactive carbon that can trace the chemistry of life.
+- 1941 | computer-science | Europe | Zuse's Z3 | Konrad Zuse demonstrates a programmable binary computer built from telephone relays.
+- 1941 | history | Oceania | Pearl Harbor | Japan attacks the US fleet in Hawaii, bringing the United States into the war.
+- 1941 | history | Europe | Germany invades the Soviet Union | Over three million troops open the deadliest front of the war.
+- 1941 | literature | South America | The Library of Babel | Jorge Luis Borges imagines a library that holds every possible book, almost all of them nonsense.
+- 1942 | physics | North America | A nuclear chain reaction | Enrico Fermi's team starts a reactor beneath the stands of a Chicago sports field.
+- 1942 | history | Europe | The Wannsee Conference | Nazi officials coordinate the murder of Europe's Jews, already under way. Six million are killed in the Holocaust.
+- 1942 | artificial-intelligence | North America | Three laws for robots | Isaac Asimov states them in a short story, and at once shows how they can conflict.
+- 1943 | artificial-intelligence | North America | An artificial neuron | McCulloch and Pitts show that networks of simple on-off units can carry out logic.
+- 1943 | economics | Asia | The Bengal famine | Wartime inflation and failures of colonial policy put rice out of reach. Two to three million people die.
+- 1943 | engineering | Europe | The Aqua-Lung | Cousteau and Gagnan test a valve that gives divers air whenever they breathe in.
+- 1944 | economics | North America | Bretton Woods | Forty-four nations plan the International Monetary Fund and the World Bank.
+- 1944 | computer-science | Europe | Colossus | An electronic machine designed by Tommy Flowers starts attacking German ciphers at Bletchley Park.
+- 1944 | biology | North America | Genes are made of DNA | Avery, MacLeod and McCarty show that DNA carries a trait from one bacterium to another.
+- 1945 | history | Asia | Hiroshima and Nagasaki | US atomic bombs kill well over 100,000 people. Japan surrenders, ending the Second World War.
+- 1945 | history | World | The United Nations | Fifty-one founding members join an organisation meant to prevent another world war.
+- 1945 | computer-science | North America | The stored program | A report by John von Neumann describes a computer that keeps instructions and data in one memory.
+- 1945 | literature | South America | A Nobel for Gabriela Mistral | The Chilean poet and teacher is the first Latin American to win the literature prize.
+- 1945 | history | Asia | Indonesia proclaims independence | Sukarno reads the declaration. Four years of struggle pass before the Netherlands gives way.
+- 1946 | computer-science | North America | ENIAC is unveiled | It has over 17,000 vacuum tubes, and its first programmers are six women.
+- 1946 | history | Europe | Verdicts at Nuremberg | An international court holds Nazi leaders personally responsible for their crimes.
+- 1946 | history | Oceania | Bomb tests at Bikini | The US moves 167 islanders from their atoll and begins nuclear tests that leave it unsafe to live on.
+- 1947 | history | Asia | India and Pakistan are independent | British rule ends with a partition that uproots about 15 million people.
+- 1947 | engineering | North America | The transistor | Bardeen and Brattain amplify a signal with a sliver of germanium at Bell Labs.
+- 1947 | literature | Europe | Anne Frank's diary | Her father publishes the record that she kept while hiding in Amsterdam.
+- 1948 | philosophy | World | Universal human rights | The UN adopts a declaration of 30 articles that apply to every person.
+- 1948 | computer-science | North America | Information theory | Claude Shannon measures information in bits, and finds the limit of any noisy channel.
+- 1948 | history | Asia | Israel is founded | The state is declared as British rule ends. In the surrounding war about 700,000 Palestinians flee or are expelled.
+- 1948 | history | Africa | Apartheid becomes policy | South Africa's National Party wins power and extends racial segregation by law.
+- 1948 | history | North America | Costa Rica abolishes its army | The decision follows a short civil war, and the main barracks becomes a museum.
+- 1949 | history | Asia | The People's Republic of China | Mao Zedong proclaims the new state, and the Nationalists retreat to Taiwan.
+- 1949 | philosophy | Europe | The Second Sex | Simone de Beauvoir argues that society, more than biology, defines what a woman may be.
+- 1949 | chemistry | North America | Radiocarbon dating | Willard Libby's team shows that carbon-14 gives the right ages for ancient wood.
+- 1949 | literature | Europe | Nineteen Eighty-Four | George Orwell imagines a state that controls the past and shrinks the language.
+- 1949 | psychology | North America | Hebb's rule | Donald Hebb proposes that a link between neurons strengthens when one repeatedly helps to fire the other.
+- 1950 | artificial-intelligence | Europe | The imitation game | Turing suggests judging a machine by whether its conversation can be told from a person's.
+- 1950 | history | Asia | The Korean War begins | North Korea invades the South, drawing in UN forces and then China.
+- 1950 | economics | North America | The Nash equilibrium | John Nash proves that every finite game has strategies from which no player gains by switching alone.
+- 1950 | history | Asia | India's constitution | Drafted under B. R. Ambedkar, it comes into force with votes for all adults and a ban on untouchability.
+- 1950 | literature | South America | Canto General | Pablo Neruda publishes a history of Latin America in verse, much of it written in hiding.
+- 1951 | biology | North America | HeLa cells | Cells taken from Henrietta Lacks without her consent become the first human line to grow indefinitely.
+- 1951 | psychology | North America | Asch's lines | Many volunteers give a plainly wrong answer after hearing a group give it first.
+- 1951 | art | Asia | Rashomon wins in Venice | Kurosawa's film of four conflicting testimonies brings Japanese cinema to the world.
+- 1952 | music | North America | Four minutes of no notes | In John Cage's 4′33″, the pianist stays silent and the audience hears its surroundings.
+- 1952 | language | Europe | Linear B is read | Michael Ventris, an architect, finds that the Bronze Age script records Greek.
+- 1952 | computer-science | North America | Hopper's compiler | Grace Hopper's A-0 system assembles programs from a library of routines.
+- 1952 | history | Africa | Emergency in Kenya | Britain answers the Mau Mau revolt over land with mass detention and torture.
+- 1953 | biology | Europe | The double helix | Watson and Crick model DNA, relying on X-ray work by Rosalind Franklin and Maurice Wilkins.
+- 1953 | geography | Asia | Everest is climbed | Tenzing Norgay and Edmund Hillary reach the summit on 29 May.
+- 1953 | psychology | North America | Patient H. M. | Brain surgery leaves Henry Molaison unable to form new memories of events, revealing the role of the hippocampus.
+- 1953 | chemistry | North America | Amino acids from sparks | Stanley Miller reports that simulated lightning turns simple gases into building blocks of life.
+- 1954 | engineering | North America | The silicon solar cell | Bell Labs shows a cell that turns about 6% of sunlight into electricity.
+- 1954 | history | Asia | Dien Bien Phu | Viet Minh forces defeat a French garrison, ending French rule in Indochina.
+- 1954 | biology | North America | A kidney transplant works | Surgeons in Boston move a kidney between identical twins.
+- 1954 | history | Africa | The Algerian War begins | Nationalists launch a rising that wins independence from France after nearly eight years.
+- 1955 | biology | North America | A polio vaccine | Jonas Salk's vaccine is declared effective after a trial involving over a million children.
+- 1955 | history | North America | The Montgomery bus boycott | The arrest of Rosa Parks starts a protest against segregation that lasts over a year.
+- 1955 | history | Asia | The Bandung Conference | Twenty-nine Asian and African countries meet in Indonesia to oppose colonialism.
+- 1955 | art | Asia | Pather Panchali | Satyajit Ray's first film, made with little money, follows two children in a Bengali village.
+- 1956 | artificial-intelligence | North America | The Dartmouth workshop | A summer meeting launches a field under the new name of artificial intelligence.
+- 1956 | economics | North America | The container ship | The Ideal X sails with 58 boxes, beginning a steep fall in the cost of handling cargo.
+- 1956 | history | Africa | The Suez Crisis | Egypt nationalises the canal. Israel, Britain and France invade, but are pressed into withdrawing.
+- 1956 | psychology | North America | Seven, plus or minus two | George Miller argues that short-term memory holds only a few chunks. Later estimates are nearer four.
+- 1957 | astrophysics | Space | Sputnik | The Soviet Union launches the first artificial satellite.
+- 1957 | history | Africa | Ghana is independent | Kwame Nkrumah leads the Gold Coast out of British rule, inspiring movements across Africa.
+- 1957 | language | North America | Syntactic Structures | Noam Chomsky describes grammar as rules that can generate endless new sentences.
+- 1957 | computer-science | North America | Fortran | IBM delivers a language that lets scientists program with formulas.
+- 1957 | geography | North America | The ocean floor is mapped | Marie Tharp and Bruce Heezen chart the North Atlantic, showing the rift valley that she had spotted.
+- 1958 | literature | Africa | Things Fall Apart | Chinua Achebe tells of colonial conquest from inside an Igbo community.
+- 1958 | computer-science | North America | The integrated circuit | Jack Kilby builds a whole circuit on one piece of semiconductor.
+- 1958 | artificial-intelligence | North America | The perceptron | Frank Rosenblatt presents a network that learns to sort patterns from examples.
+- 1958 | geography | Oceania | The Keeling Curve begins | Daily measurements on Mauna Loa in Hawaii go on to show carbon dioxide rising year after year.
+- 1958 | language | Asia | Pinyin | China adopts a system for spelling Mandarin in Latin letters, with marks for its tones.
+- 1959 | geography | Antarctica | The Antarctic Treaty | Twelve countries reserve the continent for peace and science.
+- 1959 | music | South America | Bossa nova | João Gilberto's album Chega de Saudade pares samba down to a quiet voice and guitar.
+- 1959 | history | North America | The Cuban Revolution | Batista flees, and Fidel Castro's rebels take power.
+- 1959 | economics | Asia | China's great famine | Forced collectivisation and false harvest reports bring three years of hunger that kill tens of millions.
+- 1959 | artificial-intelligence | North America | A program learns draughts | Arthur Samuel describes software that improves by playing, under the name machine learning.
+- 1959 | computer-science | Europe | The shortest path | Edsger Dijkstra publishes a three-page paper with a method that route planners still build on.

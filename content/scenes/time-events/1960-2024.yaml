@@ -1,0 +1,252 @@
+# date | subject | region | title | text
+- 1960 | history | Africa | The Year of Africa | Seventeen African countries become independent, including Nigeria and Senegal.
+- 1960 | physics | North America | The laser | Theodore Maiman draws a pulse of pure red light from a ruby rod.
+- 1960 | architecture | South America | Brasília | Brazil opens a new capital, planned by Lúcio Costa with buildings by Oscar Niemeyer.
+- 1960 | biology | Africa | Chimpanzees make tools | Jane Goodall watches them strip twigs to fish for termites at Gombe.
+- 1960 | geography | South America | The strongest measured earthquake | A quake of magnitude 9.5 strikes Chile and sends a tsunami across the Pacific.
+- 1960 | language | North America | Sign language is language | William Stokoe shows that American Sign Language has its own building blocks and grammar.
+- 1960 | history | Asia | A woman heads a government | Sirimavo Bandaranaike of Ceylon, now Sri Lanka, becomes the first female prime minister.
+- 1961 | astrophysics | Space | A human in orbit | Yuri Gagarin circles Earth once aboard Vostok 1.
+- 1961 | history | Europe | The Berlin Wall goes up | East Germany seals the border overnight to stop its people leaving.
+- 1961 | biology | North America | The first word of the genetic code | Nirenberg and Matthaei find that RNA made only of U yields a chain of phenylalanine.
+- 1962 | history | North America | The Cuban Missile Crisis | Soviet missiles in Cuba bring the superpowers close to nuclear war for thirteen days.
+- 1962 | biology | North America | Silent Spring | Rachel Carson shows how pesticides travel through food chains.
+- 1962 | philosophy | North America | Paradigm shifts | Thomas Kuhn argues that science alternates between routine puzzle-solving and revolutions.
+- 1962 | history | Oceania | Samoa regains independence | Western Samoa ends New Zealand's rule, leading the way for other Pacific island nations.
+- 1963 | astrophysics | Space | A woman in space | Valentina Tereshkova orbits Earth 48 times, alone.
+- 1963 | history | North America | The March on Washington | About 250,000 people hear Martin Luther King describe his dream of equality.
+- 1963 | mathematics | North America | Chaos in the weather | Edward Lorenz shows that tiny differences in simple equations can grow until prediction fails.
+- 1963 | history | Africa | African states unite | Thirty-two governments found the Organisation of African Unity in Addis Ababa.
+- 1964 | engineering | Asia | The bullet train | The Shinkansen links Tokyo and Osaka at up to 210 km/h.
+- 1964 | physics | World | Quarks are proposed | Murray Gell-Mann and George Zweig each suggest that protons and neutrons have smaller parts.
+- 1964 | music | North America | The Beatles reach America | About 73 million people watch their first live appearance on US television.
+- 1965 | astrophysics | Space | The afterglow of the Big Bang | Penzias and Wilson report a faint microwave hiss from every direction.
+- 1965 | computer-science | North America | Moore's law | Gordon Moore notes that the number of components on a chip is doubling at a steady rate.
+- 1965 | astrophysics | Space | The first spacewalk | Alexei Leonov floats outside for twelve minutes and struggles to get back in.
+- 1965 | history | Asia | Singapore stands alone | The island leaves Malaysia and becomes an independent city-state.
+- 1966 | artificial-intelligence | North America | ELIZA | Joseph Weizenbaum's program imitates a therapist by rearranging what people type.
+- 1966 | botany | Asia | High-yield rice | IR8, bred in the Philippines, has short stems that hold up heavy heads of grain.
+- 1966 | history | Asia | The Cultural Revolution | Mao launches a decade of persecution that closes schools and wrecks millions of lives.
+- 1966 | art | Africa | A festival in Dakar | Senegal hosts artists, writers and musicians from across Africa and its diaspora.
+- 1967 | astrophysics | Space | Pulsars | Jocelyn Bell notices regular radio pulses, later traced to a spinning neutron star.
+- 1967 | literature | South America | One Hundred Years of Solitude | Gabriel García Márquez tells of seven generations in a town where marvels are ordinary.
+- 1967 | biology | Africa | A heart transplant | Christiaan Barnard's team performs the first between humans, in Cape Town. The patient lives 18 days.
+- 1967 | history | Oceania | Australia's 1967 referendum | Over 90% vote to remove two passages that single out Aboriginal people from the constitution.
+- 1967 | philosophy | Europe | The trolley problem | Philippa Foot asks why steering a runaway tram towards one person to save five seems allowed.
+- 1968 | astrophysics | Space | Earthrise | The crew of Apollo 8 orbit the Moon and photograph Earth above its horizon.
+- 1968 | computer-science | North America | A demonstration of the future | Douglas Engelbart shows a mouse, hypertext and shared editing in one presentation.
+- 1968 | history | Europe | The Prague Spring is crushed | Warsaw Pact tanks end Czechoslovakia's attempt at reform.
+- 1968 | engineering | Africa | Abu Simbel is moved | Two temples, sawn into blocks, are reassembled about 65 m higher to escape a rising reservoir.
+- 1969 | astrophysics | Space | People walk on the Moon | Neil Armstrong and Buzz Aldrin land in the Sea of Tranquillity while Michael Collins orbits above.
+- 1969 | computer-science | North America | ARPANET's first message | The network that leads to the internet crashes after two letters of the word login.
+- 1969 | music | North America | Woodstock | Some 400,000 people gather for a music festival on a dairy farm in New York State.
+- 1969 | chemistry | Europe | The shape of insulin | Dorothy Hodgkin's team solves its structure, 34 years after her first X-ray pictures of it.
+- 1970 | computer-science | North America | Relational databases | Edgar Codd proposes storing data in tables that are linked by their values.
+- 1970 | mathematics | Europe | The Game of Life | John Conway's simple rules for cells on a grid produce patterns that move and grow.
+- 1970 | engineering | Africa | The Aswan High Dam | It ends the Nile's yearly flood in Egypt, supplying power but trapping fertile silt.
+- 1970 | botany | North America | A Peace Prize for wheat | Norman Borlaug is honoured for short, disease-resistant varieties bred in Mexico.
+- 1970 | geography | Asia | The Bhola cyclone | A storm surge floods the Ganges delta and kills at least 300,000 people.
+- 1971 | computer-science | North America | The microprocessor | Intel's 4004 fits a processor of 2,300 transistors on one chip.
+- 1971 | history | Asia | Bangladesh is born | East Pakistan wins independence after a nine-month war and mass killings.
+- 1971 | philosophy | North America | A Theory of Justice | John Rawls asks what rules we would choose without knowing our own place in society.
+- 1971 | economics | World | The dollar leaves gold | The US stops exchanging dollars for gold, and major currencies soon float.
+- 1972 | botany | Asia | A malaria drug from wormwood | Tu Youyou's team isolates artemisinin, following a clue in a fourth-century Chinese text.
+- 1972 | computer-science | North America | The C language | Dennis Ritchie develops a language in which Unix is soon rewritten.
+- 1972 | art | Oceania | Papunya Tula | Aboriginal painters in central Australia form their own company, taking desert art to the world.
+- 1973 | architecture | Oceania | Sydney Opera House | Jørn Utzon's building opens, with roof shells that are all cut from the shape of one sphere.
+- 1973 | economics | World | The oil shock | An Arab embargo and production cuts roughly quadruple the price of oil within months.
+- 1973 | music | North America | A party in the Bronx | DJ Kool Herc plays at a party later celebrated as the birth of hip-hop.
+- 1973 | engineering | North America | A call from a mobile phone | Martin Cooper rings a rival from a New York street on a handset weighing over a kilogram.
+- 1973 | history | South America | A coup in Chile | The military overthrows the elected president, Salvador Allende, and begins 17 years of dictatorship.
+- c. 1973 | botany | Asia | Hybrid rice | Yuan Longping's team breeds rice hybrids that yield about a fifth more grain.
+- 1973 | artificial-intelligence | Europe | The Lighthill report | A review finds that AI has not kept its promises, and British funding is cut.
+- 1974 | biology | Africa | Lucy is found | A skeleton 3.2 million years old, of an upright walker, is uncovered in Ethiopia.
+- 1974 | art | Asia | The Terracotta Army emerges | Farmers digging a well strike the clay soldiers of China's First Emperor.
+- 1974 | psychology | Asia | Shortcuts in judgement | Tversky and Kahneman, working in Jerusalem, describe rules of thumb that cause predictable errors.
+- 1974 | psychology | North America | A question changes a memory | Loftus and Palmer find that witnesses give higher speeds when told that cars smashed instead of hit.
+- 1975 | history | Asia | The Vietnam War ends | North Vietnamese forces take Saigon.
+- 1975 | mathematics | North America | Fractals are named | Benoit Mandelbrot coins a word for shapes that stay rough at every scale.
+- 1975 | history | Oceania | Papua New Guinea is independent | A country of more than 800 languages ends Australian administration.
+- 1975 | history | Africa | Portugal's African empire ends | Mozambique and Angola become independent after long wars and a revolution in Lisbon.
+- 1975 | history | Asia | The Khmer Rouge take Cambodia | They empty the cities. Around two million people die in under four years.
+- 1976 | geography | Oceania | Hōkūleʻa sails to Tahiti | Mau Piailug guides a canoe from Hawaii without instruments, by stars and swells.
+- 1976 | astrophysics | Space | Vikings on Mars | Two landers send back pictures and test the soil for life, with no clear sign of it.
+- 1976 | history | Africa | The Soweto uprising | Police fire on pupils who are protesting at being taught in Afrikaans.
+- 1976 | computer-science | North America | Public-key cryptography | Diffie and Hellman show how two strangers can agree on a secret key over an open channel.
+- 1976 | mathematics | North America | Four colours are enough | Appel and Haken prove the map theorem with over a thousand hours of computer checking.
+- 1977 | astrophysics | Space | The Voyagers launch | Two probes leave for the outer planets, each carrying a golden record of Earth's sounds.
+- 1977 | biology | South America | Life at deep-sea vents | Divers in a submersible near the Galápagos find animals that depend on chemical energy.
+- 1977 | botany | Africa | The Green Belt Movement | Wangari Maathai organises Kenyan women to plant trees, eventually tens of millions.
+- 1977 | music | North America | Marley's Exodus | Bob Marley and the Wailers carry Jamaican reggae to a worldwide audience.
+- 1977 | history | South America | The Mothers of the Plaza de Mayo | Women begin weekly marches in Buenos Aires to ask what the dictatorship has done with their children.
+- 1978 | biology | Europe | The first IVF baby | Louise Brown is born in England from an egg fertilised in a laboratory.
+- 1978 | economics | Asia | China begins to reform | Under Deng Xiaoping, the leadership turns towards markets and foreign trade.
+- 1978 | biology | Africa | The Laetoli footprints | Mary Leakey's team finds tracks left by upright walkers in volcanic ash about 3.6 million years ago.
+- 1979 | history | Asia | The Iranian Revolution | Mass protests topple the shah, and an Islamic republic is declared.
+- 1979 | music | Asia | The Walkman | Sony's pocket cassette player makes music private and portable.
+- 1979 | economics | North America | Prospect theory | Kahneman and Tversky argue that losses weigh more heavily with people than equal gains.
+- 1980 | biology | World | Smallpox is eradicated | The World Health Assembly confirms that vaccination has wiped out a human disease for the first time.
+- 1980 | geography | North America | An asteroid and the dinosaurs | The Alvarez team reads a worldwide layer of iridium as the trace of a giant impact.
+- 1980 | history | Europe | Solidarity | Strikes in the Gdańsk shipyard win Poles an independent trade union.
+- 1980 | history | Africa | Zimbabwe is independent | Elections end white minority rule after a long guerrilla war.
+- 1981 | engineering | Space | The Space Shuttle flies | Columbia launches like a rocket and lands like a glider.
+- 1981 | biology | North America | AIDS is first reported | Doctors describe rare infections in five young men in Los Angeles.
+- 1981 | computer-science | North America | The IBM PC | Built from standard parts, it is widely copied and sets the pattern for office computers.
+- 1981 | literature | Asia | Midnight's Children | Salman Rushdie's narrator is born at the very moment of India's independence.
+- 1982 | music | Asia | The compact disc | Players that read digital music with a laser go on sale in Japan.
+- 1982 | chemistry | North America | Quasicrystals | Dan Shechtman sees an ordered pattern of atoms that never repeats, which was thought impossible.
+- 1982 | history | South America | The Falklands War | Argentina occupies the islands, and Britain retakes them in ten weeks.
+- 1982 | language | Oceania | Māori language nests | Elders begin caring for small children entirely in Māori, a model for reviving other languages.
+- 1983 | computer-science | North America | The internet's common language | ARPANET switches to TCP/IP, which lets separate networks act as one.
+- 1983 | botany | North America | A Nobel for jumping genes | Barbara McClintock is honoured for finding, decades earlier, that genes in maize can move.
+- 1983 | geography | Antarctica | The coldest air measured | A thermometer at Vostok Station reads −89.2 °C.
+- 1984 | biology | Europe | DNA fingerprinting | Alec Jeffreys finds patterns in DNA that can identify a person.
+- 1984 | chemistry | Asia | The Bhopal disaster | Gas leaking from a pesticide plant kills thousands in India and injures hundreds of thousands.
+- c. 1984 | computer-science | Europe | Tetris | In Moscow, Alexey Pajitnov writes a game of falling blocks, first drawn with text characters.
+- 1984 | biology | Africa | Turkana Boy | Kamoya Kimeu finds the first piece of a remarkably complete skeleton, about 1.5 million years old, in Kenya.
+- 1984 | biology | Oceania | A doctor drinks bacteria | In Perth, Barry Marshall infects himself to show that Helicobacter inflames the stomach.
+- 1985 | geography | Antarctica | The ozone hole | British scientists report a steep springtime loss of ozone above Antarctica.
+- 1985 | chemistry | North America | Buckyballs | Sixty carbon atoms are found to form a cage with the pattern of a football.
+- 1985 | music | World | Live Aid | Concerts in London and Philadelphia are broadcast worldwide to raise money for famine relief in Ethiopia.
+- 1985 | geography | South America | Mudflows bury Armero | A small eruption melts ice on Nevado del Ruiz in Colombia. About 23,000 people die, despite hazard maps.
+- 1985 | biology | North America | Copying DNA in a tube | The polymerase chain reaction is published. Each cycle of heating and cooling doubles a chosen sequence.
+- 1986 | engineering | Europe | Chernobyl | A flawed reactor explodes during a test in Soviet Ukraine, spreading fallout across Europe.
+- 1986 | artificial-intelligence | North America | Backpropagation catches on | Rumelhart, Hinton and Williams show how networks with hidden layers can learn from their errors.
+- 1986 | literature | Africa | A Nobel for Soyinka | The Nigerian playwright is the first Black African to win the prize for literature.
+- 1986 | history | Asia | People Power | Huge peaceful crowds in Manila end the rule of Ferdinand Marcos.
+- 1986 | chemistry | Africa | Lake Nyos exhales | Carbon dioxide bursts from a crater lake in Cameroon and suffocates about 1,700 people.
+- 1987 | geography | World | The Montreal Protocol | Governments agree to cut the chemicals that destroy the ozone layer.
+- 1987 | astrophysics | Space | A nearby supernova | Detectors catch about two dozen neutrinos from a star collapsing in the Large Magellanic Cloud.
+- 1987 | economics | World | Black Monday | Stock markets plunge, and the Dow Jones index loses over 22% in a day.
+- 1987 | history | South America | The Lord of Sipán | Walter Alva's team finds the unlooted tomb of a Moche ruler in Peru.
+- 1988 | geography | World | A panel on climate | The IPCC is set up to assess the science of climate change for governments.
+- 1988 | literature | Africa | A Nobel for Mahfouz | The novelist of Cairo's streets is the first writer in Arabic to win it.
+- 1988 | history | South America | Chile votes no | A referendum denies General Pinochet eight more years in power.
+- 1989 | history | Europe | The Berlin Wall opens | Crowds cross freely, as communist governments fall across central and eastern Europe.
+- 1989 | computer-science | Europe | The Web is proposed | Tim Berners-Lee outlines a system of linked documents at CERN.
+- 1989 | history | Asia | Tiananmen Square | China's army crushes protests for democracy in Beijing, killing hundreds and possibly thousands.
+- 1989 | artificial-intelligence | North America | A network reads postcodes | Yann LeCun's team trains a convolutional network to recognise handwritten digits.
+- 1990 | astrophysics | Space | Hubble is launched | The space telescope's mirror proves slightly misshapen. Astronauts correct its sight three years later.
+- 1990 | history | Africa | Mandela walks free | He leaves prison after 27 years and begins talks to end apartheid.
+- 1990 | history | Europe | Germany reunites | East and West become one country, less than a year after the Wall opened.
+- 1991 | history | World | The Soviet Union dissolves | Its fifteen republics are now independent states.
+- 1991 | computer-science | Europe | Linux and Python | Linus Torvalds and Guido van Rossum each share the first public version of their projects.
+- 1991 | biology | Europe | Ötzi the Iceman | Hikers in the Alps find a body about 5,300 years old, with clothes and a copper axe.
+- 1991 | economics | Asia | India opens its economy | Short of foreign currency, the government scraps most industrial licensing and starts cutting tariffs.
+- 1991 | geography | Asia | Pinatubo is forecast | Evacuations before a huge eruption in the Philippines save thousands of lives.
+- 1991 | chemistry | Asia | The lithium-ion battery | Sony sells a light, rechargeable cell that goes on to power phones and cars.
+- 1992 | astrophysics | Space | Planets beyond the Sun | Two are found orbiting a pulsar, from tiny changes in the timing of its pulses.
+- 1992 | history | Oceania | The Mabo decision | Australia's High Court recognises that Indigenous title to land survived colonisation.
+- 1992 | geography | South America | The Earth Summit | Treaties on climate and biodiversity are opened for signature in Rio de Janeiro.
+- 1993 | computer-science | Europe | The Web is given away | CERN puts its Web software in the public domain, free for anyone to use.
+- 1993 | economics | Europe | The European Union | The Maastricht Treaty takes effect and sets a path to a single currency.
+- 1993 | literature | North America | A Nobel for Toni Morrison | The author of Beloved is the first Black woman to win the literature prize.
+- 1993 | history | Africa | Eritrea votes for independence | A referendum confirms its separation from Ethiopia after a 30-year war.
+- 1994 | history | Africa | South Africa votes | The first election open to all races makes Nelson Mandela president.
+- 1994 | history | Africa | Genocide in Rwanda | In about 100 days, extremists murder up to 800,000 people, most of them Tutsi.
+- 1994 | mathematics | North America | Fermat's Last Theorem is proved | Andrew Wiles, helped by Richard Taylor, closes the last gap in a problem over 350 years old.
+- 1994 | botany | Oceania | The Wollemi pine | A tree from a lineage known only by its fossils is found alive in a gorge near Sydney.
+- 1994 | economics | South America | Brazil's Real Plan | Prices are first quoted in a stable virtual unit, which then becomes the currency. Runaway inflation ends.
+- 1994 | computer-science | Asia | The QR code | Masahiro Hara's team designs a square code for car parts that can be read even when damaged.
+- 1995 | astrophysics | Space | A planet of a Sun-like star | Mayor and Queloz find a giant world that orbits 51 Pegasi every four days.
+- 1995 | physics | North America | A new state of matter | Atoms cooled almost to absolute zero merge into a Bose-Einstein condensate.
+- 1995 | geography | Space | GPS is complete | A full set of 24 satellites lets a receiver find its position anywhere on Earth.
+- 1996 | biology | Europe | Dolly the sheep | The first mammal cloned from an adult cell is born in Scotland.
+- 1996 | history | Africa | Truth and reconciliation | A South African commission begins public hearings on the crimes of the apartheid years.
+- 1996 | engineering | Oceania | A patent behind Wi-Fi | Australian researchers with roots in radio astronomy gain a US patent on coping with indoor echoes.
+- 1997 | artificial-intelligence | North America | Deep Blue beats Kasparov | A computer wins a match against the reigning world chess champion.
+- 1997 | economics | Asia | The Asian financial crisis | Thailand's currency collapses, and panic spreads to Indonesia and South Korea.
+- 1997 | architecture | Europe | The Guggenheim Bilbao | Frank Gehry's titanium curves are made buildable by software from the aircraft industry.
+- 1997 | artificial-intelligence | Europe | Networks with a longer memory | Hochreiter and Schmidhuber publish the LSTM, later used in speech recognition and translation.
+- 1998 | astrophysics | Space | The expansion is speeding up | Two teams find distant supernovae fainter than expected. The unknown cause is called dark energy.
+- 1998 | history | Europe | The Good Friday Agreement | A deal to share power largely ends three decades of violence in Northern Ireland.
+- 1998 | computer-science | North America | Ranking pages by links | Larry Page and Sergey Brin publish their search method and found Google.
+- 1999 | economics | Europe | The euro | Eleven countries adopt one currency. Notes and coins follow three years later.
+- 1999 | psychology | North America | The invisible gorilla | About half of the viewers counting basketball passes fail to see a person in a gorilla suit.
+- 1999 | geography | North America | Nunavut | Canada creates a vast Arctic territory with an Inuit majority.
+- 2000 | astrophysics | Space | A home in orbit | The first resident crew boards the International Space Station.
+- 2000 | botany | World | A plant's genome | Thale cress, a small weed, is the first plant to have its DNA sequenced.
+- 2000 | psychology | Europe | Taxi drivers' brains | Scans show that London cab drivers have an enlarged rear hippocampus, a region used in navigation.
+- 2001 | history | North America | The 11 September attacks | Al-Qaeda hijackers crash four airliners in the United States, killing nearly 3,000 people.
+- 2001 | computer-science | World | Wikipedia | An encyclopedia that anyone can edit goes online.
+- 2001 | economics | Asia | China joins the WTO | Membership speeds its rise to become the world's largest exporter of goods.
+- 2001 | art | Asia | Spirited Away | Hayao Miyazaki's animated film of a girl in a bathhouse for spirits breaks Japan's box-office record.
+- 2002 | history | Africa | The African Union | It is launched in Durban to succeed the Organisation of African Unity.
+- 2002 | mathematics | Europe | The Poincaré conjecture falls | Grigori Perelman posts the first of three papers that prove it. He later refuses a million-dollar prize.
+- 2002 | history | Asia | Timor-Leste is independent | Statehood follows 24 years of Indonesian occupation and a period of UN rule.
+- 2002 | geography | Antarctica | Larsen B collapses | An ice shelf of about 3,250 square kilometres breaks apart in little more than a month.
+- 2003 | biology | World | The human genome is read | An international project finishes sequencing over 90% of our three billion DNA letters.
+- 2003 | history | Asia | The invasion of Iraq | A US-led force topples Saddam Hussein. The alleged stockpiles of banned weapons are not found.
+- 2003 | astrophysics | Space | China's first astronaut | Yang Liwei orbits Earth 14 times in Shenzhou 5.
+- 2004 | geography | Asia | The Indian Ocean tsunami | An earthquake off Sumatra sends out waves that kill about 230,000 people.
+- 2004 | physics | Europe | Graphene | Geim and Novoselov peel graphite down to a single layer of atoms with sticky tape.
+- 2004 | biology | Asia | A tiny human relative | Scientists describe Homo floresiensis, about a metre tall, from a cave in Indonesia.
+- 2005 | astrophysics | Space | Landing on Titan | The Huygens probe photographs channels and icy pebbles on Saturn's largest moon.
+- 2005 | geography | North America | Hurricane Katrina | Flood defences fail, and about 80% of New Orleans goes under water.
+- 2005 | history | Africa | Liberia elects Ellen Johnson Sirleaf | She is the first woman to be elected head of state in Africa.
+- 2005 | botany | World | The rice genome | A project led by Japan publishes a high-quality sequence of a crop that feeds half the world.
+- 2006 | astrophysics | Space | Pluto is reclassified | Astronomers define the word planet, and place Pluto among the dwarf planets.
+- 2006 | biology | Asia | Cells are reprogrammed | Takahashi and Yamanaka turn mouse skin cells into stem cells with four genes.
+- 2006 | economics | Asia | A Nobel for small loans | Muhammad Yunus and Grameen Bank share the Peace Prize for lending to poor people in Bangladesh.
+- 2007 | computer-science | North America | The touchscreen smartphone | Apple's iPhone popularises a pocket computer controlled by fingers on glass.
+- 2007 | economics | Africa | Money by text message | M-Pesa lets Kenyans send payments from simple phones, without a bank account.
+- c. 2007 | geography | World | An urban planet | By UN estimates, about half of all people now live in towns and cities.
+- 2008 | economics | World | A global financial crisis | Losses on US mortgages bring down Lehman Brothers and freeze lending worldwide.
+- 2008 | botany | Europe | The Svalbard seed vault | A store in an Arctic mountain opens to keep spare copies of the world's crop seeds.
+- 2008 | history | Oceania | Australia says sorry | Parliament apologises to Indigenous people who were taken from their families as children.
+- 2008 | philosophy | South America | Rights for nature | Ecuador's new constitution is the first to give ecosystems legal rights.
+- 2009 | economics | North America | Ostrom and the commons | Elinor Ostrom is the first woman to win the economics Nobel, for showing how communities manage shared resources.
+- 2009 | artificial-intelligence | North America | ImageNet | Fei-Fei Li's team presents millions of labelled pictures for training and testing computer vision.
+- 2009 | computer-science | World | Bitcoin starts | A network begins keeping a shared ledger of payments with no central authority.
+- 2010 | architecture | Asia | The Burj Khalifa opens | At 828 m, Dubai's tower is over 300 m taller than the previous tallest building.
+- 2010 | biology | Europe | Neanderthals in our DNA | A draft genome shows that they interbred with the ancestors of many living people.
+- 2010 | geography | North America | The Haiti earthquake | A shallow quake near Port-au-Prince kills at least 100,000 people as weak buildings collapse.
+- 2010 | engineering | South America | Thirty-three miners are rescued | After 69 days underground in Chile, they are winched up a narrow shaft one by one.
+- 2011 | geography | Asia | The Tohoku earthquake | A magnitude 9 quake and tsunami kill over 18,000 people in Japan and wreck the Fukushima nuclear plant.
+- 2011 | history | Africa | The Arab Spring | Protests topple the rulers of Tunisia and Egypt and spread across the region.
+- 2011 | history | Africa | South Sudan is independent | Nearly 99% of voters had chosen to separate from Sudan.
+- 2011 | artificial-intelligence | North America | Watson wins a quiz show | IBM's system beats two champions of Jeopardy!, answering clues posed in ordinary language.
+- 2012 | physics | Europe | The Higgs boson | Two experiments at CERN find a particle predicted 48 years earlier.
+- 2012 | artificial-intelligence | North America | Deep learning breaks through | AlexNet, trained on two graphics cards, wins an image recognition contest by a wide margin.
+- 2012 | biology | World | CRISPR becomes a tool | Charpentier, Doudna and colleagues show that a bacterial enzyme can be programmed to cut chosen DNA.
+- 2013 | astrophysics | Asia | The Chelyabinsk meteor | A rock about 20 m wide explodes over Russia. Some 1,500 people are hurt, mostly by broken glass.
+- 2013 | artificial-intelligence | North America | Words as vectors | Word2vec learns lists of numbers in which words with similar meanings lie close together.
+- 2013 | astrophysics | South America | ALMA opens | An array of 66 radio dishes, 5,000 m up in the Atacama Desert, is inaugurated to study cold gas and dust.
+- 2014 | astrophysics | Space | Landing on a comet | Rosetta's probe Philae bounces twice and comes to rest on comet 67P.
+- 2014 | mathematics | Asia | Mirzakhani's Fields Medal | In Seoul, the Iranian geometer becomes the first woman to receive the award.
+- 2014 | astrophysics | Space | India reaches Mars | Its orbiter arrives on the country's first attempt.
+- 2015 | physics | North America | Gravitational waves | LIGO detects ripples in spacetime from two merging black holes.
+- 2015 | geography | World | The Paris Agreement | Nearly every country agrees to hold global warming well below 2 °C.
+- 2015 | psychology | World | Psychology checks itself | A team repeats 100 published studies, and fewer than half give a significant result again.
+- 2015 | astrophysics | Space | Pluto in close-up | New Horizons finds mountains of water ice and a plain of frozen nitrogen.
+- 2016 | artificial-intelligence | Asia | AlphaGo wins in Seoul | A program that learnt partly by playing itself beats Lee Sedol at Go, four games to one.
+- 2016 | history | South America | A peace deal in Colombia | The government and the FARC guerrillas agree to end 52 years of war.
+- 2016 | biology | Oceania | The Great Barrier Reef bleaches | A marine heatwave kills about 30% of the reef's shallow-water coral.
+- 2016 | chemistry | World | The seventh row is complete | Four new elements are named, including nihonium, the first to be discovered in Asia.
+- 2017 | artificial-intelligence | North America | The transformer | Researchers describe a network built on attention, which becomes the basis of large language models.
+- 2017 | astrophysics | Space | Neutron stars collide | The merger is seen in both gravitational waves and light, and shows heavy elements being made.
+- 2017 | geography | Oceania | A river becomes a legal person | New Zealand recognises the Whanganui River as a living whole, after a long Māori campaign.
+- 2018 | physics | World | The kilogram is redefined | Nations vote to base it on the Planck constant instead of a metal cylinder.
+- 2018 | history | Africa | Ethiopia and Eritrea make peace | Their leaders declare an end to a state of war that began in 1998.
+- 2018 | geography | Africa | Cape Town nears Day Zero | In a severe drought, residents cut their water use to about half and keep the taps running.
+- 2019 | astrophysics | Space | A picture of a black hole | Linked radio telescopes reveal a ring of light around a shadow in the galaxy M87.
+- 2019 | astrophysics | Space | The far side of the Moon | China's Chang'e 4 makes the first soft landing there.
+- 2019 | architecture | Europe | Notre-Dame burns | Fire destroys the spire and medieval roof, but most of the stone vault holds.
+- 2020 | biology | World | The COVID-19 pandemic | A new coronavirus closes much of the world. Vaccines are in use before the year ends.
+- 2020 | artificial-intelligence | Europe | AlphaFold predicts proteins | The program works out many protein shapes from their sequences about as accurately as experiments do.
+- 2020 | geography | Oceania | Australia's Black Summer | Months of bushfires end after burning a vast area of forest. Their smoke circles the globe.
+- 2021 | astrophysics | Space | The Webb telescope launches | Its gold-coated mirror, 6.5 m wide, travels folded and opens in space.
+- 2021 | engineering | Space | A helicopter on Mars | Ingenuity makes the first powered, controlled flight on another planet.
+- 2021 | biology | Africa | A malaria vaccine | The WHO recommends one for children, after pilot programmes in Ghana, Kenya and Malawi.
+- 2022 | history | Europe | Russia invades Ukraine | The full-scale attack forces millions of people from their homes.
+- 2022 | artificial-intelligence | North America | Chatbots go mainstream | ChatGPT is released, and millions of people try a large language model for the first time.
+- 2022 | astrophysics | Space | An asteroid is nudged | The DART probe hits Dimorphos and shortens its orbit by about half an hour.
+- 2022 | geography | World | Eight billion people | The UN estimates that the world's population has doubled since 1974.
+- 2022 | architecture | Africa | A Pritzker for Francis Kéré | The architect of naturally cooled clay schools in Burkina Faso is the first African to win the prize.
+- 2022 | history | Antarctica | The Endurance is found | Shackleton's ship is filmed almost intact, 3,008 m down in the Weddell Sea.
+- 2023 | astrophysics | Space | India lands on the Moon | Chandrayaan-3 touches down closer to the lunar south pole than any earlier lander.
+- 2023 | biology | Europe | A CRISPR medicine | Britain approves a gene-editing treatment for sickle cell disease and beta thalassaemia.
+- 2023 | geography | Asia | Earthquakes in Türkiye and Syria | Two great shocks, nine hours apart, kill more than 55,000 people.
+- 2024 | astrophysics | Space | Rocks from the lunar far side | Chang'e 6 brings back nearly 2 kg of samples, the first from that half of the Moon.
+- 2024 | artificial-intelligence | Europe | Nobel Prizes for machine learning | Work on neural networks wins the physics prize, and protein prediction shares the chemistry prize.
+- 2024 | architecture | Europe | Notre-Dame reopens | Five years after the fire, the cathedral has a new oak roof shaped with medieval methods.

@@ -1,0 +1,136 @@
+# date | subject | region | title | text
+- c. 3000 BCE | architecture | Europe | Stonehenge begins | People dig a circular ditch on Salisbury Plain with antler picks. The great stones arrive five centuries later.
+- c. 3000 BCE | language | Africa | Papyrus in Egypt | Strips of a marsh plant are pressed into sheets, giving scribes a light surface that can be rolled up.
+- c. 3000 BCE | architecture | Europe | Life at Skara Brae | Villagers in Orkney live in stone houses with built-in beds, hearths and shelves.
+- c. 2900 BCE | history | Asia | Uruk, the largest city | Tens of thousands of people live inside a wall about 9 km long in southern Mesopotamia.
+- c. 2850 BCE | history | Europe | Steppe herders move west | People descended from the herders of the Black Sea steppe spread across Europe, probably bringing Indo-European languages.
+- c. 2850 BCE | engineering | Asia | Liangzhu's waterworks | A jade-working city near the Yangtze delta protects its rice fields with dams, levees and canals.
+- c. 2800 BCE | botany | Asia | A ploughed field at Kalibangan | Farmers in north-west India leave a grid of furrows, which suggests that two crops grew together.
+- c. 2750 BCE | art | Europe | Cycladic figures | Aegean islanders carve slender marble figures with folded arms. They look white today, but many were painted.
+- trad. 2750 BCE | history | Asia | Tyre is founded | Priests later tell Herodotus that their city is this old. It becomes a leading Phoenician port.
+- c. 2700 BCE | engineering | Asia | Silk weaving in China | Weavers unwind silkworm cocoons, each a single thread hundreds of metres long, to make fine cloth.
+- c. 2670 BCE | architecture | Africa | Djoser's step pyramid | Six stone tiers rise at Saqqara to form Egypt's first pyramid. The design is credited to the official Imhotep.
+- c. 2620 BCE | architecture | South America | Caral rises in Peru | People in the Supe valley build platform mounds and sunken plazas, though they make no pottery.
+- c. 2600 BCE | music | Asia | The lyres of Ur | Lyres decorated with golden bulls' heads are buried in royal graves. They are among the oldest surviving stringed instruments.
+- c. 2560 BCE | architecture | Africa | The Great Pyramid | Khufu's tomb at Giza reaches about 146 m. Nothing taller is built for more than 3,800 years.
+- c. 2560 BCE | language | Africa | Merer's logbook | A boat captain records shipping limestone to Giza. His notes are the oldest inscribed papyri yet found.
+- c. 2500 BCE | engineering | Asia | Drains at Mohenjo-daro | Houses in this Indus city have bathing floors that empty into covered brick drains under the streets.
+- c. 2500 BCE | art | Africa | The Great Sphinx | A lion with a king's head, 73 m long, is carved from the bedrock at Giza.
+- c. 2500 BCE | art | Asia | The Standard of Ur | A box inlaid with shell and lapis lazuli shows a battle on one side and a feast on the other.
+- c. 2450 BCE | architecture | Europe | The great stones stand | Stonehenge's sarsens are in place, locked together with woodworking joints and aligned on the solstices.
+- c. 2450 BCE | history | Africa | Kerma grows in Nubia | A town on the Nile in today's Sudan becomes the centre of a kingdom that will rival Egypt.
+- c. 2400 BCE | economics | Asia | Indus weights | Merchants in cities hundreds of kilometres apart use matching cubes of stone to weigh their goods.
+- c. 2350 BCE | literature | Africa | The Pyramid Texts | Spells to guide King Unas into the afterlife are carved on the walls of his burial chamber.
+- c. 2350 BCE | language | Asia | The archive of Ebla | A Syrian palace files thousands of clay tablets, including word lists in two languages.
+- c. 2334 BCE | history | Asia | Sargon of Akkad | Sargon takes power and goes on to unite the cities of Mesopotamia in what is often called the first empire.
+- c. 2280 BCE | literature | Asia | Enheduanna, priestess and poet | Sargon's daughter serves at Ur. Later scribes credit her with hymns, which would make her the earliest named poet.
+- c. 2270 BCE | geography | Africa | Harkhuf's expeditions | An Egyptian official leads donkey caravans deep into Nubia, returning with incense, ebony and ivory.
+- c. 2250 BCE | art | Asia | The stele of Naram-Sin | A carving shows the Akkadian king climbing a mountain over his enemies, in the horned helmet of a god.
+- c. 2200 BCE | geography | Asia | A long drought | Rainfall drops across parts of western Asia. How far it caused the fall of Akkad is still debated.
+- c. 2181 BCE | history | Africa | Egypt's Old Kingdom ends | Central rule breaks down, and provincial governors run the Nile valley for over a century.
+- c. 2120 BCE | art | Asia | Statues of Gudea | The ruler of Lagash is carved in hard, dark stone. One statue holds a temple plan on its lap.
+- c. 2100 BCE | architecture | Asia | The ziggurat of Ur | King Ur-Nammu begins a stepped brick platform for the Moon god, with three great staircases.
+- c. 2100 BCE | literature | Asia | Poems of Gilgamesh | Sumerian poets celebrate a legendary king of Uruk. Their tales are later woven into an epic about the fear of death.
+- c. 2100 BCE | botany | North America | Maize travels north | A crop bred from wild grass in Mexico reaches farmers in today's Arizona and New Mexico.
+- c. 2040 BCE | history | Africa | Egypt is reunited | Mentuhotep II of Thebes defeats his northern rivals and opens the Middle Kingdom.
+- c. 2000 BCE | engineering | Asia | Spoked wheels | People of the Sintashta culture, east of the Urals, bury light chariots along with their horses.
+- c. 2000 BCE | biology | Asia | The last mammoths | A small population dies out on Wrangel Island in the Arctic, centuries after the pyramids of Giza were built.
+- c. 1950 BCE | art | Africa | Wrestlers at Beni Hasan | Tomb painters show pair after pair of wrestlers in different holds, like frames of a film.
+- c. 1900 BCE | architecture | Europe | A palace at Knossos | The Minoans of Crete build storerooms, workshops and shrines around a great central court.
+- c. 1880 BCE | economics | Asia | The merchants of Kanesh | Assyrian traders carry tin and cloth to Anatolia. Their letters record loans, partnerships and smuggling.
+- c. 1850 BCE | literature | Africa | The Tale of Sinuhe | An Egyptian story follows a courtier who flees abroad and longs to be buried at home.
+- c. 1800 BCE | mathematics | Asia | Plimpton 322 | A Babylonian tablet lists numbers that fit right-angled triangles, over a thousand years before Pythagoras.
+- c. 1800 BCE | language | Africa | The first alphabet | Speakers of a Semitic language borrow Egyptian signs to stand for single consonants. Most alphabets descend from theirs.
+- c. 1754 BCE | history | Asia | Hammurabi's laws | Babylon's king has nearly 300 rulings carved in stone. Penalties depend on the rank of the victim.
+- c. 1750 BCE | economics | Asia | A customer complains | Nanni sends the merchant Ea-nasir a clay tablet about poor copper and rude service.
+- c. 1700 BCE | engineering | Asia | Bronze casting at Erlitou | Workshops near the Yellow River pour bronze into clay moulds made in sections, to form ritual vessels.
+- c. 1650 BCE | history | Asia | The Hittite kingdom | Hattusili I rules from Hattusa in central Anatolia and campaigns into Syria.
+- c. 1650 BCE | history | Africa | Hyksos kings in Egypt | Rulers of Levantine descent control the Nile delta from their capital, Avaris.
+- c. 1600 BCE | geography | Europe | Thera erupts | A huge Aegean eruption buries the town of Akrotiri in ash, preserving its wall paintings.
+- c. 1600 BCE | astrophysics | Europe | The Nebra sky disc | A bronze disc inlaid with a golden Moon and stars is buried on a hill in Germany.
+- c. 1600 BCE | chemistry | North America | Rubber balls | People on Mexico's Gulf coast shape tree latex into solid balls and leave them at a sacred spring.
+- c. 1550 BCE | mathematics | Africa | The Rhind papyrus | The scribe Ahmes copies more than 80 problems on fractions, areas and the slopes of pyramids.
+- c. 1550 BCE | biology | Africa | The Ebers papyrus | An Egyptian scroll gathers about 700 remedies and spells, and describes vessels running from the heart to every limb.
+- c. 1500 BCE | geography | Oceania | Voyagers reach the Marianas | Settlers from island South-East Asia cross some 2,000 km of open ocean.
+- c. 1470 BCE | economics | Africa | Hatshepsut trades with Punt | The female pharaoh sends ships down the Red Sea. They bring back gold, ebony and living incense trees.
+- c. 1457 BCE | history | Asia | The Battle of Megiddo | Thutmose III surprises a Canaanite alliance by marching through a narrow pass. His scribes record the campaign in detail.
+- c. 1420 BCE | language | Europe | Greek is written down | Palace clerks on Crete list sheep, wool and oil in the syllabic script that we call Linear B.
+- c. 1400 BCE | music | Asia | A hymn with its tune | A tablet from Ugarit in Syria carries a Hurrian song and instructions for the lyre, the oldest nearly complete notated music.
+- c. 1350 BCE | language | Africa | The Amarna letters | Kings write to the pharaoh in Akkadian, the language of diplomacy, often to ask for gold.
+- c. 1345 BCE | art | Africa | The bust of Nefertiti | A portrait of the queen in limestone and painted plaster is made in the workshop of Thutmose at Amarna.
+- c. 1323 BCE | history | Africa | Tutankhamun is buried | The teenage king is laid in a small tomb with over 5,000 objects.
+- c. 1310 BCE | economics | Asia | The Uluburun shipwreck | A ship sinks off Anatolia with ten tonnes of copper and one of tin, the right ratio for bronze.
+- c. 1300 BCE | architecture | North America | Earthworks at Poverty Point | Hunter-gatherers in Louisiana heap up a giant mound beside six curved ridges, one basket of soil at a time.
+- c. 1259 BCE | history | Asia | Egypt and the Hittites make peace | Ramesses II and Hattusili III agree a treaty. Both sides' versions survive.
+- c. 1250 BCE | language | Asia | Oracle bones | Shang diviners carve questions on ox bones and turtle shells, in the ancestor of today's Chinese script.
+- c. 1200 BCE | art | North America | Olmec colossal heads | Sculptors on Mexico's Gulf coast carve portraits from basalt boulders that weigh many tonnes.
+- c. 1177 BCE | history | Africa | The Sea Peoples attack | Ramesses III fights off raiders while palaces and trade collapse around the eastern Mediterranean.
+- c. 1157 BCE | economics | Africa | The first recorded strike | Royal tomb builders at Deir el-Medina stop work because their grain rations are late.
+- c. 1100 BCE | art | Asia | The bronzes of Sanxingdui | People in Sichuan bury huge masks with jutting eyes and a bronze tree almost 4 m tall.
+- c. 1050 BCE | language | Asia | The Phoenician alphabet | A script of 22 consonants takes shape. Traders later carry it across the Mediterranean.
+- c. 1046 BCE | history | Asia | The Zhou defeat the Shang | China's new rulers come to justify their power as a Mandate of Heaven, which bad kings can lose.
+- c. 1000 BCE | literature | Asia | The Rigveda is gathered | Over a thousand Sanskrit hymns are arranged in ten books, and passed on by exact memorisation.
+- c. 950 BCE | art | Oceania | Lapita potters in Vanuatu | The islands' first settlers stamp their pots with intricate faces, using toothed tools.
+- c. 925 BCE | history | Asia | Shoshenq invades Canaan | The pharaoh lists the towns that he claims to have taken on a temple wall at Karnak.
+- c. 900 BCE | architecture | South America | Chavín de Huántar | A temple in the Peruvian Andes draws pilgrims to its dark galleries and fanged stone god.
+- c. 850 BCE | geography | Oceania | Settlers in Tonga | Lapita seafarers make their homes in the islands where Polynesian culture will take shape.
+- trad. 814 BCE | history | Africa | Carthage is founded | Phoenicians from Tyre settle in today's Tunisia. The name means new city.
+- trad. 776 BCE | history | Europe | The first Olympic Games | The only recorded contest at Olympia is a sprint of about 190 m.
+- c. 770 BCE | language | Europe | Letters for vowels | Greeks adapt the Phoenician alphabet, reusing spare consonant signs for their vowels.
+- 763 BCE | astrophysics | Asia | An eclipse over Assyria | Scribes note a solar eclipse. Because it can be calculated, it anchors the dates of centuries of history.
+- trad. 753 BCE | history | Europe | Rome is founded | Legend credits Romulus, though people had already lived on these hills for centuries.
+- c. 727 BCE | history | Africa | Piye conquers Egypt | The king of Kush marches down the Nile. His dynasty rules from Sudan to the Mediterranean.
+- c. 720 BCE | literature | Europe | The Iliad | Generations of sung poetry lie behind this Greek epic on the anger of Achilles, credited to Homer.
+- c. 690 BCE | engineering | Asia | The Jerwan aqueduct | Sennacherib's engineers carry a canal across a valley on stone arches, to bring water to Nineveh.
+- c. 650 BCE | literature | Asia | Ashurbanipal's library | The Assyrian king collects thousands of tablets. The fire that later destroys his palace bakes them hard.
+- c. 620 BCE | economics | Asia | The first coins | In Lydia, lumps of gold and silver alloy are stamped to guarantee their value.
+- 612 BCE | history | Asia | Nineveh falls | Medes and Babylonians sack the Assyrian capital, and its empire soon vanishes.
+- c. 594 BCE | economics | Europe | Solon cancels debts | The Athenian lawgiver frees citizens enslaved for debt and bans loans secured on a person's freedom.
+- c. 575 BCE | architecture | Asia | The Ishtar Gate | Nebuchadnezzar II faces Babylon's great gate with blue glazed bricks, bulls and dragons.
+- 539 BCE | history | Asia | Cyrus takes Babylon | The Persian king adds Mesopotamia to his empire and lets some deported peoples go home.
+- c. 530 BCE | mathematics | Europe | Pythagoras in Croton | He founds a community in southern Italy whose followers link number, music and the cosmos.
+- c. 520 BCE | language | Asia | The Behistun inscription | Darius I has his victories carved on a cliff in three languages, a later key to cuneiform.
+- c. 508 BCE | history | Europe | Democracy in Athens | Cleisthenes gives power to an assembly of citizens. Women, foreigners and enslaved people are excluded.
+- c. 500 BCE | philosophy | Asia | Confucius teaches | He argues that rulers should lead by moral example. His followers collect his sayings in the Analects.
+- c. 500 BCE | art | Africa | Nok terracottas | Sculptors in central Nigeria model clay figures with triangular eyes and elaborate hair.
+- 490 BCE | history | Europe | The Battle of Marathon | Athenians and Plataeans defeat a Persian army that has landed north-east of Athens.
+- 480 BCE | history | Europe | Salamis | A Greek fleet lures the larger Persian navy into a narrow strait and defeats it.
+- 458 BCE | literature | Europe | The Oresteia | Aeschylus wins first prize in Athens with three plays in which a jury ends a cycle of revenge.
+- c. 450 BCE | philosophy | Asia | The Buddha teaches | In the Ganges plain, Siddhartha Gautama teaches a middle way to end suffering. His exact dates are disputed.
+- c. 433 BCE | music | Asia | The bells of Marquis Yi | A Chinese lord is buried with 65 bronze bells, designed to give two notes each.
+- 432 BCE | architecture | Europe | The Parthenon is finished | Athena's marble temple receives its last sculptures. Its seemingly straight lines are subtly curved.
+- c. 430 BCE | history | Europe | Herodotus inquires | He gathers and compares accounts of the Persian wars. His word for inquiry gives us history.
+- c. 400 BCE | biology | Europe | Hippocratic medicine | Greek physicians argue that diseases, even epilepsy, have natural causes.
+- 399 BCE | philosophy | Europe | The trial of Socrates | An Athenian jury condemns him to death for impiety and corrupting the young.
+- c. 387 BCE | philosophy | Europe | Plato's Academy | Plato gathers students in a grove outside Athens to study mathematics and philosophy.
+- c. 350 BCE | language | Asia | Panini's grammar | Nearly 4,000 compact rules describe how to build correct Sanskrit words and sentences.
+- c. 335 BCE | philosophy | Europe | Aristotle's Lyceum | His school studies everything from logic and drama to the anatomy of cuttlefish.
+- 331 BCE | history | Asia | Alexander wins at Gaugamela | The Macedonian king defeats Darius III and takes the heart of the Persian Empire.
+- c. 321 BCE | history | Asia | The Mauryan Empire | Chandragupta takes the throne of Magadha and goes on to rule most of northern India.
+- c. 310 BCE | botany | Europe | Theophrastus studies plants | Aristotle's successor describes about 500 kinds, sorting them into trees, shrubs and herbs.
+- c. 307 BCE | philosophy | Europe | The Garden of Epicurus | His school, open to women and enslaved people, teaches that happiness lies in friendship and freedom from fear.
+- c. 300 BCE | mathematics | Africa | Euclid's Elements | In Alexandria, Euclid derives hundreds of results from a few definitions and postulates.
+- c. 300 BCE | philosophy | Asia | Zhuangzi's butterfly | The Daoist thinker asks how he can know that he is not a butterfly dreaming of being a man.
+- c. 260 BCE | history | Asia | Ashoka's remorse | After a bloody conquest of Kalinga, the Indian emperor turns to moral rule and later has his regret carved in rock.
+- c. 256 BCE | engineering | Asia | Dujiangyan tames a river | Li Bing splits the Min River without a dam. The works still irrigate the Chengdu plain.
+- c. 250 BCE | physics | Europe | Archimedes explains floating | He shows that a fluid pushes up on a body with the weight of the fluid displaced.
+- c. 250 BCE | astrophysics | South America | The towers of Chankillo | Thirteen towers along a ridge in Peru mark where the Sun rises and sets through the year.
+- c. 250 BCE | architecture | Africa | Pyramids at Meroë | The rulers of Kush start to be buried under steep pyramids near their iron-working capital.
+- c. 240 BCE | geography | Africa | Eratosthenes measures Earth | He estimates the planet's circumference from the angle of the noon Sun in two Egyptian cities.
+- 221 BCE | history | Asia | China is unified | The king of Qin becomes First Emperor and standardises script, coins and measures.
+- 218 BCE | history | Europe | Hannibal crosses the Alps | The Carthaginian general leads an army and its elephants into Italy.
+- c. 214 BCE | engineering | Asia | Qin's long wall | Conscripts join and extend older walls of rammed earth and stone along China's northern frontier.
+- 202 BCE | history | Asia | The Han dynasty is founded | Liu Bang, once a minor official, wins a civil war and becomes emperor of China.
+- 196 BCE | language | Africa | The Rosetta Stone | Priests issue a decree in hieroglyphs, Demotic and Greek. It will become the key to reading ancient Egyptian.
+- 146 BCE | history | Africa | Rome destroys Carthage | After a three-year siege the city is burnt and its survivors are enslaved.
+- c. 138 BCE | geography | Asia | Zhang Qian heads west | A Han envoy sets out for Central Asia. His reports help to open the Silk Roads.
+- c. 130 BCE | astrophysics | Europe | Hipparchus finds precession | Comparing old star positions with his own, he sees that the equinoxes slowly drift.
+- c. 100 BCE | computer-science | Europe | The Antikythera mechanism | A Greek device with at least 30 bronze gears predicts eclipses and the phases of the Moon.
+- c. 100 BCE | art | South America | Paracas textiles | People on Peru's dry coast wrap their dead in mantles embroidered with flying figures.
+- c. 91 BCE | literature | Asia | Sima Qian's history | He completes 130 chapters on China's past, with lives of merchants and assassins as well as kings.
+- 45 BCE | astrophysics | Europe | The Julian calendar starts | Rome adopts a year of 365 days, with a leap day meant for every fourth year.
+- 44 BCE | history | Europe | Julius Caesar is killed | Senators stab the dictator on 15 March. The civil wars that follow finish off the Republic.
+- 30 BCE | history | Africa | Cleopatra dies | Egypt's last Ptolemaic queen is defeated by Octavian, and her kingdom becomes a Roman province.
+- 27 BCE | history | Europe | Augustus, first emperor | Octavian takes a new name and keeps real power behind the forms of the Republic.
+- c. 25 BCE | architecture | Europe | Vitruvius on building | The Roman architect writes that a building should be strong, useful and beautiful.
+- 19 BCE | literature | Europe | Virgil leaves the Aeneid | The poet dies before polishing his epic of Rome's origins. Augustus has it published anyway.

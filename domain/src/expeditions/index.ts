@@ -1,0 +1,3 @@
+export * from './expeditionAxis';
+export * from './expeditionPack';
+export * from './interpolateTable';

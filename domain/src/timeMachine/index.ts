@@ -1,0 +1,3 @@
+export * from './findEvents';
+export * from './timeMachinePacks';
+export * from './years';

@@ -1,0 +1,75 @@
+import { calculateReadOuts, formatAxisPosition, getAxisPosition } from '@tawny/domain/expeditions';
+import type { Expedition } from '@tawny/domain/expeditions';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { useSampledValue } from '../../../hooks/useSampledValue';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
+import { findZoneIndex } from '../../../utils/expeditions/expeditionTravel';
+import { AppText } from '../../AppText';
+import { GlyphButton } from '../../GlyphButton';
+import { ChoiceChips } from '../ChoiceChips';
+import { ControlRow } from '../ControlRow';
+import { ReadOuts } from '../ReadOuts';
+
+interface ExpeditionControlsProps {
+  expedition: Expedition;
+  offset: SharedValue<number>;
+  onTravel: (offset: number) => void;
+  onStep: (step: 1 | -1) => void;
+}
+
+export function ExpeditionControls({
+  expedition,
+  offset,
+  onTravel,
+  onStep,
+}: ExpeditionControlsProps): ReactNode {
+  const { axis, zones } = expedition;
+  const sampledOffset = useSampledValue(() => Math.round(offset.get()));
+  const position = getAxisPosition(axis, sampledOffset);
+  const positionText = formatAxisPosition(axis, position);
+  return (
+    <>
+      <ControlRow
+        buttons={
+          <>
+            <GlyphButton
+              glyph="arrow-back-circle-outline"
+              label="Previous discovery"
+              onPress={() => onStep(-1)}
+            />
+            <GlyphButton
+              glyph="arrow-forward-circle-outline"
+              label="Next discovery"
+              onPress={() => onStep(1)}
+            />
+          </>
+        }
+      >
+        <AppText
+          role="heading"
+          aria-label={`${axis.name}: ${positionText}`}
+          variant="title"
+          tone="brand"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.position}
+        >
+          {positionText}
+        </AppText>
+      </ControlRow>
+      <ReadOuts values={calculateReadOuts(axis, position)} />
+      <ChoiceChips
+        label="Zone"
+        options={zones.map(({ name }) => name)}
+        selectedOption={zones[findZoneIndex(expedition, sampledOffset)]?.name}
+        onSelect={(name) => onTravel(zones.find((zone) => zone.name === name)?.offset ?? 0)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ position: { fontSize: 22, fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,72 @@
+import { findAdjacentYears, findEvents, formatYear } from '@tawny/domain/timeMachine';
+import type { TimeEvent } from '@tawny/domain/timeMachine';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { EventCard } from './EventCard';
+import type { TimeTravel } from './useTimeTravel';
+import { YearField } from './YearField';
+import { useSampledValue } from '../../../hooks/useSampledValue';
+import { SPACE } from '../../../theme';
+import { AppText } from '../../AppText';
+import { GlyphButton } from '../../GlyphButton';
+import { LabelledSlider } from '../../LabelledSlider';
+
+interface TimeControlsProps {
+  events: TimeEvent[];
+  travel: TimeTravel;
+}
+
+export function TimeControls({
+  events,
+  travel: { scale, readYear, travelToYear },
+}: TimeControlsProps): ReactNode {
+  const year = useSampledValue(readYear);
+  // Filling the panel keeps the stage's size independent of the number of events.
+  const minHeight = useWindowDimensions().height / 2;
+  const { earlierYear, laterYear } = findAdjacentYears(events, year);
+  const visibleEvents = findEvents(events, year);
+  return (
+    <View style={[styles.controls, { minHeight }]}>
+      <YearField
+        maxYear={scale.maxYear}
+        onSubmit={travelToYear}
+        buttons={
+          <>
+            <GlyphButton
+              glyph="arrow-back-circle-outline"
+              label="Earlier event"
+              isDisabled={earlierYear === undefined}
+              onPress={() => travelToYear(earlierYear ?? year)}
+            />
+            <GlyphButton
+              glyph="arrow-forward-circle-outline"
+              label="Later event"
+              isDisabled={laterYear === undefined}
+              onPress={() => travelToYear(laterYear ?? year)}
+            />
+          </>
+        }
+      />
+      <LabelledSlider
+        label="Year"
+        min={0}
+        max={scale.maxOffset}
+        step={1}
+        value={scale.getOffset(year)}
+        valueText={formatYear(year)}
+        onChange={(offset) => travelToYear(scale.getYear(offset))}
+      />
+      {visibleEvents[0]?.year !== year && (
+        <AppText variant="caption" tone="textSecondary">
+          No events for {formatYear(year)}. These are the nearest.
+        </AppText>
+      )}
+      {visibleEvents.map((event) => (
+        <EventCard key={event.title} event={event} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: SPACE.sm } });

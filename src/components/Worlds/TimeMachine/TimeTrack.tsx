@@ -1,0 +1,94 @@
+import { formatYear } from '@tawny/domain/timeMachine';
+import type { TimeEvent, TimeLandmark } from '@tawny/domain/timeMachine';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { TimeTravel } from './useTimeTravel';
+import { useSampledValue } from '../../../hooks/useSampledValue';
+import { SPACE, WORLD_COLORS } from '../../../theme';
+import { SCENERY_COLORS } from '../../../theme/sceneryColors';
+import { AppText } from '../../AppText';
+
+export const LANDMARK_SIZE = 150;
+export const RULER_HEIGHT = 72;
+const LABEL_WIDTH = 260;
+/** The track renders once per page, and mounts what is within `MOUNTED_PAGE_COUNT` of it. */
+const PAGE_LENGTH = 300;
+const MOUNTED_PAGE_COUNT = 3;
+
+interface TimeTrackProps {
+  landmarks: TimeLandmark[];
+  events: TimeEvent[];
+  travel: TimeTravel;
+  zoom: number;
+}
+
+/** The landmarks, the labelled ticks and a mark for each year that has an event. */
+export function TimeTrack({
+  landmarks,
+  events,
+  travel: { scale, offset },
+  zoom,
+}: TimeTrackProps): ReactNode {
+  const pageIndex = useSampledValue(() => Math.round(offset.get() / PAGE_LENGTH));
+  const movementStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -offset.get() * zoom }],
+  }));
+  const firstYear = scale.getYear((pageIndex - MOUNTED_PAGE_COUNT) * PAGE_LENGTH);
+  const lastYear = scale.getYear((pageIndex + MOUNTED_PAGE_COUNT) * PAGE_LENGTH);
+  const isMounted = (year: number): boolean => year >= firstYear && year <= lastYear;
+  const getPosition = (year: number): { left: number } => ({ left: scale.getOffset(year) * zoom });
+  const eventYears = new Set(events.map(({ year }) => year).filter(isMounted));
+  return (
+    <Animated.View aria-hidden style={[styles.track, movementStyle]}>
+      {landmarks.map(
+        ({ year, name, imageUri }) =>
+          isMounted(year) && (
+            <View key={name} style={[styles.column, styles.landmark, getPosition(year)]}>
+              <Image
+                source={{ uri: imageUri }}
+                style={{ width: LANDMARK_SIZE * zoom, height: LANDMARK_SIZE * zoom }}
+              />
+              <AppText variant="smallLabel" allowFontScaling={false} style={styles.name}>
+                {name}
+              </AppText>
+            </View>
+          ),
+      )}
+      {[...eventYears].map((year) => (
+        <View key={year} style={[styles.eventMark, getPosition(year)]} />
+      ))}
+      {scale.tickYears.filter(isMounted).map((year) => (
+        <View key={year} style={[styles.column, getPosition(year)]}>
+          <View style={styles.tick} />
+          <AppText variant="overline" tone="textSecondary" allowFontScaling={false}>
+            {formatYear(year)}
+          </AppText>
+        </View>
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { position: 'absolute', left: '50%', top: 0, bottom: 0 },
+  column: {
+    position: 'absolute',
+    bottom: SPACE.xs,
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+    alignItems: 'center',
+  },
+  landmark: { bottom: RULER_HEIGHT - SPACE.xl },
+  name: { fontSize: 13, lineHeight: SPACE.xl },
+  tick: { width: 2, height: 22, backgroundColor: SCENERY_COLORS.guideLine },
+  eventMark: {
+    position: 'absolute',
+    bottom: 28,
+    width: 2,
+    height: 10,
+    marginLeft: -1,
+    backgroundColor: WORLD_COLORS.coverAccent,
+  },
+});
