@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './idSchema';
 import { figureSchema } from '../figures/figureSchema';
 
-const formulaSchema = z.object({
+export const formulaSchema = z.object({
   /** SVG markup drawn in `currentColor`. It refers to the pack's glyphs with `<use href="#id">`. */
   body: z.string(),
   viewBox: z.string(),
