@@ -16,7 +16,7 @@ properties:
   - { name: Boils at, field: boilingPoint, unit: K }
   - { name: Density, field: density, unit: g/cm³ }
   - { name: Ionisation, field: ionizationEnergy, unit: eV }
-  - { name: Electron pull, field: electronegativity }
+  - { name: Bond pull, field: electronegativity }
 # At atmospheric pressure helium never freezes, and carbon and arsenic sublime.
 corrections:
   He: { meltingPoint: 0 }

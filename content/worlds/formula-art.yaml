@@ -14,5 +14,5 @@ cover:
   svg: |
     <glow x="160" y="112" r="150" color="#D946EF" opacity=".5"/>
     <radialGradient id="ink" gradientUnits="userSpaceOnUse" cx="160" cy="112" r="90"><stop stop-color="#FFF0A8"/><stop offset=".55" stop-color="#FF7AB8"/><stop offset="1" stop-color="#7CC8FF"/></radialGradient>
-    <g id="twelve"><g id="three"><ellipse id="loop" cx="160" cy="112" rx="90" ry="26" fill="none" stroke="url(#ink)" stroke-width=".9"/><use href="#loop" transform="rotate(60 160 112)"/><use href="#loop" transform="rotate(120 160 112)"/></g>
-    <use href="#three" transform="rotate(15 160 112)"/><use href="#three" transform="rotate(30 160 112)"/><use href="#three" transform="rotate(45 160 112)"/></g><use href="#twelve" transform="rotate(7.5 160 112)"/>
+    <g id="three"><ellipse id="loop" cx="160" cy="112" rx="90" ry="25" fill="url(#ink)" opacity=".26"/><use href="#loop" transform="rotate(60 160 112)"/><use href="#loop" transform="rotate(120 160 112)"/></g>
+    <use href="#three" transform="rotate(20 160 112)"/><use href="#three" transform="rotate(40 160 112)"/>

@@ -7,7 +7,7 @@ about: >-
   Everything you can touch is made of these. Tap an element or slide your finger over the table, and
   enlarge it for bigger tiles. Colour it by a property to see the pattern repeat, or change the
   temperature to melt and boil the elements at normal pressure. Ionisation is the energy that removes
-  one electron. Electron pull is electronegativity, on Pauling's scale. The rings count electrons in
+  one electron. Bond pull is electronegativity, on Pauling's scale. The rings count electrons in
   shells and are not real orbits. For the heaviest elements, shells and families are predictions. For
   short-lived elements, the mass is that of one isotope.
 credit: Element data from PubChem, US National Library of Medicine.

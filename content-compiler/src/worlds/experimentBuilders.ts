@@ -4,15 +4,15 @@ import {
   EXPERIMENT_IDS,
   EXPERIMENT_VIEW_SIZE,
 } from '@tawny/domain/experiments';
+import { isElement, isPathData, serialiseNode, type SvgNode } from '@tawny/domain/figures';
 
 import { createSceneBuilder } from './createSceneBuilder';
 import { questionSourceSchema } from './questionSource';
-import { renderArtwork } from './renderArtwork';
 import { createModel, modelSchema } from '../figures/interactive/modelSchema';
+import { parseSvg } from '../figures/toolkit/parseSvg';
+import { SourceError } from '../sources/diagnostics';
 import type { SourceNode } from '../sources/SourceNode';
 import { limitCharacters, limitWords, textSchema } from '../sources/sourceSchemas';
-
-const OVERLAY_FORMAT = { viewBox: `0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}`, scale: 4 };
 
 const sourceSchema = modelSchema.extend({
   alt: limitWords(40),
@@ -24,6 +24,21 @@ const sourceSchema = modelSchema.extend({
   explanation: limitWords(80),
 });
 
+function checkPathData(nodes: SvgNode[]): void {
+  for (const { attributes, children } of nodes.filter(isElement)) {
+    if (attributes.d !== undefined && !isPathData(attributes.d)) {
+      throw new SourceError(`expected path data, received d="${attributes.d}"`);
+    }
+    checkPathData(children);
+  }
+}
+
+function compileOverlay(markup: string): string {
+  const nodes = parseSvg(markup);
+  checkPathData(nodes);
+  return `<svg viewBox="0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
+}
+
 async function compileExperiment(
   id: Experiment['id'],
   root: SourceNode,
@@ -32,12 +47,12 @@ async function compileExperiment(
   if (!source) {
     return undefined;
   }
-  const overlayUri = await root
+  const overlaySvg = await root
     .getChild('overlay')
-    .captureProblems(() => renderArtwork(source.overlay, OVERLAY_FORMAT));
-  return overlayUri === undefined
+    .captureProblems(() => compileOverlay(source.overlay));
+  return overlaySvg === undefined
     ? undefined
-    : { ...source, ...createModel(source), id, overlayUri };
+    : { ...source, ...createModel(source), id, overlaySvg };
 }
 
 export const experimentBuilders = EXPERIMENT_IDS.map((id) =>

@@ -13,7 +13,7 @@ sliders:
 readouts:
   Gap: '{fixed(gap, 2)} mm'
   Colour: '{wavelength} nm'
-  Stripe spacing: '{fixed(spacing, 2)} mm'
+  Spacing: '{fixed(spacing, 2)} mm'
 conclusion:
   prompt: With one colour, what happens when you double the gap between the slits?
   answer: The stripe spacing halves

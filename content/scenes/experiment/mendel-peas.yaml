@@ -30,7 +30,8 @@ explanation: >-
 overlay: |
   <path d="M140 42h80v80h-80zM180 42v80M140 82h80" fill="none" stroke="#808CAD" stroke-width="1.2"/>
   <g id="side">
-    <icon name="herb" x="42" y="50" r="30"/><icon name="pea-pod" x="64" y="58" r="22"/>
+    <path d="M48 86Q36 60 46 36t-8-14q-4 8 3 7M43 46l14-6" fill="none" stroke="#5DB544" stroke-width="2.5"/><path d="M42 68Q20 70 16 50q22-2 26 18zM42 50Q22 48 22 30q18 2 20 20zM47 34Q50 14 68 16 66 32 47 34z" fill="#7ACB52"/>
+    <path d="M56 38Q86 44 82 82 52 74 56 38z" fill="#2F8A3C"/><circle cx="64" cy="50" r="4.5" fill="#B5E68A"/><circle cx="69" cy="59" r="5" fill="#B5E68A"/><circle cx="74" cy="69" r="4.5" fill="#B5E68A"/>
     <path d="M72 100q26 0 42-16m-8 1 8-1-1 8" fill="none" stroke="#808CAD" stroke-width="1.5"/>
     <path d="M31 166v150q0 9 9 9h120q9 0 9-9V166" fill="#BFE3FF" fill-opacity=".07" stroke="#BFE3FF" stroke-width="2"/>
     <path d="M27 166h146" stroke="#BFE3FF" stroke-width="5" opacity=".5"/><path d="M42 182v120" stroke="#fff" stroke-width="6" opacity=".16"/>

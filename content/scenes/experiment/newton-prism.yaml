@@ -14,7 +14,7 @@ readouts:
   Colour: '{wavelength} nm'
   Bent by: '{fixed(deviation, 1)}°'
   First fan: '{fixed(whiteSpread, 1)}°'
-  Second: '{fixed(bandSpread, 1)}°'
+  Second: '{fixed(bandSpread, 2)}°'
 conclusion:
   prompt: Where do the colours come from?
   answer: They were already in the white light

@@ -21,8 +21,8 @@ export const EXPERIMENT_IDS = [
 const experimentSchema = figureModelSchema.extend({
   id: z.enum(EXPERIMENT_IDS),
   alt: z.string(),
-  /** Static apparatus and labels on a transparent background, shown over the simulation. */
-  overlayUri: z.string(),
+  /** Static apparatus and labels, shown over the simulation. */
+  overlaySvg: z.string(),
   prediction: questionSchema,
   method: z.string(),
   action: z.string(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { PackDescriptor } from '../content';
+import { formulaSchema, type PackDescriptor } from '../content';
 import { figureModelSchema } from '../figures/figureSchema';
 
 /** A curve joins all points, and chords join them in pairs. */
@@ -9,7 +9,7 @@ export const plotStyleSchema = z.enum(['curve', 'chords', 'dots']);
 const familySchema = figureModelSchema.pick({ sliders: true }).extend({
   name: z.string(),
   note: z.string(),
-  formula: z.object({ svg: z.string(), heightEm: z.number(), alt: z.string() }),
+  formula: formulaSchema,
   /** Expressions of the sliders. `x` and `y` can also use `t` and the previous `x` and `y`. */
   points: z.object({ count: z.string(), step: z.string(), x: z.string(), y: z.string() }),
   style: plotStyleSchema,
@@ -19,7 +19,10 @@ const familySchema = figureModelSchema.pick({ sliders: true }).extend({
   hues: z.tuple([z.number(), z.number()]),
 });
 
-const formulaArtPackSchema = z.object({ families: z.tuple([familySchema], familySchema) });
+const formulaArtPackSchema = z.object({
+  families: z.tuple([familySchema], familySchema),
+  glyphs: z.record(z.string(), z.string()),
+});
 
 export type FormulaArtPack = z.infer<typeof formulaArtPackSchema>;
 export type FormulaFamily = z.infer<typeof familySchema>;

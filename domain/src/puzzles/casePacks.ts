@@ -10,7 +10,7 @@ export const CLUE_RADIUS = 36;
 
 const clueSchema = z.object({ name: z.string(), text: z.string(), x: z.number(), y: z.number() });
 
-const caseSummarySchema = z.object({ id: idSchema, title: z.string(), thumbnailUri: z.string() });
+const caseSummarySchema = z.object({ id: idSchema, title: z.string() });
 
 const caseSchema = z.object({
   id: idSchema,

@@ -21,7 +21,7 @@ describe('formulaArtBuilder', () => {
   it('typesets the formula of a new family', async () => {
     const { packs } = await buildFamily({});
 
-    expect(packs[0].families[0].formula.svg).toContain('<use');
+    expect(packs[0].families[0].formula.body).toContain('<use');
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { ExpressionError } from '@tawny/domain/expressions';
-import { createFormulaSvg, type FigureSlider, type SliderValues } from '@tawny/domain/figures';
+import type { FigureSlider, SliderValues } from '@tawny/domain/figures';
 import {
   FORMULA_ART_PACK,
   type FormulaFamily,
@@ -9,7 +9,11 @@ import {
 import { z } from 'zod';
 
 import { createModel, expressionSchema, modelSchema } from '../../figures/interactive/modelSchema';
-import { compileFormula, formulaSourceSchema } from '../../formulas/compileFormula';
+import {
+  type CompiledFormula,
+  compileFormula,
+  formulaSourceSchema,
+} from '../../formulas/compileFormula';
 import { SourceError } from '../../sources/diagnostics';
 import { limitCharacters, limitWords, numberSchema } from '../../sources/sourceSchemas';
 import { compileItems } from '../compileItems';
@@ -51,7 +55,9 @@ function listValueCombinations([slider, ...otherSliders]: FigureSlider[]): Slide
   );
 }
 
-async function compileFamily(source: z.infer<typeof familySchema>): Promise<FormulaFamily> {
+async function compileFamily(
+  source: z.infer<typeof familySchema>,
+): Promise<FormulaFamily & CompiledFormula> {
   const { sliders } = createModel({ sliders: source.sliders, let: {}, readouts: {} });
   for (const values of listValueCombinations(sliders)) {
     try {
@@ -64,8 +70,7 @@ async function compileFamily(source: z.infer<typeof familySchema>): Promise<Form
         : error;
     }
   }
-  const { formula, glyphs } = await compileFormula({ ...source, symbols: [] });
-  return { ...source, sliders, formula: { ...formula, svg: createFormulaSvg(formula, glyphs) } };
+  return { ...source, sliders, ...(await compileFormula({ ...source, symbols: [] })) };
 }
 
 export const formulaArtBuilder = createSceneBuilder({
@@ -73,6 +78,11 @@ export const formulaArtBuilder = createSceneBuilder({
   descriptor: FORMULA_ART_PACK,
   async compileScene(root) {
     const families = await compileItems(root, root.parseValue(sourceSchema), compileFamily);
-    return families && { families };
+    return (
+      families && {
+        families,
+        glyphs: Object.fromEntries(families.flatMap(({ glyphs }) => Object.entries(glyphs))),
+      }
+    );
   },
 });

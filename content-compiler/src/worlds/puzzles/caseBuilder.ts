@@ -4,7 +4,6 @@ import { idSchema } from '@tawny/domain/content';
 import {
   CASE_INDEX_PACK,
   CASE_PICTURE_SIZE,
-  type CaseSummary,
   describeCasePack,
   type DetectiveCase,
 } from '@tawny/domain/puzzles';
@@ -20,9 +19,13 @@ import { checkLessonIds } from '../checkLessonIds';
 import { renderArtwork } from '../renderArtwork';
 
 const CASES_DIRECTORY = 'scenes/detective';
-const VIEW_BOX = `0 0 ${CASE_PICTURE_SIZE} ${CASE_PICTURE_SIZE}`;
+const PICTURE_FORMAT = {
+  viewBox: `0 0 ${CASE_PICTURE_SIZE} ${CASE_PICTURE_SIZE}`,
+  scale: 3,
+  quality: 58,
+};
 
-type CompiledCase = DetectiveCase & CaseSummary & { order: number; lessonLocation: SourceLocation };
+type CompiledCase = DetectiveCase & { order: number; lessonLocation: SourceLocation };
 
 async function compileCase(root: SourceNode): Promise<CompiledCase | undefined> {
   const id = basename(root.location.file, '.yaml');
@@ -38,8 +41,7 @@ async function compileCase(root: SourceNode): Promise<CompiledCase | undefined> 
       id,
       lessonId: source.lesson,
       lessonLocation: root.getChild('lesson').location,
-      imageUri: await renderArtwork(source.picture, { viewBox: VIEW_BOX, scale: 4 }),
-      thumbnailUri: await renderArtwork(source.picture, { viewBox: VIEW_BOX, scale: 1.25 }),
+      imageUri: await renderArtwork(source.picture, PICTURE_FORMAT),
     }))
   );
 }

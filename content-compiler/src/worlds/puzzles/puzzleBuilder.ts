@@ -11,8 +11,8 @@ import { pictureSchema } from '../pictureSchema';
 import { renderArtwork } from '../renderArtwork';
 import { requireUnique } from '../requireUnique';
 
-const BACKGROUND_FORMAT = { viewBox: '0 0 360 360', scale: 3 };
-const SPRITE_FORMAT = { viewBox: '0 0 100 100', scale: 3 };
+const BACKGROUND_FORMAT = { viewBox: '0 0 360 360', scale: 2 };
+const SPRITE_FORMAT = { viewBox: '0 0 100 100', scale: 2.5, alphaQuality: 80 };
 
 const setSchema = z.strictObject({
   kind: puzzleKindSchema,

@@ -1,8 +1,9 @@
 import type { CaseSummary } from '@tawny/domain/puzzles';
 import type { ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CaseThumbnail } from './CaseThumbnail';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
@@ -30,14 +31,14 @@ export function CaseList({ cases, stage, onSelect }: CaseListProps): ReactNode {
         {solvedCount} of {cases.length} cases solved
       </AppText>
       <Grid minColumnWidth={150} maxColumnCount={4}>
-        {cases.map(({ id, title, thumbnailUri }) => (
+        {cases.map(({ id, title }) => (
           <Touchable
             key={id}
             aria-label={solvedIds.includes(id) ? `${title}, solved` : title}
             onPress={() => onSelect(id)}
             style={styles.card}
           >
-            <Image aria-hidden source={{ uri: thumbnailUri }} style={styles.thumbnail} />
+            <CaseThumbnail caseId={id} />
             <AppText variant="smallLabel" style={styles.title}>
               {title}
             </AppText>
@@ -57,7 +58,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: WORLD_COLORS.detailCard,
   },
-  thumbnail: { aspectRatio: 1.15 },
   title: { padding: SPACE.md },
   mark: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
 });

@@ -2,7 +2,8 @@ import type { Experiment } from '@tawny/domain/experiments';
 import type { QuestionOption } from '@tawny/domain/puzzles';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
 import { ResultsTable } from './ResultsTable';
 import { useTrials } from './useTrials';
@@ -58,7 +59,9 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
           store={store}
           createRenderer={(gl) => createExperimentRenderer(gl, stage, SIMULATIONS[experiment.id])}
         />
-        <Image aria-hidden source={{ uri: experiment.overlayUri }} style={fitSquare(stage)} />
+        <View aria-hidden style={fitSquare(stage)}>
+          <SvgXml xml={experiment.overlaySvg} width="100%" height="100%" />
+        </View>
         <GestureArea
           label={experiment.alt}
           onDrag={sliderState.dragValues}
@@ -131,6 +134,7 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
     <SceneLayout
       renderStage={renderStage}
       pageKey={page}
+      hasAboutCard={page === 'trials'}
       controls={
         <>
           <StepIndicator steps={STEPS} currentStep={stepByPage[page]} />

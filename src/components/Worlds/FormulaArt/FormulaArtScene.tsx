@@ -7,7 +7,7 @@ import { SceneBoundary } from '../SceneBoundary';
 export function FormulaArtScene(): ReactNode {
   return (
     <SceneBoundary descriptor={FORMULA_ART_PACK}>
-      {({ families }) => <FormulaArtView families={families} />}
+      {(pack) => <FormulaArtView {...pack} />}
     </SceneBoundary>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { formatSliderValue } from '@tawny/domain/figures';
+import { createFormulaSvg, formatSliderValue } from '@tawny/domain/figures';
 import type { FormulaArtPack } from '@tawny/domain/patterns';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { ArtPicture } from './ArtPicture';
 import { useServices } from '../../../context/ServicesContext';
-import { FONT_FAMILY, SPACE, WORLD_COLORS } from '../../../theme';
+import { FONT_FAMILY, SPACE, TABLET_MIN_WIDTH, WORLD_COLORS } from '../../../theme';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
 import { FormMessage } from '../../FormMessage';
@@ -19,9 +19,9 @@ import { SceneLayout } from '../SceneLayout';
 import { SliderList } from '../SliderList';
 import { useSliderValues } from '../useSliderValues';
 
-const FORMULA_FONT_SIZE = 18;
+const FORMULA_FONT_SIZES = { phone: 18, tablet: 26 };
 
-export function FormulaArtView({ families }: FormulaArtPack): ReactNode {
+export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode {
   const { sharing } = useServices();
   const [family, setFamily] = useState(families[0]);
   const sliderState = useSliderValues(family.sliders);
@@ -39,7 +39,8 @@ export function FormulaArtView({ families }: FormulaArtPack): ReactNode {
       `${slider.name} = ${formatSliderValue(slider, sliderState.values[slider.name] ?? slider.initialValue)}`,
   );
 
-  function renderStage({ topInset }: Stage): ReactNode {
+  function renderStage({ width, topInset }: Stage): ReactNode {
+    const fontSize = FORMULA_FONT_SIZES[width < TABLET_MIN_WIDTH ? 'phone' : 'tablet'];
     return (
       <View ref={posterRef} collapsable={false} style={[styles.poster, { marginTop: topInset }]}>
         <View style={styles.picture}>
@@ -51,9 +52,9 @@ export function FormulaArtView({ families }: FormulaArtPack): ReactNode {
         </View>
         <View accessible role="img" aria-label={family.formula.alt}>
           <SvgXml
-            xml={family.formula.svg}
+            xml={createFormulaSvg(family.formula, glyphs)}
             width="100%"
-            height={family.formula.heightEm * FORMULA_FONT_SIZE}
+            height={family.formula.heightEm * fontSize}
             color={WORLD_COLORS.onCover}
           />
         </View>

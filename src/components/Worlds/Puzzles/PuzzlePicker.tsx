@@ -1,7 +1,9 @@
 import type { Puzzle } from '@tawny/domain/puzzles';
+import { use } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { SidePanelContext } from '../../../context/SidePanelContext';
 import { BRAND, RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 import { StatusMark } from '../../Task/StatusMark';
@@ -20,8 +22,17 @@ export function PuzzlePicker({
   solvedIds,
   onSelect,
 }: PuzzlePickerProps): ReactNode {
+  const isWrapped = use(SidePanelContext);
   return (
-    <View role="radiogroup" aria-label="Puzzles" style={styles.grid}>
+    <ScrollView
+      horizontal={!isWrapped}
+      scrollEnabled={!isWrapped}
+      role="radiogroup"
+      aria-label="Puzzles"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={[styles.row, isWrapped && styles.wrapped]}
+    >
       {puzzles.map((puzzle, index) => {
         const isSolved = solvedIds.includes(puzzle.id);
         return (
@@ -41,14 +52,16 @@ export function PuzzlePicker({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: '2%', rowGap: SPACE.sm },
+  scroll: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+  row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  wrapped: { flexWrap: 'wrap' },
   tile: {
-    width: '18.3%',
+    width: 58,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.sm,
