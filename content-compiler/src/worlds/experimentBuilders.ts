@@ -4,11 +4,12 @@ import {
   EXPERIMENT_IDS,
   EXPERIMENT_VIEW_SIZE,
 } from '@tawny/domain/experiments';
-import { isElement, isPathData, serialiseNode, type SvgNode } from '@tawny/domain/figures';
+import { serialiseNode } from '@tawny/domain/figures';
 
 import { createSceneBuilder } from './createSceneBuilder';
 import { questionSourceSchema } from './questionSource';
 import { createModel, modelSchema } from '../figures/interactive/modelSchema';
+import { lintMarkup } from '../figures/lint/lintMarkup';
 import { parseSvg } from '../figures/toolkit/parseSvg';
 import { SourceError } from '../sources/diagnostics';
 import type { SourceNode } from '../sources/SourceNode';
@@ -24,18 +25,12 @@ const sourceSchema = modelSchema.extend({
   explanation: limitWords(80),
 });
 
-function checkPathData(nodes: SvgNode[]): void {
-  for (const { attributes, children } of nodes.filter(isElement)) {
-    if (attributes.d !== undefined && !isPathData(attributes.d)) {
-      throw new SourceError(`expected path data, received d="${attributes.d}"`);
-    }
-    checkPathData(children);
-  }
-}
-
 function compileOverlay(markup: string): string {
   const nodes = parseSvg(markup);
-  checkPathData(nodes);
+  const problems = nodes.flatMap(lintMarkup);
+  if (problems.length > 0) {
+    throw new SourceError(...problems);
+  }
   return `<svg viewBox="0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
 }
 
