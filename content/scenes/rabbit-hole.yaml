@@ -6,6 +6,7 @@ fallbackTopics:
   - What is the history behind it?
   - What do people get wrong about it?
   - What else works like this?
+soilColor: '#3B2418'
 panorama: |
   <rect y=-400 w=800 h=400 fill=#141238:#4C2A7B:#F59E6B/><stars x=400 y=-420 r=400 count=320/>
   <glow x=290 y=-120 r=110 color=#FEF3C7/><circle cx=290 cy=-120 r=24 fill=#FFFBEB/>

@@ -11,7 +11,7 @@ layers:
   - speed: 0.06
     svg: |
       <scatter n=90 y=-400 h=290><circle r=0.9 fill=#FFFFFFAA/></scatter>
-      <scatter n=8 y=-230 h=130><glow r=130 flatten=.09 color=#FFE4D0 opacity=.6/></scatter>
+      <scatter n=6 y=-190 h=70><path d="M-50 0a14 14 0 0 1 18-16 24 24 0 0 1 46-4 18 18 0 0 1 28 20Z" fill=#FFE4D022/></scatter>
   - speed: 0.2
     svg: <ridge n=14 y=-44 h=84 fill=#3B2A6B77:#3B2A6B00/>
   - speed: 0.5

@@ -1,4 +1,4 @@
-title: Up through the atmosphere
+title: Up through the air
 order: 9
 kind: expedition
 group: Expeditions

@@ -2,6 +2,7 @@ import { OFFERED_TOPIC_COUNT, RABBIT_HOLE_PACK } from '@tawny/domain/rabbitHole'
 import { z } from 'zod';
 
 import { createSceneBuilder } from './createSceneBuilder';
+import { colorSchema } from './pictureSchema';
 import { renderScenery } from './scenery/renderScenery';
 import { limitCharacters, textSchema } from '../sources/sourceSchemas';
 
@@ -13,6 +14,7 @@ const sourceSchema = z.strictObject({
       (topics) => new Set(topics).size >= OFFERED_TOPIC_COUNT,
       `expected at least ${OFFERED_TOPIC_COUNT} different topics`,
     ),
+  soilColor: colorSchema,
   panorama: textSchema,
   backdrop: textSchema,
   rabbit: textSchema,
@@ -29,7 +31,7 @@ export const rabbitHoleBuilder = createSceneBuilder({
       root.captureProblems(async () => ({
         ...source,
         panoramaUri: await renderScenery(source.panorama, 'panorama'),
-        backdropUri: await renderScenery(source.backdrop, 'backdrop'),
+        backdropUri: await renderScenery(source.backdrop, 'backdrop', source.soilColor),
         rabbitUri: await renderScenery(source.rabbit, 'sprite'),
         ornamentUris: await Promise.all(
           source.ornaments.map((svg) => renderScenery(svg, 'sprite')),

@@ -181,7 +181,7 @@ zones:
     backdrop: |
       <scatter n=14 spin=50><icon name=game:fern r=54 color=#BBF7D0 opacity=.12/></scatter>
     wall: |
-      <scatter n=16 y=-44 h=20 spin=60>
+      <scatter n=8 y=-44 h=20 spin=60>
       <icon name=game:fern r=44 color={hsl(120+noise(i)*30,50,42)}/></scatter>
       <ridge n=12 y=-4 h=24 smooth fill=#0F3524/>
     discoveries:
@@ -290,7 +290,7 @@ zones:
       <scatter n=10>
       <path d="M-70 0a20 20 0 0 1 22-26 34 34 0 0 1 64-10 26 26 0 0 1 44 36Z" fill=#FFFFFF44:#FFFFFF08/></scatter>
     wall: |
-      <scatter n=110 h=1 spin=25>
+      <scatter n=50 h=1 spin=25>
       <path d="M-4 0Q-4-40 8-64 2-30 4 0Z" fill={hsl(50+noise(i)*40,55,42)}/></scatter>
     discoveries:
       - name: Whales take to the sea

@@ -44,11 +44,11 @@ async function compileZone(
           positionText: formatAxisPosition(axis, discovery.at),
           imageUri: await renderScenery(discovery.svg, 'sprite'),
         }));
-  const [panoramaUri, backdropUri, wallUri] = await Promise.all(
-    (['panorama', 'backdrop', 'wall'] as const).map(
-      (format) => zone[format] && renderScenery(zone[format], format),
-    ),
-  );
+  const [panoramaUri, backdropUri, wallUri] = await Promise.all([
+    zone.panorama && renderScenery(zone.panorama, 'panorama'),
+    zone.backdrop && renderScenery(zone.backdrop, 'backdrop', zone.color),
+    zone.wall && renderScenery(zone.wall, 'wall'),
+  ]);
   const positionText = formatAxisPosition(axis, zone.from);
   return (
     discoveries && {

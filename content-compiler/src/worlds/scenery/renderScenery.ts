@@ -6,6 +6,7 @@ import { expandScenery } from './expandScenery';
 import { SourceError } from '../../sources/diagnostics';
 import { renderArtwork } from '../renderArtwork';
 
+const WEBP_QUALITY = 38;
 const PANORAMA_TOP = -SCENERY_SIZE / 2;
 
 /** Lights the opaque parts from the top left, so that icons and drawings share one style. */
@@ -23,38 +24,43 @@ function wrapTile(markup: string, axis: 'x' | 'y'): string {
   return `<use href="#tile" ${axis}="${-SCENERY_SIZE}"/><g id="tile">${markup}</g><use href="#tile" ${axis}="${SCENERY_SIZE}"/>`;
 }
 
+/** WebP stores alpha losslessly, so the number of alpha levels dominates a picture's size. */
 const FORMATS = {
   sprite: {
     viewBox: '-60 -60 120 120',
-    scale: 2.75,
+    scale: 2,
+    alphaQuality: 25,
     wrapMarkup: (markup) => `${SHADING_FILTER}<g filter="url(#shading)">${markup}</g>`,
   },
   panorama: {
     viewBox: `0 ${PANORAMA_TOP} ${SCENERY_SIZE} ${SCENERY_SIZE}`,
-    scale: 1.5,
+    scale: 1,
+    alphaQuality: 70,
     wrapMarkup: (markup) => `${EDGE_MASK}<g mask="url(#edge-mask)">${markup}</g>`,
   },
   backdrop: {
     viewBox: `0 0 ${SCENERY_SIZE} ${SCENERY_SIZE}`,
-    scale: 1,
+    scale: 0.8,
     wrapMarkup: (markup) => wrapTile(markup, 'y'),
   },
   wall: {
     viewBox: `0 0 ${WALL_THICKNESS} ${SCENERY_SIZE}`,
-    scale: 1.5,
+    scale: 1,
+    alphaQuality: 10,
     wrapMarkup: (markup) => `<g transform="rotate(90)">${wrapTile(markup, 'x')}</g>`,
   },
   strip: {
     viewBox: `0 ${-STRIP_HEIGHT} ${SCENERY_SIZE} ${STRIP_HEIGHT}`,
-    scale: 2,
+    scale: 1.5,
+    alphaQuality: 70,
     wrapMarkup: (markup) => wrapTile(markup, 'x'),
   },
 } satisfies Record<
   string,
-  { viewBox: string; scale: number; wrapMarkup: (markup: string) => string }
+  { viewBox: string; scale: number; alphaQuality?: number; wrapMarkup: (markup: string) => string }
 >;
 
-export type SceneryFormat = keyof typeof FORMATS;
+type SceneryFormat = keyof typeof FORMATS;
 
 /** Returns the result of `evaluate`, and rethrows its `ExpressionError` as an authoring error. */
 export function reportExpressionErrors<Result>(evaluate: () => Result): Result {
@@ -65,9 +71,16 @@ export function reportExpressionErrors<Result>(evaluate: () => Result): Result {
   }
 }
 
-/** Rasterises a scenery drawing to a WebP data URI. */
-export async function renderScenery(source: string, format: SceneryFormat): Promise<string> {
-  const { wrapMarkup, ...size } = FORMATS[format];
+/** Rasterises a scenery drawing to a WebP data URI. An opaque `background` makes it far smaller. */
+export async function renderScenery(
+  source: string,
+  format: SceneryFormat,
+  background = 'none',
+): Promise<string> {
+  const { wrapMarkup, ...encoding } = FORMATS[format];
   const markup = reportExpressionErrors(() => expandScenery(source));
-  return renderArtwork(wrapMarkup(markup), { ...size, quality: 66, alphaQuality: 74 });
+  return renderArtwork(
+    `<rect width="100%" height="100%" fill="${background}"/>${wrapMarkup(markup)}`,
+    { ...encoding, quality: WEBP_QUALITY },
+  );
 }

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { dateSchema } from './eventSource';
 import { limitCharacters, numberSchema, textSchema } from '../../sources/sourceSchemas';
-import { colorSchema } from '../pictureSchema';
 import { compileItems } from '../compileItems';
 import { createSceneBuilder } from '../createSceneBuilder';
+import { colorSchema } from '../pictureSchema';
 import { renderScenery } from '../scenery/renderScenery';
 
 const yearSchema = dateSchema.transform(({ year }) => year);

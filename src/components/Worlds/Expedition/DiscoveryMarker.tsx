@@ -13,7 +13,7 @@ import { Touchable } from '../../Touchable';
 const MARKER_WIDTH = 176;
 const MIN_PICTURE_SIZE = 132;
 const FLOAT_DURATION_MS = 2600;
-const FLOAT_ANIMATION: CSSAnimationProperties = {
+const FLOAT_ANIMATION = {
   animationName: {
     from: { transform: [{ translateY: 2 }, { rotate: '-2deg' }] },
     to: { transform: [{ translateY: -6 }, { rotate: '2deg' }] },
@@ -22,7 +22,7 @@ const FLOAT_ANIMATION: CSSAnimationProperties = {
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
   animationTimingFunction: 'ease-in-out',
-};
+} satisfies CSSAnimationProperties;
 
 interface DiscoveryMarkerProps {
   discovery: Discovery;

@@ -32,6 +32,7 @@ export function ExpeditionBackdrop({
             <ZoneLayers
               key={zone.name}
               zone={zone}
+              previousOffset={zones[index - 1]?.offset ?? -direction * Infinity}
               endOffset={zones[index + 1]?.offset ?? direction * Infinity}
               direction={direction}
               offset={offset}

@@ -65,6 +65,11 @@ export function ExpeditionTrack({
           </AppText>
         </View>
       ))}
+      {expedition.direction === -1 && (
+        <View style={[styles.zoneLabel, styles.hint]}>
+          <AppText variant="smallLabel">Swipe down to climb</AppText>
+        </View>
+      )}
       {expedition.discoveries.map(
         (discovery, index) =>
           isMounted(discovery) && (
@@ -88,6 +93,7 @@ export function ExpeditionTrack({
 
 const styles = StyleSheet.create({
   track: { overflow: 'hidden' },
+  hint: { bottom: SPACE.xl },
   zoneLabel: {
     position: 'absolute',
     alignSelf: 'center',

@@ -9,9 +9,11 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { Stage } from '../../../utils/worlds/stage';
 import { ParallaxLayer } from '../Scenery/ParallaxLayer';
 
-/** Two zones cross-fade over this distance before their boundary. */
-const FADE_LENGTH = 140;
+/** Two zones cross-fade over at most this distance before their boundary. */
+const MAX_FADE_LENGTH = 420;
 const BACKDROP_SPEED = 0.25;
+/** A backdrop is an opaque picture, through which the ambient light has to show. */
+const BACKDROP_OPACITY = 0.8;
 const FULL_SIZE_WALL_STAGE_WIDTH = 660;
 const WALL_LAYERS = [
   { speed: 0.55, scale: 1.6, opacity: 0.28 },
@@ -22,6 +24,8 @@ const RIGHT_WALL_SHIFT = 210;
 
 interface ZoneLayersProps {
   zone: ExpeditionZone;
+  /** The offsets of the adjacent zones, which are infinite at the ends of the axis. */
+  previousOffset: number;
   endOffset: number;
   direction: 1 | -1;
   offset: SharedValue<number>;
@@ -30,15 +34,18 @@ interface ZoneLayersProps {
 
 export function ZoneLayers({
   zone,
+  previousOffset,
   endOffset,
   direction,
   offset,
   stage,
 }: ZoneLayersProps): ReactNode {
   const { offset: startOffset, backdropUri, wallUri } = zone;
+  const fadeInLength = Math.min(Math.abs(startOffset - previousOffset), MAX_FADE_LENGTH);
+  const fadeOutLength = Math.min(Math.abs(endOffset - startOffset), MAX_FADE_LENGTH);
   const fadeStyle = useAnimatedStyle(() => {
-    const fadeIn = 1 + ((offset.get() - startOffset) * direction) / FADE_LENGTH;
-    const fadeOut = ((endOffset - offset.get()) * direction) / FADE_LENGTH;
+    const fadeIn = 1 + ((offset.get() - startOffset) * direction) / fadeInLength;
+    const fadeOut = ((endOffset - offset.get()) * direction) / fadeOutLength;
     return { opacity: Math.max(0, Math.min(fadeIn, fadeOut, 1)) };
   });
   const backdropSize = Math.max(stage.width, stage.height);
@@ -53,7 +60,7 @@ export function ZoneLayers({
           viewportLength={stage.height}
           offset={offset}
           speed={BACKDROP_SPEED}
-          style={{ left: (stage.width - backdropSize) / 2 }}
+          style={{ left: (stage.width - backdropSize) / 2, opacity: BACKDROP_OPACITY }}
         />
       )}
       {wallUri !== undefined &&

@@ -1,0 +1,48 @@
+import { connectApi, expect, openApp, test } from './support/fixtures';
+
+const EXPEDITIONS = [
+  { id: 'deep-sea', firstDiscovery: 'Clownfish', middleZone: 'Midnight zone' },
+  { id: 'human-body', firstDiscovery: 'Enamel', middleZone: 'Stomach' },
+  { id: 'earth-history', firstDiscovery: 'Earth forms', middleZone: 'Palaeozoic seas' },
+  { id: 'earth-core', firstDiscovery: 'Earthworm', middleZone: 'Upper mantle' },
+  { id: 'atmosphere', firstDiscovery: 'Tallest tree', middleZone: 'Mesosphere' },
+  { id: 'hand-to-quarks', firstDiscovery: 'Your hand', middleZone: 'Molecules' },
+];
+
+for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
+  test(`the ${id} expedition opens a discovery and jumps by its gauge`, async ({ page }) => {
+    await openApp(page, `/worlds/${id}`);
+
+    await page.getByRole('button', { name: firstDiscovery }).click();
+    await expect(page.getByRole('heading', { name: firstDiscovery })).toBeVisible();
+
+    await page.getByRole('img', { name: 'gauge' }).click();
+    await expect(page.getByRole('radio', { name: middleZone })).toBeChecked();
+  });
+}
+
+test('the time machine travels by typing and by dragging', async ({ page }) => {
+  await openApp(page, '/worlds/time-machine');
+
+  await page.getByRole('searchbox').fill('44 BC');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Julius Caesar' })).toBeVisible();
+
+  await page.mouse.move(320, 250);
+  await page.mouse.down();
+  await page.mouse.move(120, 250, { steps: 8 });
+  await expect(page.getByRole('heading', { name: /^\d{3} CE$/ })).toBeVisible();
+});
+
+test('the rabbit hole keeps a trail across a reload', async ({ page, context, api }) => {
+  await connectApi(context, api);
+  await openApp(page, '/worlds/rabbit-hole');
+  await page.getByRole('button', { name: 'Explore: Why is the sky blue?' }).click();
+  await page.getByRole('button', { name: 'Explore: Gravity' }).click();
+  await expect(page.getByRole('button', { name: 'Step 2: Gravity' })).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Open trail' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Gravity' })).toBeVisible();
+});

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../testing/renderApp';
+import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+
+async function openExpedition(id) {
+  const [pack] = Object.values(readBuiltPacks(`expedition-${id}`));
+  await renderWorld('expedition', { packs: { 'expedition-expedition': pack } });
+  await screen.findByRole('button', { name: 'Next discovery' });
+  await layOutStage();
+}
+
+describe('Expedition', () => {
+  it('shows the fact of a pressed discovery', async () => {
+    await openExpedition('deep-sea');
+
+    await pressControl('Clownfish, 5 m deep');
+
+    expect(screen.getByText(/anemone/)).toBeOnTheScreen();
+  });
+
+  it('starts an upward expedition with the read-outs of its lowest position', async () => {
+    await openExpedition('atmosphere');
+
+    expect(screen.getByLabelText('Pressure: 1013 hPa')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,58 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../testing/renderApp';
+import {
+  advanceTime,
+  layOutStage,
+  readBuiltPacks,
+  renderWorld,
+} from '../../../testing/worldActions';
+
+const packs = readBuiltPacks('time-');
+
+async function travelToYear(text) {
+  await renderWorld('time-machine', { packs });
+  await fireEventAsync.changeText(await screen.findByLabelText('Type a year'), text);
+  await layOutStage();
+  await pressControl('Travel');
+  await advanceTime(1000);
+}
+
+describe('Time machine', () => {
+  it('shows the events of a typed year', async () => {
+    await travelToYear('44 BC');
+
+    expect(screen.getByRole('heading', { name: /Julius Caesar/ })).toBeOnTheScreen();
+  });
+
+  it('labels an approximate date', async () => {
+    await travelToYear('-3000');
+
+    expect(screen.getByText(/^About 3000 BCE .*Africa$/)).toBeOnTheScreen();
+  });
+
+  it('shows the nearest events under their own year for the current year', async () => {
+    await travelToYear('2027');
+
+    expect(screen.getByText(/^No events for 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2024 .*Space$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['0', /no year 0/],
+    ['2028', /hasn’t happened/],
+  ])('explains why "%s" is rejected and keeps the text', async (text, message) => {
+    await travelToYear(text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(screen.getByLabelText('Type a year')).toHaveDisplayValue(text);
+  });
+
+  it('has an event in the year of every landmark', () => {
+    const eventYears = packs['time-events'].events.map(({ year }) => year);
+
+    const landmarkYears = packs['time-scenery'].landmarks.map(({ year }) => year);
+
+    expect(landmarkYears.filter((year) => !eventYears.includes(year))).toEqual([]);
+  });
+});

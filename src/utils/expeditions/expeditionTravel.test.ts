@@ -1,0 +1,32 @@
+import { findAdjacentDiscovery, findZoneIndex } from './expeditionTravel';
+
+function buildExpedition(direction) {
+  const markers = (direction === 1 ? [0, 300, 600] : [600, 300, 0]).map((offset) => ({ offset }));
+  return { direction, zones: markers, discoveries: markers };
+}
+
+describe('findZoneIndex', () => {
+  it.each([
+    [1, 250, 0],
+    [1, 299.5, 1],
+    [-1, 350, 0],
+    [-1, 250, 1],
+  ])('in direction %d at offset %d returns %d', (direction, offset, expected) => {
+    expect(findZoneIndex(buildExpedition(direction), offset)).toBe(expected);
+  });
+});
+
+describe('findAdjacentDiscovery', () => {
+  it.each([
+    [1, 1, 600],
+    [1, -1, 0],
+    [-1, 1, 0],
+    [-1, -1, 600],
+  ])('in direction %d with step %d returns offset %d', (direction, step, offset) => {
+    expect(findAdjacentDiscovery(buildExpedition(direction), 300, step)).toEqual({ offset });
+  });
+
+  it('returns undefined after the last discovery', () => {
+    expect(findAdjacentDiscovery(buildExpedition(1), 600, 1)).toBeUndefined();
+  });
+});
