@@ -5,8 +5,8 @@ steps:
     title: Same speed, different dance
     text: Each clip has twelve strokes on one drum, at one tempo. Yet the first strides along and the second sways. What has changed?
     audio:
-      - { label: Striding, alt: "DUM da DUM da DUM da DUM da DUM da DUM da.", tempo: 138, instrument: drum, notes: (ff A4 mp A4)*6 }
-      - { label: Swaying, alt: "DUM da da DUM da da DUM da da DUM da da.", tempo: 138, instrument: drum, notes: (ff A4 mp A4 A4)*4 }
+      - { label: Striding, alt: "DUM da DUM da DUM da DUM da DUM da DUM da.", tempo: 138, instrument: drum, notes: (ff A3 mp A3)*6 }
+      - { label: Swaying, alt: "DUM da da DUM da da DUM da da DUM da da.", tempo: 138, instrument: drum, notes: (ff A3 mp A3 A3)*4 }
     reveal: Only which strokes are **stronger**. Stress every second beat and it feels like a march. Stress every third and it feels like a waltz.
   bars:
     text: Each strong beat starts a new group, called a **bar**. The way that the beats are grouped is the music's **metre**. To find it, say "one" on a strong beat and count on until the next arrives. Regroup these twelve beats and count them aloud.
@@ -46,19 +46,19 @@ steps:
         tempo: 132
         notes:
           - (f C3+C4 mp E4+G4+C5. E4+G4+C5. f G2+G3 mp F4+G4+B4. F4+G4+B4.)*2 f C3+C4
-          - { notes: (G4:3)*4 G4, instrument: drum }
+          - { notes: (G3:3)*4 G3, instrument: drum }
       - label: Band 2
         alt: OOM pah pah pah OOM pah pah pah OOM pah pah pah OOM pah pah pah.
         tempo: 132
         notes:
           - (f C3+C4 mp E4+G4+C5. E4+G4+C5. E4+G4+C5. f G2+G3 mp F4+G4+B4. F4+G4+B4. F4+G4+B4.)*2 f C3+C4
-          - { notes: (G4:4)*4 G4, instrument: drum }
+          - { notes: (G3:4)*4 G3, instrument: drum }
       - label: Band 3
         alt: OOM pah OOM pah OOM pah OOM pah OOM pah OOM pah.
         tempo: 132
         notes:
           - (f C3+C4 mp E4+G4+C5. f G2+G3 mp F4+G4+B4.)*3 f C3+C4
-          - { notes: (G4:2)*6 G4, instrument: drum }
+          - { notes: (G3:2)*6 G3, instrument: drum }
     answer: { Band 1: Three beats to a bar, Band 2: Four beats to a bar, Band 3: Two beats to a bar }
     hint: Say "one" on each deep note, and keep counting through the light chords.
     why: The deep note is a beat too. Oom-pah makes two, oom-pah-pah makes three, and oom-pah-pah-pah makes four. In real songs, two and four can be hard to tell apart, but three feels quite different.
@@ -144,7 +144,7 @@ steps:
         notes:
           - { notes: G4 G4:0.75 G4:0.25 G4 E4 | C5 C5:0.75 C5:0.25 B4 A4 | G4 G4:0.75 G4:0.25 A4 G4:0.75 G4:0.25 | G4 F4:0.75 E4:0.25 D4:2, volume: 0.7 }
           - { notes: C3+G3:4 | F3+C4:4 | C3+G3:4 | G3+B3:4, instrument: pluck, volume: 0.6 }
-          - { notes: f (G4:4)*4, instrument: drum }
+          - { notes: (G3:4)*4, instrument: drum }
           - { notes: (r x x x)*4, instrument: click }
     answer: 4
     accept: [four]
@@ -184,7 +184,7 @@ steps:
         notes:
           - G4:0.75 G4:0.25 | A4 G4 C5 | B4:2 G4:0.75 G4:0.25 | A4 G4 D5 | C5:2
           - { notes: r | C3+E4:3 | G3+D4:3 | G3+B3:3 | C3+E4:2, volume: 0.7 }
-          - { notes: r (G4:3)*3 G4, instrument: drum }
+          - { notes: r (G3:3)*3 G3, instrument: drum }
   amazing-grace:
     tap: This is the opening of "Amazing Grace". On which syllable does the first downbeat fall?
     text: "*A-ma-zing grace, how sweet the sound*"

@@ -11,7 +11,7 @@ steps:
         notes:
           - p C5. C5. E5. E5. | G5. G5. E5:2 | F5. F5. D5. D5. | B4. B4. G4:2 | pp C5. C5. E5. E5. | G5. G5. E5:2 | C6. C6. F#5. F#5. | G5 r ff G3+D4+B4+G5:2
           - { notes: p C4 r:3 | C4 r:3 | G3 r:3 | G3 r:3 | pp C4 r:3 | C4 r:3 | A3 r D4 r | G3 r:3, instrument: pluck, volume: 0.6 }
-          - { notes: r:30 ff G4, instrument: drum, volume: 0.6 }
+          - { notes: r:30 ff G3, instrument: drum, volume: 0.6 }
     reveal: It has been called the **Surprise Symphony** ever since. The chord itself is ordinary. The whole joke is in the loudness.
   dynamics:
     text: Haydn draws you in with quiet, so that the bang seems enormous. Levels of loudness are **dynamics**, marked with Italian initials. **p** is *piano*, soft, and **f** is *forte*, loud. Each repeated letter goes further. An **m**, for *mezzo* or "half", pulls back towards the middle.
@@ -61,7 +61,7 @@ steps:
         alt: Even drum strokes swell from very soft to very loud and fade again, without changing speed.
         tempo: 300
         instrument: drum
-        notes: pp (C5)*3 p (C5)*3 mp (C5)*3 mf (C5)*3 f (C5)*3 ff (C5)*3 f (C5)*3 mf (C5)*3 mp (C5)*3 p (C5)*3 pp (C5)*3
+        notes: pp (C4)*3 p (C4)*3 mp (C4)*3 mf (C4)*3 f (C4)*3 ff (C4)*3 f (C4)*3 mf (C4)*3 mp (C4)*3 p (C4)*3 pp (C4)*3
   falling-and-growing:
     tap: Listen to this run of notes. What happens to its dynamics and its pitch?
     audio:

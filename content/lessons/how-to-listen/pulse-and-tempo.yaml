@@ -11,7 +11,7 @@ steps:
         notes:
           - G4 C5:0.5 D5:0.5 E5 C5 | A4 C5:0.5 D5:0.5 C5:2 | G4 C5:0.5 D5:0.5 E5 G5 | F5 E5:0.5 D5:0.5 D5 G4 | r:4 | E5 D5:0.5 C5:0.5 D5 B4 | C5:2
           - { notes: C3 G3 C3 G3 | F3 A3 F3 A3 | C3 G3 C3 G3 | G3 B3 G3 B3 | r:4 | C3 G3 G3 G3 | C3:2, instrument: pluck, volume: 0.6 }
-          - { notes: f (G4)*16 r:4 (G4)*5, instrument: drum }
+          - { notes: (G3)*16 r:4 (G3)*5, instrument: drum }
     reveal: You probably came very close. With nothing to hear, **you** were keeping the time.
   the-beat:
     text: Your brain noticed that the sounds came at even gaps, and began to predict the next one. That steady pulse is the **beat**. Because it is a prediction, it carries on through a silence, and a whole crowd can clap at the same instant.
@@ -42,19 +42,19 @@ steps:
         notes:
           - C5 E5:0.5 F5:0.5 G5:2 | A5:0.5 G5:0.5 F5:0.5 E5:0.5 D5:2 | C5:2
           - { notes: C4 G3 C4 G3 | F3 A3 G3 B3 | C4:2, instrument: pluck, volume: 0.7 }
-          - { notes: ff x x:0.5 x:0.5 x:2 | (x:0.5)*4 x:2 | x, instrument: clap }
+          - { notes: x x:0.5 x:0.5 x:2 | (x:0.5)*4 x:2 | x, instrument: clap }
       - label: Kenji
         alt: The claps come 0.6 seconds apart, and so do the low notes under the tune.
         notes:
           - C5 E5:0.5 F5:0.5 G5:2 | A5:0.5 G5:0.5 F5:0.5 E5:0.5 D5:2 | C5:2
           - { notes: C4 G3 C4 G3 | F3 A3 G3 B3 | C4:2, instrument: pluck, volume: 0.7 }
-          - { notes: ff (x)*9, instrument: clap }
+          - { notes: (x)*9, instrument: clap }
       - label: Lucía
         alt: The claps come 0.7 seconds apart. The low notes under the tune come 0.6 seconds apart.
         notes:
           - C5 E5:0.5 F5:0.5 G5:2 | A5:0.5 G5:0.5 F5:0.5 E5:0.5 D5:2 | C5:2
           - { notes: C4 G3 C4 G3 | F3 A3 G3 B3 | C4:2, instrument: pluck, volume: 0.7 }
-          - { notes: ff (x:7/6)*9, instrument: clap }
+          - { notes: (x:7/6)*9, instrument: clap }
     answer: Kenji
     wrong:
       Amara: She claps every note of the tune, so her gaps keep changing. A beat stays even.
@@ -90,8 +90,8 @@ steps:
           <path d="M-11 -9 H11 L7 9 H-7Z" transform="translate(160 134) rotate(25) translate(0 {-weightDistance})" fill=yellow-mid stroke=yellow sw=1.5/>
           <repeat n=20><circle if="i < tempo/10" cx={16+i*48*60/tempo} cy=197 r=6 fill=orange-mid/></repeat>
     audio:
-      - { label: 60 bpm, alt: "One tick a second, like a clock.", tempo: 60, instrument: click, notes: f (x)*6 }
-      - { label: 120 bpm, alt: "Two ticks a second, like a brisk walk.", tempo: 120, instrument: click, notes: f (x)*12 }
+      - { label: 60 bpm, alt: "One tick a second, like a clock.", tempo: 60, instrument: click, notes: (x)*6 }
+      - { label: 120 bpm, alt: "Two ticks a second, like a brisk walk.", tempo: 120, instrument: click, notes: (x)*12 }
   set-the-metronome:
     gap: A samba band in Rio wants its beats 0.4 seconds apart. It should set the metronome to ___ bpm.
     figure: metronome
@@ -110,7 +110,7 @@ steps:
         tempo: 90
         notes:
           - { notes: D5 F5:0.5 G5:0.5 A5 G5:0.5 F5:0.5 | G5 F5:0.5 D5:0.5 C5:0.5 D5:0.5 F5 | D5, instrument: flute, volume: 0.35 }
-          - { notes: f (D5)*9, instrument: drum }
+          - { notes: (D4)*9, instrument: drum }
     answer: 90
     unit: bpm
     tolerance: 0.12
@@ -125,13 +125,13 @@ steps:
         tempo: 80
         notes:
           - { notes: C5:2 E5:2 | D5:2 G5:2 | C5, volume: 0.7 }
-          - { notes: f (G4)*9, instrument: drum }
+          - { notes: (G3)*9, instrument: drum }
       - label: Busy
         alt: Rippling notes, four to each drum stroke. The strokes are 0.75 seconds apart.
         tempo: 80
         notes:
           - { notes: (C5:1/4 E5:1/4 G5:1/4 E5:1/4)*4 | (B4:1/4 D5:1/4 G5:1/4 D5:1/4)*4 | C5, volume: 0.55 }
-          - { notes: f (G4)*9, instrument: drum }
+          - { notes: (G3)*9, instrument: drum }
     reveal: Neither. Your finger moved at **80 bpm** both times.
   notes-per-beat:
     text: Here are the first four beats of each. The busy tune packs in eight times as many notes, but the beats underneath have not moved. To judge a tempo, follow what your foot wants to do, however fast the player's fingers fly.
@@ -161,19 +161,19 @@ steps:
         tempo: 150
         notes:
           - { notes: G4:2 B4:2 | D5:2 E5:2 | D5:2 A4:2 | G4:2, instrument: pluck, volume: 0.6 }
-          - { notes: f (G4)*13, instrument: drum }
+          - { notes: (G3)*13, instrument: drum }
       - label: Tune 2
         alt: Four quick notes to every drum stroke. The strokes are one second apart.
         tempo: 60
         notes:
           - { notes: (G4:1/4 B4:1/4 D5:1/4 B4:1/4)*2 (G4:1/4 C5:1/4 E5:1/4 C5:1/4)*2 (F#4:1/4 A4:1/4 D5:1/4 A4:1/4)*2 G4, instrument: pluck, volume: 0.5 }
-          - { notes: f (G4)*7, instrument: drum }
+          - { notes: (G3)*7, instrument: drum }
       - label: Tune 3
         alt: One note to every drum stroke. The strokes are 0.6 seconds apart.
         tempo: 100
         notes:
           - { notes: D5 B4 C5 A4 | B4 G4 A4 F#4 | G4, instrument: pluck, volume: 0.6 }
-          - { notes: f (G4)*9, instrument: drum }
+          - { notes: (G3)*9, instrument: drum }
     answer: [Tune 2, Tune 3, Tune 1]
     ends: [Slowest beat, Fastest beat]
     hint: Tap with the drum, and let the other notes go by.

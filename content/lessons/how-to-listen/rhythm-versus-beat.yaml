@@ -9,7 +9,7 @@ steps:
         alt: Da-da-daa, da-da-daa, da-da-daa-di-daaaa.
         tempo: 104
         instrument: clap
-        notes: f (x:0.5 x:0.5 x)*2 | x:0.5 x:0.5 x:0.75 x:0.25 x:2
+        notes: (x:0.5 x:0.5 x)*2 | x:0.5 x:0.5 x:0.75 x:0.25 x:2
     reveal: It is "Jingle Bells". A pattern of longs and shorts is a **rhythm**, and it can give a song away all by itself.
   rhythm-over-beat:
     text: The beat is what your foot taps, and the rhythm is what the words do. Think of the beat as a ruler for measuring notes. "Jin-gle" squeezes two notes into one beat, "bells" fills a beat, and "way" stretches over two.
@@ -37,13 +37,13 @@ steps:
             </g>
           </repeat>
     audio:
-      - { label: The beat, alt: Eight even drum strokes., tempo: 104, instrument: drum, notes: f (G4)*8 }
+      - { label: The beat, alt: Eight even drum strokes., tempo: 104, instrument: drum, notes: (G3)*8 }
       - label: The tune over the beat
         alt: The eleven notes of the line run over the same eight even strokes.
         tempo: 104
         notes:
           - { notes: (E5:0.5 E5:0.5 E5)*2 | E5:0.5 G5:0.5 C5:0.75 D5:0.25 E5:2, volume: 0.7 }
-          - { notes: f (G4)*8, instrument: drum }
+          - { notes: (G3)*8, instrument: drum }
   fill-the-bar:
     gap: A bar lasts four beats. A singer holds one note for two beats, then fills the remainder with half-beat notes. In all, she sings ___ notes.
     answer: 5
@@ -148,7 +148,7 @@ steps:
         tempo: 72
         notes:
           - { notes: (D5)*4 (D5:1/2 A4:1/2)*4 (D5:1/3 A4:1/3 A4:1/3)*4 (D5:1/4 A4:1/4 A4:1/4 A4:1/4)*4 D5, instrument: pluck, volume: 0.7 }
-          - { notes: f (A4)*17, instrument: drum }
+          - { notes: (A3)*17, instrument: drum }
   speak-the-rhythm:
     tap: A drum marks the beat in this clip. Which South Indian drum word fits the notes inside each beat?
     figure: split-the-beat
@@ -158,7 +158,7 @@ steps:
         tempo: 72
         notes:
           - { notes: (G4:1/3 B4:1/3 D5:1/3)*2 (G4:1/3 C5:1/3 E5:1/3)*2 (A4:1/3 C5:1/3 F#5:1/3)*2 G5, volume: 0.7 }
-          - { notes: f (G4)*7, instrument: drum }
+          - { notes: (G3)*7, instrument: drum }
     answer: ta-ki-ta
     wrong:
       ta: That fits the drum. The tune moves more quickly.
@@ -195,14 +195,14 @@ steps:
         alt: An unbroken run of equal claps, two to each drum beat.
         tempo: 112
         notes:
-          - { notes: f (x:0.5)*24, instrument: clap }
-          - { notes: (G4)*12, instrument: drum, volume: 0.5 }
+          - { notes: (x:0.5)*24, instrument: clap }
+          - { notes: (G3)*12, instrument: drum, volume: 0.5 }
       - label: With rests
         alt: Clap-clap-clap, rest, clap, rest, clap, rest, three times over the same drum beat.
         tempo: 112
         notes:
-          - { notes: f (x:0.5 x:0.5 x:0.5 r:0.5 x:0.5 r:0.5 x:0.5 r:0.5)*3, instrument: clap }
-          - { notes: (G4)*12, instrument: drum, volume: 0.5 }
+          - { notes: (x:0.5 x:0.5 x:0.5 r:0.5 x:0.5 r:0.5 x:0.5 r:0.5)*3, instrument: clap }
+          - { notes: (G3)*12, instrument: drum, volume: 0.5 }
   count-the-rest:
     estimate: A cymbal player has to rest for 10 bars before her big crash. Each bar has four beats, at 120 beats per minute. How long does she wait?
     answer: 20
@@ -218,13 +218,13 @@ steps:
         tempo: 80
         notes:
           - { notes: (D5 B4:0.5 C5:0.5 D5 G4)*2, volume: 0.7 }
-          - { notes: f (G4)*8, instrument: drum }
+          - { notes: (G3)*8, instrument: drum }
       - label: Concert
         alt: Notes of 1, ½, ½, 1 and 1 beats, played twice. The drum strokes are 0.5 seconds apart.
         tempo: 120
         notes:
           - { notes: (D5 B4:0.5 C5:0.5 D5 G4)*2, volume: 0.7 }
-          - { notes: f (G4)*8, instrument: drum }
+          - { notes: (G3)*8, instrument: drum }
     answer: Only the tempo
     wrong:
       Only the rhythm: Say "long, short, short, long, long" with each clip. It fits both, but the drum has sped up.

@@ -12,7 +12,7 @@ steps:
           - { notes: E5 G5 G5:1.5 E5:0.5 | C5 E5 E5:2 | F5 A5 G5 F5 | D5:2 G5:2 | E5:2, instrument: flute, volume: 0.7 }
           - { notes: E4+G4+C5:4 | E4+A4+C5:4 | F4+A4+C5:4 | D4+G4+B4:4 | E4+G4+C5:2, instrument: strings, volume: 0.4 }
           - { notes: C3:1.5 C3:0.5 G3:2 | A3:1.5 A3:0.5 E3:2 | F3:1.5 F3:0.5 C3:2 | G3:1.5 G3:0.5 D3:2 | C3:2, instrument: pluck }
-          - { notes: (G4 r)*9, instrument: drum }
+          - { notes: (G3 r)*9, instrument: drum }
           - { notes: (r x)*8, instrument: clap }
     reveal: "**Four**: a tune, some held chords, a low line and the drums. If you mostly noticed the tune, there are three more to discover."
   four-layers:
@@ -65,7 +65,7 @@ steps:
         alt: Thump, clap, thump, clap.
         tempo: 112
         notes:
-          - { notes: (G4 r)*4, instrument: drum }
+          - { notes: (G3 r)*4, instrument: drum }
           - { notes: (r x)*4, instrument: clap }
       - label: The whole band
         alt: All four layers together.
@@ -74,7 +74,7 @@ steps:
           - { notes: E5 G5 G5:1.5 E5:0.5 | C5 E5 E5:2 | F5 A5 G5 F5 | D5:2 G5:2 | E5:2, instrument: flute, volume: 0.7 }
           - { notes: E4+G4+C5:4 | E4+A4+C5:4 | F4+A4+C5:4 | D4+G4+B4:4 | E4+G4+C5:2, instrument: strings, volume: 0.4 }
           - { notes: C3:1.5 C3:0.5 G3:2 | A3:1.5 A3:0.5 E3:2 | F3:1.5 F3:0.5 C3:2 | G3:1.5 G3:0.5 D3:2 | C3:2, instrument: pluck }
-          - { notes: (G4 r)*9, instrument: drum }
+          - { notes: (G3 r)*9, instrument: drum }
           - { notes: (r x)*8, instrument: clap }
   who-is-missing:
     tap: One member of this four-piece band misses Tuesday's rehearsal. Which layer has gone?
@@ -86,7 +86,7 @@ steps:
           - { notes: A5 F5 D5:2 | F5 G5:0.5 F5:0.5 D5:2 | E5 G5 E5 C5 | D5:2, instrument: flute, volume: 0.55 }
           - { notes: D4+F4+A4:4 | D4+F4+Bb4:4 | E4+G4+C5:4 | D4+F4+A4:2, instrument: strings, volume: 0.55 }
           - { notes: D3 D3 A3 D3 | Bb3 Bb3 F3 Bb3 | C3 C3 G3 C3 | D3:2, instrument: pluck }
-          - { notes: (A4 r)*7, instrument: drum }
+          - { notes: (A3 r)*7, instrument: drum }
           - { notes: (r x)*6, instrument: clap }
       - label: Tuesday
         alt: Low plucks, thumps with claps, and a high tune.
@@ -94,7 +94,7 @@ steps:
         notes:
           - { notes: A5 F5 D5:2 | F5 G5:0.5 F5:0.5 D5:2 | E5 G5 E5 C5 | D5:2, instrument: flute, volume: 0.55 }
           - { notes: D3 D3 A3 D3 | Bb3 Bb3 F3 Bb3 | C3 C3 G3 C3 | D3:2, instrument: pluck }
-          - { notes: (A4 r)*7, instrument: drum }
+          - { notes: (A3 r)*7, instrument: drum }
           - { notes: (r x)*6, instrument: clap }
     answer: The held chords
     wrong:
@@ -111,7 +111,7 @@ steps:
         tempo: 120
         notes:
           - { notes: (A3:1.5 A3:0.5 E3 A3 | G3:1.5 G3:0.5 D3 G3)*4 A3:2, instrument: pluck }
-          - { notes: r:8 (A4 r)*13, instrument: drum }
+          - { notes: r:8 (A3 r)*13, instrument: drum }
           - { notes: r:8 (r x)*12, instrument: clap }
           - { notes: r:16 (E5 A5:0.5 G5:0.5 E5 C5 | D5 G5:0.5 E5:0.5 D5 B4)*2 A4:2, instrument: flute, volume: 0.55 }
           - { notes: r:24 E4+A4+C5:4 | D4+G4+B4:4 | E4+A4+C5:2, instrument: strings, volume: 0.6 }

@@ -12,7 +12,7 @@ steps:
           - (mp E4:0.5 E4:0.5 E4:0.5 G4:0.5 A4 E4 | D4:0.5 D4:0.5 D4:0.5 E4:0.5 G4:2 | f E5:1.5 D5:0.5 E5 G5 | F5 D5 C5:2)*2
           - { notes: (mp A3:4 | G3:4 | mf C3 C3 C3 C3 | G3 G3 C3:2)*2, instrument: pluck, volume: 0.8 }
           - { notes: (r:8 | E4+G4+C5:4 | D4+G4+B4:2 E4+G4+C5:2)*2, instrument: strings, volume: 0.45 }
-          - { notes: (r:8 | G4 r G4 r | G4 r G4 r)*2, instrument: drum }
+          - { notes: (r:8 | G3 r G3 r | G3 r G3 r)*2, instrument: drum }
           - { notes: (r:8 | r x r x | r x r:2)*2, instrument: clap }
     reveal: Only **two**, and then both come back. Give each new section a letter, and the song's plan, or **form**, is A B A B.
   verse-and-chorus:
@@ -139,20 +139,20 @@ steps:
         notes:
           - mp F4 F4 G4 A4 | mf A4 B4 f C5 D5
           - { notes: mp F3+C4:4 | mf G3+D4:4, instrument: strings, volume: 0.5 }
-          - { notes: mp (C5)*4 mf (C5:0.5)*4 f (C5:0.25)*8, instrument: drum, volume: 0.7 }
+          - { notes: mp (C4)*4 mf (C4:0.5)*4 f (C4:0.25)*8, instrument: drum, volume: 0.7 }
       - label: Clip 2
         alt: The melody sinks and fades to a long note, and the drum drops out.
         tempo: 120
         notes:
           - G4 F4 mp E4 D4 | p C4:4
           - { notes: mp G3+B3:4 | p C3+G3:4, instrument: strings, volume: 0.5 }
-          - { notes: mp C5 C5 p C5 pp C5, instrument: drum, volume: 0.7 }
+          - { notes: mp C4 C4 p C4 pp C4, instrument: drum, volume: 0.7 }
       - label: Clip 3
         alt: There is no melody yet. One quiet chord and a steady drum repeat without changing.
         tempo: 120
         notes:
           - mp (A3+C4+E4:2)*4
-          - { notes: mp (C5)*8, instrument: drum, volume: 0.7 }
+          - { notes: mp (C4)*8, instrument: drum, volume: 0.7 }
     answer: Clip 1
     wrong:
       Clip 2: A falling, fading tune that loses its drums is winding down. It sounds like an ending.
