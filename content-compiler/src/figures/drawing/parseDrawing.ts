@@ -5,7 +5,7 @@ import { parseSvg } from '../toolkit';
 const ATTRIBUTE = String.raw`([\w:-]+)(?:\s*=\s*("[^"]*"|'[^']*'|(?:\{[^{}]*\}|[^\s"'<>{/]|/(?!>))+))?`;
 const ATTRIBUTE_PATTERN = new RegExp(ATTRIBUTE, 'g');
 const TOKEN_PATTERN = new RegExp(
-  String.raw`<([a-zA-Z]+)((?:\s+${ATTRIBUTE})*)\s*/?>|</\w+\s*>|<!--[^]*?-->|\{[^{}]*\}|<(?![a-zA-Z]{2})|&(?!#?\w+;)`,
+  String.raw`<([a-zA-Z]+)((?:\s+${ATTRIBUTE})*)\s*/?>|</\w+\s*>|<!--[^]*?-->|\{\{|\{[^{}]*\}|<(?![a-zA-Z]{2})|&(?!#?\w+;)`,
   'g',
 );
 

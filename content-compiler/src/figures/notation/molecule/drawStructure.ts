@@ -100,7 +100,7 @@ function formatCount(count: number, digits: string): string {
   return count > 1 ? digits.charAt(count) : '';
 }
 
-/** Centres the symbol on the atom and writes its hydrogens on the side away from its bonds. */
+/** Centres the symbol on the atom and writes its hydrogens and charge on the side away from its bonds. */
 function layOutAtom(
   atom: Atom,
   bonds: Bond[],
@@ -117,7 +117,8 @@ function layOutAtom(
   const sign = atom.charge > 0 ? '⁺' : '⁻';
   const charge =
     atom.charge === 0 ? '' : formatCount(Math.abs(atom.charge), SUPERSCRIPT_DIGITS) + sign;
-  const [prefix, suffix] = hasLeadingHydrogens ? [hydrogens, charge] : ['', hydrogens + charge];
+  const prefix = (hasBondsOnRight ? charge : '') + (hasLeadingHydrogens ? hydrogens : '');
+  const suffix = (hasLeadingHydrogens ? '' : hydrogens) + (hasBondsOnRight ? '' : charge);
   return {
     text: prefix + atom.symbol + suffix,
     offsetX: -measureText(prefix, style) - measureText(atom.symbol, style) / 2,

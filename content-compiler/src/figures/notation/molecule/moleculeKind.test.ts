@@ -21,6 +21,12 @@ describe('molecule', () => {
     expect(texts).toEqual(['Ca²⁺']);
   });
 
+  it('writes a charge on the side away from the bond', async () => {
+    const { texts } = await inspectDiagram({ molecule: '[O-]CCCC[O-]' });
+
+    expect(new Set(texts)).toEqual(new Set(['⁻O', 'O⁻']));
+  });
+
   it('draws enantiomers differently', async () => {
     const first = await inspectDiagram({ molecule: 'C[C@H](N)C(=O)O' });
     const second = await inspectDiagram({ molecule: 'C[C@@H](N)C(=O)O' });
