@@ -1,4 +1,4 @@
-title: To the centre of the Earth
+title: Centre of the Earth
 order: 8
 kind: expedition
 group: Expeditions
@@ -7,8 +7,8 @@ about: >-
   Drill from a garden to the middle of the planet. Scroll down, and tap whatever you meet. The
   places near the top come from all over the world. Nobody has drilled much below 12 km, so the
   rest is worked out from earthquake waves and experiments, and core temperatures may be out by
-  hundreds of degrees. In the pressure read-out, M means million. The scale stretches where
-  discoveries crowd together.
+  hundreds of degrees. The pressure is that of the rock, and M means million. The scale stretches
+  where discoveries crowd together.
 credit: Silhouettes from game-icons.net (CC BY 3.0).
 lessons: [earth-internal-layers, plate-boundaries-and-mountains, rock-cycle]
 cover:

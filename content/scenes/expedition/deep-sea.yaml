@@ -23,7 +23,7 @@ zones:
       <scatter n=7 y=-250 h=150>
       <path d="M-50 0a16 16 0 0 1 18-20 26 26 0 0 1 48-6 20 20 0 0 1 30 26Z" fill=#FFFFFFD0/></scatter>
       <icon name=palm-tree x=690 y=-84/><ellipse cx=700 rx=130 ry=42 fill=#FDE68A:#E0A85A/>
-      <icon name=sailboat x=345 y=-56 r=46/>
+      <icon name=sailboat x=345 y=-40 r=46/>
       <clipPath id=waves><rect y=-40 w=800 h=110/></clipPath><g clip-path=url(#waves)>
       <ridge n=22 y=-10 h=14 smooth fill=#5FD8F0:#5FD8F000:#5FD8F000:#5FD8F000:#5FD8F000:#5FD8F000/>
       <ridge n=16 h=14 smooth fill=#D8FAFF:#22BDE000:#22BDE000:#22BDE000:#22BDE000:#22BDE000:#22BDE000/></g>
@@ -359,6 +359,6 @@ zones:
     from: 10935
     color: '#151024'
     panorama: |
-      <glow x=330 y=10 r=230 color=#FDE68A opacity=.3/><ridge n=8 y=40 h=50 smooth fill=#4A3F5E:#151024/>
+      <ridge n=8 y=40 h=50 smooth fill=#4A3F5E:#151024/>
       <ridge n=6 y=80 h=40 smooth fill=#7A6A6A:#151024/><scatter n=46 y=84 h=150>
       <ellipse rx=9 ry=4 fill=#2E2540/></scatter>

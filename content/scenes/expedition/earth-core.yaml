@@ -7,7 +7,7 @@ axis:
     gigapascals: { 0: 0.000101325, 35: 1, 220: 7.1, 410: 13.7, 660: 23.4, 1000: 38.6, 2000: 87, 2890: 136, 4000: 247, 5150: 329, 5800: 356, 6371: 364 }
     gravity: { 0: 9.81, 660: 10.01, 1500: 9.93, 2300: 10.13, 2890: 10.68, 4000: 7.9, 5150: 4.4, 6371: 0 }
   readOuts:
-    Rock pressure: "{gigapascals * (gigapascals < 10 ? 9869.23 : 0.00986923)}{gigapascals < 10 ? '' : 'M'} atm"
+    Pressure: "{gigapascals * (gigapascals < 10 ? 9869.23 : 0.00986923)}{gigapascals < 10 ? '' : 'M'} atm"
     Temperature: '{celsius < 500 ? round(celsius) : 10 * round(celsius / 10)} °C'
     Gravity: '{fixed(gravity, 1)} m/s²'
 vehicle: |
@@ -313,7 +313,8 @@ zones:
           <icon name=feather r=22/>
   - name: The centre
     from: 6371
-    color: '#F7C548'
+    color: '#FBC94A'
     panorama: |
-      <glow x=400 r=330 color=#FFFFFF/><repeat n=6>
-      <circle cx=400 r={40+i*46} stroke=#FFFFFF sw=3 opacity={0.7-i*0.11}/></repeat>
+      <repeat n=6><circle cx=400 r={290-i*48} fill={hsl(44+i*2,100,70+i*5.6)}/></repeat>
+    backdrop: |
+      <scatter n=40><glow r=26/></scatter>

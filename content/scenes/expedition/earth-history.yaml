@@ -6,7 +6,7 @@ axis:
     oxygen: { 0: 21, 50: 22, 100: 25, 200: 17, 250: 19, 290: 30, 340: 23, 400: 17, 460: 12, 540: 8, 800: 2, 1800: 1, 2200: 2, 2450: 0, 4540: 0 }
     hours: { 0: 24, 70: 23.5, 380: 22, 620: 21.5, 1400: 18.7, 2460: 17, 3200: 13, 4400: 10, 4540: 6 }
   readOuts:
-    Oxygen in air: 'About {round(oxygen)}%'
+    Oxygen: 'About {round(oxygen)}%'
     Day length: '{fixed(hours, x < 600 ? 1 : 0)} hours'
     Sun’s power: '{fixed(100 / (1 + 0.4 * x / 4570), 0)}%'
 direction: up
@@ -17,7 +17,7 @@ zones:
     from: 4540
     color: '#3A0F16'
     panorama: |
-      <glow x=400 y=20 r=420 flatten=.5 color=#F97316/><ridge n=14 y=10 h=110 fill=#5A1A1A:#1A0808/>
+      <ridge n=14 y=10 h=110 fill=#5A1A1A:#1A0808/>
       <ridge n=10 y=50 h=20 smooth fill=#FDE047:#EA580C:#7F1D1D/>
       <scatter n=44 y=60 h=260>
       <path d="M-40 0l16-11 44-2 20 12-24 11h-38Z" fill=#4A1A16:#200A0A/></scatter>
@@ -53,7 +53,7 @@ zones:
     from: 4000
     color: '#A8552A'
     panorama: |
-      <glow x=520 y=-60 r=160 color=#FDE68A/><ridge n=12 y=14 h=70 fill=#5B3528:#5B352800:#5B352800/>
+      <circle cx=520 cy=-70 r=34 fill=#FDE68A/><ridge n=12 y=14 h=70 fill=#5B3528:#5B352800:#5B352800/>
       <rect y=14 w=800 h=260 fill=#3E9B7A:#3E9B7A00/><scatter n=24 y=26 h=70>
       <path d="M-20 0a20 16 0 0 1 40 0q-20 7-40 0" fill=#B9A35A:#5B4A2A/></scatter>
     backdrop: |
@@ -219,7 +219,6 @@ zones:
     from: 251.9
     color: '#6B7A2A'
     panorama: |
-      <glow x=300 y=-40 r=200 color=#FDE68A opacity=.7/>
       <ridge n=10 y=10 h=100 fill=#4F6B3A:#4F6B3A00:#4F6B3A00/>
       <icon name=game:diplodocus x=530 y=-30 r=52 color=#26381C/><icon name=palm-tree x=130 y=-26/>
       <icon name=palm-tree x=690 y=-20 r=44/>
@@ -282,7 +281,7 @@ zones:
     from: 66
     color: '#B9772E'
     panorama: |
-      <glow x=500 y=-30 r=200 color=#FEF08A/><scatter n=6 y=20 h=8>
+      <circle cx=500 cy=-56 r=52 fill=#FEF08A:#FDBA74/><scatter n=6 y=20 h=8>
       <path d="M0 0V-36l-18-18M0-32l20-22" stroke=#4A2A12 sw=5/>
       <path d="M-52-52q52-36 104 0Z" fill=#4D5B1C/></scatter>
       <ridge n=6 y=30 h=24 smooth fill=#EBC25A:#B9772E00:#B9772E00/>
@@ -324,7 +323,7 @@ zones:
     from: 0
     color: '#3A9BE0'
     panorama: |
-      <glow x=500 y=-120 r=170 color=#FFF3B0/><repeat n=24>
+      <circle cx=500 cy=-140 r=34 fill=#FFF3B0/><repeat n=24>
       <rect x={i*34} y={-30-noise(i)*100} w=30 h={50+noise(i)*100} rx=3 fill=#EAF4FF:#7FA8D8/></repeat>
       <ridge n=6 y=24 h=26 smooth fill=#6CC070:#6CC07000:#6CC07000/><scatter n=12 y=-6 h=14>
       <icon name=deciduous-tree r=22/></scatter>

@@ -287,8 +287,8 @@ zones:
           <icon name=roll-of-paper r=44/>
   - name: Daylight
     from: 815
-    color: '#2A1636'
+    color: '#7CC4F5'
     panorama: |
-      <glow x=400 y=130 r=260 color=#FDE68A/><repeat n=5>
-      <ellipse cx=400 cy=130 rx={60+i*50} ry={40+i*30} stroke=#F9A8D4 sw=12 opacity={0.4-i*0.08}/></repeat>
-      <ellipse cx=400 cy=130 rx=40 ry=27 fill=#FFFBEB/>
+      <icon name=sun-behind-small-cloud x=400 y=110 r=64/>
+    backdrop: |
+      <scatter n=9><path d="M-70 0a20 20 0 0 1 22-26 34 34 0 0 1 64-10 26 26 0 0 1 44 36Z" fill=#FFFFFF70/></scatter>

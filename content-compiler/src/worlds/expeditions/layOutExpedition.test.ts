@@ -61,7 +61,7 @@ describe('the shipped expeditions', () => {
     ['atmosphere', 0, 'Pressure', '1013 hPa'],
     ['atmosphere', 8.849, 'Pressure', '314 hPa'],
     ['atmosphere', 2, 'Temperature', '2 °C'],
-    ['earth-core', 6371, 'Rock pressure', '3.59M atm'],
+    ['earth-core', 6371, 'Pressure', '3.59M atm'],
     ['earth-history', 4540, 'Sun’s power', '72%'],
     ['human-body', 50, 'Acidity', 'pH 2.0'],
     ['hand-to-quarks', 1.8e-10, 'Magnified', '1 × 10⁹'],

@@ -55,6 +55,7 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
           overScrollMode="never"
           scrollsToTop={false}
           showsVerticalScrollIndicator={false}
+          scrollEventThrottle={16}
           onScroll={handleScroll}
           onScrollBeginDrag={() => setSelection(undefined)}
           onContentSizeChange={() => scrollToOffset(offset.get(), false)}

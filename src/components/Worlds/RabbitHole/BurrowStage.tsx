@@ -59,6 +59,7 @@ export function BurrowStage({ pack, controller, stage }: BurrowStageProps): Reac
         ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
         onScroll={handleScroll}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })}
       >

@@ -69,6 +69,6 @@ describe('Rabbit hole', () => {
     await askQuestion(undefined);
 
     expect(await screen.findByText('The owl needs a connection')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: /^Why the sky is blue/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Scattering of light/ })).toBeOnTheScreen();
   });
 });
