@@ -43,7 +43,7 @@ steps:
     why: Each fact gives you one unit of area, length, height or work. Then you only need to guess how many units there are.
   errors:
     title: But every guess is wrong
-    text: True, but some will be too high and others too low, and those errors **partly cancel**. Suppose that a hall really has 20 rows of 30 seats. Guess too many rows and too few seats, and compare your rectangle with the real one.
+    text: True, but usually some are too high and others too low, and those errors **partly cancel**. Suppose that a hall really has 20 rows of 30 seats. Guess too many rows and too few seats, and compare your rectangle with the real one.
     figure:
       alt: A block of 20 rows of 30 seats, overlaid by a rectangle whose height and width are the guessed rows and seats.
       drawing:

@@ -17,7 +17,7 @@ steps:
         points: [[3, "3", orange], [-5, "−5", blue]]
         jumps: [[3, -5, 8 colder, blue]]
   coldest-first:
-    sort: Order these temperatures from one January morning.
+    sort: Order these example temperatures for a January morning.
     answer: ["Yakutsk, −38 °C", "Winnipeg, −19 °C", "Seoul, −4 °C", "Paris, 3 °C", "Lima, 22 °C"]
     ends: [Coldest, Warmest]
     hint: Picture each one on a thermometer.
@@ -82,7 +82,7 @@ steps:
     icon: coin
     text: In 628 CE, the Indian mathematician Brahmagupta set out these rules as **fortunes and debts**. A debt of 20 counts as −20. Take on that debt and you are poorer. Have it taken away and you are richer, without being handed a coin.
   money-stories:
-    match: Counting all your cash and debts, you are worth 10 coins. Match each event to its sum.
+    match: Cash counts as positive and a debt as negative. In all, you are worth 10 coins. Match each event to the sum that shows what is added or taken away.
     answer:
       You are given 30: 10 + 30
       You pay out 30 in cash: 10 − 30

@@ -71,7 +71,7 @@ steps:
     icon: light-bulb
   tax-first:
     tap: A shop must add 10% tax, and you have a voucher for 20% off. Which order gives you the lower price?
-    answer: Either, as the price is the same
+    answer: Neither, as both cost the same
     wrong:
       Tax first, so the discount is bigger: The discount is bigger that way, but so is the tax, by the same amount.
       Voucher first, so less is taxed: The tax is smaller that way, but so is the discount, by the same amount.

@@ -17,7 +17,7 @@ steps:
           <rect x={left - 5} y={top - 3} w={columns*25 + 4} h={rows*26 + 6} rx=7 color="{n%rows == 0 ? 'green' : 'grey'}"/>
           <repeat n=23><g if="i < n" transform="translate({left + 9.5 + floor(i/rows)*25 + (i >= rows*columns ? 6 : 0)} {top + 13 + i%rows*26})"><circle cx=0 cy=0 r=10 fill="{i < rows*columns ? '#8B5330' : 'red-mid'}"/><path d="M-5 2 q2.5 -8 5 -2 t5 -2" color=#F3D9B8 sw=1.5/></g></repeat>
   primes:
-    text: Thirteen makes no rectangle except a single line. Numbers like that are **prime**. They cannot be made by multiplying two smaller whole numbers. The list begins 2, 3, 5, 7, 11, 13, and Euclid proved some 2,300 years ago that it never ends.
+    text: Thirteen makes no rectangle except a single line. Such numbers, from 2 upwards, are **prime**. They cannot be made by multiplying two smaller whole numbers. The list begins 2, 3, 5, 7, 11, 13, and Euclid proved some 2,300 years ago that it never ends.
     icon: gem-stone
   find-the-prime:
     tap: Which of these numbers of chocolates is prime?
@@ -31,7 +31,7 @@ steps:
     why: 19 leaves some over with 2, 3 or 4 rows. You can stop there, since a box with at least 5 on both sides holds 25 or more.
   two-trees:
     title: Break it until it stops
-    text: A number that is not prime splits into **factors**, numbers that multiply to make it. Keep splitting until only primes remain. Start 60 as 6 × 10 or as 4 × 15, and you end with **the same primes**. That holds for every number. Each has just one recipe.
+    text: A number that is not prime splits into **factors**, numbers that multiply to make it. Keep splitting until only primes remain. Start 60 as 6 × 10 or as 4 × 15, and you end with **the same primes**. Every whole number above 1 has just one such recipe.
     formula: 60 = 2 \times 2 \times 3 \times 5
     spoken: Sixty equals two times two times three times five
     figure:
@@ -64,10 +64,10 @@ steps:
     hint: Break each group size into primes, and see whether the recipe can supply them.
     why: 22 is 2 × 11, and both are in the recipe. The primes left over, 3 × 5, tell you that there will be 15 groups.
   recipe-clues:
-    match: Without multiplying out, match each recipe to the fact that it reveals.
+    match: Without multiplying out, match each product of primes to the fact that it reveals.
     answer:
       2 × 5 × 13: Ends in a zero
-      2 × 2 × 17: Can be halved twice
+      2 × 2 × 17: Stays whole when halved twice
       3 × 3 × 19: Divides by 9
       3 × 7 × 11: Is a whole number of weeks, in days
     hint: Work out which primes 10, 4, 9 and a week each need.
