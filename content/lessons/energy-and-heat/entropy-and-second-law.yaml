@@ -54,7 +54,7 @@ steps:
     hint: Set the slider to its end. Which shares have any real chance?
     why: Nearly every arrangement lies within one or two per cent of an even split. Blind hopping gets there and stays there, and we say that the temperatures have evened out.
   second-law:
-    text: "**Entropy** measures how many hidden arrangements would look the same from outside. The **second law of thermodynamics** says that, left to itself, a system's total entropy rises or stays level. It does not fall. This is why you can tell when a film is running backwards."
+    text: "**Entropy** measures how many hidden arrangements would look the same from outside. The **second law of thermodynamics** says that, in a system cut off from everything else, the total entropy rises or stays level. It does not fall. This is why you can tell when a film is running backwards."
     icon: hourglass-done
   ink:
     timeline: Four photographs of ink in still water have been shuffled. Use rising entropy to put them in order.

@@ -31,7 +31,7 @@ steps:
     gap: A cyclist speeds up from 3 m/s to 9 m/s. Her energy of motion is now ___ times what it was.
     answer: 9
     wrong: [3, 6, 27]
-    hint: Find how many times faster she is, and remember that speed counts twice over.
+    hint: Find how many times faster she is, and recall what doubling the speed does to the energy.
     why: She is three times as fast, and 3 × 3 = 9.
   formula:
     text: The energy of motion is called **kinetic energy**. Try the formula on a 1 kg stone at 20 m/s. It gives ½ × 1 × 20 × 20 = 200 J, just what a fall of 20 m releases.

@@ -82,4 +82,4 @@ steps:
     answer: deep lake
     wrong: [sandy plain, shallow pond, gravel pit]
     hint: Which neighbour can give out the most energy while hardly cooling?
-    why: A deep lake has a huge mass and a high specific heat capacity, so it warms the air all night. Canada's peaches and grapes grow beside large lakes for this reason.
+    why: A deep lake has a huge mass and a high specific heat capacity, so it warms the air all night. This is one reason why most of Canada's peaches and grapes grow beside large lakes.

@@ -70,7 +70,7 @@ steps:
           <path d="M160 30V6" sw=2/><path d="M161 6l20 6l-20 7Z" fill=red-mid/>
           <label x=70 y=40 to=159,50 color=orange bold>Asha</label>
           <label x=276 y=84 to=205,92 color=purple bold>Bea</label>
-    answer: They gain the same
+    answer: They both gain the same amount
     wrong:
       Asha, as her path is steeper: Each of her steps gains more height, but she takes fewer of them.
       Bea, as her path is longer: Her extra distance is sideways, and moving sideways stores nothing.
