@@ -73,12 +73,12 @@ steps:
           </repeat>
           <arrow from=95,78 to=113,78 color=muted/><arrow from=207,78 to=225,78 color=muted/>
   diagnose-the-feed:
-    match: Match each odd recommendation problem to its likeliest cause.
+    match: A music app keeps a grid of ratings, with a row for each account and a column for each song. Match each problem to its likeliest cause.
     answer:
       Your feed suddenly fills with nursery rhymes: Two people share one row of the grid
       A song uploaded a minute ago reaches nobody: Its column of ratings is empty
       A new member sees only the biggest hits: Their row of ratings is empty
-    hint: In the grid, rows are accounts and columns are things to play.
+    hint: Ask whose past choices are missing or mixed up in each case.
     why: The method runs on past choices. A new song or a new member has none, and a borrowed account mixes in somebody else's.
   angry-watching:
     gap: Ravi hates prank videos, but watches each one to the end, fuming. A feed that learns from watching time will show him ___.

@@ -52,7 +52,7 @@ steps:
       Cropped and blurry: 2022
       Cropped and blurry, with "TODAY!" stamped on it: 2024
     hint: Copying can lose detail and add captions, but it cannot bring back what was cut.
-    why: Each copy inherits the earlier damage. This clip misleads with no AI at all, since it is real footage given a false date.
+    why: Each copy inherits the earlier damage. The years are invented, but the trick is common. Real footage given a false date misleads with no AI at all.
   sealed-photo:
     title: A seal on the picture
     text: Some cameras calculate a **fingerprint** from a photo's pixels and lock it in with a digital signature. Anyone can recalculate the fingerprint later and compare. Try making this flood look worse without breaking the seal.
@@ -79,7 +79,7 @@ steps:
     hint: Start from zero and nudge the slider as little as you can.
     why: The fingerprint depends on every pixel, so an edit too small to see changes it completely. No one has to judge whether the picture looks right.
   what-it-shows:
-    match: Match each finding about a photo to what it tells you.
+    match: Some cameras seal each photo with a digital signature. Match each finding about a photo to what it tells you.
     answer:
       Its camera seal is intact: Unchanged since it was taken
       Its camera seal is broken: Altered in some way since

@@ -32,7 +32,7 @@ steps:
           <text x=44 y=168 size=17 bold>({yellowness}, {softness})</text>
           <circle cx={126 + yellowness*18} cy={194 - softness*18} r=8 sw=3/>
   soft-enough:
-    gap: A greenish mango has a yellowness of 4. This model first calls it ripe when its softness reaches ___.
+    gap: Scores are whole numbers, and a greenish mango has a yellowness of 4. This model first calls it ripe when its softness reaches ___.
     figure: mango-map
     answer: 7
     accept: [seven]

@@ -7,7 +7,7 @@ steps:
     text: In 2023, two New York lawyers were fined for citing six court cases that a chatbot had invented, complete with judges and quotations. One had even asked it whether they were real. What did it say?
     reveal: It said **yes**. The reassurance came from the same process as the cases.
   same-voice:
-    text: A model picks likely words. For a fact repeated all over its training text, the likely word is the true one. For an obscure fact, many words look about equally good, and it still picks one. The sentence reads just as smoothly. Such a fluent falsehood is called a **hallucination**.
+    text: A model picks likely words. For a fact repeated all over its training text, the likely word is usually the true one. For an obscure fact, many words look about equally good, and it still picks one. The sentence reads just as smoothly. Such a fluent falsehood is called a **hallucination**.
     figure:
       alt: For the year of the first Moon landing, one answer, 1969, takes nearly all the chance. For the year that a village bridge opened, five different years have similar small chances.
       caption: Example chances. Orange marks the word picked.
@@ -70,7 +70,7 @@ steps:
     why: The 32 wrong answers must cost the 8 lucky points, and 8 ÷ 32 = 0.25. A test that counts only right answers rewards guessing.
   go-outside:
     icon: magnifying-glass-tilted-right
-    text: The cure is to check **outside the chat**. Letting a model search, or giving it the document, helps a great deal, though it can still misreport what it reads. Match your effort to the stakes. A list of party ideas cannot be false, but a name, number or quotation can.
+    text: The safeguard is to check **outside the chat**. Letting a model search, or giving it the document, helps a great deal, though it can still misreport what it reads. Match your effort to the stakes. A list of party ideas cannot be false, but a name, number or quotation can.
   right-check:
     match: Match each thing that a chatbot gives you to the best way of checking it.
     answer:

@@ -88,6 +88,7 @@ steps:
     gap: This spam rule makes the fewest mistakes when its dial is set to ___%.
     figure: spam-dial
     answer: 25
+    accept: [23, 24, 26, 27]
     hint: Keep moving in the direction that lowers the count, and check the rest of the range too.
     why: At 25% all six spam emails are blocked and only one real email is lost. No setting is perfect, because one real sender likes to SHOUT.
   training:

@@ -52,7 +52,7 @@ steps:
     answer:
       Roads filmed in sunny Arizona: A lane covered in snow
       Roads filmed only in Finnish winters: A dusty desert track
-      Voices of adult newsreaders: A chattering four-year-old
+      Voices of adult newsreaders: A chattering seven-year-old
       Voices from a primary school: A man of ninety
     hint: Look for what each collection never contains.
     why: A model is dependable only across the range of cases that it has learnt from. Asking who or what is missing predicts many failures in advance.
