@@ -25,7 +25,7 @@ steps:
           <circle cx={160+100*speed/340} cy=110 r=6 fill=orange/>
   double:
     estimate: How fast must a 400 Hz source come towards you for you to hear 800 Hz?
-    figure: rings
+    figure: { from: rings, alt: "Circular wave crests around a moving source. The faster it moves, the more they crowd together ahead. A slider sets its speed, and read-outs give the frequency heard ahead and behind." }
     answer: 170
     unit: m/s
     tolerance: 0.05
@@ -58,7 +58,7 @@ steps:
     hint: What happens to the crowding of the crests as the speed drops?
     why: The shift comes from the speed of approach. As that shrinks to nothing, the raised note sinks back to the horn's own pitch.
   light:
-    text: Light and radio waves do it too. A speed camera bounces radio waves off your car and measures how much their frequency has shifted. Light from an approaching star is squeezed towards blue, and light from a receding one is stretched towards red.
+    text: Light and radio waves do it too. A radar speed camera bounces radio waves off your car and measures how much their frequency has shifted. Light from an approaching star is squeezed towards blue, and light from a receding one is stretched towards red.
     icon: telescope
   stars:
     match: An astronomer in Chile compares starlight with the same pattern of colours from a lamp. Match each result to the star's motion.

@@ -31,12 +31,12 @@ steps:
     hint: Move the marker to the blue wavelength.
     why: Nearly six times. Violet is scattered more still, but sunlight holds less of it and our eyes respond to it weakly. The whole mixture looks pale blue.
   law:
-    text: Lord Rayleigh found the rule in 1871. Scattering by tiny particles follows the fourth power of the wavelength. Waves three times shorter are scattered 3 × 3 × 3 × 3 times as much.
+    text: Lord Rayleigh found the rule in 1871. Scattering by tiny particles falls with the fourth power of the wavelength. Waves three times shorter are scattered 3 × 3 × 3 × 3 times as much.
     formula: \text{scattering} \propto \frac{1}{\lambda^4}
     symbols: { ∝: is proportional to, λ: wavelength }
     spoken: scattering is proportional to one over the wavelength to the fourth power
   ultraviolet:
-    gap: Scattering by air follows the fourth power of the wavelength. Ultraviolet at 350 nm is therefore scattered ___ times as much as red at 700 nm.
+    gap: Scattering by air falls with the fourth power of the wavelength. Ultraviolet at 350 nm is therefore scattered ___ times as much as red at 700 nm.
     answer: 16
     accept: [sixteen]
     hint: Find how many times shorter the wave is, and use that factor four times.

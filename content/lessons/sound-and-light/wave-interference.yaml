@@ -60,7 +60,7 @@ steps:
   unplug:
     gap: You stand where the tones from two loudspeakers cancel. A friend unplugs one of them, and the sound at your ear gets ___.
     answer: louder
-    wrong: [quieter, higher, lower]
+    wrong: [quieter, higher in pitch, lower in pitch]
     hint: What was keeping the other wave from moving your eardrum?
     why: The quiet needed both waves. With one gone, nothing cancels the other.
   beats:

@@ -57,12 +57,12 @@ steps:
       - { label: 300 Hz, alt: A fairly low steady tone, notes: '300Hz:2', instrument: sine }
       - { label: 600 Hz, alt: A steady tone one octave higher, notes: '600Hz:2', instrument: sine }
   octave:
-    gap: A singer jumps from 250 Hz to 500 Hz. The wavelength of her note ___.
+    gap: A singer jumps from 200 Hz to 400 Hz. The wavelength of her note ___.
     figure: sound
     answer: halves
     wrong: [doubles, stays the same, falls to a quarter]
     hint: Compare the spacing of the bands at the two settings.
-    why: The speed is set by the air and cannot change. Twice as many waves must fit into each 340 m, so the wavelength goes from 1.36 m to 0.68 m.
+    why: The speed is set by the air and cannot change. Twice as many waves must fit into each 340 m, so the wavelength goes from 1.7 m to 0.85 m.
   animals:
     match: Sound travels at 340 m/s. Match each call to its wavelength.
     answer:
