@@ -52,7 +52,7 @@ steps:
     hint: Go down the scale one step at a time.
     why: Three steps make 10 × 10 × 10. That is why a lemon makes you wince and coffee does not.
   dilute:
-    estimate: A lab has 2 litres of acid at pH 2, and adding water simply spreads its acid particles out. To what volume must it be diluted to reach pH 4?
+    estimate: A lab has 2 litres of hydrochloric acid at pH 2, and adding water simply spreads its acid particles out. To what volume must it be diluted to reach pH 4?
     answer: 200
     unit: litres
     hint: Each step up the scale needs the particles to be ten times less crowded.

@@ -26,7 +26,7 @@ steps:
     why: 44 + 36 = 80 g came out. The fuel supplied 16 g, so oxygen supplied the other 64 g.
   sealed:
     title: Shut the door on the gas
-    text: A reaction never makes or destroys an atom, so the total mass stays put. This is **conservation of mass**. Antoine Lavoisier showed it in the 1770s by weighing reactions in sealed glass. Try it with fizzing tablets in two bottles of water.
+    text: A chemical reaction never makes or destroys an atom, so the total mass stays put. This is **conservation of mass**. Antoine Lavoisier showed it in the 1770s by weighing reactions in sealed glass. Try it with fizzing tablets in two bottles of water.
     figure:
       alt: Two bottles with fizzing tablets stand on scales, both starting at 300 grams. The capped bottle stays at 300. The open one loses a fifth of a gram every 10 seconds for a minute.
       caption: Example readings. Sealed bottles can burst, so leave this one to the screen.

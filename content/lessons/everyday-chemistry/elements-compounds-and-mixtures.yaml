@@ -5,7 +5,7 @@ steps:
     title: Would you eat this?
     text: Take sodium, a metal that can burst into flame in water. Add chlorine, a choking green gas. Together they blaze, and leave white crystals behind. What have you made?
     reveal: "**Table salt.** When substances truly join, the result can be nothing like either of them."
-    icon: salt
+    icon: collision
   three-jars:
     text: Everything around you is built from about ninety kinds of **atom**. A substance with just one kind is an **element**. Join different kinds in a fixed pattern and you have a **compound**. Let substances mingle without joining, and you have a **mixture**.
     figure:

@@ -74,7 +74,7 @@ steps:
     match: Match each job to the difference that you would use.
     answer:
       Steel cans from aluminium cans: Only one sticks to a magnet
-      Pasta from its water: Only one fits through small holes
+      Pasta from its water: Only one gets through a kitchen sieve
       Pure water from ink: Only one boils away easily
       Fine sawdust from fine sand: Only one floats
     hint: For each pair, rule out the ways in which both parts behave alike.

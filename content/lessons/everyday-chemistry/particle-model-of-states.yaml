@@ -35,7 +35,7 @@ steps:
           </repeat>
   what-grows:
     tap: Compare liquid water with steam. Why does the steam take up so much more room?
-    figure: three-states
+    figure: { from: three-states, alt: "Particles in a container. A slider adds heat, turning ice into water and then into steam.", values: { s: 1 } }
     answer: The gaps are wider
     wrong:
       Each particle has swollen: Compare one particle at each stage. It keeps exactly the same size.

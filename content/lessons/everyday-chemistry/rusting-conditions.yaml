@@ -42,7 +42,7 @@ steps:
       In a shed that is sometimes a little damp: Within months
       Sealed in a jar with drying granules: Not for many years
     hint: All four have oxygen. Compare how wet each gets, and whether there is salt.
-    why: Salt water is quickest, then fresh water, then occasional damp. With no moisture at all, the reaction cannot start.
+    why: Salt water is quickest, then fresh water, then occasional damp. With no moisture at all, the reaction cannot start. The times shown are only rough examples.
   flakes:
     title: Why rust never stops
     text: Aluminium reacts with oxygen too, but its coating is thin and tight, and seals the metal underneath. Rust takes up several times the room of the iron that made it. So it **swells, cracks and flakes off**, uncovering fresh iron.
