@@ -15,7 +15,7 @@ const ANSWER_CUE_PATTERN = new RegExp(
 const COPULA_PATTERN = new RegExp(`(?:^|${COPULA}|\\b(?:write|try|put|need))${QUALIFIERS}$`);
 const CONFIRMATION_PATTERN =
   /^(?:(?:is|are) (?:the |your )?(?:answer|correct|right|one|solution|what you)|fits|goes in)\b/;
-const CLAUSE_END_PATTERN = /^(?:$|[.,;!]|(?:because|since|when|if|here|too|again)\b)/;
+const CLAUSE_END_PATTERN = /^(?:\) ?)*(?:$|[.,;!]|(?:because|since|when|if|here|too|again)\b)/;
 
 /** The text on each side of `mention` in its sentence, without quotation marks. */
 export function getContext(

@@ -161,3 +161,14 @@ describe('containsAnswer for a tap task', () => {
     );
   });
 });
+
+describe('containsAnswer when the prompt gives the same numbers', () => {
+  it.each([
+    ['400 times as wide', 'The Sun is 400 times as far away. How large is it?'],
+    ['print((6 + 10) / 2)', 'How is print(6 + 10 / 2) corrected?'],
+  ])('catches the statement of "%s"', (answer, prompt) => {
+    const task = buildTapTask({ prompt, answer, options: [answer, 'Neither'] });
+
+    expect(containsAnswer(`It is ${answer}`, task)).toBe(true);
+  });
+});

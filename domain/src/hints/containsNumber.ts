@@ -43,7 +43,9 @@ export function containsNumber(
     if (!magnitudes.some((expected) => isWithinTolerance(actual, expected, tolerance)))
       return false;
 
-    const unitMention = unitMentions.find(({ start }) => start === index + 1);
+    // "times" is tokenised as `*`, which a mention does not include.
+    const unitStart = index + (reply[index + 1]?.text === '*' ? 2 : 1);
+    const unitMention = unitMentions.find(({ start }) => start === unitStart);
     const mention = { start: index, end: unitMention?.end ?? index + 1 };
     if (!unitMention && isIdiomatic(reply, token, index)) {
       // "Pick one side" counts a noun, whereas "pick one." states the number.
