@@ -55,7 +55,7 @@ steps:
           <repeat n=2><arrow from="{160 + (2*i - 1)*(radius + 6 + (hoopForce > 0 ? 0 : arrowLength))},{ringY}" to="{160 + (2*i - 1)*(radius + 6 + (hoopForce > 0 ? arrowLength : 0))},{ringY}" color={hue} sw=3/></repeat>
   changeover:
     estimate: At roughly what angle from the top do this dome's rings change from squeezed to stretched?
-    figure: hoops
+    figure: { from: hoops, alt: "A half-sphere dome with one level ring marked. A slider moves the ring down from the top, and a read-out says whether it is squeezed or stretched." }
     answer: 52
     unit: degrees
     tolerance: 0.08

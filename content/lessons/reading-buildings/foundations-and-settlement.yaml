@@ -77,7 +77,7 @@ steps:
     why: Rock needs little help. Softer soil needs the load spread widely. No slab could make mud carry a skyscraper, so its weight must bypass the mud.
   saved-by-delay:
     title: Why has it not fallen?
-    text: Work began in 1173, then stalled at the fourth storey for nearly a century. How could that help?
+    text: Work began in 1173, then stalled, less than halfway up, for nearly a century. How could that help?
     reveal: The squeezed clay had time to **firm up**. Later masons curved the upper storeys back towards upright. Around 2000, engineers eased the lean by drawing soil from under the high side.
   pisa-story:
     timeline: Put the life of Pisa's tower in order.

@@ -4,7 +4,7 @@ steps:
   no-glue:
     title: No mortar at all
     icon: rock
-    text: The Roman aqueduct at Segovia in Spain has stood for some 1,900 years with nothing between its granite blocks. What stops the stones over each opening from dropping out?
+    text: Most of the Roman aqueduct at Segovia in Spain has stood for some 1,900 years with nothing between its granite blocks. What stops the stones over each opening from dropping out?
     reveal: Each is a **wedge**, too wide at the top to slip between its neighbours. Trying to fall only jams it tighter.
   build-it:
     text: Every stone in an arch is squeezed, and squeezing is what stone does best. So small blocks can cross a gap that would snap one long lintel. The catch is that half an arch cannot stand. Step through the building of one.

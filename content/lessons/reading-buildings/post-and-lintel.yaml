@@ -42,7 +42,7 @@ steps:
             <text x=0 y={sag - thickness - 18} bold color=blue>Squeezed</text><text x=0 y={sag + 18} bold color=red>Stretched</text>
           </g>
   deep-enough:
-    estimate: Set this beam's span to 6 m. What is the shallowest depth on the slider at which it holds?
+    estimate: Set this beam's span to 6 m. Its depth goes up in steps of 0.2 m. What is the shallowest depth at which it holds?
     figure: bending
     answer: 0.8
     unit: m

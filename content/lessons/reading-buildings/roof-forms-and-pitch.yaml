@@ -43,13 +43,13 @@ steps:
           <g transform="translate(160 {standingWidth > 0 ? 153 : 207})"><circle cy=-30 r=4 fill=ink/><path d="M0 -22 V-14" sw=7/><path d="M-2 -14 V-1 M2 -14 V-1" sw=3/></g>
   attic-bedroom:
     gap: An attic bedroom in this house needs standing room 4 m wide. The gentlest pitch that gives it is ___°.
-    figure: raise-the-roof
+    figure: { from: raise-the-roof, alt: "A section through a house 8 metres wide. A slider sets the pitch of the roof, and a read-out gives the width of attic that is at least 2 metres high." }
     answer: 45
     hint: Steepen the roof until the green zone is half as wide as the house.
     why: At 45° the roof rises 1 m for each metre inwards. You lose 2 m on each side, which leaves 4 m of the 8.
   order-thatch:
     estimate: A farmhouse covers 150 m² of ground, and its roof is pitched at 60°. Ignoring the overhang, what area of thatch does it need?
-    figure: raise-the-roof
+    figure: { from: raise-the-roof, alt: "A section through a house. A slider sets the pitch of the roof, and a read-out compares the area of its covering with the floor area." }
     answer: 300
     unit: m²
     tolerance: 0.05

@@ -46,7 +46,7 @@ steps:
           <g if="cut > 6"><rect x=177 y=150 w=114 h=48 fill=blue-soft stroke=ink sw=6 stroke-linejoin=miter/><use href=#person x=260 y=195/></g>
           <path d="M{5 + cut*12} 58 V166" color=red dashed/><arrow from={5 + cut*12},58 to={23 + cut*12},58 color=red/><arrow from={5 + cut*12},166 to={23 + cut*12},166 color=red/>
   three-levels:
-    gap: Move the cut along this house from the left. The first section to show three levels, one above another, is at ___ m.
+    gap: Move the cut along this house from the left, one whole metre at a time. The first section to show three levels, one above another, is at ___ m.
     figure: move-the-cut
     answer: 7
     accept: [seven]
