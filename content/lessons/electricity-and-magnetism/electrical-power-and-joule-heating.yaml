@@ -60,7 +60,7 @@ steps:
           <rect x=20 y=126 w=280 h=20 fill=green-mid/>
           <path d="M52 68Q84 66 116 34Q160 62 204 34Q236 66 268 70" fill=none stroke=red-mid sw={2+sqrt(loss)} opacity=0.6/><path d="M52 68Q84 66 116 34Q160 62 204 34Q236 66 268 70" sw=1.5/>
           <rect x={300-2.8*loss} y=126 w={2.8*loss} h=20 fill=red-mid/>
-          <text x=20 y=162 anchor=start color=green bold>{fixed(100-loss, 1)} MW arrives</text><text x=300 y=162 anchor=end color=red bold>{fixed(loss, 1)} MW lost</text>
+          <text x=20 y=162 anchor=start color=green bold>{fixed(100-loss, 2)} MW arrives</text><text x=300 y=162 anchor=end color=red bold>{fixed(loss, 2)} MW lost</text>
   step-up:
     gap: A line carries the same power at 400 kV instead of 100 kV. The heat wasted in it is divided by ___.
     figure: grid

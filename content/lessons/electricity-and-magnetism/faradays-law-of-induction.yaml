@@ -31,7 +31,7 @@ steps:
     timeline: A magnet is dropped through a coil, speeding up as it falls. Put the meter's readings in order.
     answer: { Almost nothing as the magnet is released: Far above, A pulse of +2 V: Entering, Zero for an instant at the greatest flux: Centred, A briefer pulse of −3 V: Leaving }
     hint: The same change of flux gives a bigger voltage when it happens faster.
-    why: At the centre the flux is at its peak, so for a moment it is not changing. The magnet leaves faster than it entered, so the reversed pulse is taller and shorter.
+    why: At the centre the flux is at its peak, so for a moment it is not changing. The magnet leaves faster than it entered, so the reversed pulse is larger and briefer.
   law:
     text: This is **Faraday's law**. Each turn of the coil gains a voltage equal to the rate of change of the flux, and the turns add up like cells in series. Flux is field × area facing it, measured in webers (Wb).
     formula: V = N\, \frac{\Delta \Phi}{\Delta t}
@@ -43,7 +43,7 @@ steps:
     unit: V
     tolerance: 0.04
     hint: Find the voltage for one turn first.
-    why: Each turn gains 0.0003 ÷ 0.01 = 0.03 V, and 200 turns give 6 V. Stop pedalling and the flux stops changing, so the lamp goes out.
+    why: Each turn gains 0.0003 ÷ 0.01 = 0.03 V, and 200 turns give 6 V. Stop the wheel and the flux stops changing, so the lamp goes out.
   charger:
     gap: A wireless charger has one coil, and the phone lying still on it has another. To keep inducing a voltage in the phone, the charger's current must be ___.
     answer: alternating

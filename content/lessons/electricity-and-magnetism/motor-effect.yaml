@@ -37,7 +37,7 @@ steps:
     hint: Every turn feels the force, so use the total length of wire.
     why: There are 5 m of wire, and 1.2 × 0.5 × 5 = 3 N. As the music's current swings back and forth, so does the cone.
   coil:
-    text: Now bend the wire into a loop on an axle. The current comes towards you along one side and goes away along the other, so one side is pushed up and the other down. The loop turns. Rotate it and watch the **turning effect**, which depends on how far apart the two arrows are.
+    text: Now bend the wire into a loop on an axle. The current comes towards you along one side and goes away along the other, so one side is pushed up and the other down. The loop turns. Rotate it and watch the **turning effect**, which depends on the sideways gap between the two arrows.
     figure:
       alt: A coil seen end on between two poles. One side is pushed straight up and the other straight down. As the coil rotates from level towards upright, the two forces keep their size but move closer to one vertical line.
       caption: The current in this coil never reverses.

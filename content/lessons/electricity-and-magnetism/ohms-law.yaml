@@ -58,7 +58,7 @@ steps:
     hint: Compare length divided by area.
     why: Length ÷ area gives 2.5, 5, 10 and 20. A long extension lead needs thicker wire to keep its resistance down.
   filament:
-    tap: This graph was measured for a filament lamp, which gets hotter as the voltage rises. What does its resistance do?
+    tap: This graph is for a filament lamp, which gets hotter as the voltage rises. What does its resistance do?
     figure:
       alt: Current against voltage for a lamp. The curve starts steeply and flattens, passing through 1 ampere at 3 volts and 2 amperes at 12 volts.
       caption: An example lamp.
@@ -75,7 +75,7 @@ steps:
     hint: Divide volts by amperes at each of the two dots.
     why: It goes from 3 Ω at the first dot to 6 Ω at the second. Hotter atoms vibrate more and obstruct the electrons more, so the lamp does not follow Ohm's law.
   resistors:
-    text: A **resistor** is a part that is there to set a current. An LED needs one, because it holds about 2 V across itself and then lets through almost any current, until it burns out. The resistor takes the rest of the supply's voltage.
+    text: A **resistor** is a part that is there to set a current. A red LED needs one, because it holds about 2 V across itself and then lets through almost any current, until it burns out. The resistor takes the rest of the supply's voltage.
     icon: light-bulb
   led:
     estimate: An LED and a resistor are in one loop with a 5 V supply. The LED takes 2 V and should carry 0.02 A. What resistance do you need?

@@ -33,7 +33,7 @@ steps:
       A rain-soaked crow on the wire, near the pole: Being wet makes it a better conductor, but nothing drives a current through it.
       A stork on the pole, its beak on a bolt in the pole: The pole and its bolt are both at 0 V.
     hint: Look for a body that touches two different potentials.
-    why: The eagle has the full 11,000 V across its body. Poles in eagle country are built with wide gaps or covers for this reason.
+    why: The eagle has the full 11,000 V across its body. Poles in eagle country are often built with wide gaps or covers for this reason.
   starter:
     estimate: Starting a car moves 300 C of charge through the starter motor, across a potential difference of 12 V. How much energy is delivered?
     answer: 3600
