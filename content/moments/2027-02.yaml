@@ -45,12 +45,11 @@
   source: Sveriges Riksbank
   lesson: functions-of-money
 2027-02-08:
-  number: 16 cm
-  title: The gap that one extra metre opens round Earth
-  text: Tie a rope tightly round the equator, add one metre, and lift it evenly all the way round. A cat could crawl underneath. Circumference is 2π times radius, so an extra metre adds the same amount to the radius of any circle, coin or planet.
-  scene: chalkboard globe-showing-europe-africa cat
-  source: Encyclopaedia Britannica
-  lesson: pi-and-circumference
+  number: 74%
+  title: Nobody can stack oranges better than a greengrocer
+  text: Nestle each layer into the hollows of the one below, and equal spheres fill this much of the space. Kepler claimed in 1611 that no arrangement beats it. The proof took until 1998, because it also had to rule out every possible irregular jumble.
+  scene: chalkboard tangerine basket
+  source: Thomas Hales, Annals of Mathematics
 2027-02-09:
   title: When Betelgeuse hid behind its own dust
   text: By February 2020, the red star on Orion's shoulder had lost over half its brightness, and people wondered whether it would explode. It had thrown off a huge blob of gas, which cooled into dust and blocked our view. By April it was back to normal.
@@ -124,12 +123,12 @@
   source: National Autonomous University of Mexico
   lesson: foundations-and-settlement
 2027-02-20:
-  number: 33 questions
-  title: Enough to single out anyone on Earth
-  text: Ask a yes-or-no question that splits the candidates in half, then another, and keep going. Ten halvings cut eight billion people to about eight million, and ten more to about eight thousand. Computers search sorted lists in the same way.
-  scene: circuit red-question-mark busts-in-silhouette
-  source: Donald Knuth, The Art of Computer Programming
-  lesson: binary-search
+  number: 20 minutes
+  title: The coffee break that taught computers to navigate
+  text: Edsger Dijkstra worked out his route-finding method on an Amsterdam café terrace in 1956, without a pencil. Spread out from the start, always settling the nearest remaining town next. No later discovery can improve on it, because any other way there begins by going further.
+  scene: circuit hot-beverage world-map
+  source: Communications of the ACM
+  lesson: dijkstras-shortest-path
 2027-02-21:
   title: A near miss set the Cigar Galaxy alight
   text: A few hundred million years ago, M82 swung past its bigger neighbour, whose pull sent gas pouring into its centre. Stars are now forming there about ten times as fast as in our whole galaxy. Their winds and explosions blast red plumes out of both faces.
@@ -160,7 +159,7 @@
   number: 10 metres
   title: The tallest straw that anyone could drink through
   text: Sucking does not pull water up. It lowers the pressure in the straw, and the atmosphere pushes the drink in from below. Air at sea level can support a column only about this high, so even a perfect vacuum pump could do no better.
-  scene: sky cup-with-straw giraffe
+  scene: coast cup-with-straw palm-tree
   source: UK National Physical Laboratory
   lesson: altitude-pressure-and-temperature
 2027-02-26:

@@ -19,12 +19,12 @@
   source: Federation of Electric Power Companies of Japan
   lesson: grid-frequency-and-load-balancing
 2027-03-04:
-  number: 30%
-  title: How often real-world figures begin with a 1
-  text: In lists of town populations or company accounts, a leading 1 is six times as common as a leading 9. To grow from 100 to 200, a quantity must double, but from 900 to 1,000 takes only 11%. Auditors use the pattern to spot invented numbers.
-  scene: chart 1st-place-medal detective
-  source: Frank Benford, The Law of Anomalous Numbers
-  lesson: logarithms
+  number: 2.4 million
+  title: The enormous poll that picked the wrong president
+  text: In 1936, a US magazine counted this many replies and forecast defeat for Roosevelt. He won 46 of 48 states. Its mailing lists leaned towards the well-off, and his opponents were keener to answer. Making a biased sample bigger only makes you more confident of the wrong result.
+  scene: chart ballot-box-with-ballot envelope
+  source: Freedman, Pisani and Purves, Statistics
+  lesson: sampling-and-margin-of-error
 2027-03-05:
   title: Eta Carinae blew up and survived
   text: In March 1843 it was the second brightest star in the night sky, despite lying 7,500 light-years away. It had hurled out at least ten Suns' worth of gas. That debris formed two dusty lobes, which hid the star so well that it faded from sight.
@@ -59,12 +59,12 @@
   source: Adam Smith, The Wealth of Nations
   lesson: division-of-labour-and-productivity
 2027-03-10:
-  number: 1 in 10,000
-  title: The odds that a human would play move 37
-  text: That was AlphaGo's own estimate, on 10 March 2016, of a move that it then played against the Go champion Lee Sedol. Commentators suspected a mistake. But games against itself had taught it to judge positions by results, whatever tradition said. It won.
-  scene: network robot black-circle white-circle
-  source: Google DeepMind
-  lesson: self-play-training
+  number: 10 million
+  title: The unlabelled pictures in which a network found cats
+  text: In 2012, researchers fed a network this many stills from online videos, without saying what any showed. Its only task was to summarise each image well enough to rebuild it. Common patterns make useful shorthand, so one artificial neuron came to respond to human faces, and another to cats.
+  scene: network cat-face film-frames
+  source: Stanford University and Google
+  lesson: pooling-and-feature-hierarchies
 2027-03-11:
   title: The Sombrero's brim is made of smoke-fine dust
   text: We see this galaxy from just six degrees above its edge, so its ring of dust stands out against the glow of billions of old stars. The grains are about as small as light waves, which makes a little dust remarkably good at blocking the view.
@@ -93,7 +93,7 @@
   lesson: pi-and-circumference
 2027-03-15:
   number: 2 men
-  title: The figures cut off The Night Watch
+  title: The guardsmen who were cut off The Night Watch
   text: In 1715 Rembrandt's painting was moved to Amsterdam's town hall, where it did not fit between two doors. So it was trimmed, mostly on the left. That pushed the captain to the centre, and took away the space that he had been striding into.
   scene: studio framed-picture scissors
   source: Rijksmuseum
@@ -114,7 +114,7 @@
 2027-03-18:
   title: On Mercury, a day lasts two years
   text: Mercury turns exactly three times for every two trips round the Sun, locked in that rhythm by the Sun's tides. Its rush along the orbit cancels most of the effect of its spin. From one sunrise to the next takes 176 Earth days, and its year only 88.
-  space: planet grey brown land craters gibbous
+  space: planet grey craters gibbous
   source: NASA MESSENGER mission
   lesson: earth-rotation-day-and-night
 2027-03-19:

@@ -64,12 +64,12 @@
   source: Event Horizon Telescope Collaboration
   lesson: schwarzschild-radius
 2027-04-11:
-  number: 1 pixel
-  title: The change that can make a network see a frog
-  text: Researchers fooled image classifiers into mislabelling many small photographs by recolouring a single, carefully chosen dot. A network learns whatever patterns separate its training pictures. Those need not be the shapes that we use, so its boundaries can run absurdly close to an ordinary image.
-  scene: network frog red-square
-  source: Kyushu University
-  lesson: adversarial-examples
+  number: 5 minutes
+  title: The driving lesson that taught a van to steer
+  text: Around 1990, a small neural network called ALVINN learned by watching a person drive. There was a catch. Good drivers never stray, so it never saw how to recover. Its makers shifted the camera's pictures sideways to fake mistakes, and paired each with the right correction.
+  scene: network minibus video-camera
+  source: Carnegie Mellon University
+  lesson: shortcut-learning-and-distribution-shift
 2027-04-12:
   number: 108 minutes
   title: The whole of the first human spaceflight
@@ -98,7 +98,7 @@
   lesson: galaxy-rotation-curves
 2027-04-16:
   number: 1 teaspoon
-  title: The oil that calmed half an acre of pond
+  title: The spoonful of oil that calmed a pond
   text: Benjamin Franklin tried it in London, and watched some 2,000 square metres turn as smooth as glass. The oil keeps spreading until it is about one molecule thick. Divide its volume by the area, and you have roughly measured a molecule with a spoon.
   scene: meadow spoon duck
   source: Philosophical Transactions of the Royal Society
@@ -111,18 +111,18 @@
   source: Bibliothèque nationale de France
   lesson: haitian-revolution
 2027-04-18:
-  title: One crater spans a third of Mimas
-  text: Saturn's small, icy moon is under 400 km wide, and its crater Herschel is about 130. The peak in the middle, thrown up as the floor rebounded, is roughly as tall as Kilimanjaro. A somewhat bigger blow might have broken the moon apart.
+  title: Mimas clears a gap in rings that it never touches
+  text: Ice at the inner edge of the widest gap in Saturn's rings orbits exactly twice for each lap of this small, battered moon. So it gets tugged at the same point again and again. The tugs add up instead of cancelling, and drive it out.
   space: planet silver craters gibbous
   source: NASA Cassini mission
-  lesson: crater-counting-and-surface-age
+  lesson: planetary-rings-and-roche-limit
 2027-04-19:
-  number: 12 pentagons
-  title: What every ball of hexagons needs to close up
-  text: Hexagons meeting in threes lie flat, like a honeycomb. Each pentagon leaves out a 60° wedge and makes the sheet curl, and closing any ball takes 720°. So a classic football has twelve, and so would one the size of a planet.
-  scene: chalkboard soccer-ball honeybee
-  source: H. S. M. Coxeter, Introduction to Geometry
-  lesson: polygon-angles-and-tessellation
+  number: 37%
+  title: How long to look before you choose
+  text: Suppose that you view 100 flats in random order, and must take or lose each on the spot. Let the first 37 go, then grab the next that beats them all. That balances knowing too little against waiting too long, and finds the very best over a third of the time.
+  scene: city house-with-garden magnifying-glass-tilted-left
+  source: Thomas Ferguson, Statistical Science
+  lesson: exploration-versus-exploitation
 2027-04-20:
   title: Omega Centauri may be a swallowed galaxy's core
   text: Some ten million stars crowd into this ball, which southern observers can see unaided. A cluster's stars normally share one dose of iron, having formed together. These have many different doses, as a galaxy's do. The Milky Way seems to have stripped off the rest.

@@ -65,12 +65,12 @@
   source: NASA
   lesson: kuiper-belt-and-dwarf-planets
 2027-05-11:
-  number: 200 million
-  title: The chess positions Deep Blue could check a second
-  text: On 11 May 1997 it beat the world champion, Garry Kasparov, who could weigh perhaps three. Even so, it typically saw only six to eight moves ahead for each side. With some 35 choices at every turn, the possibilities multiply faster than any machine can follow.
+  number: 549 moves
+  title: The forced checkmate that no human can follow
+  text: Computers have solved every chess position with seven pieces or fewer, by starting from all the checkmates and working backwards. One win takes this long, if you ignore the fifty-move rule. For hundreds of turns the pieces seem to wander aimlessly. The table gives perfect moves, but no reasons.
   scene: chart chess-pawn desktop-computer
-  source: IBM Research
-  lesson: game-trees-and-branching-factor
+  source: Lomonosov Moscow State University
+  lesson: minimax-search
 2027-05-12:
   title: The Coma galaxies move too fast to stay together
   text: In 1933 Fritz Zwicky found them milling about at some 1,000 km a second. The gravity of their visible stars was far too weak to hold such a swarm, which should have scattered long ago. Something unseen had to be gripping it. He called it dark matter.
@@ -144,11 +144,12 @@
   source: Japan Aerospace Exploration Agency
   lesson: universal-gravitation
 2027-05-23:
-  number: 7 bridges
-  title: The stroll that nobody in Königsberg could take
-  text: Could you cross each of the city's bridges exactly once? Leonhard Euler saw that, except at the start and finish, every arrival needs a departure, so bridges must come in pairs. All four districts had an odd number. His proof began the mathematics of networks.
-  scene: city bridge-at-night person-walking
-  source: Mathematical Association of America
+  number: 27 v 25
+  title: Why three dice make ten more often than nine
+  text: Italian gamblers were puzzled, since each total can be made from six sets of numbers. Galileo pointed out that the sets are not equally likely. Three threes can fall only one way, but three different numbers can fall in six. Count every order, and ten comes out ahead.
+  scene: chalkboard game-die keycap-10
+  source: Galileo Galilei, Sopra le scoperte dei dadi
+  lesson: sample-spaces-with-two-dice
 2027-05-24:
   title: WASP-12b is spiralling into its star
   text: This giant planet's year lasts 26 hours, and it keeps crossing its star slightly ahead of schedule. It raises tides in the star, which drain energy from its orbit. At the present rate, it has about three million years left.

@@ -1,7 +1,7 @@
 2027-07-01:
   number: 2,750 to 1
   title: Brazil beat inflation with an imaginary currency
-  text: In early 1994, prices were rising over 40% a month, partly because everyone expected them to. So goods were labelled in a steady, made-up unit, and paid for in old money at a daily rate. On 1 July, with people used to stable labels, that unit became the real.
+  text: In early 1994, prices were rising over 40% a month, partly because everyone expected them to. So goods were labelled in a steady, made-up unit, and paid for in old money at a daily rate. On 1 July, with people used to stable labels, that unit became a currency, the real.
   scene: chart label money-with-wings
   source: Central Bank of Brazil
   lesson: money-printing-and-hyperinflation
@@ -58,12 +58,12 @@
   source: NASA Cassini mission
   lesson: elliptical-orbits-and-equal-areas
 2027-07-10:
-  number: 1.1 million V
-  title: The power line that crosses most of China
-  text: It carries up to 12 gigawatts for about 3,300 km, from Xinjiang to Anhui. For a given power, doubling the voltage halves the current, and that quarters the heat lost in the wire. At household voltage, practically nothing would arrive.
-  scene: desert high-voltage cityscape
-  source: State Grid Corporation of China
-  lesson: transformers-and-transmission-loss
+  number: 660 tonnes
+  title: The steel ball that steadies a skyscraper
+  text: It hangs near the top of Taipei 101, on cables cut to make it swing at the tower's own natural rhythm. When a typhoon sets the building swaying, the ball lags behind and pumps giant shock absorbers. They turn the unwanted motion into heat.
+  scene: sky office-building yellow-circle
+  source: Council on Tall Buildings and Urban Habitat
+  lesson: forced-vibration-and-resonance
 2027-07-11:
   number: 25,000 streets
   title: Learning London reshapes a taxi driver's brain
@@ -88,7 +88,7 @@
   number: 7 prisoners
   title: All that the crowd found inside the Bastille
   text: On 14 July 1789, the dreaded fortress held four forgers, two men judged insane and one aristocrat locked up at his family's request. Freeing them was never the main aim. Parisians had seized thousands of muskets that morning, and the Bastille was where the gunpowder was.
-  scene: city castle old-key
+  scene: paper castle old-key
   source: Bibliothèque nationale de France
   lesson: french-revolution
 2027-07-15:
@@ -106,7 +106,7 @@
   lesson: mass-energy-equivalence
 2027-07-17:
   title: Jupiter tore this comet up, then swallowed it
-  text: In 1992, Shoemaker–Levy 9 passed so close that Jupiter pulled harder on its near side than its own gravity could resist. It came apart into 21 pieces. This week in 1994 they struck one after another, leaving dark bruises as wide as Earth.
+  text: In 1992, Shoemaker–Levy 9 passed so close that Jupiter pulled noticeably harder on its near side than its far side. It came apart into 21 pieces. This week in 1994 they struck one after another, leaving dark bruises as wide as Earth.
   space: comet rust cream
   source: NASA Jet Propulsion Laboratory
   lesson: planetary-rings-and-roche-limit
@@ -141,7 +141,7 @@
   number: 80+ clicks
   title: One language has more clicks than English has sounds
   text: Taa, spoken in Botswana and Namibia, starts from five basic clicks. A click uses only air trapped in the mouth, which leaves the throat and nose free. So each can be voiced, hummed, breathed or cut short, and every combination counts towards a different word.
-  scene: desert speaking-head tongue
+  scene: desert speaking-head speaker-high-volume
   source: Ladefoged and Maddieson, The Sounds of the World's Languages
   lesson: consonant-place-manner-and-voicing
 2027-07-23:

@@ -32,16 +32,16 @@
   source: Society for Industrial and Applied Mathematics
   lesson: exponential-growth
 2027-08-06:
-  title: Comet 67P carries the wrong kind of water
-  text: Did comets fill our oceans? The Rosetta probe reached this one on 6 August 2014 to check. Water has a fingerprint, its share of heavy hydrogen, and this comet's proved higher than the sea's. Many meteorites match better, which points to asteroids as the main suppliers.
+  title: Comet 67P would smell of rotten eggs and almonds
+  text: The Rosetta probe arrived on 6 August 2014 and sniffed the escaping gas by weighing its molecules. Among the water it found hydrogen sulfide, ammonia and hydrogen cyanide. Such substances boil away easily, so the comet must have stayed deeply frozen ever since the planets formed.
   space: comet grey silver
   source: European Space Agency Rosetta mission
-  lesson: atomic-number-and-isotopes
+  lesson: mass-spectrometry
 2027-08-07:
   number: 4.3 out of 5
   title: How well one horoscope fitted a whole class
   text: In 1948 Bertram Forer gave 39 students a personal character sketch, and they rated it highly accurate. All had the same text, largely from an astrology book. Say that someone is sometimes sociable and sometimes reserved, and they will supply the matching memories themselves.
-  scene: night crystal-ball clipboard
+  scene: ripples crystal-ball clipboard
   source: Journal of Abnormal and Social Psychology
   lesson: confirmation-bias
 2027-08-08:
@@ -126,7 +126,7 @@
 2027-08-20:
   number: 42°
   title: Every rainbow is the same size
-  text: Sunlight that bounces once inside a raindrop comes out bunched at this angle. So the bow is always a circle of that radius round the shadow of your head. When the Sun is higher than 42°, the whole circle lies below the horizon. Summer noons have no rainbows.
+  text: Sunlight that bounces once inside a raindrop comes out bunched at this angle. So the bow is always a circle of that radius round the shadow of your head. When the Sun is higher than 42°, the whole circle lies below the horizon. So summer rainbows come early or late.
   scene: sky rainbow triangular-ruler
   source: UK Met Office
   lesson: dispersion-and-rainbows
@@ -191,7 +191,7 @@
   source: Bank of England
   lesson: bank-money-creation
 2027-08-30:
-  title: The first planets found beyond ours orbit a corpse
+  title: The first confirmed exoplanets orbit a dead star
   text: The pulsar PSR B1257+12 flashes 161 times a second, with superb regularity. In 1992, astronomers reported that its pulses ran a millisecond or so early, then late, in repeating cycles. Unseen planets were tugging the dead star towards us and away again.
   space: pulsar purple green
   source: Arecibo Observatory
