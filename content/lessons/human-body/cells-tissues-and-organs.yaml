@@ -64,7 +64,7 @@ steps:
   stomach-wall:
     text: One muscle cell is too weak to move anything that you would notice. Millions side by side make a **tissue**, a team of similar cells. Several tissues built into one working part make an **organ**, such as your stomach.
     figure:
-      alt: The stomach, with part of its wall magnified into three tissues. A lining makes juice, nerves set the rhythm and muscle squeezes.
+      alt: The stomach, with part of its wall magnified into three tissues. A lining makes juice, nerves coordinate and muscle squeezes.
       drawing:
         height: 200
         svg: |

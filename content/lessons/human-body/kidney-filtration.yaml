@@ -38,14 +38,14 @@ steps:
           <repeat n=3><rect x="{(s == 1 ? 80 : 10 + s*78) + i*20}" y="{s == 1 ? 128 : 60}" w=8 h=8 fill=green/><path d="M{(s == 1 ? 89 : 19 + s*78) + i*20} {s == 0 ? 68 : 145} h10 l-5 -9Z" fill=brown/></repeat>
   fates:
     match: Match each part of the blood to what a healthy kidney does with it.
-    figure: nephron
+    figure: { from: nephron, alt: "Blood passes a sieve at the top of a tube that leads to the bladder. A slider follows a sample of cells, water, sugar and urea through four stages." }
     answer:
       Red cells: Never filtered out
       Sugar: Filtered, then all taken back
       Water: Filtered, then nearly all taken back
       Urea: Filtered, and much of it left to go
     hint: Follow one kind of symbol through all four stages.
-    why: The sieve sorts only by size, and the tube sorts by usefulness. This gets rid of small poisons that the body has never met before.
+    why: The sieve sorts mainly by size, and the tube sorts by usefulness. This gets rid of small poisons that the body has never met before.
   one-percent:
     estimate: Kidneys filter 180 litres a day and normally take back 99%. If they took back only 95%, how much urine would you make in a day?
     answer: 9

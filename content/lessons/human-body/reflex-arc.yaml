@@ -38,7 +38,7 @@ steps:
       Leg muscles start to pull: After about 0.1 s
       You say "ouch": After about half a second
     hint: The shortest route finishes first.
-    why: The spinal cord sets the leg moving while the brain is still working out what happened. Speech comes long afterwards.
+    why: The spinal cord sets the leg moving while the brain is still working out what happened. Speech comes long afterwards. The times are rough.
   speed:
     text: Nerves are far slower than wires. The quickest manage about 100 metres a second, and those for dull, aching pain only about 1. That is why a stubbed toe hurts **twice**, with a sharp jolt first and a throb that arrives later.
     figure:
@@ -56,7 +56,7 @@ steps:
     why: The touch takes 5 ÷ 50 = 0.1 seconds and the ache takes 5. That is 4.9 seconds later.
   why-skip-the-brain:
     icon: stopwatch
-    text: Distance is only part of the delay. Every handover from one nerve cell to the next takes time, and a decision needs a great many. The knee jerk that a doctor tests has just **one** handover. It starts about ten times sooner than you could kick on purpose.
+    text: Distance is only part of the delay. Every handover from one nerve cell to the next takes time, and a decision needs a great many. The knee jerk that a doctor tests has just **one** handover. It starts in a fraction of the time that a deliberate kick needs.
   quickest:
     sort: Order these responses by how soon they start.
     answer: [Your knee jerks when tapped, You press a button when any light shows, You press only if the light shows an even number]
