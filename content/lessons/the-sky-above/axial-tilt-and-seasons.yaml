@@ -64,7 +64,7 @@ steps:
           <rect x={190 - half} y=153 w={2*half} h=8 fill="{hsl(60 - 48*sind(a), 95, 58)}"/>
   half-strength:
     gap: Sunlight is spread twice as thinly as it is from overhead when the Sun is ___° above the horizon.
-    figure: slanting-light
+    figure: { from: slanting-light, alt: "A beam of sunlight one metre wide strikes the ground. It covers 1 metre from overhead, 1.7 metres from 35 degrees and 2.4 metres from 25 degrees. The Sun moves in steps of 5 degrees." }
     answer: 30
     accept: [thirty]
     hint: Lower the Sun until the beam covers double its own width.

@@ -81,7 +81,7 @@ steps:
     icon: automobile
   best-watch:
     sort: Most meteors are faint. Order these clear nights by how many you would expect to see in an hour.
-    answer: ["City centre, early evening", "Countryside, early evening, full Moon", "Countryside, early evening, no Moon", "Countryside, before dawn, no Moon"]
+    answer: ["City centre, early evening, full Moon", "Countryside, early evening, full Moon", "Countryside, early evening, no Moon", "Countryside, before dawn, no Moon"]
     ends: [Fewest, Most]
     hint: You need a dark sky, and it helps to face the way that Earth is going.
     why: Street lights and moonlight drown faint streaks. Before dawn you are also on the side of Earth that sweeps up the most grit.

@@ -32,7 +32,7 @@ steps:
           <g fill=#333C55 opacity=0.22><circle cx=254 cy=89 r=11/><ellipse cx=240 cy=108 rx=9 ry=16/><circle cx=276 cy=92 r=7/><circle cx=284 cy=105 r=8/><circle cx=298 cy=97 r=4/><circle cx=256 cy=125 r=6/></g>
   where-is-full:
     tap: Where is the Moon when you see it full?
-    figure: orbit
+    figure: { from: orbit, alt: "The Moon circles Earth with sunlight from the left, so its left half is always lit. Beside it is the view from Earth." }
     answer: Opposite the Sun in our sky
     wrong:
       Directly between Earth and the Sun: Its lit half faces away from us there. That is new Moon.

@@ -40,7 +40,7 @@ steps:
     hint: Note the week when it first stops, and the week when it stops again.
     why: From about week 11 to week 21, Earth is sweeping past and our line of sight swings backwards. Mars itself moves steadily forwards throughout.
   opposition:
-    text: This backward drift is called **retrograde motion**. At its midpoint, Earth passes directly between the Sun and Mars. Mars is then several times closer to us than when it is across the far side of the Sun.
+    text: This backward drift is called **retrograde motion**. At its midpoint, Earth passes between the Sun and Mars. Mars is then several times closer to us than when it is across the far side of the Sun.
     figure:
       alt: Earth and Mars on the same side of the Sun are about 80 million kilometres apart. With Mars on the far side, they are about 380 million kilometres apart.
       caption: Typical distances.

@@ -3,7 +3,7 @@ keywords: [Orion, constellations, stars, night sky, seasons, zodiac, Earth's orb
 steps:
   orion:
     title: The hunter who leaves
-    text: Orion is a **constellation**, a pattern of stars, with a belt of three in a row. On January evenings you can see it from nearly every country. In June nobody can find it at any hour of the night. Where has it gone?
+    text: Orion is a **constellation**, a pattern of stars, with a belt of three in a row. On January evenings you can see it from nearly every country. In mid-June you can search the dark sky all night in vain. Where has it gone?
     reveal: Nowhere. It is up **in the daytime**, lost in the Sun's glare.
     figure:
       alt: Orion, with orange Betelgeuse at one shoulder, blue-white Rigel at one foot and three belt stars between them.

@@ -7,7 +7,7 @@ steps:
     reveal: The Sun is also about **400 times as far away**. By pure coincidence, the two look the same size.
     icon: new-moon
   two-shadows:
-    text: An eclipse is a shadow. In a **solar** eclipse, the tip of the Moon's shadow touches Earth, darkening a patch typically 100 to 200 km wide. In a **lunar** eclipse, the whole Moon passes into Earth's much bigger shadow.
+    text: An eclipse is a shadow. In a **solar** eclipse, the tip of the Moon's shadow touches Earth, darkening a patch typically 100 to 200 km wide. In a **lunar** eclipse, the whole Moon can pass into Earth's much bigger shadow.
     figure:
       alt: In a solar eclipse the Moon lies between the Sun and Earth, and its narrow shadow just reaches Earth. In a lunar eclipse Earth lies in the middle, and the Moon is inside its wide shadow.
       caption: Not to scale.
@@ -23,7 +23,7 @@ steps:
           <text x=42 y=56 color=black>Sun</text><text x=42 y=170 color=black>Sun</text>
   eclipse-eve:
     tap: A film shows a glorious full Moon, and a solar eclipse the very next morning. What is wrong?
-    answer: The Moon needs two weeks to get there
+    answer: The next new Moon is two weeks away
     wrong:
       Solar eclipses happen only at noon: The shadow can reach you at any time when the Sun is up.
       Nothing, as solar eclipses need a full Moon: A full Moon is opposite the Sun, where it cannot block it.
