@@ -65,7 +65,7 @@ steps:
     text: In 1919, teams in Brazil and on the African island of Príncipe photographed stars beside the eclipsed Sun, and found them displaced. Einstein's full theory, in which space is curved too, predicts twice the bend of the simple falling argument. Later measurements confirm his value very precisely.
     icon: new-moon
   clues:
-    match: Equivalence is exact only in a small room, because a planet pulls everything towards its centre, and more strongly close up. Match each pair of floating balls to what they slowly do.
+    match: Equivalence is exact only in a small room, because a planet pulls everything towards its centre, and more strongly close up. Match each pair of floating balls to what they slowly do, ignoring their pull on each other.
     answer:
       Side by side, falling towards Earth: Drift together
       One above the other, falling towards Earth: Drift apart

@@ -39,7 +39,7 @@ steps:
     symbols: { Δt: time gained by the upper clock, t: time elapsed, g: gravity, h: difference in height }
     spoken: the fraction gained equals g h over c squared
   la-paz:
-    estimate: A clock gains 9.4 ns a day for each kilometre of height. La Paz is 3.6 km above sea level. How many microseconds does it gain on the coast in a year? (1 µs is 1,000 ns.)
+    estimate: A clock gains 9.4 ns a day for each kilometre of height. La Paz is 3.6 km above sea level. In a year, how many microseconds does a clock there gain over one at sea level? (1 µs is 1,000 ns.)
     answer: 12.4
     unit: µs
     tolerance: 0.06

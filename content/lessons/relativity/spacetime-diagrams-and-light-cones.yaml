@@ -53,7 +53,7 @@ steps:
     hint: Compare the time available with the time that light needs.
     why: A stop command would arrive 4 minutes late. The fall has not yet happened in your frame, but it is already beyond your influence.
   interval:
-    text: Observers moving at different speeds give the same event different times and distances. Watch it slide along a curve that never crosses the light cone. One combination stays fixed for everyone, the **interval**. It is the time shown by a clock that coasts from the origin to the event.
+    text: Observers moving at different speeds give the same event different times and distances. Watch it slide along a curve that never crosses the light cone. One combination stays fixed for everyone, the **interval**. Inside the cone, it is the time shown by a clock that coasts from the origin to the event.
     formula: \tau^2 = t^2 - (x/c)^2
     symbols: { τ: the interval as a proper time, t: time between the events, x: distance between them }
     spoken: tau squared equals t squared minus x over c, squared
