@@ -60,7 +60,7 @@
   lesson: division-of-labour-and-productivity
 2027-03-10:
   number: 10 million
-  title: The unlabelled pictures in which a network found cats
+  title: The unlabelled images in which a network found cats
   text: In 2012, researchers fed a network this many stills from online videos, without saying what any showed. Its only task was to summarise each image well enough to rebuild it. Common patterns make useful shorthand, so one artificial neuron came to respond to human faces, and another to cats.
   scene: network cat-face film-frames
   source: Stanford University and Google

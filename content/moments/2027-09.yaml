@@ -183,12 +183,12 @@
   source: ESA/Hubble
   lesson: planet-formation-and-frost-line
 2027-09-29:
-  number: 500,000 lines
-  title: The Kyrgyz epic that one man told without a book
-  text: Sayakbay Karalaev's version of Manas is about 18 times as long as the Iliad and Odyssey together. Such bards do not memorise a fixed text. They know the plot and a vast stock of ready-made phrases that fit the metre, and compose afresh at every telling.
-  scene: mountains horse speaking-head
-  source: UNESCO Intangible Cultural Heritage
-  lesson: sunjata-and-exile-and-return
+  number: 31 moves
+  title: A hundred fairy tales turned out to share one plot
+  text: In 1928, Vladimir Propp sorted Russian tales by what each event does for the story. A gift of a horse and a gift of a magic ring count as the same move. He needed only this many kinds. Tales skipped some, but told the rest in nearly the same order.
+  scene: forest castle magic-wand wolf
+  source: Vladimir Propp, Morphology of the Folktale
+  lesson: propps-functions-in-folktales
 2027-09-30:
   title: The bar in NGC 1300 is a conveyor belt
   text: Its arms spring from the ends of a straight band of stars, whose stretched orbits have lined up. As the bar turns, its pull robs nearby gas of spin, so the gas slides inwards. Two dark lanes of dust mark the routes down to the core.
