@@ -83,7 +83,7 @@ steps:
     why: First comes the flaw, then pressure and denial, then a private crack. Last is a choice that the woman at the start could never have made.
   other-arcs:
     icon: chart-decreasing
-    text: Arcs can run downhill too. The first spirit shows one, as a warm young Scrooge slowly comes to love money. Other characters stay **flat**. His nephew Fred is cheerful on the first page and the last, a fixed post against which we see Scrooge move.
+    text: Arcs can run downhill too. The first spirit shows one, as a warm young Scrooge slowly comes to love money. Other characters stay **flat**. His nephew Fred is cheerful in the first chapter and the last, a fixed post against which we see Scrooge move.
   fortune-or-character:
     gap: A kind farm boy wins a kingdom, and grows crueller with every victory. His fortune rises, and his character arc ___.
     answer: runs downhill

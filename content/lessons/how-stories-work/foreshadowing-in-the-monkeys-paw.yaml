@@ -16,13 +16,15 @@ steps:
         sliders:
           hintIndex: { label: Hint, stages: [The chess game, Herbert's joke, The soldier's remark] }
         let:
-          icons: [chess-pawn, speech-balloon, military-medal, broken-heart, gear, pound-banknote]
+          icons: [chess-pawn, speech-balloon, military-medal, gear, pound-banknote, broken-heart]
+          payoffXs: [280, 188, 234]
+          iconHintIndexes: [0, 1, 2, 1, 2, 0]
           plants: ['Mr White sees “a fatal mistake after it was too late”', '“I don’t see the money… and I bet I never shall.”', 'Wishes come true “so naturally” that they look like coincidence']
           payoffs: [He understands his wish only when it cannot be undone, Herbert is dead before the money comes, An ordinary accident brings the £200]
         svg: |
           <arrow from=4,88 to=318,88 color=muted/>
-          <repeat n=3><path d="M{28 + i*46} 68 Q{108 + i*46} -40 {188 + i*46} 68" color="{i == hintIndex ? 'purple' : 'line'}" sw=3/></repeat>
-          <repeat n=6><circle cx={28 + i*46 + floor(i/3)*22} cy=88 r=19 fill=#F3EBDA stroke="{i%3 != hintIndex ? 'line' : i < 3 ? 'blue' : 'red'}" sw=3/><icon name={icons[i]} x={28 + i*46 + floor(i/3)*22} y=88 size=25/></repeat>
+          <repeat n=3><path d="M{28 + i*46} 68 Q{(28 + i*46 + payoffXs[i])/2} {i == 0 ? -56 : -12} {payoffXs[i]} 68" color="{i == hintIndex ? 'purple' : 'line'}" sw=3/></repeat>
+          <repeat n=6><circle cx={28 + i*46 + floor(i/3)*22} cy=88 r=19 fill=#F3EBDA stroke="{iconHintIndexes[i] != hintIndex ? 'line' : i < 3 ? 'blue' : 'red'}" sw=3/><icon name={icons[i]} x={28 + i*46 + floor(i/3)*22} y=88 size=25/></repeat>
           <box x=160 y=144 w=310 h=48 color=blue><b>Early:</b> {plants[hintIndex]}</box><box x=160 y=200 w=310 h=48 color=red><b>Later:</b> {payoffs[hintIndex]}</box>
   second-meaning:
     tap: Move to Herbert's joke about the £200. What makes it foreshadowing?
@@ -44,7 +46,7 @@ steps:
     hint: A plant may set up a skill or an object, sound a warning or act as an omen.
     why: Each plant looks like passing detail. When the payoff comes, you feel that you should have known.
   the-walk:
-    text: Days after the funeral, Mrs White makes her husband wish Herbert alive again. Nothing happens, and they go back to bed. Much later comes a quiet knock. Jacobs has already mentioned, in passing, that the cemetery is "some two miles distant".
+    text: Days after the funeral, Mrs White makes her husband wish Herbert alive again. Nothing happens, and they go back to bed. Some time later comes a quiet knock. Jacobs has already mentioned, in passing, that the cemetery is "some two miles distant".
     figure:
       alt: At night, a long road winds from a distant cemetery to the door of a lone house beside a street lamp.
       drawing:
@@ -61,7 +63,7 @@ steps:
     unit: min
     tolerance: 0.1
     hint: Find what fraction of an hour the walk takes.
-    why: Three quarters of an hour. The silence that seemed to mean failure was the time needed to walk home. One planted detail makes you work out the horror for yourself.
+    why: Three quarters of an hour. Jacobs gives no time, but Mrs White draws the same conclusion, that the silence was a long walk home. One planted detail turns relief into horror.
   never-shown:
     title: What is at the door?
     text: Mrs White struggles with the bolt. Her husband, who saw what the machinery did, finds the paw and makes his last wish.

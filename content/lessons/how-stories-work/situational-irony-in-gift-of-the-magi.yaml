@@ -55,7 +55,7 @@ steps:
     tap: Which of these is ironic, and not just unlucky or odd?
     answer: A new fire alarm overheats and burns the house down
     wrong:
-      Lightning strikes a house and burns it down: This is misfortune from outside. No purpose is turned against itself.
+      Lightning strikes an old house and burns it to the ground: This is misfortune from outside. No purpose is turned against itself.
       Two neighbours buy the same alarm on one day: That is a coincidence, with nothing reversed.
       A man plays with matches and starts a fire: That is just what you would expect.
     hint: Look for something that produces what it was meant to prevent.

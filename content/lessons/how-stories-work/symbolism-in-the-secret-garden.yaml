@@ -52,10 +52,10 @@ steps:
           </g>
           <label x=68 y=20 to=84,82 bold>Looks dead</label><label x=236 y=122 to=210,64 bold color=green>Alive inside</label>
   double-meanings:
-    match: In *The Secret Garden*, the garden stands for its people. Match each detail to its human meaning.
+    match: In *The Secret Garden*, the garden can be read as standing for its people. Match each detail to its human meaning.
     answer:
       Green wood under grey bark: Warmth hidden in a sour child
-      A widower locks the gate and buries the key: Grief that is shut away
+      A widower locks the garden door and buries the key: Grief that is shut away
       Weeds are cleared from crowded shoots: A child is given room to grow
     hint: Describe each detail without using any gardening words.
     why: Mary's uncle locked the garden when his wife died, and closed himself off too. A rich symbol can hold several related meanings at once.
