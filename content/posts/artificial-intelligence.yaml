@@ -338,12 +338,12 @@ single-neuron-fails-stair-light:
   text: The lamp is on when either switch is up, but off when both are. A single neuron adds up its inputs, so if each switch pushes towards “on”, both together push harder. It takes an extra layer to learn “one or the other, but not both”.
   scene: blueprint light-bulb level-slider
   lesson: hidden-layers-and-xor
-face-systems-average-hides-gap:
+lender-never-sees-rejected:
   date: 2027-10-11
-  title: A good average can hide a one-in-three failure
-  text: A 2018 study tested commercial systems that guessed gender from a face. They erred on under 1% of lighter-skinned men, but on up to 35% of darker-skinned women. Common test sets held so few such women that the overall scores had looked fine.
-  scene: chart camera bar-chart
-  lesson: training-data-bias
+  title: A lending model never learns whom it wrongly refused
+  text: Approve a bad borrower, and the unpaid loan shows up in next year's data. Refuse a good one, and nothing is recorded at all. A model that chooses its own evidence can keep a mistaken belief for ever, unless it sometimes takes a chance.
+  scene: chart bank see-no-evil-monkey
+  lesson: exploration-versus-exploitation
 who-labels-language-data:
   date: 2027-10-20
   quiz: In a language model's first stage of training, where do the correct answers come from?

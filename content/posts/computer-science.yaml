@@ -79,14 +79,14 @@ card-check-digit:
   text: The last digit of a card number is calculated from the rest. Double every second digit from the right, add up all the digits you now have, and the total must end in zero. Any single wrong digit spoils that total.
   scene: chart credit-card check-mark-button
   lesson: parity-and-check-digits
-light-per-clock-tick:
+memory-fetch-in-clock-ticks:
   date: 2026-12-05
-  quiz: How far does light travel during one tick of a 3 GHz processor?
-  answer: About 10 cm
-  wrong: [About 10 m, About 1 km, About 100 km]
-  why: Light covers 300 million metres a second, and the clock ticks three billion times. Signals in wires are slower still. A processor keeps its busiest data on the chip itself, partly because anywhere else is too far away.
-  scene: circuit flashlight stopwatch
-  lesson: fetch-decode-execute-cycle
+  quiz: If one tick of a processor lasted a second, how long would a fetch from a hard disk take?
+  answer: About a year
+  wrong: [About a minute, About an hour, About a day]
+  why: A tick really takes a third of a nanosecond, while a disk needs some ten milliseconds to swing its arm and spin into place. That is 30 million ticks. Computers copy what they are using into faster memory to avoid the wait.
+  scene: circuit computer-disk stopwatch
+  lesson: memory-versus-storage
 al-kindi-counts-letters:
   date: 2026-12-10
   series: Keeping secrets
@@ -154,12 +154,12 @@ lists-start-at-zero:
   text: An array's items sit side by side in memory, and an index says how far along to move from the start. The first item is no distance away, so it is item 0. British lifts agree, putting floor 1 one storey above the ground.
   scene: circuit keycap-0 elevator
   lesson: python-lists
-first-arpanet-message:
+one-false-route-hides-youtube:
   date: 2027-01-16
-  title: The internet's ancestor crashed after two letters
-  text: In October 1969, a student in Los Angeles tried to type LOGIN to a computer some 500 km away. Each letter travelled as he typed it. L arrived, then O, and then the distant machine failed. The first message on the ARPANET was “LO”.
-  scene: network desktop-computer speech-balloon
-  lesson: packet-switching
+  title: One wrong signpost took YouTube off the internet
+  text: In 2008, a Pakistani provider blocked the site by announcing a false route to its addresses. The announcement leaked abroad. Routers prefer the most specific route on offer, and took this one on trust. For about two hours, much of the world's traffic followed it to nowhere.
+  scene: network play-button construction
+  lesson: ip-addresses-and-routing
 binary-search-double-the-list:
   date: 2027-01-26
   quiz: Binary search finds a name among a million in 20 steps. How many does it need for two million?
