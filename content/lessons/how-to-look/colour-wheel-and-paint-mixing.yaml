@@ -4,7 +4,7 @@ steps:
   where-is-green:
     title: Where does the green come from?
     text: Stir blue paint into yellow, and you get green. Yet no new substance has formed.
-    reveal: It was there all along. White light holds every colour, and each paint **soaks up** some. Green is the part that both of these paints let go.
+    reveal: It was there all along. White light holds every colour, and each paint **soaks up** some. Green is the part that both of these paints reflect.
     figure:
       alt: White light holds six bands from red to violet. Yellow paint reflects red, orange, yellow and green. Blue paint reflects green, blue and violet. The mixture reflects only green.
       caption: Simplified. Real paints absorb by degrees.

@@ -24,7 +24,7 @@ steps:
     hint: Look for what breaks the pattern.
     why: No colour is eye-catching in itself. The eye goes to difference, so the dullest dress can be the loudest thing in the picture.
   steer-the-road:
-    text: Eyes follow a line much as feet follow a path. Roads, fences, shadows and pointing arms can all be **leading lines**. These three trees are identical. Swing the rows of the field and see which one becomes the subject.
+    text: Attention tends to follow a line, much as feet follow a path. Roads, fences, shadows and pointing arms can all be **leading lines**. These three trees are identical. Swing the rows of the field and see which one becomes the subject.
     figure:
       alt: Three identical trees stand on the horizon, at positions 2, 5 and 8. Rows of lavender converge on whichever position the slider selects.
       drawing:

@@ -42,7 +42,7 @@ steps:
     why: The curl delivers your eye to Fuji. The empty sky hooks under the crest like a second wave, upside down. And the small wave in front copies the mountain's outline.
   analyse:
     icon: magnifying-glass-tilted-left
-    text: That was the second stage, **analysing** how the parts work. Value matters too. The darkest blue meets the brightest white along the crest, so you look there first. And almost every line slants or curves. Only the mountain sits level on its base.
+    text: That was the second stage, **analysing** how the parts work. Value matters too. The darkest blue meets the brightest white along the crest, so you probably look there first. And almost every line slants or curves. Only the mountain sits level on its base.
   wave-and-mountain:
     estimate: Judge by eye. Measured up from the foot of the mountain, about how many times taller than Fuji is the wave in this sketch?
     figure: first-look
@@ -95,10 +95,10 @@ steps:
   best-evidence:
     tap: A friend says that the Great Wave shows people as helpless before nature. Which observation best supports that?
     figure: first-look
-    answer: The boats bend to the same curves as the sea
+    answer: The tiny rowers crouch under a huge crest
     wrong:
       The print was made in about 1831: That is a fact about the object, and nothing that you can see in it.
       Thousands of copies were printed and sold cheaply: Popularity does not tell us what a picture says.
       The title sits in a box at the top: It is visible, but has no bearing on the claim.
     hint: Good evidence is both visible in the picture and relevant to the claim.
-    why: The boats have no direction of their own, and the rowers are tiny, repeated dots. You can test any claim about any picture in this way, by asking where it shows.
+    why: The rowers are small, repeated dots, bent low beneath water that towers over them. You can test any claim about any picture in this way, by asking where it shows.

@@ -1,4 +1,4 @@
-takeaway: We read lines as if gravity acted on them, so level ones tend to rest, upright ones stand firm and slanting ones seem to move.
+takeaway: We often read lines as if gravity acted on them, so level ones tend to rest, upright ones stand firm and slanting ones seem to move.
 keywords: [line, horizontal, vertical, diagonal, curve, mood, composition, drawing, calm, drama]
 steps:
   tip-the-boat:

@@ -32,7 +32,7 @@ steps:
     why: The body holds its place in the frame while the legs whirl, just as it would if you walked alongside. Choosing what to repeat tells the viewer what is moving.
   from-cameras:
     icon: camera
-    text: Painters took this idea from photographers. In 1878 Eadweard Muybridge caught a galloping horse in a row of separate pictures. Étienne-Jules Marey then recorded many instants on **one** plate, at equal intervals of time. In such a picture, wide gaps mean fast movement and narrow gaps mean slow.
+    text: Balla took this idea from photographers. In 1878 Eadweard Muybridge caught a galloping horse in a row of separate pictures. Étienne-Jules Marey then recorded many instants on **one** plate, at equal intervals of time. In such a picture, wide gaps mean fast movement and narrow gaps mean slow.
   read-the-spacing:
     match: Each ball is rolling to the right, and is shown at equal intervals of time. Match each row to its motion.
     figure:
@@ -54,7 +54,7 @@ steps:
     hint: Count the gaps between the figures.
     why: Eleven figures have ten gaps, and 10 × 0.2 = 2 seconds. Your eye replays them as it travels along the row.
   idea-travels:
-    timeline: Each of these made the next one possible. Put them in order.
+    timeline: Put these stages in the picturing of movement in order.
     answer:
       Early cameras need minutes, so moving things vanish: 1830s
       Fast cameras freeze a gallop in separate pictures: 1878

@@ -22,7 +22,7 @@ steps:
     gap: Build up this ball step by step. It stops floating in mid-air when you add ___.
     figure: circle-to-ball
     answer: a shadow on the table
-    wrong: [a dark side, smooth blending, a small, bright highlight]
+    wrong: [a dark side, smooth blending, a small bright highlight]
     hint: Which step tells you about something other than the ball itself?
     why: Shading gives the ball its roundness, but only a shadow that touches it says where the ground is. Leave a gap between them and the ball takes off.
   why-it-works:

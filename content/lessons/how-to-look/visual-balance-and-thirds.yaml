@@ -74,7 +74,7 @@ steps:
   not-a-law:
     title: Is the centre wrong, then?
     icon: framed-picture
-    text: Tibetan paintings of the Buddha place him exactly in the middle, with matching figures on each side. Is that a mistake?
+    text: Many Tibetan paintings of the Buddha place him exactly in the middle, with matching figures on each side. Is that a mistake?
     reveal: No. They aim at perfect stillness, and symmetry delivers it. Thirds are a rule of thumb. Even imbalance is useful, when you want a viewer to feel uneasy.
   choose-a-layout:
     match: Match each layout to the job that it suits.
