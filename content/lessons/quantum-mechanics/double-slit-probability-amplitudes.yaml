@@ -16,7 +16,7 @@ steps:
           <rect x=4 y=4 w=312 h=152 rx=10 fill=#0B1710/>
           <g fill=#7CF7A6><repeat n={exposure^2+4}><circle cx={44+58*floor(4.999*noise(3*i+1))+15*asin(2*noise(3*i+2)-1)} cy={12+136*noise(3*i+3)} r=1.5/></repeat></g>
   amplitudes:
-    text: Probabilities are never negative, so adding a route could never lower one. Quantum mechanics gives each route a complex number instead, its **amplitude**, which you can picture as an arrow. Add the arrows first, and then square the length.
+    text: If probabilities simply added, opening a second route could never lower the total. Quantum mechanics gives each route a complex number instead, its **amplitude**, which you can picture as an arrow. Add the arrows first, and then square the length.
     formula: P = |\psi_1 + \psi_2|^2
     symbols: { P: probability of reaching a detector, 'ψ₁, ψ₂': amplitudes for the two routes }
     spoken: the probability is the squared modulus of psi one plus psi two

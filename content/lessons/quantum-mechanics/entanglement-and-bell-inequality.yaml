@@ -69,7 +69,7 @@ steps:
       A test with fixed settings breaks the inequality: '1972'
       Settings are switched in flight, to exclude signals: '1982'
     hint: A claim comes before its test, and a loophole is closed after it.
-    why: Bell turned the 1935 argument into a measurement. John Clauser and Alain Aspect, who led these two tests, shared the 2022 Nobel Prize with Anton Zeilinger.
+    why: Bell turned the 1935 argument into a measurement. John Clauser and Alain Aspect, who led these two tests using polarised photons, shared the 2022 Nobel Prize with Anton Zeilinger.
   telegraph:
     tap: Alice tries to signal with entangled spins. She sets her magnet at 0° for "yes" or 90° for "no". Bob keeps his at 0°. What does he see in his own results?
     answer: Half up and half down, whichever she chooses

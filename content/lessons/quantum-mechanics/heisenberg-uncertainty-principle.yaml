@@ -55,7 +55,7 @@ steps:
     formula: E(r) \approx \frac{\hbar^2}{2 m r^2} - \frac{k e^2}{r}
     spoken: the energy is roughly h bar squared over two m r squared, minus k e squared over r
     figure:
-      alt: Energy against radius for hydrogen. A positive confinement term and a negative attraction term add to a curve with one minimum. The total is minus 5.7 electronvolts at 30 picometres and minus 10.6 at 100.
+      alt: Energy against radius for hydrogen. A positive confinement term and a negative attraction term add to a curve with one minimum. With r in picometres, the total in electronvolts is 38,100 over r squared, minus 1,440 over r.
       plot:
         sliders:
           radius: { label: Radius, min: 23, max: 148, step: 5, value: 118, unit: pm }

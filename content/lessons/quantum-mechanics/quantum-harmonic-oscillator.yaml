@@ -33,7 +33,7 @@ steps:
     why: ½ħω = 0.13 eV, so each step is 0.26 eV, and 2.5 steps make 0.65 eV.
   swing:
     tap: A classical pendulum spends most of its time near the ends of its swing, where it is slowest. Which quantum states come closest to that?
-    figure: ladder
+    figure: { from: ladder, alt: "A parabolic well with evenly spaced levels. The probability density of level n has n plus 1 humps, placed symmetrically about the centre." }
     answer: Those with large n
     wrong:
       The ground state: It is most likely to be found at the centre, the opposite of a swinging pendulum.

@@ -3,7 +3,7 @@ keywords: [spin, Stern-Gerlach, measurement, qubit, superposition, collapse, mag
 steps:
   beam:
     title: Two spots
-    text: In 1922 Otto Stern and Walther Gerlach sent silver atoms through an uneven magnetic field. Each atom is a tiny magnet, deflected according to its tilt. Random tilts should have made one continuous smear. The beam split cleanly **in two**.
+    text: In 1922 Otto Stern and Walther Gerlach sent silver atoms through an uneven magnetic field. Each atom is a tiny magnet, deflected according to its tilt. Classically, random tilts would make one continuous smear. The beam split cleanly **in two**.
     figure:
       alt: Silver atoms from an oven pass between two magnet poles and split into an upper and a lower beam, making two spots. Beside them is the continuous smear that classical physics expected.
       drawing:
