@@ -82,12 +82,12 @@ steps:
           <repeat n=30><circle if="i < rate" cx={230+(noise(i)-0.5)*(10+(i*23)%62)} cy={98-(i*23)%62} r=2.8 fill=white stroke=blue-mid sw=1/></repeat>
   stuck-at-twelve:
     tap: With a little carbon dioxide and the lamp at 6, this pondweed gives 12 bubbles a minute. What will speed it up?
-    figure: pondweed
+    figure: { from: pondweed, alt: "A lamp shines on pondweed in a beaker. Sliders set the lamp's brightness and the carbon dioxide, and a read-out counts the bubbles.", values: { light: 6, gas: 1 } }
     answer: Dissolving more carbon dioxide
     wrong:
       Turning the lamp up to 10: Try it. The plant already has more light than it can use.
       Pumping in more oxygen: Oxygen is what comes out. It is not an ingredient.
-    hint: Set the sliders as described, then move one at a time.
+    hint: Move one slider at a time, and count the bubbles.
     why: A hotter oven is no help when the flour has run out. Photosynthesis goes only as fast as its scarcest supply allows.
   in-the-dark:
     gap: A bean sprouts in total darkness and grows a long, pale shoot. Dried and weighed, the whole seedling is ___ the dry seed was.

@@ -45,7 +45,7 @@ steps:
             <path d="M123 0Q119 40 123 80T122 150M122 46Q100 44 70 47M123 88Q150 86 186 89M123 128Q104 131 84 130" color="{water > 400 ? '#54402C' : '#F6ECCB'}" sw=5.5/>
           </g>
   room-for-water:
-    estimate: A litre of this soil can hold only so much water before the root suffocates. Find that amount. What is the most water that a pot with 3 litres of the soil can safely hold?
+    estimate: The slider shows how much water one litre of this soil can hold before the root suffocates. What is the most that a pot with 3 litres of the soil can safely hold?
     figure: pores
     answer: 1200
     unit: mL

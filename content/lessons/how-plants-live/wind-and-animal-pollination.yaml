@@ -95,4 +95,4 @@ steps:
       Almonds, with pale pink blossom: Showy petals are there to attract insects, and almonds rely heavily on bees.
       Melons, with nectar and sticky pollen: Sticky pollen does not blow about. It waits for an insect.
     hint: Look for the flower that is not advertising.
-    why: Maize uses the wind. Wheat and rice need no insects either, since they mostly pollinate themselves. It is fruit and nuts that would become scarce.
+    why: Maize uses the wind. Wheat and rice need no insects either, since they mostly pollinate themselves. Many fruits, and nuts such as almonds, would become scarce.
