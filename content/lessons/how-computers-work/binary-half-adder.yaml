@@ -56,7 +56,7 @@ steps:
     why: Read together, the outputs count the inputs that are on. Binary 11 is three, and two bits can never add up to three.
   columns:
     title: Longer numbers
-    text: Add column by column from the right, as on paper. A column may now hold three bits, counting the carry that comes in. Two half adders and an OR gate can handle that, making a **full adder**. A processor has one for each column.
+    text: Add column by column from the right, as on paper. A column may now hold three bits, counting the carry that comes in. Two half adders and an OR gate can handle that, making a **full adder**. A simple processor has one for each column.
     figure:
       alt: Binary 0110, six, plus 0111, seven, gives 1101, thirteen. Carries pass from the twos column to the fours, and from the fours to the eights.
       caption: In the fours column, 1 + 1 + 1 is three, so write 1 and carry 1.
@@ -75,7 +75,7 @@ steps:
     answer: "1000"
     wrong: ["0110", "0111", "1110"]
     hint: Start on the right, and pass each carry to the left.
-    why: The ones column gives 0 and a carry. That carry makes the next column overflow, and the next. Five plus three is eight.
+    why: The ones column gives 0 and a carry. That carry makes the next column carry too, and the next. Five plus three is eight.
   gate-count:
     estimate: A full adder is two half adders, of two gates each, plus one OR gate. With a full adder for every column, how many gates does it take to add numbers 32 bits long?
     answer: 160

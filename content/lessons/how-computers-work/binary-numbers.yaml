@@ -1,4 +1,4 @@
-takeaway: A row of on-off switches can hold any whole number, because each switch is worth twice as much as the one on its right.
+takeaway: A long enough row of on-off switches can hold any whole number, because each switch is worth twice as much as the one on its right.
 keywords: [binary, bit, ones and zeros, base two, switch, counting, place value, digital]
 steps:
   one-hand:
@@ -34,7 +34,7 @@ steps:
       An odd number of lamps is on: Try 3. It is odd, but it lights two lamps.
       The left-hand lamp is on: That lamp is on for everything from 16 up, odd or even.
     hint: Try 1, 3, 7 and 9, and then some even numbers.
-    why: Every other lamp is worth an even amount. Only the lamp worth 1 can make the total odd.
+    why: The other four lamps are all worth even amounts. Only the lamp worth 1 can make the total odd.
   reading:
     text: You already read numbers like this. In 305, the columns are worth a hundred, ten and one. Binary columns grow by two times instead of ten times. So binary 1101 has an eight, a four, no two and a one.
     formula: 1101 \;\to\; 8 + 4 + 0 + 1 = 13

@@ -70,7 +70,7 @@ steps:
           <icon name=bell x=302 y=102 size=28/>
           <g anchor=start><text x=8 y=22>Belt fastened</text><text x=8 y=66>Door open</text><text x=8 y=124>Moving</text></g>
   buzzer:
-    tap: In this car circuit, each input is 1 when its label is true. When does the buzzer sound?
+    tap: In this car circuit, each input is 1 when its label is true. In which of these cases does the buzzer sound?
     figure: seat-belt
     answer: Moving, belt fastened, door open
     wrong:

@@ -38,7 +38,7 @@ steps:
       The chat app's place is loaded: 10.004 ms
       The chat app carries on: 10.005 ms
     hint: Loading one app's numbers overwrites whatever was in the processor.
-    why: The timer ends the turn. The game's place must be saved before the chat app's replaces it, or the game could never resume.
+    why: The timer ends the turn. The game's place must be saved before the chat app's replaces it, or the game could never resume. The times shown are examples.
   switching-cost:
     title: Why not even shorter?
     text: Each changeover takes a little time, in which no app gets anything done. With long turns that hardly matters. With very short ones, the processor is like a cook who spends the day walking between pans.

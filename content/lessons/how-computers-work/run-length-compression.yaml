@@ -83,4 +83,4 @@ steps:
       A video of a football match: Nobody minds if a blade of grass comes back a slightly different green.
       A recording of a long speech: The words stay clear even when much of the sound's fine detail is dropped.
     hint: Where would "nearly the same" be a disaster?
-    why: An account number that is nearly right belongs to someone else. Text, numbers and programs have to come back bit for bit.
+    why: An account number that is nearly right is useless, or belongs to someone else. Text, numbers and programs have to come back bit for bit.
