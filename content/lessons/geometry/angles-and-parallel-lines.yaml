@@ -80,7 +80,7 @@ steps:
     hint: What would the two crossings look like if the shelves ran in the same direction?
     why: Parallel lines give identical crossings, however the pole leans. These differ by 2°, so the shelves would meet if they were long enough.
   eratosthenes:
-    text: Now for that librarian, Eratosthenes. At midsummer noon the Sun stood straight above Syene. In Alexandria, to the north, its rays made about 7.2° with an upright stick. The rays are parallel, and upright things point to the Earth's centre. Find the Z, and you have both angles.
+    text: Now for that librarian, Eratosthenes. At midsummer noon the Sun stood almost straight above Syene. In Alexandria, to the north, its rays made about 7.2° with an upright stick. The rays are parallel, and upright things point to the Earth's centre. Find the Z, and you have both angles.
     figure:
       alt: Parallel sunbeams reach the Earth. The beam at Syene points at the centre. At Alexandria, the angle between a stick and the beam equals the angle between the two cities at the Earth's centre.
       caption: The angle and the stick are exaggerated.

@@ -84,7 +84,7 @@ steps:
           <g fill=black opacity=0.15><circle cx=266 cy=42 r=10/><circle cx=290 cy=56 r=7/><circle cx=268 cy=72 r=6/></g>
           <text x=106 y=84 bold>Bead</text><text x=276 y=108 bold>Moon</text>
   sun-size:
-    tap: In an eclipse the Moon just covers the Sun. The Sun is about 400 times as far from us as the Moon is. How does its width compare with the Moon's?
+    tap: In a total solar eclipse the Moon just covers the Sun. The Sun is about 400 times as far from us as the Moon is. How does its width compare with the Moon's?
     answer: About 400 times as wide
     wrong:
       About the same width: They only look alike. The farther one must be bigger to fill the same angle.

@@ -75,7 +75,7 @@ steps:
     icon: scroll
     text: These ratios were once worked out by hand, mostly for astronomy. Greek astronomers listed chords, the straight lines across arcs of a circle. Indian astronomers halved the chord, which gave the sine. Scholars in Baghdad built on the Indian work, and added tables of shadow lengths, our tangents.
   history:
-    timeline: Each of these built on the one before. Put them in order.
+    timeline: Put these steps in the story of trigonometric tables in order.
     answer:
       Ptolemy lists the chords of a circle: about 150 CE
       Aryabhata lists half-chords, or sines: 499 CE
