@@ -33,7 +33,7 @@ steps:
     hint: The number after the name counts everything in the nucleus.
     why: 197 particles less 79 protons leaves 118 neutrons.
   heavy-ice:
-    text: Atoms with the same protons but different neutrons are **isotopes**. They hold the same electrons, so their chemistry is almost identical. Their masses differ. Hydrogen-2 makes water that looks and freezes much like any other, but its ice is heavy enough to sink.
+    text: Atoms with the same protons but different neutrons are **isotopes**. They hold the same electrons, so their chemistry is almost identical. Their masses differ. Hydrogen-2 makes water that looks and freezes much like any other, but its ice is heavy enough to sink in ordinary water.
     figure:
       alt: Two glasses of ordinary water. Ice made with hydrogen-1, whose nucleus is a lone proton, floats. Ice made with hydrogen-2, a proton and a neutron, lies at the bottom.
       drawing:

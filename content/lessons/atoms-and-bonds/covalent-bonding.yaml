@@ -10,7 +10,7 @@ steps:
     estimate: Two hydrogen atoms settle at the distance where their energy is lowest. Slide them together to find that bond length.
     text: A picometre (pm) is a billionth of a millimetre.
     figure:
-      alt: Two hydrogen atoms with overlapping electron clouds, above a curve of their energy against distance. The curve falls into a dip and then climbs steeply at short distance.
+      alt: Two hydrogen atoms with overlapping electron clouds, above a curve of their energy against distance. The curve falls into a dip and then climbs steeply at short distance. It is equally high at 55 and 105 picometres.
       drawing:
         height: 226
         sliders:

@@ -65,7 +65,7 @@ steps:
     hint: Switch between the states. Is anything added?
     why: The gaps are empty space, propped open because hydrogen bonds hold best in particular directions. The six-sided pattern shows in every snowflake.
   boiling:
-    text: Hydrogen bonds also make molecules hard to part. Strong ones need a hydrogen joined directly to **oxygen, nitrogen or fluorine**. Methane, CH₄, weighs about the same as water but has none. It boils at −162 °C. Without hydrogen bonds, Earth would have no oceans.
+    text: Hydrogen bonds also make molecules hard to part. Strong ones need a hydrogen joined directly to **oxygen, nitrogen or fluorine**. Methane, CH₄, weighs about the same as water but has none. It boils at −162 °C. Without hydrogen bonds, water too would be a gas at room temperature.
     icon: water-wave
   boil-order:
     sort: These molecules have nearly equal masses. Order them by boiling point.

@@ -36,7 +36,7 @@ steps:
     hint: Electrons are negative, so losing them leaves an atom positive.
     why: Magnesium loses two and aluminium three. Oxygen gains two and nitrogen three. All four end up arranged 2, 8.
   lattice:
-    text: An ion attracts in every direction, so it does not stop at one partner. Each gathers six opposite neighbours, and each of those does the same. The result is a **lattice**, a square-cornered stack that continues to the edge of the grain. Overall, its charges cancel.
+    text: An ion attracts in every direction, so it does not stop at one partner. In salt, each gathers six opposite neighbours, and each of those does the same. The result is a **lattice**, a square-cornered stack that continues to the edge of the grain. Overall, its charges cancel.
     figure:
       alt: A cube of alternating small sodium ions and large chloride ions, three along each edge.
       drawing:

@@ -7,7 +7,7 @@ steps:
     text: You may not touch the haystack, but you may fire pellets at it. Thousands fly straight through. Then one bounces right back at you. What have you learnt?
     reveal: Something inside is **heavy**, or the pellet would not rebound. It is also **small**, or you would hit it often. This is how the inside of the atom was found.
   foil:
-    text: In 1909, Hans Geiger and Ernest Marsden fired fast, positively charged specks, called alpha particles, at thin metal. Atoms were thought to be soft balls of positive charge dotted with light, negative **electrons**. Nothing like that could turn an alpha particle round. Yet about one in 8,000 came back.
+    text: In 1909, Hans Geiger and Ernest Marsden fired fast, positively charged specks, called alpha particles, at thin metal. Atoms were thought to be soft balls of positive charge dotted with light, negative **electrons**. Nothing like that could turn an alpha particle round. Yet one in many thousands came back.
     figure:
       alt: A beam from a source hits a gold foil inside a ring-shaped screen. Nearly all the particles go straight on, a few are bent and one returns towards the source.
       drawing:

@@ -7,7 +7,7 @@ steps:
     text: Toss 1,000 coins and remove the heads. Toss the rest and remove the heads again. A friend walks in and finds about 125 coins left. Can she tell how many rounds you have played?
     reveal: "**Three**, since 1,000 halves to about 500, 250 and 125. No single coin is predictable, but the crowd is."
   sample:
-    text: Some nuclei are unstable, or **radioactive**. Sooner or later each one throws out a particle and becomes another element. It **decays**. The time in which any one of them has an even chance of decaying is the **half-life**, like one toss of the coins.
+    text: Some nuclei are unstable, or **radioactive**. Sooner or later each one throws out a particle, and usually becomes another element. It **decays**. The time in which any one of them has an even chance of decaying is the **half-life**, like one toss of the coins.
     figure:
       alt: A grid of 200 nuclei changes from orange to grey at random as time passes. About half the orange ones change in each half-life.
       drawing:
@@ -64,7 +64,7 @@ steps:
     why: A half, a quarter, an eighth makes three half-lives, and 3 × 5,700 = 17,100 years. Laboratories then correct for past changes in the air's carbon-14.
   overdue:
     tap: One carbon-14 nucleus formed yesterday. Another has survived for 20,000 years. Which is likelier to decay this year?
-    answer: Their chances are exactly the same
+    answer: Their chances are equal
     wrong:
       The old one, as it is overdue: A run of tails does not make heads likelier. Nuclei do not wear out.
       The new one, as it is untested: The survivor was lucky, not tough. The two nuclei are identical.
