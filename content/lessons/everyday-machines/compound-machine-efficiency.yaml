@@ -83,7 +83,7 @@ steps:
     hint: Follow the lost work. Metal expands as it warms.
     why: Without grease there is more friction, so more work turns to heat. The heat builds until the metal swells and seizes. The times are only an example.
   never-more:
-    text: Oil and ball bearings cut the loss. A clean bicycle chain passes on over 95% of your work. But no arrangement of levers, wheels or weights has ever passed 100%. Machines only reshape work, trading distance for force or force for distance. They cannot make any.
+    text: Oil and ball bearings cut the loss. A clean bicycle chain can pass on over 95% of your work. But no arrangement of levers, wheels or weights has ever passed 100%. Machines only reshape work, trading distance for force or force for distance. They cannot make any.
     icon: bicycle
   inventors:
     match: Four inventors each push with 100 N for 10 m. Match what each machine lifts to your verdict.

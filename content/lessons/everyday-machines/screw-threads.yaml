@@ -18,7 +18,7 @@ steps:
           <repeat n=4><g if="i < turns"><path d="M40 {52+i*26}L18 {65+i*26}" color=blue sw=1 dashed/><path d="M18 {65+i*26}q11 10 22 13" color=blue sw=3/></g></repeat>
           <rect x=33 y=36 w=7 h=130 fill=black opacity=0.12/>
   pitch:
-    text: The distance from one ridge to the next is the **pitch**. However big the screw and however you turn it, one full turn moves it along by one pitch.
+    text: The distance from one ridge to the next is the **pitch**. An ordinary screw has a single thread, so whatever its size, one full turn moves it along by one pitch.
     figure:
       alt: Two bolts of the same length. The coarse bolt has 8 widely spaced ridges and the fine bolt has 16 closely spaced ones. The pitch is marked between neighbouring ridges.
       drawing:
@@ -75,7 +75,7 @@ steps:
     why: Your hand moves 200 times as far as the jaw, so the force is 200 × 40 = 8,000 N. That is about the weight of a small car.
   friction:
     title: A useful flaw
-    text: Real threads rub hard, and this **friction** often eats more than half of your effort. But it earns its keep. A box slides down a steep plank, yet stays put on a gentle one. A thread is such a gentle slope that the load cannot push it back round.
+    text: Real threads rub hard, and this **friction** often eats more than half of your effort. But it earns its keep. A box slides down a steep plank, yet stays put on a gentle one. An ordinary thread is such a gentle slope that the load cannot push it back round.
     icon: nut-and-bolt
   spinning-top:
     tap: You press straight down on four screws. Which is likeliest to spin and sink by itself?

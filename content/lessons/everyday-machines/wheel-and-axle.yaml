@@ -38,7 +38,7 @@ steps:
       - = \text{load} \times \text{axle radius}
     spoken: Effort times wheel radius equals load times axle radius
   capstan:
-    estimate: Four sailors walk round a ship's capstan, each pushing with 200 N on a bar 2 m from the centre. The anchor rope winds on at 0.25 m from the centre. How hard is it pulled?
+    estimate: Four sailors walk round a ship's capstan, each pushing with 200 N on a bar 2 m from the centre. The anchor rope winds on at 0.25 m from the centre. Ignoring friction, how hard is it pulled?
     answer: 6400
     unit: N
     tolerance: 0.05
