@@ -8,7 +8,7 @@ steps:
   hill:
     text: Old bonds must stretch before new ones can form, so even a downhill reaction begins with a climb. Its height is the **activation energy**. A **catalyst** offers a different route with a lower summit, which far more collisions can cross.
     figure:
-      alt: An energy curve rises from reactants at 100 kJ/mol over a hill and falls to products at 40. Without a catalyst the summit is at 220. A slider chooses catalysts with lower summits.
+      alt: An energy curve rises from reactants at 100 kJ/mol over a hill and falls to products at 40. Without a catalyst the summit is at 220. A slider lowers it to 180 with a fair catalyst and 140 with a good one.
       caption: An example reaction. Real catalysed routes usually have several small humps.
       plot:
         sliders:

@@ -25,7 +25,7 @@ steps:
           </g></repeat>
           <label x=36 y=150 to=116,164 w=64>Cathode (−)</label><label x=284 y=150 to=204,164 w=52>Anode (+)</label>
   electrons-each:
-    gap: The same number of electrons passes through both electrodes. Making one H₂ takes two electrons, so the gas volumes show that making one O₂ releases ___.
+    gap: The same number of electrons passes through both electrodes. Making one H₂ takes two electrons, so the gas volumes show that making one O₂ releases ___ electrons.
     figure: cell
     answer: 4
     accept: [four]
@@ -63,7 +63,7 @@ steps:
     why: You get 1 mol of aluminium (27 g), 1.5 mol of magnesium (36 g), 1.5 mol of calcium (60 g) and 3 mol of sodium (69 g).
   recycling:
     tap: Recycling an aluminium can takes about a twentieth of the energy of making it from ore. What is the main saving?
-    answer: Its atoms already have their electrons
+    answer: Its atoms have already been given back their electrons
     wrong:
       Used aluminium melts at a far lower temperature: Old and new aluminium both melt at about 660 °C.
       Nothing has to be dug up and shipped overseas: That helps a little, but electrolysis uses far more energy than mining.

@@ -52,7 +52,7 @@ steps:
     hint: Divide pV by RT.
     why: (125 × 60) ÷ (8.31 × 300) = 7,500 ÷ 2,493, which is 3.0 mol.
   azide:
-    text: Early airbags made their nitrogen from sodium azide, which falls apart when an igniter heats it. Other ingredients mopped up the sodium. With the amount of gas known, the equation says how much solid to pack.
+    text: Many older airbags made their nitrogen from sodium azide, which falls apart when an igniter heats it. Other ingredients mopped up the sodium. With the amount of gas known, the equation says how much solid to pack.
     formula: \ce{2NaN3 -> 2Na + 3N2}
     spoken: Two sodium azide gives two sodium plus three N 2
   charge:
