@@ -85,6 +85,6 @@ steps:
     answer: Its nucleus must end up with one proton fewer
     wrong:
       It must lose one of its 80 electrons: That leaves a charged mercury atom. The nucleus is unchanged.
-      It must shed neutrons until it weighs the same as gold: That only makes a lighter isotope of mercury.
+      It must shed neutrons to match gold's mass: That only makes a lighter isotope of mercury.
     hint: What do all gold atoms have in common?
     why: Only the proton count matters. It has been done in reactors and accelerators, at a cost far above the value of the gold.
