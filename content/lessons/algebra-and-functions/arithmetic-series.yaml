@@ -58,7 +58,7 @@ steps:
     hint: Find the last week first. How many increases lie between week 1 and week 15?
     why: Fourteen increases bring week 15 to 12 + 28 = 40 km. The average week is (12 + 40) ÷ 2 = 26 km, and 15 × 26 = 390 km.
   odd-numbers:
-    text: The odd numbers climb in equal steps too, and their totals are 1, 4, 9, 16, 25. The first n of them have an average of n, so they add up to **n²**. Each new odd number wraps one more layer round a square.
+    text: The odd numbers climb in equal steps too, and their running totals are 1, 4, 9, 16, 25. The first n of them have an average of n, so they add up to **n²**. Each new odd number wraps one more layer round a square.
     figure:
       alt: A 5 by 5 square of dots built from L-shaped layers of 1, 3, 5, 7 and 9 dots.
       drawing:

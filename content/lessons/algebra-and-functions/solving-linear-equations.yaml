@@ -42,11 +42,11 @@ steps:
     why: Removing two crates and 3 kg leaves 3x = 18, so x = 6. Both sides then come to 33 kg.
   slip:
     tap: A student divides 2x + 6 = 14 by 2 and writes x + 6 = 7. What went wrong?
-    answer: The 6 should have been halved too
+    answer: The 6 was not halved
     wrong:
       You must always subtract before you divide: Either order works, provided that each step treats both whole sides alike.
       The 14 should have been doubled: Halving one pan and doubling the other would tip the scales.
-      Nothing, so x is 1: Check it in the original. 2 × 1 + 6 is 8, not 14.
+      Nothing went wrong, so x is 1: Check it in the original. 2 × 1 + 6 is 8, not 14.
     hint: Picture two sacks and 6 kg on a pan. What is half of that load?
     why: Half of 2x + 6 is x + 3. So x + 3 = 7, and x = 4.
   undo:

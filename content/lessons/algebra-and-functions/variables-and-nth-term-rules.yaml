@@ -71,7 +71,7 @@ steps:
     hint: Start from 4n, and adjust it so that row 1 comes out right.
     why: 4n gives 4 for the front row, which is 16 too few. So the rule is 4n + 16, and row 50 has 200 + 16 = 216 seats.
   two-views:
-    text: How many tiles surround a square pool n tiles wide? Amara sees four sides plus four corners. Ben sees four strips, each one longer than a side. Both count the same tiles, so their rules must agree. A number outside a **bracket** multiplies everything inside it.
+    text: How many tiles surround a square pool n tiles wide? Amara sees four sides plus four corners. Ben sees four strips, each one tile longer than a side. Both count the same tiles, so their rules must agree. A number outside a **bracket** multiplies everything inside.
     formula: 4(n + 1) = 4n + 4
     spoken: four times the sum of n and one equals four n plus four
     figure:
@@ -89,7 +89,7 @@ steps:
           </repeat>
           <text x=82 y=157 bold>Amara: 4n + 4</text><text x=238 y=157 bold>Ben: 4(n + 1)</text>
   third-view:
-    gap: A pool's border has 4n + 4 tiles. Chen counts four full edges of n + 2 tiles, then removes those counted twice. His rule is 4(n + 2) − ___.
+    gap: A square pool's border has 4n + 4 tiles. Chen counts four full edges of n + 2 tiles, then removes those counted twice. His rule is 4(n + 2) − ___.
     answer: 4
     accept: [four]
     hint: Multiply out his bracket and compare it with the true total.
