@@ -43,7 +43,7 @@
 - 1206 | history | Asia | Genghis Khan | An assembly proclaims Temüjin ruler of the united Mongol tribes.
 - 1206 | engineering | Asia | Al-Jazari's machines | His illustrated book explains how to build pumps, water clocks and mechanical musicians.
 - 1206 | history | Asia | The Delhi Sultanate | Qutb al-Din Aibak, once an enslaved soldier, becomes ruler in northern India.
-- 1215 | history | Europe | Magna Carta | Rebel barons make King John accept written limits on his power. The pope annuls it within weeks.
+- 1215 | history | Europe | Magna Carta | Rebel barons make King John accept written limits on his power. The pope annuls the charter ten weeks later.
 - c. 1220 | architecture | Europe | Chartres is vaulted | Flying buttresses let the rebuilt cathedral carry enormous windows of coloured glass.
 - c. 1235 | history | Africa | Sundiata founds Mali | His victory at Kirina begins an empire, and an epic that griots still perform.
 - 1247 | biology | Asia | A handbook for coroners | Song Ci explains how to tell drowning, strangling and accident apart by examining a body.
@@ -83,7 +83,7 @@
 - 1431 | history | Europe | Joan of Arc is executed | The teenager who rallied French armies is burnt at Rouen. A retrial clears her 25 years later.
 - 1434 | art | Europe | The Arnolfini Portrait | Jan van Eyck builds up thin layers of oil paint to show fur, brass and a whole room in a mirror.
 - 1436 | architecture | Europe | The dome of Florence | Brunelleschi closes a double shell of brick, built without a supporting timber frame.
-- 1446 | language | Asia | Hangul is published | King Sejong gives Korea an alphabet whose consonants picture the mouth as it speaks them.
+- 1446 | language | Asia | Hangul is published | King Sejong gives Korea an alphabet whose basic consonants picture the mouth as it speaks them.
 - c. 1450 | architecture | South America | Machu Picchu | Inca builders fit a royal estate and its terraces onto a ridge high in the Andes.
 - 1453 | history | Europe | Constantinople falls | Mehmed II takes the city after a siege with huge cannon, ending the Byzantine Empire.
 - c. 1455 | engineering | Europe | The Gutenberg Bible | Cast metal type, oily ink and a screw press produce about 180 copies in Mainz.

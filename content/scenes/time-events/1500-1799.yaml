@@ -9,7 +9,7 @@
 - 1516 | literature | Europe | Utopia | Thomas More imagines an island without private property. Its name means no place.
 - 1517 | history | Europe | Luther's 95 theses | His attack on the sale of indulgences spreads in print and starts the Reformation.
 - 1521 | history | North America | Tenochtitlan falls | Spaniards and a far larger force of Indigenous allies take a city weakened by smallpox.
-- 1522 | geography | World | Around the world | The Victoria returns to Spain under Elcano with 18 men. Magellan had been killed in the Philippines.
+- 1522 | geography | World | Around the world | The Victoria returns to Spain under Elcano, with only 18 of the men who had set out. Magellan had been killed in the Philippines.
 - 1526 | history | Asia | The Mughal Empire begins | Babur's cannon and cavalry defeat the sultan of Delhi at Panipat.
 - 1526 | history | Africa | Kongo protests at slaving | King Afonso I writes to Portugal's king that traders are emptying his country of people.
 - 1532 | history | South America | Atahualpa is seized | Pizarro ambushes the Inca ruler at Cajamarca, and later kills him despite a huge ransom.

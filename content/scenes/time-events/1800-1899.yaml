@@ -85,7 +85,7 @@
 - c. 1831 | art | Asia | The Great Wave | Hokusai, in his seventies, designs a woodblock print in which a wave dwarfs Mount Fuji.
 - 1831 | physics | Europe | Electricity from magnetism | Faraday finds that a changing magnetic field drives a current, the principle of the generator.
 - 1831 | biology | Europe | The Beagle sails | Charles Darwin, aged 22, leaves Plymouth on a survey voyage that lasts almost five years.
-- 1832 | mathematics | Europe | Galois dies at 20 | Fatally shot in a duel, he leaves papers that use symmetry to show which equations can be solved.
+- 1832 | mathematics | Europe | Galois dies at 20 | Fatally shot in a duel, he leaves papers that use symmetry to show which equations can be solved by arithmetic and roots alone.
 - 1832 | history | Europe | The Great Reform Act | Britain gives seats to industrial towns, but most men and all women still have no vote.
 - 1833 | history | World | The Slavery Abolition Act | Britain votes to end slavery in most of its empire. It compensates the owners, not the enslaved.
 - 1833 | chemistry | Europe | The first enzyme | Payen and Persoz extract a substance from malt that turns starch into sugar.
@@ -253,7 +253,7 @@
 - 1888 | history | South America | Brazil abolishes slavery | It is the last country in the Americas to do so.
 - 1888 | physics | Europe | Radio waves are measured | Heinrich Hertz shows that waves from sparks reflect and interfere as light does.
 - 1888 | literature | South America | Darío's Azul | The Nicaraguan poet publishes a book in Chile that renews the music of Spanish writing.
-- 1889 | architecture | Europe | The Eiffel Tower | Some 18,000 iron parts form a 300 m tower, almost twice as tall as any earlier structure.
+- 1889 | architecture | Europe | The Eiffel Tower | Some 18,000 iron parts form a 300 m tower, about 130 m taller than any earlier structure.
 - 1889 | art | Europe | The Starry Night | Van Gogh paints a swirling sky while staying at an asylum in Provence.
 - 1889 | history | South America | Brazil becomes a republic | Army officers depose Pedro II after a reign of 58 years.
 - 1890 | psychology | North America | The stream of thought | William James's Principles of Psychology explores habit, attention and consciousness.

@@ -4,7 +4,7 @@
 - 1900 | history | Africa | Yaa Asantewaa's war | The Asante queen mother leads a rising after a British governor demands the Golden Stool.
 - 1901 | history | Oceania | Australia federates | Six British colonies become the states of one Commonwealth.
 - 1901 | biology | Europe | Blood groups | Karl Landsteiner sorts human blood into types, explaining why transfusions can kill.
-- 1901 | history | Europe | The first Nobel Prizes | Winners include Röntgen for X-rays and Henry Dunant, founder of the Red Cross.
+- 1901 | history | Europe | The first Nobel Prizes | Winners include Röntgen for X-rays and Henry Dunant, a founder of the Red Cross.
 - 1901 | chemistry | North America | Adrenaline is purified | The Japanese chemist Jokichi Takamine announces crystals of a hormone from the adrenal gland.
 - 1902 | art | Europe | A Trip to the Moon | Georges Méliès uses stage magic and film tricks to land a capsule in the Moon's eye.
 - 1902 | geography | Europe | The stratosphere | Balloon flights reveal a layer in which the air stops getting colder with height.
@@ -60,7 +60,7 @@
 - 1916 | geography | Antarctica | Shackleton's boat journey | Six men sail about 1,300 km to South Georgia to get help for the stranded crew of the Endurance.
 - 1916 | language | Europe | Saussure's course | His students publish his view of language as a system of signs defined by their differences.
 - 1916 | art | Europe | Dada | Artists in Zurich answer the war with nonsense poems, collage and chance.
-- 1917 | history | Europe | Revolutions in Russia | The tsar abdicates in spring, and Lenin's Bolsheviks seize power in autumn.
+- 1917 | history | Europe | Revolutions in Russia | The tsar abdicates in March, and Lenin's Bolsheviks seize power eight months later.
 - 1917 | art | North America | Duchamp's Fountain | A urinal submitted to an exhibition raises the question of what makes something art.
 - 1917 | music | South America | Samba on record | Pelo Telefone becomes the hit of Rio's carnival.
 - 1917 | music | North America | Jazz on record | A white band from New Orleans makes the first hit disc of a music created by Black musicians.
@@ -187,11 +187,11 @@
 - 1949 | psychology | North America | Hebb's rule | Donald Hebb proposes that a link between neurons strengthens when one repeatedly helps to fire the other.
 - 1950 | artificial-intelligence | Europe | The imitation game | Turing suggests judging a machine by whether its conversation can be told from a person's.
 - 1950 | history | Asia | The Korean War begins | North Korea invades the South, drawing in UN forces and then China.
-- 1950 | economics | North America | The Nash equilibrium | John Nash proves that every finite game has strategies from which no player gains by switching alone.
+- 1950 | economics | North America | The Nash equilibrium | John Nash proves that every finite game has strategies, perhaps involving chance, from which no player gains by switching alone.
 - 1950 | history | Asia | India's constitution | Drafted under B. R. Ambedkar, it comes into force with votes for all adults and a ban on untouchability.
 - 1950 | literature | South America | Canto General | Pablo Neruda publishes a history of Latin America in verse, much of it written in hiding.
 - 1951 | biology | North America | HeLa cells | Cells taken from Henrietta Lacks without her consent become the first human line to grow indefinitely.
-- 1951 | psychology | North America | Asch's lines | Many volunteers give a plainly wrong answer after hearing a group give it first.
+- 1951 | psychology | North America | Asch's lines | Many volunteers give a plainly wrong answer at least once, after hearing a group give it first.
 - 1951 | art | Asia | Rashomon wins in Venice | Kurosawa's film of four conflicting testimonies brings Japanese cinema to the world.
 - 1952 | music | North America | Four minutes of no notes | In John Cage's 4′33″, the pianist stays silent and the audience hears its surroundings.
 - 1952 | language | Europe | Linear B is read | Michael Ventris, an architect, finds that the Bronze Age script records Greek.

@@ -31,7 +31,7 @@
 - 1967 | astrophysics | Space | Pulsars | Jocelyn Bell notices regular radio pulses, later traced to a spinning neutron star.
 - 1967 | literature | South America | One Hundred Years of Solitude | Gabriel García Márquez tells of seven generations in a town where marvels are ordinary.
 - 1967 | biology | Africa | A heart transplant | Christiaan Barnard's team performs the first between humans, in Cape Town. The patient lives 18 days.
-- 1967 | history | Oceania | Australia's 1967 referendum | Over 90% vote to remove two passages that single out Aboriginal people from the constitution.
+- 1967 | history | Oceania | Australia's 1967 referendum | Over 90% vote to delete two passages of the constitution that single out Aboriginal people.
 - 1967 | philosophy | Europe | The trolley problem | Philippa Foot asks why steering a runaway tram towards one person to save five seems allowed.
 - 1968 | astrophysics | Space | Earthrise | The crew of Apollo 8 orbit the Moon and photograph Earth above its horizon.
 - 1968 | computer-science | North America | A demonstration of the future | Douglas Engelbart shows a mouse, hypertext and shared editing in one presentation.
@@ -63,7 +63,7 @@
 - 1974 | biology | Africa | Lucy is found | A skeleton 3.2 million years old, of an upright walker, is uncovered in Ethiopia.
 - 1974 | art | Asia | The Terracotta Army emerges | Farmers digging a well strike the clay soldiers of China's First Emperor.
 - 1974 | psychology | Asia | Shortcuts in judgement | Tversky and Kahneman, working in Jerusalem, describe rules of thumb that cause predictable errors.
-- 1974 | psychology | North America | A question changes a memory | Loftus and Palmer find that witnesses give higher speeds when told that cars smashed instead of hit.
+- 1974 | psychology | North America | A question changes a memory | Loftus and Palmer find that viewers of a filmed crash give higher speeds when the question says smashed instead of hit.
 - 1975 | history | Asia | The Vietnam War ends | North Vietnamese forces take Saigon.
 - 1975 | mathematics | North America | Fractals are named | Benoit Mandelbrot coins a word for shapes that stay rough at every scale.
 - 1975 | history | Oceania | Papua New Guinea is independent | A country of more than 800 languages ends Australian administration.
@@ -75,7 +75,7 @@
 - 1976 | computer-science | North America | Public-key cryptography | Diffie and Hellman show how two strangers can agree on a secret key over an open channel.
 - 1976 | mathematics | North America | Four colours are enough | Appel and Haken prove the map theorem with over a thousand hours of computer checking.
 - 1977 | astrophysics | Space | The Voyagers launch | Two probes leave for the outer planets, each carrying a golden record of Earth's sounds.
-- 1977 | biology | South America | Life at deep-sea vents | Divers in a submersible near the Galápagos find animals that depend on chemical energy.
+- 1977 | biology | South America | Life at deep-sea vents | Scientists in a submersible near the Galápagos find animals that depend on chemical energy.
 - 1977 | botany | Africa | The Green Belt Movement | Wangari Maathai organises Kenyan women to plant trees, eventually tens of millions.
 - 1977 | music | North America | Marley's Exodus | Bob Marley and the Wailers carry Jamaican reggae to a worldwide audience.
 - 1977 | history | South America | The Mothers of the Plaza de Mayo | Women begin weekly marches in Buenos Aires to ask what the dictatorship has done with their children.
@@ -143,7 +143,7 @@
 - 1993 | literature | North America | A Nobel for Toni Morrison | The author of Beloved is the first Black woman to win the literature prize.
 - 1993 | history | Africa | Eritrea votes for independence | A referendum confirms its separation from Ethiopia after a 30-year war.
 - 1994 | history | Africa | South Africa votes | The first election open to all races makes Nelson Mandela president.
-- 1994 | history | Africa | Genocide in Rwanda | In about 100 days, extremists murder up to 800,000 people, most of them Tutsi.
+- 1994 | history | Africa | Genocide in Rwanda | In about 100 days, extremists murder an estimated 500,000 to a million people, most of them Tutsi.
 - 1994 | mathematics | North America | Fermat's Last Theorem is proved | Andrew Wiles, helped by Richard Taylor, closes the last gap in a problem over 350 years old.
 - 1994 | botany | Oceania | The Wollemi pine | A tree from a lineage known only by its fossils is found alive in a gorge near Sydney.
 - 1994 | economics | South America | Brazil's Real Plan | Prices are first quoted in a stable virtual unit, which then becomes the currency. Runaway inflation ends.
@@ -166,7 +166,7 @@
 - 1999 | geography | North America | Nunavut | Canada creates a vast Arctic territory with an Inuit majority.
 - 2000 | astrophysics | Space | A home in orbit | The first resident crew boards the International Space Station.
 - 2000 | botany | World | A plant's genome | Thale cress, a small weed, is the first plant to have its DNA sequenced.
-- 2000 | psychology | Europe | Taxi drivers' brains | Scans show that London cab drivers have an enlarged rear hippocampus, a region used in navigation.
+- 2000 | psychology | Europe | Taxi drivers' brains | Scans of 16 London cab drivers show a larger than usual rear hippocampus, a region used in navigation.
 - 2001 | history | North America | The 11 September attacks | Al-Qaeda hijackers crash four airliners in the United States, killing nearly 3,000 people.
 - 2001 | computer-science | World | Wikipedia | An encyclopedia that anyone can edit goes online.
 - 2001 | economics | Asia | China joins the WTO | Membership speeds its rise to become the world's largest exporter of goods.
