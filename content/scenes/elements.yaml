@@ -23,7 +23,10 @@ corrections:
   C: { meltingPoint: 4098 }
   As: { meltingPoint: 887 }
   Li: { atomicMass: 6.94 }
+  S: { atomicMass: 32.06 }
   Ar: { atomicMass: 39.95 }
+  Fe: { atomicMass: 55.85 }
+  Zn: { atomicMass: 65.38 }
   Pb: { atomicMass: 207.2 }
   Al: { name: Aluminium }
   Cs: { name: Caesium }

@@ -4,7 +4,7 @@
   spoken: r equals the sine of n theta, for theta equal to 0, d, 2 d and so on
   sliders:
     d: { label: Stride d, min: 1, max: 179, step: 1, value: 71, unit: ° }
-    n: { label: Petal number n, min: 2, max: 9, step: 1, value: 6 }
+    n: { label: Frequency n, min: 2, max: 9, step: 1, value: 6 }
   points: { count: 361, step: d, x: sind(n*t) * cosd(t), y: sind(n*t) * sind(t) }
   strokeWidth: 1.8
   hues: [270, 400]

@@ -249,7 +249,7 @@
     <noise color="#EA7A1C" count="12" opacity=".3"/>
 - name: Arcturus
   size: 3.5e10
-  fact: Its surface is cooler than the Sun, but there is so much of it that the star is about 170 times as luminous.
+  fact: Its surface is cooler than the Sun's, but there is so much of it that the star is about 170 times as luminous.
   lessonId: hertzsprung-russell-diagram
   svg: |
     <radialGradient id="limb" r=".5"><stop stop-color="#FFD199"/><stop offset=".55" stop-color="#FFD199"/>

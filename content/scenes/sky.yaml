@@ -87,7 +87,7 @@ stars:
     lessonId: core-collapse-supernovae
   Altair:
     summary: White star in Aquila
-    fact: It turns once in about nine hours. The Sun takes nearly a month.
+    fact: It turns once in less than ten hours. The Sun takes nearly a month.
     lessonId: seasonal-constellations
   Acrux:
     summary: Multiple star in Crux

@@ -23,7 +23,7 @@ verdict:
   prompt: What broke the pipe?
   answer: Water froze inside it
   wrong:
-    Someone hit it with a tool: 'Nobody got in, and a blow would leave a dent.'
+    Someone hit it with a tool: 'There is no sign of a break-in, and a blow would leave a dent.'
     It slowly corroded through: Corroded metal is thin and discoloured. This is bright and thick.
 proof:
   prompt: Luc says that a vandal might have had a key. Which clue shows that the force came from inside?

@@ -25,9 +25,9 @@ verdict:
     The wine jar: Its stamp and its crust both fit a long stay in a Roman wreck.
     The papyrus scroll: A range of dates is normal for a laboratory test, and Caesar's life overlaps it.
 proof:
-  prompt: The dealer insists that the mint simply stamped the current year. Which clue shows that it could not have?
+  prompt: The dealer insists that the mint simply stamped the current year. Which clue tells you when that way of numbering years was invented?
   clue: Reference book
-  hint: How did people of that time say which year it was?
+  hint: The coin only makes a claim. Look for an independent source to check it against.
 explanation: >-
   Nobody living in 44 BC could have called it that. The count was devised more than five centuries
   later, and the English abbreviation is later still. Something that belongs to the wrong time is an

@@ -178,9 +178,9 @@ zones:
       <scatter n=90><circle r=1 fill=#FFFFFF88/></scatter><scatter n=8>
       <path d="M0 0L70-60 3 3Z" fill=#FDE68A00:#FDE68AAA/></scatter>
     discoveries:
-      - name: Highest balloon
+      - name: Record balloon
         at: 53.7
-        fact: An uncrewed Japanese balloon reached this height in 2013. Its plastic skin was far thinner than kitchen film.
+        fact: An uncrewed Japanese balloon set a height record here in 2013. Its plastic skin was far thinner than kitchen film.
         svg: |
           <repeat n=4>
           <path transform=scale({1-i*0.27},1) d="M0 40C-70-10-44-50 0-50S70-10 0 40" fill=#E0E7FF44 stroke=#E0E7FF/></repeat>

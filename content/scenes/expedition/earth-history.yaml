@@ -96,7 +96,7 @@ zones:
           <circle cx={i*15-38} cy={-8-noise(i)*36} r={5+noise(i+3)*5} fill=#E0F2FE44 stroke=#FFF sw=1.5/></repeat>
       - name: Complex cells
         at: 1800
-        fact: One cell takes up life inside another, and its descendants become mitochondria. Every animal, plant and fungus comes from this partnership.
+        fact: A bacterium settles inside another cell, and its descendants become mitochondria. Every animal, plant and fungus comes from this partnership.
         lessonId: cell-organelles
         svg: |
           <path d="M-48 0Q-50-44 0-44 54-40 48 6 40 50-6 44-46 40-48 0" fill=#FBCFE8:#C084FC stroke=#FDF4FF sw=2.5/>
@@ -164,7 +164,7 @@ zones:
           <circle cx=36 cy=-12 r=4.5 fill=#111 stroke=#FFF/><path d="M22-25l2 18-14 8" stroke=#5B4F3F sw=1.4/>
       - name: Tiktaalik
         at: 375
-        fact: A fish with a neck, lungs and sturdy fins props itself up in the shallows. The bones in those fins match the ones in your arm.
+        fact: A fish with a neck, lungs and sturdy fins props itself up in the shallows. Bones in those fins correspond to your upper arm and forearm.
         lessonId: homology-versus-convergence
         svg: |
           <path d="M56-6Q40-20 20-14-20-14-57 14-20 12 18 10 42 6 56-6" fill=#A3B85A:#4D6B24/>

@@ -1,4 +1,4 @@
-alt: A brass ball on a wooden ramp, a water clock, and a graph of distance against time. Drag to adjust, and tap to run.
+alt: A bronze ball on a wooden ramp, a water clock, and a graph of distance against time. Drag to adjust, and tap to run.
 prediction:
   prompt: Padua, about 1604. A ball starts from rest at the top of a ramp. If you let it roll for twice as long, how far does it get?
   answer: Four times as far

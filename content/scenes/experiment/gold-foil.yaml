@@ -19,7 +19,7 @@ conclusion:
   answer: A tiny, heavy, charged centre
   wrong:
     Charge spread evenly throughout: Spread-out charge pushes far too gently to turn any particle round.
-    A hard ball that fills the atom: Then most would rebound, not a few in a million.
+    A hard ball that fills the atom: Then most would rebound, not a tiny fraction.
 explanation: >-
   Only a strong push from something heavy can turn an alpha particle round, and it happens so rarely
   that the target must be tiny. Hans Geiger and Ernest Marsden counted the flashes by eye. In 1911
