@@ -50,7 +50,7 @@ steps:
   near-certain:
     tap: Roughly how many people does it take for a 99% chance that two share a birthday?
     figure:
-      alt: The chance of a shared birthday rises in an S-shaped curve as the group grows. A slider sets the size of the group and a read-out gives the chance.
+      alt: The chance of a shared birthday rises in an S-shaped curve as the group grows. It is 51% with 23 people, 89% with 40 and over 99.9% with 75.
       plot:
         sliders:
           n: { label: People, min: 3, max: 78, step: 5, value: 23 }

@@ -29,7 +29,7 @@ steps:
     why: 0.01 × $100 + 0.10 × $5 = $1.50. If the card sells for $2, the seller keeps 50 cents a card on average.
   single-number:
     tap: A $1 bet on red loses 1/37 of a dollar on average. A $1 bet on one of the 37 numbers wins $35 if it comes up, and otherwise loses the dollar. How does its expected value compare?
-    answer: It is the same
+    answer: It is the same, despite the prize
     wrong:
       It is better, as the prize is bigger: The prize is 35 times as big, but it is rare, and you lose far more often.
       It is worse, as you seldom win: You seldom win, but the size of the prize counts as well.
@@ -38,7 +38,7 @@ steps:
   long-run:
     text: A small edge is easily hidden by luck, for a while. The expected loss grows in step with the number of bets, while typical luck grows only with its square root. A visitor makes a hundred bets and may well leave ahead. The casino takes **millions**.
     figure:
-      alt: A band of likely results surrounds a falling line. After 100 bets the band reaches well above zero. After 10,000 bets it lies entirely below zero.
+      alt: A band of likely results surrounds a falling line. After 100 bets the band reaches well above zero. After 10,000 bets it ends entirely below zero.
       caption: $1 bets on red. About 95% of players end inside the band.
       drawing:
         height: 214

@@ -1,10 +1,10 @@
-takeaway: When one event cannot affect the chance of another, their probabilities multiply, and past results never make anything due.
+takeaway: When one event tells you nothing about another, their probabilities multiply, and past results never make anything due.
 keywords: [independent events, coin toss, "gambler's fallacy", streak, law of averages, multiply probabilities, roulette, luck]
 steps:
   streak:
     title: Is tails due?
     icon: coin
-    text: A fair coin has landed heads five times running. Six heads in a row happens only once in 64 attempts. So how likely is heads on the next toss?
+    text: A fair coin has landed heads five times running. Six heads in a row happens only once in 64 attempts, on average. So how likely is heads on the next toss?
     reveal: Still **one half**. The unlikely part has already happened, and the coin keeps no record of it.
   square:
     text: Events are **independent** when knowing one does not change the chance of the other. Let this square hold every possibility. Event A takes a share of its width, and B takes the same share of the height whether A happens or not. The chance of both is the overlap, so **multiply**.

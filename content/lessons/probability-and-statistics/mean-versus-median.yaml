@@ -62,7 +62,7 @@ steps:
     answer:
       Video views, where a few go viral: Above the median
       Marks in an easy test that a few fail badly: Below the median
-      Heights, spread evenly about the middle: Very near the median
+      Heights, spread symmetrically about the middle: Very near the median
     hint: On which side are the extreme values?
     why: The mean is pulled towards the long tail. That is upwards for viral videos and downwards for the few very low marks. Symmetrical data balances at its middle.
   totals:

@@ -61,7 +61,7 @@ steps:
     tap: A school's average mark rose among its beginners and rose among its advanced students. It has no others, and advanced students score higher. Yet its overall average fell. What must have happened?
     answer: Beginners became a larger share of the school
     wrong:
-      Advanced students became a larger share: More weight on the higher-scoring group would lift the total further.
+      Advanced students became a larger share of the school: More weight on the higher-scoring group would lift the total further.
       Both groups grew by the same percentage: That leaves the mix unchanged, so the total would rise with the groups.
       Somebody made an arithmetic error: All three statements can be true together.
     hint: The total depends on the groups' averages and on one other thing.
