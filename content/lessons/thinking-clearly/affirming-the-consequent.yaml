@@ -66,7 +66,7 @@ steps:
         svg: |
           <repeat n=4><rect x={13+i*77} y=11 w=66 h=90 rx=8 fill=black opacity=0.15/><rect x={10+i*77} y=8 w=66 h=90 rx=8 fill=white stroke=grey-mid sw=1.2/><text x={43+i*77} y=53 size=36 bold color="{i < 2 ? '#1F5FCC' : '#C2410C'}">{faces[i]}</text></repeat>
   inspector:
-    tap: The rule is "If a parcel holds glass, it has a red label." You know one fact about each of four parcels. Which two must you inspect further?
+    tap: The rule is "If a parcel holds glass, it has a red label." You know only that one parcel holds glass, a second holds books, a third has a red label and a fourth has a blue one. Which two must you inspect further?
     answer: The one with glass, and the one with a blue label
     wrong:
       The one with glass, and the one with a red label: The rule does not reserve red labels for glass. That parcel is fine whatever it holds.

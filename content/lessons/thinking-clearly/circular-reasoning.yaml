@@ -25,7 +25,7 @@ steps:
   way-in:
     tap: In this ring of strangers, each vouches for the next. Which change would give you a real reason to trust them?
     figure: no-ground
-    answer: Your own sister vouches for one of them
+    answer: An old friend whom you trust vouches for one of them
     wrong:
       The ring grows from two people to eight: Eight swindlers could say exactly the same things.
       Each of them also vouches for the one behind: Every arrow would still start from someone whom you have no reason to trust.

@@ -57,8 +57,10 @@ steps:
           build: We should build it @orange
           stop: We should not @orange
         edges: |
-          fact ..> time -> build
-          fact ..> trees -> stop
+          fact ..> time: plus
+          time -> build
+          fact ..> trees: plus
+          trees -> stop
         direction: down
   uniforms:
     gap: '"Uniforms make pupils look alike, so schools should have them." This assumes that looking alike is ___.'

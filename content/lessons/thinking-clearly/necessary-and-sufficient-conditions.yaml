@@ -19,7 +19,7 @@ steps:
           Mombasa: 4.04S 39.67E @purple
         labels: |
           Africa: 8N 20E
-          Kenya: 6.5N 38E @green
+          Kenya: 2N 38E @green
   nested:
     sort: Order these facts about a pet so that each is sufficient for the next.
     answer: [It is a poodle, It is a dog, It is a mammal, It is an animal]

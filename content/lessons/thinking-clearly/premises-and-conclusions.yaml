@@ -73,7 +73,7 @@ steps:
     hint: Try "therefore" between the two claims, in both directions.
     why: The road is flooded, therefore we should take the train. The reverse makes no sense. Real speech mixes its reasons with remarks that support nothing.
   missing-signpost:
-    gap: Mei must have been here recently, ___ her tea is still warm.
+    gap: You touch a cup in an empty room and reason, "Mei must have been here recently, ___ her tea is still warm."
     answer: since
     wrong: [therefore, so, which proves that]
     hint: Which claim can you check directly, and which is being worked out from it?
