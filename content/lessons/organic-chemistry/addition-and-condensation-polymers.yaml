@@ -4,7 +4,7 @@ steps:
   hands:
     title: From gas to shopping bag
     icon: shopping-bags
-    text: A polythene bag is made entirely from ethene gas, joined into chains thousands of atoms long. Think of people forming a line by holding hands. What must each molecule have?
+    text: The polythene of a bag is made from ethene gas, joined into chains thousands of atoms long. Think of people forming a line by holding hands. What must each molecule have?
     reveal: "**Two places to link.** With one, you get only pairs. A small molecule with two is a **monomer**, and the chain is a **polymer**."
   zip:
     text: A double bond supplies both links. A starter with an unpaired electron, a **radical**, bonds to one carbon of ethene. That leaves an unpaired electron on the other carbon, which attacks the next ethene. This is **addition polymerisation**. It can end when two radicals meet and pair up.
@@ -68,7 +68,7 @@ steps:
     hint: What can attach to a chain end after ethanol has joined it?
     why: Ethanol is a one-handed partner. It caps the end, so even a little of it gives short chains and a weak plastic.
   unzip:
-    tap: Hot water with a catalyst can turn a polyester bottle back into its monomers. Why does that fail with a polythene bag?
+    tap: Very hot water with a catalyst can turn a polyester bottle back into its monomers. Why does that fail with a polythene bag?
     answer: Its backbone has no link that water can attack
     wrong:
       Its double bonds are too strong to break: The double bonds were used up in making the chain.

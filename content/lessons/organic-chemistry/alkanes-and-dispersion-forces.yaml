@@ -18,7 +18,7 @@ steps:
     unit: °C
     tolerance: 0.06
     hint: The points lie on a smooth curve.
-    why: Heptane boils at 98 °C, almost exactly midway. With no hydrogen bonds at all, it is as hard to boil as water.
+    why: Heptane boils at 98 °C, almost exactly midway. With no hydrogen bonds at all, it boils at almost the same temperature as water.
   flicker:
     text: Electrons never keep still. For an instant, one end of a molecule has a few too many. That pushes away the electrons of its neighbour, so opposite charges face each other. The pattern flickers, but both molecules flicker in step. The resulting attraction is a **dispersion force**.
     figure:
@@ -66,7 +66,7 @@ steps:
     hint: The stickier the molecule, the hotter the place in which it can be liquid.
     why: Longer chains have stronger dispersion forces and drop out sooner. A refinery tower sorts molecules by size without breaking any.
   mountain:
-    gap: A camping stove works only if its liquid fuel boils inside the canister. Butane, C₄H₁₀, fails on a frosty night in the Andes, so climbers choose a blend rich in ___.
+    gap: A camping stove works only if its liquid fuel boils inside the canister. Butane, C₄H₁₀, fails on a frosty night in Patagonia, so campers choose a blend rich in ___.
     answer: propane, C₃H₈
     wrong: ["pentane, C₅H₁₂", "octane, C₈H₁₈"]
     hint: Do you need the molecules to cling more or less?

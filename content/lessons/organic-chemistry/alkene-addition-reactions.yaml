@@ -18,6 +18,7 @@ steps:
     text: A molecule with C=C is an **alkene**. The second bond is weaker than the first, and its electrons lie exposed above and below. It readily opens, and each carbon takes one new atom. This is **addition**. With hydrogen and a nickel catalyst, it hardened oil for early margarine.
     figure:
       alt: Ethene, with an electron cloud above and below its carbons, meets a hydrogen molecule. The second bond and the H–H bond open, and each carbon gains a hydrogen to give ethane.
+      caption: A sketch of which bonds change. On the nickel, H₂ splits first and its atoms add one at a time.
       drawing:
         height: 178
         sliders:

@@ -66,7 +66,7 @@ steps:
     why: Enantiomers have identical boiling points, sizes and masses. Only something chiral treats them differently.
   thalidomide:
     icon: pill
-    text: Ordinary reactions make both enantiomers equally. Thalidomide was sold as such a mixture from 1957, and caused severe birth defects in thousands of babies. One form binds its target protein much more tightly. Would selling only the other have been safe?
+    text: Reactions with no handed ingredient make both enantiomers equally. Thalidomide was sold as such a mixture from 1957, and caused severe birth defects in thousands of babies. One form binds its target protein much more tightly. Would selling only the other have been safe?
     reveal: No. In the body, the two forms of this drug **turn into each other** within hours.
   count-forms:
     estimate: The open chain of glucose has four stereocentres, and each can be left-handed or right-handed independently. How many different sugars does that allow?

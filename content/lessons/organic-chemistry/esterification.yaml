@@ -38,7 +38,7 @@ steps:
       In the water: The water's oxygen comes from the acid. The alcohol gives only a hydrogen.
       Half in each product: The two oxygens have different jobs, so they do not share fates.
     hint: Follow the blue oxygen through the stages.
-    why: It was found in the ester. Experiments of this kind are how we know which bonds break, since the equation is the same either way.
+    why: The water was ordinary, so the heavy oxygen had gone into the ester. Experiments of this kind are how we know which bonds break, since the equation is the same either way.
   names:
     text: An ester's name lists its parents. The alcohol comes first, ending in -yl, then the acid, ending in -oate. The stems meth-, eth-, prop- and but- mean one to four carbons. The acid's share is always the side with the **C=O**, including that carbon.
     figure:
