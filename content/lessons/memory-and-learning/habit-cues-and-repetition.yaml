@@ -28,7 +28,7 @@ steps:
     why: You know that the switch will do nothing. Entering a dark room triggers the movement before that knowledge gets a say.
   how-long:
     title: Does it take 21 days?
-    text: That popular figure has no good evidence behind it. In a London study, volunteers repeated a new action daily, and rated how automatic it felt. The typical time to level off was **66 days**, with estimates ranging from 18 to 254. Missing a single day made little difference.
+    text: That popular figure has no good evidence behind it. In a London study, volunteers repeated a new action daily, and rated how automatic it felt. Among those who showed a clear pattern, the typical time to level off was **66 days**, with estimates ranging from 18 to 254. Missing a single day made little difference.
     figure:
       alt: Three curves of how automatic an action feels. Each rises steeply at first and then levels off, one after about 18 days, one after about 66, and one still rising at 100 days.
       caption: A sketch of the pattern.

@@ -29,7 +29,7 @@ steps:
           <repeat n=5><icon if="i < stop" name={items[i]} x={xs[i]} y={ys[i]} size="{i == stop-1 ? 44 : 26}"/></repeat>
           <text x=160 y=223 bold>{scenes[stop-1]}</text>
   walk-back:
-    sort: A list was placed along this route as eggs on the door, a fish on the sofa, honey on the stairs, carrots in the bath and bread in the bed. Walk back from the bedroom. What do you meet?
+    sort: A list was placed around a house as eggs on the door, a fish on the sofa, honey on the stairs, carrots in the bath and bread in the bed. Walk back from the bedroom. What do you meet?
     answer: [Bread, Carrots, Honey, Fish, Eggs]
     ends: [Bedroom, Front door]
     hint: Try it without rereading. Picture each place, and see what is there.
@@ -46,7 +46,7 @@ steps:
     hint: Later you will have only the place to start from.
     why: The image has to bind the item to its cue. Experiments suggest that interaction matters more than strangeness.
   training:
-    text: Anyone can learn it. In a 2017 study, people with no special skill practised the method for half an hour a day, for about six weeks. They were tested on lists of 72 words.
+    text: It takes no rare gift. In a 2017 study, people with no special skill practised the method for half an hour a day, for about six weeks. They were tested on lists of 72 words.
     figure:
       alt: Two grids of 72 squares. Before training, about 26 are filled. After training, about 62 are filled.
       caption: Approximate averages. Each square is one word.

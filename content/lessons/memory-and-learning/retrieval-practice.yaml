@@ -29,7 +29,7 @@ steps:
     hint: Read the upper bar at both ends of the slider.
     why: It fell from 81 to 42, which is 39 points. Rereading started slightly ahead, and then lost about twice as much.
   path:
-    text: Remembering is not like opening a file, which leaves the file unchanged. It is more like crossing a meadow. Each time that you find your own way from question to answer, the path gets clearer. Rereading is like being dropped at the far side. Using this on purpose is **retrieval practice**.
+    text: Remembering is not like opening a file, which leaves the file unchanged. It is more like crossing a meadow. Each time that you find your own way from question to answer, the path gets clearer. Rereading is like being dropped at the far side. Making the crossing on purpose is **retrieval practice**.
     figure:
       alt: Two meadows lie between a question and its answer. With rereading, a helicopter flies over and the path stays faint. With recalling, a walker treads a wide, clear path.
       drawing:
@@ -69,7 +69,7 @@ steps:
       Turn the card over: 10 s
       Retry it if you missed: 300 s
     hint: The benefit is lost if you see the back too soon.
-    why: The effort has to come before the answer is shown. Flipping the card straight away turns a test back into rereading.
+    why: The effort has to come before the answer is shown. Flipping the card straight away turns a test back into rereading. The times are only an example.
   upgrade:
     gap: Drawing a diagram of the heart becomes retrieval practice when you do it ___.
     answer: with the book shut

@@ -45,7 +45,7 @@ steps:
     hint: Look at the last two positions of the slider.
     why: The sleeping brain runs through the route again and again, at many times the real speed. It is a kind of practice, with no track.
   roses:
-    text: The settling of a new memory into a lasting one is called **consolidation**. To test whether replay helps it, researchers in Germany had people learn the positions of cards while smelling roses. Those given the scent again during deep sleep remembered more next morning.
+    text: The settling of a new memory into a lasting one is called **consolidation**. To test whether replay helps it, researchers in Germany had people learn the positions of cards while smelling roses. They remembered more next morning if the scent was given again during deep sleep.
     icon: rose
   control:
     tap: People learn with a rose scent, smell it again while asleep, and remember more. A critic says that roses might simply improve sleep. Which result would answer her?
