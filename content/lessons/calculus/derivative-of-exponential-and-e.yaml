@@ -64,7 +64,7 @@ steps:
     hint: The population is proportional to e raised to the power 0.03t.
     why: It doubles when 0.03t = 0.69, so t = 23 years. This is the origin of the rule of thumb that divides 70 by a percentage growth rate.
   interest:
-    text: Jacob Bernoulli met the same number in a question about money. At 100% a year, $1 becomes $2. Pay the interest in smaller, more frequent instalments, and it starts earning interest sooner. The steps approach growth whose rate always equals its size, and the year ends at **$e**.
+    text: Jacob Bernoulli met the same number in a question about money. At 100% a year, $1 becomes $2. Pay the interest in smaller, more frequent instalments, and it starts earning interest sooner. The steps approach growth whose rate always equals its size, and the final sum approaches **$e**.
     figure:
       alt: A staircase of interest payments rises under the smooth curve e to the t. With more payments in the year, it ends ever closer to 2.718 dollars.
       drawing:

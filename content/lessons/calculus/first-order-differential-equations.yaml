@@ -7,7 +7,7 @@ steps:
     text: Hot tea cools quickly, and lukewarm tea slowly. To a good approximation, the rate is proportional to how much hotter it is than the room. This **differential equation** says so for a room at 20 °C. Its unknown is a whole function, the temperature at every future time.
     formula: \frac{dT}{dt} = -0.1\,(T - 20)
     symbols: { T: temperature in °C, t: time in minutes }
-    spoken: d T by d t equals minus 0.1 times T minus twenty
+    spoken: d T by d t equals minus 0.1 times the difference T minus twenty
   two-steps:
     estimate: Tea obeys dT/dt = −0.1(T − 20), in °C per minute. From 90 °C, one minute at the starting rate brings it to 83 °C. Recalculate the rate and step one more minute. What do you get?
     answer: 76.7

@@ -71,12 +71,12 @@ steps:
     why: eˣ is its own antiderivative, so the area is e¹ − e⁰ = e − 1, about 1.72. The lower end matters even when it is at zero.
   history:
     icon: scroll
-    text: Archimedes found the area inside a parabola with an ingenious argument made for that one curve. In Cairo, Ibn al-Haytham extended such work to a new solid by summing fourth powers. Newton and Leibniz, independently, turned the link with gradients into a general method. Rigorous limits came later still.
+    text: Archimedes found the area inside a parabola with an ingenious argument made for that one curve. Some twelve centuries later, Ibn al-Haytham extended such work to a new solid by summing fourth powers. Newton and Leibniz, independently, turned the link with gradients into a general method. Rigorous limits came later still.
   order:
     timeline: Order these stages in the story of the integral.
     answer:
-      Archimedes finds the area inside a parabola: about 240 BCE
-      Ibn al-Haytham sums fourth powers to find a volume: about 1020 CE
+      Archimedes finds the area inside a parabola: about 250 BCE
+      Ibn al-Haytham sums fourth powers to find a volume: about 1000 CE
       Leibniz publishes the ∫ sign and a general method: 1686 CE
       Riemann defines the integral by a precise limit: 1854 CE
     hint: Special cases came before the general method. Was the method used first, or justified first?

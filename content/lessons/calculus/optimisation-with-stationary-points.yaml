@@ -3,7 +3,7 @@ keywords: [optimisation, maximum, minimum, stationary point, turning point, seco
 steps:
   card:
     title: Cut, fold, fill
-    text: Cut a square from each corner of a 30 cm sheet of card, and fold up the sides. Small cuts make a wide, shallow tray. Large cuts make a tall, narrow tube. Somewhere between lies the box that holds the most. Can you find it?
+    text: Cut a square from each corner of a sheet of card 30 cm square, and fold up the sides. Small cuts make a wide, shallow tray. Large cuts make a tall, narrow tube. Somewhere between lies the box that holds the most. Can you find it?
     figure:
       alt: A square sheet with its corners cut out, beside the open box that it folds into. A slider sets the size of the cut.
       drawing:

@@ -33,6 +33,7 @@ steps:
   reach-pi:
     gap: The true value of sin π is 0. The sine's series first comes within 0.01 of that when it has ___ terms.
     figure: impersonate
+    formula: impersonate
     answer: 5
     accept: [five]
     hint: Add terms one at a time and watch the read-out.
