@@ -24,6 +24,7 @@ interface CasePictureProps {
   foundClues: Clue[];
   /** In picture units. */
   lensPosition: SharedValue<Point>;
+  getLensPosition: () => Point;
   onMoveLens: (position: Point) => void;
 }
 
@@ -32,6 +33,7 @@ export function CasePicture({
   stage,
   foundClues,
   lensPosition,
+  getLensPosition,
   onMoveLens,
 }: CasePictureProps): ReactNode {
   const frame = fitSquare(stage);
@@ -94,7 +96,7 @@ export function CasePicture({
         </Animated.View>
         <GestureArea
           label={detectiveCase.alt}
-          onDrag={(change) => moveLens(lensPosition.get(), change)}
+          onDrag={(change) => moveLens(getLensPosition(), change)}
           onTap={(position) => moveLens({ x: 0, y: 0 }, position)}
         />
       </View>

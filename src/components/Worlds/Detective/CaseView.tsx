@@ -2,7 +2,7 @@ import { getDistance } from '@tawny/domain/figures';
 import type { Point } from '@tawny/domain/figures';
 import { CASE_PICTURE_SIZE, CLUE_RADIUS } from '@tawny/domain/puzzles';
 import type { Clue, DetectiveCase } from '@tawny/domain/puzzles';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -23,6 +23,7 @@ import { StepIndicator } from '../StepIndicator';
 import { useSolvedIds } from '../useSolvedIds';
 
 const STEPS = ['Examine', 'Decide', 'Prove', 'Solved'] as const;
+const INITIAL_LENS_POSITION = { x: CASE_PICTURE_SIZE / 2, y: CASE_PICTURE_SIZE / 2 };
 
 interface CaseViewProps {
   detectiveCase: DetectiveCase;
@@ -32,13 +33,16 @@ interface CaseViewProps {
 export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
   const { clues, verdict, proof } = detectiveCase;
   const [, markSolved] = useSolvedIds('solvedCase');
-  const lensPosition = useSharedValue({ x: CASE_PICTURE_SIZE / 2, y: CASE_PICTURE_SIZE / 2 });
+  const lensPosition = useSharedValue(INITIAL_LENS_POSITION);
+  // `lensPosition.get()` returns the previous value until the UI thread has applied a `set`.
+  const latestLensPosition = useRef(INITIAL_LENS_POSITION);
   const [step, setStep] = useState<(typeof STEPS)[number]>('Examine');
   const [foundClues, setFoundClues] = useState<Clue[]>([]);
   const [selectedClue, setSelectedClue] = useState<Clue>();
   const [rejectedClue, setRejectedClue] = useState<Clue>();
 
   function moveLens({ x, y }: Point): void {
+    latestLensPosition.current = { x, y };
     lensPosition.set({ x, y });
     const [nearestClue] = clues
       .filter((clue) => getDistance(clue, { x, y }) <= CLUE_RADIUS)
@@ -137,6 +141,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
           stage={stage}
           foundClues={foundClues}
           lensPosition={lensPosition}
+          getLensPosition={() => latestLensPosition.current}
           onMoveLens={moveLens}
         />
       )}

@@ -7,12 +7,13 @@ import type { SharedValue } from 'react-native-reanimated';
 import { JourneyStage } from './JourneyStage';
 import { ScaleSlider } from './ScaleSlider';
 import {
-  clampExponent,
   findAdjacentObject,
   findObjectAt,
   formatLength,
   getFramingExponent,
+  MAX_EXPONENT,
 } from '../../../utils/journey/journeyScale';
+import { shiftSharedValue } from '../../../utils/worlds/shiftSharedValue';
 import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
 import { ControlRow } from '../ControlRow';
@@ -31,8 +32,7 @@ interface JourneyZoomProps {
 
 export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): ReactNode {
   const [selection, setSelection] = useState<JourneyObject>();
-  const shiftExponent = (change: number): void =>
-    exponent.set(clampExponent(exponent.get() + change));
+  const shiftExponent = (change: number): void => shiftSharedValue(exponent, change, MAX_EXPONENT);
   const animateExponent = (target: number): void => exponent.set(withTiming(target, ZOOM_TIMING));
 
   function selectAdjacentObject(step: 1 | -1): void {

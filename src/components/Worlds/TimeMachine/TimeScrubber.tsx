@@ -11,6 +11,7 @@ import type { TimeTravel } from './useTimeTravel';
 import { YearDisplay } from './YearDisplay';
 import { BRAND, RADIUS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
+import { shiftSharedValue } from '../../../utils/worlds/shiftSharedValue';
 import type { Stage, StagePoint } from '../../../utils/worlds/stage';
 import { GestureArea } from '../GestureArea';
 import { AmbientLight } from '../Scenery/AmbientLight';
@@ -71,7 +72,7 @@ export function TimeScrubber({ scenery, events, travel, stage }: TimeScrubberPro
       />
       <GestureArea
         label="Landmarks along a timeline. Drag or tap to travel."
-        onDrag={({ x }) => offset.set(clampValue(offset.get() - x / zoom, 0, scale.maxOffset))}
+        onDrag={({ x }) => shiftSharedValue(offset, -x / zoom, scale.maxOffset)}
         onDragEnd={({ x }) =>
           offset.set(withDecay({ velocity: -x / zoom, clamp: [0, scale.maxOffset] }))
         }
