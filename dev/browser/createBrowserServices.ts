@@ -26,6 +26,7 @@ export function createBrowserServices(): Partial<AppServices> {
     haptics: createFakeHaptics(),
     loadTextureSource: loadBrowserImage,
     motionSensor: createFakeMotionSensor(),
+    setNativeColorScheme: () => undefined,
     sharing: { shareView: downloadView },
     tokenStore: createFakeTokenStore(AsyncStorage),
     webViewHost: { ...createWebViewHost(readAssetText), View: FrameWebView },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
@@ -7,6 +7,7 @@ import { AccountContext } from './AccountContext';
 import { ApiContext } from './ApiContext';
 import { ContentContext } from './ContentContext';
 import { createOwlPanelStore, OwlPanelContext } from './OwlPanelContext';
+import { useServices } from './ServicesContext';
 import type { StartupData } from './startup';
 import { StoresContext } from './StoresContext';
 import { ThemeContext } from './ThemeContext';
@@ -22,6 +23,12 @@ export function StateProviders({ startupData, children }: StateProvidersProps): 
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [owlPanelStore] = useState(createOwlPanelStore);
+  const { setNativeColorScheme } = useServices();
+
+  useEffect(() => {
+    setNativeColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [setNativeColorScheme, theme]);
+
   return (
     <StoresContext value={stores}>
       <ContentContext value={contentStore}>

@@ -1,5 +1,5 @@
 import type { LanguageModel } from '@tawny/domain/owl';
-import type { View } from 'react-native';
+import type { ColorSchemeName, View } from 'react-native';
 
 import type { Billing } from './Billing';
 import type { LocationSensor, MotionSensor } from './Sensors';
@@ -94,6 +94,8 @@ export interface AppServices {
   locale: Locale;
   locationSensor: LocationSensor;
   motionSensor: MotionSensor;
+  /** Themes what the system draws: keyboards, scroll indicators, menus and the share sheet. */
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
   sharing: Sharing;
   tokenStore: TokenStore;
   webViewHost: WebViewHost;

@@ -60,6 +60,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
     locale: { getLanguageTag: () => 'en-GB' },
     locationSensor: createFakeLocationSensor(),
     motionSensor: createFakeMotionSensor(),
+    setNativeColorScheme: () => undefined,
     sharing: createFakeSharing(),
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),
     webViewHost: createFakeWebViewHost(),

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../testing/createTestServices';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
 import { PALETTES } from '../../theme';
 
@@ -12,6 +13,15 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: PALETTES.dark.text,
     });
+  });
+
+  it('applies the selected theme to native views', async () => {
+    const setNativeColorScheme = jest.fn();
+    await renderApp({ services: createTestServices({ setNativeColorScheme }), path: 'settings' });
+
+    await pressControl('Dark', 'radio');
+
+    expect(setNativeColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
   });
 
   it('keeps the theme after a restart', async () => {

@@ -3,6 +3,7 @@ import type { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from '../AppServices';
 import { resolveAssetFile } from './assetFile';
@@ -38,6 +39,7 @@ export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'wid
     locale: { getLanguageTag: () => getLocales()[0].languageTag },
     locationSensor: createLocationSensor(),
     motionSensor: createMotionSensor(),
+    setNativeColorScheme: Appearance.setColorScheme,
     sharing: { shareView },
     tokenStore: createTokenStore(),
     webViewHost: createWebViewHost(readAssetText),
