@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { openLesson } from '../../testing/lessonActions';
 import { pressControl } from '../../testing/renderApp';
+import { moveSlider } from '../../testing/moveSlider';
 
 const FIGURE = {
   kind: 'static',
@@ -45,7 +46,7 @@ describe('a figure', () => {
   it('updates its read-outs when a slider moves', async () => {
     await openMediaStep({ figure: buildInteractiveFigure() });
 
-    await fireEventAsync(screen.getByLabelText('Radius'), 'valueChange', 50);
+    await moveSlider('Radius', 50);
 
     expect(screen.getByLabelText('Diameter: 100 cm')).toBeOnTheScreen();
   });

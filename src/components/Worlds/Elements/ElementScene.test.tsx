@@ -1,14 +1,15 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { moveSlider } from '../../../testing/moveSlider';
 
 describe('the periodic table', () => {
   it('colours by phase when the temperature changes', async () => {
     await renderWorld('elements', { packs: readBuiltPacks('scene-elements') });
-    const slider = await screen.findByLabelText('Temperature');
+    await screen.findByLabelText('Temperature');
     await layOutStage();
 
-    await fireEventAsync(slider, 'valueChange', 0);
+    await moveSlider('Temperature', 0);
 
     expect(screen.getByText('1 liquid')).toBeOnTheScreen();
   });

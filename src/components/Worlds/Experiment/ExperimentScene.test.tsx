@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../testing/renderApp';
 import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { moveSlider } from '../../../testing/moveSlider';
 
 async function openRamp() {
   const [experiment] = Object.values(readBuiltPacks('scene-experiment-galileo-ramp'));
@@ -9,8 +10,7 @@ async function openRamp() {
   await pressControl('Twice as far');
 }
 
-const setRollingTime = (seconds) =>
-  fireEventAsync(screen.getByLabelText('Rolling time'), 'valueChange', seconds);
+const setRollingTime = (seconds) => moveSlider('Rolling time', seconds);
 
 async function runTrials(rollingTimes) {
   for (const seconds of rollingTimes) {

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../testing/renderApp';
 import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { moveSlider } from '../../../testing/moveSlider';
 
 async function openFormulaArt() {
   const services = await renderWorld('formula-art', { packs: readBuiltPacks('scene-formula-art') });
@@ -13,7 +14,7 @@ async function openFormulaArt() {
 describe('formula art', () => {
   it('keeps separate values for sliders of the same name in different families', async () => {
     await openFormulaArt();
-    await fireEventAsync(screen.getByLabelText('Stride d'), 'valueChange', 29);
+    await moveSlider('Stride d', 29);
 
     await pressControl('Rolling wheel', 'radio');
 

@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../testing/renderApp';
 import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { moveSlider } from '../../../testing/moveSlider';
 
 const { 'scene-orrery': pack } = readBuiltPacks('scene-orrery');
 
@@ -18,7 +19,7 @@ async function openOrrery() {
 describe('Orrery', () => {
   it('stops playing at the last supported year', async () => {
     await openOrrery();
-    await fireEventAsync(screen.getByLabelText('Year'), 'valueChange', 2298);
+    await moveSlider('Year', 2298);
 
     await pressControl('Fastest', 'radio');
     await advanceTime(2000);

@@ -10,6 +10,7 @@ import {
   readBuiltPacks,
   renderWorld,
 } from '../../../testing/worldActions';
+import { moveSlider } from '../../../testing/moveSlider';
 
 const packs = readBuiltPacks('scene-sky');
 const POSITION = { latitude: 48.8566, longitude: 2.3522 };
@@ -144,7 +145,7 @@ describe('Live sky objects', () => {
     await selectSearchResult('moon', /^Moon,/);
 
     await pressControl('Change time');
-    await fireEventAsync(screen.getByLabelText('Days'), 'valueChange', 12);
+    await moveSlider('Days', 12);
     await pressControl('Close details');
 
     // The Moon is full on 22 March 2027.
