@@ -15,6 +15,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: TextTone;
   isCentered?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
@@ -27,6 +28,8 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      // Unlike `View`, `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],

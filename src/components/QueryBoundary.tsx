@@ -16,7 +16,8 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   if (query.isPending) {
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         size="large"
         color={BRAND.fill}
         style={styles.spinner}

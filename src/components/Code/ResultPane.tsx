@@ -48,7 +48,12 @@ export function ResultPane({
           {isPreviewLanguage(language) ? 'Preview' : 'Output'}
         </AppText>
         {isRunActive(run) ? (
-          <ActivityIndicator aria-label="Running" color={BRAND.fill} style={styles.spinner} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Running"
+            color={BRAND.fill}
+            style={styles.spinner}
+          />
         ) : (
           run && <GlyphButton glyph="close" label="Close the result" onPress={clearRun} />
         )}

@@ -30,7 +30,7 @@ export function LearningSettings(): ReactNode {
         detail="A gentle tap for a correct answer"
         trailing={
           <Switch
-            aria-label="Haptics"
+            accessibilityLabel="Haptics"
             value={isHapticsEnabled}
             onValueChange={(haptics) => updateSettings({ haptics })}
             trackColor={{ false: colors.track, true: BRAND.fill }}
