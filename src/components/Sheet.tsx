@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
+import { MODAL_ORIENTATIONS } from './modalOrientations';
 import { useTheme } from '../context/ThemeContext';
 import { BRAND, MAX_READING_WIDTH, RADIUS, SPACE } from '../theme';
 
@@ -30,6 +31,7 @@ export function Sheet({ title, isVisible, onClose, leading, children }: SheetPro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
       animationType="fade"
       onRequestClose={onClose}
     >

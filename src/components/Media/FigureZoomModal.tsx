@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { GlyphButton } from '../GlyphButton';
+import { MODAL_ORIENTATIONS } from '../modalOrientations';
 
 interface FigureZoomModalProps {
   figure: Figure;
@@ -34,6 +35,7 @@ export function FigureZoomModal({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
       animationType="fade"
       onRequestClose={onClose}
     >
