@@ -102,10 +102,22 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="TopicRequest" getComponent={() => TopicRequestScreen} />
       <Stack.Screen name="CodeStudio" getComponent={() => CodeStudioScreen} />
       <Stack.Screen name="CodeTrack" getComponent={() => CodeTrackScreen} />
-      <Stack.Screen name="CodeLesson" getComponent={() => CodeLessonScreen} />
-      <Stack.Screen name="CodeProject" getComponent={() => CodeProjectScreen} />
+      <Stack.Screen
+        name="CodeLesson"
+        getComponent={() => CodeLessonScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="CodeProject"
+        getComponent={() => CodeProjectScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Adventure" getComponent={() => AdventureScreen} />
-      <Stack.Screen name="AdventureLevel" getComponent={() => AdventureLevelScreen} />
+      <Stack.Screen
+        name="AdventureLevel"
+        getComponent={() => AdventureLevelScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       {billing && (
