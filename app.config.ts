@@ -9,6 +9,11 @@ const SPLASH_IMAGE = './assets/generated/splash-icon.png';
 const LOCATION_PURPOSE =
   'Live sky shows the stars above you. Your location never leaves this device.';
 const MOTION_PURPOSE = 'Live sky turns the star map as you move. Nothing leaves this device.';
+/**
+ * Never requested. expo-audio links the recording API and @react-native-ai/apple links Speech, and
+ * App Store Connect requires a purpose string for each protected API in the binary (ITMS-90683).
+ */
+const UNUSED_AUDIO_PURPOSE = 'Tawny only plays sound. It never records or transcribes you.';
 const WIDGET = { name: 'TawnyWidget', description: 'Your owl, your streak and the daily moment.' };
 /** The shortest period that Android allows. */
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
@@ -39,12 +44,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     // iOS draws its own background behind the transparent dark icon.
     icon: { light: './assets/generated/icon.png', dark: SPLASH_IMAGE },
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocationDefaultAccuracyReduced: true,
+      NSSpeechRecognitionUsageDescription: UNUSED_AUDIO_PURPOSE,
       RCTAsyncStorageExcludeFromBackup: false,
       // iPads read a key of their own and rotate. Android has one setting for all devices, so
       // `orientation` keeps its default and the app locks Android phones at run time.
@@ -72,7 +79,11 @@ const config: ExpoConfig = {
   plugins: [
     [
       'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      {
+        microphonePermission: UNUSED_AUDIO_PURPOSE,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
     ],
     [
       'expo-location',

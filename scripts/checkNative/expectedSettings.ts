@@ -27,7 +27,10 @@ export const EXPECTED_IOS_SETTINGS: NativeSettings = {
     // expo-dev-client finds Metro with it, and its build phase deletes the key from release builds.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // This and speech recognition are never requested: app.config.ts gives the reason for both.
+    'NSMicrophoneUsageDescription',
     'NSMotionUsageDescription',
+    'NSSpeechRecognitionUsageDescription',
   ],
   // The app and its widget extension share files through an app group.
   entitlements: ['com.apple.security.application-groups'],
