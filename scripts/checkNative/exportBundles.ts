@@ -70,7 +70,12 @@ export function exportBundles(outputDirectory: string): AppExport {
       ...['--output-dir', outputDirectory, '--source-maps', '--dump-assetmap'],
       ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     ],
-    { EXPO_PUBLIC_API_BASE_URL: PLACEHOLDER_API_BASE_URL, TMPDIR: METRO_CACHE_DIRECTORY },
+    {
+      environment: {
+        EXPO_PUBLIC_API_BASE_URL: PLACEHOLDER_API_BASE_URL,
+        TMPDIR: METRO_CACHE_DIRECTORY,
+      },
+    },
   );
 
   const { fileMetadata } = readJson(metadataSchema, path.join(outputDirectory, 'metadata.json'));

@@ -13,5 +13,8 @@ export function prebuildProjects(projectDirectory: string): void {
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
 
   const templatePath = path.resolve('node_modules/expo/template.tgz');
-  runCommand('expo', ['prebuild', projectDirectory, '--no-install', '--template', templatePath]);
+  // react-native-android-widget's plugin writes its files relative to the working directory.
+  runCommand('expo', ['prebuild', '--no-install', '--template', templatePath], {
+    workingDirectory: projectDirectory,
+  });
 }
