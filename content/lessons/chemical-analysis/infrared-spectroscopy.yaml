@@ -28,7 +28,7 @@ steps:
     answer: [C–Cl, C–O, C=O, C–H]
     ends: [Slowest, Fastest]
     hint: Set up each bond with the sliders.
-    why: A heavier atom slows a vibration and a stiffer bond quickens it. Hydrogen is so light that even its single bonds beat any double bond.
+    why: A heavier atom slows a vibration and a stiffer bond quickens it. Hydrogen is so light that the single bond C–H beats even the double bond C=O.
   spectra:
     text: A spectrum dips wherever light is absorbed. Three dips do most of the work. O–H makes a **broad** one near 3,300 cm⁻¹, C–H one near 2,950, and C=O a **deep, sharp** one near 1,700. The tangle below 1,500 is a fingerprint, best matched against a library.
     figure:
@@ -51,7 +51,7 @@ steps:
       Both dips: HOCH₂CH₂CH=O
       Neither dip: CH₃CH₂OCH₃
     hint: Look in each formula for O–H and for C=O.
-    why: Infrared detects bonds rather than atoms. The last molecule contains oxygen, but in neither of those bonds.
+    why: Infrared detects bonds rather than atoms. CH₃CH₂OCH₃ contains oxygen, but in neither of those bonds.
   monitor:
     tap: You are oxidising an alcohol to a ketone, and take spectra of dried samples as you go. What shows that the reaction has finished?
     answer: The O–H dip has gone

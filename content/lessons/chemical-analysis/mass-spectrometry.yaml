@@ -4,7 +4,7 @@ steps:
   kick:
     title: Weigh it with a kick
     icon: bowling
-    text: No balance can feel a single molecule. But give a football and a bowling ball the same kick, and you can tell which is which by the speed. Laboratories that test athletes for drugs weigh molecules in much this way.
+    text: No laboratory balance can feel a single molecule. But give a football and a bowling ball the same kick, and you can tell which is which by the speed. Laboratories that test athletes for drugs weigh molecules in much this way.
   flight:
     text: In a vacuum, each molecule has an electron knocked off, making a positive ion. A voltage gives every ion the **same kinetic energy**, and they coast down a tube. Since that energy is ½mv², heavier ions travel more slowly. The arrival time reveals the mass.
     figure:
@@ -44,7 +44,7 @@ steps:
       CH₃–CO–C₃H₇: 43 and 71
       CH₃–CO–C₂H₅: 43 and 57
     hint: Cover one side group, and add up what remains. Then cover the other.
-    why: CO with CH₃, C₂H₅ or C₃H₇ weighs 43, 57 or 71. The first two molecules both weigh 86, so only their fragments tell them apart.
+    why: CO with CH₃, C₂H₅ or C₃H₇ weighs 43, 57 or 71. Two of these molecules weigh 86, so only their fragments tell them apart.
   isotopes:
     text: Tables give chloromethane, CH₃Cl, a molar mass of 50.5. Its spectrum has nothing at 50.5. There is a peak at 50 and another, a third as tall, at 52. Why?
     reveal: The machine weighs **individual molecules**. Three quarters of them contain chlorine-35, and a quarter contain chlorine-37. Such twin peaks betray chlorine at a glance.

@@ -44,7 +44,7 @@ steps:
       CH₃–CH₂–CH₃: Two signals, 3 to 1
       CH₃–CH₂–CH₂–CH₃: Two signals, 3 to 2
     hint: Look for symmetry, then total the hydrogens of each kind.
-    why: Propane has six end hydrogens and two middle ones, and butane six and four. The first two molecules are isomers, which NMR tells apart at a glance.
+    why: Propane has six end hydrogens and two middle ones, and butane six and four. The two molecules with oxygen are isomers, which NMR tells apart at a glance.
   ratios:
     text: Areas give only **ratios**. Signals in the ratio 3 to 1 might mean three hydrogens and one, or nine and three. The molecular formula settles it, since the counts must add up to the total.
   share-out:

@@ -4,7 +4,7 @@ steps:
   two-glasses:
     title: Which glass came from the tap?
     icon: potable-water
-    text: One glass holds distilled water and the other tap water. They look identical. A chemist adds a drop of clear silver nitrate solution to each, and one turns milky. The drop has found something that was there all along, too finely scattered to see.
+    text: One glass holds distilled water and the other tap water. They look identical. A chemist adds a drop of clear silver nitrate solution to each, and one turns cloudy. The drop has found something that was there all along, too finely scattered to see.
   partners:
     text: Dissolved ions wander independently. But silver and chloride ions hold each other too tightly for water to part them, so they clump into a solid, a **precipitate**. The sodium and nitrate ions stay dissolved, as spectators. Add the drops and watch.
     figure:
@@ -25,7 +25,7 @@ steps:
   plateau:
     tap: You keep adding silver nitrate to a sample of salty water. Eventually no more solid forms. What does the final mass of solid measure?
     figure: partners
-    answer: The chloride that was in the sample
+    answer: The chloride in the sample
     wrong:
       The silver nitrate that you added: Extra silver stays dissolved once it has no partner.
       Every kind of ion in the sample: Sodium ions never join the solid.
