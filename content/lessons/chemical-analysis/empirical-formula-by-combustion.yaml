@@ -49,9 +49,9 @@ steps:
     why: Carbon is 2.4 g and hydrogen 0.6 g, which leaves 1.6 g, or 0.1 mol. The empirical formula is C₂H₆O.
   swapped:
     tap: A student connects the alkali trap, which absorbs both CO₂ and water, ahead of the water trap. What will the analysis suggest?
-    answer: Too much carbon, too little hydrogen
+    answer: Too much carbon and hardly any hydrogen
     wrong:
-      Too much hydrogen and hardly any carbon: The water never reaches the trap whose gain is counted as water.
+      Too much hydrogen and little carbon: The water never reaches the trap whose gain is counted as water.
       The right formula, as nothing escapes: The total is right, but the method needs the two gases weighed apart.
     hint: Which trap gains the water's mass, and what is that gain taken to mean?
     why: Both gases are weighed as CO₂, while the water trap gains almost nothing.
