@@ -2,9 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { findExportProblems } from './bundleRules';
 
-function buildExport({ fontNames = [], appSource = '', ...bundle }) {
+function buildExport({ assetPaths = [], fontNames = [], appSource = '', ...bundle }) {
   return {
     bundles: [{ platform: 'ios', byteCount: 1000, sourcePaths: ['index.ts'], ...bundle }],
+    assetPaths,
     fontNames,
     appSource,
   };
@@ -56,6 +57,16 @@ describe('findExportProblems', () => {
 
     expect(findExportProblems(appExport)).toEqual([
       'The font Inter_400Regular is bundled, but no app module names it',
+    ]);
+  });
+
+  it('reports assets whose paths differ only in hyphens', () => {
+    const appExport = buildExport({
+      assetPaths: ['dist/posts-1-2', 'dist/posts-12', 'dist/posts-2'],
+    });
+
+    expect(findExportProblems(appExport)).toEqual([
+      'The assets dist/posts-1-2 and dist/posts-12 share the Android resource name dist_posts12',
     ]);
   });
 });

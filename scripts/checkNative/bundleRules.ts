@@ -1,3 +1,5 @@
+import { groupItems } from '@tawny/domain/hub';
+
 import type { AppExport, Bundle } from './exportBundles';
 
 const ENTRY_PATH = 'index.ts';
@@ -34,6 +36,23 @@ function findUnusedFonts({ fontNames, appSource }: AppExport): string[] {
     .map((fontName) => `The font ${fontName} is bundled, but no app module names it`);
 }
 
+/** An Android release build stores each asset under a resource name that is derived from its path. */
+function findResourceCollisions({ assetPaths }: AppExport): string[] {
+  const pathsByResourceName = groupItems([...new Set(assetPaths)], (assetPath) =>
+    assetPath.toLowerCase().replaceAll('/', '_').replace(/\W/g, ''),
+  );
+  return [...pathsByResourceName]
+    .filter(([, paths]) => paths.length > 1)
+    .map(
+      ([name, paths]) =>
+        `The assets ${paths.join(' and ')} share the Android resource name ${name}`,
+    );
+}
+
 export function findExportProblems(appExport: AppExport): string[] {
-  return [...appExport.bundles.flatMap(findBundleProblems), ...findUnusedFonts(appExport)];
+  return [
+    ...appExport.bundles.flatMap(findBundleProblems),
+    ...findUnusedFonts(appExport),
+    ...findResourceCollisions(appExport),
+  ];
 }

@@ -18,7 +18,10 @@ const metadataSchema = z.object({
   fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string() })),
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
-const assetMapSchema = z.record(z.string(), z.object({ name: z.string(), type: z.string() }));
+const assetMapSchema = z.record(
+  z.string(),
+  z.object({ name: z.string(), type: z.string(), fileSystemLocation: z.string() }),
+);
 
 export interface Bundle {
   platform: string;
@@ -30,6 +33,8 @@ export interface Bundle {
 
 export interface AppExport {
   bundles: Bundle[];
+  /** Relative to the repository root, without the extension. */
+  assetPaths: string[];
   /** File names without the extension, such as `Nunito_700Bold`. */
   fontNames: string[];
   /** The concatenated source of the bundled modules outside node_modules. */
@@ -86,5 +91,8 @@ export function exportBundles(outputDirectory: string): AppExport {
   const fontNames = Object.values(assetMap)
     .filter(({ type }) => FONT_TYPES.includes(type))
     .map(({ name }) => name);
-  return { bundles, fontNames, appSource: readAppSource(bundles) };
+  const assetPaths = Object.values(assetMap).map(({ fileSystemLocation, name }) =>
+    path.relative('.', path.join(fileSystemLocation, name)),
+  );
+  return { bundles, assetPaths, fontNames, appSource: readAppSource(bundles) };
 }
