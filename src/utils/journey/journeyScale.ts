@@ -34,7 +34,7 @@ export function formatLength(metres: number): string {
   return `${formatRounded(Number((metres / unit.metres).toPrecision(2)))} ${unit.name}`;
 }
 
-export function clampExponent(exponent: number): number {
+function clampExponent(exponent: number): number {
   return clampValue(exponent, 0, MAX_EXPONENT);
 }
 
