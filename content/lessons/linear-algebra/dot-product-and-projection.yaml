@@ -45,7 +45,7 @@ steps:
     formula:
       - \mathbf a \cdot (\mathbf b - c\,\mathbf a) = 0
       - c = \frac{\mathbf a \cdot \mathbf b}{\mathbf a \cdot \mathbf a}
-    spoken: a dot b minus c a is zero, so c equals a dot b over a dot a
+    spoken: the dot product of a with the difference b minus c a is zero, so c equals a dot b over a dot a
     figure:
       alt: The vector b, 3, 4, drops at a right angle onto the line through a, 2, 1. It lands at 2a, which is 4, 2.
       drawing:

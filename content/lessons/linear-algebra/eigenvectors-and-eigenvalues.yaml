@@ -83,7 +83,7 @@ steps:
   spectra:
     match: Match each map of the plane to its real eigenvalues.
     answer:
-      Projection onto a line: 1 and 0
+      Projection onto the x-axis: 1 and 0
       A half turn: Only −1
       A quarter turn: None
       A shear along the x-axis: Only 1

@@ -7,7 +7,7 @@ steps:
     text: Swapping a photograph's red and blue channels is a linear map. So is averaging its three channels to make grey. One can be undone perfectly. Why can no calculation undo the other?
     reveal: Many different colours become the **same grey**. Once two inputs share an output, nothing can tell which one you began with.
   inverse:
-    text: The **inverse** A⁻¹ is the map that undoes A, so Ax = b has the single solution x = A⁻¹b. For a 2 × 2 matrix, swap a and d, negate b and c, and divide by the determinant. That last step fails exactly when A flattens the plane.
+    text: The **inverse** A⁻¹ is the map that undoes A, so Av = w has the single solution v = A⁻¹w. For a 2 × 2 matrix, swap a and d, negate b and c, and divide by the determinant. That last step fails exactly when A flattens the plane.
     formula: \begin{pmatrix} a & b \\ c & d \end{pmatrix}^{-1} = \frac{1}{ad - bc} \begin{pmatrix} d & -b \\ -c & a \end{pmatrix}
     spoken: the inverse of the matrix with rows a, b and c, d is one over a d minus b c, times the matrix with rows d, minus b and minus c, a
   decode:

@@ -4,7 +4,7 @@ steps:
   rover:
     title: A rover with two moves
     icon: robot
-    text: A faulty rover has two controls. One drives it along the vector **v** = (2, 1), two east for each one north. The other drives it along **w** = (−1, 1). Both work in reverse, and for any distance. Which places can it never reach?
+    text: A faulty rover has two controls. One drives it along the vector **v** = (2, 1), two east for each one north. The other drives it along **w** = (−1, 1). Both work forwards or backwards, for any distance. Which places can it never reach?
     reveal: None. Two different lines of travel are enough for the **whole plane**.
   combine:
     text: Scale each vector by a number, or *scalar*, and join the results tip to tail. That is a **linear combination**, and it is computed one coordinate at a time. Nearly everything in linear algebra is built from these two operations.

@@ -27,7 +27,7 @@ steps:
     hint: Add those that stay to those that arrive.
     why: 0.8 × 250 + 0.1 × 50 = 205. That is the first row of the transition matrix, dotted with today's numbers.
   steady:
-    text: A **steady state** is unchanged by M, so it is an eigenvector with eigenvalue 1. One always exists. Each column of M − I adds to zero, so its rows are dependent and it has a null space. With two states, the equation just says that the two flows balance.
+    text: A **steady state** is unchanged by M, so it is an eigenvector with eigenvalue 1. One always exists. Each column of M − I adds to zero, so its rows are dependent and it sends some non-zero vector to zero. With two states, the equation just says that the two flows balance.
     formula:
       - M\mathbf s = \mathbf s
       - 0.2 \times \text{hill} = 0.1 \times \text{beach}
