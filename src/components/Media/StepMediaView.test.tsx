@@ -1,5 +1,5 @@
 import { buildInteractiveFigure, buildTextStep } from '@tawny/domain/testing';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openLesson } from '../../testing/lessonActions';
 import { pressControl } from '../../testing/renderApp';

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 import { moveSlider } from '../../../testing/moveSlider';

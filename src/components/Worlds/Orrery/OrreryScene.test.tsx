@@ -1,5 +1,5 @@
 import { buildCourse } from '@tawny/domain/testing';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../testing/renderApp';
 import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
