@@ -38,7 +38,7 @@ steps:
     hint: Compare buying four with buying three.
     why: Three slices give €21 for €12, a gain of €9. Four give a gain of only €8. Good early units can disguise a bad last one.
   total:
-    text: A falling marginal benefit does not mean that you are getting worse off. The **total** still climbs, only by smaller and smaller steps. The pattern turns up far from the dinner table, as in this evening of revision.
+    text: A falling marginal benefit does not mean that you are getting worse off. While it stays above zero, the **total** still climbs, only by smaller and smaller steps. The pattern turns up far from the dinner table, as in this evening of revision.
     figure:
       alt: A staircase of test marks. With no revision the mark is 40. After one, two, three, four and five hours it is 60, 72, 79, 83 and 85.
       caption: An example.

@@ -9,7 +9,7 @@ steps:
   stuck-market:
     text: The baker wants fish, but the fisher has no use for bread. A direct swap, or **barter**, needs each person to want what the other has. Here no pair does. Now give the baker one coin, and follow it round.
     figure:
-      alt: A baker wants fish, a fisher wants shoes and a cobbler wants bread. A coin passes from baker to fisher to cobbler to baker, and at each step the buyer gets what they want.
+      alt: A baker wants fish, a fisher wants shoes and a cobbler wants bread. A coin passes from baker to fisher to cobbler to baker, paying for fish, then shoes, then bread.
       drawing:
         height: 240
         sliders:

@@ -59,7 +59,7 @@ steps:
     why: In a drought there are no lucky many to pay for the unlucky few. Such risks have to be pooled across distant regions, or backed by a government.
   worth-it:
     title: A bet that you expect to lose
-    text: An insurer also has staff to pay and a profit to make, so premiums add up to more than claims. On average, you lose. That is a fair price for escaping a loss that would wreck your life. It is a poor one for a loss that you could shrug off.
+    text: An insurer also has staff to pay and a profit to make, so premiums usually add up to more than claims. On average, you lose. That can be a fair price for escaping a loss that would wreck your life. It is a poor one for a loss that you could shrug off.
     icon: umbrella
   what-to-insure:
     sort: You have $2,000 in savings. Every policy has the same mark-up. Order these losses by how strong the case is for insuring against them.

@@ -1,4 +1,4 @@
-takeaway: Spreading money over investments that do not fail together makes the result steadier without lowering its average.
+takeaway: Spreading money over investments that do not fail together makes the result steadier, and need not lower its average.
 keywords: [diversification, investing, shares, stocks, risk, portfolio, index fund, eggs in one basket]
 steps:
   island:

@@ -30,7 +30,7 @@ steps:
     why: He could have done only one other thing, and it would have been football. With that gone, the beach costs him just a three-star film.
   who-queues:
     sort: A queue for a free concert ticket takes three hours of the working day. Order these people by how much income the ticket costs them.
-    answer: [A retired teacher with a free day, A waiter who misses a shift at £11 an hour, A plumber who turns down one £90 job, A dentist who loses £80 an hour]
+    answer: [A retired teacher with a free day, A waiter who misses work at £11 an hour, A plumber who turns down one £90 job, A dentist who loses £80 an hour]
     ends: [Least, Most]
     hint: Work out what each would otherwise have earned in the three hours.
     why: They give up nothing, £33, £90 and £240. One ticket has a different cost for each person, which explains who you see in long queues.
