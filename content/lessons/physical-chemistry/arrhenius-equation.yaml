@@ -9,7 +9,7 @@ steps:
     text: Only collisions above the activation energy can react, and they lie far out in the **tail** of the energy distribution. Warming shifts the bulk a little, but multiplies the tail. The share of collisions that are hard enough is about exp(−Eₐ/RT).
     figure:
       alt: The spread of molecular energies peaks at low energy and has a long tail. The part beyond a barrier at 10 kJ/mol is shaded, and grows quickly as the temperature rises.
-      caption: A very low barrier, so that the tail is visible. The dashed curve is 300 K.
+      caption: A very low barrier, so that the tail is visible. The dashed curve is 300 K. The shading shows the trend, not the read-out's value.
       plot:
         sliders:
           temperature: { label: Temperature, min: 300, max: 700, step: 25, value: 500, unit: K }

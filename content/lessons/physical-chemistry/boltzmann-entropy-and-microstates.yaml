@@ -36,7 +36,7 @@ steps:
     spoken: S equals k log W
   expansion:
     text: Let a gas double its volume at a steady temperature. Each of its N molecules has twice as many places to be, so W is multiplied by 2 for every molecule. Since Nk = nR, one mole gains R ln 2, or 5.8 J/K. In general, use the ratio of the volumes.
-    formula: \Delta S = k \ln\left(\frac{V_2}{V_1}\right)^{N} = nR \ln\frac{V_2}{V_1}
+    formula: \Delta S = k \ln\left[\left(\frac{V_2}{V_1}\right)^{N}\right] = nR \ln\frac{V_2}{V_1}
     spoken: Delta S equals k times the log of V 2 over V 1 to the power N, which is n R log V 2 over V 1
   eightfold:
     tap: Doubling the volume of a mole of ideal gas at constant temperature adds 5.8 J/K of entropy. What does an eightfold expansion add?

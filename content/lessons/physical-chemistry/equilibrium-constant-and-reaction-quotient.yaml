@@ -5,7 +5,7 @@ steps:
     title: Why stop halfway down?
     icon: balance-scale
     text: Suppose that pure product B has a lower Gibbs energy than pure reactant A. You might expect every molecule to convert. Yet the reaction settles with some A left, however long you wait. Why?
-    reveal: A **mixture** has extra entropy. That makes its Gibbs energy lower than that of either pure substance.
+    reveal: A **mixture** has extra entropy. So B with some A left in it has a lower Gibbs energy than pure B.
   valley:
     text: Mixing makes the line from A to B sag into a valley. A mixture on either side slides to the bottom, which is **equilibrium**. Molecules still convert there, but equally fast in both directions. The gap between the pure ends, ΔG°, sets where the bottom lies.
     figure:
@@ -50,7 +50,7 @@ steps:
     hint: Work out each quotient, remembering the square.
     why: Q is 4, 50 and 100. Below K, ΔG is negative and the reaction runs forwards. Above K, it runs backwards.
   steep:
-    text: Because of the logarithm, K is very sensitive to energy. At 298 K, each **5.7 kJ/mol** off ΔG° multiplies K by ten. That is less than one hydrogen bond, so a small change to a drug can make it grip its target far more tightly.
+    text: Because of the logarithm, K is very sensitive to energy. At 298 K, each **5.7 kJ/mol** off ΔG° multiplies K by ten. That is less than a typical hydrogen bond, so a small change to a drug can make it grip its target far more tightly.
     icon: pill
   powers:
     gap: At 298 K, RT ln 10 is 5.7 kJ/mol. A reaction with ΔG° = −17.1 kJ/mol has an equilibrium constant of about ___.

@@ -41,7 +41,7 @@ steps:
       - 1/[\mathrm{A}] &= 1/[\mathrm{A}]_0 + kt
     spoken: For order zero, A is A nought minus k t. For order one, log A is log A nought minus k t. For order two, one over A is one over A nought plus k t
   half-lives:
-    match: All three reactions take 10 minutes to fall from 100% to 50%. Match each order to the time for the next halving, to 25%.
+    match: Three reactions each take 10 minutes to fall from 100% to 50%. Match each order to the time for the next halving, to 25%.
     figure:
       alt: Concentration against time for a chosen order, with the points at 50% and 25% marked. Order zero is a straight line, order one a curve, and order two a curve with a longer tail.
       plot:

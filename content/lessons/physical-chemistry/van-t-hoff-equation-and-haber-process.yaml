@@ -38,7 +38,7 @@ steps:
     hint: The slope is −ΔH°/R.
     why: 6,900 × 8.31 = +57,000 J/mol. You have found a heat of reaction from compositions alone, with no calorimeter.
   pressure:
-    text: An iron catalyst leaves K alone, but gives a usable rate from about 400 °C. **Pressure** then rescues the yield. It leaves K alone too, but four moles of gas become two, so compression pushes Q below K. Fritz Haber showed this in 1909, and Carl Bosch built vessels to survive it.
+    text: An iron catalyst leaves K alone, but gives a usable rate from about 400 °C. **Pressure** then rescues the yield. It leaves K alone too, but four moles of gas become two, so compression pushes Q below K. Fritz Haber used high pressure in 1909, and Carl Bosch built vessels to survive it.
     figure:
       alt: The equilibrium share of ammonia falls as temperature rises from 300 to 600 degrees. A slider raises the pressure, which lifts the whole curve. A read-out gives the share at 450 degrees.
       caption: Calculated for ideal gases, starting from N₂ + 3H₂.
