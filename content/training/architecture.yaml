@@ -2,26 +2,26 @@ tables:
   monuments:
     columns: name | date | feature
     rows: |
+      Egypt’s first flat-topped royal tombs | c. 3000 BCE | single blocks of mud brick
       Djoser’s step pyramid | c. 2650 BCE | stacked stone platforms in Egypt
+      The Bent Pyramid | c. 2600 BCE | an Egyptian slope changed partway up
+      The Red Pyramid | c. 2580 BCE | an Egyptian tomb with a cautious slope
       The Great Pyramid of Giza | c. 2560 BCE | a smooth-sided royal tomb
-      The ziggurat of Ur | c. 2100 BCE | a temple mound of mud brick
-      Hatshepsut’s temple | c. 1470 BCE | terraces below an Egyptian cliff
-      Babylon’s Ishtar Gate | c. 575 BCE | faced with blue glazed brick
       The Parthenon | 432 BCE | a Doric temple in Athens
       The Colosseum | 80 CE | an arena on Roman arches
-      The Pantheon in Rome | c. 125 CE | an unreinforced concrete dome
+      Ancient Rome’s Pantheon | c. 125 CE | an unreinforced concrete dome
       Hagia Sophia | 537 CE | a Byzantine dome on pendentives
       The pagoda of Hōryū-ji | c. 700 CE | a Japanese timber frame
-      Borobudur | c. 825 CE | a Buddhist monument on Java
       Angkor Wat | c. 1150 | a Khmer temple mountain
       The churches of Lalibela | c. 1200 | carved from Ethiopian rock
       The Forbidden City | 1420 | a Ming palace on one axis
-      Machu Picchu | c. 1450 | Inca stonework in the Andes
+      The Inca estate of Machu Picchu | c. 1450 | stonework high in the Andes
+      The Inca walls of Cusco | c. 1450 | blocks fitted without mortar
+      Humayun’s tomb in Delhi | c. 1570 | a Mughal tomb at the centre of its garden
       The Taj Mahal | c. 1650 | a Mughal tomb in marble
-      The Hall of Mirrors at Versailles | 1684 | a French royal gallery
-      The Eiffel Tower | 1889 | a wrought-iron lattice
-      The Empire State Building | 1931 | a steel-framed skyscraper
-      The Sydney Opera House | 1973 | shells of precast concrete
+      The Eiffel Tower, of factory-made iron | 1889 | a wrought-iron lattice
+      The Empire State Building, a skyscraper | 1931 | 102 storeys on a steel frame
+      The modern Sydney Opera House | 1973 | shells of precast concrete
 templates:
   measure-a-plan:
     lesson: reading-floor-plans

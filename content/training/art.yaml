@@ -70,14 +70,14 @@ tables:
       Botticelli’s Birth of Venus | c. 1485 | the early Renaissance in Florence
       Leonardo’s Last Supper | c. 1498 | the start of the High Renaissance
       Leonardo’s Mona Lisa | c. 1505 | High Renaissance sfumato
+      Raphael’s Madonna of the Meadow | c. 1506 | a High Renaissance pyramid
       Raphael’s School of Athens | 1511 | High Renaissance balance
       Michelangelo’s Sistine ceiling | 1512 | High Renaissance fresco
       Caravaggio’s Calling of Saint Matthew | 1600 | Baroque light and darkness
       Artemisia Gentileschi’s Judith | c. 1620 | Baroque drama
-      Rembrandt’s Night Watch | 1642 | Dutch Baroque
-      Vermeer’s Girl with a Pearl Earring | c. 1665 | the Dutch Golden Age
+      Claesz’s Dutch vanitas with a skull | 1630 | still life in the Dutch Republic
+      Friedrich’s Monk by the Sea | 1810 | Romantic emptiness
       Friedrich’s Wanderer above the Sea of Fog | c. 1818 | the Romantic sublime
-      Géricault’s Raft of the Medusa | 1819 | Romantic drama
       Turner’s Fighting Temeraire | 1839 | Romantic light
       Courbet’s Stone Breakers | 1849 | Realism
       Millet’s Gleaners | 1857 | Realism
@@ -208,7 +208,7 @@ templates:
   where-from:
     lesson: western-desert-painting-movement
     table: world-works
-    tap: '{clue}. In which of today’s countries was it made?'
+    tap: '{clue}. In which of these present-day countries was it most likely made?'
     answer: region
     hint: Use the material and the subject as your clues.
     why: '{note}'

@@ -73,7 +73,7 @@ templates:
       total: [20, 50, 200]
       p: 40 to 70 by 10
       q: 10 to 20 by 10
-    estimate: In some text, “{start}” is followed by “{x}” {total * p / 100} times, “{y}” {total * q / 100} times and “{z}” {total * (100 - p - q) / 100} times. What chance does a counting model give to “{x}”?
+    estimate: In some text, “{start}” is followed only by “{x}” {total * p / 100} times, “{y}” {total * q / 100} times and “{z}” {total * (100 - p - q) / 100} times. What chance does a counting model give to “{x}”?
     answer: p
     unit: '%'
     hint: Compare that word’s count with all the counts together.
@@ -110,7 +110,7 @@ templates:
     lesson: maximum-likelihood-estimation
     values: { a: 2 to 19, total: [10, 20, 25, 50] }
     require: a < total - 1
-    gap: The log-likelihood of some coin tosses is {a} ln p + {total - a} ln(1 − p). It is greatest at p = ___.
+    gap: The log-likelihood of some coin tosses is {a} ln p + {total - a} ln(1 − p). It is greatest when p, as a decimal, is ___.
     answer: '{a / total}'
     hint: Differentiate with respect to p and find where the slope vanishes.
     why: The slope vanishes where {a}/p = {total - a}/(1 − p). So p = {a}/{total} = {answer}, the observed share of heads.

@@ -3,24 +3,24 @@ tables:
     columns: name | seconds | delay
     rows: |
       A meteor overhead | 0.0003 | a third of a millisecond
-      A space station overhead | 0.0014 | about a millisecond
-      A television satellite | 0.12 | about an eighth of a second
+      A space station in low orbit | 0.0014 | about a millisecond
+      A television satellite in high orbit | 0.12 | about an eighth of a second
       The Moon | 1.3 | 1.3 seconds
       The Sun | 499 | about 8 minutes
       Jupiter | 2600 | about three quarters of an hour
       Saturn | 4800 | about 80 minutes
-      Neptune | 15000 | about 4 hours
+      Neptune, the outermost planet | 15000 | about 4 hours
       Proxima Centauri, the Sun’s nearest star | 1.3e8 | about 4 years
-      The star Sirius | 2.7e8 | about 9 years
-      The star Vega | 7.9e8 | about 25 years
-      The Pleiades star cluster | 1.4e10 | about 440 years
-      The Orion Nebula | 4.2e10 | about 1300 years
-      The centre of the Milky Way | 8.2e11 | about 26,000 years
-      The Large Magellanic Cloud, a small galaxy | 5e12 | about 160,000 years
-      The Andromeda Galaxy | 7.9e13 | about 2.5 million years
-      The Triangulum Galaxy | 9e13 | nearly 3 million years
-      The Virgo Cluster of galaxies | 1.7e15 | about 54 million years
-      The Coma Cluster of galaxies | 1e16 | about 320 million years
+      Sirius, a nearby star | 2.7e8 | about 9 years
+      Vega, a nearby star | 7.9e8 | about 25 years
+      The Pleiades, a cluster in our part of the galaxy | 1.4e10 | about 440 years
+      The Orion Nebula, in our arm of the galaxy | 4.2e10 | about 1300 years
+      The centre of our galaxy | 8.2e11 | about 26,000 years
+      The Large Magellanic Cloud, a galaxy next door | 5e12 | about 160,000 years
+      Andromeda, a nearby galaxy | 7.9e13 | about 2.5 million years
+      Triangulum, a nearby galaxy | 9e13 | nearly 3 million years
+      The distant Virgo Cluster of galaxies | 1.7e15 | about 54 million years
+      The distant Coma Cluster of galaxies | 1e16 | about 320 million years
       The afterglow of the Big Bang | 4.35e17 | about 13.8 billion years
 templates:
   turning-sky:
@@ -100,6 +100,7 @@ templates:
     estimate: In a model, Earth orbits {metres} m from the Sun. {planet} orbits at about {au} AU. How wide is the gap between the two orbits in the model?
     answer: abs(au - 1) * metres
     unit: m
+    tolerance: 0.02
     hint: An astronomical unit is Earth’s own distance from the Sun.
     why: Earth is at 1 AU, so the gap is {abs(au - 1)} AU. At {metres} m for each, that is {answer} m.
   inverse-square-weight:
@@ -112,8 +113,8 @@ templates:
     why: At {k} times the distance the pull is divided by {k}² = {k ^ 2}, which leaves {answer} N.
   parallax-distance:
     lesson: stellar-parallax
-    values: { parsecs: [2, 4, 5, 8, 10, 20, 25, 40, 50, 100, 125, 200], factor | what: [1 | has a parallax of, 2 | shifts between opposite sides of Earth’s orbit by] }
-    estimate: A star {what} {factor * 1000 / parsecs} milliarcseconds. Parallax is half of the full shift, and distance in parsecs is 1 ÷ parallax in arcseconds. How far away is it?
+    values: { parsecs: [2, 4, 5, 8, 10, 20, 25, 40, 50, 100, 125, 200], factor | what: [1 | has a parallax of, 2 | shows a full shift over six months of] }
+    estimate: A star {what} {factor * 1000 / parsecs} thousandths of an arcsecond. Parallax is half of the full shift, and distance in parsecs is 1 ÷ parallax in arcseconds. How far away is it?
     answer: parsecs
     unit: parsecs
     hint: Check which angle you are given, and convert it to arcseconds.

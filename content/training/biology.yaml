@@ -5,9 +5,9 @@ tables:
       a single neuron | Cell
       one sperm | Cell
       a human egg | Cell
-      one muscle fibre | Cell
+      one white blob in the blood that swallows germs | Cell
       one red disc that carries oxygen in the blood | Cell
-      a sheet of similar muscle fibres | Tissue
+      a sheet of similar muscle cells | Tissue
       the layer of fat under the skin | Tissue
       the cartilage that coats a joint | Tissue
       the thin lining of the cheek | Tissue
@@ -34,7 +34,7 @@ tables:
       Small intestine | Absorbs most nutrients
       Large intestine | Takes water from undigested food
       Teeth | Grind food into small pieces
-      Alveoli | Pass oxygen from air to blood
+      Air sacs | Pass oxygen from air to blood
       Diaphragm | Flattens to draw in a breath
       Windpipe | Leads air towards the lungs
       Right side of the heart | Pumps blood to the lungs

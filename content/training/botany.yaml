@@ -57,28 +57,28 @@ tables:
       animals: Food tempts animals to carry seeds, and hooks or glue hitch a ride.
       bursting: Tension builds in the fruit wall until it splits and flings the seeds out.
   vegetables:
-    columns: food | organ
+    columns: food | clue | organ
     rows: |
-      a carrot | Root
-      a parsnip | Root
-      a sweet potato | Root
-      cassava | Root
-      horseradish | Root
-      salsify | Root
-      jicama | Root
-      a potato | Stem
-      ginger | Stem
-      turmeric | Stem
-      taro | Stem
-      a Jerusalem artichoke | Stem
-      a Chinese water chestnut | Stem
-      kohlrabi | Stem
-      an onion | Leaves
-      a shallot | Leaves
-      a garlic clove | Leaves
-      a leek | Leaves
-      a fennel bulb | Leaves
-      a head of cabbage | Leaves
+      A carrot | has no layers or eyes, and sprouts only from its top | Root
+      A parsnip | is solid and tapering, with no buds along its sides | Root
+      A sweet potato | is solid, with stray whiskers but no leaf scars | Root
+      Cassava | is solid and starchy, with no buds or leaf scars | Root
+      Horseradish | is long and solid, with no leaf scars along its sides | Root
+      Salsify | is a solid, whiskery spike with no eyes | Root
+      Jicama | is a solid ball with no eyes or leaf scars | Root
+      A potato | has a spiral of eyes, each beside a leaf scar | Stem
+      Ginger | is ringed with leaf scars and has knobbly buds | Stem
+      Turmeric | has rings of leaf scars, with buds along its sides | Stem
+      Taro | is solid, and ringed with leaf scars and small buds | Stem
+      A Jerusalem artichoke | is solid, with a regular pattern of buds | Stem
+      A Chinese water chestnut | is solid, with rings of leaf scars and a few buds | Stem
+      Kohlrabi | is a solid ball with leaf scars all round it | Stem
+      An onion | is a set of juicy layers on a small, hard disc | Leaves
+      A shallot | peels apart into fleshy layers | Leaves
+      A spring onion | has white layers that run up into green tubes | Leaves
+      A leek | is a roll of layers that turn green at the top | Leaves
+      A fennel bulb | comes apart in thick, overlapping scoops | Leaves
+      A head of cabbage | is a ball of veined sheets round a short core | Leaves
     notes:
       Root: A storage root has no regular buds or leaf scars along it.
       Stem: A storage stem gives itself away by its buds, or eyes, and its leaf scars.
@@ -157,7 +157,7 @@ templates:
   which-organ:
     lesson: tubers-bulbs-and-storage-roots
     table: vegetables
-    tap: When you eat {food}, which part of the plant is it mostly?
+    tap: '{food} {clue}. Which part of the plant is it mostly?'
     answer: organ
     hint: Growing underground proves nothing. Look for buds, rings or layers.
     why: '{note}'

@@ -3,19 +3,19 @@ tables:
     columns: name | kind
     rows: |
       pure gold | An element
-      helium | An element
+      helium (He) | An element
       oxygen gas (O₂) | An element
       pure copper | An element
-      sulfur | An element
-      mercury | An element
+      sulfur (S₈) | An element
+      mercury (Hg) | An element
       nitrogen gas (N₂) | An element
       pure water | A compound
       carbon dioxide | A compound
-      sodium chloride | A compound
+      sodium chloride (NaCl) | A compound
       methane (CH₄) | A compound
       ammonia (NH₃) | A compound
       glucose (C₆H₁₂O₆) | A compound
-      calcium carbonate | A compound
+      calcium carbonate (CaCO₃) | A compound
       air | A mixture
       seawater | A mixture
       milk | A mixture
@@ -26,29 +26,6 @@ tables:
       An element: An element holds only one kind of atom.
       A compound: A compound has different kinds of atom bonded in a fixed ratio.
       A mixture: A mixture holds several substances, in amounts that can vary.
-  liquids:
-    columns: name | ph
-    rows: |
-      Car battery acid | 0.5
-      Stomach acid | 1.5
-      Lemon juice | 2.2
-      Cola | 2.5
-      Vinegar | 2.7
-      Orange juice | 3.7
-      Tomato juice | 4.2
-      Black coffee | 5
-      Clean rainwater | 5.6
-      Fresh milk | 6.7
-      Pure water | 7
-      Human blood | 7.4
-      Seawater | 8.1
-      Baking soda in water | 8.3
-      Bar soap in water | 10
-      Milk of magnesia | 10.5
-      Washing soda in water | 11.5
-      Household ammonia | 11.5
-      Limewater (calcium hydroxide) | 12.4
-      Caustic soda drain cleaner | 14
 templates:
   state-at-a-temperature:
     lesson: particle-model-of-states
@@ -105,16 +82,18 @@ templates:
     answer: '{gas}'
     hint: No atoms vanish. Compare the total before with the total after.
     why: There was {vinegar} + {soda} = {vinegar + soda} g at the start. The missing {gas} g left as carbon dioxide.
-  order-by-ph:
+  compare-acidity:
     lesson: acids-alkalis-and-ph-scale
-    table: liquids
-    sort: Order these by pH, lowest first.
-    item: name
-    answer: ph
-    separation: 2.5
-    ends: [Lowest pH, Highest pH]
-    hint: Sour things sit low on the scale, and things that cut grease sit high.
-    why: '**{name}** has a pH of about {ph}.'
+    values:
+      stronger | low: [Battery acid | 1, Stomach acid | 2, Lemon juice | 2, Vinegar | 3, Grapefruit juice | 3, Tomato juice | 4]
+      weaker | high: [orange juice | 4, black coffee | 5, urine | 6, pure water | 7, seawater | 8]
+      steps: high - low
+    require: steps >= 1 and steps <= 5
+    estimate: '{stronger} has a pH of about {low}, and {weaker} about {high}. How many times as crowded are the acid particles in the first?'
+    answer: 10 ^ steps
+    unit: times
+    hint: Count the steps between them. Every step multiplies by the same amount.
+    why: They are {steps} [step/steps] apart, and each step down multiplies the crowding by ten. That makes {answer} times.
   count-neutrons:
     lesson: atomic-number-and-isotopes
     values:

@@ -1,67 +1,66 @@
 tables:
-  places:
-    columns: place | continent
+  continent-clues:
+    columns: clue | continent
     rows: |
-      The Sahara | Africa
-      Kenya | Africa
-      Nigeria | Africa
-      The Congo River | Africa
-      India | Asia
-      The Gobi Desert | Asia
-      Vietnam | Asia
-      The Himalayas | Asia
-      The Alps | Europe
-      Poland | Europe
-      The Danube | Europe
-      Canada | North America
-      Mexico | North America
-      The Mississippi | North America
-      Peru | South America
-      The Amazon River | South America
-      Argentina | South America
-      The South Pole | Antarctica
-      The Ross Ice Shelf | Antarctica
-      Uluru | Australia
-      Sydney | Australia
+      is the largest | Asia
+      shares a landmass with Europe and reaches the Pacific | Asia
+      has the Indian Ocean to its south and the Pacific to its east | Asia
+      lies due north of Australia | Asia
+      is the second largest | Africa
+      has the equator running through its middle | Africa
+      has the Atlantic to its west and the Indian Ocean to its east | Africa
+      is Europe’s nearest neighbour to the south | Africa
+      shares a landmass with Asia and faces the Atlantic and the Arctic Ocean | Europe
+      is the second smallest | Europe
+      lies due north of the middle of Africa | Europe
+      has the Pacific to its west and lies wholly north of the equator | North America
+      is the third largest | North America
+      do you reach first if you sail due west from Europe | North America
+      has the Pacific to its west and is crossed by the equator | South America
+      do you reach first if you sail due west from southern Africa | South America
+      has Peru on its west coast and Brazil on its east | South America
+      lies farthest south | Antarctica
+      has the Southern Ocean all round it | Antarctica
+      is the smallest | Australia
+      has the Indian Ocean to its west and lies wholly south of the equator | Australia
     notes:
-      Africa: Africa lies between the Atlantic and Indian Oceans.
-      Asia: Asia, the largest continent, stretches east from Europe to the Pacific.
-      Europe: Europe is the western end of the landmass that it shares with Asia.
-      North America: North America reaches from the Arctic to Panama.
-      South America: South America reaches from Panama almost to the Southern Ocean.
-      Antarctica: Antarctica is ringed by the Southern Ocean.
-      Australia: Australia lies between the Indian and Pacific Oceans.
+      Africa: Africa, the second largest continent, straddles the equator south of Europe, between the Atlantic and Indian Oceans.
+      Asia: Asia, the largest continent, stretches east from Europe to the Pacific, north of the Indian Ocean and Australia.
+      Europe: Europe, the second smallest continent, lies north of Africa, between the Atlantic and Asia.
+      North America: North America, the third largest continent, lies north of the equator and faces Europe across the Atlantic.
+      South America: South America, home to Peru and Brazil, is crossed by the equator and faces Africa across the Atlantic.
+      Antarctica: Antarctica covers the South Pole and is ringed by the Southern Ocean.
+      Australia: Australia, the smallest continent, lies south of the equator between the Indian and Pacific Oceans.
   areas:
     columns: name | area
     rows: |
+      Earth’s whole surface | 510
       The whole ocean | 361
       The Pacific Ocean | 165
       All the land on Earth | 149
+      The land north of the equator | 100
       The Atlantic Ocean | 85
+      Africa, Asia and Europe together | 85
       The Indian Ocean | 70
-      Asia | 44
+      Asia and Europe together | 55
+      The land south of the equator | 49
+      Asia | 45
+      The two Americas together | 42
       Africa | 30
       North America | 24
+      Antarctica and Australia together | 22
       South America | 18
       Antarctica | 14
-      The Arctic Ocean | 14
       Europe | 10
-      Brazil | 8.5
-      Australia | 7.7
-      India | 3.3
-      The Mediterranean Sea | 2.5
+      Australia | 8
       Egypt | 1
-      Spain | 0.5
-      Iceland | 0.1
-      Jamaica | 0.011
 templates:
   which-continent:
     lesson: continents-and-oceans
-    table: places
-    match: Match each place to its continent.
-    item: place
+    table: continent-clues
+    tap: Of the seven continents, which {clue}?
     answer: continent
-    hint: Picture a globe, and start with the place that you know best.
+    hint: Picture a globe, with the equator and the oceans marked on it.
     why: '{note}'
   rank-areas:
     lesson: continents-and-oceans

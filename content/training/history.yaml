@@ -26,34 +26,34 @@ tables:
     columns: name | description
     rows: |
       Uruk | An early great city of Mesopotamia
-      Cuneiform | Wedge-shaped writing on clay
+      Forager | Someone who lives on wild food
       The Euphrates | A river of Mesopotamia
-      Ziggurat | A stepped temple tower of mud brick
+      The Fertile Crescent | An arc of hills where farming began early
       The Nile | The river whose flood fed Egypt
       Pharaoh | The title of Egypt’s ruler
-      Papyrus | A writing sheet made from a marsh plant
+      The Black Land | The Egyptians’ name for their country
       Mohenjo-daro | An Indus city with brick drains
       The Indus script | Signs on seals that nobody can read
       Caral | An early centre near Peru’s coast
       Cotton | The crop behind Andean fishing nets
       Hammurabi | A king famous for his laws
-      Stele | An upright inscribed stone
+      Fu Hao | A royal wife who led armies
       The Shang | A Chinese dynasty of bronze casters
       Oracle bones | Cracked with heat to question ancestors
       Bronze | A mix of copper and tin
-      Wheat | A grain first farmed in south-west Asia
-      Rice | A grain first farmed by the Yangtze
+      Wheat | A grain first farmed in the Middle East
+      Rice | A grain first farmed in China
       Maize | A grain first farmed in Mexico
       Surplus | Food beyond what its growers need
   antiquity:
     columns: event | date | context
     rows: |
+      Egypt seizes Nubia and its gold | c. 1500 BCE | It ruled there for about four centuries.
       Kushite kings conquer Egypt | c. 728 BCE | They ruled as its 25th dynasty.
-      Cyrus founds the Persian Empire | c. 550 BCE | He began by defeating the Medes.
+      Assyrians drive the Kushites from Egypt | c. 660 BCE | Kush lived on in the south.
       Darius I takes the Persian throne | 522 BCE | He organised the satrapies.
       Athens adopts democracy | 508 BCE | Cleisthenes led the reforms.
-      Xerxes invades Greece | 480 BCE | His fleet lost at Salamis.
-      Alexander defeats Persia at Gaugamela | 331 BCE | The Achaemenid Empire soon fell.
+      Alexander invades the Persian Empire | 334 BCE | The Achaemenid Empire soon fell.
       Alexander’s generals start dividing his empire | 323 BCE | He left no adult heir able to rule.
       Chandragupta founds the Mauryan Empire | c. 321 BCE | He was Ashoka’s grandfather.
       The First Punic War begins | 264 BCE | Rome and Carthage fought over Sicily.
@@ -64,27 +64,27 @@ tables:
       Julius Caesar is killed | 44 BCE | Civil wars then finished the Republic.
       Augustus becomes the first Roman emperor | 27 BCE | He kept the Republic’s outward forms.
       The Roman Empire reaches its greatest size | 117 CE | Trajan was emperor.
-      Constantinople becomes an imperial capital | 330 CE | Power was shifting east.
-      The Visigoths sack Rome | 410 CE | The western empire was failing.
+      The Roman Empire splits into two lasting halves | 395 CE | Each had its own emperor.
+      The Vandals take Carthage from Rome | 439 CE | The west lost its richest farmland.
       The last western Roman emperor is deposed | 476 CE | The eastern empire carried on.
       Many Classic Maya cities are abandoned | c. 900 CE | Northern cities continued.
   middle-ages:
     columns: name | description
     rows: |
       Samarkand | A Silk Road city of Sogdian merchants
-      Caravanserai | A roadside inn for traders
+      Taghaza | A salt mine in the Sahara
       Baghdad | The Abbasid capital
       Al-Khwarizmi | A scholar who wrote on algebra
       Longship | A shallow Norse raiding vessel
-      Vinland | A Norse name for part of North America
+      Newfoundland | An American island reached by the Norse
       Serf | A peasant bound to a manor
-      Demesne | Land farmed for the lord himself
+      Tithe | The Church’s tenth of the harvest
       Kaifeng | The capital of the Northern Song
-      Jiaozi | Early Chinese paper money
+      Quarantine | Keeping travellers apart in case they are ill
       Double-hulled canoe | A Polynesian voyaging craft
-      Aotearoa | The last large land settled by Polynesians
+      New Zealand | The last large land settled by Polynesians
       Genghis Khan | The founder of the Mongol Empire
-      The yam | The Mongol relay of horse messengers
+      The steppe | The grassland of the Mongol herders
       Mansa Musa | A ruler of Mali famed for his gold
       Timbuktu | A city of learning near the Niger
       The Black Death | A plague pandemic of the 1300s
@@ -94,26 +94,26 @@ tables:
   revolutions:
     columns: event | date | context
     rows: |
+      The reformer Jan Hus is burnt | 1415 | Books were still copied by hand.
       Gutenberg prints his Bible | c. 1455 | Presses soon spread across Europe.
       Columbus reaches the Caribbean | 1492 | The Columbian exchange began.
       Luther issues his Ninety-five Theses | 1517 | Printing spread them quickly.
       Tenochtitlan falls | 1521 | Spaniards and their local allies besieged it.
-      Babur founds the Mughal Empire | 1526 | He won at Panipat.
-      The English East India Company is founded | 1600 | It began as a trader.
       The Mughal emperor Aurangzeb dies | 1707 | The empire then fragmented.
+      Newcomen builds his steam pump | 1712 | It drained a coal mine.
       The East India Company wins at Plassey | 1757 | It went on to control Bengal.
       Watt patents his improved steam engine | 1769 | It used far less coal.
       The American colonies declare independence | 1776 | France later joined their war.
       Parisians storm the Bastille | 1789 | The French Revolution was under way.
       Enslaved people rise in Saint-Domingue | 1791 | The Haitian Revolution began.
+      Napoleon seizes power in France | 1799 | A decade of revolution came first.
       Haiti declares independence | 1804 | It had defeated Napoleon’s army.
       Britain bans its Atlantic slave trade | 1807 | Slavery itself continued.
-      Napoleon loses at Waterloo | 1815 | This ended his rule.
-      The Liverpool and Manchester Railway opens | 1830 | Steam now linked two cities.
-      Perry’s warships reach Japan | 1853 | The shogun’s authority was shaken.
-      The British Crown takes over the Company’s rule in India | 1858 | A great rebellion came first.
+      Steam trains first carry passengers between two cities | 1830 | The line linked Liverpool and Manchester.
+      American steamships demand that Japan open its ports | 1853 | The shogun’s authority was shaken.
+      Sepoys across northern India rebel against the Company | 1857 | The British Crown then took over.
       The Meiji Restoration begins | 1868 | Rule by shoguns ended.
-      Japan proclaims the Meiji Constitution | 1889 | It created a parliament.
+      Japan defeats Russia | 1905 | The Meiji reforms had built its forces.
   last-century:
     columns: event | date | context
     rows: |
@@ -146,7 +146,7 @@ templates:
     answer: date
     separation: 50
     hint: Before the Common Era, the numbers run like a countdown.
-    why: '**{date}**: {event}.'
+    why: '**{century}**: {event} ({date}).'
   name-the-century:
     lesson: bce-ce-and-centuries
     values:

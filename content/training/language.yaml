@@ -5,17 +5,17 @@ tables:
       casa | house | ah, ah
       mesa | table | eh, ah
       luna | moon | oo, ah
-      vino | wine | ee, oh
-      sopa | soup | oh, ah
-      gato | cat | ah, oh
+      vino | wine | ee, o
+      sopa | soup | o, ah
+      gato | cat | ah, o
       nube | cloud | oo, eh
-      pelo | hair | eh, oh
+      pelo | hair | eh, o
       cine | cinema | ee, eh
       vida | life | ee, ah
-      lobo | wolf | oh, oh
+      lobo | wolf | o, o
       leche | milk | eh, eh
-      noche | night | oh, eh
-      mundo | world | oo, oh
+      noche | night | o, eh
+      mundo | world | oo, o
       madre | mother | ah, eh
       taxi | taxi | ah, ee
       azul | blue | ah, oo
@@ -78,28 +78,28 @@ tables:
       los: masculine and plural, like most nouns ending in -os
       las: feminine and plural, like most nouns ending in -as
   roots:
-    columns: root | meaning | example
+    columns: root | examples | meaning
     rows: |
-      bio | life | biology
-      geo | earth | geography
-      chrono | time | chronology
-      tele | far | telescope
-      micro | small | microscope
-      photo | light | photograph
-      phon | sound | telephone
-      graph | writing | autograph
-      hydro | water | hydroelectric
-      therm | heat | thermometer
-      astro | star | astronaut
-      poly | many | polygon
-      auto | self | autobiography
-      morph | shape | metamorphosis
-      phobia | fear | claustrophobia
-      cardio | heart | cardiology
-      biblio | book | bibliography
-      lith | stone | monolith
-      port | carry | portable
-      manu | hand | manuscript
+      bio | bio, in *biology* and *biography* | life
+      geo | geo, in *geography* and *geology* | earth
+      chrono | chrono, in *chronology* and *chronometer* | time
+      tele | tele, in *telescope* and *television* | far
+      micro | micro, in *microscope* and *microchip* | small
+      photo | photo, in *photograph* and *photosynthesis* | light
+      phon | phon, in *telephone* and *phonics* | sound
+      graph | graph, in *autograph* and *calligraphy* | writing
+      hydro | hydro, in *hydroelectric* and *hydrofoil* | water
+      therm | therm, in *thermometer* and *thermal* | heat
+      astro | astro, in *astronomy* and *astrology* | star
+      poly | poly, in *polygon* and *polyglot* | many
+      auto | auto, in *autobiography* and *automatic* | self
+      morph | morph, in *metamorphosis* and *amorphous* | shape
+      phobia | phobia, in *claustrophobia* and *arachnophobia* | fear
+      cardio | cardio, in *cardiology* and *cardiogram* | heart
+      biblio | biblio, in *bibliography* and *bibliophile* | book
+      lith | lith, in *monolith* and *Neolithic* | stone
+      port | port, in *portable* and *transport* | carry
+      manu | manu, in *manual* and *manuscript* | hand
   sound-pairs:
     columns: pair | feature
     rows: |
@@ -215,10 +215,10 @@ templates:
     lesson: greek-and-latin-combining-forms
     table: roots
     match: Match each Greek or Latin word part to its meaning.
-    item: root
+    item: examples
     answer: meaning
-    hint: Think of English words that contain each part, and ask what they share.
-    why: '**{root}** means “{meaning}”, as in *{example}*.'
+    hint: Ask what the meanings of each pair of English words share.
+    why: '**{root}** means “{meaning}”.'
   syllabary-size:
     lesson: japanese-kana-syllabary
     values: { consonants: 8 to 16, vowels: 3 to 6 }
@@ -236,7 +236,7 @@ templates:
   latin-cousins:
     lesson: grimms-law
     table: cognates
-    match: Use Grimm’s law to match each Latin word to its English relative.
+    match: Use Grimm’s law to match each Latin word to its English relative. Latin c sounds like k.
     item: latin
     answer: english
     hint: Look at the opening consonant. Latin mostly kept the older sound.

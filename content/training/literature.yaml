@@ -121,11 +121,10 @@ tables:
       She smiled, though I never learned at what. | First person
       My brother swore that he was innocent, and I believed him. | First person
       The captain told me nothing that night. | First person
-      You open the letter, and your mouth goes dry. | Second person
-      You take the left path, as you always do. | Second person
-      At the border you hand over your only photograph. | Second person
-      The train leaves, and you are not on it. | Second person
-      You tell yourself that the noise was only the wind. | Second person
+      He opened the letter, and I watched his face turn grey. | First person
+      At the border they took our only photograph. | First person
+      Ravi told himself that the noise was only the wind. Or was it? | Limited third person
+      The clerk looked bored, Zara thought, or perhaps just tired. | Limited third person
       Mei wondered whether he was angry. His face told her nothing. | Limited third person
       Omar hoped that the guard was asleep, but he could not be sure. | Limited third person
       To Ana, the strangers seemed to be whispering about her. | Limited third person
@@ -135,10 +134,10 @@ tables:
       Neither sister knew that each had the same secret plan. | All-knowing narrator
       The king dreamed of war, while far away a shepherd dreamed of him. | All-knowing narrator
       Omar thought it a bargain, and so, privately, did the seller. | All-knowing narrator
+      Jun believed that the train was late. Its driver knew that it would never come. | All-knowing narrator
       Nobody in the town suspected what the spring would bring. | All-knowing narrator
     notes:
       First person: A first-person narrator is in the story and can tell only what “I” know.
-      Second person: Second-person narration makes “you” the character.
       Limited third person: Limited third person says “he” or “she” but stays inside one mind.
       All-knowing narrator: An all-knowing narrator tells us what no single character could know.
   classics:
@@ -146,24 +145,24 @@ tables:
     rows: |
       Enkidu | The Epic of Gilgamesh | the wild man who becomes the king’s friend
       Utnapishtim | The Epic of Gilgamesh | the survivor of the flood
-      Penelope | The Odyssey | the wife who holds off the suitors
-      The Cyclops | The Odyssey | the giant whom the hero blinds
-      Telemachus | The Odyssey | the hero’s son
+      The one-eyed Cyclops | The Odyssey | the giant whom the hero blinds
+      Calypso | The Odyssey | the goddess who holds the hero for seven years
       Sita | The Ramayana | the wife carried off to Lanka
-      Hanuman | The Ramayana | the ally who leaps the sea
+      Bharata | The Ramayana | the brother who sets sandals on the throne
+      Kaikeyi | The Ramayana | the queen who demands the hero’s exile
       Ravana | The Ramayana | the ten-headed king
       Grendel | Beowulf | the monster who raids the hall
       Hrothgar | Beowulf | the king of the Danes
+      Wiglaf | Beowulf | the follower who stays to face the dragon
       Lady Murasaki | The Tale of Genji | the prince’s great love
       Shahrazad | The Thousand and One Nights | the teller of the tales
       King Shahriyar | The Thousand and One Nights | the listener in the frame story
-      Sogolon | The epic of Sunjata | the hero’s mother
+      Sumanguru | The epic of Sunjata | the sorcerer-king
       The Hero Twins | The Popol Vuh | the pair who outwit the lords of death
-      Seven Macaw | The Popol Vuh | the bird who claims to be the sun
-      Sun Wukong | Journey to the West | the Monkey King
-      The monk Tripitaka | Journey to the West | the pilgrim who seeks the scriptures
+      One Death | The Popol Vuh | a lord of the underworld
+      The Monkey King | Journey to the West | the pilgrim who stands for the restless mind
+      Pigsy | Journey to the West | the pilgrim who stands for appetite
       Sancho Panza | Don Quixote | the down-to-earth squire
-      Dulcinea | Don Quixote | the lady whom the knight imagines
   sound-effects:
     columns: phrase | device
     rows: |
@@ -221,26 +220,26 @@ tables:
   novels:
     columns: work | date | feature
     rows: |
-      Don Quixote, part one | 1605 | a parody of romances
-      Robinson Crusoe | 1719 | fiction posing as a true memoir
-      Gulliver’s Travels | 1726 | a satire on travel books and politics
-      Candide | 1759 | an Enlightenment satire
-      Pride and Prejudice | 1813 | a comedy of manners
-      Emma | 1815 | early free indirect discourse
-      Frankenstein | 1818 | a Romantic tale of nested narrators
-      Jane Eyre | 1847 | an early Victorian life story
-      Moby-Dick | 1851 | an American epic of whaling
-      Great Expectations | 1861 | a Victorian novel of growing up
-      Crime and Punishment | 1866 | a novel of competing voices
-      Middlemarch | 1872 | Victorian realism with many plots
-      Dracula | 1897 | late Victorian Gothic
-      Dom Casmurro | 1899 | a Brazilian unreliable narrator
-      Dubliners | 1914 | early modernist stories
-      The Metamorphosis | 1915 | the modernist deadpan fantastic
-      Ulysses | 1922 | a modernist single day
-      Mrs Dalloway | 1925 | modernist stream of consciousness
-      Things Fall Apart | 1958 | an Igbo view of colonisation
-      One Hundred Years of Solitude | 1967 | Latin American magical realism
+      Swift’s Gulliver’s Travels | 1726 | a satire on travel books and politics
+      Swift’s A Modest Proposal | 1729 | a satire with a straight face
+      Austen’s Pride and Prejudice | 1813 | a comedy of manners
+      Austen’s Emma | 1815 | early free indirect discourse
+      Mary Shelley’s Frankenstein | 1818 | a Romantic tale of nested narrators
+      Mary Shelley’s The Last Man | 1826 | a Romantic tale of a future plague
+      Dickens’s David Copperfield | 1850 | a Victorian life story
+      Dickens’s Great Expectations | 1861 | a Victorian novel of growing up
+      George Eliot’s Silas Marner | 1861 | Victorian realism in a village
+      Dostoevsky’s Crime and Punishment | 1866 | a novel of competing voices
+      George Eliot’s Middlemarch | 1872 | Victorian realism with many plots
+      Dostoevsky’s The Brothers Karamazov | 1880 | a family of competing voices
+      Machado de Assis’s Quincas Borba | 1891 | an ironic novel of Rio society
+      Machado de Assis’s Dom Casmurro | 1899 | a Brazilian unreliable narrator
+      Joyce’s Dubliners | 1914 | early modernist stories
+      Kafka’s The Metamorphosis | 1915 | the modernist deadpan fantastic
+      Joyce’s Ulysses | 1922 | a modernist single day
+      Kafka’s The Trial | 1925 | a modernist nightmare, calmly told
+      Woolf’s Mrs Dalloway | 1925 | modernist stream of consciousness
+      Woolf’s To the Lighthouse | 1927 | modernist narration that flows between minds
 templates:
   stage-of-the-plot:
     lesson: plot-arc-in-cinderella
@@ -324,11 +323,11 @@ templates:
   novels-in-order:
     lesson: stream-of-consciousness-in-mrs-dalloway
     table: novels
-    timeline: Put these books in the order in which they appeared.
+    timeline: Put these works in the order in which they appeared.
     item: work
     answer: date
     separation: 45
-    hint: Think about how each is told, and about the world that it shows.
+    hint: If a title is new to you, go by when its author was writing.
     why: '**{work}**: {feature}.'
   word-rate:
     lesson: stylometry-and-distant-reading

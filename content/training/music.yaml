@@ -2,26 +2,26 @@ tables:
   markings:
     columns: term | meaning
     rows: |
-      Pianissimo | Very soft
       Piano | Soft
-      Mezzo piano | Moderately soft
-      Mezzo forte | Moderately loud
+      Mezzo-piano | Moderately soft
+      Mezzo-forte | Moderately loud
       Forte | Loud
-      Fortissimo | Very loud
+      ppp | Extremely soft
       pp | Very soft
       p | Soft
       mp | Moderately soft
       mf | Moderately loud
       f | Loud
       ff | Very loud
+      fff | Extremely loud
       Crescendo | Getting louder
-      An opening hairpin | Getting louder
+      The short form “cresc.” | Getting louder
+      Two lines that open out | Getting louder
       Diminuendo | Getting softer
-      A closing hairpin | Getting softer
+      The short form “dim.” | Getting softer
+      Two lines that close to a point | Getting softer
       Legato | Smoothly joined
-      A curved line over different notes | Smoothly joined
       Staccato | Short and detached
-      A dot above a note | Short and detached
   triads:
     columns: spelling | quality
     rows: |
@@ -102,7 +102,7 @@ templates:
       third: "abs(c - d) > 1 ? 'leap' : 'step'"
       leaps: min(abs(a - b), 2) + min(abs(b - c), 2) + min(abs(c - d), 2) - 3
     require: a != b and b != c and c != d and max(abs(a - b), abs(b - c), abs(c - d)) < 5
-    gap: A tune on the white keys goes {keys[a]}, {keys[b]}, {keys[c]}, {keys[d]}. The number of leaps in it is ___.
+    gap: A tune stays between one C and the B above it, and goes {keys[a]}, {keys[b]}, {keys[c]}, {keys[d]}. The number of leaps in it is ___.
     answer: '{leaps}'
     hint: A step goes to the neighbouring letter. Anything wider counts.
     why: '{keys[a]} to {keys[b]} is a {first}, {keys[b]} to {keys[c]} is a {second}, and {keys[c]} to {keys[d]} is a {third}.'
@@ -161,7 +161,7 @@ templates:
       keys: "['C', 'D', 'E', 'F', 'G', 'A', 'B']"
       low: 0 to 5
       steps | interval | kind: [1 | second | A dissonance, 2 | third | An imperfect consonance, 3 | fourth | A dissonance, 4 | fifth | A perfect consonance, 5 | sixth | An imperfect consonance, 6 | seventh | A dissonance]
-    tap: In two-part counterpoint, the lower voice sings {keys[low]} and the upper voice the nearest {keys[(low + steps) % 7]} above it. What is that interval?
+    tap: In two-part counterpoint, the lower voice sings {keys[low]} and the upper voice the nearest {keys[(low + steps) % 7]} above it. What kind of interval is that?
     answer: '{kind}'
     options:
       A perfect consonance: Those are unisons, perfect fifths and octaves.

@@ -70,16 +70,16 @@ tables:
       Four separate corners are seen as a square. | closure
       A stencilled letter looks whole despite its breaks. | closure
       An unfinished outline is seen as a complete face. | closure
-      Birds turning at the same instant look like one flock. | common fate
-      Random dots form a shape as soon as some drift together. | common fate
-      A hidden lizard appears when all its spots move at once. | common fate
-      Dancers far apart seem linked when they glide the same way. | common fate
-      Distant lights that travel together are seen as one aircraft. | common fate
+      Birds turning at the same instant look like one flock. | shared movement
+      Random dots form a shape as soon as some drift together. | shared movement
+      A hidden lizard appears when all its spots move at once. | shared movement
+      Dancers far apart seem linked when they glide the same way. | shared movement
+      Distant lights that travel together are seen as one aircraft. | shared movement
     notes:
       proximity: By proximity, things that are near each other are grouped.
       similarity: By similarity, things that look alike are grouped.
       closure: By closure, the mind fills gaps to complete a shape.
-      common fate: By common fate, things that move together are grouped.
+      shared movement: Things that move together are grouped, a rule also called common fate.
   explanations:
     columns: remark | cause
     rows: |
