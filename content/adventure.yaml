@@ -431,7 +431,7 @@ chapters:
       title: Three detours
       explanation: >
         A function lets you solve a small problem once and then forget the details. The main program stays short enough to read like a plan.
-      task: Finish `go_round()`. It should end just behind the tree, facing right.
+      task: Finish `go_round()`. It should end just behind the tree, facing the way it started.
       hint: Your owl has stepped up beside the tree. It still has to go along two squares, come back down and straighten up.
       grid: |
         ...#...#...
@@ -529,7 +529,7 @@ chapters:
       title: Running errands
       explanation: >
         Functions can call other functions. A tidy one leaves your owl where it began and facing the same way, so that the caller can carry on.
-      task: Write `fetch_key()`, which gets the key on the left and comes back.
+      task: Write `fetch_key()`, which gets the key on your owl's left and comes back.
       hint: Go in, take the key, turn around and come out. Your owl is then facing down, so it needs one last turn.
       grid: |
         #k##k##k##
@@ -732,7 +732,7 @@ chapters:
       title: Going in circles
       introduces: position
       explanation: >
-        This nest isn't joined to the outer wall, so the wall rule goes round for ever. A **set** can remember each `position()`, and notice when one comes up again.
+        The hedge round this nest isn't joined to the outer wall, so the wall rule goes round for ever. A **set** can remember each `position()`, and notice when one comes up again.
       task: The code stops after one lap. From there, follow the other wall.
       hint: Write a mirror image of the function, with left and right swapped, and repeat it until your owl is home.
       grid: |
@@ -774,7 +774,7 @@ chapters:
     adventure-any-maze:
       title: Any maze at all
       explanation: >
-        Try each direction. If the square is new, explore from there in the same way, then step back. A function that calls itself is **recursive**, and this one is called depth-first search.
+        Try each direction. If the square is new, explore from there in the same way, then step back. A function that calls itself is **recursive**, and this way of exploring is called depth-first search.
       task: Your owl only peeks at its neighbours. Make it explore every new square.
       hint: Between stepping forwards and stepping back, ask whether this square has been seen. If it hasn't, you already have a function for the job.
       grid: |

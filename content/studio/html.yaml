@@ -267,7 +267,7 @@ lessons:
   html-css-states:
     title: A light switch
     explanation: >
-      Selectors can react to what the reader does. `input:checked` matches a box only while it is ticked. A plus sign selects the element straight after another, so `h1 + p` is the paragraph that follows a heading.
+      Selectors can react to what the reader does. `input:checked` matches a box only while it is ticked. A plus sign selects the element straight after another, so `h1 + p` is a paragraph that directly follows a main heading.
     task: >
       Add a rule that gives the lamp an `opacity` of `1` while the box is ticked.
     hint: >

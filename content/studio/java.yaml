@@ -49,7 +49,7 @@ lessons:
   java-main:
     title: Meet the compiler
     explanation: >
-      Java code lives in a **class**, and starts at the method called `main`. Before anything runs, a compiler checks the whole program and names the line of each mistake. One of its rules is that every statement ends with a semicolon.
+      Java code lives in a **class**, and starts at the method called `main`. Before anything runs, a compiler checks the whole program and names the lines that break Java's rules. One rule is that a simple statement, such as a method call, ends with a semicolon.
     task: >
       Run the code, read what the compiler says, and fix it.
     hint: >

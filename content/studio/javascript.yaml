@@ -52,7 +52,7 @@ lessons:
   javascript-variables:
     title: Values that change
     explanation: >
-      There are two ways to name a value. `const` makes a name that keeps its value for good, and `let` makes one that can be given a new value later. Trying to change a `const` stops the program with an error.
+      There are two ways to name a value. `const` makes a name that keeps its value for good, and `let` makes one that can be given a new value later. Trying to give a `const` a new value stops the program with an error.
     task: >
       Run the code and read the error. Then fix it, so that the score reaches 15.
     hint: >
@@ -224,7 +224,7 @@ lessons:
   javascript-await:
     title: Wait for it
     explanation: >
-      Slow jobs don't hold JavaScript up. They return a **promise** at once and finish later, while the next lines carry on. Inside an `async` function, putting `await` before a promise pauses that function until the job is done.
+      Jobs that wait, such as downloads, needn't hold JavaScript up. They can return a **promise** at once and finish later, while the next lines carry on. Inside an `async` function, putting `await` before a promise pauses that function until the job is done.
     task: >
       The tea is poured before the water has boiled. Put the steps in the right order without moving a line.
     hint: >

@@ -146,7 +146,7 @@ lessons:
   python-lists:
     title: Keep a list
     explanation: >
-      A **list** holds several values in order. `rain[0]` is the first, because counting starts at zero. `len`, `sum`, `min` and `max` each take a whole list and give back one number.
+      A **list** holds several values in order. `rain[0]` is the first, because counting starts at zero. `len`, `sum`, `min` and `max` each take a whole list of numbers and give back one number.
     task: >
       The list holds five days of rain. Print the largest amount, then the average.
     hint: >
@@ -164,7 +164,7 @@ lessons:
   python-while:
     title: Fold to the Moon
     explanation: >
-      Use `while` when you don't know how many repeats you need. It checks its test before every round and stops once the test is false, so something inside the loop has to change. `folds += 1` adds one to `folds`.
+      Use `while` when you don't know how many repeats you need. It checks its test before every round and stops once the test is false, so something inside the loop has to change. `folds += 1` adds one to `folds`, and `*= 2` doubles a value.
     task: >
       Each fold doubles the paper's thickness. Count the folds until it reaches the Moon.
     hint: >

@@ -386,7 +386,7 @@ lessons:
   react-array-state:
     title: A list that grows
     explanation: >
-      React redraws only when state is set to a **different** value. An array that you `push` to is still the same array, so nothing happens. Make a new one instead: `[...old, extra]` copies the old items and adds one more.
+      Setting state makes React redraw only if the new value is **different**. An array that you `push` to is still the same array, so nothing happens. Make a new one instead: `[...old, extra]` copies the old items and adds one more.
     task: >
       The loyalty card never gets a stamp. Make each tap add one.
     hint: >

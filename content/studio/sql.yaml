@@ -147,7 +147,7 @@ lessons:
   sql-join:
     title: Join two tables
     explanation: >
-      A moon's `planet_id` holds the `id` of its planet. `JOIN` pairs the rows of two tables, and `ON` says which pairs belong together. Without it, every moon is paired with every planet. Write `moons.name` when both tables have that column.
+      A moon's `planet_id` holds the `id` of its planet. `JOIN` pairs the rows of two tables, and `ON` says which pairs belong together. Without `ON`, every moon is paired with every planet. Write `moons.name` when both tables have that column.
     task: >
       This query gives Mars all twelve moons. Add the missing condition.
     hint: >
@@ -218,7 +218,7 @@ lessons:
   sql-update:
     title: Change with care
     explanation: >
-      `UPDATE` changes rows and `DELETE` removes them. Both act on **every** row unless a `WHERE` narrows them down, and neither asks whether you are sure. Forgetting it is one of the classic database accidents.
+      `UPDATE` changes rows and `DELETE` removes them. Both act on **every** row unless a `WHERE` narrows them down, and neither asks whether you are sure. Forgetting the `WHERE` is one of the classic database accidents.
     task: >
       Only planets more than 40000 km across should become `giant`. Fix the update.
     hint: >
