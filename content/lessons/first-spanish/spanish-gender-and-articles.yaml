@@ -25,7 +25,7 @@ steps:
     hint: Ignore the meaning, and look at the spelling.
     why: It ends in -a, and takes *la*. The two groups are called **masculine** and **feminine**, but for things these are only labels for kinds of word.
   matching:
-    text: A noun's group is its **gender**, and the words around it change to match. So do the words for "a", **un** and **una**, and many describing words, such as *blanco* (white). For a plural, they all end in -s. With people and pets, the gender usually follows their sex.
+    text: A noun's group is its **gender**, and the words around it change to match. These include the words for "a", **un** and **una**, and many describing words, such as *blanco* (white). For a plural, they all end in -s. With people and pets, the gender usually follows their sex.
     audio:
       - { label: "un gato, una gata", alt: "oon GAH-to, OO-nah GAH-tah", say: "un gato, una gata", language: es-ES }
       - { label: las gatas blancas, alt: lahss GAH-tahss BLAN-kahss, say: las gatas blancas, language: es-ES }

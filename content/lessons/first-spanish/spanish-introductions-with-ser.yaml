@@ -32,13 +32,13 @@ steps:
           <repeat n=3><path d="M{xs[i]-24} 158v-14q0 -20 24 -20t24 20v14Z" fill={shirts[i]}/><g transform="translate({xs[i]} 105)"><path if="i != 1" d="M-22 20C-28 -34 28 -34 22 20Z" fill={hair[i]}/><circle r=18 fill=#D9A074/><path d="M-19 0C-22 -28 22 -28 19 0Q10 -6 6 -12Q-6 -4 -19 0Z" fill={hair[i]}/><circle cx=-6 cy=2 r=1.8 fill=black/><circle cx=6 cy=2 r=1.8 fill=black/><path d="M-5 9q5 4 10 0" color=black sw=1.3/></g><text x={xs[i]} y=172>{names[i]}</text></repeat>
           <text x=100 y=20 size=17 bold>{verbs[s]} {names[s]}.</text><text x=100 y=41>{glosses[s]} {names[s]}.</text>
   who-is-cuban:
-    tap: Ana, still talking to Luis, says "Eres de Cuba." Who is from Cuba?
+    tap: Luis turns to Marta and says "Eres de Cuba." Who is from Cuba?
     figure: three-forms
-    answer: Luis
+    answer: Marta
     wrong:
-      Ana: About herself, she would say *soy*.
-      Marta: About someone outside the conversation, she would say *es*.
-    hint: Slide until Ana uses the same verb form.
+      Luis: About himself, he would say *soy*.
+      Ana: About someone outside the conversation, he would say *es*.
+    hint: Slide until Ana uses the same verb form. Does it point to the speaker, the listener or someone else?
     why: "*Eres* always points to the listener, so the sentence needs neither a name nor a word for \"you\"."
   my-friend:
     gap: You introduce yourself and then your friend. "Soy de Ghana. Mi amigo Ken ___ de Japón."

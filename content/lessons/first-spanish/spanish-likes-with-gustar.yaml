@@ -56,7 +56,7 @@ steps:
     why: They run from "not at all" through "not much", "I like it" and "a lot" to "I love it".
   profile:
     title: Read your first message
-    text: A language partner has sent you this. Nearly every word comes from the last ten lessons. Listen first, and then read it aloud yourself.
+    text: A language partner has sent you this. Nearly every word comes from this course. Listen first, and then read it aloud yourself.
     audio:
       - { label: The message, alt: The message in the picture read aloud, say: "¡Hola! Soy Inés. Soy de Perú, pero estoy en Madrid. Trabajo en un hotel. Me gusta cantar y me encantan los gatos. No me gusta el café.", language: es-MX }
     figure:

@@ -29,13 +29,12 @@ steps:
           <text x=160 y=144 size=20 bold>Está <tspan color=blue>{phrases[s]}</tspan>.</text>
   toilet:
     tap: In a restaurant, you ask for the toilet. The waiter says, "Está a la derecha." Where do you look?
-    figure: cat
     answer: To the right
     wrong:
       To the left: That would be *a la izquierda*.
       Far down the street: That would be *lejos*.
-    hint: Move the cat until the same words appear.
-    why: "*Derecha* is the right. The other side, *izquierda*, looks so different because it is related to a Basque word rather than a Latin one."
+    hint: Picture the cat beside its box. Which side went with which word?
+    why: "*Derecha* is the right. The other side, *izquierda*, looks so different because it probably comes from Basque or a related language, not from Latin."
   ser-or-estar:
     match: Choose the right form of "to be" for each Spanish sentence.
     answer: { I am at the hotel: estoy, I am Carmen: soy, Lima is in Peru: está, Lima is a city: es }

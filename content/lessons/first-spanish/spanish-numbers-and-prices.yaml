@@ -62,7 +62,7 @@ steps:
       Más despacio, por favor.: 4 s
       Noventa… y… cinco.: 6 s
     hint: Find the question, and then the request to slow down.
-    why: You ask, the seller rattles off the price, you ask for it more slowly, and you get 95 in three clear pieces.
+    why: You ask, the seller rattles off the price, you ask for it more slowly, and you get 95 in three clear pieces. The times are only an example.
   change:
     estimate: At a market in Oaxaca, you ask the price of a pineapple. Listen to the answer. You pay with a 50-peso note. How much change should you get?
     audio:

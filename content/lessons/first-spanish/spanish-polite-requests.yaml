@@ -80,4 +80,4 @@ steps:
       La cuenta, por favor.: 20 min
       Gracias, adiós.: 23 min
     hint: Work out what each line is for.
-    why: You greet, order, ask for the bill and say goodbye. That is a whole visit in twelve words.
+    why: You greet, order, ask for the bill and say goodbye. That is a whole visit in twelve words. The times are only an example.

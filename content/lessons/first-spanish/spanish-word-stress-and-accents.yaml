@@ -17,7 +17,7 @@ steps:
           <circle cx=58 cy=98 r=31 fill=orange-mid/><circle cx=112 cy=98 r=19 fill=grey-soft/><circle cx=208 cy=98 r=19 fill=grey-soft/><circle cx=262 cy=98 r=31 fill=orange-mid/>
           <text x=58 y=97 size=26 bold color=black>pa</text><text x=112 y=97 size=16>pa</text><text x=208 y=97 size=16>pa</text><text x=262 y=97 size=26 bold color=black>pá</text>
   two-rules:
-    text: In Spanish you never have to guess. Look at the **last letter**. If it is a vowel, n or s, stress the next-to-last syllable. If it is anything else, stress the last. Step through these words, saying each aloud.
+    text: In Spanish you never have to guess. With no accent mark, look at the **last letter**. If it is a vowel, n or s, stress the next-to-last syllable. If it is anything else, stress the last. Step through these words, saying each aloud.
     audio:
       - { label: All five words, alt: "ah-MEE-go, ah-MEE-goss, ek-SAH-men, ah-nee-MAL, ah-nee-MAH-less", say: "amigo. amigos. examen. animal. animales.", language: es-ES }
     figure:
@@ -50,7 +50,7 @@ steps:
     why: They are to-MA-te, to-TAL, TO-mas and ho-TE-les. Only *total* ends in something other than a vowel, n or s.
   accent:
     title: A flag for rule-breakers
-    text: When a word is stressed somewhere else, it carries a **written accent** on the strong vowel. The mark does not change that vowel's sound. It just says, "Forget the rule, and lean here." Without it, *café* would be read as CA-fe.
+    text: When a word is stressed somewhere else, it carries a **written accent** on the stressed vowel. The mark does not change that vowel's sound. It just says, "Forget the rule, and lean here." Without it, *café* would be read as CA-fe.
     audio:
       - { label: café, alt: kah-FEH, say: café, language: es-ES }
       - { label: árbol (tree), alt: AR-bol, say: árbol, language: es-ES }
