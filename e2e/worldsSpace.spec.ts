@@ -67,8 +67,8 @@ test('the space journey zooms from Earth to the observable universe', async ({ p
   const slider = page.getByRole('slider', { name: 'Scale' });
   await dragStage(page, 0, 400);
   await expect(slider).toHaveAttribute('aria-valuetext', /10⁸ m/);
-  const { width } = await slider.boundingBox();
-  await slider.click({ position: { x: width - 1, y: 20 } });
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width - 1, y: height - 18 } });
   await expect(slider).toHaveAttribute('aria-valuetext', /10²[⁶⁷] m/);
 
   await expect(async () => {
