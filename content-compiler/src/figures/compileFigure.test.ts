@@ -22,6 +22,7 @@ describe('compileFigure', () => {
     ['<label x=99 y=99 target=1,1>A</label>', 'unknown attribute "target"'],
     ['<circle r=5>A</circle>', 'expected no content'],
     ['<path d="M0 0 L10"/>', 'expected path data'],
+    ['<path d="M0 0 L10,,10"/>', 'expected path data'],
     ['<g transform="spin(3)"/>', 'expected an SVG transform list'],
     ['<rect w=-5 h=5/>', 'expected a non-negative number'],
     ['<use href=#leaf/>', 'undefined id "leaf"'],

@@ -10,6 +10,8 @@ const ARGUMENT_COUNTS: Record<string, number> = {
   a: 7,
 };
 const NUMBER_PATTERN = /[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?/gi;
+/** A comma is valid only after a number. */
+const MISPLACED_COMMA_PATTERN = /[a-z,]\s*,/i;
 
 function isPathSegment(segment: string): boolean {
   const command = segment.charAt(0).toLowerCase();
@@ -26,6 +28,7 @@ function isPathSegment(segment: string): boolean {
 export function isPathData(text: string): boolean {
   return (
     /^\s*m/i.test(text) &&
+    !MISPLACED_COMMA_PATTERN.test(text) &&
     text
       .trim()
       .split(/(?=[mlhvcsqtaz])/i)
