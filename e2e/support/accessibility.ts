@@ -1,0 +1,30 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const COLOR_SCHEMES = ['dark', 'light'];
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+
+async function listViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
+}
+
+/**
+ * Expects axe to find no serious or critical violation on the current screen, in both themes.
+ * The scan is polled, because axe measures a lower contrast while a view fades in.
+ */
+export async function expectAccessible(page, screenName) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await expect
+      .poll(() => listViolations(page), { message: `${screenName}, ${colorScheme} theme` })
+      .toEqual([]);
+  }
+}
