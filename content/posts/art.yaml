@@ -44,7 +44,7 @@ marble-statue-tree-stump:
   date: 2026-11-16
   quiz: Why do so many Roman marble athletes stand beside a tree stump?
   answer: To stop their ankles snapping
-  wrong: [To honour a god of the forest groves, To show their height, To hide a water pipe]
+  wrong: [To honour a forest god, To show their height, To hide a water pipe]
   why: Many are versions of Greek bronzes. Hollow bronze is light and tough enough to balance on slim legs. Solid marble is heavy and brittle, so carvers added a third support. Most of the bronze originals were later melted down.
   scene: ruins game:discobolus wood
   lesson: greek-contrapposto
@@ -84,7 +84,7 @@ night-watch-not-night:
   date: 2026-12-04
   quiz: How did Rembrandt's The Night Watch get its name?
   answer: Its varnish darkened
-  wrong: [He painted it by candlelight, It shows a midnight patrol, It hung in a cellar]
+  wrong: [He painted it by candlelight, It shows a midnight patrol, It hung in an unlit cellar]
   why: The militiamen are stepping out of a shadowy gateway into daylight. Layers of varnish yellowed and gathered grime until, more than a century later, viewers took it for a night scene. Cleaning brought back the light, but the nickname stayed.
   scene: studio framed-picture drum
   lesson: baroque-tenebrism
@@ -100,7 +100,7 @@ cuneiform-typo-exposes-forger:
   series: How forgers get caught
   title: Undone by a spelling mistake in cuneiform
   text: For 17 years Shaun Greenhalgh made fake treasures at his parents' home in Bolton. Then the family offered the British Museum some Assyrian reliefs. Specialists noticed odd horse harnesses and an error in the inscription, unlikely in work for a king. A forger has to be right about everything.
-  scene: ruins game:stone-tablet magnifying-glass-tilted-left
+  scene: ruins game:broken-tablet magnifying-glass-tilted-left
   lesson: attribution-and-provenance-evidence
 van-meegeren-proves-guilt:
   date: 2026-12-09
@@ -139,7 +139,7 @@ batik-wax-marks-what-stays:
   date: 2026-12-27
   quiz: A batik artist draws a bird in wax on white cloth, dyes it blue and boils it. The bird is now what?
   answer: White
-  wrong: [Dark blue, Pale blue, Gone]
+  wrong: [Dark blue, Pale blue, Invisible]
   why: Wax soaks into the fibres and keeps the dye out, then melts away in the boiling water. So Javanese batik makers think in reverse. Before every dye bath, they draw over whatever must not change.
   scene: studio bird candle
   lesson: batik-resist-dyeing
@@ -218,7 +218,7 @@ intaglio-prints-reversed:
   date: 2027-04-08
   quiz: You scratch your name normally into a copper plate, ink it and print it. How does it come out?
   answer: Dark and mirror-reversed
-  wrong: [Dark and the right way round, White and mirror-reversed, White and readable]
+  wrong: [Dark and readable, White and mirror-reversed, White and readable]
   why: The plate is wiped clean, so ink stays only in the grooves and your lines print dark. Paper meets the plate face to face, which swaps left and right. Even Rembrandt sometimes ended up with a backwards signature.
   scene: paper black-nib page-with-curl
   lesson: relief-and-intaglio-printing
@@ -270,7 +270,7 @@ dali-clocks-from-cheese:
   date: 2027-06-23
   quiz: What did Salvador Dalí say had inspired his melting clocks?
   answer: A runny Camembert
-  wrong: [Einstein's relativity, A house fire, A dripping candle]
+  wrong: [Einstein's relativity, A fire at his parents' house, A dripping candle]
   why: He recalled sitting at the table after dinner, pondering the softness of the cheese, then adding limp watches to an unfinished landscape. Giving a hard, exact object the properties of something quite different is a basic Surrealist move.
   scene: desert melting-face mantelpiece-clock
   lesson: surrealist-juxtaposition
@@ -290,7 +290,7 @@ lewitt-sells-instructions:
   date: 2027-07-22
   quiz: A museum buys a Sol LeWitt wall drawing. What does it receive?
   answer: A certificate and a diagram
-  wrong: [A slab cut from his studio wall, A roll of wallpaper, A set of metal stencils]
+  wrong: [A slab of his studio wall, A roll of wallpaper, A set of metal stencils]
   why: LeWitt held that the idea is the artwork, much as a score is the music. Other people follow his instructions to draw it on a wall, and paint over it when the show ends. His drawings have gone on appearing since his death.
   scene: studio classical-building pencil
   lesson: conceptual-instruction-art
@@ -337,7 +337,7 @@ warhol-32-cans:
   date: 2027-09-26
   quiz: Why did Andy Warhol paint exactly 32 Campbell's soup cans?
   answer: There were 32 flavours
-  wrong: [A crate held 32 cans, He had 32 days to fill a gallery, Each can cost 32 cents]
+  wrong: [A delivery crate held 32 cans, He had 32 days to fill a gallery, Each can cost 32 cents]
   why: He worked through the company's product list, one canvas for each variety. In 1962 they were shown on a narrow shelf, like groceries. Letting a manufacturer make the artistic decisions was part of the point.
   scene: studio canned-food shopping-cart
   lesson: pop-art-and-seriality
@@ -383,7 +383,7 @@ rodin-too-lifelike:
   date: 2027-12-02
   quiz: Rodin's life-size figure The Age of Bronze caused a row in 1877. What was he accused of?
   answer: Taking a mould of a living man
-  wrong: [Melting down a church bell for it, Copying a Greek statue, Mocking the president]
+  wrong: [Melting down a church bell, Copying a Greek statue, Mocking the president]
   why: The body was so convincing that critics suspected a cast from life, which counted as cheating. Rodin had his model photographed to show the differences. He made his next major figure larger than life, so that nobody could say it again.
   scene: studio person-standing magnifying-glass-tilted-left
   lesson: lost-wax-casting

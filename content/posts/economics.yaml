@@ -43,7 +43,7 @@ ice-cream-sellers-meet-in-middle:
   date: 2026-11-21
   quiz: Bathers spread along a beach buy from the nearer of two carts. Where do the rival carts end up?
   answer: Side by side in the middle
-  wrong: [One at each end, A quarter of the way from each end, Side by side at one end]
+  wrong: [One at each end, A quarter of the way in, Side by side at one end]
   why: Each seller can edge towards the other, keeping every customer behind and stealing some in between. The creeping stops only when they meet. It is one reason that rival shops cluster and rival products look so alike.
   scene: coast soft-ice-cream umbrella-on-ground
   lesson: hotelling-location-game
@@ -63,7 +63,7 @@ inflation-falls-prices-rise:
   date: 2026-11-30
   quiz: Inflation falls from 10% to 2%. What is happening to prices?
   answer: They are still rising
-  wrong: [They are falling by 8%, They are back to normal, They are steady]
+  wrong: [They are falling by 8%, They are back to normal, They are holding steady]
   why: Inflation is the speed at which prices climb. A basket that went from £100 to £110 now goes on to about £112. That is why officials can announce good news while shoppers see nothing getting cheaper.
   scene: chart shopping-cart label
   lesson: inflation-and-purchasing-power
@@ -97,7 +97,7 @@ second-price-honest-bid:
   date: 2026-12-14
   quiz: The top sealed bid wins but pays the second-highest. The vase is worth £80 to you. What do you bid?
   answer: Exactly £80
-  wrong: [A little under £80, Well over £80, About £40]
+  wrong: [A little under £80, Well over £80, About half of £80]
   why: Your bid decides whether you win, but never what you pay. Bidding less can only lose you a bargain, and bidding more can only win you a bad deal. The rule makes honesty the best strategy, whatever anyone else does.
   scene: chart amphora envelope
   lesson: second-price-auctions
@@ -126,7 +126,7 @@ unpaid-care-not-in-gdp:
   date: 2026-12-23
   quiz: Which of these adds to this year's GDP?
   answer: Paying someone to mind your child
-  wrong: [Minding your own child, Buying a friend's second-hand bicycle, Giving your niece £50]
+  wrong: [Minding your own child, Buying a friend's old bicycle, Giving your niece £50]
   why: GDP counts newly produced goods and services, mostly those that are paid for. The bicycle was counted when it was made, and a gift produces nothing. Unpaid care is left out, so the very same work appears or vanishes depending on who does it.
   scene: chart abacus coin
   lesson: gdp-and-value-added
@@ -185,7 +185,7 @@ penalty-takers-mix-sides:
   date: 2027-02-23
   quiz: A footballer's penalties are better to the left. Keepers study her. Where should she aim?
   answer: Mostly left, at random
-  wrong: [Always left, Always right, Left and right in strict turn]
+  wrong: [Always left, Always right, Each side in turn]
   why: Any pattern lets the keeper dive the correct way. She should mix unpredictably, in proportions that make both sides score equally often. Records of professional penalties show players coming remarkably close to that balance.
   scene: meadow soccer-ball goal-net
   lesson: mixed-strategies
@@ -232,7 +232,7 @@ weak-currency-who-gains:
   date: 2027-04-30
   quiz: The yen falls sharply against other currencies. Who is most likely to be pleased?
   answer: A hotel owner in Kyoto
-  wrong: [A Japanese student in London, A Tokyo oil importer, A German rival of Toyota]
+  wrong: [A Japanese student in London, An oil importer in Tokyo, A German rival of Toyota]
   why: The hotel's rooms just became cheaper for every foreign visitor, without its changing a price. Anyone who pays for foreign things with yen loses. “Strong” and “weak” sound like good and bad, but each move creates both winners and losers.
   scene: chart yen-banknote currency-exchange
   lesson: exchange-rates
@@ -278,7 +278,7 @@ bond-price-when-rates-rise:
   date: 2027-07-06
   quiz: You own a bond that pays £5 a year for ever. Interest rates double from 5% to 10%. Its price…
   answer: Falls by half
-  wrong: [Doubles, Falls by 5%, Stays the same]
+  wrong: [Roughly doubles, Falls by about 5%, Stays the same]
   why: A buyer used to need £100 to earn £5 a year. Now £50 will do it, so nobody will pay more for yours. This is how rising rates can inflict heavy losses on banks that hold perfectly safe government bonds.
   scene: paper scroll bank
   lesson: central-bank-interest-rates
@@ -344,7 +344,7 @@ who-really-pays-tax:
   date: 2027-10-09
   quiz: A new tax is collected from the sellers of a product. Who ends up bearing most of it?
   answer: Whichever side can least walk away
-  wrong: [Always the sellers, Always the buyers, Both sides in exactly equal shares]
+  wrong: [Always the sellers, Always the buyers, Both sides in equal shares]
   why: Prices adjust, whatever the law says about who sends the money. Smokers find it hard to quit, so tobacco taxes mostly show up in the price. Where buyers can easily switch to something else, sellers have to swallow the tax.
   scene: chart receipt shopping-bags
   lesson: price-elasticity-of-demand

@@ -49,7 +49,7 @@ puff-in-pin-not-spin:
   date: 2026-11-20
   quiz: Hold a hand close to your lips. Which word gives the strongest puff of air in most English accents?
   answer: Pin
-  wrong: [Spin, Bin, Win]
+  wrong: [Spin, Bins, Wing]
   why: English has a breathy p at the start of a word and a plain one after s. Speakers rarely notice, because the difference never changes a meaning. In Hindi and Thai it does, and the two sounds have separate letters.
   scene: ripples mouth raised-hand
   lesson: phonemes-and-minimal-pairs
@@ -83,7 +83,7 @@ british-and-american-sign:
   date: 2026-12-06
   quiz: American Sign Language is most closely related to which of these?
   answer: French Sign Language
-  wrong: [British Sign Language, Australian Sign Language, Spoken English]
+  wrong: [British Sign Language, Australia's Auslan, Spoken English]
   why: Sign languages have their own family trees, which follow the history of deaf schools. A deaf teacher from Paris, Laurent Clerc, co-founded America's first lasting one in 1817. British signers even spell with two hands where Americans use one.
   scene: studio love-you-gesture waving-hand
   lesson: sign-language-parameters
@@ -138,7 +138,7 @@ ketchup-from-hokkien:
   date: 2026-12-27
   quiz: What was ketchup when English traders first met the word in South-East Asia?
   answer: A fish sauce
-  wrong: [A tomato relish, A mango pickle, A rice wine]
+  wrong: [A tomato relish, A mango pickle, A sweet rice wine]
   why: The name probably comes from Hokkien Chinese, by way of Malay. British cooks imitated the savoury brine with mushrooms and walnuts, and tomatoes arrived only in the 1800s. A borrowed word can outlast every one of its ingredients.
   scene: coast sailboat french-fries
   lesson: loanword-routes
@@ -166,7 +166,7 @@ sumerian-arrow-means-life:
   date: 2027-01-29
   title: Writing took off with a pun
   text: You can draw barley or a sheep, but how do you draw life? In Sumerian, “life” and “arrow” both sounded like ti, so scribes drew an arrow. Once a picture could stand for a sound, anything that could be said could be written.
-  scene: desert bow-and-arrow game:stone-tablet
+  scene: desert bow-and-arrow game:broken-tablet
   lesson: cuneiform-and-rebus-principle
 horse-inside-mother:
   date: 2027-02-07
@@ -236,7 +236,7 @@ debt-silent-b:
   date: 2027-05-13
   quiz: Why is there a b in the word debt?
   answer: Scholars added it to look Latin
-  wrong: [It was pronounced until about 1800, A printer's slip caught on, It marks a short vowel]
+  wrong: [It used to be pronounced, A printer's slip caught on, It marks a short vowel]
   why: English borrowed the word from French as dette, with no b to say or write. Learned spellers later inserted one to display its descent from debitum. Doubt and receipt got their silent letters in the same way.
   scene: paper receipt honeybee
   lesson: english-orthographic-depth
@@ -288,7 +288,7 @@ alligator-el-lagarto:
   date: 2027-07-28
   quiz: Algebra, alcohol and alcove all start alike. What did that “al” mean in Arabic?
   answer: The
-  wrong: [All, Great, Of]
+  wrong: [Every, Great, From]
   why: Europeans heard the article and the noun as a single word and borrowed both together. So “the alcove” says “the” twice. English did it again with Spanish, turning el lagarto, the lizard, into alligator.
   scene: library alembic abacus
   lesson: loanword-routes
@@ -308,7 +308,7 @@ gustar-subject:
   date: 2027-08-26
   quiz: In the Spanish “Me gustan los gatos” (I like cats), what is the subject of the verb?
   answer: The cats
-  wrong: [The speaker, The listener, Nothing]
+  wrong: [The speaker, The listener, There is none]
   why: It is built like “Cats please me”, so the verb is plural to match them. English once worked in the same way. Shakespeare could still write “It likes me well”, meaning “I like it”.
   scene: chalkboard red-heart speech-balloon
   lesson: spanish-likes-with-gustar
@@ -328,7 +328,7 @@ boycott-was-a-victim:
   date: 2027-09-23
   quiz: How did Charles Boycott get into the dictionary?
   answer: His neighbours shunned him
-  wrong: [He led a strike, He refused to buy slave-grown sugar, He blockaded a port]
+  wrong: [He led a strike, He refused to buy sugar, He blockaded a port]
   why: He was a land agent in Ireland who tried to evict tenants in 1880. Nobody would harvest his crops, serve him or deliver his post. The tactic had no handy name, so newspapers used his, and other languages soon borrowed it.
   scene: library top-hat open-book
   lesson: eponyms-and-toponyms

@@ -49,7 +49,7 @@ holmes-never-said-it:
   date: 2026-11-18
   quiz: Which of these does Sherlock Holmes never say in Conan Doyle's stories?
   answer: Elementary, my dear Watson
-  wrong: [The game is afoot, "You see, but you do not observe", It is quite a three pipe problem]
+  wrong: [The game is afoot, "You see, but you do not observe", A three pipe problem]
   why: Holmes says “Elementary” and often says “my dear Watson”, but never joins them in any of the 60 stories. Parodies and films welded the two together, because four words summed up the whole relationship between the genius and his narrator.
   scene: library detective
   lesson: point-of-view-in-sherlock-holmes
@@ -119,7 +119,7 @@ narrator-writes-from-grave:
   date: 2026-12-16
   quiz: The narrator of Brazil's classic novel Brás Cubas dedicates his memoirs to whom?
   answer: The first worm to gnaw his corpse
-  wrong: [The woman who refused to marry him, His unpaid tailor, The last reader to stay awake]
+  wrong: [His first love, His unpaid tailor, The last reader to stay awake]
   why: Machado de Assis's narrator of 1881 takes up writing only after his death. With no reputation left to protect, he can cheerfully admit how vain and idle he was, and so exposes Rio's whole slave-owning elite.
   scene: library closed-book fountain-pen
   lesson: unreliable-narrator-in-dom-casmurro
@@ -139,7 +139,7 @@ iliad-last-scene:
   date: 2026-12-26
   quiz: How does Homer's Iliad end?
   answer: With Hector's funeral
-  wrong: [With the wooden horse, With the death of Achilles, With Troy in flames]
+  wrong: [With the wooden horse, With the death of Achilles, With Troy going up in flames]
   why: The poem covers only some weeks of a ten-year war, and Troy is still standing at the close. Its subject, announced in the very first word, is the rage of Achilles. Once he relents and returns his enemy's body, that story is over.
   scene: ruins amphora crossed-swords
   lesson: odyssey-and-in-medias-res
@@ -217,7 +217,7 @@ snow-white-own-mother:
   date: 2027-04-07
   quiz: In the Grimms' first edition of 1812, who tries to kill Snow White?
   answer: Her own mother
-  wrong: [Her stepmother, Her elder sister, Her aunt]
+  wrong: [Her stepmother, Her elder sister, Her father's sister]
   why: The brothers began by collecting tales as scholars. As families bought the book for children, they revised it to suit, and by 1819 the jealous mother had become a stepmother. The villain's job in the plot stayed exactly the same.
   scene: forest red-apple mirror
   lesson: propps-functions-in-folktales
@@ -243,7 +243,7 @@ odysseus-tells-own-monsters:
   date: 2027-05-15
   quiz: In the Odyssey, who narrates the adventures with the Cyclops and the Sirens?
   answer: Odysseus himself
-  wrong: [The goddess Athena, A surviving shipmate, His son]
+  wrong: [The goddess Athena, A surviving shipmate, His son Telemachus]
   why: The poem opens near the end of his journey, and he recounts the famous monsters over dinner, to hosts whose help he needs. Every other witness from his crew is dead. Elsewhere he lies brilliantly, so readers have wondered about those tales since ancient times.
   scene: coast sailboat eye
   lesson: odyssey-and-in-medias-res
@@ -263,7 +263,7 @@ kenning-bone-house:
   date: 2027-06-13
   quiz: What does the poet of Beowulf mean by a “bone-house”?
   answer: A body
-  wrong: [A grave, A dragon's lair, A ship]
+  wrong: [A grave, A dragon's lair, A warship]
   why: It is a kenning, a two-word riddle used in place of a noun. The sea is likewise the whale-road. Old English lines were bound together by matching first sounds, so poets needed many names for each thing, starting with different letters.
   scene: library scroll crossed-swords
   lesson: beowulf-and-three-fight-structure
@@ -289,7 +289,7 @@ victorian-three-volumes:
   date: 2027-07-21
   quiz: Why did so many Victorian novels come in three volumes?
   answer: It suited the lending libraries
-  wrong: [Binders could not sew thicker books, Thick books were taxed, The law limited a book's length]
+  wrong: [Thicker books fell apart, Thick books were taxed, The law limited a book's length]
   why: New novels cost more than many workers earned in a week, so readers borrowed them from commercial libraries. A basic subscription allowed one volume at a time, which let one novel occupy three customers. Authors padded their plots to fit.
   scene: library books top-hat
   lesson: multiplot-realism-in-middlemarch
@@ -362,7 +362,7 @@ lear-happy-ending:
   date: 2027-11-02
   quiz: For about 150 years, how did King Lear end on the English stage?
   answer: Lear lives and Cordelia is to marry
-  wrong: [The Fool is crowned, Lear wakes to find it was all a dream, The wicked sisters win]
+  wrong: [The Fool is crowned, It was all a dream, The wicked sisters win]
   why: Nahum Tate rewrote the play in 1681, for an age that wanted virtue rewarded. Even the critic Samuel Johnson found Cordelia's death almost too painful to reread. Shakespeare's own version, Fool and all, did not return until 1838.
   scene: stage crown cloud-with-lightning-and-rain
   lesson: reversal-and-recognition-in-oedipus

@@ -70,7 +70,7 @@ twelfth-fret-halfway:
   date: 2026-11-29
   quiz: Where do you press a guitar string to raise its note by exactly one octave?
   answer: Halfway along
-  wrong: [An eighth of the way along, A third along, Near the end]
+  wrong: [An eighth of the way along, A third of the way along, Very near the end]
   why: Half the length vibrates twice as fast, and doubling the frequency is an octave. The next octave needs half of what is left. That is why frets crowd closer together as you go up the neck.
   scene: stage guitar
   lesson: vibrating-strings-mersennes-laws
@@ -91,7 +91,7 @@ three-minute-song:
   date: 2026-12-08
   quiz: What first fixed the length of a hit record at about three minutes?
   answer: The size of the disc
-  wrong: [A broadcasting law, Research on attention spans, A union rule]
+  wrong: [A broadcasting law, Audience research, A union rule]
   why: One side of a ten-inch record spinning at 78 turns a minute held about that much. Musicians who stretched a number to ten minutes on stage trimmed it for the studio. Radio and jukeboxes grew up round the limit, and the habit outlived it.
   scene: stage singer stopwatch
   lesson: verse-chorus-form
@@ -140,7 +140,7 @@ bugle-changes-note:
   date: 2026-12-27
   quiz: A bugle has no valves or holes. How does its player change note?
   answer: By buzzing the lips faster or slower
-  wrong: [By sliding the mouthpiece in and out, By humming, By squeezing the tube]
+  wrong: [By sliding the mouthpiece out, By humming, By squeezing the tube]
   why: A fixed tube rings only at certain frequencies, its harmonics, and the lips choose among them. That leaves about five usable notes. Every military call, from Reveille to the Last Post, is built from the same handful.
   scene: meadow postal-horn
   lesson: harmonic-series
@@ -160,7 +160,7 @@ didgeridoo-circular-breathing:
   date: 2027-01-17
   quiz: How does a didgeridoo player keep one note going for many minutes?
   answer: By squeezing air from the cheeks
-  wrong: [By sucking air back through the tube, By using one lung at a time, By letting the echo fill gaps]
+  wrong: [By sucking air back in, By using one lung at a time, By letting the echo fill gaps]
   why: The cheeks act like the bag of a bagpipe. While they push out a stored mouthful to keep the lips buzzing, the player snatches a breath through the nose. Those quick sniffs become part of the rhythm.
   scene: desert musical-notes stopwatch
   lesson: didgeridoo-rhythmic-drone
@@ -186,7 +186,7 @@ common-time-not-c:
   date: 2027-02-24
   quiz: Music in 4/4 time is often marked with a sign like a C. Where does it come from?
   answer: A broken circle
-  wrong: [The word “common”, The Roman numeral, The note C]
+  wrong: [The word “common”, The Roman numeral, The note middle C]
   why: Medieval musicians called three-part time perfect and marked it with a full circle. Division into two was imperfect, so its circle had a gap. The full circle fell out of use, and English speakers later read the survivor as an initial.
   scene: paper musical-score thinking-face
   lesson: time-signatures
@@ -290,7 +290,7 @@ leading-note-pull:
   date: 2027-07-26
   quiz: Sing do, re, mi, fa, sol, la, ti, and stop. Why is that last note called the leading note?
   answer: It pulls up towards the home note
-  wrong: [It is the loudest of the scale, Tunes usually begin on it, The orchestra's leader tunes to it]
+  wrong: [It is the loudest of the scale, Tunes usually begin on it, The leader tunes to it]
   why: It lies just a semitone under the key note, and you have heard it step up thousands of times. Stopping there feels like a foot hovering over a stair. Composers create suspense simply by making you wait.
   scene: stage singer
   lesson: cadences
@@ -310,7 +310,7 @@ quiet-music-loses-bass:
   date: 2027-08-23
   quiz: You turn a song down very low. Which part seems to fade away first?
   answer: The deep bass
-  wrong: [The lead vocal, The snare drum, The guitar]
+  wrong: [The lead vocal, The snare drum, The lead guitar]
   why: Your ears are much less sensitive to low frequencies, and the gap widens as sound gets quieter. The bass slips under your threshold while the middle is still clear. It is one reason that the same recording seems richer when it is louder.
   scene: night headphone speaker-low-volume
   lesson: decibels-and-loudness
@@ -383,7 +383,7 @@ allegro-means-cheerful:
   date: 2027-12-06
   quiz: Musicians read allegro as “fast”. What does it mean in everyday Italian?
   answer: Cheerful
-  wrong: [Hurried, Galloping, Light]
+  wrong: [In a hurry, Galloping, Weightless]
   why: Before the metronome was patented in 1815, composers had no handy way to give an exact speed, so they named a mood or a manner. Andante means walking, adagio at ease and largo broad. The tempo followed from the character.
   scene: paper game:metronome musical-notes
   lesson: pulse-and-tempo

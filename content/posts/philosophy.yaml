@@ -105,7 +105,7 @@ stoic-archer:
   date: 2026-12-14
   quiz: The Stoics compared life to archery. Which part did they think was fully up to you?
   answer: Trying to shoot well
-  wrong: [Hitting the target, Winning the crowd's applause, Owning a good bow]
+  wrong: [Actually hitting the target, Winning the crowd's applause, Owning a well-made bow]
   why: Once the arrow leaves the string, a gust can take it. The Stoic archer prefers to hit, but counts success as having done everything possible to shoot straight. That keeps all of the effort and removes the fear.
   scene: ruins bow-and-arrow
   lesson: stoic-dichotomy-of-control
@@ -125,7 +125,7 @@ popper-best-forecast:
   date: 2026-12-22
   quiz: By Karl Popper's standard, which forecast is the most scientific?
   answer: It will rain here at noon tomorrow
-  wrong: [It will either rain or not rain tomorrow, It may rain soon, It will rain somewhere one day]
+  wrong: [It will either rain or not, It may rain soon, It will rain somewhere one day]
   why: It is the likeliest to be wrong, and that is its merit. A claim tells you something only by ruling things out. The other three are safe whatever happens, so no observation could count against them.
   scene: sky cloud-with-rain crystal-ball
   lesson: popper-and-falsifiability
@@ -165,7 +165,7 @@ kant-lying-promise:
   date: 2027-01-23
   quiz: For Kant, what is wrong with borrowing money on a promise that you mean to break?
   answer: It could not work if everyone did it
-  wrong: [It makes the lender unhappy, You will probably be found out in the end, It is against the law]
+  wrong: [It makes the lender unhappy, You will probably be found out, It is against the law]
   why: If everybody made false promises when it suited them, nobody would believe one and there would be no loan. The liar needs other people to keep a rule while exempting himself. Kant located the wrong in that exception, whatever the results.
   scene: paper handshake crossed-fingers
   lesson: kants-universal-law-test
@@ -217,7 +217,7 @@ bad-argument-true-conclusion:
   date: 2027-04-09
   quiz: You prove that your opponent's argument is a fallacy. What have you shown about its conclusion?
   answer: Nothing either way
-  wrong: [It is false, It can never be proved, Its opposite is more likely]
+  wrong: [It is certainly false, It can never be proved, Its opposite is more likely]
   why: “The Earth is round because oranges are” is a dreadful argument for a truth. Knocking down a reason removes one support and leaves the question open. Thinking otherwise is itself a mistake, sometimes called the fallacy fallacy.
   scene: stage speech-balloon magnifying-glass-tilted-left
   lesson: premises-and-conclusions
@@ -317,7 +317,7 @@ begging-the-question:
   date: 2027-08-30
   quiz: To a logician, what does an argument do when it “begs the question”?
   answer: It assumes what it should prove
-  wrong: [It raises an obvious further question, It dodges the issue, It appeals to pity]
+  wrong: [It raises a further question, It dodges the issue, It appeals to pity]
   why: “This book never lies, because it says so on page one” would persuade only someone who already agreed. The odd name goes back to Greek debating, where a cheat asked his opponent to grant the very point in dispute.
   scene: chalkboard pleading-face red-question-mark
   lesson: circular-reasoning
@@ -343,7 +343,7 @@ sun-was-a-planet:
   date: 2027-10-07
   quiz: Before Copernicus, which of these did European astronomers count as a planet?
   answer: The Sun
-  wrong: [The Earth, The Pole Star, Uranus]
+  wrong: [The Earth, The Pole Star, Halley's Comet]
   why: A planet was any light that wandered against the stars, so the Sun and Moon qualified and the Earth did not. Thomas Kuhn used this to show that a scientific revolution changes the meanings of words, leaving the two sides talking past each other.
   scene: night game:astrolabe scroll
   lesson: kuhn-and-paradigm-shifts
@@ -383,7 +383,7 @@ hume-is-ought-gap:
   date: 2027-12-03
   quiz: “People have always eaten meat, so eating it is right.” Which unstated premise makes this valid?
   answer: Whatever has always been done is right
-  wrong: [Meat is nutritious, Most people alive today enjoy eating meat, Other animals eat meat too]
+  wrong: [Meat is nutritious, Most people enjoy eating meat, Other animals eat meat too]
   why: The other options only add more facts. David Hume noticed that writers slide from what is to what ought to be without explaining the step. Some premise about value is needed, and once it is spoken aloud you can test it.
   scene: paper meat-on-bone puzzle-piece
   lesson: hidden-premises

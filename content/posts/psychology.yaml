@@ -23,7 +23,7 @@ testing-beats-rereading:
   date: 2026-11-10
   quiz: You have read a chapter once, and the exam is in a week. What is the best use of ten more minutes?
   answer: Recalling it with the book shut
-  wrong: [Reading it again, Highlighting the most important lines, Copying out the summary]
+  wrong: [Reading it again, Highlighting the key lines, Copying out the summary]
   why: Rereading feels better, because familiar words glide by and the ease passes for knowledge. But pulling something out of memory is what strengthens the route back to it. In experiments, rereaders are more confident, and self-testers remember more a week later.
   scene: library books stopwatch
   lesson: retrieval-practice
@@ -63,7 +63,7 @@ sweet-tube-of-pencils:
   date: 2026-11-28
   quiz: A three-year-old finds pencils in a sweet tube. What will she say that a friend expects inside?
   answer: Pencils
-  wrong: [Sweets, Nothing, A mixture]
+  wrong: [Some sweets, Nothing at all, A mixture]
   why: Most three-year-olds answer with what they now know, and many insist that they expected pencils themselves. By four or five, children can usually explain that a mind may hold a picture of the world that is wrong.
   scene: studio child wrapped-gift
   lesson: theory-of-mind-false-belief
@@ -97,7 +97,7 @@ unpredictable-rewards-persist:
   date: 2026-12-12
   quiz: A pigeon's food dispenser is switched off. Which past training keeps it pecking the longest?
   answer: Food after a random number of pecks
-  wrong: [Food after every peck, A double helping of food after every peck, Food after every second peck]
+  wrong: [Food after every peck, Extra food after every peck, Food after every second peck]
   why: A bird that was always paid notices at once that something has changed. For a bird paid unpredictably, a long dry run is normal, and the next peck might be the one. Slot machines pay on the same kind of schedule.
   scene: lab bird bowl-with-spoon
   lesson: operant-reinforcement
@@ -211,7 +211,7 @@ survival-versus-mortality:
   date: 2027-04-01
   quiz: Doctors hear either “90% survive this operation” or “10% die”. Who recommends it more often?
   answer: Those told that 90% survive
-  wrong: [Those told that 10% die, Both groups do so equally often]
+  wrong: [Those told that 10% die, Both groups equally]
   why: The facts are identical, but one wording brings survivors to mind and the other brings deaths. In a classic 1982 study, doctors were swayed much as patients were. A good defence is to restate any statistic the other way round.
   scene: lab stethoscope clipboard
   lesson: framing-effect
@@ -237,7 +237,7 @@ teen-drivers-with-friends:
   date: 2027-05-09
   quiz: In a driving game, when did teenagers take far more risks than adults?
   answer: When friends were watching
-  wrong: [When they played alone, Every single time that they played]
+  wrong: [When they played alone, Every time they played]
   why: Alone, teenagers drove much like adults, and they understand the dangers about as well. With friends present, their risk-taking roughly doubled while adults' hardly changed. Company makes rewards loom larger at that age, so many places limit new drivers' passengers.
   scene: city automobile
   lesson: adolescent-risk-and-peers
@@ -298,7 +298,7 @@ equal-schools-raise-heritability:
   date: 2027-08-02
   quiz: If every child had an identical upbringing, what would happen to the heritability of reading skill?
   answer: It would rise
-  wrong: [It would fall, It would not change, It would be zero]
+  wrong: [It would fall by half, It would not change, It would be zero]
   why: Heritability is the share of the differences between people that goes with genetic differences. Remove the variety in environments, and genes account for more of what is left. So the figure describes a population, and sets no limit on what teaching can do.
   scene: library dna open-book
   lesson: twin-studies-and-heritability
@@ -358,7 +358,7 @@ one-bad-meal-lasts:
   date: 2027-10-27
   quiz: A rat drinks sweet water amid flashes and clicks, and later feels sick. What does it learn to avoid?
   answer: The sweet taste
-  wrong: [The flashes, The clicking sound, All three equally]
+  wrong: [The flashing lights, The clicking sound, All three equally]
   why: Brains come prepared to link sickness with flavours, even hours apart, since that is how poison works. Give the rat a shock instead and it blames the lights and noise. It is why one bad night can put you off a food for years.
   scene: lab rat nauseated-face
   lesson: fear-conditioning
