@@ -71,7 +71,7 @@ steps:
     timeline: A plane follows the great circle from Madrid to Beijing, which arches over Russia. It never turns left or right, yet its bearing changes. Put its headings in order.
     answer: { North-east: Hour 0, Due east: Hour 5, South-east: Hour 10 }
     hint: Both cities are at the same latitude, so it must come back south as far as it went north.
-    why: The plane holds straight while the lines of longitude, which all lean towards the pole, meet it at changing angles. It heads due east only at its most northerly point.
+    why: The plane holds straight while the lines of longitude, which all lean towards the pole, meet it at changing angles. It heads due east only at its most northerly point. The hours shown are rough.
   both-halves:
     text: The southern half of the world is a mirror image. There too, the rings of latitude shrink as you leave the equator, so the short way always leans towards the **nearer pole**. Real flights also bend to catch winds and avoid closed airspace.
     icon: airplane

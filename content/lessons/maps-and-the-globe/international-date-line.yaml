@@ -24,7 +24,7 @@ steps:
           Tuesday: 16N 155E @purple
           Monday: 38N 152W @teal
   flight:
-    tap: You leave Auckland on Tuesday morning, and fly for nine hours to Honolulu, crossing the date line eastwards. When do you land?
+    tap: You leave Auckland at 9 on Tuesday morning, and fly for nine hours to Honolulu, crossing the date line eastwards. When do you land?
     answer: On Monday evening
     wrong:
       On Tuesday evening: That is the time back in Auckland. You have crossed into a different date.

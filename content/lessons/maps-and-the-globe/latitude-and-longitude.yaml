@@ -27,7 +27,7 @@ steps:
           <circle cx={160+100*cosd(lat)*sind(lon)} cy={108-96.6*sind(lat)+25.9*cosd(lat)*cosd(lon)} r=6 fill=ink stroke=card/>
   no-longitude:
     gap: There is a latitude at which changing your longitude does not move you at all. It is ___.
-    figure: globe
+    figure: { from: globe, alt: "A globe with a ring of latitude and a line of longitude from pole to pole, crossing at a dot. Two sliders move them." }
     answer: 90° N
     wrong: [0°, 45° N, 60° S]
     hint: Set each latitude in turn, and waggle the other slider.
@@ -42,7 +42,7 @@ steps:
         parallels: |
           Equator: 0 @blue
         meridians: |
-          Greenwich: 0 @orange
+          Greenwich line: 0 @orange
         places: |
           New York: 40.7N 74W
           Cairo: 30N 31.2E

@@ -38,7 +38,7 @@ steps:
     hint: First find what one centimetre stands for, in metres.
     why: One centimetre is 250 m, and 12 × 250 = 3,000 m.
   zoom:
-    text: Every scale is a bargain. Shrink the world more, and more of it fits on the page, but small things have to be left out. Imagine this map printed 10 cm wide, and zoom out.
+    text: Every scale is a trade-off. Shrink the world more, and more of it fits on the page, but small things have to be left out. Imagine this map printed 10 cm wide, and zoom out.
     figure:
       alt: One town at three scales. At 1 to 2,000 the map spans 200 m and shows single buildings. At 1 to 20,000 it spans 2 km and shows the street grid. At 1 to 200,000 it spans 20 km, and the town is a small patch among main roads.
       caption: The dashed box is the area of the previous view.

@@ -23,7 +23,7 @@ steps:
           <repeat n=4><text x={xs[i]} y={ys[i]} color="{values[s*4+i] == highest[s] ? 'white' : 'black'}">{names[i]}<br/><b>{values[s*4+i]}</b></text></repeat>
   safest:
     sort: Order this island's regions by the chance that any one bicycle gets stolen.
-    figure: danger
+    figure: { from: danger, alt: "An island with four regions. Port has 600 thefts among 100,000 bicycles, Vale 200 among 20,000, Cape 120 among 4,000 and Moor 40 among 5,000." }
     answer: [Port, Moor, Vale, Cape]
     ends: [Safest, Riskiest]
     hint: Choose the view that allows for how many bicycles there are.
@@ -44,6 +44,7 @@ steps:
     text: The map-maker also chooses where one colour ends and the next begins. Both of these maps show the same unemployment rates, and both are accurate. One suggests a local problem, and the other a national crisis. Always read the **key**.
     figure:
       alt: Two maps of regions with unemployment of 6, 7, 11 and 4 per cent. When dark means over 10%, one small region is dark. When dark means over 5%, nearly the whole island is.
+      caption: Invented data.
       drawing:
         height: 136
         let:
@@ -72,4 +73,4 @@ steps:
     answer: wins by 14,000 votes
     wrong: ["loses by 6,000 votes", "wins by 20,000 votes", "loses by 14,000 votes"]
     hint: Add up each side's votes, and ignore the land.
-    why: Purple has 62,000 votes, and Green 48,000. Like every map in this course, this one shows some things truly by leaving others out.
+    why: Purple has 62,000 votes, and Green 48,000. The map shows who won each region, but not how many people voted there.

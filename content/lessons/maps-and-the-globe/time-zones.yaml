@@ -1,4 +1,4 @@
-takeaway: Earth turns eastwards by 15 degrees an hour, so clocks are about one hour later for every 15 degrees that you go east.
+takeaway: Earth turns eastwards by 15 degrees an hour, so clocks are about one hour further ahead for every 15 degrees that you go east.
 keywords: [time zones, clock, time difference, UTC, GMT, longitude, jet lag, day and night, flight]
 steps:
   phone-call:
