@@ -63,13 +63,14 @@ steps:
     gap: In this model, migrating does exactly as well as staying when ___% of the migrants are lost on the journey.
     figure: balance
     answer: 40
+    accept: [forty]
     hint: Move the slider until the two bars are equally long.
     why: With 40 lost, 60 survivors count for 120 birds, the same as the stayers. Near such a balance a species may do both, as European robins and blackbirds do.
   mudflat:
     tap: Shorebirds nest in Siberia, winter in Australia and feed on Yellow Sea mudflats on the way. Both ends are protected, but most of the mudflats are built over. What would you expect?
     answer: Numbers fall, as birds cannot refuel for the second leg
     wrong:
-      Little changes, as the birds spend only a few weeks there: Those weeks supply the fat for thousands of kilometres of flight.
+      Little changes, as the birds stop there only briefly: That brief stop supplies the fat for thousands of kilometres of flight.
       Numbers rise, as the birds arrive sooner: Skipping the stop saves time, but leaves a bird with an empty tank.
     hint: What limits the distance that a bird can fly in one go?
     why: A migration is a chain, and it fails at its weakest link. The shorebirds that depend most on the Yellow Sea have declined fastest as its mudflats have shrunk.

@@ -45,7 +45,7 @@ steps:
     text: The landing is not always gentle. In 1944, 29 reindeer were left on St Matthew Island, off Alaska. They multiplied on thick lichen that had taken many decades to grow, and ate it bare. Then came a savage winter. A population that **overshoots** can wreck the very supply that it depends on.
     figure:
       alt: Reindeer on St Matthew Island rose from 29 in 1944 to 1,350 in 1957 and 6,000 in 1963, then fell to 42 by 1966.
-      caption: Dots are counts. The line between them is a sketch.
+      caption: Dots are counts or survey estimates. The line between them is a sketch.
       plot:
         x: { min: 1942, max: 1970, ticks: [[1945, '1945'], [1955, '1955'], [1965, '1965']] }
         y: [0, 7000, Reindeer]

@@ -56,7 +56,7 @@ steps:
     hint: Count the links, not the species.
     why: There are three links. The fleas get 50,000 kJ, the minnows 5,000 kJ and the pike 500 kJ, a thousandth of the start.
   short-chains:
-    text: This is why food chains rarely have more than four or five levels. An animal that lived on lions would have to patrol a vast area to find enough of them. It is also why the largest animal of all, the blue whale, feeds near the bottom of its chain, on krill.
+    text: This is one reason why food chains rarely have more than four or five levels. An animal that lived on lions would have to patrol a vast area to find enough of them. The largest animal of all, the blue whale, feeds near the bottom of its chain, on krill.
   territory:
     gap: A pride of lions lives off the grazers on 100 km². If a tenth of the energy passes along each link, an equally hungry pack that ate only lions would need ___ km².
     answer: "1,000"

@@ -45,7 +45,7 @@ steps:
     hint: The first chick can be either. The other two must both match it.
     why: The second and third chicks each match the first half of the time, and ½ × ½ = ¼. With 20 chicks, the chance would be about one in half a million.
   corridor:
-    text: The remedy is to reconnect. Along a **corridor**, animals can find unrelated mates and resettle a patch that has emptied. In Brazil, strips of planted trees and a forested bridge over a motorway now link the scattered woods of a small monkey, the golden lion tamarin.
+    text: The remedy is to reconnect. Along a **corridor**, animals can find unrelated mates and resettle a patch that has emptied. In Brazil, strips of planted trees and a forested bridge over a motorway now link some scattered woods of a small monkey, the golden lion tamarin.
     figure:
       alt: Two woods lie on either side of a road. A strip of trees crosses the road on a bridge, and a monkey travels along it.
       drawing:
@@ -66,4 +66,4 @@ steps:
     hint: Which plan changes the number of animals that can meet and breed?
     why: Joined up, three groups of ten act more like one of thirty. If one wood loses its dormice, others can move back in.
   debt:
-    text: Small populations can linger for decades before their luck runs out, so a newly cut forest still holds species that it cannot keep. Ecologists call this an **extinction debt**. The delay is also an opportunity. Reconnect the pieces in time, and the debt need never be paid.
+    text: Small populations can linger for decades before their luck runs out, so a newly cut forest still holds species that it cannot keep. Ecologists call this an **extinction debt**. The delay is also an opportunity. Reconnect the pieces in time, and some of the debt need never be paid.

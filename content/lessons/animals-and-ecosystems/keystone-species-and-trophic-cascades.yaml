@@ -35,7 +35,7 @@ steps:
     hint: Follow the effect one link at a time.
     why: Fewer otters mean more urchins, which mean less kelp. Everything that lives in the kelp loses its habitat.
   cascade:
-    text: An effect that tumbles down a food chain is a **trophic cascade**. It flips at every link. In the 1990s, otters in western Alaska crashed again, probably because orcas had begun to eat them. One extra level at the top reversed everything below.
+    text: An effect that tumbles down a food chain is a **trophic cascade**. It flips at every link. In the 1990s, otters in western Alaska crashed again. The leading explanation, still debated, is that orcas had begun to eat them. One extra level at the top reverses everything below.
     figure:
       alt: Two food chains. With three levels, there are many otters, few urchins and much kelp. With orcas added, there are few otters, many urchins and little kelp.
       drawing:

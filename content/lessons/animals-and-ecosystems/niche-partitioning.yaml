@@ -63,7 +63,7 @@ steps:
     hint: Find the most obvious difference within each pair.
     why: Bats take the night shift, giraffes reach leaves that a small antelope cannot, and a thick bill cracks bigger seeds. Each species competes more with its own kind than with its neighbour.
   barnacles:
-    text: Is a species in its zone by choice, or has it been pushed there? On a Scottish shore, small barnacles live only high on the rocks, and large ones lower down. Joseph Connell scraped the large ones away, and the small ones thrived lower down too. Competition had been **squeezing their niche**.
+    text: Is a species in its zone by choice, or has it been pushed there? On a Scottish shore, a small kind of barnacle lives only high on the rocks, and a large kind lower down. Joseph Connell scraped the large ones away, and the small ones thrived lower down too. Competition had been **squeezing their niche**.
   reverse-test:
     tap: Small barnacles live high on a shore, which dries out at low tide. Large barnacles live below. With the small ones removed, the large ones still fail to live higher. What does that suggest?
     answer: The large ones cannot stand the conditions up there

@@ -66,7 +66,7 @@ steps:
     hint: Set the heat, then add weeks until the read-out changes for the second time.
     why: Severe bleaching is expected from about 8 degree-weeks, and 2 °C × 4 weeks = 8. A milder heatwave does the same harm if it lasts longer.
   not-dead:
-    text: A bleached coral is still alive, but it is starving. If the water cools soon, algae multiply in it again. If not, it dies and seaweed smothers the skeleton. A badly damaged reef needs ten years or more to regrow, and warming seas are making heatwaves come more often than that.
+    text: A bleached coral is still alive, but it is starving. If the water cools soon, algae multiply in it again. If not, it dies and seaweed smothers the skeleton. A badly damaged reef needs ten years or more to regrow, and on many reefs, warming seas now bring heatwaves more often than that.
   decline:
     timeline: Order the events on a reef during and after a long marine heatwave.
     answer: { The water becomes unusually warm: Week 1, Polyps expel their algae: Week 4, White corals use up their reserves and die: Week 10, Seaweed covers the bare skeletons: Week 20 }
