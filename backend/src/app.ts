@@ -40,6 +40,8 @@ export interface AppDependencies {
   languageModel?: LanguageModel;
   /** The number of owl questions a day for all senders together. */
   owlDailyLimit?: number;
+  /** The number of topic model calls a day for all accounts together. */
+  topicDailyLimit?: number;
   weatherSource?: WeatherSource;
   /** Without one, POST /run answers 503. */
   codeRunner?: CodeRunner;

@@ -8,6 +8,12 @@ const originSchema = z
   .url({ protocol: /^https?$/, error: 'expected comma-separated http:// or https:// origins' })
   .transform((url) => new URL(url).origin);
 
+const dailyLimitSchema = z.coerce
+  .number('expected an integer of at least 1')
+  .int()
+  .min(1)
+  .optional();
+
 export const serverConfigSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -33,7 +39,8 @@ export const serverConfigSchema = z.object({
     .pipe(z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']))
     .default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number('expected an integer of at least 0').int().min(0).default(0),
-  OWL_DAILY_LIMIT: z.coerce.number('expected an integer of at least 1').int().min(1).optional(),
+  OWL_DAILY_LIMIT: dailyLimitSchema,
+  TOPIC_DAILY_LIMIT: dailyLimitSchema,
   WEATHER_BASE_URL: z
     .url({
       protocol: /^https?$/,

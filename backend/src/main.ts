@@ -26,6 +26,7 @@ async function main(): Promise<void> {
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel,
     owlDailyLimit: config.OWL_DAILY_LIMIT,
+    topicDailyLimit: config.TOPIC_DAILY_LIMIT,
     weatherSource: config.WEATHER_BASE_URL
       ? createOpenMeteoSource(config.WEATHER_BASE_URL)
       : undefined,

@@ -6,11 +6,10 @@ import { ApiError } from '../apiError';
 import { parseInput } from './parseInput';
 import { findUid } from '../middleware/authentication';
 import { createLibraryLoader } from '../services/publishedLibrary';
-import { createRateLimiter, getAddressKey } from '../services/rateLimiter';
+import { createRateLimiter, getAddressKey, SECONDS_PER_DAY } from '../services/rateLimiter';
 import { resolveOwlFocus } from '../services/resolveOwlFocus';
 import type { AuthDependencies } from '../services/sessions';
 
-const SECONDS_PER_DAY = 86_400;
 const SENDER_MINUTE_LIMIT = { name: 'owl-minute', maxCount: 12, windowSeconds: 60 };
 const SENDER_DAY_LIMIT = { name: 'owl-day', maxCount: 200, windowSeconds: SECONDS_PER_DAY };
 const DEFAULT_DAILY_LIMIT = 10_000;

@@ -1,8 +1,11 @@
+import { setPostFlag } from '@tawny/domain/hub';
 import { LanguageModelError } from '@tawny/domain/owl';
+import { MAX_VALUE_LENGTH } from '@tawny/domain/sync';
 import { buildLibraryPacks } from '@tawny/domain/testing';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createFakeLanguageModel, createFakeTopicReply } from '../../../dev/languageModel.fake';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../services/generatePosts';
 import { publishContent } from '../services/publishContent';
 import { buildContent, createTestAccount, createTestClient, setUpTestDatabase } from '../testing';
 
@@ -13,9 +16,9 @@ function buildReply(overrides = {}) {
   return JSON.stringify({ isSuitable: true, subjectId: 'physics', posts: [POST], ...overrides });
 }
 
-async function createTopicClient(createReply = createFakeTopicReply) {
+async function createTopicClient(createReply = createFakeTopicReply, dependencies = {}) {
   const languageModel = createFakeLanguageModel(createReply);
-  const client = createTestClient({ database, languageModel });
+  const client = createTestClient({ database, languageModel, ...dependencies });
   const { headers } = await createTestAccount(database);
   const postTopic = (body = {}) =>
     client
@@ -67,6 +70,47 @@ describe('POST /topics', () => {
     const { headers } = await postTopic({ timeZone });
 
     expect(Number(headers['retry-after'])).toBe(hourCount * 3600);
+  });
+
+  it('answers 429 once other accounts have reached topicDailyLimit', async () => {
+    const firstClient = await createTopicClient(createFakeTopicReply, { topicDailyLimit: 2 });
+    const secondClient = await createTopicClient(createFakeTopicReply, { topicDailyLimit: 2 });
+    await firstClient.postTopics(2);
+
+    expect(await secondClient.postTopics(1)).toEqual([429]);
+  });
+
+  it('does not count requests beyond an account quota towards topicDailyLimit', async () => {
+    const firstClient = await createTopicClient(createFakeTopicReply, { topicDailyLimit: 6 });
+    const secondClient = await createTopicClient(createFakeTopicReply, { topicDailyLimit: 6 });
+    await firstClient.postTopics(7);
+
+    expect(await secondClient.postTopics(1)).toEqual([200]);
+  });
+
+  it('limits a post to a length that fits one sync record', async () => {
+    // JSON writes a control character as six characters, its longest escape.
+    const post = {
+      title: '\u0001'.repeat(MAX_TITLE_LENGTH),
+      body: '\u0001'.repeat(MAX_BODY_LENGTH),
+    };
+    const { postTopic } = await createTopicClient(() => buildReply({ posts: [post] }));
+    const [generatedPost] = (await postTopic()).body.posts;
+
+    const { postInteraction } = setPostFlag(
+      { postInteraction: {} },
+      generatedPost,
+      { saved: true },
+      new Date(),
+    );
+
+    expect(JSON.stringify(postInteraction[generatedPost.id]).length).toBeLessThan(MAX_VALUE_LENGTH);
+  });
+
+  it.each(['constructor', 'owl+09', '+99:99'])('answers timeZone %s with 400', async (timeZone) => {
+    const { postTopic } = await createTopicClient();
+
+    expect((await postTopic({ timeZone })).status).toBe(400);
   });
 
   it('dates the posts in timeZone', async () => {

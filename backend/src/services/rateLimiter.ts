@@ -5,6 +5,7 @@ import { ApiError } from '../apiError';
 import { createKeyedHash } from './keyedHash';
 import type { AuthDependencies } from './sessions';
 
+export const SECONDS_PER_DAY = 86_400;
 /** Providers commonly give one subscriber a whole /56. */
 const IPV6_PREFIX_BYTE_COUNT = 7;
 
