@@ -3,7 +3,7 @@ keywords: [speciation, Darwin's finches, Galápagos, species, beak, isolation, i
 steps:
   beaks:
     title: One flock, many trades
-    text: The Galápagos Islands lie about 1,000 km off South America. They hold more than a dozen kinds of finch, with beaks like nutcrackers, probes and tweezers. DNA shows that all descend from one kind, which arrived a million or two years ago. How does one species become many?
+    text: The Galápagos Islands lie about 1,000 km off South America. They hold more than a dozen kinds of finch, with beaks like nutcrackers, probes and tweezers. DNA shows that all descend from one kind, which arrived roughly one to two million years ago. How does one species become many?
     figure:
       alt: Three finch heads. The large ground finch has a massive beak for hard seeds, the cactus finch a long pointed one for flowers, and the warbler finch a thin one for insects.
       drawing:
@@ -22,7 +22,7 @@ steps:
     text: For most animals, a **species** is a group whose members breed with each other in the wild and have fertile young. Breeding keeps stirring the group's genes together, which stops any part of it from wandering far. To split a species, something has to stop the stirring.
   mule:
     tap: Which observation is the best evidence that two kinds of animal are separate species?
-    answer: Their young are always sterile
+    answer: Crosses between them are sterile
     wrong:
       One kind is much larger than the other: A Great Dane dwarfs a terrier, yet both are dogs.
       They live on different continents: One species can live in many places, as barn swallows do.
@@ -61,7 +61,7 @@ steps:
       Differences keep building up on each side: 1 million years ago
       Put in one tank, they fight and rarely breed: today
     hint: What has to stop before two groups can drift apart?
-    why: The land bridge ended gene flow between the Caribbean and the Pacific. Many sea creatures there now come in pairs of species, one on each side.
+    why: The land bridge ended gene flow between the Caribbean and the Pacific. Many sea creatures there now come in pairs of species, one on each side. The dates are rough.
   barriers:
     match: A barrier for one animal is a road for another. Match each to what would isolate it.
     answer:

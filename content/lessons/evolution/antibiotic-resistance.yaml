@@ -36,6 +36,7 @@ steps:
     text: Does the drug create resistance, or only reveal it? In 1952 Esther and Joshua Lederberg grew colonies of bacteria with no drug. They pressed velvet onto the dish, and stamped copies of the pattern onto dishes laced with an antibiotic. A few colonies grew on the copies.
     figure:
       alt: An original dish without drug holds 16 colonies. On each of three stamped copies with the drug, two colonies grow, always in the same two positions.
+      caption: A sketch of the method, with example colonies.
       drawing:
         height: 216
         svg: |

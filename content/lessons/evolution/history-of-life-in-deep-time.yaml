@@ -58,13 +58,13 @@ steps:
   groundwork:
     text: The long microbial hours were not empty. Some bacteria began to live on sunlight, giving off oxygen as waste. Only long after it built up in the air could large, active animals exist. Later, plants spread over the bare land, and made food and shelter for the animals that followed.
   order:
-    timeline: Each of these prepared the way for the next. Put them in order.
+    timeline: Put these turning points in the story of life in order.
     answer:
       Bacteria's oxygen builds up in the air: 2400 million years ago
       Active animals fill the seas: 540 million years ago
       Plants spread onto land: 470 million years ago
       Four-legged animals start to eat leaves: 300 million years ago
-    hint: Ask what each newcomer needed to breathe or to eat.
+    hint: Ask what each newcomer needed to breathe or to eat, and whether life began in water or on land.
     why: Animals need oxygen, and they flourished in the sea first. Leaf-eaters could make a living only once the land was green.
   closer:
     tap: Stegosaurus lived 150 million years ago, and Tyrannosaurus 67 million years ago. Which was Tyrannosaurus closer to in time?

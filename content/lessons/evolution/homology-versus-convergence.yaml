@@ -7,7 +7,7 @@ steps:
     text: A whale's flipper is a stiff paddle. An engineer would support it with one flat plate. What does an X-ray show?
     reveal: An upper arm, two forearm bones, a wrist and **fingers**.
   limbs:
-    text: Grasping, swimming and flying are very different jobs, yet the bones come in the same order. **One bone, two bones, a cluster, then digits.** Only the proportions differ. The plan was inherited from an ancestor that lived over 350 million years ago, and each line has reshaped it.
+    text: Grasping, swimming and flying are very different jobs, yet the bones come in the same order. **One bone, two bones, a cluster, then digits.** What differs most is the proportions. The plan was inherited from an ancestor that lived over 350 million years ago, and each line has reshaped it.
     figure:
       alt: The forelimbs of a human, a whale and a bat. Each has one upper bone, two lower bones, small wrist bones and fingers. The whale's are short and thick, and the bat's fingers are very long.
       caption: Simplified, and not to scale.
@@ -42,7 +42,7 @@ steps:
     hint: Share the length among the inherited number of bones.
     why: 196 ÷ 7 = 28 cm, about the length of a forearm. A swan, from a different ancestry, builds its much shorter neck from over 20 bones.
   lookalikes:
-    text: Resemblance has a second source. Water pushes every fast swimmer towards the same shape, whatever its ancestors were. This is **convergence**. The details give it away. A shark has gills and swings its tail sideways. A dolphin has lungs, and flexes up and down like a galloping mammal.
+    text: Resemblance has a second source. Water pushes fast swimmers towards a similar shape, whatever their ancestors were. This is **convergence**. The details give it away. A shark has gills and swings its tail sideways. A dolphin has lungs, and flexes up and down like a galloping mammal.
     figure:
       alt: A shark and a dolphin have similar streamlined bodies and back fins. The shark has gill slits and an upright tail. The dolphin has a blowhole and flat tail flukes.
       drawing:
@@ -68,4 +68,4 @@ steps:
       The European mole, since their bodies are so alike: Those are just the features that tunnelling favours in any animal.
       Both equally, since it must be a cross between them: Such distant animals cannot interbreed.
     hint: Which similarities could the way of life have produced by itself?
-    why: Shared features that have nothing to do with the lifestyle are the best clues to ancestry. DNA confirms that the marsupial mole is kin to kangaroos.
+    why: Shared features that have nothing to do with the lifestyle are the best clues to ancestry. DNA confirms that the marsupial mole is far closer to kangaroos than to true moles.

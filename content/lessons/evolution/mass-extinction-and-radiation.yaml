@@ -4,7 +4,7 @@ steps:
   waiting:
     title: A very long wait
     icon: rat
-    text: Mammals and their close kin lived beside dinosaurs for well over 100 million years, and hardly any grew bigger than a badger. Then, in a few million years, some became as large as cows. What had changed?
+    text: Mammals and their close kin lived beside dinosaurs for well over 100 million years, and hardly any grew bigger than a badger. Then, within about ten million years, some became as large as cows. What had changed?
     reveal: The large animals had gone. About **three quarters of all species** vanished 66 million years ago.
   clay:
     text: Rocks around the world mark the moment with a thin band of clay. It is rich in iridium, a metal that is rare in Earth's crust but commoner in meteorites. In 1980 scientists proposed an asteroid strike. A buried crater of the right age, 180 km wide, was later identified in Mexico.

@@ -61,7 +61,7 @@ steps:
     answer: ["Silent: 90% survive, 0 mates each", "Deafening: 10% survive, 8 mates each", "Soft: 80% survive, 2 mates each", "Loud: 50% survive, 4 mates each"]
     ends: [Fewest, Most]
     hint: Multiply the chance of surviving by the mates that a survivor gets.
-    why: The averages are 0, 0.8, 1.6 and 2. The best survivor comes last, and the most attractive does little better.
+    why: The averages are 0, 0.8, 1.6 and 2. The best survivor does worst, and the most attractive does little better.
   who-chooses:
     text: Why is it usually males that show off, or fight with antlers and tusks? The sex that puts more into each brood, with eggs or care, cannot breed again quickly. It gains by being **choosy**. The other sex gains from every extra mate, and so **competes**.
   phalarope:

@@ -10,11 +10,11 @@ steps:
     text: Whales breathe air and suckle their young, so biologists long suspected that they came from land mammals. That idea makes a risky prediction. There must once have been animals partway between, and their bones must lie in rocks of the right age and kind.
   where-to-dig:
     tap: Suppose that whales' relatives lived only on land 55 million years ago, and fully ocean-going whales existed by 40 million. Where would you dig for the forms in between?
-    answer: Coastal rocks, 47 million years old
+    answer: Rock from a shore, 47 million years old
     wrong:
-      Coastal rocks, 150 million years old: That is long before the change began.
-      Deep-sea rocks, 10 million years old: By then the change was long over.
-      Desert rocks, 47 million years old: The age is right, but a half-aquatic animal lived by the water.
+      Rock from a shore, 150 million years old: That is long before the change began.
+      Rock from a deep sea, 10 million years old: By then the change was long over.
+      Rock from inland dunes, 47 million years old: The age is right, but a half-aquatic animal lived by the water.
     hint: You need both the right time and the right habitat.
     why: Rocks from ancient rivers and shores of about that age lie in Pakistan and India. That is where the walking whales were found.
   series:
