@@ -7,8 +7,8 @@ import { z } from 'zod';
 const POST_COUNT = 3;
 const MAX_TOKEN_COUNT = 1200;
 /** These exceed the prompt's limits, so that a slightly long post does not fail the request. */
-const MAX_TITLE_LENGTH = 100;
-const MAX_BODY_LENGTH = 700;
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_BODY_LENGTH = 700;
 const CODE_FENCE_PATTERN = /^\s*```(json)?|```\s*$/gi;
 
 function createProseSchema(maxLength: number): z.ZodString {
