@@ -22,7 +22,7 @@ steps:
     answer: A governor is hiring troops with this year's tax silver
     wrong:
       Babylon is holding a great festival for its own god: Local worship cost the king nothing, and Persian kings often paid for it.
-      Egyptian judges are settling cases by old Egyptian law: Darius actually ordered Egypt's laws to be collected and written down.
+      Egyptian judges are settling cases by old Egyptian law: An Egyptian text says that Darius himself ordered Egypt's laws to be collected and written down.
       Hardly anyone in Sardis has learnt to speak any Persian: Nobody was required to. Even officials mostly wrote in Aramaic.
     hint: Which one touches the things that he asked for?
     why: A distant governor with money and an army is very nearly a king. That was the price of handing power to the provinces, and satraps did sometimes rebel.

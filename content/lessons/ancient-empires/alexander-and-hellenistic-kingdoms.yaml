@@ -7,7 +7,7 @@ steps:
     text: In the 1960s, archaeologists uncovered a city with a Greek theatre, a Greek gymnasium and wise sayings copied from the shrine at Delphi. In which modern country?
     reveal: "**Afghanistan**, at Ai-Khanoum, about 4,000 km from Greece. The explanation begins with one young king."
   march:
-    text: Alexander of Macedon invaded the Persian empire in 334 BCE. Within eight years he had taken all of it and reached India, where his exhausted soldiers refused to go on. Along the way he left veterans behind in new towns, many of them named Alexandria.
+    text: Alexander of Macedon invaded the Persian empire in 334 BCE. Within eight years he had taken nearly all of it and reached India, where his exhausted soldiers refused to go on. Along the way he left veterans behind in new towns, many of them named Alexandria.
     figure:
       alt: Alexander's route runs from Macedon through Turkey to Alexandria in Egypt, east across Iran to Central Asia and the Indus, and back to Babylon.
       map:

@@ -26,7 +26,7 @@ steps:
           21.8N 87.3E; 21.3N 84.6E; 18N 82.3E; 17.3N 83.8E; 19.6N 87E: Kalinga @purple
   mapping-empire:
     tap: No map of Ashoka's empire survives. His edicts are cut into cliffs and boulders over 2,000 km apart. Why are they better evidence of his reach than finds of Mauryan coins?
-    answer: A cliff cannot have been moved
+    answer: A cliff cannot have been carried there
     wrong:
       A king would not exaggerate in stone: He might. It is where the words are that counts here, whatever they say.
       Coins rarely last for two thousand years: Mauryan silver coins survive in their thousands.
@@ -64,10 +64,10 @@ steps:
     text: Ashoka did not give Kalinga back. The edict that expresses his remorse also warns the forest peoples that he still has power to punish. And his set of rock edicts was carved in Kalinga too, with changes. What was left out there?
     reveal: "**The apology.** Whether from shame, tact or calculation, the conquered were not shown it."
   how-sure:
-    sort: Ashoka's remorse for the Kalinga war is known only from his own inscriptions. Order these claims by how well the evidence supports them.
+    sort: Ashoka's remorse for the Kalinga war is known only from his own inscriptions, which also warn the forest peoples that he can still punish them. Order these claims by how well the evidence supports them.
     answer: [He wanted to be seen as sorry, He privately felt sorry, He gave up all use of force]
     ends: [Certain, Contradicted]
-    hint: A public notice shows one thing for sure. Recall, too, his warning to the forest peoples.
+    hint: A public notice shows one thing for sure. What does a warning show?
     why: Publishing the regret proves that he wanted it known. His feelings may well have matched, but we cannot check. His own threat to the forest peoples shows that he kept force in reserve.
   forgotten:
     text: The empire fell apart within fifty years of his death, and in time nobody could read his script. It was deciphered in 1837. When India became independent in 1947, it put the wheel from one of his pillars in the middle of its flag.

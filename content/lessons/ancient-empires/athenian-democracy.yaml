@@ -7,7 +7,7 @@ steps:
     text: In the 400s BCE, Athens filled about a thousand public posts each year, and elected only around a hundred of them. How did it fill the rest?
     reveal: "**By lottery.** Athenians thought that elections favoured the rich and famous. A lottery gives a potter the same chance as a landowner."
   assembly:
-    text: Big decisions were not handed to anyone. Up to forty times a year, some 6,000 citizens gathered on a hillside as the **Assembly**. Any of them could speak. Then they voted on taxes, treaties and wars by raising their hands. But who counted as a citizen?
+    text: Big decisions were not handed to anyone. Up to forty times a year, perhaps 6,000 citizens gathered on a hillside as the **Assembly**. Any of them could speak. Then they voted on taxes, treaties and wars by raising their hands. But who counted as a citizen?
     figure:
       alt: A hundred figures stand for the people of Athens. Removing about 30 enslaved people, 10 free foreigners, 30 citizens' children and 15 citizen women leaves 15 voters.
       caption: Rough shares in about 430 BCE. No census survives.
@@ -27,7 +27,7 @@ steps:
     hint: Slide to the last stage, and apply that share to the whole population.
     why: 15 in every 100 of 300,000 is 45,000. Historians' estimates run from about 30,000 to 60,000 men.
   birth:
-    text: Wealth was not the test. The poorest rower had a vote, which shocked other Greeks. The test was birth. From 451 BCE a voter had to be a free adult man with **two Athenian parents**. A foreign family could live there for generations, paying tax, and stay foreign.
+    text: Wealth was not the test. The poorest rower had a vote, which shocked many rich Greeks. The test was birth. From 451 BCE a voter had to be a free adult man with **two Athenian parents**. A foreign family could live there for generations, paying tax, and stay foreign.
   who-votes:
     tap: Four adults live in the same Athenian street in 420 BCE. Who may vote in the Assembly?
     answer: A poor porter, son of two Athenians

@@ -31,7 +31,7 @@ steps:
             <text x=0 y=96 size=16 bold>{values[column]}</text>
           </g></repeat>
   read-number:
-    gap: In Maya numerals, 7 is one bar and two dots. A date on a stela includes three bars and three dots, which is the number ___.
+    gap: In Maya numerals, a dot is 1, and 7 is one bar and two dots. A date on a stela includes three bars and three dots, which is the number ___.
     answer: 18
     accept: [eighteen]
     hint: Work out what one bar is worth, then add everything up.
@@ -62,7 +62,7 @@ steps:
     why: No Maya text sets out the whole system. Historians pieced it together from hundreds of brief statements like these.
   silence:
     tap: An altar at Caracol records a defeat of Tikal in 562. At Tikal itself, no dated stela is known from the next 130 years. What is the best reading of the two facts together?
-    answer: The defeat was real, and it weakened Tikal's kings for a long time
+    answer: The defeat was probably real, and weakened Tikal's kings
     wrong:
       Caracol invented it, since Tikal never mentions a defeat: Kings did not carve their own humiliations. Silence is what a loser's record looks like.
       Everyone in Tikal was killed or driven away in that year: Stelae show royal success. People went on living and burying their rulers there.

@@ -62,7 +62,7 @@ steps:
     hint: Slide until half of the soldiers are gone, and see how far income has fallen.
     why: Losing three provinces in ten removes three of the army's six chests. When other bills are fixed, the whole loss falls on defence.
   africa:
-    text: Many historians see 439 as the point of no return. The Vandals took Carthage, capital of the west's richest farmland. The east's richest lands, Egypt and Syria, stayed safe, because invaders from Europe could not get past the walls and fleet of Constantinople. Repeated civil wars weakened the west further.
+    text: Many historians see 439 as the point of no return. The Vandals took Carthage, capital of the west's richest farmland. The east's richest lands, Egypt and Syria, stayed largely safe, because invaders from Europe could not get past the walls and fleet of Constantinople. Repeated civil wars weakened the west further.
   chain:
     sort: Put this chain of cause and effect in the western empire in order.
     answer: [Vandals seize the African provinces, African taxes stop reaching Italy, Troops in Gaul go unpaid, Landowners in Gaul turn to a Gothic king for protection]

@@ -5,7 +5,7 @@ steps:
     title: The land of pyramids
     icon: desert
     text: Egypt has roughly 120 ancient royal pyramids. One of its neighbours has more than 200. Which?
-    reveal: "**Sudan.** They were built by the rulers of **Kush**, a kingdom that Egypt once conquered and that later conquered Egypt."
+    reveal: "**Sudan.** They were built by the rulers and nobles of **Kush**, a kingdom that Egypt once conquered and that later conquered Egypt."
   corridor:
     text: Kush lay upstream, in the region called Nubia. Its deserts held gold. Ivory and ebony from farther south also had to pass through, because the Nile was the one well-watered road across the Sahara. Around 1500 BCE Egypt seized that road, and kept it for four centuries.
     figure:

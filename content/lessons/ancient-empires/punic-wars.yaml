@@ -16,7 +16,7 @@ steps:
         routes: |
           New Carthage -> 40.8N 0.2E -> 42.6N 2.6E -> 44.1N 4.7E -> 45.1N 7E -> 44.9N 10E -> 43.1N 12.8E -> Cannae: Hannibal @purple
   cannae:
-    text: At **Cannae**, in 216 BCE, Rome sent about 80,000 men against his 50,000. Hannibal placed his weakest line in the middle, bulging forwards, and his best infantry at the sides. Step through what happened.
+    text: At **Cannae**, in 216 BCE, Rome sent some 80,000 men against his 50,000, according to ancient writers. Hannibal placed his weakest line in the middle, bulging forwards, and his best infantry at the sides. Step through what happened.
     figure:
       alt: A deep Roman block pushes into Hannibal's thin centre, which bends back. His infantry on both sides turn inwards and his cavalry closes the rear, surrounding the Romans.
       drawing:

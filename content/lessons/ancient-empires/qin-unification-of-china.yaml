@@ -19,7 +19,7 @@ steps:
           <path d="M290 72v32M282 86h16M281 94h18M283 74l3 6M297 74l-3 6M225 74h18M226 103V81h16v22M234 74v28M228 96l3 -8M240 96l-3 -8" fill=none stroke=black sw=1.6 opacity=0.45/>
           <text x=34 y=156>Knife</text><text x=95 y=156>Spade</text><text x=153 y=156>Shell</text><text x=262 y=156 bold>Qin coin</text>
   ruts:
-    text: He even fixed the width of carts. That sounds fussy until you picture the roads. Wheels wore deep ruts into the soft earth of northern China, and the ruts then guided later carts like rails. Try a cart from another kingdom on this road.
+    text: He even fixed the width of carts. That sounds fussy, but a likely reason lay in the roads. Wheels wore deep ruts into the soft earth of northern China, and the ruts then guided later carts like rails. Try a cart from another kingdom on this road.
     figure:
       alt: A cart seen from behind on a road with two ruts 140 cm apart. Unless its wheels are the same distance apart, one rides up on the bank and the cart tilts.
       caption: A sketch with example widths.
