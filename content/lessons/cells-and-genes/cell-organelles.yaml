@@ -34,7 +34,7 @@ steps:
     timeline: Pancreas cells are given a brief dose of radioactive amino acids, which they build into enzymes for export. Where does the radioactivity gather, in order?
     answer: { Rough ER: 3 min, Golgi: 20 min, Vesicles near the cell's edge: 90 min, Outside the cell: 120 min }
     hint: A protein is built, finished, packed and shipped.
-    why: George Palade's team traced the route in just this way in the 1960s. The enzyme never passes through the nucleus, which only supplies the instructions.
+    why: George Palade's team traced the route in just this way in the 1960s. The times are approximate. The enzyme never passes through the nucleus, which only supplies the instructions.
   services:
     text: Two other organelles keep the work going. **Mitochondria** use oxygen to release energy from food, and store it in a molecule called **ATP** that powers the rest of the cell. **Lysosomes** are acid-filled bags that digest worn-out parts and anything that the cell swallows.
   specialists:
@@ -49,7 +49,7 @@ steps:
     tap: A human red blood cell throws out its nucleus and ribosomes as it matures. What can it no longer do?
     answer: Replace its damaged proteins
     wrong:
-      Carry oxygen: The protein that carries oxygen was made beforehand, and still works.
+      Carry oxygen from lungs to muscles: The protein that carries oxygen was made beforehand, and still works.
       Keep its contents separate from the blood: That is the job of the outer membrane, which it keeps.
     hint: What do those two parts produce between them?
     why: With no instructions and no builders, it can make no new protein. It gains room for its cargo, but wears out in about four months.

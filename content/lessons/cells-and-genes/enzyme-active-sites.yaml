@@ -7,7 +7,7 @@ steps:
     text: Make a jelly with fresh pineapple and it stays a puddle. Use tinned pineapple and it sets perfectly. What does the fresh fruit have that the tinned fruit has lost?
     reveal: A working **enzyme**, which chops up the gelatine. The heat of canning ruins its shape.
   site:
-    text: An enzyme is a protein folded to form a pocket, the **active site**. Only a molecule of the right shape and charge, its **substrate**, settles in. The enzyme closes slightly around it and makes one bond far easier to break or form. Then it lets go, unchanged.
+    text: A typical enzyme is a protein folded to form a pocket, the **active site**. Only a molecule of the right shape and charge, its **substrate**, settles in. The enzyme closes slightly around it and makes one bond far easier to break or form. Then it lets go, unchanged.
     figure:
       alt: An enzyme with a pocket that is half round and half pointed. A matching two-part substrate approaches, binds, splits and leaves as two products.
       drawing:
@@ -73,4 +73,4 @@ steps:
       Add lemon juice: The pH is wrong
       Seal them in a vacuum bag: A substrate is missing
     hint: The reaction needs a working shape, its ingredients and some warmth.
-    why: Cold slows the reaction, heat denatures the enzyme, acid disturbs its active site, and a vacuum removes the oxygen.
+    why: Cold slows the reaction, heat denatures the enzyme, acid disturbs its active site, and a vacuum removes the oxygen. The vitamin C in lemon juice helps too.

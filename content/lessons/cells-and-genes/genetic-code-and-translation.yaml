@@ -18,6 +18,7 @@ steps:
     text: Next comes **translation**. A ribosome starts at the codon AUG and moves along the message. Adapters called **transfer RNAs** each carry one amino acid, and have three bases that pair with one codon. Whichever fits adds its amino acid to the chain.
     figure:
       alt: A ribosome moves along the message AUG, GCU, AAA, UGG, UAA. At each codon a matching transfer RNA adds an amino acid, making the chain Met, Ala, Lys, Trp. At UAA the chain is released.
+      caption: The ribosome is purple, and the transfer RNA is teal.
       drawing:
         height: 200
         sliders:

@@ -34,9 +34,9 @@ steps:
     timeline: These frames come from a film of one dividing cell. Put them in order.
     answer: { Threads thicken inside the nucleus: 0 min, X shapes form a single row: 30 min, V shapes move in opposite directions: 45 min, The cell pinches in at its waist: 55 min }
     hint: The copies must be lined up before they can be shared out.
-    why: Coiling makes the chromosomes portable, lining up attaches them to both ends, and only after they part is it safe to split the cell.
+    why: Coiling makes the chromosomes portable, lining up attaches them to both ends, and only after they part is it safe to split the cell. The times are illustrative.
   dog:
-    gap: A dog's skin cell has 78 chromosomes. After it copies them and divides by mitosis, each daughter has ___.
+    gap: A dog's skin cell has 78 chromosomes. After it copies them and divides by mitosis, each daughter cell has ___.
     answer: 78
     hint: Count the chromatids before the split, then share them out.
     why: Copying gives 156 chromatids, and each daughter gets one from every pair. Both are genetically the same as the parent.
@@ -68,4 +68,4 @@ steps:
     hint: Find the last stage that can be reached without fibres.
     why: The cells copy and coil their DNA, then wait at the checkpoint for an attachment that never comes. Several cancer drugs halt division by attacking these fibres.
   same-genes:
-    text: Your body does this millions of times a second, mostly to replace blood cells and the lining of your gut. Because each division hands on a full set, a nerve cell and a skin cell hold the same genes. They differ in which ones they use.
+    text: Millions of your cells divide every second, mostly to replace blood cells and the lining of your gut. Because each division hands on a full set, a nerve cell and a skin cell hold the same genes. They differ in which ones they use.

@@ -67,7 +67,7 @@ steps:
     tap: A gene has been wrecked by one extra base. A second mutation deletes one base, three codons further on. What is the protein like now?
     answer: Normal, apart from a few amino acids
     wrong:
-      Garbled all the way from the first mutation onwards: The deletion pulls the grouping back into step.
+      Garbled from the first change on: The deletion pulls the grouping back into step.
       Exactly like the original: The codons between the two mutations are still misread.
     hint: Track the grouping before, between and after the two changes.
     why: One base gained and one lost restore the frame. In 1961, Crick, Brenner and their colleagues combined such mutations to show that the code is read in threes.
