@@ -28,13 +28,13 @@ steps:
     hint: Think what problem each faces at work.
     why: The movement lasted because it had many customers with practical needs. Paper, newly made in Iraq and cheaper than parchment, let the copies multiply.
   hunayn:
-    text: The scholars were Muslims, Christians, Jews and others. The finest translator, the Christian doctor Hunayn ibn Ishaq, hunted through Syria and Egypt for manuscripts. Each had been copied by hand, with its own slips, so he compared several before translating a word.
+    text: The scholars were Muslims, Christians, Jews and others. The most famous translator, the Christian doctor Hunayn ibn Ishaq, hunted through Syria and Egypt for manuscripts. Each had been copied by hand, with its own slips, so he compared several before translating a word.
   dose:
     gap: A translator has four separately made copies of one Greek remedy. Three say "boil for two hours", and one says "boil for ten hours". With no other clue, he should write ___ hours.
     answer: two
     wrong: [ten, four, six]
     hint: Is one scribe's slip likelier, or the same slip made three times?
-    why: Separate copyists rarely make the same mistake. An average would be no use, since it gives a number that the author certainly did not write.
+    why: Separate copyists rarely make the same mistake. An average would be no use, since it gives a number that no copy supports.
   measure-earth:
     text: Once the books shared a language, their disagreements showed. They gave the size of the Earth in units that nobody was sure of. So around 830, Caliph al-Ma'mun sent surveyors into the desert. They walked north, measuring, until the pole of the night sky stood **one degree** higher.
     figure:

@@ -6,6 +6,7 @@ steps:
     text: In October 1347, ships from the Black Sea docked in Sicily with dying crews. Within six years, between a third and a half of Europe's people were dead, and Egypt and Syria suffered as badly. The dates of arrival are a clue to how it moved.
     figure:
       alt: Plague reached Caffa in Crimea in 1346, Messina, Marseille and Alexandria in 1347, England in 1348, Bergen in 1349 and Moscow in 1353, travelling clockwise round Europe.
+      caption: The routes are simplified.
       map:
         region: 29N 11W to 63N 43E
         places: |
@@ -28,7 +29,7 @@ steps:
       It could not survive in cold countries: It struck Norway in 1349, and Moscow terribly in the end.
       It spread evenly outwards like a ripple: Then the nearer city would have been hit first.
     hint: Which journeys did people and cargo make most often?
-    why: For a disease, what counts is traffic. Ships linked Crimea to Italy and western ports to England, while little moved north across the steppe.
+    why: For a disease, what counts is traffic. Ships linked Crimea to Italy and western ports to England, while plague seems to have reached Moscow the long way, through the Baltic.
   germ:
     text: DNA from victims' teeth has identified the killer as the bacterium *Yersinia pestis*. It lives in wild rodents in Central Asia, and fleas carry it to rats and people. A grain ship made an ideal home for rats. How much it also spread by human fleas, lice and coughs is still debated.
     icon: rat

@@ -63,7 +63,7 @@ steps:
     answer: They ate from roadside stores filled before they set out
     wrong:
       They bought food with their pay: There were no coins, and few markets to spend them in.
-      Each man carried his food for the whole journey: A hundred days of food would weigh more than he did.
+      Each man carried his food for the whole journey: A hundred days of food would weigh about as much as he did.
       They hunted along the way: High mountains hold far too little game for thousands of men.
     hint: Food does not have to travel with the army.
     why: Local labour stocked each stop, so soldiers walked from one meal to the next. Storehouses let the state save up work and spend it later, as other states did with money.

@@ -4,8 +4,8 @@ steps:
   cairo:
     title: A very generous visitor
     icon: coin
-    text: In 1324 **Mansa Musa**, ruler of Mali in West Africa, stopped in Cairo on his pilgrimage to Mecca. He spent and gave away gold by the camel load. What effect was still felt twelve years later?
-    reveal: "**Gold had lost value.** So reported the scholar al-Umari. There was suddenly so much that each coin bought less."
+    text: In 1324 **Mansa Musa**, ruler of Mali in West Africa, stopped in Cairo on his pilgrimage to Mecca. He spent and gave away gold by the camel load. What effect was he still blamed for twelve years later?
+    reveal: "**Gold had lost value.** So reported the scholar al-Umari. With more gold about, each coin bought less. Historians debate Musa's part."
   between:
     text: Mali lay between two things that people badly wanted. To the south were goldfields that supplied much of the Mediterranean's coinage. To the north, in the Sahara, salt was so plentiful that the miners of Taghaza built houses from it. Farmers in the hot south had almost none.
     figure:
@@ -71,5 +71,5 @@ steps:
     hint: Compare the drop with the starting price.
     why: 3 ÷ 25 = 12%. Online claims that he wrecked Egypt's economy, or was the richest person ever, go well beyond the evidence.
   books:
-    text: More than goods crossed the desert. Musa came home with scholars and books, and built a great mosque at **Timbuktu**. The city became a centre of law, astronomy and medicine. Its families still guard many thousands of old manuscripts.
+    text: More than goods crossed the desert. Musa came home with scholars and books, and is credited with a great mosque at **Timbuktu**. The city became a centre of law, astronomy and medicine. Its families still guard many thousands of old manuscripts.
     icon: books

@@ -55,7 +55,7 @@ steps:
     hint: Ask whether horses can graze there, gallop there and walk there.
     why: The steppe fell quickly. Southern China took over forty years and a navy. Both seaborne invasions of Japan failed.
   borrowing:
-    text: Horses cannot climb walls, so the Mongols drafted Chinese and Persian siege engineers. Cities that surrendered were usually spared. Those that resisted were massacred, apart from useful craftsmen, and the dead ran into millions. The Mongols took care that the news travelled ahead of them.
+    text: Horses cannot climb walls, so the Mongols drafted Chinese and Persian siege engineers. Cities that surrendered were usually spared. Those that resisted were often massacred, apart from useful craftsmen, and the dead ran into millions. The Mongols took care that the news travelled ahead of them.
   terror:
     tap: The Mongols were few, and a long siege used up their grazing. Why did they let survivors of a massacre flee to the next city?
     answer: So that it would surrender at once
@@ -66,9 +66,9 @@ steps:
     hint: What would the refugees tell the people there?
     why: Terror was a calculated policy. Every city that opened its gates in fear saved men and time that the Mongols could not spare.
   after:
-    text: Ruling needed borrowed skills too, such as Uighur scribes and Persian tax officials. From 1260 the empire split among Chinggis's grandsons into four realms. Even so, for about a century merchants such as Marco Polo could cross Asia under one family's protection.
+    text: Ruling needed borrowed skills too, such as Uighur scribes and Persian tax officials. From 1260 the empire split among Chinggis's descendants into four realms. Even so, for about a century merchants such as Marco Polo could often cross Asia under one family's protection.
   growth:
-    timeline: The Mongols took the nearest and easiest targets first. Order these events.
+    timeline: The Mongols expanded outwards from the steppe, learning new ways to fight. Order these events.
     answer:
       The steppe tribes unite: 1206
       Beijing, just beyond the steppe, falls: 1215

@@ -3,7 +3,7 @@ keywords: [Polynesia, Pacific, navigation, wayfinding, canoe, Māori, Hawaii, Ea
 steps:
   triangle:
     title: Specks in the ocean
-    text: When Europeans first crossed the Pacific, they found people on nearly every habitable speck. From Hawaii to New Zealand, 7,000 km apart, they spoke closely related languages. Their ancestors had found these islands between about 1000 and 1300 CE, without compass, chart or metal.
+    text: When Europeans explored the Pacific, they found people on most of its habitable specks. From Hawaii to New Zealand, 7,000 km apart, they spoke closely related languages. Setting out from around Samoa, their ancestors had found the remoter islands between about 1000 and 1300 CE, without compass, chart or metal.
     figure:
       alt: Routes lead east from Samoa to Tahiti, then fan out north to Hawaii, east to Rapa Nui and south-west to New Zealand.
       map:

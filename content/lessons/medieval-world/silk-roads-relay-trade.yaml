@@ -43,7 +43,7 @@ steps:
     hint: Doubling means adding 100%. Compare the last bar with the first.
     why: The price runs 32, 64, 128, 256, 512, and 512 ÷ 16 = 32. Mark-ups multiply, which is how cloth used as everyday money in China became a luxury in the west.
   camel-load:
-    text: A camel carries roughly 200 kg, and eats the same whether that load is treasure or turnips. So the cost of a journey depends on **weight**, while the reward depends on **value**. Most of what caravans carried was sold within a few days' walk.
+    text: A camel carries roughly 200 kg, and eats the same whether that load is treasure or turnips. So the cost of a journey depends on **weight**, while the reward depends on **value**. Surviving records suggest that most caravan trade was fairly local.
   how-far:
     sort: Order these goods by how far it would pay to carry them by camel.
     answer: [Mud bricks, Wheat, Iron tools, Musk perfume]

@@ -17,7 +17,7 @@ steps:
           <path d="M22 112H110Q66 134 22 112ZM206 140H302Q254 162 206 140Z" fill=orange-mid/>
           <text x=66 y=140 bold>The salt</text><text x=254 y=168 bold>Its price</text>
   rice:
-    text: The boom of the **Song dynasty** (960 to 1279) began in the paddy fields. Farmers moved south, drained marshes and took up a rice from Champa, in today's Vietnam. It resisted drought and ripened in roughly 100 days instead of 150 or more.
+    text: The boom of the **Song dynasty** (960 to 1279) owed much to the paddy fields. Farmers moved south, drained marshes and took up a rice from Champa, in today's Vietnam. It resisted drought and ripened in roughly 100 days instead of 150 or more.
     figure:
       alt: A warm season of 240 days. A bar shows how many whole rice crops fit in it. One crop fits when ripening takes 150 days.
       caption: A simplified season, with no time allowed for replanting.

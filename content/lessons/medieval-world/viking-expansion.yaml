@@ -38,13 +38,13 @@ steps:
     wrong:
       Only the deep ship: A deep hull carries more, but it touches the bottom first.
       Both of them: The deep ship is aground in anything under 2.5 m.
-      Neither of them: That is what many inland towns assumed, until the Vikings came.
+      Neither of them: A longship needs only about 1 m of water, so it has depth to spare.
     hint: Set the depth, and see which hull is clear of the bed.
     why: A longship needed no harbour and could follow rivers deep into a kingdom. In 845 a fleet rowed up the Seine and plundered Paris.
   reach:
-    text: Eastwards, Scandinavians took smaller boats down the rivers, dragging them overland from one to the next. They sold furs and enslaved captives for silver. Westwards, families in broader ships carried their cattle from island to island. Each settlement became the base for the next crossing.
+    text: Eastwards, Scandinavians took smaller boats down the rivers, dragging them overland from one to the next. They sold furs, and people whom they had enslaved, for silver. Westwards, families in broader ships carried their cattle from island to island. Each settlement became the base for the next crossing.
     figure:
-      alt: Routes from Scandinavia run west by the Faroes, Iceland and Greenland to Newfoundland, south to Britain and France, and east along rivers to Constantinople and the Caspian Sea.
+      alt: Routes from Scandinavia run west by the Faroes, Iceland and Greenland to Newfoundland, south to Paris, and east along rivers to Constantinople and the Caspian Sea.
       map:
         region: 36N 58W to 70N 50E
         places: |
