@@ -20,7 +20,7 @@ steps:
     answer: Only "Ready"
     wrong:
       All three messages: 20 is not less than 20. Including it would take `<=`.
-      Nothing: The last line is not indented, so it does not depend on the condition.
+      Nothing at all: The last line is not indented, so it does not depend on the condition.
       The last two messages: Both indented lines belong to the `if`, so they are skipped together.
     hint: Decide whether the condition holds, then look at the indentation.
     why: "`20 < 20` is false, so Python jumps over the whole indented block and carries on below it."

@@ -69,7 +69,7 @@ steps:
     hint: What does this function hand back to the line that called it?
     why: The function shows 9 and ends without returning anything, so `area` becomes `None`. Replacing its `print` with `return` would fix it.
   local-names:
-    text: Names assigned inside a function are **local**. They exist for one call and then vanish, and they never disturb a variable of the same name outside. That is why you can use a stranger's function without knowing what names they chose.
+    text: Names assigned inside a function are normally **local**. They exist for one call and then vanish, and they do not disturb a variable of the same name outside. That is why you can use a stranger's function without knowing what names they chose.
     icon: door
   untouched:
     estimate: A function `add_bonus(points)` runs `points = points + 10` and then `return points`. Outside it, a program sets `points = 5` and `result = add_bonus(points)`. What is `points + result` now?

@@ -76,7 +76,7 @@ steps:
       You change the line that made that value: "09:25"
       You rerun the tiny input and older tests: "09:30"
     hint: Each move needs what the previous one produced.
-    why: Reproduce, locate, fix, confirm. The older tests matter because a fix for one case can quietly break another.
+    why: Reproduce, locate, fix, confirm. The older tests matter because a fix for one case can quietly break another. The times are only an example.
   skipped-item:
     estimate: A program should add up `masses = [5, 8, 2, 6]`, in kilograms. Starting from 0, it adds `masses[index]` for each `index` in `range(1, len(masses))`. What total does it really get?
     answer: 16

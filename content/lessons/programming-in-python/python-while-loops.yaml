@@ -17,7 +17,7 @@ steps:
               bounce_count = bounce_count + 1
           print(bounce_count)
   ball:
-    text: Python tests the condition **before each pass**. The heights 160, 80, 40 and 20 all pass, and 10 fails, so the loop runs four times. Try a bouncier ball. The code is no longer, but it runs for longer.
+    text: Python tests the condition **before each pass**. The heights 160, 80, 40 and 20 all pass, and 10 fails, so the loop runs four times. Try a bouncier ball. The same few lines then make more passes.
     figure:
       alt: A ball dropped from 160 cm makes smaller and smaller arcs until one stays under a line at 15 cm. A slider sets the share of height kept at each bounce, and a read-out counts the passes.
       drawing:
@@ -61,7 +61,7 @@ steps:
     answer:
       "`while count < 10:`": Four
       "`while count != 9:`": Three
-      "`while count > 10:`": None
+      "`while count > 10:`": Zero
       "`while count != 10:`": It never stops
     hint: The values tested are 0, 3, 6, 9, 12 and so on. Find the first that fails.
     why: The first loop stops at 12 and the second at 9. The third fails its very first test. The fourth waits for a 10 that never comes.
