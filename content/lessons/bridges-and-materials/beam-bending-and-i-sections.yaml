@@ -85,7 +85,7 @@ steps:
     sort: Four beams of the same wood cross the same gap. Order them by stiffness.
     answer: ["20 cm wide, 2 cm deep", "10 cm wide, 4 cm deep", "8 cm wide, 5 cm deep", "3 cm wide, 10 cm deep"]
     ends: [Floppiest, Stiffest]
-    hint: Multiply the width by the depth three times.
+    hint: Work out width × depth × depth × depth for each.
     why: Width × depth³ gives 160, 640, 1,000 and 3,000. The stiffest beam is also the one with the least wood.
   cardboard:
     match: A sheet of corrugated cardboard bridges two books and carries a mug. Match each layer to its job.

@@ -1,4 +1,4 @@
-takeaway: Because real loads and real strengths both vary, engineers make a part several times stronger than it seems to need, and leave more margin where they know less.
+takeaway: Because real loads and real strengths both vary, engineers make a part stronger than it seems to need, and leave more margin where they know less.
 keywords: [factor of safety, safety margin, overload, working load, uncertainty, redundancy, lift cable, weight limit]
 steps:
   lift:

@@ -26,7 +26,7 @@ steps:
           <repeat n=5><path d="M{96+i*32-opening} 122l{3+opening*0.4} -16l{opening*0.3-5} -14l{3+opening*0.3} {abs(i-2)*9-28}l{opening*0.3-3} {28-abs(i-2)*9}l{5+opening*0.3} 14l{opening*0.4-3} 16Z" fill=black opacity=0.75/></repeat>
           <path d="M24 {42+depth*1.6}H296" fill=none stroke=black opacity=0.5 sw=7/><path d="M24 {42+depth*1.6}H296" fill=none stroke=blue-mid sw=4.5/>
   gain:
-    estimate: In this 50 cm beam, how many times more load can be carried with the bar 45 cm below the top than with it in the very middle?
+    estimate: Use the slider on this 50 cm beam. With the bar 45 cm below the top, it carries how many times as much as with the bar in the very middle?
     figure: place-the-bar
     answer: 2
     unit: times
@@ -66,7 +66,7 @@ steps:
           <curve x="160+146*t" y="37+80*t^2*(3-5*abs(t)+2*t^2)" from=-0.32 to=0.32 color=blue sw=4/>
           <text x=160 y=15 bold color=blue>Steel on top</text><text x=82 y=102 bold color=blue>Steel below</text><text x=238 y=102 bold color=blue>Steel below</text>
   where:
-    match: Match each piece of concrete to where it most needs steel.
+    match: Match each piece of concrete to where it most needs steel. The posts are fixed only at the ground.
     answer:
       A bench resting on its two ends: Along the underside
       A long slab lifted by one hook at its middle: Along the top

@@ -83,5 +83,5 @@ steps:
     wrong:
       About 100 kg: The longer wire stretches further, but each slice of it carries the same pull as before.
       About 400 kg: There is twice as much steel, but it is added end to end. Only steel side by side shares a load.
-    hint: Look at the formula for stress. Which measurements appear in it?
+    hint: Which measurements does the stress in the wire depend on?
     why: Every slice of a hanging wire carries the whole load, and the slices are no bigger or smaller. The stress depends on force and area alone.
