@@ -7,7 +7,7 @@ steps:
     text: In December 1773, colonists in Boston tipped 342 chests of tea into the harbour, enraged by Britain's new Tea Act. By how much had the Act raised the price?
     reveal: It had **lowered** it. But the cheap tea still carried a small tax, and buying it meant accepting Parliament's right to impose one.
   burden:
-    text: Britain had just driven France from Canada, nearly doubling its national debt. From 1764 it asked its thirteen colonies to help pay for their defence. Seen from London, this was more than fair.
+    text: By 1763 Britain had driven France from Canada, in a war that nearly doubled its national debt. From 1764 it asked its thirteen colonies to help pay for their defence. Seen from London, this was more than fair.
     figure:
       alt: In the 1760s a person in Britain paid about 26 shillings a year in tax, and one in Massachusetts about 1 shilling.
       caption: A commonly cited rough estimate for the 1760s.
@@ -16,7 +16,7 @@ steps:
         horizontal: true
         bars: [[Britain, 26], [Massachusetts, 1]]
   tea-bill:
-    estimate: The tea duty was 3 pence a packet. Suppose that a family uses 8 packets a year and earns 9,600 pence. What percentage of its income does the duty take?
+    estimate: The tea duty was 3 pence on each pound (about 450 g). Suppose that a family uses 8 pounds of tea a year and earns 9,600 pence. What percentage of its income does the duty take?
     answer: 0.25
     unit: "%"
     hint: Find the yearly duty, then compare it with the income.

@@ -36,7 +36,8 @@ steps:
   replacement:
     text: On sugar estates, overwork, hunger and disease meant that more people died each year than were born. Planters knew it, and many judged it cheaper to buy adults than to keep children alive. See what a small yearly gap between births and deaths does, if no ships come.
     figure:
-      alt: A population of 1,000 over 70 years. Shrinking by 3% a year, it falls to about 740 in 10 years, 540 in 20 and 400 in 30. Growing by 2% a year, it reaches 4,000.
+      alt: A population of 1,000 over 70 years. Shrinking by 3% a year, it falls to about 740 in 10 years, 540 in 20 and 400 in 30. Growing by 2% a year, it doubles in 35 years.
+      caption: A simple model.
       plot:
         sliders:
           growthRate: { label: Births minus deaths, min: -4, max: 2, step: 1, value: -1, unit: "% a year" }

@@ -48,7 +48,7 @@ steps:
     hint: The machine swaps one cost for the other.
     why: It saves most where workers are expensive and costs least where fuel is cheap. A manufacturer who refused it in the third town was not backward. He had done his sums.
   improving:
-    text: Once engines were in use, engineers learnt from them. James Watt's separate condenser, patented in 1769, stopped the cylinder being cooled at every stroke. Cornish engineers, far from any coalfield, then saved more fuel with high-pressure steam.
+    text: Once engines were in use, engineers learnt from them. James Watt's separate condenser, patented in 1769, stopped the cylinder being cooled at every stroke. Cornish engineers, who had to ship their coal in, then saved more fuel with high-pressure steam.
     figure:
       alt: The coal needed for one horsepower for an hour falls from about 20 kg in the 1720s to 8 kg in the early 1770s, 4 kg with Watt's engine and 1.5 kg in the 1830s.
       caption: Approximate figures for good pumping engines.
@@ -72,12 +72,12 @@ steps:
     hint: Which must carry its own fuel, and for how far?
     why: A mine has fuel on the spot and a mill can have it delivered. A locomotive carries hours of coal, and an ocean steamer weeks of it.
   debate:
-    text: The explanation is disputed. Some historians find that spinners' wages were not high, and that mills sought out cheap women and children. Others stress Britain's skilled mechanics and scientific culture, or its empire, which supplied markets and, with the United States, cotton grown by enslaved people.
+    text: The explanation is disputed. Some historians find that spinners' wages were not high, and that mills sought the cheap labour of women and children. Others stress Britain's skilled mechanics and scientific culture, or its empire, which supplied markets and, with the United States, cotton grown by enslaved people.
   test-theory:
     tap: Which discovery would most weaken the theory that high wages and cheap coal explain Britain's early lead?
     answer: A region with the same prices knew of the machines but ignored them
     wrong:
-      French firms tried the machines and gave them up as too costly: With lower wages and dearer coal, that is just what the theory predicts.
+      French manufacturers tried the machines and gave them up as too costly: With lower wages and dearer coal, that is just what the theory predicts.
       The earliest engines were clustered on the coalfields: That supports it, since fuel was cheapest there.
       Indian weavers, on low wages, kept working by hand: The theory expects hand work to last where labour is cheap.
     hint: Look for a case in which the cause is present and the effect is missing.

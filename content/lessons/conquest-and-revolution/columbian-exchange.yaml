@@ -26,7 +26,7 @@ steps:
     hint: Check which side of the ocean each species was on.
     why: America's native horses had died out some 10,000 years before. The great riding cultures of the Plains arose after about 1700, with animals descended from Spanish herds.
   germs:
-    text: The exchange of germs was very one-sided. Eurasia and Africa had many herd animals and densely linked cities, which bred and sustained infections. Most adults there had survived smallpox and measles as children. In the Americas nobody had, so everyone could fall ill at once.
+    text: The exchange of germs was very one-sided. Eurasia and Africa had many herd animals and densely linked cities, which bred and sustained infections. Many adults there had survived smallpox and measles as children. In the Americas nobody had, so everyone could fall ill at once.
     figure:
       alt: A village of forty people. The smaller the share who are already immune, the more fall ill together and the fewer are left to fetch food and water.
       caption: A simple model in which everyone who is not immune falls ill.

@@ -28,7 +28,7 @@ steps:
     hint: Weigh what each has to gain against what it has to lose.
     why: Tlaxcala fought the Spaniards, then recruited them. Many subject towns waited to see who was winning. Even a partner city, Texcoco, changed sides near the end.
   driven-out:
-    text: Negotiating through **Malintzin**, an enslaved Nahua woman, Cortés entered the capital as a guest in 1519 and seized its ruler, Moctezuma. In June 1520 the city rose and killed more than half of the Spaniards as they fled. That autumn smallpox swept the valley. It killed the new ruler, and the allies' people too.
+    text: Negotiating through **Malintzin**, an enslaved Nahua woman, Cortés entered the capital as a guest in 1519 and, he claimed, soon seized its ruler, Moctezuma. In June 1520 the city rose and killed more than half of the Spaniards as they fled. That autumn smallpox swept the valley. It killed the new ruler, and the allies' people too.
   guns:
     tap: In 1520 the Spaniards, with steel, horses and guns, were routed from Tenochtitlan. In 1521, with the same kinds of weapon, they won. What does the comparison suggest?
     answer: Weapons alone cannot explain the victory
@@ -73,4 +73,4 @@ steps:
     hint: Which detail would make him seem less deserving?
     why: Sharing the credit meant sharing the reward. Tlaxcala painted its own history, showing itself as a conqueror, and used it to claim privileges from Spain.
   aftermath:
-    text: The allies thought that they had won their own war. But they had removed the one power able to resist Spain, and Spanish ships kept coming while epidemics kept returning. Within a generation, victors and vanquished alike were subjects of a colony. Mexico City stands on the ruins.
+    text: To the allies, this probably looked like their own victory. But they had removed the power best able to resist Spain, and Spanish ships kept coming while epidemics kept returning. Within a generation, victors and vanquished alike were subjects of a colony. Mexico City stands on the ruins.

@@ -33,7 +33,7 @@ steps:
     hint: Ask what each lacked, or feared losing.
     why: The same words about liberty served opposite aims. At first only the enslaved were fighting against slavery itself.
   emancipation:
-    text: In 1793 Britain and Spain attacked, hoping to seize the colony. France's officials there had few troops, and only one thing to offer the rebels. They proclaimed freedom, and in 1794 Paris extended it to all French colonies. The ablest rebel general, **Toussaint Louverture**, once enslaved himself, joined France and drove the invaders out.
+    text: In 1793 Britain and Spain attacked, hoping to seize the colony. France's officials there had few troops, and only one thing to offer the rebels. They proclaimed freedom, and in 1794 Paris extended it to all French colonies. The ablest rebel general, **Toussaint Louverture**, once enslaved himself, joined France and fought the invaders off.
     figure:
       alt: Saint-Domingue, today's Haiti, is the western third of an island. Spanish Santo Domingo lies to its east and British Jamaica across the sea to its west. Attacks come from both.
       map:
@@ -57,7 +57,7 @@ steps:
     hint: A cause cannot come after its effect.
     why: Ideals mattered, but France acted on them when armed former slaves had become the only force that could save its colony.
   napoleon:
-    text: In 1802 Napoleon sent an army to regain control. It seized Toussaint, who died in a French prison, and his generals submitted. Then came news that France was restoring slavery in its other colonies. The population rose again, while yellow fever ravaged the French. On 1 January 1804, Jean-Jacques Dessalines proclaimed independent **Haiti**.
+    text: In 1802 Napoleon sent an army to regain control. Toussaint and his generals submitted, but he was seized and died in a French prison. Then came news that France was restoring slavery in its other colonies. The population rose again, while yellow fever ravaged the French. On 1 January 1804, Jean-Jacques Dessalines proclaimed independent **Haiti**.
   two-struggles:
     timeline: Haitians fought first for freedom and only later for independence. Order the events.
     answer:

@@ -17,7 +17,7 @@ steps:
           <path d="M274 118V84" stroke=#3b2f26/><path d="M262 88h24q3 13 0 25h-24q3 -12 0 -25Z" fill=white stroke=#8d8778 sw=0.8/><path d="M242 112Q270 122 304 112L298 128H254Z" fill=#a87d48/>
           <rect x=0 y=126 w=320 h=44 fill=#2f5d8a/><text x=118 y=148 fill=white bold>Steam frigate, 78 m</text><text x=270 y=148 fill=white bold>Coaster</text>
   treaties:
-    text: The **unequal treaties** that followed capped Japan's import taxes and put foreigners beyond its courts. Furious samurai rallied to the cry "Revere the emperor, expel the barbarians". In 1868 they overthrew the shogun in the name of the teenage Emperor Meiji. By then, Western warships had shelled their own home ports.
+    text: The **unequal treaties** that followed capped Japan's import taxes and put foreigners beyond its courts. Furious samurai rallied to the cry "Revere the emperor, expel the barbarians". In 1868 they overthrew the shogun in the name of the teenage Emperor Meiji. By then, Western warships had shelled the rebels' home ports.
   reversal:
     tap: The samurai who seized power in 1868 had vowed to expel foreigners. They then hired thousands of foreign experts. What best explains this?
     answer: They kept their goal of independence and changed their method
@@ -48,7 +48,7 @@ steps:
   shopping:
     text: Samurai who rebelled in 1877 were beaten by the conscripts. Meanwhile Japan's leaders had toured the West for nearly two years, comparing. They took Britain's navy as one model and French law as another. Their army followed France at first, until they absorbed the lesson of Prussia's crushing victory over it.
   army-model:
-    gap: Meiji Japan copied whichever country seemed best at each thing. In the years after 1871, its army replaced French advisers with ___ ones.
+    gap: Meiji Japan copied whichever country seemed best at each thing. After France lost a war in 1871, Japan's army gradually replaced its French advisers with ___ ones.
     answer: German
     wrong: [Chinese, Dutch, Spanish]
     hint: Who had just beaten France?

@@ -75,4 +75,4 @@ steps:
       The emperor bans Luther's books: 1521
       Luther's New Testament, made in hiding, goes on sale: 1522
     hint: The tool comes before its use, and the ban before the need to hide.
-    why: By the time that the ban came, hundreds of thousands of copies were in circulation. The translation that followed sold out in weeks.
+    why: By the time that the ban came, hundreds of thousands of copies were in circulation. The translation that followed needed a second edition within three months.
