@@ -35,7 +35,7 @@ steps:
       The school's server gives the address: 110 ms
       The phone sends its first packet to the library site: 120 ms
     hint: Each answer tells the resolver whom to ask next.
-    why: The name is followed from its right-hand end. Until the address comes back, the phone has nowhere to send its request for the page.
+    why: The name is followed from its right-hand end. Until the address comes back, the phone has nowhere to send its request for the page. The times are only an example.
   cache:
     text: Doing all that for every visit would be slow. So the resolver keeps what it learns in a **cache**, including who runs each part of the name. Next time it starts as far down the chain as it can.
   questions-needed:

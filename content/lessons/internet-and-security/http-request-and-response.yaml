@@ -27,7 +27,7 @@ steps:
     why: Success starts with 2 and redirection with 3. A refused request starts with 4, and a server in trouble answers with 5.
   what-404-proves:
     tap: A friend sees "404 Not Found" and blames the Wi-Fi. What does the message really show?
-    answer: A server was reached, and it replied
+    answer: A server was reached, and it sent a reply
     wrong:
       The connection dropped on the way: With no connection there would be no response, and so no code.
       The site's name could not be looked up: Without an address, the request could never have been sent.

@@ -29,7 +29,7 @@ steps:
   read-the-name:
     text: So fraudsters register a look-alike name and get a real certificate for **that**. This trick is part of **phishing**. To find a link's owner, go to the first single slash and read **backwards**. The ending and the word before it are what was registered. Some endings, like `co.uk`, have two parts.
     figure:
-      alt: Three example links. In login.mybank.example/help the owner is mybank.example. In mybank.example.pay.test/help it is pay.test. In prize.test/mybank.example it is prize.test.
+      alt: Three example links. In login.mybank.example/help the owner is mybank.example. In mybank.example.pay.test/help it is pay.test. In www.prize.test/mybank.example it is prize.test.
       caption: Invented addresses, with the endings .example and .test.
       drawing:
         height: 196

@@ -17,7 +17,7 @@ steps:
         let: { boxPositions: [48, 48, 160, 254], boxX: 'boxPositions[stage]' }
         svg: |
           <rect x=102 y=4 w=116 h=164 rx=12 fill=surface/>
-          <icon name=person x=48 y=34/><text x=48 y=66 bold>You</text>
+          <icon name=woman x=48 y=34/><text x=48 y=66 bold>You</text>
           <icon name=eyes x=160 y=30 size=32/><text x=160 y=58 color=muted>In public</text>
           <icon name=man x=272 y=34/><text x=272 y=66 bold>Bo</text><icon name=key x=301 y=128 size=30/>
           <icon name=envelope x={boxX} y=98 size=34 if="stage == 0 or stage == 3"/>

@@ -18,7 +18,7 @@ steps:
           <arrow from=78,158 to=270,180 color=blue/><text x=184 y=153 color=blue bold>packet 2 again</text>
           <arrow from=270,184 to=78,206 color=green/><text x=222 y=204 color=green bold>ACK</text>
   lost-ack:
-    tap: Packet 7 arrives safely, but its acknowledgement is lost, and nothing else is in flight. What does the sender do?
+    tap: In a TCP download, packet 7 arrives safely, but its acknowledgement is lost, and nothing else is in flight. What does the sender do?
     answer: Sends packet 7 again
     wrong:
       Carries on as if all were well: It cannot see that the packet arrived. All it hears is silence.
@@ -29,7 +29,7 @@ steps:
   next-needed:
     text: In practice, many packets travel at once. Each ACK names the **first piece still missing**. After 1, 2 and 3, it says "4 next". If 5 and 6 then arrive, the receiver keeps them but repeats "4 next". Repeats tip the sender off, often before the timeout.
   fill-gap:
-    gap: A receiver holds packets 1, 2, 4, 5 and 7. Then packet 3 arrives. Its acknowledgement now asks for packet ___.
+    gap: A TCP receiver holds packets 1, 2, 4, 5 and 7. Then packet 3 arrives. Its acknowledgement now asks for packet ___.
     answer: 6
     accept: [six]
     hint: How far does the unbroken run from the start now reach?
