@@ -3,7 +3,7 @@ keywords: [alpine, cushion plant, Andes, yareta, mountain, cold, wind, tree line
 steps:
   green-boulder:
     title: A boulder that grows
-    text: At 4,500 m in the Andes lie bright green lumps, firm enough to sit on. Each is one plant, a **yareta**, related to the carrot. Thousands of tiny shoots end at exactly the same level, forming a **cushion**. Why grow like that?
+    text: At 4,500 m in the Andes lie bright green lumps, firm enough to sit on. Each is one plant, a **yareta**, related to the carrot. Thousands of tiny shoots end at almost the same level, forming a **cushion**. Why grow like that?
     figure:
       alt: A slice through a cushion plant. Branches fan out from one deep root and end in a tight skin of small green rosettes. Dead leaves fill the inside, and the wind passes over the top.
       drawing:

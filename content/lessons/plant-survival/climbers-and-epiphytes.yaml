@@ -49,6 +49,7 @@ steps:
     text: A **strangler fig** uses both ways of life in turn. It begins where a bird or bat drops its seed, high up in the light, and only later gets its roots into the soil. Follow it through a century or so.
     figure:
       alt: A fig sprouts in a tree's fork, sends roots to the ground, wraps the trunk in a lattice and shades the crown. The host dies and leaves the lattice standing hollow.
+      caption: The fig has grey roots and a green crown. Its host's crown is teal.
       drawing:
         height: 220
         sliders:

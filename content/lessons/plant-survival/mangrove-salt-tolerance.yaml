@@ -5,7 +5,7 @@ steps:
     title: A forest with a tide
     icon: water-wave
     text: Water a garden tree with seawater and it dies, because salt makes water hard to absorb and poisons its cells. Yet in the Sundarbans of Bangladesh and India, the tide floods a forest of **mangroves** twice a day. How salty is their rising sap?
-    reveal: Hardly at all. The roots of many mangroves **keep out over 90%** of the salt.
+    reveal: Only slightly. The roots of many mangroves **keep out over 90%** of the salt.
   leak:
     estimate: Seawater holds 35 g of salt per litre. A mangrove draws in 20 litres a day and keeps out 90% of the salt. How much salt still gets in each day?
     answer: 70
@@ -29,8 +29,8 @@ steps:
     tap: You find salt on a mangrove's leaves. Which test would show that it came from inside, and is not dried sea spray?
     answer: Rinse a leaf, screen it from spray and see if salt returns
     wrong:
-      Taste the crystals to check that they really are sea salt: Salt from the glands began in the sea too, so it tastes much the same.
-      Count the crystals before and after a very windy day at sea: Wind brings spray, so both explanations would still be possible.
+      Taste the crystals to check that they are sea salt: Salt from the glands began in the sea too, so it tastes much the same.
+      Count the crystals before and after a very windy day: Wind brings spray, so both explanations would still be possible.
     hint: Remove one of the two possible sources.
     why: If crystals come back on a clean leaf that no spray can reach, the leaf must have made them.
   snorkels:

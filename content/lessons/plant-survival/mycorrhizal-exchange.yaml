@@ -54,7 +54,7 @@ steps:
     why: The roots cannot reach it, and the pots without fungus show that it does not seep across. Only the threads are left as the route.
   no-charity:
     icon: balance-scale
-    text: Neither side is being kind. In experiments, plants send more food to the fungi that deliver more phosphorus, and fungi send more phosphorus to the roots that pay better. When the soil is so rich that roots can manage alone, the plant lets fewer fungi in.
+    text: Neither side is being kind. In some laboratory experiments, plants send more food to the fungi that deliver more phosphorus, and fungi send more phosphorus to the roots that pay better. When the soil is so rich that roots can manage alone, the plant lets fewer fungi in.
   predict-trade:
     match: Match each change to its most direct effect on the trade between a crop and its fungi.
     answer:

@@ -54,7 +54,7 @@ steps:
       Draws its first stolen sugar: About day 8
       Flowers, with no link to the ground: Weeks later
     hint: It must have hold of a stem before it can break in.
-    why: The seed's store has to last until the plug reaches the host's pipes. A seedling that finds nothing in time starves.
+    why: The seed's store has to last until the plug reaches the host's pipes. A seedling that finds nothing in time starves. The days are illustrative.
   witchweed:
     icon: sheaf-of-rice
     text: "**Witchweed** ruins sorghum and maize across much of Africa. Its dust-like seeds can wait in the soil for over ten years. They sprout only on sensing a chemical that leaks from nearby roots, and must then attach within days or die."

@@ -24,9 +24,9 @@ steps:
     answer: Fewer spines
     wrong:
       Longer spines: Nothing on the island rewards spines, and they still cost material.
-      No change: Spines are not free. Plants that make fewer have more to spend on seeds.
+      No change at all: Spines are not free. Plants that make fewer have more to spend on seeds.
     hint: Which plants there have the most left over for seeds?
-    why: Less spiny plants leave more offspring. Many Hawaiian plants have weak defences, and they suffered badly when people brought goats and pigs.
+    why: Less spiny plants leave more offspring. Few native Hawaiian plants have spines, and many suffered badly when people brought goats and pigs.
   mustard-bomb:
     text: A poison can harm its maker, so mustard, radish and wasabi store theirs as two harmless parts in separate cells. One is a raw ingredient. The other is an **enzyme**, a protein that speeds up a chemical change. Take a bite.
     figure:
