@@ -1,4 +1,4 @@
-takeaway: Hinged flaps far from a plane's centre make it pitch, roll and yaw, and it turns by rolling so that part of its lift pulls sideways.
+takeaway: Hinged panels far from a plane's centre make it pitch, roll and yaw, and it turns by rolling so that part of its lift pulls sideways.
 keywords: [pitch, roll, yaw, aileron, elevator, rudder, bank, turn, steer a plane, tail]
 steps:
   three-ways:
@@ -23,7 +23,7 @@ steps:
       drawing:
         height: 150
         sliders:
-          swing: { label: Panel up or down, min: -25, max: 25, step: 5, value: 20, unit: ° }
+          swing: { label: Panel swung down by, min: -25, max: 25, step: 5, value: 20, unit: ° }
         svg: |
           <path d="M50 75C50 54 120 54 190 67V83C120 96 50 96 50 75Z" fill=grey-mid/>
           <path transform="translate(194 75) rotate({swing})" d="M0 -8L58 0L0 8A8 8 0 0 1 0 -8Z" fill=teal-mid/><circle cx=194 cy=75 r=2.5 fill=ink/>
@@ -85,4 +85,4 @@ steps:
       Right aileron up, to undo the roll: 30 s
       Ailerons centred, wings level on the new heading: 33 s
     hint: Unlike a car's steering wheel, centring the control does not end the turn.
-    why: One input sets the bank, and the tilted lift does the turning. It takes an opposite input to level the wings again.
+    why: One input sets the bank, and the tilted lift does the turning. It takes an opposite input to level the wings again. The times are examples.

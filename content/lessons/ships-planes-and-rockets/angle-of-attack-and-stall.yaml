@@ -60,7 +60,7 @@ steps:
     answer: ["Points 30° up, travels 28° up", "Points 6° up, travels level", "Points 8° up, travels 3° down", "Points 10° down, travels 30° down"]
     ends: [Smallest, Largest]
     hint: Find the gap between where each points and where it is going.
-    why: The angles are 2°, 6°, 11° and 20°. The only stalled wing is the one that points at the ground.
+    why: The angles are 2°, 6°, 11° and 20°. If they stall at about 15°, the only stalled wing is the one that points at the ground.
   stall-speed:
     text: The slower a plane flies, the more tilt it needs to hold its weight. At some speed it is already at the peak of the curve, with nothing left. Setting lift equal to weight gives this **stall speed**, the slowest possible level flight.
     formula: v_{\text{stall}} = \sqrt{\frac{2W}{\rho\, A\, C_{\max}}}

@@ -90,4 +90,4 @@ steps:
       The full upper stage starts gently: 165 s
       The satellite reaches orbital speed: 520 s
     hint: A steady thrust gives more acceleration as the mass falls.
-    why: Each stage starts sluggish and ends lively, as its tanks drain. The whole climb to orbit takes under ten minutes.
+    why: Each stage starts sluggish and ends lively, as its tanks drain. The times are examples, but a climb to low orbit typically takes about ten minutes.

@@ -91,4 +91,4 @@ steps:
       It slows, leaning backwards: 4 s
       It levels out and hovers: 6 s
     hint: It has no brakes. Every change of speed needs a lean first.
-    why: To stop, it must point its thrust backwards, so it rears up like a horse. A computer makes these adjustments hundreds of times a second, as the drone has no natural balance.
+    why: To stop, it must point its thrust backwards, so it rears up like a horse. A computer makes these adjustments hundreds of times a second, as the drone has no natural balance. The times are examples.

@@ -8,7 +8,7 @@ steps:
   couple:
     text: Weight pulls down through the centre of gravity, **G**. Upthrust pushes up through **B**, the centre of the underwater shape. When the ship leans, B moves towards the side that has gone deeper. If B ends up further out than G, the pair of forces twists the ship upright.
     figure:
-      alt: The cross-section of a ship leaning 20 degrees to the right. Upthrust acts up through B, and its line crosses the ship's centre line at M, about 5 m above the keel. A slider raises G along the centre line.
+      alt: The cross-section of a ship leaning 20 degrees to the right. Upthrust acts up through B, and its line crosses the ship's centre line at M, 5.2 m above the keel. A slider raises G along the centre line.
       drawing:
         height: 226
         sliders:
@@ -34,11 +34,11 @@ steps:
   limit:
     tap: Cargo is stacked higher and higher on this ship. Which is the highest of these positions of G at which it still swings back?
     figure: couple
-    answer: 5 m
+    answer: 4.5 m
     wrong:
       2.5 m: That is very stable, but G can go much higher. It does not need to be near B.
-      4 m: The waterline is not the limit. Try going above it.
-      6 m: Here the weight acts outside the upthrust, and drags the ship further over.
+      3.5 m: The waterline, at 4 m, is not the limit. Try going above it.
+      6.5 m: Here the weight acts outside the upthrust, and drags the ship further over.
     hint: Raise G and watch for its arrow to cross the line of the upthrust.
     why: The ship recovers until G passes the point M, just over 5 m up. On most ships G is well above B, and they are stable all the same.
   metacentre:

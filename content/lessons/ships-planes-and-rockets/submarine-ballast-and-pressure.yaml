@@ -72,7 +72,7 @@ steps:
   squeeze:
     title: Can it rest at one depth?
     text: Seawater hardly compresses, but a hollow hull does shrink a little under pressure. Suppose that a perfectly balanced submarine drifts a few metres down. What happens next?
-    reveal: It **keeps sinking**. A smaller hull gets less upthrust, so it drops and shrinks further. Crews hold depth with fins and small pumps.
+    reveal: In uniform water, it **keeps sinking**. A smaller hull gets less upthrust, so it drops and shrinks further. Crews hold depth with fins and small pumps.
   events:
     match: A submarine is hovering in balance. Match each event to its immediate effect.
     answer:
@@ -90,4 +90,4 @@ steps:
       Halfway up, the air has swollen and pushed out more: 30 s
       The hull breaks the surface and upthrust drops: 50 s
     hint: Air expands as the pressure around it falls.
-    why: Blowing the tanks makes the boat lighter. As it climbs, the air expands and empties them further. At the surface, part of the hull leaves the water until upthrust matches weight again.
+    why: Blowing the tanks makes the boat lighter. As it climbs, the air expands and empties them further. At the surface, part of the hull leaves the water until upthrust matches weight again. The times are examples.
