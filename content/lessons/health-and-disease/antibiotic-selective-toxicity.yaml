@@ -4,7 +4,7 @@ steps:
   bleach:
     title: Killing germs is easy
     icon: pill
-    text: Bleach kills bacteria far faster than penicillin does. Yet you can take grams of penicillin a day, and it will pass among trillions of your cells and destroy only the invaders. How does it tell them apart?
+    text: Bleach kills bacteria far faster than penicillin does. Yet you can take grams of penicillin a day, and it will pass among trillions of your cells and destroy only bacteria. How does it tell them apart?
     reveal: It does not need to. It jams an enzyme that **your cells do not have**.
   wall:
     text: Water pushes into a bacterium by osmosis, to pressures like a car tyre's or higher. It survives inside a net of **peptidoglycan**, made of sugar chains tied together by cross-links. To grow, it cuts the net and ties in new material. Penicillin blocks the tying, but the cutting goes on.
@@ -33,9 +33,9 @@ steps:
     hint: Bursting needs both a weakened net and pressure behind it.
     why: Growth opens the gaps and osmosis supplies the force. Take away either, and many cells survive the drug.
   targets:
-    text: Harming the germ but not the patient is **selective toxicity**. Each class of antibiotic exploits a difference. Bacterial ribosomes are built differently from yours, and tetracyclines jam them. Bacteria must make the vitamin folate, which you simply eat, and sulfonamides block that.
+    text: Harming the germ but not the patient is **selective toxicity**. Each class of antibiotic exploits a difference. Bacterial ribosomes are built differently from yours, and tetracyclines jam them. Most bacteria must make the vitamin folate, which you simply eat, and sulfonamides block that.
     figure:
-      alt: Bacteria have a peptidoglycan wall and bacterial ribosomes. Fungi have a different wall and human-like ribosomes. Humans have no wall. Viruses have neither a wall nor ribosomes.
+      alt: Bacteria have a peptidoglycan wall and bacterial ribosomes. Fungi have a wall of glucan and chitin, and human-like ribosomes. Humans have no wall. Viruses have neither a wall nor ribosomes.
       table: |
         _ | Wall | Ribosomes
         Bacterium | Peptidoglycan @teal | Bacterial type @teal

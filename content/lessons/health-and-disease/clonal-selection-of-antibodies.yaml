@@ -7,7 +7,7 @@ steps:
     text: Attach a brand-new laboratory chemical to a protein and inject it into a rabbit. Within weeks, the rabbit makes antibodies that grip that very chemical. No ancestor ever met it. Does the body mould an antibody around the intruder?
     reveal: No. A cell with a matching antibody **was there already**, made by chance.
   shuffle:
-    text: Antibodies are made by **B cells**. As each B cell develops, it cuts up its own DNA and joins one segment from each of several sets, chosen at random. The result codes for the antibody's two gripping tips. Each cell ends up with one design, and keeps it.
+    text: Antibodies are made by **B cells**. As each B cell develops, it cuts up its own DNA and joins one segment from each of several sets, chosen at random. The result codes for the antibody's two gripping tips. Each cell ends up with just one design.
     figure:
       alt: One V, one D and one J segment are picked from rows of alternatives and joined. They form part of the tips of a Y-shaped antibody, which has two heavy and two light chains.
       drawing:

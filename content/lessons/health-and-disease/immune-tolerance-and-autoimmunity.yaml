@@ -4,7 +4,7 @@ steps:
   twins:
     title: How does it know what is you?
     icon: cow
-    text: Immune receptors are made at random, so many must fit your own body. Why do they do no harm? Non-identical twin calves often share blood in the womb. As adults, they accept skin grafts from each other, but reject anyone else's.
+    text: Immune receptors are made at random, so many must fit your own body. Why do they do no harm? Non-identical twin calves often share blood in the womb. As adults, they usually accept skin grafts from each other, but reject anyone else's.
     reveal: "\"Self\" is **learnt**. The immune system comes to tolerate whatever it meets while its cells are developing."
   thymus:
     text: T cells inspect protein fragments that other cells hold out on display molecules. In the **thymus**, each young T cell is tested against your own fragments. One that cannot grip the display at all is useless, and dies. One that grips too hard is dangerous, and is destroyed.
@@ -70,7 +70,7 @@ steps:
     timeline: Order the steps from an untreated strep throat to rheumatic heart disease.
     answer: { Bacteria multiply in the throat: Day 1, Clones that fit a bacterial protein expand: Day 7, "With the throat healed, the heart becomes inflamed": Day 21, Scarred valves stiffen and leak: Years later }
     hint: The damage is done by the response, which takes time to build.
-    why: The bacteria never need to reach the heart. Treating the sore throat promptly with penicillin prevents most cases.
+    why: The bacteria never need to reach the heart. Treating the sore throat promptly with penicillin prevents most cases. The times are only an example.
   brakes-off:
     gap: Some cancer drugs work by releasing the brakes on T cells throughout the body. A predictable side effect is ___.
     answer: inflamed healthy organs

@@ -30,7 +30,7 @@ steps:
       A mosquito drinks her parasite's sexual forms: Day 24
       That mosquito infects someone else: Day 36
     hint: Follow the parasite from organ to organ, and then to its other host.
-    why: The liver stage causes no symptoms, so fever can begin well after a trip. The second mosquito is not infectious until the parasite has matured inside it.
+    why: The liver stage causes no symptoms, so fever can begin well after a trip. The second mosquito is not infectious until the parasite has matured inside it. The days are only an example.
   blood-growth:
     estimate: Suppose that 100,000 malaria parasites leave the liver and multiply tenfold every 48 hours. How many days do they take to reach a billion?
     answer: 8

@@ -39,7 +39,7 @@ steps:
           <box x=82 y=162 w=140 color="{jammed > 0 ? 'red' : 'teal'}">{jammed > 0 ? 'Always on' : 'On when needed'}</box><box x=238 y=162 w=140 color="{broken > 1 ? 'red' : 'teal'}">{broken > 1 ? 'No brake' : 'Brake works'}</box>
   classify:
     tap: In tumour after tumour, both copies of a certain gene are deleted or cut short. What is its normal job likely to be?
-    answer: Restraining division
+    answer: Restraining the cell's division
     wrong:
       Driving cell division: Losing such a gene would slow a cell down. Tumours make those genes overactive.
       Supplying the cell with energy: A cell that lost that would be at a disadvantage, and would not take over.
@@ -48,7 +48,7 @@ steps:
   two-hits:
     text: In 1971 Alfred Knudson studied a childhood eye cancer, retinoblastoma. Children from affected families got it early, often in both eyes. Others got a single tumour, later. He reasoned that it takes **two hits**, and that the first group is born with one already in every cell.
   expected-tumours:
-    gap: A retina has 3 million growing cells, each with a one in a million chance of losing a given copy of a brake gene. A child born with just one working copy can expect about ___ tumours.
+    gap: Suppose that a retina has 3 million growing cells, each with a one in a million chance of losing a given copy of a brake gene. A child born with just one working copy can expect about ___ tumours in that retina.
     answer: 3
     accept: [three]
     hint: How many more hits does each cell need?

@@ -4,8 +4,8 @@ steps:
   newborn:
     title: Protected without a vaccine
     icon: baby
-    text: A six-month-old is usually too young for the measles vaccine. In a well-vaccinated town she is very safe anyway, even if a traveller brings the virus in. What protects her?
-    reveal: Other people's immunity. The chain of infection **dies out** before it gets to her.
+    text: A six-month-old is usually too young for the measles vaccine. In a well-vaccinated town she is unlikely to catch it anyway, even if a traveller brings the virus in. What protects her?
+    reveal: Other people's immunity. The chain of infection usually **dies out** before it gets to her.
   chain:
     text: The **basic reproduction number**, R₀, is how many people one case infects, on average, when nobody is immune. Here it is 3. Now make some of each person's contacts immune. Every blocked infection also removes all those that would have followed it.
     figure:

@@ -1,4 +1,4 @@
-takeaway: A virus is a packaged set of instructions that a cell is tricked into copying, so drugs must target the few steps that the virus does for itself.
+takeaway: A virus is a packaged set of instructions that a cell is tricked into copying, so drugs mostly target the few steps that the virus does for itself.
 keywords: [virus, infection, receptor, replication, antiviral, capsid, HIV, flu, host cell]
 steps:
   vanishing:
@@ -7,7 +7,7 @@ steps:
     text: Infect some cells with a virus, wait a short while, then break them open. You find no infectious virus at all. Wait longer, and each cell yields hundreds. No bacterium behaves like this. Where does the virus go?
     reveal: It **comes apart**. A virus does not grow and divide. It is dismantled, and new ones are assembled from parts.
   cycle:
-    text: A virus is a few genes in a protein shell, sometimes wrapped in stolen membrane. It has no ribosomes and no energy supply. Its surface proteins fit a **receptor**, a molecule that the cell uses for some purpose of its own. Follow it from there.
+    text: A virus is a small set of genes in a protein shell, sometimes wrapped in stolen membrane. It has no ribosomes and no energy supply. Its surface proteins fit a **receptor**, a molecule that the cell uses for some purpose of its own. Follow it from there.
     figure:
       alt: A spiked virus attaches to a receptor, releases its genes inside the cell, has its genes and proteins copied, is assembled into new particles and leaves.
       drawing:
@@ -28,7 +28,7 @@ steps:
     timeline: Order these observations of one infected cell.
     answer: { Particles are stuck to its surface: 0 hours, It holds viral genes but no viral copies yet: 1 hour, Loose shell proteins pile up: 4 hours, New particles infect its neighbours: 10 hours }
     hint: The parts have to be made before they can be put together.
-    why: The genes must be unpacked before they can be read. Shell proteins come next, and only assembled particles can infect another cell.
+    why: The genes must be unpacked before they can be read. Shell proteins come next, and only assembled particles can infect another cell. The times are only an example.
   receptor-test:
     tap: Poliovirus cannot infect ordinary mouse cells. If its bare genes are put inside one, the cell makes new virus, which fails to spread to other mouse cells. What do mouse cells lack?
     answer: The right receptor
@@ -49,14 +49,14 @@ steps:
         series:
           - { points: [[0, 5], [1, 0.2], [2, 0.03], [3.5, 0.03], [5, 2], [7, 200], [10, 1000], [12, 1100]], smooth: true, color: red }
   rounds:
-    estimate: Each infected cell releases enough virus to infect 50 more, and a round takes 8 hours. Starting from one cell, how many are newly infected at 24 hours?
+    estimate: Each infected cell releases enough virus to infect 50 more, and a round takes 8 hours. With one cell infected at hour 0, how many are newly infected at 24 hours?
     answer: 125000
     unit: cells
     tolerance: 0.05
     hint: Count the rounds, and multiply once for each.
     why: Three rounds give 50³ = 125,000. This is why antiviral drugs work best when taken early.
   drugs:
-    text: Most of the machinery in this cycle is yours, so poisoning it would poison you. An **antiviral** has to hit one of the virus's own few proteins. These differ from one virus to the next, which is why most antivirals work against only one family.
+    text: Most of the machinery in this cycle is yours, so poisoning it would poison you. An **antiviral** usually has to hit one of the virus's own few proteins. These differ from one virus to the next, which is why most antivirals work against only one family.
   diagnose:
     match: Cells are treated with three different antivirals. Match each result to the step that was blocked.
     answer:
