@@ -28,7 +28,7 @@ steps:
           <arrow from={13+middle*21},26 to={13+middle*21},{143-values[middle]*1.4} color=orange/>
   seek-22:
     sort: A binary search of these 15 numbers looks for 22. Order the numbers that it checks.
-    figure: halving
+    text: 4, 9, 13, 18, 22, 29, 33, 38, 42, 45, 47, 56, 61, 70, 78
     answer: ["38", "18", "29", "22"]
     ends: [First, Last]
     hint: After each check, keep one side and go to its middle.

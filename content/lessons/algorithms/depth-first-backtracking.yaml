@@ -34,7 +34,7 @@ steps:
     why: The dead ends cost four moves in and four out, and 15 − 8 = 7. Winding back erases them, so the thread is always a clean route from the start.
   not-shortest:
     tap: A maze has a short route and a long route to its exit. Which does depth-first search find first?
-    answer: Whichever it happens to turn into first
+    answer: Whichever it enters first
     wrong:
       Always the short one: That is the promise of breadth-first search, which tries nearer squares first.
       Always the long one: It has no preference for length. It simply persists with its current path.

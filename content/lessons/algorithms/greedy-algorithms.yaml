@@ -4,7 +4,7 @@ steps:
   change:
     title: Biggest coin first
     icon: coin
-    text: To give 38 euro cents, you keep taking the biggest coin that fits, getting 20, 10, 5, 2 and 1. A rule that grabs the best-looking option and never looks back is **greedy**. Does this one use the fewest coins in any currency?
+    text: To give 38 euro cents, you keep taking the biggest coin that fits, getting 20, 10, 5, 2 and 1. A rule that grabs the best-looking option and never looks back is **greedy**. Does this one use the fewest coins in every possible currency?
     reveal: No. It works for the euro because of the **particular values** of its coins.
   odd-coins:
     text: Imagine a country with coins worth 1, 3 and 4. To pay 6, greed takes the 4 and is left needing two 1s. Two 3s would have done it. A single **counterexample** like this is enough to show that an algorithm is not always right.

@@ -3,7 +3,7 @@ keywords: [insertion sort, sorting, playing cards, swap, inversion, best case, w
 steps:
   hand:
     title: An algorithm you already know
-    text: Most people sort playing cards the same way. Keep the cards on the left in order. Take the next one, and swap it leftwards past every bigger card. The sorted section grows by one each turn. This is **insertion sort**.
+    text: Many people sort playing cards like this. Keep the cards on the left in order. Take the next one, and swap it leftwards past every bigger card. The sorted section grows by one each turn. This is **insertion sort**.
     figure:
       alt: The cards 7, 3, 8, 2, 5 are sorted in turns. The 3 moves one place left, the 8 stays, the 2 moves three places and the 5 moves two.
       drawing:
