@@ -54,7 +54,7 @@ steps:
     why: Russia is ready on day 25, which is 17 days too soon. Russia really was building such railways, so German generals argued that war now was better than war later.
   signal:
     tap: Some Russian ministers hoped that mobilising would be a warning, leaving time to negotiate. Given Germany's plan, why was that so dangerous?
-    figure: mobilising
+    figure: { from: mobilising, alt: "Two timelines. Germany plans to beat France by day 42, and Russia needs 42 days to mobilise. A slider lets Russia start earlier." }
     answer: Every day of talks would wreck Germany's timetable further
     wrong:
       A treaty obliged Germany to attack any state that mobilised: No treaty did. The pressure came from Germany's own plan.
@@ -63,7 +63,7 @@ steps:
     hint: Give Russia a week's start, and look at it as a German general.
     why: Waiting meant losing the only plan that Germany had. So a Russian move over Serbia produced, within days, a German attack on Belgium and France.
   choices:
-    text: Yet the machine did not start itself. Germany promised Austria unconditional support, the "blank cheque". Austria then sent Serbia demands designed to be refused, and declared war although Serbia accepted most of them. Russia, assured of French backing, mobilised. Each government hoped that the other side would yield, and accepted war if it did not.
+    text: Yet the machine did not start itself. Germany promised Austria unconditional support, the "blank cheque". Austria then sent Serbia demands designed to be refused, and declared war although Serbia accepted most of them. Russia, assured of French backing, mobilised. Each government accepted the risk of war. How far any of them wanted one is disputed.
   july:
     timeline: Order the decisions of the July Crisis.
     answer:

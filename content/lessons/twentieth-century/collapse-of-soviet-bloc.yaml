@@ -4,7 +4,7 @@ steps:
   mistake:
     title: Opened by mistake
     icon: brick
-    text: On 9 November 1989 an East German spokesman, misreading his notes, said that new travel rules applied immediately. Crowds gathered at the Berlin Wall, where guards had shot escapers for 28 years. That night they opened the gates. A slip can topple only something that is ready to fall.
+    text: On 9 November 1989 an East German spokesman, misreading his notes, said that new travel rules applied immediately. Crowds gathered at the Berlin Wall, where guards had shot escapers for 28 years. That night the guards opened the gates. A slip can topple only something that is ready to fall.
   tanks:
     text: The communist economies had been falling behind for decades. But people remembered what followed protest. Soviet tanks had crushed East Germans in 1953, Hungarians in 1956 and Czechoslovaks in 1968. Then **Mikhail Gorbachev**, Soviet leader from 1985, needing to cut costs and reform at home, signalled that he would not send them.
   why-then:

@@ -25,7 +25,7 @@ steps:
   deadlock:
     text: A government needed a majority in parliament, the **Reichstag**. Nazis and Communists fought each other in the streets, but both wanted the republic gone, and both would vote against any democratic coalition. Watch the space between them.
     figure:
-      alt: A half-circle of seats. Communists hold 11% and Nazis 2% in 1928, 13% and 19% in 1930, 15% and 38% in July 1932, and 17% and 34% in November 1932.
+      alt: A half-circle of seats. Communists and Nazis hold 54 and 12 of 491 in 1928, 77 and 107 of 577 in 1930, 89 and 230 of 608 in July 1932, and 100 and 196 of 584 in November 1932.
       drawing:
         height: 190
         sliders:
@@ -59,7 +59,7 @@ steps:
     hint: The total voting stays the same. Move those votes across.
     why: 354 ÷ 538 = 65.8%, just under two-thirds. Swayed by threats and promises, they voted yes. Only the Social Democrats voted no.
   six-months:
-    timeline: Each step gave Hitler the power to take the next. Put them in order.
+    timeline: Order these steps on Hitler's way to dictatorship.
     answer:
       The Nazi vote falls: 6 November 1932
       Hindenburg appoints Hitler: 30 January 1933
@@ -67,7 +67,7 @@ steps:
       A purged parliament gives up its power: 23 March 1933
       All other parties are banned: 14 July 1933
     hint: He needed office to get the decree, and the decree to control the vote.
-    why: It took under six months. Each step had a legal form, backed by violence, which made it easier for officials and judges to go along.
+    why: From office to one-party rule took under six months. Each step had a legal form, backed by violence, which made it easier for officials and judges to go along.
   questions:
     match: Match each factor to what it explains about Hitler's rise.
     answer:
@@ -76,4 +76,4 @@ steps:
       The conservatives' miscalculation: Why he got office without a majority
       Police powers and terror: Why he could not be removed
     hint: Separate winning votes, getting office and keeping it.
-    why: Every link was needed. The Nazis never won a majority in a free election, and the United States came through a slump as deep with its democracy intact.
+    why: Every link mattered. The Nazis never won a majority in a free election, and the United States came through a slump as deep with its democracy intact.

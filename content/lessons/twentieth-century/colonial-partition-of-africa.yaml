@@ -5,7 +5,7 @@ steps:
     title: Why so late, and so fast?
     text: Europeans had traded on Africa's coasts for four centuries, yet in 1880 they ruled only about a tenth of the continent. By 1914 they claimed all of it except Ethiopia and Liberia. Greed and racial contempt were not new. A sudden change needs a cause that also changed.
     figure:
-      alt: Africa in 1914. France holds most of the west and north-west, and Britain a belt from Egypt to the Cape. Germany, Portugal, Belgium and Italy hold the rest, apart from Ethiopia and Liberia.
+      alt: Africa in 1914. France holds most of the west and north-west, and Britain a belt from Egypt to the Cape. Germany, Portugal, Belgium, Italy and Spain hold the rest, apart from Ethiopia and Liberia.
       caption: The main ruler in 1914, shown on today's borders.
       map:
         region: africa

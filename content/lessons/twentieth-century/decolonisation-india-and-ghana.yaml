@@ -15,7 +15,7 @@ steps:
           <repeat n=12><g transform="translate({27+(i%3)*21+floor(i/3)*75} 0)"><circle cx=0 cy=88 r=5.5 fill=teal-mid/><path d="M0 100V122" stroke=teal-mid sw=10/><path d="M-4 100L-9 86L-7 68M4 100L9 86L7 68M-3 124L-5 152M3 124L5 152" fill=none stroke=teal-mid sw=3.5/></g></repeat>
           <repeat n=4><text x={48+i*75} y=170 bold>{supports[i]}</text></repeat>
   per-soldier:
-    estimate: British India had about 350 million people and 60,000 British soldiers. How many people was that for each soldier?
+    estimate: India under British rule had about 350 million people and 60,000 British soldiers. How many people was that for each soldier?
     answer: 5830
     unit: people
     hint: Cancel the thousands, then divide.
@@ -32,13 +32,13 @@ steps:
     hint: Work through both of the government's options.
     why: Either choice cost authority. An armed revolt would have been easier, since force would then have seemed justified to the Indians and Britons whose support mattered.
   war:
-    text: Protest alone did not end British rule. The Second World War left Britain nearly bankrupt, and in debt to India itself. In 1946 Indian sailors mutinied. Britain left hastily in 1947, partitioning the country into India and Pakistan, as the Muslim League demanded. Some 15 million people fled, and up to a million or more were killed.
+    text: Protest alone did not end British rule. The Second World War left Britain nearly bankrupt, and in debt to India itself. In 1946 Indian sailors mutinied. Britain left hastily in 1947, partitioning the country into India and Pakistan, as the Muslim League demanded. Some 15 million people fled, and perhaps a million were killed.
   supports:
     match: Match each development to the support of empire that it removed.
     answer:
       Indian sailors mutiny: Reliable armed forces
       Britain ends the war deep in debt: Money to pay for repression
-      Peaceful marchers are beaten on camera: The claim to rule for India's good
+      Peaceful marchers are beaten in front of reporters: The claim to rule for India's good
       Village officials resign in protest: Day-to-day administration
     hint: An empire needs force, funds, a justification and staff.
     why: Historians weigh these differently. Nationalists raised the cost of staying, while the war cut Britain's ability to pay it.

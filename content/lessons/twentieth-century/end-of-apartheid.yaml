@@ -5,7 +5,7 @@ steps:
     title: The prisoner who said no
     icon: locked
     text: In 1985 Nelson Mandela had been in prison for over 22 years. South Africa's president offered to free him if he renounced armed struggle. What did he answer?
-    reveal: He **refused**, while his movement was banned and his people had no vote. Within five years the government released him without conditions.
+    reveal: He **refused**, while his movement was banned and his people had no vote. Five years later the government released him without conditions.
   system:
     text: From 1948, **apartheid** classified every South African by race. Only whites chose the government. Black Africans were assigned to scattered rural "homelands", needed passes to be anywhere else, and were forcibly moved in their millions. After police killed at least 69 protesters at Sharpeville in 1960, Mandela's African National Congress (ANC) was banned and took up sabotage.
     figure:
@@ -17,7 +17,7 @@ steps:
           <repeat n=100><circle cx={22+(i%10)*13} cy={131-floor(i/10)*13} r=5.3 fill="{i < 72 ? 'teal-mid' : 'line'}"/><rect x={176+(i%10)*13} y={125-floor(i/10)*13} w=12 h=12 fill="{i < 13 ? 'teal-mid' : 'line'}"/></repeat>
           <text x=80 y=162><b>72% of the people</b><br/>were Black Africans</text><text x=240 y=162><b>13% of the land</b><br/>was assigned to them</text>
   land:
-    estimate: Under apartheid, 72% of the people were assigned 13% of the land. The other 87% was controlled by whites, who were about 16%. How many times as much land per person was that?
+    estimate: Under apartheid, 72% of the people were assigned 13% of the land. The other 87% was controlled by whites, who were about 16%. How many times as much land per person did whites control?
     answer: 30
     unit: times
     hint: Work out land divided by people for each group, then compare.

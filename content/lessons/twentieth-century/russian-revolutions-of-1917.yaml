@@ -2,9 +2,9 @@ takeaway: Both Russian governments of 1917 fell when soldiers stopped obeying th
 keywords: [Russian Revolution, "1917", Lenin, Bolsheviks, tsar, Nicholas II, soviet, communism, Petrograd, October]
 steps:
   bread-queues:
-    title: Eight days
+    title: One week
     icon: bread
-    text: In February 1917, after years of disastrous war, women in Russia's capital, Petrograd, struck over bread shortages. Eight days later the tsar abdicated, ending three centuries of Romanov rule. Where was Lenin, the Bolshevik leader?
+    text: In February 1917, after years of disastrous war, women in Russia's capital, Petrograd, struck over bread shortages. A week later the tsar abdicated, ending three centuries of Romanov rule. Where was Lenin, the Bolshevik leader?
     reveal: In **Switzerland**, where he learnt of it from the newspapers. No party had planned this revolution.
   compare:
     tap: In 1905 Russia had a lost war, mass strikes and hunger, and the tsar survived. In 1917 it had the same, the capital's garrison joined the crowds, and he fell. Which cause does the comparison single out?
