@@ -79,7 +79,7 @@ steps:
     hint: Fuel and air are already mixed during the squeeze.
     why: Hot enough, the mixture ignites without waiting for the spark, and hammers the engine. A diesel squeezes plain air instead, then sprays fuel into it. That lets it squeeze harder and go further on a litre.
   heat:
-    text: Even so, a petrol engine at its best turns only about a third of its fuel's energy into work. The rest leaves through the exhaust pipe and the radiator. A car's heater runs on that waste.
+    text: Even so, a typical petrol engine at its best turns only about a third of its fuel's energy into work. The rest leaves through the exhaust pipe and the radiator. A car's heater runs on that waste.
     icon: automobile
   after-the-spark:
     timeline: In a fast engine, each stroke lasts just 10 milliseconds. A spark has just fired. Order what follows in that cylinder.

@@ -34,6 +34,7 @@ steps:
   inertia:
     text: The energy stored in all that rotation gives the grid **inertia**. The more there is, the slower the frequency falls, and the longer there is to react. Solar panels and most wind turbines connect through electronics, and add none unless they are designed to imitate it.
     formula: \text{fall per second} = \frac{f \times \text{shortfall}}{2 \times \text{spin energy}}
+    symbols: { f: frequency of the grid }
     spoken: the fall per second equals the frequency times the shortfall, over twice the spin energy
   time-left:
     gap: A 50 Hz grid holds 100 GJ of spin energy and suddenly loses a 1 GW station. If nothing responds, it falls to 49 Hz in about ___ seconds.
@@ -73,4 +74,4 @@ steps:
       Running steam turbines open their valves wider: 10 s
       Standby gas turbines start from cold: 600 s
     hint: One of these needs no signal at all. The others take longer the more they have to move or heat.
-    why: Inertia acts at once, electronics within a second, valves in several seconds, and a cold engine in minutes. Each buys time for the next.
+    why: Inertia acts at once, electronics within a second, valves in several seconds, and a cold engine in minutes. Each buys time for the next. The times are typical, not exact.

@@ -7,7 +7,7 @@ steps:
     text: An electric heater turns 1 kWh of electricity into 1 kWh of heat. A heat pump takes the same 1 kWh and puts 3 kWh of heat into the house. Where do the other two come from?
     reveal: From the **cold air outside**. Even at 0 °C, air is 273 degrees above absolute zero and has plenty of heat to give.
   loop:
-    text: Heat flows only from warmer to colder. So the pump makes a fluid **colder than the outdoors**, and heat flows in and boils it. Squeezing the vapour makes it **hotter than the house**, and heat flows out as it condenses. A narrow valve then drops its pressure, chilling it again.
+    text: By itself, heat flows only from warmer to colder. So the pump makes a fluid **colder than the outdoors**, and heat flows in and boils it. Squeezing the vapour makes it **hotter than the house**, and heat flows out as it condenses. A narrow valve then drops its pressure, chilling it again.
     figure:
       alt: A loop of pipe passes through a wall. Outdoors at 0 degrees, a coil at minus 10 takes in 2 kilowatts. A compressor adds 1 kilowatt. Indoors at 20 degrees, a coil at 45 gives out 3 kilowatts. The fluid returns through a valve.
       drawing:

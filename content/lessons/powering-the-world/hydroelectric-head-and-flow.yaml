@@ -58,7 +58,7 @@ steps:
     answer: ["Waterfall, 0.1 m³/s falling 400 m", "Mill stream, 20 m³/s falling 4 m", "Hill river, 5 m³/s falling 60 m", "Lowland river, 300 m³/s falling 2 m"]
     ends: [Least, Most]
     hint: Neither number decides alone.
-    why: Flow × head gives 40, 80, 300 and 600. The spectacular waterfall comes last.
+    why: Flow × head gives 40, 80, 300 and 600. The spectacular waterfall gives the least.
   lake:
     text: The size of the lake is missing from the formula. A lake is a store of energy, and decides how **long** the turbines can run. Operators can hold water back for months, then reach full power in a minute or two. The price is a drowned valley and a blocked river.
     icon: national-park

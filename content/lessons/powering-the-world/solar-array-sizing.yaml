@@ -31,7 +31,7 @@ steps:
           - { y: (1000 - 10*cloud)*sin(pi*(x - 6)/12)^2, from: 6, to: 18, color: orange, fill: true }
           - { points: [[12 - hours/2, 0], [12 - hours/2, 1000], [12 + hours/2, 1000], [12 + hours/2, 0]], color: blue, dashed: true }
   cloudy:
-    estimate: On this day, cloud takes away half of the light. How much energy does one 400 W panel make?
+    estimate: Set the cloud to take away half of the light. How much energy does one 400 W panel then make in the day?
     figure: sun-hours
     answer: 1.2
     unit: kWh

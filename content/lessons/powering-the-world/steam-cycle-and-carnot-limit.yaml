@@ -3,7 +3,7 @@ keywords: [power station, steam, turbine, cooling tower, Carnot, efficiency, was
 steps:
   towers:
     title: The biggest part throws heat away
-    text: Coal, nuclear and geothermal stations are all giant kettles. Steam at high pressure blows through a turbine, which turns a generator. Then the steam is cooled back into water and pumped round again. That cooling discards more energy than the station sells.
+    text: Coal and nuclear stations are giant kettles. Steam at high pressure blows through a turbine, which turns a generator. Then the steam is cooled back into water and pumped round again. That cooling discards more energy than the station sells.
     figure:
       alt: A loop. A boiler sends steam to a turbine that turns a generator. Spent steam drops into a condenser, cooled by water from a cooling tower, and a pump returns the water to the boiler.
       drawing:
@@ -39,7 +39,7 @@ steps:
     hint: Convert both temperatures to kelvin first.
     why: 1 − 300 ÷ 450 = 33%. Working in Celsius would give a wildly hopeful 85%.
   split:
-    text: Here is a perfect engine, with no friction and no leaks, cooled at 27 °C. Even it must pass some heat to the cold side. Real steam stations fall well short of it, and reach about 33 to 45%.
+    text: Here is a perfect engine, with no friction and no leaks, cooled at 27 °C. Even it must pass some heat to the cold side. Real coal and nuclear stations fall well short of it, and reach about 33 to 45%.
     figure:
       alt: A band of 100 units of heat flows from a hot source and splits into work and waste heat. The hotter the source, the wider the band of work.
       drawing:

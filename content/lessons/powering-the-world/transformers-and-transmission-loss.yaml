@@ -3,7 +3,7 @@ keywords: [pylon, high voltage, transformer, power line, grid, transmission, cur
 steps:
   danger:
     title: Why make it so dangerous?
-    text: Your sockets need about 230 volts, yet pylons carry 400,000, high overhead on long insulators. The voltage is raised at the power station only to be lowered again near your home. All that trouble is about the wire in between.
+    text: Sockets in most countries give about 230 volts, yet big pylons carry 400,000, high overhead on long insulators. The voltage is raised at the power station only to be lowered again near your home. All that trouble is about the wire in between.
     figure:
       alt: A power station at 20,000 volts feeds a transformer. Pylons carry 400,000 volts to a second transformer, which supplies a house at 230 volts.
       caption: Real grids step down in several stages.
