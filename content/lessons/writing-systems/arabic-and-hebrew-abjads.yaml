@@ -42,7 +42,7 @@ steps:
           <rect x=6 y=32 w=308 h=62 rx=10 fill=surface/><rect x=6 y=100 w=308 h=60 rx=10 fill=surface/>
           <text x=306 y=63 anchor=end size=12 bold>Arabic</text><text x=306 y=130 anchor=end size=12 bold>Hebrew</text>
           <repeat n=3><text x={226-i*46} y=16 size=16 bold color=blue>{sounds[i]}</text><text x={226-i*46} y=60 size=32>{arabic[i]}</text><text x={226-i*46} y=130 size=32>{hebrew[i]}</text></repeat>
-          <arrow from=304,16 to=252,16 color=blue/><text x=52 y=16 color=muted>as a word</text><text x=52 y=60 size=32 color=blue>كتب</text><text x=52 y=130 size=32 color=blue>כתב</text>
+          <arrow from=304,16 to=252,16 color=blue/><text x=52 y=16 color=muted>as a word</text><text x=52 y=60 size=32 color=blue>&#x202D;&#xFE90;&#xFE98;&#xFEDB;</text><text x=52 y=130 size=32 color=blue>&#x202D;&#x5D1;&#x5EA;&#x5DB;</text>
   king:
     gap: In Hebrew, ג is *g*, מ is *m* and ל is *l*. Reading from right to left, גמל is the word ___.
     answer: gamal

@@ -17,12 +17,17 @@ steps:
           consonant: { label: Consonant, stages: [k, m, l, n], value: 0 }
           vowel: { label: Vowel, stages: [a, ā, i, u, e], value: 2 }
         let:
-          signs: [क, का, कि, कु, के, म, मा, मि, मु, मे, ल, ला, लि, लु, ले, न, ना, नि, नु, ने]
+          letters: ['M-4 0H64M30 0V54M30 22C18 8 2 18 4 30C6 44 24 42 30 28C40 12 60 20 54 36Q52 41 48 45', 'M-4 0H64M46 0V54M15 0V34C15 46 0 40 3 32Q6 29 15 30H46', 'M-4 0H64M46 0V54M22 53C0 40 0 16 16 16Q28 16 27 32Q30 16 46 18', 'M-4 0H64M46 0V54M46 24H10C0 24 4 38 12 38Q17 36 15 24']
+          stem: "consonant == 0 ? 30 : 46"
           consonants: [k, m, l, n]
           vowels: [a, ā, i, u, e]
         svg: |
           <rect x=20 y=6 w=108 h=104 rx=14 fill=surface/><rect x=192 y=6 w=108 h=104 rx=14 fill=orange-soft/><arrow from=138,58 to=182,58 color=muted/>
-          <text x=74 y=58 size=56>{signs[consonant*5]}</text><text x=246 y=58 size=56>{signs[consonant*5+vowel]}</text>
+          <path transform="translate(44 32)" d={letters[consonant]} sw=4.5/>
+          <g transform="translate(216 32)"><g color=orange sw=4.5>
+            <path if="vowel == 1" d="M62 0H78M69 0V54"/><path if="vowel == 2" d="M-20 0H0M-12 54V0C-22 -28 {stem-6} -26 {stem} 0"/>
+            <path if="vowel == 3" d="M{stem-5} 56c20 -5 20 17 1 16q-12 -1 -22 -12"/><path if="vowel == 4" d="M{stem} 0q-6 -24 -24 -20"/>
+          </g><path d={letters[consonant]} sw=4.5/></g>
           <text x=74 y=127 size=18 bold>{consonants[consonant]}a</text><text x=246 y=127 size=18 bold color=orange>{consonants[consonant]}{vowels[vowel]}</text>
   read-hindi:
     match: Use the sliders to read these Hindi words.
