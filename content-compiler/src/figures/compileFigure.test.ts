@@ -21,6 +21,7 @@ describe('compileFigure', () => {
     ['<circle r=5 style="fill:red"/>', 'unknown attribute "style"'],
     ['<label x=99 y=99 target=1,1>A</label>', 'unknown attribute "target"'],
     ['<circle r=5>A</circle>', 'expected no content'],
+    ['<text x=99 y=99>כתב</text>', 'in visual order'],
     ['<path d="M0 0 L10"/>', 'expected path data'],
     ['<path d="M0 0 L10,,10"/>', 'expected path data'],
     ['<g transform="spin(3)"/>', 'expected an SVG transform list'],

@@ -43,6 +43,8 @@ const ELEMENT_ATTRIBUTES = new Map(
 
 const COORDINATE_NAME_PATTERN = /^([cdf]?[xy][12]?|offset|stroke-dashoffset|(\w+-)?opacity)$/;
 const LENGTH_NAME_PATTERN = /^(r[xy]?|width|height|stroke-width|font-size)$/;
+const RIGHT_TO_LEFT_WORD_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]{2}/u;
+const LEFT_TO_RIGHT_OVERRIDE = '\u202D';
 
 function checkPaint(value: string): string | undefined {
   if (isColor(value) || /^(none|currentColor|url\(#[^)]+\))$/.test(value)) {
@@ -80,6 +82,13 @@ function checkAttribute(name: string, value: string): string | undefined {
   return VALUE_CHECKS[name]?.(value);
 }
 
+/** Android draws SVG text one character at a time, from left to right. */
+function lintTextDirection(text: string): string[] {
+  return RIGHT_TO_LEFT_WORD_PATTERN.test(text) && !text.startsWith(LEFT_TO_RIGHT_OVERRIDE)
+    ? [`text "${text}": expected &#x202D; and then the letters' joined forms in visual order`]
+    : [];
+}
+
 /** Reports unsupported elements and attributes, and invalid attribute values. */
 export function lintMarkup({ name, attributes, children }: SvgElement): string[] {
   const attributeNames = ELEMENT_ATTRIBUTES.get(name);
@@ -93,5 +102,10 @@ export function lintMarkup({ name, attributes, children }: SvgElement): string[]
     const expected = checkAttribute(key, value);
     return expected ? `<${name}>: ${key}="${value.slice(0, 80)}": expected ${expected}` : [];
   });
-  return [...problems, ...children.filter(isElement).flatMap(lintMarkup)];
+  return [
+    ...problems,
+    ...children.flatMap((child) =>
+      isElement(child) ? lintMarkup(child) : lintTextDirection(child),
+    ),
+  ];
 }
