@@ -63,7 +63,7 @@ steps:
     hint: Move the last item to the root, then compare its two children.
     why: The 9 moves to the root, giving [9, 5, 3, 8]. It swaps with its smaller child, 3, and has no children there. The array is a heap, though it is not sorted.
   compromise:
-    text: An unsorted list adds in O(1) but finds its minimum in O(n). A sorted array has the opposite problem. A heap does both in **O(log n)**, since it can never become lopsided. That makes it the usual **priority queue**, choosing the next timer to fire or the next place in Dijkstra's algorithm.
+    text: An unsorted list adds in O(1) but takes O(n) to remove its minimum. A sorted array has the opposite problem. A heap does both in **O(log n)**, since it can never become lopsided. That makes it the usual **priority queue**, choosing the next timer to fire or the next place in Dijkstra's algorithm.
   million-heap:
     estimate: A binary heap holds a million tasks. At most, about how many swaps does adding one more take?
     answer: 19

@@ -7,7 +7,7 @@ steps:
     text: Binary search needs about 20 checks to find one key among a million. A Python dictionary usually needs one or two, whatever its size. How can it find something without searching?
     reveal: It **calculates the location from the key**. A **hash function** turns any key into an array index, the same one every time.
   buckets:
-    text: A simple hash for whole numbers is the remainder after dividing by the number of slots, or **buckets**. Two keys may land in one bucket, a **collision**, so each bucket holds a short chain. These six prices all end in 0 or 5, which makes ten buckets a poor choice.
+    text: A simple hash for whole numbers is the remainder after dividing by the number of slots, or **buckets**. Two keys may land in one bucket, a **collision**, so in one common design each bucket holds a chain. These six prices all end in 0 or 5, which makes ten buckets a poor choice.
     formula: h(k) = k \bmod m
     symbols: { k: the key, m: number of buckets }
     spoken: h of k equals k modulo m

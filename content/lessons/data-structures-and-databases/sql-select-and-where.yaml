@@ -53,7 +53,7 @@ steps:
     text: Rows have **no guaranteed order** unless you ask for one. `ORDER BY height` sorts upwards, and adding `DESC` sorts downwards. `LIMIT 3` then keeps the first three. The result is always as if filtering came first, then sorting, then the limit.
   one-row:
     gap: On this table, `SELECT name FROM peaks WHERE height > 4000 ORDER BY height LIMIT 1` returns ___.
-    figure: two-cuts
+    figure: { from: two-cuts, values: { threshold: 4000 } }
     answer: Toubkal
     wrong: [Fuji, Everest, Aconcagua]
     hint: Filter, then sort upwards, then take the top row.

@@ -39,7 +39,7 @@ steps:
   transaction:
     text: A **transaction** groups steps. Either it **commits** and they all count, or it **rolls back** and none do. At many databases' default settings, that alone will not stop this race. One cure is to **lock** the row as you read it, with `SELECT … FOR UPDATE`. Others wanting that lock wait until you finish.
   locked-order:
-    timeline: Ana and Ben each lock the seat count as they read it. Ben arrives while Ana is paying. Order the events.
+    timeline: One seat is left. Ana and Ben each lock the seat count as they read it. Ben arrives while Ana is paying. Order the events.
     answer:
       Ana locks the row and reads 1: 0 ms
       Ben asks for the lock and waits: 15 ms
@@ -47,7 +47,7 @@ steps:
       Ben gets the lock and reads 0: 41 ms
       Ben is told that the show is sold out: 42 ms
     hint: A lock is released only when its transaction ends.
-    why: The lock pushes Ben's read past Ana's write. The outcome is as if the two had run one after the other.
+    why: The lock pushes Ben's read past Ana's write. The outcome is as if the two had run one after the other. The times are illustrative.
   deadlock:
     text: Locks bring a new hazard. One transfer locks account A and wants B, while another locks B and wants A. Each would wait for ever. The database detects this **deadlock** and rolls one of them back, to be tried again.
     figure:
