@@ -59,7 +59,7 @@ steps:
     tap: The Ottomans lost about 200 ships at Lepanto, and replaced them within a year. Which conclusion is most in Braudel's spirit?
     answer: Resources and distance set the balance more than battles did
     wrong:
-      A bolder admiral would have changed the course of the century: That explains by individuals and events, the level that he thought most superficial.
+      A bolder admiral would have changed the whole century: That explains by individuals and events, the level that he thought most superficial.
       The battle must have been much smaller than was reported: He accepted that it was huge. His point concerns how little it altered.
       The sultan's personal determination saved the empire: Determination builds no ships without timber, taxes and shipwrights.
     hint: Which explanation would still hold with different people in charge?

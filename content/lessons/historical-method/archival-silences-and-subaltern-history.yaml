@@ -5,11 +5,11 @@ steps:
     title: One line in a ledger
     icon: ledger
     text: A Caribbean planter might leave thirty volumes of diaries. A woman who worked his fields for thirty years might leave one line in his accounts, giving a name that he chose, a guessed age and a price. When were her own words likeliest to be written down?
-    reveal: When she was **put on trial**.
+    reveal: Probably if she was **put on trial**.
   filters:
     text: The Haitian scholar Michel-Rolph Trouillot argued that silences enter history at four moments. They enter when sources are made, when archives are assembled, when narratives are written, and when a society decides what was significant. Power works at each, and the losses multiply.
     figure:
-      alt: Two streams pass through four gates labelled recorded, kept, narrated and remembered. A thin stream of elite lives narrows little. A broad stream of other lives narrows to a thread.
+      alt: Two streams pass through four gates labelled recorded, kept, narrated and recalled. A thin stream of elite lives narrows little. A broad stream of other lives narrows to a thread.
       caption: A sketch of the idea.
       drawing:
         height: 190

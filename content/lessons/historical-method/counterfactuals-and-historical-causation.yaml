@@ -73,9 +73,9 @@ steps:
   implied:
     match: Match each causal claim to the counterfactual that it implies.
     answer:
-      The murder only triggered the war: Without it, another crisis would have served
-      The leader was indispensable: Without him, no revolution at all
-      The drought hastened the collapse: Without it, the same end but later
-      The tariff deepened the slump: Without it, the same event but milder
+      The murder only triggered the war: Otherwise, another crisis would have served
+      The leader was indispensable: Otherwise, no such event at all
+      The drought hastened the collapse: Otherwise, the same end but later
+      The tariff deepened the slump: Otherwise, the same event but milder
     hint: A cause can affect whether, when, how much, or merely by which route.
     why: Historians who say that they avoid what-ifs use such verbs constantly. Spelling out the counterfactual turns a vague emphasis into a claim that evidence can test.

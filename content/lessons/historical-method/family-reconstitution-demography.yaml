@@ -5,7 +5,7 @@ steps:
     title: How old was the bride?
     icon: ring
     text: Shakespeare's Juliet is married at thirteen. England had no census then, and its marriage registers give no ages. Yet we know the average age of first-time brides in the 1600s. What would you guess?
-    reveal: About **26**. Most people spent years in service, saving to set up a household.
+    reveal: About **26**. Many people spent years in service, saving to set up a household.
   linking:
     text: The figure comes from **family reconstitution**, developed by Louis Henry in France and applied to England by the Cambridge Group. A parish kept three lists in date order. Link the entries that belong to one person, and ages and intervals appear that nobody ever wrote down.
     figure:

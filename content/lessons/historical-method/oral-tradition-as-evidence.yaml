@@ -20,7 +20,7 @@ steps:
     wrong:
       A story becomes accurate once it is written down: Writing fixes a version, true or false.
       Older versions of a story are always the truer ones: Not always. An early collector may have misheard or embellished.
-      It shows that every detail in the stories is literal: It confirms the season and the hour, and no more than that.
+      It shows that every detail in the stories is literal: The records agree on the season and the time of day, and on no more than that.
     hint: When is agreement between two sources worthless?
     why: Agreement counts only between independent sources. Traditions readily absorb material from books and visitors, a process that historians call feedback.
   transmission:
@@ -32,10 +32,10 @@ steps:
     hint: Look for fixed form, training and penalties for error.
     why: Metre and checking act as error correction, which is how India's Vedas were preserved for millennia. Stable wording does not prove that the original statement was true.
   charter:
-    text: Change is not random. Around 1900, the Gonja of Ghana told British officials that their founder had seven sons, one for each division of the state. Two divisions later ceased to exist. When the story was recorded again, some sixty years on, how many sons had he?
+    text: Change is not random. Around 1900, the Gonja of Ghana told British officials that their founder had seven sons, one for each division of the state. Two divisions later ceased to exist. By the anthropologist Jack Goody's account, how many sons had he some sixty years on?
     reveal: "**Five.** The genealogy described the present."
   gap-figure:
-    text: Traditions also share a shape. They are rich for the last three generations or so, and rich again for the time of origins. Between lies what Vansina called the **floating gap**, where names drop out. As time passes the gap widens, but tellers join its edges, so that the founder never seems to get further away.
+    text: Many traditions share a shape. They are rich for the last three generations or so, and rich again for the time of origins. Between lies what Vansina called the **floating gap**, where names drop out. As time passes the gap widens, but tellers join its edges, so that the founder never seems to get further away.
     figure:
       alt: A line of rulers. The first two and the latest three are remembered. As generations pass, more and more in between are forgotten, and the recited list stays five names long.
       caption: A schematic model.

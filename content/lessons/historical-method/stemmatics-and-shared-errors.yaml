@@ -62,7 +62,7 @@ steps:
     text: The weighing can be made explicit. Let each branch make one particular slip with a small probability, equal in both directions, and let both readings be equally plausible beforehand. Then compare one error with two.
     formula: \frac{P(\text{data} \mid 90)}{P(\text{data} \mid 900)} = \frac{\varepsilon(1-\varepsilon)^2}{\varepsilon^2(1-\varepsilon)} = \frac{1-\varepsilon}{\varepsilon}
     symbols: { ε: chance of that slip in one branch }
-    spoken: The likelihood ratio is epsilon times one minus epsilon squared, over epsilon squared times one minus epsilon, which equals one minus epsilon over epsilon
+    spoken: The likelihood ratio is epsilon times the square of one minus epsilon, over epsilon squared times one minus epsilon, which equals one minus epsilon over epsilon
   ratio:
     estimate: Two independent branches agree against a third. Each branch has a 2% chance of making this particular slip. How many times likelier is the evidence if the pair is right?
     answer: 49
