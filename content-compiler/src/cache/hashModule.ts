@@ -1,13 +1,11 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { buildSync } from 'esbuild';
 
 import { listLockedVersions } from './listLockedVersions';
+import { readLockfile, REPOSITORY_DIRECTORY } from './lockfile';
 
-const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../../..');
 const PACKAGE_NAME_PATTERN = /^(?:@[^/]+\/)?[^/]+/;
 
 const hashByModuleUrl = new Map<string, string>();
@@ -28,8 +26,7 @@ function calculateHash(moduleUrl: string): string {
   const packageNames = Object.values(metafile.outputs)
     .flatMap(({ imports }) => imports)
     .flatMap(({ path }) => path.match(PACKAGE_NAME_PATTERN) ?? []);
-  const lockfile = readFileSync(join(REPOSITORY_DIRECTORY, 'package-lock.json'), 'utf8');
-  const versions = listLockedVersions(JSON.parse(lockfile), 'content-compiler', packageNames);
+  const versions = listLockedVersions(readLockfile(), 'content-compiler', packageNames);
   return hash('sha256', [...outputFiles.map(({ text }) => text), ...versions].join('\n'));
 }
 

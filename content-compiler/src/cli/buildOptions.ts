@@ -3,10 +3,10 @@ import { join, relative, resolve, sep } from 'node:path';
 
 import { UsageError } from './runCommand';
 import { hashModule } from '../cache/hashModule';
+import { REPOSITORY_DIRECTORY } from '../cache/lockfile';
 import { LESSONS_DIRECTORY } from '../lessons/loadCourses';
 import type { BuildOptions } from '../sources/buildContext';
 
-const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../../..');
 export const CONTENT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'content');
 
 /** Resolves a course id or a path to a path relative to the content directory. */

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
 import { lintPackSizes, summarisePacks } from './packSizes';
 import { catalogueBuilder } from '../catalogue/catalogueBuilder';
+import { creditsBuilder } from '../credits/creditsBuilder';
 import { hubBuilder } from '../hub/hubBuilder';
 import { courseBuilder } from '../lessons/courseBuilder';
 import { lessonIndexBuilder } from '../search/lessonIndexBuilder';
@@ -32,6 +33,7 @@ const PACK_BUILDERS: PackBuilder[] = [
   studioBuilder,
   adventureBuilder,
   hubBuilder,
+  creditsBuilder,
   ...WORLD_BUILDERS,
 ];
 
