@@ -27,6 +27,10 @@ corrections:
   Ar: { atomicMass: 39.95 }
   Fe: { atomicMass: 55.85 }
   Zn: { atomicMass: 65.38 }
+  Ta: { ionizationEnergy: 7.55 }
+  W: { ionizationEnergy: 7.86 }
+  Os: { ionizationEnergy: 8.44 }
+  Ir: { ionizationEnergy: 8.97, density: 22.56 }
   Pb: { atomicMass: 207.2 }
   Al: { name: Aluminium }
   Cs: { name: Caesium }

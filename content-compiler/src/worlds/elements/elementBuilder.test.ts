@@ -26,6 +26,13 @@ describe('the published periodic table', () => {
     expect(findElement(symbol)).toMatchObject({ row, column });
   });
 
+  it('shows corrected values in place of the source values', () => {
+    expect(findElement('Ir').facts).toMatchObject({
+      Density: expect.stringMatching(/^22\.56/),
+      Ionisation: expect.stringMatching(/^8\.97/),
+    });
+  });
+
   it('gives each atom as many electrons as protons', () => {
     const electronCounts = elements.map(({ shells }) => shells.reduce((sum, count) => sum + count));
 

@@ -38,7 +38,13 @@ const sourceSchema = z.strictObject({
   corrections: z.record(
     z.string(),
     z
-      .strictObject({ name: textSchema, atomicMass: numberSchema, meltingPoint: numberSchema })
+      .strictObject({
+        name: textSchema,
+        atomicMass: numberSchema,
+        meltingPoint: numberSchema,
+        density: numberSchema,
+        ionizationEnergy: numberSchema,
+      })
       .partial(),
   ),
   unmeasured: z.array(z.string()),
