@@ -1,4 +1,4 @@
-import type { Formula } from '@tawny/domain/content';
+import { type Formula, idSchema } from '@tawny/domain/content';
 import { isElement, serialiseNode } from '@tawny/domain/figures';
 import { z } from 'zod';
 
@@ -19,7 +19,16 @@ const PADDING_UNITS = 60;
 /** A 320-point phone leaves about 260 points inside a card, which is 20 em at 13 points. */
 const MAX_WIDTH_EM = 20;
 
+/** A kebab-case id with a word in it. "ad-bc" and "2x" are algebra. */
+export function resemblesStepId(text: string): boolean {
+  return idSchema.safeParse(text).success && /[a-z]{3}/.test(text);
+}
+
 const latexSchema = textSchema
+  .refine((latex) => !resemblesStepId(latex), {
+    error: ({ input }) =>
+      `"${input}" looks like a step id; if it is LaTeX, put spaces between its factors`,
+  })
   .refine((latex) => !/(?<!\\)%/.test(latex), '% starts a LaTeX comment; write \\%')
   .refine((latex) => !/\\(tag|label)\b/.test(latex), '\\tag and \\label are not supported');
 
@@ -44,6 +53,13 @@ function joinLines(lines: string[]): string {
   const environment = isAligned ? 'aligned' : 'gathered';
   // The empty group keeps a leading [ from being read as the environment's optional argument.
   return `\\begin{${environment}}{}${latex}\\end{${environment}}`;
+}
+
+export function describeFormula({
+  spoken,
+  symbols,
+}: Omit<z.infer<typeof formulaSourceSchema>, 'formula'>): Pick<Formula, 'alt' | 'symbols'> {
+  return { alt: spoken, symbols: symbols.map(([symbol, meaning]) => ({ symbol, meaning })) };
 }
 
 export async function compileFormula(
@@ -83,8 +99,7 @@ export async function compileFormula(
     widthEm: paddedWidth / UNITS_PER_EM,
     heightEm: paddedHeight / UNITS_PER_EM,
     glyphIds: Object.keys(glyphs),
-    alt: source.spoken,
-    symbols: source.symbols.map(([symbol, meaning]) => ({ symbol, meaning })),
+    ...describeFormula(source),
   };
   return { formula, glyphs };
 }

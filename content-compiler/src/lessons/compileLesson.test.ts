@@ -40,6 +40,25 @@ describe('compileLesson', () => {
     expect(step.media.figure.alt).toBe('A round blue ball at rest');
   });
 
+  it.each([
+    ['no description', '', {}],
+    ['its own spoken', ', spoken: the same law', { alt: 'the same law' }],
+    ['its own symbols', ', symbols: { t: time }', { symbols: [{ symbol: 't', meaning: 'time' }] }],
+  ])(
+    'reuses the formula of another step with %s',
+    async (_description, fields, expectedChanges) => {
+      const { lesson } = await compileLessonSource(
+        buildLessonSource({
+          middle: '{ text: See., formula: x = v t, spoken: x equals v t, symbols: { v: speed } }',
+          closing: `{ text: Again., formula: middle${fields} }`,
+        }),
+      );
+
+      const [original, reused] = lesson.steps.flatMap(({ media }) => media?.formula ?? []);
+      expect(reused).toEqual({ ...original, ...expectedChanges });
+    },
+  );
+
   it('reports YAML, schema, LaTeX and lint problems in one run', async () => {
     const source = buildLessonSource({
       opening: '{ text: Well, no }',
@@ -74,6 +93,8 @@ describe('compileLesson', () => {
     ['LaTeX is rendered only', 'text: The angle \\theta'],
     ['expected a closing', 'text: A **bold word'],
     ['defines its own figure', 'text: A., figure: middle'],
+    ['defines its own formula', 'text: A., formula: no-such-step, spoken: x'],
+    ['looks like a step id', 'text: A., formula: [middle, x = 1], spoken: x'],
     ['spoken: missing', 'text: A., formula: x = 1'],
     ['expected a pitch', 'text: A., audio: [{ label: A, alt: B, notes: H4 }]'],
     ['the hint contains the answer', 'gap: It is ___., answer: 12, hint: Try twelve., why: So.'],

@@ -1,9 +1,14 @@
-import type { IconTable, StepMedia } from '@tawny/domain/content';
+import type { Formula, IconTable, StepMedia } from '@tawny/domain/content';
 
 import { compileAudio, getAudioPackId } from '../audio/compileAudio';
 import type { Sound } from '../audio/sound';
 import type { FigureSource } from '../figures';
-import { compileFormula, formulaSourceSchema } from '../formulas/compileFormula';
+import {
+  compileFormula,
+  describeFormula,
+  formulaSourceSchema,
+  resemblesStepId,
+} from '../formulas/compileFormula';
 import type { GlyphTable } from '../formulas/simplifyElement';
 import type { SourceNode } from '../sources/SourceNode';
 
@@ -18,19 +23,31 @@ export interface LessonAssets {
 
 type MediaKey = 'figure' | 'formula' | 'audio';
 
-/** LaTeX is text too, so a `formula` is a reference only if it is an id and has no `spoken`. */
+/** LaTeX is text too, so a `formula` is a reference only if it is, or resembles, a step id. */
 function getReference(stepsNode: SourceNode, stepId: string, key: MediaKey): string | undefined {
   const stepNode = stepsNode.getChild(stepId);
   const { value } = stepNode.getChild(key);
   if (typeof value !== 'string') {
     return undefined;
   }
-  const isStepId = stepsNode.keys.includes(value) || /^[a-z]{3,}(-[a-z\d]+)*$/.test(value);
-  return key !== 'formula' || (isStepId && !stepNode.keys.includes('spoken')) ? value : undefined;
+  const isStepId = stepsNode.keys.includes(value) || resemblesStepId(value);
+  return key !== 'formula' || isStepId ? value : undefined;
+}
+
+const formulaOverrideSchema = formulaSourceSchema.omit({ formula: true }).partial({ spoken: true });
+
+/** A step that reuses a formula can have its own `spoken` and `symbols`. */
+function overrideDescription(formula: Formula, stepNode: SourceNode): Formula {
+  const { spoken = formula.alt, symbols = [] } = stepNode.parseValue(formulaOverrideSchema) ?? {};
+  return {
+    ...formula,
+    ...(stepNode.keys.includes('symbols') ? describeFormula({ spoken, symbols }) : { alt: spoken }),
+  };
 }
 
 function describeInvalidReference(key: MediaKey, stepId: string): string {
-  return `expected the id of a step that defines its own ${key}, received "${stepId}"`;
+  const advice = key === 'formula' ? '; if it is LaTeX, put spaces between its factors' : '';
+  return `expected the id of a step that defines its own ${key}, received "${stepId}"${advice}`;
 }
 
 async function parseFigure(
@@ -103,12 +120,16 @@ export async function compileMedia(
     for (const stepId of stepIds) {
       const definitionId = getReference(stepsNode, stepId, key) ?? stepId;
       const definition = definitions.get(definitionId);
-      if (definition) {
-        mediaByStepId.set(stepId, { ...mediaByStepId.get(stepId), ...definition });
-      } else {
-        const cause = describeInvalidReference(key, definitionId);
-        stepsNode.getChild(stepId).getChild(key).reportProblem(cause);
+      const stepNode = stepsNode.getChild(stepId);
+      if (!definition) {
+        stepNode.getChild(key).reportProblem(describeInvalidReference(key, definitionId));
+        continue;
       }
+      const media =
+        definition.formula && definitionId !== stepId
+          ? { formula: overrideDescription(definition.formula, stepNode) }
+          : definition;
+      mediaByStepId.set(stepId, { ...mediaByStepId.get(stepId), ...media });
     }
   }
   return mediaByStepId;

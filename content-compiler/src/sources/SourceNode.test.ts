@@ -15,12 +15,19 @@ describe('parseSource', () => {
     ['color: #FF0000', 'starts a comment'],
     ['wrong: { Up: No, it falls }', 'makes "it falls" a separate key'],
     ['answer: [Heat it, then stir, Cool it]', '"Heat it" and "then stir"'],
+    ['wrong: [slow, then fast, both fast]', '"slow" and "then fast"'],
+    ["wrong: [No, it's lighter]", '"No" and "it\'s lighter"'],
     ['answer: [1,500 m, 2 km]', '"1" and "500 m"'],
     ['formula: [f(x, y)]', '"f(x" and "y)"'],
     ['text: *Hamlet*', 'YAML alias'],
     ['text: &c. means and so on', 'drops the first word'],
     ['formula: "a \\times b"', '\\t is an escape sequence'],
     ['text: "Stop" she said', 'invalid YAML'],
+    ['\ttext: Indented', 'a tab indents'],
+    ['text:\u00a0Pasted', 'a no-break space'],
+    ['\u00a0\u00a0text: Pasted', 'a no-break space'],
+    ['text: Pasted\u00a0from\u00a0a\u00a0page', 'a no-break space'],
+    ['```yaml', 'Markdown code fence'],
     ['title: Again', 'duplicate key'],
   ])('reports %s at its line', (line, cause) => {
     const diagnostics = [];
@@ -36,6 +43,10 @@ describe('parseSource', () => {
     'text: Fine  # comment',
     'notes: F#4 G#4',
     'point: [100,200]',
+    'text: It is 150\u00a0000\u00a0000\u00a0km away',
+    'code: |\n  if ready:\n  \tgo()',
+    'wrong: [therefore, but, so]',
+    'wrong: [because it is hot, because it is cold]',
     'answer: ["Heat, stir", Cool]',
   ])('accepts %s', (text) => {
     const diagnostics = [];

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { describeIssue } from './describeIssue';
 import { type Diagnostic, SourceError, type SourceLocation } from './diagnostics';
-import { lintYaml, listSyntaxErrors, maskUnquotedColons } from './lintYaml';
+import { lintYaml, listPasteArtefacts, listSyntaxErrors, maskUnquotedColons } from './lintYaml';
 import { convertNode } from './yamlValue';
 import { FigureError } from '../figures/toolkit/FigureError';
 import { UnknownIconError } from '../icons';
@@ -99,7 +99,12 @@ export function parseSource(file: string, text: string, diagnostics: Diagnostic[
   const maskedText = maskUnquotedColons(original, text);
   const document = maskedText === text ? original : parseDocument(maskedText, YAML_OPTIONS);
   const malformedLines = new Set<number>();
-  for (const { offset, message } of [...listSyntaxErrors(original), ...lintYaml(document, text)]) {
+  const problems = [
+    ...listPasteArtefacts(text),
+    ...listSyntaxErrors(original),
+    ...lintYaml(document, text),
+  ];
+  for (const { offset, message } of problems) {
     const { line } = lineCounter.linePos(offset);
     if (!malformedLines.has(line)) {
       malformedLines.add(line);

@@ -5,10 +5,28 @@ export interface YamlProblem {
   message: string;
 }
 
-/** The keys whose lists hold phrases, where a change of capitalisation indicates a split item. */
+/** The keys whose lists hold phrases, where the wording can show that a comma split an item. */
 const PHRASE_LIST_KEYS = ['answer', 'wrong'];
+const CONJUNCTION_PATTERN =
+  /^(and|but|or|nor|so|then|yet|because|(al)?though|while|whereas|which)( |$)/;
 const QUOTE_ADVICE = 'put the whole text in double quotes';
 const LATEX_ESCAPE_PATTERN = /\\([abefrtvLNP_]|n(?=(u|e|eq|ot|abla)\b))/;
+
+/** The parser misnames these faults of pasted text or, for a no-break space, accepts them. */
+const PASTE_ARTEFACTS: [RegExp, string][] = [
+  [/^\t+ *\S/gm, 'a tab indents this line; use spaces'],
+  [
+    /^ *(-|[\w-]+:)?\u00a0|(\u00a0\p{L}+){3}/gmu,
+    'a no-break space (U+00A0) stands where an ordinary space is expected',
+  ],
+  [/^```/gm, 'remove this Markdown code fence'],
+];
+
+export function listPasteArtefacts(text: string): YamlProblem[] {
+  return PASTE_ARTEFACTS.flatMap(([pattern, message]) =>
+    [...text.matchAll(pattern)].map(({ index }) => ({ offset: index, message })),
+  );
+}
 
 function isPlainScalar(node: unknown): node is Scalar<string> {
   return isScalar(node) && node.type === 'PLAIN';
@@ -29,12 +47,19 @@ function findScalarProblem(scalar: Scalar, text: string): string | undefined {
   return undefined;
 }
 
+function continuesPhrase(left: string, right: string): boolean {
+  const changesCase = /^\p{Lu}[\p{Ll} ]/u.test(left) && /^\p{Ll}+([ '’.]|$)/u.test(right);
+  // Options that all start with a conjunction are parallel, and a lone one belongs to a word bank.
+  const startsClause =
+    CONJUNCTION_PATTERN.test(right) && right.includes(' ') && !CONJUNCTION_PATTERN.test(left);
+  return changesCase || startsClause;
+}
+
 function isSplitItem(left: string, separator: string, right: string, isPhrase: boolean): boolean {
   const splitsParentheses = /\([^)]*$/.test(left) && /^[^(]*\)/.test(right);
   const digitGroupPattern = isPhrase ? /^\d{3}(?!\d)/ : /^0\d\d(?!\d)/;
   const splitsNumber = separator === ',' && /\d$/.test(left) && digitGroupPattern.test(right);
-  const splitsPhrase = isPhrase && /^\p{Lu}[\p{Ll} ]/u.test(left) && /^\p{Ll}+( |$)/u.test(right);
-  return splitsParentheses || splitsNumber || splitsPhrase;
+  return splitsParentheses || splitsNumber || (isPhrase && continuesPhrase(left, right));
 }
 
 /** Finds valid YAML that silently truncates or splits the author's text. */

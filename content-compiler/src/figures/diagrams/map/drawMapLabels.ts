@@ -95,7 +95,10 @@ export function drawMapLabels(
     .filter(({ label }) => label.title)
     .flatMap((place) => {
       const { label, point } = place;
-      const block = measureBlock({ title: label.title }, { maxWidth: MAX_LABEL_WIDTH, size: 12 });
+      const block = measureBlock(
+        { title: label.title, detail: label.detail },
+        { maxWidth: MAX_LABEL_WIDTH, size: 12 },
+      );
       const rings = LABEL_DISTANCES.map((distance) =>
         listAdjacentBoxes(point, block, distance + getMarkerBox(place).width / 2),
       );

@@ -31,6 +31,15 @@ describe('map', () => {
     expect(listShapes('green-mid')).not.toHaveLength(0);
   });
 
+  it.each(['Rome | capital: 41.9N 12.5E', 'Rome: 41.9N 12.5E | capital'])(
+    'draws the detail of the place "%s" below its name',
+    async (place) => {
+      const { getText } = await inspectDiagram({ map: { region: 'europe', places: [place] } });
+
+      expect(getText('capital').y).toBeGreaterThan(getText('Rome').y);
+    },
+  );
+
   it('labels neighbouring places on opposite sides', async () => {
     const { getText } = await inspectDiagram({
       map: { region: 'europe', places: ['Vienna: 48.2N 16.4E', 'Bratislava: 48.1N 17.1E'] },

@@ -13,6 +13,8 @@ import type { Engraving } from './engraveTunes';
 import { type Label, MARGIN } from '../../diagrams/shared';
 
 const LABELLED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
+/** After a note name, as in "Eb/Bb", or before a degree, as in "C7b9" and "bVII". */
+const FLAT_PATTERN = /(?<=\b[A-G])b|b(?=[\dIV])/g;
 const MIDDLE_LINE_INDEX = 2;
 /** In Verovio units. */
 const NOTEHEAD_HALF_WIDTH = 120;
@@ -93,8 +95,8 @@ export function convertEngraving(
       getTextContent(text)
         .trim()
         .replace(/^[\^_]/, '')
-        .replace(/(?<=^[A-G])b/, '♭')
-        .replace('#', '♯'),
+        .replace(FLAT_PATTERN, '♭')
+        .replaceAll('#', '♯'),
       {
         x: MARGIN + Number(text.attributes.x) * scale,
         y: Number(text.attributes.y) * scale - BASELINE_OFFSET_EM * DEFAULT_FONT_SIZE,

@@ -32,6 +32,15 @@ describe('staff', { timeout: ENGRAVER_LOAD_TIMEOUT_MS }, () => {
     expect(actual.svg).toBe(expected.svg);
   });
 
+  it.each(['A♭7', 'F♯m', 'E♭/B♭', 'C7♭9'])(
+    'draws the chord symbol %s as one text',
+    async (symbol) => {
+      const { svg } = await inspectDiagram({ staff: `"${symbol}"C D` });
+
+      expect(svg).toContain(`>${symbol}<`);
+    },
+  );
+
   it('colours a note like its label', async () => {
     const { listShapes } = await inspectDiagram({ staff: { notes: 'C D', labels: '_ @red _' } });
 

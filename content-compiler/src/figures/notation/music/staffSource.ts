@@ -18,14 +18,17 @@ const ABC_TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+/** Verovio splits a chord symbol at ♭ or ♯. `convertEngraving` restores the signs. */
+function convertAccidentalsToAscii(text: string): string {
+  return text.replaceAll('♯', '#').replaceAll('♭', 'b');
+}
+
 export const staffSchema = z.strictObject({
   notes: createLinesSchema(1, 4),
   clef: z.enum(['treble', 'bass', 'alto', 'tenor', 'rhythm']).default('treble'),
   key: textSchema
     .transform((key) =>
-      key
-        .replace('♯', '#')
-        .replace('♭', 'b')
+      convertAccidentalsToAscii(key)
         .replace(/ ?major$/i, '')
         .replace(/ ?minor$/i, 'm'),
     )
@@ -62,8 +65,9 @@ export function createAbcTunes({ notes, clef, key, time, unit }: StaffSource): s
       );
     }
     const meterField = time && index === 0 ? `M:${time}\n` : '';
+    const asciiLine = line.replace(/"[^"]*"/g, convertAccidentalsToAscii);
     // Verovio omits a bar that has no closing bar line.
-    const closedLine = /\|\]?$/.test(line) ? line : `${line}|`;
+    const closedLine = /\|\]?$/.test(line) ? asciiLine : `${asciiLine}|`;
     return `X:1\nT:Figure\n${meterField}L:${unit}\nK:${key} clef=${clef === 'rhythm' ? 'treble' : clef}\n${distributeChordLengths(closedLine)}\n`;
   });
 }
