@@ -2,8 +2,8 @@ import { buildInteractiveFigure, buildTextStep } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
 import { openLesson } from '../../testing/lessonActions';
-import { pressControl } from '../../testing/renderApp';
 import { moveSlider } from '../../testing/moveSlider';
+import { pressControl } from '../../testing/renderApp';
 
 const FIGURE = {
   kind: 'static',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 import { moveSlider } from '../../../testing/moveSlider';
+import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 describe('the periodic table', () => {
   it('colours by phase when the temperature changes', async () => {

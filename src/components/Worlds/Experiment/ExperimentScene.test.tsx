@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
 import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
-import { moveSlider } from '../../../testing/moveSlider';
 
 async function openRamp() {
   const [experiment] = Object.values(readBuiltPacks('scene-experiment-galileo-ramp'));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
 import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
-import { moveSlider } from '../../../testing/moveSlider';
 
 async function openFormulaArt() {
   const services = await renderWorld('formula-art', { packs: readBuiltPacks('scene-formula-art') });

@@ -1,9 +1,9 @@
 import { buildCourse } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
+import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
 import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
-import { moveSlider } from '../../../testing/moveSlider';
 
 const { 'scene-orrery': pack } = readBuiltPacks('scene-orrery');
 

@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeLocationSensor } from '../../../../dev/sensors.fake';
+import { moveSlider } from '../../../testing/moveSlider';
 import { sendQuestion } from '../../../testing/owlActions';
 import { pressControl, restartApp } from '../../../testing/renderApp';
 import {
@@ -10,7 +11,6 @@ import {
   readBuiltPacks,
   renderWorld,
 } from '../../../testing/worldActions';
-import { moveSlider } from '../../../testing/moveSlider';
 
 const packs = readBuiltPacks('scene-sky');
 const POSITION = { latitude: 48.8566, longitude: 2.3522 };
