@@ -48,6 +48,7 @@ steps:
     spoken: alpha is one plus I over K i. A competitive inhibitor multiplies K m by alpha, and a noncompetitive one divides V max by alpha
     figure:
       alt: Rate against substrate on a logarithmic axis. A competitive inhibitor slides the curve to the right, and a noncompetitive one lowers its plateau. A slider sets the dose.
+      caption: The dashed curve has no inhibitor.
       plot:
         sliders:
           dose: { label: '[I] ÷ Kᵢ', min: 0, max: 9, step: 1, value: 2 }

@@ -9,7 +9,7 @@ steps:
   target:
     text: The enzyme **Cas9** first looks for a short tag in the DNA, the **PAM**. For the usual Cas9 this is any base followed by GG. It then unzips the 20 bases before the tag and tests them against its **guide RNA**. If they pair, it cuts both strands.
     figure:
-      alt: Cas9 holds DNA open while a guide RNA pairs with 20 bases of one strand, beside a PAM. A slider introduces faults. A mismatch far from the PAM is often still cut, but a mismatch beside it, or a missing PAM, prevents cutting.
+      alt: Cas9 holds DNA open while a guide RNA pairs with 20 bases of one strand, beside a PAM. A slider introduces faults. A mismatch far from the PAM is often still cut, a mismatch near it is rarely cut, and a site with no PAM is ignored.
       drawing:
         height: 190
         sliders:
@@ -67,7 +67,7 @@ steps:
   designs:
     match: Match each aim to the way to achieve it.
     answer:
-      Disable a gene with the smallest change: One guide to an early exon
+      Disable a gene as simply as possible: One guide to an early exon
       Remove a whole stretch of 5,000 bases: Two guides, one on each side
       Restore one exact base: One guide and a template
     hint: Decide how many cuts each aim needs, and whether a random repair will do.

@@ -50,7 +50,7 @@ steps:
     hint: Put both concentrations in the same unit, then divide.
     why: kcat = 1,000 nM/s ÷ 2 nM = 500 per second. One catalytic cycle takes 2 milliseconds.
   two-enzymes:
-    text: Your body exploits Kₘ. Two enzymes do the same job on glucose. The brain's hexokinase is half saturated at about 0.05 mM, so it runs flat out even when you fast. The liver's glucokinase needs about 8 mM, so it speeds up after a meal and stores the surplus.
+    text: Your body exploits Kₘ. Two enzymes do the same job on glucose. The brain's hexokinase is half saturated at about 0.05 mM, so it stays saturated even when you fast. The liver's glucokinase needs about 8 mM, so it speeds up after a meal and stores the surplus.
     figure:
       alt: Hexokinase is at full speed across the range of blood glucose. Glucokinase is still rising between the fasting level of 4 millimolar and the fed level of 10.
       caption: Glucokinase's real curve is slightly S-shaped.

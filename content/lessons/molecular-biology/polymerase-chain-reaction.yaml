@@ -27,7 +27,7 @@ steps:
     timeline: Follow one strand of sample DNA through the start of a PCR. Put these events in order.
     answer: { It parts from its original partner: 30 s, A primer pairs with it: 60 s, A new strand is built along it: 120 s, That new strand binds the other primer: 180 s }
     hint: A primer can bind only to a single strand that already exists.
-    why: The first cycle melts, anneals and extends. In the second, the new strand is itself a template, and its copy runs exactly from one primer to the other.
+    why: The first cycle melts, anneals and extends. In the second, the new strand is itself a template, and its copy runs exactly from one primer to the other. The times are only an example.
   reverse-primer:
     tap: A target's top strand ends with 5′-…GGATCA-3′. Which primer binds there and is extended back across the target? Only six bases are shown.
     answer: 5′-TGATCC-3′

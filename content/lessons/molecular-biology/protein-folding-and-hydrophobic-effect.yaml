@@ -5,7 +5,7 @@ steps:
     title: A chain that remembers
     icon: yarn
     text: Around 1960, Christian Anfinsen unravelled the enzyme ribonuclease with chemicals until it was a floppy, useless chain. Then he removed the chemicals. No cell, template or fuel was present. What did the chain do?
-    reveal: It **folded itself** and worked again. The sequence alone specifies the shape, which is the one of lowest free energy.
+    reveal: It **folded itself** and worked again. Its sequence alone specifies its shape, which is the one of lowest free energy.
   water:
     text: Some side chains, such as leucine's, are oily and cannot form hydrogen bonds. Water next to them has fewer ways to arrange its own bonds, and so less entropy. Packing the oily groups together releases that water. This **hydrophobic effect** is the main force behind folding.
     figure:
@@ -67,7 +67,7 @@ steps:
     hint: What must ΔG be for the two states to be equally likely?
     why: Four mutations bring ΔG to zero, and e⁰ = 1. After two, the protein was still 98% folded.
   funnel:
-    text: A chain of 100 residues with three positions each has 3¹⁰⁰ shapes. Trying them at random would outlast the universe, yet small proteins fold in milliseconds. Partly correct shapes already have lower energy, so the chain is funnelled downhill. In crowded cells, **chaperone** proteins shield exposed oily patches meanwhile.
+    text: A chain of 100 residues with three positions each has 3¹⁰⁰ shapes. Trying them at random would outlast the universe, yet many small proteins fold in milliseconds. Partly correct shapes already have lower energy, so the chain is funnelled downhill. In crowded cells, **chaperone** proteins shield exposed oily patches meanwhile.
   consequences:
     match: Match each protein to the arrangement of its oily side chains.
     answer:

@@ -51,7 +51,7 @@ steps:
     answer: "38,016"
     wrong: ["95", "380", "1,584"]
     hint: The four choices are made independently.
-    why: 12 × 48 × 33 × 2 = 38,016, more than twice the number of genes in the fly. This gene, Dscam, gives each neuron a surface label of its own.
+    why: 12 × 48 × 33 × 2 = 38,016, more than twice the number of genes in the fly. This gene, Dscam, helps each neuron to tell its own branches from its neighbours'.
   skipping-drug:
     tap: A patient's gene has lost a 109-base exon, which shifts the reading frame. A drug can make the spliceosome skip one adjacent exon as well. Which length would restore the frame?
     answer: 233 bases

@@ -71,6 +71,6 @@ steps:
       One double peak among single ones: The copies differ by a substitution
       Single peaks, then mostly double to the end: One copy has lost a base
     hint: Write one sequence above the other, and compare them position by position.
-    why: A substitution affects one position. After a deletion, one copy runs a step ahead of the other, so they disagree almost everywhere.
+    why: A substitution affects one position. After a deletion, one copy runs a step ahead of the other, so they disagree at most positions.
   genomes:
     text: The first human genome was pieced together from tens of millions of overlapping Sanger reads, and took over a decade. Newer machines read billions of fragments side by side, and finish in about a day. Sanger's method is still used to check a single gene.
