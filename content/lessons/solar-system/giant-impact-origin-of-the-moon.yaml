@@ -12,7 +12,7 @@ steps:
           <circle cx=104 cy=98 r=88 fill=brown-mid stroke=blue-mid sw=4/><circle cx=104 cy=98 r=49 fill=yellow-mid/><text x=104 y=98 color=black bold>Iron</text><text x=104 y=32 color=black bold>Rock</text>
           <circle cx=258 cy=98 r=24.5 fill=brown-mid/><circle cx=258 cy=98 r=5 fill=yellow-mid/><text x=258 y=138 bold>Moon</text><text x=196 y=178 bold>Earth</text>
   samples:
-    text: Rocks brought back by astronauts added a second clue. Oxygen atoms come in lighter and heavier forms, and the mixture differs between worlds, like a fingerprint. Rocks from Mars are easy to tell from ours. Moon rocks match the Earth's almost exactly.
+    text: Rocks brought back by astronauts added a second clue. Oxygen atoms come in lighter and heavier forms, and the mixture differs between worlds, like a fingerprint. Meteorites from Mars are easy to tell from ours. Moon rocks match the Earth's almost exactly.
   rivals:
     match: Match each old idea about the Moon to the fact that counts most directly against it.
     answer:

@@ -44,7 +44,7 @@ steps:
   dominance:
     text: Is the third test a close call? Divide each body's mass by that of everything else sharing its zone. Even Mars outweighs its neighbours thousands of times over. Pluto and Ceres are outweighed by theirs. Nothing known lies in between.
     figure:
-      alt: On a scale where each step is a hundredfold, Pluto at 0.08 and Ceres at 0.3 lie below 1. Mars lies in the thousands or more, and Earth above a million.
+      alt: On a scale where each step is a hundredfold, Pluto at 0.08 and Ceres at 0.3 lie below 1. All eight planets lie between several thousand and about two million.
       caption: Rough values. Each tick is 100 times the last.
       drawing:
         height: 130

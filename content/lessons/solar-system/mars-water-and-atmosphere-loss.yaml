@@ -61,4 +61,4 @@ steps:
     hint: One thing strips gas away, and another holds on to it.
     why: Strong gravity and gentle surroundings both help. Mars also lost its magnetic field early, but how much that mattered is debated.
   where-now:
-    text: Not all of the water left. Much soaked into minerals, and much is frozen at the poles and under the dust. Melt the known ice and it would cover the whole planet more than 20 m deep. The old lake beds are now the best places to look for traces of life.
+    text: Not all of the water left. Much soaked into minerals, and much is frozen at the poles and under the dust. Melt the known ice and it would cover the whole planet more than 20 m deep. The old lake beds are now among the best places to look for traces of life.

@@ -5,7 +5,7 @@ steps:
     title: Sorted by size
     icon: ringed-planet
     text: The four planets nearest the Sun are small balls of rock and metal. The next four are giants. It looks as though something sorted them. Did the heavy rock sink towards the Sun?
-    reveal: No. The ingredients were much the same everywhere. What differed was the **temperature**.
+    reveal: No. In the standard account, the ingredients were much the same everywhere. What differed was the **temperature**.
   disc:
     text: The planets grew in a disc of gas and dust around the young Sun. They started as grains sticking together, and only **solids** can do that. Close in, just rock and metal stayed solid. Move outwards, past the **frost line**, where water froze.
     figure:

@@ -27,7 +27,7 @@ steps:
     figure: flex
     answer: It stops, since the stretch no longer changes
     wrong:
-      It stops, since the moon is no longer stretched: The moon is still stretched, but by a fixed amount.
+      It stops, since the moon is not stretched: The moon is still stretched, but by a fixed amount.
       It continues, since the planet still pulls: A paper clip that is held bent does not get any warmer.
     hint: Choose the circle, and watch the read-out through one lap.
     why: Friction needs movement. A steady stretch makes no heat, however strong it is.

@@ -1,4 +1,4 @@
-takeaway: Venus is the hottest planet because it lost the water that could have locked its carbon dioxide in rock, leaving a huge heat-trapping atmosphere.
+takeaway: Venus is the hottest planet because of its huge heat-trapping atmosphere, probably left when it lost the water that could have locked carbon dioxide in rock.
 keywords: [Venus, greenhouse effect, runaway, hottest planet, carbon dioxide, atmosphere, Mercury, feedback]
 steps:
   hottest:
