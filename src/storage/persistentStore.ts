@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
+import { openChunkedItem } from './chunkedItem';
+import type { ChunkedItem } from './chunkedItem';
 import { reportWriteFailure, reportWriteSuccess } from './storageHealth';
 import type { StorageHealth } from './storageHealth';
 import { deserializeState, serializeState } from './storeFormat';
@@ -28,33 +30,29 @@ interface ReadResult<State> {
 
 async function readState<State>(
   definition: StoreDefinition<State>,
+  item: ChunkedItem,
   { keyValueStore, clock, health }: StoreDependencies,
 ): Promise<ReadResult<State>> {
   const { key, initialState } = definition;
   let text: string | null = null;
   try {
-    text = await keyValueStore.getItem(key);
+    text = await item.readText();
     return {
       state: text === null ? initialState : deserializeState(definition, text),
       isWritable: true,
     };
   } catch {
     health.setState({ hasUnreadableData: true });
-    const backupKey = `${key}.backup.${clock.getNow().getTime()}`;
-    const isWritable = text !== null && (await moveItem(keyValueStore, key, backupKey, text));
+    const backupItem = openChunkedItem(keyValueStore, `${key}.backup.${clock.getNow().getTime()}`);
+    const isWritable = text !== null && (await moveText(item, backupItem, text));
     return { state: initialState, isWritable };
   }
 }
 
-async function moveItem(
-  keyValueStore: KeyValueStore,
-  sourceKey: string,
-  targetKey: string,
-  text: string,
-): Promise<boolean> {
+async function moveText(source: ChunkedItem, target: ChunkedItem, text: string): Promise<boolean> {
   try {
-    await keyValueStore.setItem(targetKey, text);
-    await keyValueStore.removeItem(sourceKey);
+    await target.writeText(text);
+    await source.removeText();
     return true;
   } catch {
     return false;
@@ -67,7 +65,8 @@ export async function loadStore<State>(
   dependencies: StoreDependencies,
 ): Promise<PersistentStore<State>> {
   const { keyValueStore, health } = dependencies;
-  const { state, isWritable } = await readState(definition, dependencies);
+  const item = openChunkedItem(keyValueStore, definition.key);
+  const { state, isWritable } = await readState(definition, item, dependencies);
   const { setState, ...store } = createStore<State>(() => state);
   let writtenState = state;
   let writeQueue = Promise.resolve(true);
@@ -81,7 +80,7 @@ export async function loadStore<State>(
       if (!isWritable) {
         throw new Error(`key "${definition.key}" holds unreadable data that has no backup`);
       }
-      await keyValueStore.setItem(definition.key, serializeState(definition, currentState));
+      await item.writeText(serializeState(definition, currentState));
     } catch {
       reportWriteFailure(health, definition.key, scheduleWrite);
       return false;
