@@ -27,7 +27,7 @@ steps:
           </g></repeat>
           <g if="crop == 1"><circle cx=112 cy=132 r=52 fill=#a9d486 stroke=#3f9160/><path d="M70 102Q126 108 132 180M156 106Q128 112 116 132M92 84Q124 88 134 114" fill=none stroke=#3f9160/></g>
           <g if="crop == 2"><repeat n=12><circle cx={100+(i%2)*24} cy={74+i*10} r=10 fill=#7dbb5c stroke=#2f7448 sw=1.2/></repeat></g>
-          <g if="crop == 3"><ellipse cx=112 cy=158 rx=36 ry=32 fill=#b9dc94 stroke=#3f9160/><path d="M90 160q7 5 14 0M118 170q7 5 14 0M110 144q7 5 14 0" fill=none stroke=#3f9160/></g>
+          <g if="crop == 3"><ellipse cx=112 cy=158 rx=36 ry=32 fill=#b9dc94 stroke=#3f9160/><path d="M90 164l-5 -9M102 148l-3 -10M106 178l-1 -10M122 156l2 -10M134 170l4 -9" fill=none stroke=#3f9160/></g>
           <g if="crop == 4"><path d="M112 104L84 62M112 104L140 62M112 100V54" stroke=#9cc47a sw=10/><repeat n=9><circle cx={112+44*cosd(i*22.5)} cy={60-26*sind(i*22.5)} r=17 fill=#2f7d4c/></repeat><repeat n=50><circle cx={112+(34+20*noise(i))*cosd(i*3.7)} cy={62-(18+20*noise(i))*sind(i*3.7)} r=1.5 fill=#9cc47a/></repeat></g>
   neglect:
     tap: A gardener leaves a head of broccoli uncut for three more weeks. What does it become?

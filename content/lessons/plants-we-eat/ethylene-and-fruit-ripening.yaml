@@ -32,7 +32,7 @@ steps:
     hint: How much of the gas builds up around each one?
     why: The banana supplies plenty of ethylene. A bag traps the avocado's own, while moving air carries it off. Cold slows both making the gas and responding to it.
   two-kinds:
-    text: Only some fruits work this way. Bananas, avocados, mangoes, pears and tomatoes have the self-feeding burst, and can ripen after picking. Grapes, strawberries, oranges and pineapples have no burst and no starch to convert. Their sugar arrives from the plant, so picking ends the sweetening.
+    text: Only some fruits work this way. Bananas, avocados, mangoes, pears and tomatoes have the self-feeding burst, and can ripen after picking. Grapes, strawberries, oranges and pineapples have no burst and hardly any starch to convert. Their sugar arrives from the plant, so picking ends the sweetening.
     figure:
       alt: Ethylene from a banana rises to a sharp peak as ripening starts, then falls. Ethylene from a strawberry stays low throughout.
       caption: A sketch.
@@ -70,7 +70,7 @@ steps:
       Shut in a room with added ethylene: Day 22
       Most of its starch has become sugar: Day 27
     hint: The step that cannot be undone should come as late as possible.
-    why: Hard green fruit survives the voyage. Giving the signal at the end makes a whole batch ripen together, on a chosen day.
+    why: Hard green fruit survives the voyage. Giving the signal at the end makes a whole batch ripen together, on a chosen day. The days shown are examples.
   deaf-fruit:
     gap: Some stored pears are treated with a substance that blocks their ethylene sensors. Put next to a ripe banana, a freshly treated pear will ___.
     answer: stay firm

@@ -7,7 +7,7 @@ steps:
     text: Air is 78% nitrogen, yet crops often run short of nitrogen. The gas comes as pairs of atoms, bound so tightly that no plant can split them. So how do beans thrive in soil where wheat turns yellow?
     reveal: They keep **bacteria** that can. Turning the gas into a usable form is called **fixing** nitrogen.
   nodules:
-    text: Beans, peas, lentils, peanuts and clover are **legumes**. Pull one up and you find lumps on its roots, each housing millions of bacteria that it feeds with sugar. A working **nodule** is pink inside. The colour is a relative of the haemoglobin in your blood, which manages the bacteria's oxygen.
+    text: Beans, peas, lentils, peanuts and clover are **legumes**. Pull one up and you find lumps on its roots, each housing millions of bacteria that it feeds with sugar. A working **nodule** is pink inside. The pigment, a relative of your blood's haemoglobin, manages the bacteria's oxygen.
     figure:
       alt: A bean plant with small lumps on its roots. One is enlarged and cut open to show a pink interior with bacteria. Sugar and nitrogen gas go in, and usable nitrogen comes out.
       drawing:
@@ -41,7 +41,7 @@ steps:
     hint: Count only what enters the field from outside and what leaves it.
     why: 120 kg came in and 100 kg went out, a gain of 20 kg. The 40 kg was borrowed from the soil, so it adds nothing.
   best-for-soil:
-    sort: Order these unfertilised crops by how much nitrogen they leave for next year.
+    sort: Order these unfertilised crops by how much nitrogen is left in the field afterwards.
     answer: ["Wheat, with grain and straw removed", "Wheat, with the straw dug in", "Beans, picked, with the rest dug in", "Clover, all dug in"]
     ends: [Least, Most]
     hint: Ask whether any is fixed, and then how much is carried away.

@@ -48,7 +48,7 @@ steps:
     hint: Slide until the count passes fifty.
     why: It takes about 230 harvests. No one farmer would see much change, yet a few centuries transform the field.
   other-changes:
-    text: Other changes followed, some surely chosen on purpose. A change in one gene left the kernels bare. A change in another turned a many-branched bush into a single stalk with a few large ears. Seeds that lay waiting in the soil for a later year missed the harvest, so waiting faded too.
+    text: There were other changes, some surely chosen on purpose. A change in one gene largely bared the kernels. Another helped to turn a many-branched bush into a single stalk with a few large ears. Seeds that lay waiting in the soil for a later year missed the harvest, so waiting faded too.
   habits:
     match: Match each farming habit to the change that it favours in a crop.
     answer:
@@ -59,14 +59,14 @@ steps:
     hint: For each habit, ask which seeds fail to get into next year's field.
     why: Whatever gets a seed resown becomes commoner. The same habits produced similar changes in wheat in western Asia, rice in China and sorghum in Africa.
   dig:
-    timeline: Four finds come from different layers of Mexican sites. Order them from the oldest.
+    timeline: Imagine four finds from different layers of Mexican sites. Order them from the oldest.
     answer:
       Only loose kernels in stony cases: about 10,000 years ago
       A finger-joint-sized cob with very few rows: about 6,000 years ago
       A finger-length cob with eight or more rows: about 2,000 years ago
       A hand-length cob with hundreds of kernels: about 500 years ago
     hint: Selection adds a little at a time.
-    why: The ear first had to hold together. Then thousands of years of choosing the best cobs added rows and length.
+    why: The ear first had to hold together. Then thousands of years of choosing the best cobs added rows and length. The dates are rough.
   abandoned:
     tap: A field of modern maize is abandoned just before harvest. What would you find there in twenty years?
     answer: Weeds and scrub, with hardly any maize

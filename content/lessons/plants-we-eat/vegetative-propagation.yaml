@@ -44,7 +44,7 @@ steps:
       Sow seeds from its best berry: Each seed has a fresh mixture of genes, however good the berry around it was.
       Put its pollen on other plants: The seedlings would get only half of their genes from it.
     hint: Which method involves no mixing of genes?
-    why: A runner is part of the parent's own body, so its plantlets are clones. Every named strawberry variety of this kind began as one lucky seedling.
+    why: A runner is part of the parent's own body, so its plantlets are clones. Most named strawberry varieties began as one lucky seedling.
   panama:
     text: Sameness has a dark side. Until the 1950s, the banana trade rested on one clone, **Gros Michel**. A soil fungus that could kill one plant could kill them all, and the plantations collapsed. Growers switched to a resistant clone, **Cavendish**. Now another strain of the fungus is killing that.
   risk:
@@ -63,7 +63,7 @@ steps:
     hint: Each clone had to be widespread before its disease mattered.
     why: Replacing one clone with another solved the first outbreak but kept the underlying weakness.
   hard-to-fix:
-    gap: Some wild bananas resist the fungus. It is very hard to breed their resistance into Cavendish, because Cavendish makes almost no ___.
+    gap: Some wild bananas resist a deadly soil fungus. It is very hard to breed their resistance into the shop variety, Cavendish, because Cavendish makes almost no ___.
     answer: seeds
     wrong: [suckers, flowers, roots]
     hint: Where do the genes of two parents come together?
