@@ -61,10 +61,11 @@ steps:
     figure:
       alt: A region labelled sleep contains two dogs and one cat. Another cat is outside it.
       drawing:
-        height: 112
+        height: 130
         svg: |
-          <rect x=8 y=8 w=222 h=96 rx=26 color=purple/><text x=119 y=24 bold color=purple>sleep</text>
+          <rect x=8 y=8 w=222 h=114 rx=26 color=purple/><text x=119 y=24 bold color=purple>sleep</text>
           <icon name=dog x=52 y=66 size=52/><icon name=dog x=119 y=66 size=52/><icon name=cat x=186 y=66 size=52/><icon name=cat x=276 y=66 size=52/>
+          <text x=52 y=105>dog</text><text x=119 y=105>dog</text><text x=186 y=105>cat</text><text x=276 y=105>cat</text>
     answer: ∀x (dog(x) → sleep(x))
     wrong:
       ∀x (sleep(x) → dog(x)): That says that every sleeper is a dog, but one is a cat.
