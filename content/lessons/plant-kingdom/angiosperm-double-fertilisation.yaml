@@ -42,7 +42,7 @@ steps:
     hint: Find the size of one set first.
     why: One set is 12. The central cell brings 24 and the sperm 12, making 36.
   pay-on-delivery:
-    text: A gymnosperm builds its seed's food tissue before fertilisation, and wastes it if the egg then fails. An angiosperm's store cannot start growing until sperm arrive. Its ovules are tiny and cheap, and it pays only for those that hold an embryo.
+    text: A gymnosperm builds its seed's food tissue before fertilisation, and wastes it if the egg then fails. An angiosperm's store normally does not start growing until sperm arrive. Its ovules are tiny and cheap, and it pays only for those that hold an embryo.
   silks:
     text: You can see this on a cob of maize. Each silk is the pollen-catching thread of one ovary with one ovule. A tube must grow down its whole length, as much as 30 cm, for that kernel to fill.
     figure:

@@ -28,7 +28,7 @@ steps:
     hint: By what route does each plant take things in?
     why: With no roots and almost no waterproofing, moss records what falls from the air. Metals in grass might have come from the rock below.
   wick:
-    text: Water creeps up the *outside* of a moss, through the narrow gaps between its leaves, as it does in a paper towel. This is **capillary action**. A narrower gap lifts water higher, but carries far less of it. High up, evaporation outruns the trickle.
+    text: Water creeps up the *outside* of most mosses, through the narrow gaps between their leaves, as it does in a paper towel. This is **capillary action**. A narrower gap lifts water higher, but carries far less of it. High up, evaporation outruns the trickle.
     figure:
       alt: Water rises between two close surfaces. At a gap of 1 mm it climbs 1.5 cm, and the height grows as the gap narrows.
       caption: Two ideal wettable surfaces. The gap is exaggerated.

@@ -50,9 +50,9 @@ steps:
       A tiny frond rises from under a heart: Week 18
       Brown spots appear beneath large fronds: Years later
     hint: A frond is diploid, so what must happen before one appears?
-    why: The young sporophyte grows from a fertilised egg and is fed by the heart at first. Once it has a root, the heart withers.
+    why: The young sporophyte grows from a fertilised egg and is fed by the heart at first. Once it has a root, the heart withers. The times are only an example.
   weak-link:
-    text: All land plants have this **alternation of generations**, but the balance differs. In a moss, the green plant is the gametophyte, and the sporophyte is just its stalk and capsule. In a seed plant, the sporophyte is the whole tree, and a male gametophyte is just a pollen grain.
+    text: All land plants have this **alternation of generations**, but the balance differs. In a moss, the green plant is the gametophyte, and the sporophyte is just its stalk and capsule. In a seed plant, the sporophyte is the whole visible plant, and a male gametophyte is just a pollen grain.
   which-generation:
     match: Match each thing to its place in a life cycle.
     answer:

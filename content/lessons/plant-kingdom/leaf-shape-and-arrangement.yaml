@@ -4,7 +4,7 @@ steps:
   count-leaves:
     title: How many leaves?
     text: Both of these sprigs have seven green blades. Look closely at where the small purple buds are. How many leaves does each have?
-    reveal: A has **seven**. B has **one**, divided into seven **leaflets**. A bud sits at the base of every true leaf, and never at the base of a leaflet.
+    reveal: A has **seven**. B has **one**, divided into seven **leaflets**. A bud normally sits at the base of a true leaf, but not at the base of a leaflet.
     figure:
       alt: Sprig A has seven blades with a bud at the base of each. Sprig B has seven blades on a green stalk, with a single bud where that stalk meets the twig.
       drawing:
@@ -61,4 +61,4 @@ steps:
     answer: 8
     accept: [eight]
     hint: Count the spokes, or find how many steps make a whole number of turns.
-    why: Eight steps of 135° make exactly three turns, so the ninth leaf sits right over the first. Just 2.5° more, and no leaf lies exactly above another.
+    why: Eight steps of 135° make exactly three turns, so the ninth leaf sits right over the first. Just 2.5° more, and none of these 21 leaves lies exactly above another.
