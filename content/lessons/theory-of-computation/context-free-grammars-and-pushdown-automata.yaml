@@ -38,7 +38,7 @@ steps:
     hint: Any minus sign can be the root. Count the trees for what lies on each side of it.
     why: With the first or last sign as root, the remaining three numbers have 2 trees. With the middle sign there is 1. The total is 2 + 1 + 2.
   stack:
-    text: To recognise nesting, give a finite automaton one unbounded **stack**, making a **pushdown automaton**. For brackets, it pushes at each opener and pops at each closer. It accepts if it never pops an empty stack and ends with one. Nondeterministic pushdown automata recognise exactly the context-free languages.
+    text: To recognise nesting, give a finite automaton one unbounded **stack**, making a **pushdown automaton**. For brackets, it pushes at each opener and pops at each closer. It accepts if every pop succeeds and the stack ends empty. Nondeterministic pushdown automata recognise exactly the context-free languages.
     figure:
       alt: The string open, open, close, open, open, close, close, close, open, close is read from the left. A slider reveals the height of the stack after each symbol.
       drawing:

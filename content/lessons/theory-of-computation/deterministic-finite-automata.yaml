@@ -43,7 +43,7 @@ steps:
     tap: You have a DFA for a language. How do you get one that accepts exactly the strings that it rejects?
     answer: Swap accepting and non-accepting states
     wrong:
-      Reverse the direction of every arrow in the diagram: That relates to reading strings backwards, and may not even give a DFA.
+      Reverse the direction of every arrow: That relates to reading strings backwards, and may not even give a DFA.
       Swap the labels 0 and 1: That accepts the same strings with their bits flipped.
       Start in another state: That changes the paths taken, with no promise of reversing every verdict.
     hint: Each string ends in exactly one state. What decides the verdict there?

@@ -50,7 +50,8 @@ steps:
         svg: |
           <repeat n=4><circle cx={90+(i%2)*140} cy={44+floor(i/2)*116} r=27 color="{i > 1 ? 'green' : 'blue'}"/><circle cx={90+(i%2)*140} cy=160 r=22 sw=1.3 if="i > 1"/><text x={90+(i%2)*140} y={43+floor(i/2)*116} bold>{names[i]}</text></repeat>
           <arrow from=126,4 to=109,23/><arrow d="M65 56c-48 18 -48 -42 0 -24"/><text x=18 y=44 bold>0</text><arrow d="M255 148c48 -18 48 42 0 24"/><text x=302 y=160 bold>1</text>
-          <g bold><arrow from=119,44 to=201,44>1</arrow><arrow from=230,73 to=230,131>1</arrow><arrow from=201,160 to=119,160>0</arrow><arrow from=90,131 to=90,73>0</arrow><arrow from=113,142 to=207,63>1</arrow></g>
+          <g bold><arrow from=119,44 to=201,44>1</arrow><arrow from=230,73 to=230,131>1</arrow><arrow from=201,160 to=119,160>0</arrow><arrow from=90,131 to=90,73>0</arrow></g>
+          <arrow from=106,137 to=204,55/><text x=146 y=85 bold>1</text><arrow from=214,67 to=116,149/><text x=174 y=119 bold>0</text>
   accepting-subsets:
     gap: An NFA has 5 states, exactly one of them accepting. If the subset construction builds every subset, ___ of the DFA's states are accepting.
     answer: 16

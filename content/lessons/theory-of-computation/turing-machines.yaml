@@ -49,9 +49,9 @@ steps:
     tap: Which addition gives a finite automaton the full power of a Turing machine?
     answer: Two unbounded stacks
     wrong:
-      One unbounded stack: That is a pushdown automaton, which cannot even check aⁿbⁿcⁿ.
+      A single unbounded stack: That is a pushdown automaton, which cannot even check aⁿbⁿcⁿ.
       A terabyte of read-write memory: Any fixed memory just makes a larger finite set of states.
-      The ability to guess: The subset construction removes guessing, so it adds no power.
+      The ability to guess a path: The subset construction removes guessing, so it adds no power.
     hint: Cut the tape at the head. How does each half behave?
     why: One stack holds the tape to the left of the head and the other holds the rest. Moving the head means popping from one and pushing onto the other.
   universal:
