@@ -5,7 +5,7 @@ steps:
     title: A feeble pin and a hungry motor
     text: A chip's pin can supply about 0.02 A, and a drill's motor needs 20 A. Between them sits a **MOSFET**. Its gate is a plate on a thin layer of glass. Make the gate positive enough, and it attracts electrons to the silicon beneath, forming a bridge from source to drain.
     figure:
-      alt: A slice through a MOSFET. Source and drain are separate islands in silicon, with an insulated gate above the gap. Above 2 volts on the gate, a channel of electrons joins them, and it thickens as the voltage rises.
+      alt: A slice through a MOSFET. Source and drain are separate islands in silicon, with an insulated gate above the gap. Above 2 volts on the gate, a channel of electrons joins them, and it thickens as the voltage rises. Its resistance is 0.4 ohms at 2.5 volts, 0.1 at 4, 0.05 at 6 and 0.025 at 10.
       caption: An example device. The gate voltage is measured from the source.
       drawing:
         height: 176
@@ -28,7 +28,7 @@ steps:
     hint: What lies between the gate and the silicon?
     why: The gate is one plate of a tiny capacitor. It takes a brief gulp of charge to switch, then holds the channel open by its electric field alone.
   circuit:
-    text: In use, the MOSFET goes between the load and 0 V. Below its **threshold** voltage it is an open switch. Well above, it is a small resistance that wastes a power of I²R. The diode gives the motor's current somewhere to go at switch-off, which prevents a voltage spike.
+    text: In use, the MOSFET goes between the load and 0 V. Below its **threshold** voltage it is switched off. Well above, it is a small resistance that wastes a power of I²R. The diode gives the motor's current somewhere to go at switch-off, which prevents a voltage spike.
     figure:
       alt: A motor, with a diode across it, joins 12 volts to a MOSFET's drain. The source goes to zero volts. A chip drives the gate, and a resistor joins the gate to zero volts.
       drawing:
@@ -56,7 +56,7 @@ steps:
     hint: Work out the largest resistance allowed, then find it with the slider.
     why: R must be at most 5 ÷ 10² = 0.05 Ω, which takes 6 V. The threshold on a data sheet is where conduction barely begins, a trap for many beginners.
   halfway:
-    text: Heat is the voltage across a part times the current through it. Off, the MOSFET has the voltage but no current. On, it has the current but almost no voltage. The danger lies in between, where it has plenty of both.
+    text: A part's heating power is the voltage across it times the current through it. Off, the MOSFET has the voltage but no current. On, it has the current but almost no voltage. The danger lies in between, where it has plenty of both.
     icon: fire
   states:
     sort: A MOSFET controls a 2 Ω heater on 12 V. Order its states by the heat made in the MOSFET itself.
@@ -65,7 +65,7 @@ steps:
     hint: Multiply each voltage by its current.
     why: They make 0, 0.6, 5.5 and 18 W. Half on is thirty times hotter than fully on, so designers rush through that region in well under a microsecond.
   floating:
-    tap: A MOSFET is on. The only wire to its gate falls off, and no resistor joins the gate to 0 V. What does the motor do?
+    tap: A MOSFET is on, driving a motor. The only wire to its gate falls off, and no resistor joins the gate to 0 V. What does the motor do?
     answer: It keeps running, then drifts unpredictably
     wrong:
       It stops at once and stays safely off: Disconnected is not the same as 0 V. Nothing has removed the gate's charge.

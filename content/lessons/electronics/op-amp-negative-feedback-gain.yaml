@@ -72,6 +72,7 @@ steps:
     why: 5 ÷ 0.2 = 25. Sound engineers set it well below that, leaving room for an unexpected shout.
   bench:
     match: An ideal op-amp on a ±5 V supply has 1 V at its plus input. Match each feedback arrangement to the output.
+    text: R₁ joins the output to the minus input, and R₂ joins that input to 0 V.
     answer:
       Output wired straight to minus: 1 V
       Two equal resistors: 2 V

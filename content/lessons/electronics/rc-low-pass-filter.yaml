@@ -18,7 +18,7 @@ steps:
   follow:
     text: The capacitor takes time to fill. Given a slow wave, it keeps up, and the output copies the input. A fast wave reverses before much charge has arrived, so the output hardly moves. This is a **low-pass filter**.
     figure:
-      alt: Two cycles of an input wave and the filter's output. At low frequency they coincide. As frequency rises, the output shrinks and lags behind.
+      alt: Two cycles of an input wave and the filter's output. At low frequency they coincide. As frequency rises, the output shrinks and lags behind. A read-out gives its size.
       caption: The time axis zooms to show two cycles.
       plot:
         height: 190

@@ -3,7 +3,7 @@ keywords: [charger, rectifier, AC to DC, diode bridge, smoothing, ripple, power 
 steps:
   wrong-way:
     title: Half the time it flows backwards
-    text: The mains reverses 100 times a second, but a battery must be charged one way. A single diode would throw half of the wave away. A **bridge rectifier** uses four, so that whichever wire is positive gets steered to the top of the load. Current follows the triangles.
+    text: The mains reverses 100 or 120 times a second, but a battery must be charged one way. A single diode would throw half of the wave away. A **bridge rectifier** uses four, so that whichever wire is positive gets steered to the top of the load. Current follows the triangles.
     figure:
       alt: Four diodes form a diamond. A leads from the left input to the top and B from the right input to the top. C leads from the bottom to the left input and D from the bottom to the right input. The load joins top to bottom.
       drawing:

@@ -4,7 +4,7 @@ steps:
   language:
     title: The chip cannot feel warmth
     icon: thermometer
-    text: A digital thermometer holds a **thermistor**, a bead whose resistance falls as it warms. But the chip beside it can measure only voltage. Connect the bead straight across a 3 V battery. What voltage is across it as it warms?
+    text: A typical digital thermometer holds a **thermistor**, a bead whose resistance falls as it warms. But the chip beside it can measure only voltage. Connect the bead straight across a 3 V battery. What voltage is across it as it warms?
     reveal: "**Always 3 V.** To get a voltage that changes, the bead needs something to compete with."
   divider:
     text: Put two resistors in series. The same current flows through both, so by V = IR each takes a share of the supply in proportion to its resistance. Tap the point between them, and you have a **voltage divider**. Its output is the lower resistor's share.
