@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestServices } from '../testing/createTestServices';
 import { pressControl, renderApp, restartApp } from '../testing/renderApp';
@@ -24,6 +25,17 @@ describe('StartupGate', () => {
     await selectThemeWithFullStorage();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/aren’t saved yet/);
+  });
+
+  it('announces a failed write to screen readers', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await selectThemeWithFullStorage();
+    await screen.findByRole('alert');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('aren’t saved yet'),
+    );
   });
 
   it('stores the unsaved change when the learner retries', async () => {

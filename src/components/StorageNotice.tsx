@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -24,7 +25,17 @@ export function StorageNotice({ health }: StorageNoticeProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { hasUnreadableData, retryByKey } = useStore(health);
   const retries = Object.values(retryByKey);
-  if (!hasUnreadableData && retries.length === 0) {
+  const isVisible = hasUnreadableData || retries.length > 0;
+  const message = hasUnreadableData ? UNREADABLE_MESSAGE : UNSAVED_MESSAGE;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isVisible) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isVisible, message]);
+
+  if (!isVisible) {
     return null;
   }
   return (
@@ -34,14 +45,8 @@ export function StorageNotice({ health }: StorageNoticeProps): ReactNode {
         { backgroundColor: colors.incorrectSoft, paddingBottom: insets.bottom + SPACE.sm },
       ]}
     >
-      <AppText
-        role="alert"
-        aria-live="assertive"
-        variant="smallLabel"
-        tone="incorrect"
-        style={styles.message}
-      >
-        {hasUnreadableData ? UNREADABLE_MESSAGE : UNSAVED_MESSAGE}
+      <AppText role="alert" variant="smallLabel" tone="incorrect" style={styles.message}>
+        {message}
       </AppText>
       {hasUnreadableData ? (
         <Chip label="OK" onPress={() => health.setState({ hasUnreadableData: false })} />
