@@ -6,7 +6,8 @@ blurb: Draw something and watch it live
 about: >-
   John Conway's game has two rules. An empty cell with exactly three live neighbours comes alive. A live
   cell survives only with two or three. From that come shapes that blink, travel and build other shapes.
-  Draw with your finger, or start from the library. New cells are pale green, old ones turn gold, and
+  Draw with one finger, move and zoom with two, or start from the library.
+  New cells are pale green, old ones turn gold, and
   those that die leave a violet trail. The grid is 96 cells each way, and whatever leaves one edge comes
   back at the other.
 lessons: [turing-machines, halting-problem, logic-gates]

@@ -10,7 +10,7 @@ interface GestureAreaProps {
   /** Describes the picture to a screen reader. */
   label: string;
   /** `change` and `scaleChange` are relative to the previous call. */
-  onDrag?: (change: StagePoint, position: StagePoint) => void;
+  onDrag?: (change: StagePoint, position: StagePoint, pointerCount: number) => void;
   onPinch?: (scaleChange: number, focus: StagePoint) => void;
   /** `velocity` is in points per second. */
   onDragEnd?: (velocity: StagePoint) => void;
@@ -28,7 +28,9 @@ export function GestureArea({
   const pan = Gesture.Pan().runOnJS(true).averageTouches(true);
   const pinch = Gesture.Pinch().runOnJS(true);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE);
-  pan.onChange((event) => onDrag?.({ x: event.changeX, y: event.changeY }, event));
+  pan.onChange((event) =>
+    onDrag?.({ x: event.changeX, y: event.changeY }, event, event.numberOfPointers),
+  );
   pan.onEnd((event) => onDragEnd?.({ x: event.velocityX, y: event.velocityY }));
   pinch.onChange((event) => onPinch?.(event.scaleChange, { x: event.focalX, y: event.focalY }));
   tap.onStart((event) => onTap?.(event));

@@ -1,4 +1,3 @@
-import { clampValue } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
 import { createLifeGrid, setCells, stepLifeGrid } from '@tawny/domain/patterns';
 import type { LifePattern } from '@tawny/domain/patterns';
@@ -10,28 +9,25 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
 import { LifeReadOuts } from './LifeReadOuts';
+import { LIFE_TOOLS, LifeStage } from './LifeStage';
+import type { LifeTool } from './LifeStage';
 import { useServices } from '../../../context/ServicesContext';
 import { useFrameLoop } from '../../../hooks/useFrameLoop';
 import { TEXT_VARIANTS } from '../../../theme';
-import { createLifeRenderer } from '../../../utils/life/createLifeRenderer';
-import { listRandomCells, listStrokeCells } from '../../../utils/life/lifeState';
+import { listRandomCells, zoomCamera } from '../../../utils/life/lifeState';
 import type { LifeState } from '../../../utils/life/lifeState';
-import type { Stage, StagePoint } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { Illustration } from '../../Illustration';
 import { LabelledSlider } from '../../LabelledSlider';
 import { ChoiceChips } from '../ChoiceChips';
 import { ControlRow } from '../ControlRow';
-import { GestureArea } from '../GestureArea';
-import { GlCanvas } from '../GlCanvas';
 import { PlayButton } from '../PlayButton';
 import { SceneLayout } from '../SceneLayout';
 import { ZoomButtons } from '../ZoomButtons';
 
-const TOOLS = ['Draw', 'Erase'];
+const GRID_CENTER = { x: 0, y: 0 };
 const INITIAL_ZOOM = 1.5;
-const MAX_ZOOM = 8;
 const INITIAL_GENERATIONS_PER_SECOND = 12;
 
 interface LifeViewProps {
@@ -46,10 +42,11 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
       grid: createLifeGrid(pattern?.cells ?? []),
       generation: 0,
       zoom: INITIAL_ZOOM,
+      center: GRID_CENTER,
     })),
   );
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
-  const [tool, setTool] = useState('Draw');
+  const [tool, setTool] = useState<LifeTool>('Draw');
   const [speed, setSpeed] = useState(INITIAL_GENERATIONS_PER_SECOND);
   const pendingGenerations = useRef(0);
   const findPattern = (name: string): LifePattern | undefined =>
@@ -68,11 +65,11 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
   ): void {
     setPattern(nextPattern);
     setIsPlaying(cells.length > 0);
-    store.setState({ grid: createLifeGrid(cells), generation: 0 });
+    store.setState({ grid: createLifeGrid(cells), generation: 0, center: GRID_CENTER });
   }
 
   function zoomGrid(factor: number): void {
-    store.setState(({ zoom }) => ({ zoom: clampValue(zoom * factor, 1, MAX_ZOOM) }));
+    store.setState((camera) => zoomCamera(camera, factor));
   }
 
   useFrameLoop((elapsedSeconds) => {
@@ -82,24 +79,6 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
       stepGeneration();
     }
   }, isPlaying);
-
-  function renderStage(stage: Stage): ReactNode {
-    function paintStroke(change: StagePoint, end: StagePoint): void {
-      store.setState(({ grid, zoom }) => ({
-        grid: setCells(grid, listStrokeCells(stage, zoom, change, end), tool === 'Draw'),
-      }));
-    }
-    return (
-      <>
-        <GlCanvas stage={stage} store={store} createRenderer={createLifeRenderer} />
-        <GestureArea
-          label="The grid of cells. Tap or drag to draw."
-          onDrag={paintStroke}
-          onTap={(position) => paintStroke({ x: 0, y: 0 }, position)}
-        />
-      </>
-    );
-  }
 
   const controls = (
     <>
@@ -138,25 +117,32 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
               onPress={() => resetGrid(undefined, listRandomCells(createSeed(clock.getNow())))}
             />
             <GlyphButton glyph="trash-outline" label="Clear" onPress={() => resetGrid(undefined)} />
-            <ZoomButtons factor={1.5} onZoom={zoomGrid} />
           </>
         }
       >
         <ChoiceChips label="Tool" options={TOOLS} selectedOption={tool} onSelect={setTool} />
       </ControlRow>
-      <LabelledSlider
-        label="Speed"
-        min={1}
-        max={30}
-        step={1}
-        value={speed}
-        valueText={`${speed} a second`}
-        onChange={setSpeed}
-      />
+      <ControlRow buttons={<ZoomButtons factor={1.5} onZoom={zoomGrid} />}>
+        <LabelledSlider
+          label="Speed"
+          min={1}
+          max={30}
+          step={1}
+          value={speed}
+          valueText={`${speed} a second`}
+          onChange={setSpeed}
+        />
+      </ControlRow>
     </>
   );
 
-  return <SceneLayout renderStage={renderStage} hasAboutCard controls={controls} />;
+  return (
+    <SceneLayout
+      renderStage={(stage) => <LifeStage stage={stage} store={store} tool={tool} />}
+      hasAboutCard
+      controls={controls}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ note: { minHeight: 2 * TEXT_VARIANTS.caption.lineHeight } });
