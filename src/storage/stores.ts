@@ -1,4 +1,5 @@
 import { ACCOUNT_STORE } from './accountStore';
+import { CHALLENGE_DRAFTS_STORE } from './challengeDraftsStore';
 import { CHALLENGES_STORE } from './challengesStore';
 import { CODE_DRAFTS_STORE } from './codeDraftsStore';
 import { CODE_PROJECTS_STORE } from './codeProjectsStore';
@@ -19,6 +20,7 @@ import { TOPIC_REQUESTS_STORE } from './topicRequestsStore';
 
 export const STORE_DEFINITIONS = {
   account: ACCOUNT_STORE,
+  challengeDrafts: CHALLENGE_DRAFTS_STORE,
   challenges: CHALLENGES_STORE,
   codeDrafts: CODE_DRAFTS_STORE,
   codeProjects: CODE_PROJECTS_STORE,

@@ -1,7 +1,9 @@
 import type { Puzzle } from '@tawny/domain/puzzles';
 
 /** A cross is the learner's note that a cell stays empty. */
-export type CellMark = 'empty' | 'selected' | 'crossed';
+export const CELL_MARKS = ['empty', 'selected', 'crossed'] as const;
+
+export type CellMark = (typeof CELL_MARKS)[number];
 
 export function listSelectedIndices(marks: CellMark[]): number[] {
   return marks.flatMap((mark, index) => (mark === 'selected' ? [index] : []));

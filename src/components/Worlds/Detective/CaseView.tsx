@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { CasePicture } from './CasePicture';
+import { useCaseProgress } from './useCaseProgress';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { CLUE_NOTE_COLOR } from '../../../theme/labColors';
 import { AppText } from '../../AppText';
@@ -20,7 +21,6 @@ import { DetailCard } from '../DetailCard';
 import { QuestionView } from '../QuestionView';
 import { SceneLayout } from '../SceneLayout';
 import { StepIndicator } from '../StepIndicator';
-import { useSolvedIds } from '../useSolvedIds';
 
 const STEPS = ['Examine', 'Decide', 'Prove', 'Solved'] as const;
 const INITIAL_LENS_POSITION = { x: CASE_PICTURE_SIZE / 2, y: CASE_PICTURE_SIZE / 2 };
@@ -32,13 +32,11 @@ interface CaseViewProps {
 
 export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
   const { clues, verdict, proof } = detectiveCase;
-  const [, markSolved] = useSolvedIds('solvedCase');
+  const { step, foundClues, addClue, setStep, solveCase } = useCaseProgress(detectiveCase);
   const lensPosition = useSharedValue(INITIAL_LENS_POSITION);
   // `lensPosition.get()` returns the previous value until the UI thread has applied a `set`.
   const latestLensPosition = useRef(INITIAL_LENS_POSITION);
-  const [step, setStep] = useState<(typeof STEPS)[number]>('Examine');
-  const [foundClues, setFoundClues] = useState<Clue[]>([]);
-  const [selectedClue, setSelectedClue] = useState<Clue>();
+  const [selectedClue, setSelectedClue] = useState(foundClues[0]);
   const [rejectedClue, setRejectedClue] = useState<Clue>();
 
   function moveLens({ x, y }: Point): void {
@@ -49,7 +47,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
       .sort((left, right) => getDistance(left, { x, y }) - getDistance(right, { x, y }));
     if (nearestClue && nearestClue !== selectedClue) {
       setSelectedClue(nearestClue);
-      setFoundClues((found) => (found.includes(nearestClue) ? found : [nearestClue, ...found]));
+      addClue(nearestClue);
     }
   }
 
@@ -62,8 +60,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
 
   function submitProof(): void {
     if (selectedClue?.name === proof.clue) {
-      markSolved(detectiveCase.id);
-      setStep('Solved');
+      solveCase();
     } else {
       setRejectedClue(selectedClue);
     }

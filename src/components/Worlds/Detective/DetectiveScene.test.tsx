@@ -56,6 +56,27 @@ describe('the knowledge detective', () => {
     expect(await screen.findByRole('button', { name: `${title}, solved` })).toBeOnTheScreen();
   });
 
+  it('resumes an unfinished case after a restart', async () => {
+    const services = await openVerdict();
+
+    await restartApp({ services, path: 'worlds/detective' });
+    await layOutStage();
+    await pressControl(title);
+
+    expect(await screen.findByRole('button', { name: verdict.answer })).toBeOnTheScreen();
+  });
+
+  it('starts a solved case from the beginning', async () => {
+    await openVerdict();
+    await presentClue(proof.clue);
+    await pressControl('Choose another case');
+    await layOutStage();
+
+    await pressControl(`${title}, solved`);
+
+    expect(await screen.findByText(`Show me a clue (${clues.length} left)`)).toBeOnTheScreen();
+  });
+
   it('goes back from a case to the list', async () => {
     await openCase();
 

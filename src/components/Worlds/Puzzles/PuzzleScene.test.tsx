@@ -32,6 +32,16 @@ describe('logic puzzles', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the marks of an unfinished puzzle after a restart', async () => {
+    const services = await selectColumns([2]);
+
+    await restartApp({ services, path: 'worlds/puzzles' });
+    await screen.findByText('First roost');
+    await layOutStage();
+
+    expect(screen.getByRole('button', { name: /^Row 1, column 2, .*owl$/ })).toBeOnTheScreen();
+  });
+
   it('keeps a puzzle solved after a restart', async () => {
     const services = await selectColumns([2, 4, 1, 3]);
 

@@ -1,8 +1,8 @@
 import { isPuzzleSolved } from '@tawny/domain/puzzles';
 import type { Puzzle } from '@tawny/domain/puzzles';
-import { useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
+import { useStores } from '../../../context/StoresContext';
 import { listSelectedIndices } from '../../../utils/puzzles/cellMarks';
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 
@@ -14,21 +14,35 @@ interface PuzzleMarks {
   resetMarks: () => void;
 }
 
-/** Keeps each puzzle's marks while the scene is open. One drag can update them several times a render. */
+/** Returns one mark for each cell, also if a content update has resized `puzzle`. */
+function fitMarks(puzzle: Puzzle, storedMarks: CellMark[] = []): CellMark[] {
+  return puzzle.cells.map((_, index) => storedMarks[index] ?? 'empty');
+}
+
+/** Stores each puzzle's marks. One drag can update them several times a render. */
 export function usePuzzleMarks(puzzle: Puzzle, onSolved: (puzzleId: string) => void): PuzzleMarks {
-  const [store] = useState(() => createStore<Record<string, CellMark[]>>(() => ({})));
-  const emptyMarks = puzzle.cells.map((): CellMark => 'empty');
-  const marks = useStore(store, (marksById) => marksById[puzzle.id]) ?? emptyMarks;
+  const { challengeDrafts } = useStores();
+  const marks = fitMarks(
+    puzzle,
+    useStore(challengeDrafts, ({ marksByPuzzleId }) => marksByPuzzleId[puzzle.id]),
+  );
   const isSolution = (candidate: CellMark[]): boolean =>
     isPuzzleSolved(puzzle.kind, puzzle, listSelectedIndices(candidate));
 
+  function saveMarks(nextMarks: CellMark[]): void {
+    challengeDrafts.updateState((state) => ({
+      ...state,
+      marksByPuzzleId: { ...state.marksByPuzzleId, [puzzle.id]: nextMarks },
+    }));
+  }
+
   function updateMarks(update: (marks: CellMark[]) => CellMark[]): void {
-    const currentMarks = store.getState()[puzzle.id] ?? emptyMarks;
+    const currentMarks = fitMarks(puzzle, challengeDrafts.getState().marksByPuzzleId[puzzle.id]);
     if (isSolution(currentMarks)) {
       return;
     }
     const nextMarks = update(currentMarks);
-    store.setState({ [puzzle.id]: nextMarks });
+    saveMarks(nextMarks);
     if (isSolution(nextMarks)) {
       onSolved(puzzle.id);
     }
@@ -38,6 +52,6 @@ export function usePuzzleMarks(puzzle: Puzzle, onSolved: (puzzleId: string) => v
     marks,
     isSolved: isSolution(marks),
     updateMarks,
-    resetMarks: () => store.setState({ [puzzle.id]: emptyMarks }),
+    resetMarks: () => saveMarks([]),
   };
 }
