@@ -1,14 +1,16 @@
 import type { OrreryPack, Planet } from '@tawny/domain/space';
 import { useEffect, useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
+import { estimateLabelSize, PlanetLabel } from './PlanetLabel';
 import { PlanetMarker } from './PlanetMarker';
 import { MIN_TOUCH_SIZE, WORLD_COLORS } from '../../../theme';
+import { layOutLabels } from '../../../utils/orrery/layOutLabels';
 import { createOrreryModel, MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
 import type { OrreryState } from '../../../utils/orrery/orreryModel';
 import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';
@@ -19,6 +21,10 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** The model's radius on a phone, for which the picture sizes are given. */
 const PHONE_RADIUS = 170;
 const SUN_PICTURE_SIZE = { evenSpacing: 96, trueScale: 28 };
+/** The rest of the Sun's picture is its glow, which a label may cover. */
+const SUN_DISC_FRACTION = 0.35;
+/** Saturn's picture is much higher than the planet in it. */
+const MAX_PLANET_HEIGHT = 28;
 
 interface OrreryStageProps {
   pack: OrreryPack;
@@ -41,20 +47,45 @@ export function OrreryStage({
   const model = useMemo(() => createOrreryModel(pack.planets, radius), [pack, radius]);
   const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);
   const sunSize = pictureScale * SUN_PICTURE_SIZE[isTrueScale ? 'trueScale' : 'evenSpacing'];
+  const planetScale = isTrueScale ? 0.6 * pictureScale : pictureScale;
+  const { fontScale } = useWindowDimensions();
   const positions = useSharedValue<StagePoint[]>([]);
+  const labelPositions = useSharedValue<(StagePoint | undefined)[]>([]);
   const orbitPath = useSharedValue('M0 0');
   const pathProps = useAnimatedProps(() => ({ d: orbitPath.get() }));
 
   useEffect(() => {
+    const sunDiameter = SUN_DISC_FRACTION * sunSize;
+    const sunBox = { x: 0, y: 0, width: sunDiameter, height: sunDiameter };
     function drawState(state: OrreryState, previousState?: OrreryState): void {
-      positions.set(model.locatePlanets(state));
+      const centers = model.locatePlanets(state);
+      const markers = pack.planets.map((planet, index) => ({
+        ...(centers[index] ?? sunBox),
+        width: planetScale * planet.pictureSize,
+        height: planetScale * Math.min(planet.pictureSize, MAX_PLANET_HEIGHT),
+        labelSize: estimateLabelSize(planet.name, fontScale),
+        isSelected: planet === selection,
+      }));
+      positions.set(centers);
+      labelPositions.set(layOutLabels(markers, sunBox));
       if (state.view !== previousState?.view) {
         orbitPath.set(model.formatOrbits(state.view));
       }
     }
     drawState(store.getState());
     return store.subscribe(drawState);
-  }, [model, store, positions, orbitPath]);
+  }, [
+    pack,
+    model,
+    store,
+    selection,
+    sunSize,
+    planetScale,
+    fontScale,
+    positions,
+    labelPositions,
+    orbitPath,
+  ]);
 
   function selectPlanetAt(point: StagePoint): void {
     const distances = model
@@ -81,10 +112,18 @@ export function OrreryStage({
           {pack.planets.map((planet, index) => (
             <PlanetMarker
               key={planet.name}
-              planet={planet}
+              imageUri={planet.imageUri}
+              size={planetScale * planet.pictureSize}
               index={index}
               positions={positions}
-              pictureScale={isTrueScale ? 0.6 * pictureScale : pictureScale}
+            />
+          ))}
+          {pack.planets.map((planet, index) => (
+            <PlanetLabel
+              key={planet.name}
+              name={planet.name}
+              index={index}
+              positions={labelPositions}
               isSelected={planet === selection}
             />
           ))}
