@@ -18,6 +18,7 @@ steps:
           <label x=40 y=176 to=50,92>Perihelion</label><label x=282 y=176 to=270,92>Aphelion</label>
   long-axis:
     estimate: The long axis of a comet's ellipse measures 20 AU from end to end. At perihelion the comet is 2 AU from the Sun. How far away is it at aphelion?
+    text: One AU is Earth's average distance from the Sun.
     figure: ellipse
     answer: 18
     unit: AU
@@ -55,11 +56,11 @@ steps:
     formula: r_\text{near}\,v_\text{near} = r_\text{far}\,v_\text{far}
     spoken: r times v at the near end equals r times v at the far end
   slow-end:
-    gap: Halley's comet passes perihelion, 0.6 AU from the Sun, at about 54 km/s. At aphelion, nearly 36 AU out, it moves at about ___ km/s.
+    gap: Halley's comet passes perihelion, 0.6 AU from the Sun, at about 54 km/s. At aphelion, 35 AU out, it moves at about ___ km/s.
     answer: 0.9
     wrong: [0.015, 7, 54]
     hint: By what factor has its distance grown?
-    why: It is 60 times as far away, so it moves 60 times more slowly.
+    why: It is about 60 times as far away, so it moves about 60 times more slowly.
   short-season:
     tap: Earth is closest to the Sun in early January. The equinoxes, in March and September, lie on exactly opposite sides of the Sun. Which stretch takes fewer days?
     answer: September to March

@@ -39,7 +39,7 @@ steps:
     hint: Equal momentum means that the heavier body is slower in proportion.
     why: 13,000 m/s ÷ 1,000 = 13 m/s, about the speed of city traffic. Earth moves the Sun at just 9 cm/s.
   pegasi:
-    text: In 1995 Michel Mayor and Didier Queloz reported this wobble in the Sun-like star 51 Pegasi. It implied about half the mass of Jupiter. The shock was the time axis. Here was a giant planet with a year of four days, far closer to its star than Mercury is to ours.
+    text: In 1995 Michel Mayor and Didier Queloz reported this wobble in the Sun-like star 51 Pegasi. It implied about half the mass of Jupiter, or more. The shock was the time axis. Here was a giant planet with a year of four days, far closer to its star than Mercury is to ours.
     figure:
       alt: The velocity of 51 Pegasi swings between plus and minus 56 metres per second every 4.2 days.
       caption: The curve that fits the measurements.

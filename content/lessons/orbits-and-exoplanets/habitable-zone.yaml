@@ -12,7 +12,7 @@ steps:
     symbols: { S: "starlight, with Earth's as 1", L: luminosity in Suns, d: distance in AU }
     spoken: S equals L over d squared
   warmth:
-    sort: Order these planets by the strength of the starlight that they receive.
+    sort: Each star's luminosity is given in Suns. Order these planets by the strength of the starlight that they receive.
     answer: [10 AU from a star of 25 Suns, 0.1 AU from a star of 0.01 Suns, 2 AU from a star of 8 Suns, 0.5 AU from a star of 1 Sun]
     ends: [Weakest, Strongest]
     hint: Divide each luminosity by the distance squared.
@@ -50,7 +50,7 @@ steps:
     hint: The distance squared must shrink as much as the luminosity has.
     why: d = √(1/400) = 1/20 AU. Such close planets transit often, which makes red dwarfs favourite targets.
   no-guarantee:
-    text: The zone says where to look, and promises nothing. The Moon is in it, and is dead. A planet also needs a surface and the right atmosphere, and the flares of red dwarfs may strip air away. Meanwhile, icy moons far outside the zone hide oceans warmed by tides.
+    text: The zone says where to look, and promises nothing. The Moon is in it, and is dead. A planet also needs a surface and the right atmosphere, and the flares of red dwarfs may strip air away. Meanwhile, icy moons far outside the zone appear to hide oceans warmed by tides.
   checklist:
     match: You are studying a promising planet. Match each measurement to the question that it helps to answer.
     answer:

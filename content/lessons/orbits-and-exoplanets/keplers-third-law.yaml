@@ -7,7 +7,7 @@ steps:
     text: Neptune is 30 times as far from the Sun as we are, so its track is 30 times as long. Yet it takes 165 years to go round, not 30. Why?
     reveal: It also **moves more slowly**, by a factor of √30, or about 5.5. And 30 × 5.5 = 165.
   law:
-    text: Kepler found the pattern in 1619. Measure the period in years and the orbit's size in astronomical units (AU), with Earth's as 1. Then the period squared equals the size cubed. For an ellipse, the size is half of the long axis.
+    text: Kepler published the pattern in 1619. Measure the period in years and the orbit's size in astronomical units (AU), with Earth's as 1. Then the period squared equals the size cubed. For an ellipse, the size is half of the long axis.
     formula: T^2 = a^3
     symbols: { T: period in years, a: size of the orbit in AU }
     spoken: T squared equals a cubed
