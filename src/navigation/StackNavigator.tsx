@@ -31,6 +31,8 @@ import { TrailScreen } from '../screens/Learn/TrailScreen';
 import { OnboardingPlacementScreen } from '../screens/Onboarding/OnboardingPlacementScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { OnboardingSubjectsScreen } from '../screens/Onboarding/OnboardingSubjectsScreen';
+import { AboutScreen } from '../screens/Profile/AboutScreen';
+import { CreditsScreen } from '../screens/Profile/CreditsScreen';
 import { SettingsScreen } from '../screens/Profile/SettingsScreen';
 import { SubjectSettingsScreen } from '../screens/Profile/SubjectSettingsScreen';
 import { TrainingScreen } from '../screens/Training/TrainingScreen';
@@ -125,6 +127,8 @@ export function StackNavigator(): ReactNode {
       )}
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="SubjectSettings" getComponent={() => SubjectSettingsScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
     </Stack.Navigator>
   );
 }

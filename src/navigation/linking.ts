@@ -38,6 +38,8 @@ export function createLinking(
         World: 'worlds/:worldId',
         Settings: 'settings',
         SubjectSettings: 'settings/subjects',
+        About: 'about',
+        Credits: 'about/credits',
       },
     },
   };

@@ -42,6 +42,8 @@ export type StackRoutes = {
   Supporter: undefined;
   Settings: undefined;
   SubjectSettings: undefined;
+  About: undefined;
+  Credits: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -80,6 +80,7 @@ export interface Locale {
 /** Everything that depends on the device. An entry point creates these and passes them to `App`. */
 export interface AppServices {
   apiTransport: ApiTransport;
+  appVersion: string | undefined;
   audio: AudioOutput;
   /** Absent in a build without a store adapter, which then has no supporter screen. */
   billing?: Billing;

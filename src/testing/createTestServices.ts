@@ -50,6 +50,7 @@ export function createTestServices({ packs = {}, stores = {}, ...overrides } = {
   const settings = { isOnboarded: true, ...stores.settings };
   return {
     apiTransport: createFakeApiTransport(),
+    appVersion: '1.0.0',
     audio: createFakeAudio(),
     bundledContent: createFakeBundledContent({ ...DEFAULT_PACKS, ...packs }),
     clock: createFakeClock(NOW),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { AboutSettings } from '../../components/Settings/AboutSettings';
 import { AccountSettings } from '../../components/Settings/AccountSettings';
 import { LearningSettings } from '../../components/Settings/LearningSettings';
 import { LeaveAccountSettings } from '../../components/Settings/LeaveAccountSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
         <LearningSettings />
         <ThemeSettings />
         <SupporterSettings />
+        <AboutSettings />
         <LeaveAccountSettings />
       </ScreenScroll>
     </Screen>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Asset } from 'expo-asset';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -28,6 +29,7 @@ export function createDeviceServices(apiBaseUrl: string): Omit<AppServices, 'wid
     apiTransport: {
       sendRequest: (path, init) => fetch(apiBaseUrl.replace(/\/$/, '') + path, init),
     },
+    appVersion: Constants.expoConfig?.version,
     audio: createAudioOutput(writeSoundFile),
     bundledContent: createBundledContent(readAssetText),
     clock: { getNow: () => new Date() },
