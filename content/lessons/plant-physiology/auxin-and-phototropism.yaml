@@ -15,7 +15,7 @@ steps:
           <path d="M132 52V34a8 8 0 0 1 16 0V52Z" fill=black stroke=grey sw=1/>
           <path d="M-8 16V-2a8 8 0 0 1 16 0V16Z" transform="translate(188 42) rotate(-42)" fill=none stroke=blue/><rect x=271 y=80 w=17 h=44 rx=2 fill=black stroke=grey sw=1/>
   infer:
-    tap: Capping a seedling's tip stops it from bending lower down, but a clear cap does not. What does that suggest?
+    tap: A dark cap on a seedling's tip stops the stem below from bending towards light, but a clear cap does not. What does that suggest?
     answer: A signal travels down from the tip
     wrong:
       The bending cells sense the light themselves: They were still lit under the dark cap, and did not respond.

@@ -23,7 +23,7 @@ steps:
           <arrow from=12,61 to={16+progress*2.8},61 color=purple sw=3/>
           <arrow from=12,94 to="{min(16+progress*2.8, strip == 0 ? 174 : 300)},94" color=orange sw=3/>
   mutant:
-    tap: Remove the strip and finish the journey. A plant keeps its xylem sap much richer in potassium than the soil water. What happens in a mutant with gaps in its strip?
+    tap: A plant keeps its xylem sap much richer in potassium than the soil water. What happens in a mutant with gaps in its Casparian strip?
     figure: routes
     answer: Potassium leaks back out to the soil
     wrong:

@@ -39,7 +39,7 @@ steps:
       Makes no GA: Stays asleep, unless given GA
       Cannot sense GA: Stays asleep, even if given GA
     hint: Supplying a hormone helps only if the seed can still detect it.
-    why: Losing the brake causes early sprouting, and losing the accelerator prevents it. Seeds that make neither hormone do germinate, which shows that GA's job is to overcome ABA.
+    why: Losing the brake causes early sprouting, and losing the accelerator prevents it. Seeds that make neither hormone do germinate, which suggests that a main job of GA is to overcome ABA.
   barley:
     text: In a barley grain you can follow GA's order being carried out. The embryo sends GA to the **aleurone**, a living layer around the dead, starchy endosperm. The aleurone switches on its genes for **amylase**, an enzyme that digests starch into sugar for the embryo.
     figure:
@@ -72,7 +72,7 @@ steps:
       Amylase has spread through the endosperm: Day 5
       Hot air halts the embryo: Day 6
     hint: Follow the signal from sender to product.
-    why: Drying stops growth but spares much of the amylase. In the brewer's warm mash it turns the starch to sugar for the yeast.
+    why: Drying stops growth but spares much of the amylase. In the brewer's warm mash it turns the starch to sugar for the yeast. The days are approximate.
   too-little:
     icon: bread
     text: Farmers have long favoured seeds that sprout promptly, so many crops have little dormancy left. That can backfire. Rain just before harvest may start wheat germinating in the ear.

@@ -35,7 +35,7 @@ steps:
     hint: Take the rise in potassium, and double it to count the partner ions.
     why: Potassium rises from 100 to 500 mmol/L, adding 800 mmol/L of particles. That is 2 MPa, so water floods in and turgor soars.
   pump:
-    text: No cell can pump water directly, so guard cells move ions and let water follow. Blue light switches on a pump that spends ATP to push protons (H⁺) out. That makes the inside more negative, which draws potassium ions (K⁺) in through channels.
+    text: Guard cells cannot pump water directly, so they move ions and let water follow. Blue light switches on a pump that spends ATP to push protons (H⁺) out. That makes the inside more negative, which draws potassium ions (K⁺) in through channels.
   dawn:
     sort: Order the events that open a stoma at dawn.
     answer: [Protons are pumped out, The cell's interior grows more negative, Potassium ions flow in, Water enters by osmosis, The cells bow apart]

@@ -30,7 +30,7 @@ steps:
     answer: Slow their lengthening
     wrong:
       Speed up their lengthening: A longer lower flank would curl the root upwards.
-      Weigh them down: Auxin is present in traces. Roots actively force their way down, even into dense mercury.
+      Weigh them down on that side: Auxin is present in traces. Roots actively force their way down, even into dense mercury.
     hint: In a downward curve, is the lower flank the longer or the shorter one?
     why: The lower flank gets more auxin and forms the inside of the curve, so it must be growing less.
   sensitivity:
