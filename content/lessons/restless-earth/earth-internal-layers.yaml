@@ -29,7 +29,7 @@ steps:
     hint: Slide down until the rock ends, and note the depth.
     why: The core begins 2,900 km down, so it takes 29 hours. The lift would be through the crust in the first twenty minutes or so.
   two-waves:
-    text: The evidence comes from earthquakes, which send two kinds of wave through the planet. **P waves** push and pull, and pass through anything. **S waves** shake sideways. They need a material that springs back when it is bent, so they cannot cross a liquid.
+    text: The evidence comes from earthquakes, which send two kinds of wave through the planet. **P waves** push and pull, and pass through solids and liquids. **S waves** shake sideways. They need a material that springs back when it is bent, so they cannot cross a liquid.
     figure:
       alt: Two strips of rock. In the P wave, upright lines bunch together and spread apart. In the S wave, evenly spaced lines are shifted up and down.
       drawing:
@@ -73,4 +73,4 @@ steps:
     answer: ["Granite, 2.7 kg", "Basalt, 3.0 kg", "Peridotite, 3.3 kg", "Iron, 7.9 kg"]
     ends: [Highest, Deepest]
     hint: Think of oil and water in a jar.
-    why: The densest material sinks furthest. On Earth, granite forms the high continents, basalt the low sea floor, peridotite the mantle and iron the core.
+    why: The densest material sinks furthest. On Earth, granite forms the high continents, basalt the low sea floor, peridotite the mantle and iron the core. The iron sank at the start, while today's crust formed later, from light melts that rose.

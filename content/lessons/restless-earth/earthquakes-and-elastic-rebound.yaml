@@ -1,5 +1,5 @@
 takeaway: A stuck fault lets the rock around it bend for centuries, and an earthquake is that rock springing back in seconds.
-keywords: [earthquake, fault, San Andreas, elastic rebound, magnitude, Richter, shaking, tremor, early warning]
+keywords: [earthquake, fault, San Andreas, elastic rebound, magnitude, Richter, shaking, tremor, buildings]
 steps:
   finger-snap:
     title: Slow cause, sudden effect

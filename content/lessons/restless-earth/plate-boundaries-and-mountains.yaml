@@ -9,7 +9,7 @@ steps:
   boundaries:
     text: The Earth's stiff outer shell is broken into **plates**, about 100 km thick, that move a few centimetres a year. Their middles are mostly quiet. At their edges they can do three things. They pull apart, slide past each other or push together.
     figure:
-      alt: Three pairs of blocks. The first pair moves apart with melt rising between. The second slides sideways, offsetting a stream. In the third, one block dives beneath the other.
+      alt: Three pairs of blocks. The first pair moves apart with melt rising between. In the second, the blocks slide past each other. In the third, one block dives beneath the other.
       drawing:
         height: 130
         svg: |

@@ -52,7 +52,7 @@ steps:
     wrong:
       Against the two cold walls: The walls chill the melt quickly, leaving tiny crystals or glass.
       The same size everywhere: The melt is the same, but its cooling time is not.
-      Wherever it reaches the air: Air cools it fastest of all.
+      Wherever it reaches the air: Melt in the open air sets too quickly for large crystals.
     hint: Which part stays hot for longest?
     why: The middle is insulated by the rest, so its crystals have the most time to grow. Coarse granite on a hilltop must therefore have cooled far underground.
   cycle:

@@ -66,7 +66,7 @@ steps:
     hint: How far does it go in one minute?
     why: It covers 2 km a minute, so it arrives in 4. The only protection is to leave before the eruption.
   warnings:
-    text: Luckily, magma cannot rise without giving itself away. At Pinatubo, scientists read the signs and had the area cleared in time, saving at least 5,000 lives.
+    text: Luckily, magma rarely rises without giving itself away. At Pinatubo, scientists read the signs and had the area cleared in time, saving at least 5,000 lives.
     icon: satellite-antenna
   signs:
     match: Match each warning sign at a volcano to its cause.
