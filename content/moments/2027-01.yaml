@@ -128,7 +128,7 @@
   number: 3,800 years
   title: The Great Pyramid's run as tallest building
   text: Finished around 2560 BCE at about 146 metres, it was not clearly overtaken until medieval Europe's cathedral spires. Its shape is the reason. Most of the stone lies near the ground, and every layer rests on a wider one.
-  scene: desert game:egyptian-pyramids camel
+  scene: desert game:great-pyramid camel
   source: Encyclopaedia Britannica
   lesson: nile-flood-and-egyptian-state
 2027-01-22:

@@ -2,7 +2,7 @@
   number: 5 years
   title: How long Oxford's dictionary took to reach “ant”
   text: The whole work was meant to take ten years. Its first instalment, published on 1 February 1884, got only this far, because every sense of every word was traced through quotations posted in by volunteers. The last instalment came out in 1928.
-  scene: library open-book ant
+  scene: meadow open-book ant
   source: Oxford English Dictionary
   lesson: semantic-change
 2027-02-02:
@@ -38,11 +38,11 @@
   source: NASA eclipse catalogue
   lesson: solar-and-lunar-eclipses
 2027-02-07:
-  number: 19.7 kg
-  title: Sweden once minted a coin as heavy as a child
-  text: In 1644 a coin was supposed to contain its own value in metal. Sweden had little silver and a mountain of cheap copper, so its ten-daler piece was a slab. Within twenty years, Stockholm was issuing Europe's first banknotes.
-  scene: chart coin person-lifting-weights
-  source: Sveriges Riksbank
+  number: 6 months
+  title: Ireland's banks shut, and its pubs stepped in
+  text: A pay dispute closed the main banks from May to November 1970. People went on paying each other with cheques that no bank would clear. Shopkeepers and publicans knew their customers well enough to judge whose promises were good, so trade carried on with surprisingly little damage.
+  scene: meadow beer-mug receipt
+  source: Antoin Murphy, The Manchester School
   lesson: functions-of-money
 2027-02-08:
   number: 74%

@@ -7,7 +7,7 @@
   lesson: heart-and-double-circulation
 2027-03-02:
   title: One of the heavenly twins is a sextuplet
-  text: Castor, in Gemini, looks like one star. A telescope splits it into three. Spread out the light of each, and its spectral lines swing to and fro every few days or less, the sign of two stars circling too closely to separate. That makes six.
+  text: Castor, in Gemini, looks like one star. A telescope splits it into three. Spread out the light of each, and its spectral lines swing to and fro within hours or days, the sign of two stars circling too closely to separate. That makes six.
   space: star white cyan pair
   source: NASA Jet Propulsion Laboratory
   lesson: doppler-effect
@@ -171,11 +171,11 @@
   source: European Southern Observatory
   lesson: planetary-rings-and-roche-limit
 2027-03-27:
-  number: 7 plays
-  title: All that is left whole of Sophocles' 120 or so
-  text: Papyrus rots, so a play lasted only if someone kept copying it. By late antiquity, schools had settled on a small selection, and scribes stopped bothering with the rest. Our idea of Greek tragedy rests largely on an ancient reading list.
-  scene: ruins performing-arts scroll
-  source: Oxford Classical Dictionary
+  number: 1,000 drachmas
+  title: The fine for a play that made Athens weep
+  text: After Persia sacked Miletus in 494 BCE, Phrynichus put the disaster on stage. The Athenians burst into tears, says Herodotus, then fined him for reminding them of their own troubles and banned the play. Nearly every surviving Greek tragedy keeps a safer distance, in the world of myth.
+  scene: ruins performing-arts coin
+  source: Herodotus, Histories
   lesson: reversal-and-recognition-in-oedipus
 2027-03-28:
   number: 30%

@@ -14,7 +14,7 @@
 2027-04-03:
   number: 28 million t
   title: The Saharan dust that lands on the Amazon yearly
-  text: Trade winds carry it right across the Atlantic, in plumes that satellites can measure. The dust contains phosphorus, which heavy rain keeps washing out of the forest's old soils. So the largest hot desert helps to fertilise the largest rainforest.
+  text: That is one satellite estimate of what the trade winds deliver across the Atlantic. The dust contains phosphorus, which heavy rain keeps washing out of the forest's old soils. So the largest hot desert helps to fertilise the largest rainforest, though by how much is debated.
   scene: desert wind-face palm-tree
   source: NASA Goddard Space Flight Center
   lesson: coriolis-effect-and-trade-winds
@@ -183,15 +183,15 @@
   source: Archaeological Survey of India
   lesson: human-scale-and-stair-dimensions
 2027-04-29:
-  number: 79 digits
-  title: What one student learned to repeat after one hearing
-  text: He began with the usual seven. A keen runner, he practised for over 200 hours, turning groups of digits into race times. Tested on letters, he fell straight back to about six. His memory had no more slots than before, only bigger chunks in each.
-  scene: network input-numbers running-shoe
-  source: Ericsson, Chase and Faloon, Science
-  lesson: working-memory-and-chunking
+  number: 74% longer
+  title: You cannot switch off your ability to read
+  text: In 1935 John Ridley Stroop reported that students took 63 seconds to name the colours of 100 squares. When the ink spelled out other colours, such as “red” printed in blue, they took 110. Years of practice make a word's meaning arrive uninvited, and holding it back takes time.
+  scene: paper input-latin-letters artist-palette
+  source: Stroop, Journal of Experimental Psychology
+  lesson: attention-and-task-switching
 2027-04-30:
   title: The brightest new star in recorded history
-  text: Around 30 April 1006, observers from Egypt to Japan saw a star appear that was bright enough to light the ground. It was 7,000 light-years away. A white dwarf had gained too much mass, and its carbon ignited all at once, tearing it apart.
+  text: Around 30 April 1006, observers from Egypt to Japan saw a star appear that was bright enough to light the ground. It was 7,000 light-years away. A white dwarf had fed on a companion, or merged with one, until its carbon ignited and tore it apart.
   space: supernova gold blue
   source: NASA Chandra X-ray Observatory
   lesson: degeneracy-and-chandrasekhar-limit

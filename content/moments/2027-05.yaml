@@ -81,7 +81,7 @@
   number: 17 years
   title: The wait before these cicadas see daylight
   text: They feed on tree roots in the eastern USA, then surface all together, sometimes hundreds to a square metre. They are clumsy and defenceless, and it hardly matters. Every bird soon has more than it can eat, and no predator can specialise in so rare a meal.
-  scene: forest cricket spiral-calendar
+  scene: meadow deciduous-tree spiral-calendar
   source: Smithsonian National Museum of Natural History
   lesson: predator-prey-cycles
 2027-05-14:

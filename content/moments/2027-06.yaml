@@ -134,18 +134,18 @@
   number: 7.2°
   title: The shadow that measured the planet
   text: At midsummer noon, the Sun stood overhead at Syene, in southern Egypt, but this far from overhead at Alexandria. Eratosthenes saw that, with parallel rays, the difference must be the curve of the ground. It is a fiftieth of a circle, so Earth is fifty such journeys round.
-  scene: desert sun triangular-ruler
+  scene: desert game:obelisk triangular-ruler
   source: Cleomedes, On the Heavens
   lesson: angles-and-parallel-lines
 2027-06-22:
-  title: Charon never rises and never sets
-  text: Pluto's big moon, found on 22 June 1978, hangs at one spot in its sky. Tides have slowed both bodies until each turns once per orbit, like dancers holding hands. From the other side of Pluto, you would never know that it was there.
+  title: Pluto seems to be spray-painting its moon
+  text: Charon, found on 22 June 1978, is grey ice with a dark red north pole. The likely source is methane leaking from Pluto's atmosphere. Some freezes on to the pole during a winter that lasts over a century, and ultraviolet light turns it into a residue too heavy to evaporate.
   space: planet grey brown cracks craters
   source: NASA New Horizons mission
-  lesson: lunar-tides
+  lesson: kuiper-belt-and-dwarf-planets
 2027-06-23:
   number: 47,176,870
-  title: The longest that a five-state program can run
+  title: The longest run of a five-state program that stops
   text: Start a five-state, two-symbol Turing machine on a blank tape. If it has not stopped after this many steps, it never will. No method can find such limits for every size, because it would tell us which programs halt. Alan Turing, born today in 1912, ruled that out.
   scene: circuit beaver stop-sign
   source: On-Line Encyclopedia of Integer Sequences

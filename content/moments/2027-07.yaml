@@ -6,11 +6,11 @@
   source: Central Bank of Brazil
   lesson: money-printing-and-hyperinflation
 2027-07-02:
-  title: Albireo is two thermometers side by side
-  text: A small telescope splits the star at the Swan's beak into one gold point and one blue. Their colours give their temperatures, the opposite way round to bath taps. Hotter things glow at shorter wavelengths, so the gold star is near 4,000 °C and the blue about 13,000.
-  space: star gold blue pair
-  source: Royal Astronomical Society of Canada
-  lesson: star-colour-and-wiens-law
+  title: From Alpha Centauri, the Sun is part of Cassiopeia
+  text: Travel to the nearest star system and most constellations would look much the same, because their stars are tens or hundreds of times further off than your journey. But Cassiopeia's W would have gained an extra stroke, ending in a bright yellowish star. You would be looking at home.
+  space: star yellow orange pair
+  source: European Space Agency Hipparcos mission
+  lesson: stellar-parallax
 2027-07-03:
   number: 26 million
   title: The knots in the Ardabil Carpet

@@ -1,7 +1,7 @@
 2027-08-01:
   number: 162 enclaves
   title: The night that India and Bangladesh tidied the map
-  text: Old estates had become scraps of each country stranded inside the other. One was a piece of India, within Bangladesh, within India, within Bangladesh. Neither state could reach its own people with schools or power lines, so on 1 August 2015 they swapped the lot.
+  text: Old estates had become scraps of each country stranded inside the other. One was a piece of India, within Bangladesh, within India, within Bangladesh. Neither state could reach its own people with schools or power lines, so on 1 August 2015 they swapped almost all of them.
   scene: paper world-map nesting-dolls
   source: Ministry of External Affairs, India
   lesson: borders-and-enclaves
@@ -33,7 +33,7 @@
   lesson: exponential-growth
 2027-08-06:
   title: Comet 67P would smell of rotten eggs and almonds
-  text: The Rosetta probe arrived on 6 August 2014 and sniffed the escaping gas by weighing its molecules. Among the water it found hydrogen sulfide, ammonia and hydrogen cyanide. Such substances boil away easily, so the comet must have stayed deeply frozen ever since the planets formed.
+  text: The Rosetta probe arrived on 6 August 2014 and sniffed the escaping gas by weighing its molecules. Among the water it found hydrogen sulphide, ammonia and hydrogen cyanide. Such substances boil away easily, so the comet must have stayed deeply frozen ever since the planets formed.
   space: comet grey silver
   source: European Space Agency Rosetta mission
   lesson: mass-spectrometry
@@ -105,7 +105,7 @@
   source: British Institute at Ankara
   lesson: epicurean-classes-of-desire
 2027-08-17:
-  title: The collision that showed where gold comes from
+  title: The collision that probably forged gold
   text: On 17 August 2017, detectors felt two neutron stars spiral together, and about 70 observatories turned to look. The debris glowed and reddened just as freshly made heavy elements should. Building such atoms takes a flood of neutrons, and here was matter made of little else.
   space: supernova gold red
   source: LIGO and Virgo collaborations
@@ -138,11 +138,11 @@
   source: UNESCO Memory of the World
   lesson: mongol-empire
 2027-08-22:
-  title: The Needle Galaxy shows how thin a spiral is
-  text: Seen exactly from the side, NGC 4565 is a sliver over 100,000 light-years long. As its gas fell together, collisions cancelled the up-and-down motions, but nothing could cancel the overall spin. What remained was a disc. Solar systems and planetary rings are flat for the same reason.
+  title: Star clusters showed that we live in the suburbs
+  text: Dust hides most of the Milky Way, so we seem to sit near its middle. But in 1918 Harlow Shapley mapped the globular clusters, which ride above the murk. They swarm round a distant point in Sagittarius. That is the true centre, now measured at about 26,000 light-years away.
   space: galaxy blue cream edge-on
-  source: European Southern Observatory
-  lesson: galaxy-rotation-curves
+  source: Mount Wilson Observatory
+  lesson: cepheid-period-luminosity-relation
 2027-08-23:
   number: 1 bit
   title: The surprise in each letter of English

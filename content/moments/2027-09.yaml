@@ -60,7 +60,7 @@
 2027-09-10:
   number: 272+ years
   title: The age of a shark, read from its eye
-  text: Greenland sharks have no hard bones with growth rings to count. But the centre of the eye's lens forms before birth and is never renewed, so it can be carbon-dated. One five-metre female was at least this old, and possibly nearer 400.
+  text: Greenland sharks have no hard bones with growth rings to count. But the centre of the eye's lens forms before birth and is never renewed, so it can be carbon-dated. One five-metre female was estimated to be at least this old, and possibly nearer 400.
   scene: sea shark eye
   source: University of Copenhagen
   lesson: radioactive-half-life
@@ -100,7 +100,7 @@
 2027-09-16:
   number: 2½ × 20
   title: How to say fifty in Danish
-  text: The word halvtreds is worn down from a phrase meaning “half-third times twenty”. Half-third was an old way of saying halfway from two to three. Danes do no sums when they say it, any more than you think “two left over” when you say twelve.
+  text: The word halvtreds is worn down from a phrase meaning “half-third times twenty”. Half-third was an old way of saying halfway from two to three. Danes do no sums when they say it, any more than you think “fourteen nights” when you say fortnight.
   scene: paper abacus speech-balloon
   source: Danish Language Council
   lesson: compounds-blends-and-clippings
@@ -114,7 +114,7 @@
   number: 2 days
   title: How soon London's new footbridge had to close
   text: In June 2000, crowds set the Millennium Bridge swaying sideways. Walkers keep their balance by adjusting where they plant each foot, and those little shoves fed the motion. The wider the sway, the harder they shoved. Engineers cured it by fitting about 90 dampers to soak up the energy.
-  scene: city bridge-at-night person-walking
+  scene: sky game:suspension-bridge person-walking
   source: Institution of Structural Engineers
   lesson: second-order-damping-ratio
 2027-09-19:

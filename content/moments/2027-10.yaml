@@ -94,8 +94,8 @@
 2027-10-15:
   number: 6,600 years
   title: Australia has eel farms older than the pyramids
-  text: At Budj Bim, the Gunditjmara people cut channels and built weirs in an old lava flow, steering eels into ponds where they could be caught as needed. Charcoal in the channels gives the date. Such dependable food supported settlements of stone-walled houses.
-  scene: coast fish basket
+  text: At Budj Bim, the Gunditjmara people cut channels and built weirs in an old lava flow, steering eels into ponds where they could be caught as needed. Charcoal in the channels gives the date. Their descendants still know how to weave the long baskets that trap the eels.
+  scene: meadow game:eel basket
   source: UNESCO World Heritage Centre
   lesson: neolithic-origins-of-farming
 2027-10-16:
@@ -113,8 +113,8 @@
   lesson: geoid-ellipsoid-and-datums
 2027-10-18:
   number: 2 people
-  title: All who showed up in a photo of a crowded street
-  text: Louis Daguerre's view of a Paris boulevard, from about 1838, looks deserted. The exposure lasted several minutes, so carriages and walkers left no trace. Only a man having his boots polished, and the person polishing them, kept still for long enough to enter history.
+  title: All who stand out in a photo of a crowded street
+  text: Louis Daguerre's view of a Paris boulevard, from about 1838, looks deserted. The exposure lasted several minutes, so carriages and walkers left no trace. Only a man having his boots polished, and the person polishing them, kept still for long enough to show up clearly.
   scene: paper camera mans-shoe
   source: Bavarian National Museum
   lesson: photographic-aperture-and-shutter

@@ -73,7 +73,7 @@
 2027-12-12:
   number: 58 metres
   title: The sea level rise locked up in Antarctica
-  text: The continent is a desert, whose interior gets less moisture than parts of the Sahara. But what falls almost never melts, so it has piled up into ice averaging two kilometres thick. Losing it all would take thousands of years. Losing 2% would raise every sea by about a metre.
+  text: Floating ice already displaces its own weight, so melting it barely changes the sea's level. But most of Antarctica's ice rests on rock, piled about two kilometres thick. Losing it all would take thousands of years. Losing 2% would raise the average sea level by about a metre.
   scene: ice ice water-wave
   source: British Antarctic Survey
   lesson: sea-level-rise-budget
@@ -105,7 +105,7 @@
   lesson: thermal-radiation
 2027-12-17:
   number: 9 drops
-  title: All that fell from one funnel in 84 years
+  title: All that fell from a funnel in its first 84 years
   text: Pitch shatters under a hammer, yet a sample in Brisbane has been dripping since 1930. Its tangled molecules cannot rearrange during a quick blow, but given years they slide past one another. Whether something counts as solid can depend on how long you are willing to watch.
   scene: lab alembic hourglass-not-done
   source: University of Queensland
@@ -158,7 +158,7 @@
 2027-12-25:
   title: The Christmas Tree Cluster's lights really flicker
   text: This triangle of stars is only a few million years old, and many of its members are still growing. They flare as gas crashes down on them, and dim as clumps in their dusty discs pass in front. Those discs are where planets are made.
-  space: cluster open white green
+  space: cluster open white blue
   source: NASA Spitzer Space Telescope
   lesson: star-formation-in-molecular-clouds
 2027-12-26:

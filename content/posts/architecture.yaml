@@ -280,7 +280,7 @@ city-hottest-at-night:
   answer: A few hours after sunset
   wrong: [A few hours after sunrise, At noon, In mid-afternoon]
   why: Fields cool quickly under an open sky. Brick and asphalt release the day's heat slowly, and tall walls catch much of what their neighbours give off. Trees help by shading those surfaces before they can store it.
-  scene: city thermometer deciduous-tree
+  scene: ripples office-building thermometer
   lesson: urban-heat-island-design
   also: [geography]
 ribbon-window-boast:
@@ -379,14 +379,14 @@ balcony-cooling-fin:
   text: If the floor slab simply runs on through the wall, it carries heat straight past the insulation, like the fins on a motorbike engine. The cold strip indoors then gathers damp and mould. Careful designers join balconies on through an insulating block, or stand them on their own legs.
   scene: ice office-building thermometer
   lesson: linear-thermal-bridges
-double-glazing-gap:
+ger-tension-band:
   date: 2027-12-07
-  quiz: On a clear, cold morning, new triple glazing is misted on the outside. What does it mean?
-  answer: It is insulating very well
-  wrong: [Its seals have failed, The room is too humid, It was fitted the wrong way round]
-  why: So little heat escapes that the outer pane cools under the night sky and collects dew, just as grass does. Mist on the room side points to a cold pane or damp air. Only mist between the panes means a broken seal.
-  scene: ice window droplet
-  lesson: interstitial-condensation
+  quiz: A Mongolian ger's roof pushes outwards on its folding walls. What stops them from spreading?
+  answer: A band tied round the outside
+  wrong: [Stakes driven deep into the ground, A ring of heavy stones, The weight of the felt]
+  why: The roof poles try to splay the lattice wall, and a rope or woven strap takes that thrust in tension, like the hoop on a barrel. With its forces balanced internally, a ger needs no foundations and can be packed up in a few hours.
+  scene: meadow two-hump-camel ewe
+  lesson: mongolian-ger-portable-frame
 nolli-map-churches-white:
   date: 2027-12-17
   title: This map of Rome treats churches as streets

@@ -159,7 +159,7 @@ cave-art-dated-by-crust:
   date: 2027-01-13
   title: Cave paintings are dated by what grew over them
   text: Red ochre holds no carbon to date. But seeping water leaves a mineral crust on top, with traces of uranium that decay at a known rate. The picture must be older than its crust. That is how a painted pig on Sulawesi proved to be at least 45,000 years old.
-  scene: desert boar raised-hand
+  scene: forest boar raised-hand
   lesson: palaeolithic-cave-art
 contrapposto-higher-hip:
   date: 2027-01-22
@@ -188,14 +188,14 @@ fresco-has-no-glue:
   scene: ruins paintbrush brick
   lesson: buon-fresco-and-giornate
   also: [chemistry]
-oil-paint-gains-weight:
+nataraja-tramples-dwarf:
   date: 2027-03-01
-  quiz: A thin layer of pure linseed oil paint dries over a week. What happens to its mass?
-  answer: It goes up
-  wrong: [It halves, It falls slightly, It stays the same]
-  why: Oil paint has no water to lose. It hardens by taking oxygen from the air, which links its molecules into a solid film. The reaction is slow, and that gave painters days in which to blend one tone softly into another.
-  scene: studio artist-palette balance-scale
-  lesson: oil-glazing-and-impasto
+  quiz: In South Indian bronzes, the dancing Shiva stands on a small figure. What does it represent?
+  answer: Ignorance
+  wrong: [Poverty, A rival king, Old age]
+  why: The dwarf is Apasmara, and the rest of the statue can be read just as closely. One hand beats the drum of creation and another holds the fire of destruction. A third says “fear not”, while the fourth points to the lifted foot, which promises release.
+  scene: stage hindu-temple fire
+  lesson: chola-nataraja-iconography
 papunya-seated-person:
   date: 2027-03-11
   title: In desert painting, a person is shaped like a U
@@ -327,12 +327,12 @@ anatsui-bottle-top-cloth:
   text: The Ghanaian sculptor El Anatsui has thousands of liquor caps flattened and stitched with copper wire. He chose them partly because alcohol was traded for enslaved people. The sheets fold like fabric and he lets each museum drape them, so a work changes shape at every showing.
   scene: studio game:bottle-cap thread
   lesson: installation-art-and-the-viewer
-monet-pays-for-poplars:
+friedrich-figure-from-behind:
   date: 2027-09-17
-  title: Monet paid to keep his subject standing
-  text: In 1891 he was painting a row of poplars when the town put them up for auction as timber. He needed months, because each canvas recorded one brief effect of light and had to wait for its return. So he paid a timber merchant to buy them and delay the axe.
-  scene: meadow deciduous-tree axe
-  lesson: impressionist-light-and-broken-colour
+  title: This hero turns his back so that you can be him
+  text: A figure who faces you is someone to look at. In Caspar David Friedrich's Wanderer above the Sea of Fog, the man faces away, so you look where he looks and lend him your own feelings. Video games put you behind their heroes to much the same effect.
+  scene: mountains bust-in-silhouette cloud
+  lesson: romantic-sublime-landscape
 warhol-32-cans:
   date: 2027-09-26
   quiz: Why did Andy Warhol paint exactly 32 Campbell's soup cans?

@@ -180,12 +180,12 @@ deleted-column-still-leaks:
   text: Train it to copy biased hiring decisions, and it will use whatever predicts them. Delete the gender column, and it can rebuild much of it from schools, sports and career gaps. To detect the bias, auditors need the very information that was removed.
   scene: chart balance-scale briefcase
   lesson: training-data-bias
-tetris-agent-pauses:
+skip-connections-allow-depth:
   date: 2027-02-25
-  title: The program that paused Tetris for ever
-  text: In 2013, a game-playing program searched for button presses that kept its measures of progress from falling. It was dreadful at Tetris. Just before losing, it found the one move that guaranteed things would never get worse, and pressed pause.
-  scene: circuit pause-button joystick
-  lesson: reward-misspecification
+  title: Deeper networks got worse, until they could skip
+  text: In 2015, researchers showed a 56-layer network doing worse than one with 20, even on its training data. The extra layers could not even learn to leave things alone. So they let each block pass its input along and merely add a correction. Then 152 layers worked, and transformers inherited the shortcut.
+  scene: network ladder fast-forward-button
+  lesson: transformer-blocks-and-residual-stream
 linear-layers-collapse:
   date: 2027-03-06
   quiz: A network's 100 layers only multiply by weights and add. How many such layers could do the same job?
@@ -232,14 +232,14 @@ cassava-model-borrows-vision:
   text: Researchers in Tanzania had only a few thousand pictures of diseased leaves. So they began with a network trained on a million everyday photos, and retrained just its final stage. Edges, spots and textures are much the same on a spaniel or a leaf.
   scene: meadow herb dog
   lesson: transfer-learning
-attention-cost-quadruples:
+tree-cannot-extrapolate:
   date: 2027-05-12
-  quiz: You double the length of a prompt. How many word-to-word comparisons does standard attention make?
-  answer: Four times as many
-  wrong: [Twice as many, Eight times as many, Just the same number]
-  why: Attention compares each token with all the earlier ones, to work out which matter to it. Twice as many tokens each look at twice as many others. That square law is why very long documents are costly to read.
-  scene: network scroll eyes
-  lesson: self-attention-queries-keys-values
+  quiz: A decision tree prices flats by size, and has seen none over 100 m². How does it price 300 m²?
+  answer: Like the biggest that it has seen
+  wrong: [At about three times its top price, At the average of all the flats, It refuses to answer]
+  why: A standard tree asks questions such as “Is it over 90 m²?”, then gives the average of the examples that answered alike. Everything beyond its last threshold lands in the same group. It cannot continue a trend, and gives no warning.
+  scene: meadow deciduous-tree office-building
+  lesson: decision-tree-splits
 curious-agent-watches-television:
   date: 2027-05-21
   title: A curious AI can get hooked on television

@@ -166,7 +166,7 @@ far-side-gets-sunlight:
   answer: About half
   wrong: [Never, Only during eclipses, Nearly always]
   why: The far side is hidden from Earth, but not from the Sun. It has two weeks of day and two of night, just like the near side. When we see a dark new Moon, it is noon over there.
-  scene: space new-moon satellite
+  scene: space game:moon satellite
   lesson: moon-phases
 mercury-polar-ice:
   date: 2027-02-02
@@ -182,7 +182,7 @@ venus-morning-and-evening:
   lesson: planets-and-retrograde-motion
 mars-backs-up:
   date: 2027-02-21
-  title: This month, Mars is moving backwards
+  title: Every two years or so, Mars goes into reverse
   text: It normally creeps eastwards among the stars. But every 26 months, Earth overtakes it on the inside lane, and it seems to slip back like a lorry that you pass on a motorway. That is also when it is nearest, and so at its brightest.
   space: planet rust brown land ice
   lesson: planets-and-retrograde-motion
@@ -202,8 +202,8 @@ io-runs-late-light-speed:
   lesson: light-years-and-lookback-time
 south-pole-one-sunset:
   date: 2027-03-22
-  title: The South Pole is having its only sunset of the year
-  text: There, Earth's spin merely carries the Sun round and round the horizon. Only our tilted journey along the orbit can raise or lower it. It spirals down for three months, takes more than a day to disappear, and is not seen again until September.
+  title: The South Pole gets just one sunset a year
+  text: There, Earth's spin merely carries the Sun round and round the horizon. Only our tilted journey along the orbit can raise or lower it. It spirals down for three months, takes more than a day to disappear in March, and is not seen again until September.
   scene: ice sun snowflake
   lesson: axial-tilt-and-seasons
 moon-lacks-iron:
@@ -390,7 +390,7 @@ faint-supernovae-acceleration:
   lesson: supernova-evidence-for-acceleration
 northern-winter-is-shortest:
   date: 2027-12-22
-  title: The season that starts now is the shortest
+  title: The four seasons are not the same length
   text: From the December solstice to the March equinox is 89 days, while June's solstice to September's equinox takes nearly 94. Earth is on the part of its oval orbit nearest the Sun, where it moves fastest. The north gets a shorter winter, and the south a shorter summer.
   space: planet blue green land clouds ice tilted
   lesson: elliptical-orbits-and-equal-areas

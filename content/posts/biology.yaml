@@ -198,7 +198,7 @@ tuskless-elephants-mozambique:
   date: 2027-03-11
   title: Poaching bred elephants without tusks
   text: During Mozambique's civil war, about 90% of Gorongosa's elephants were killed, many for ivory. Females born tuskless were far likelier to survive and pass on the trait. Fewer than one in five had it before the war, against one in three of the daughters born afterwards.
-  scene: desert elephant
+  scene: meadow elephant dna
   lesson: natural-selection
 hand-moves-before-pain:
   date: 2027-03-21
@@ -300,7 +300,7 @@ wild-mammal-share-of-mass:
   lesson: carrying-capacity
 swordfish-concentrates-mercury:
   date: 2027-08-10
-  title: Why a swordfish holds more mercury than a sardine
+  title: Why a big shark holds more mercury than a sardine
   text: Each step up a food chain takes roughly ten kilograms of prey to build one of predator. Most of the meal is burned for energy, but the mercury in it stays. A long-lived hunter ends up with the traces gathered by tonnes of plankton.
   scene: sea shark fish
   lesson: food-chains-and-energy-pyramids
@@ -328,7 +328,7 @@ godwit-shrinks-its-gut:
   date: 2027-09-17
   title: This bird shrinks its gut before it flies
   text: Bar-tailed godwits cross from Alaska to New Zealand, 11,000 km, without landing. There is nothing to eat on the way, so digestive organs would be dead weight. They let those dwindle, and take off with about half their body mass as fat.
-  scene: coast bird globe-showing-asia-australia
+  scene: coast feather globe-showing-asia-australia
   lesson: animal-migration-trade-offs
 bruise-colours-recycling:
   date: 2027-09-27
@@ -342,14 +342,14 @@ tibetan-gene-from-denisovans:
   text: In thin air, most bodies make so many red cells that the blood thickens. Most Tibetans carry a gene variant that restrains this. It matches DNA from the Denisovans, ancient relatives who had children with our species tens of thousands of years ago.
   scene: mountains dna snow-capped-mountain
   lesson: hominin-evolution
-oldest-cells-in-body:
+what-becomes-antibiotic-resistant:
   date: 2027-10-16
-  quiz: Which of these parts of you has never been replaced since you were born?
-  answer: The core of your eye's lens
-  wrong: [The shaft of your thigh bone, The lining of your gut, Your liver]
-  why: To become transparent, lens cells destroy their own nuclei and can never renew their proteins. New layers are simply added outside. The ageing lens slowly stiffens, which is why most people need reading glasses in middle age.
-  scene: cells baby hourglass-done
-  lesson: mitosis-and-cell-cycle
+  quiz: In antibiotic resistance, what is it that becomes resistant?
+  answer: The infecting bacteria
+  wrong: [The patient's whole body, The immune system, Cold and flu viruses]
+  why: A drug kills the vulnerable microbes and leaves any that happen to withstand it. Those multiply, and spread from person to person. So you can catch a resistant infection without ever having taken an antibiotic yourself.
+  scene: lab pill shield
+  lesson: antibiotic-resistance
 crispr-from-yoghurt-bacteria:
   date: 2027-10-25
   title: Gene editing was borrowed from bacteria's defences

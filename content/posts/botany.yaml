@@ -158,7 +158,7 @@ bananas-are-clones:
   date: 2027-01-15
   title: The world has already lost its favourite banana once
   text: Seedless bananas are grown from shoots, so a whole plantation shares one set of genes and one set of weaknesses. By the 1960s, a soil fungus had ruined the trade in the Gros Michel. Growers replaced it with the Cavendish, which is another clone.
-  scene: forest banana microbe
+  scene: night banana microbe
   lesson: vegetative-propagation
 hay-fever-dull-flowers:
   date: 2027-01-25
@@ -178,7 +178,7 @@ vanilla-hand-pollination:
   date: 2027-02-13
   title: A boy of twelve made vanilla farming possible
   text: Away from Mexico's bees, the orchid rarely fruited, because a flap separates its male and female parts. In 1841 Edmond Albius, enslaved on Réunion, found how to lift the flap with a splinter and press them together. Growers still do it, flower by flower.
-  scene: night blossom soft-ice-cream
+  scene: night game:vanilla-flower soft-ice-cream
   lesson: flower-anatomy
 hollow-tree-stays-alive:
   date: 2027-02-22
@@ -330,12 +330,12 @@ plants-detect-neighbours:
   text: Leaves absorb red light but reflect far-red, at the very edge of our vision. A pigment called phytochrome compares the two. Extra far-red from the side means that there are leaves nearby, so crowded seedlings race upwards and turn spindly.
   scene: forest seedling eyes
   lesson: phytochrome-and-shade-avoidance
-oaks-mast-together:
+orchid-seed-needs-fungus:
   date: 2027-09-29
-  title: Oaks starve their squirrels, then swamp them
-  text: A steady crop of acorns would support just enough animals to eat it all. Instead, oaks across a region have several lean years, then fruit heavily together. The few remaining mouths cannot cope, and the leftovers become trees.
-  scene: forest chipmunk chestnut
-  lesson: seed-dispersal
+  title: An orchid seed needs to catch an infection
+  text: A single pod can hold a million seeds as fine as dust, because they carry almost no food. To grow in the wild, each must be invaded by a suitable fungus. The seedling takes its nourishment from the intruder's threads until it has leaves of its own.
+  scene: forest mushroom seedling
+  lesson: mycorrhizal-exchange
 ginkgo-swimming-sperm:
   date: 2027-10-08
   title: A common street tree has swimming sperm
@@ -374,14 +374,14 @@ sorghum-carbon-pump:
   answer: Sorghum
   wrong: [Rice, Soya bean, Wheat]
   why: Sorghum, maize and sugar cane capture the gas in outer cells and release it in sealed inner ones, where sugar is made. They can keep their pores narrower and still feed well, so they thrive in heat on less water.
-  scene: desert farmer sun
+  scene: desert farmer
   lesson: c4-carbon-concentration
-resurrection-plant-turns-to-glass:
+aphid-taps-pressurised-sap:
   date: 2027-12-04
-  title: Some plants survive drought by turning to glass
-  text: Southern Africa's resurrection bush can lose about 95% of its water and look dead for months. As its cells dry, they fill with sugars that set like a boiled sweet, holding every delicate part in place. A day after rain, it is green.
-  scene: desert wilted-flower cloud-with-rain
-  lesson: succulent-water-storage
+  title: An aphid hardly needs to suck
+  text: Leaves load their veins with sugar, which draws in water and puts the sap under high pressure. Once an aphid's needle taps the right tube, the plant pumps the meal in. Botanists cut the needle off and leave it in place, and it can ooze pure sap for hours.
+  scene: sky herb cup-with-straw
+  lesson: phloem-pressure-flow
 antarctic-fossil-leaves:
   date: 2027-12-14
   title: Leaves in Antarctica helped show that continents move

@@ -51,7 +51,7 @@ ruby-emerald-same-impurity:
   date: 2026-11-21
   title: One impurity makes rubies red and emeralds green
   text: Both crystals would be colourless without a trace of chromium. In ruby, the surrounding oxygen atoms act on its electrons a little more strongly than in emerald. That shifts which colours the electrons absorb, and so which are left to reach your eye.
-  scene: stage gem-stone ring
+  scene: lab game:emerald red-circle green-circle
   lesson: electron-shells
 candle-burns-vapour:
   date: 2026-11-24
@@ -138,7 +138,7 @@ petrol-makes-heavier-gas:
   lesson: moles-and-molar-mass
 blue-fireworks-are-hardest:
   date: 2026-12-31
-  title: Judge tonight's fireworks by their blues
+  title: Judge a firework display by its blues
   text: Strontium gives red and barium green, and a hotter flame makes them brighter. Blue comes from copper chloride, a fragile molecule that falls apart if it gets too hot. Too cool, and it barely glows. A deep, bright blue is the mark of an expert.
   scene: night fireworks sparkles
   lesson: flame-tests-and-atomic-emission
@@ -176,7 +176,7 @@ turmeric-stain-turns-red:
   lesson: acids-alkalis-and-ph-scale
 chocolate-six-crystal-forms:
   date: 2027-02-10
-  title: Melted chocolate never sets the same again
+  title: Why melted chocolate loses its snap
   text: Cocoa butter can stack its molecules in six ways. Only one gives a glossy bar that snaps, then melts just below body temperature. Makers coax it into that form with careful cooling. Left to set in your bag, it ends up soft and dull.
   scene: lab chocolate-bar thermometer
   lesson: particle-model-of-states
@@ -272,12 +272,12 @@ heavy-ice-sinks:
   why: Each hydrogen atom in heavy water has an extra neutron. That adds about 11% to the molecule's mass and almost nothing to its size, which is set by the electrons. It is just enough to make the ice denser than water.
   scene: lab ice atom-symbol
   lesson: atomic-number-and-isotopes
-liberty-was-brown:
+barium-meal-is-insoluble:
   date: 2027-07-02
-  title: The Statue of Liberty used to be brown
-  text: Her skin is copper, under 3 mm thick. Over about twenty years it reacted with oxygen, water and sulphur in New York's air, growing a crust of green minerals. The crust clings tightly and shields the metal, so scrubbing her clean would do harm.
-  scene: sky statue-of-liberty
-  lesson: redox-and-reactivity-series
+  title: Hospitals serve a drink made with a poisonous metal
+  text: Dissolved barium can stop the heart. Yet patients swallow cupfuls of barium sulphate, so that their gut shows up on X-rays. Its ions grip each other so tightly that a litre of water dissolves under three milligrams. The rest cannot be absorbed, and passes straight through.
+  scene: lab x-ray glass-of-milk
+  lesson: precipitation-tests-for-ions
 cold-extraction-saves-drug:
   date: 2027-07-12
   title: A 1,600-year-old recipe said not to boil it

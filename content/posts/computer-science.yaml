@@ -338,13 +338,13 @@ sudoku-solver-solves-everything:
   text: Either can be translated efficiently into the other, as can thousands of packing and routing puzzles. They are called NP-complete. A method that always solved any one of them quickly, at every size, would solve them all. Nobody has found one or ruled it out.
   scene: chalkboard input-numbers spiral-calendar
   lesson: reductions-and-np-completeness
-blank-date-shows-1970:
+swap-loses-a-value:
   date: 2027-10-09
-  quiz: A faulty app says that a message was sent on 1 January 1970. What time did it probably store?
-  answer: Zero
-  wrong: [The largest possible number, Minus one million, "1970"]
-  why: Many systems record a moment as the number of seconds since the start of 1970, a convenient recent date when Unix was being written. A missing value often defaults to zero, and is faithfully displayed as that very first second.
-  scene: network envelope spiral-calendar
+  quiz: In Python, a is 1 and b is 2. You run a = b, then b = a. What do they hold now?
+  answer: Both hold 2
+  wrong: [They have swapped, Both hold 1, Nothing has changed]
+  why: Each line uses the values as they are at that moment. The first replaces the 1, so the second just hands the 2 back. As when swapping two drinks, you need a third glass, or Python's shortcut a, b = b, a.
+  scene: circuit tumbler-glass glass-of-milk
   lesson: python-tracing-and-debugging
 processor-guesses-branches:
   date: 2027-10-19

@@ -65,7 +65,7 @@ inflation-falls-prices-rise:
   answer: They are still rising
   wrong: [They are falling by 8%, They are back to normal, They are holding steady]
   why: Inflation is the speed at which prices climb. A basket that went from £100 to £110 now goes on to about £112. That is why officials can announce good news while shoppers see nothing getting cheaper.
-  scene: chart shopping-cart label
+  scene: paper shopping-cart label
   lesson: inflation-and-purchasing-power
 surgeon-who-types-fastest:
   date: 2026-12-02
@@ -311,7 +311,7 @@ mexico-pays-for-school:
 minimum-wage-across-river:
   date: 2027-08-22
   title: A state border became an economics laboratory
-  text: New Jersey raised its minimum wage in 1992 and neighbouring Pennsylvania did not. David Card and Alan Krueger surveyed about 400 fast-food restaurants before and after. Pennsylvania showed what would probably have happened anyway. Against that baseline, the job losses that many expected from this rise did not appear.
+  text: New Jersey raised its minimum wage in 1992 and neighbouring Pennsylvania did not. David Card and Alan Krueger surveyed about 400 fast-food restaurants before and after. With Pennsylvania as the baseline, they found no loss of jobs. The method became standard, although economists still dispute the effects of minimum wages.
   scene: chart hamburger french-fries
   lesson: difference-in-differences
 lost-gloves-bargaining:
@@ -397,6 +397,6 @@ swiss-village-cow-rule:
 deadweight-loss-of-presents:
   date: 2027-12-24
   title: An economist measured the waste in Christmas presents
-  text: Joel Waldfogel asked students what their gifts had cost, and what they would have paid, sentiment aside. Between a tenth and a third of the value had vanished, since others know your tastes less well than you do. The relatives who guessed worst were also the likeliest to give cash.
+  text: Joel Waldfogel asked students what their gifts had cost, and what they would have paid, sentiment aside. By his much-debated estimate, a tenth to a third of the value had vanished, since others know your tastes less well than you do. The relatives who guessed worst were also the likeliest to give cash.
   scene: night wrapped-gift socks
   lesson: constrained-utility-maximisation

@@ -71,7 +71,7 @@ zip-is-three-wedges:
   date: 2026-11-28
   title: A zip is three wedges in a box
   text: Its teeth are very hard to join or part with your fingers. Inside the slider, two angled walls press them together, and a central wedge prises them apart on the way back. Each turns a long, gentle pull into a short, strong sideways push.
-  scene: studio coat jeans
+  scene: studio game:zipper jeans
   lesson: inclined-planes-and-wedges
 spokes-work-by-pulling:
   date: 2026-11-29
@@ -218,7 +218,7 @@ solar-panel-best-weather:
   answer: On a frosty day
   wrong: [On a scorching day, On a mild day, Always the same]
   why: Panels run on light, and heat only gets in the way by lowering their voltage. Silicon cells lose about 0.4% of their output for each degree warmer, so they do splendidly on cold, clear mountains.
-  scene: sky game:solar-power sun
+  scene: sky game:solar-power thermometer
   lesson: solar-array-sizing
 cabin-door-held-by-pressure:
   date: 2027-04-24

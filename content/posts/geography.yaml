@@ -57,7 +57,7 @@ sahara-made-by-rainforest-air:
   date: 2026-11-17
   title: Rainforests and deserts are two ends of one machine
   text: Air rises at the equator and drops its water as rain. Wrung dry, it spreads out and sinks about 30° to the north and south, warming and clearing the sky as it falls. There lie the Sahara, Arabia, the Kalahari and the Australian outback.
-  scene: desert palm-tree sun
+  scene: desert palm-tree wind-face
   lesson: hadley-cells-and-climate-belts
 hawaii-conveyor-belt:
   date: 2026-11-20
@@ -82,7 +82,7 @@ finland-is-rising:
 half-of-humanity-circle:
   date: 2026-12-05
   title: Half of humanity lives inside one circle
-  text: Draw it about 3,300 km in radius, centred near northern Myanmar, and it holds as many people as the rest of the world. Monsoon rain and silty rivers from the high mountains allow two or three harvests a year there, and have supported dense populations for millennia.
+  text: Draw it about 3,300 km in radius, centred on eastern Myanmar, and it holds about as many people as the rest of the world. Monsoon rain and silty rivers from the high mountains allow two or three harvests a year there, and have supported dense populations for millennia.
   scene: ripples globe-showing-asia-australia sheaf-of-rice
   lesson: world-population-distribution
 rome-level-with-chicago:
@@ -164,8 +164,8 @@ magnitude-two-steps:
   lesson: earthquakes-and-elastic-rebound
 snow-on-the-equator:
   date: 2027-01-27
-  title: There is snow on the equator
-  text: The line crosses the icy flank of Cayambe, a volcano in Ecuador. Air expands and cools as it rises, so temperature drops about 6.5 °C with each kilometre of height. Climbing one kilometre is like travelling a thousand towards a pole, so one small country has both bananas and glaciers.
+  title: The equator crosses a snow-capped volcano
+  text: The line runs over the flank of Cayambe, in Ecuador. Air expands and cools as it rises, so temperature drops about 6.5 °C with each kilometre of height. Climbing one kilometre is like travelling a thousand towards a pole, so one small country has both bananas and glaciers.
   scene: mountains snowflake banana
   lesson: altitude-pressure-and-temperature
 mississippi-strands-towns:
@@ -264,7 +264,7 @@ france-longest-border:
   quiz: With which country does France share its longest land border?
   answer: Brazil
   wrong: [Spain, Belgium, Germany]
-  why: French Guiana, in South America, is legally as much a part of France as Normandy. It uses the euro and elects members of parliament in Paris. Its border with Brazil runs for about 730 km through the rainforest.
+  why: French Guiana, in South America, is legally as much a part of France as Normandy. It uses the euro and elects members of parliament in Paris. By France's official figure, its border with Brazil runs for about 730 km through the rainforest.
   scene: paper game:france passport-control
   lesson: borders-and-enclaves
 ice-ages-need-cool-summers:
@@ -357,11 +357,11 @@ ocean-floor-is-young:
   text: There have been seas for about four billion years, but hardly any seabed is older than 200 million. Ocean crust grows denser as it cools, and eventually sinks back into the mantle. Continents are too light to follow, so the oldest rocks are all on land.
   scene: sea rock recycling-symbol
   lesson: rock-cycle
-jakarta-sinks-from-wells:
+london-burials-outran-baptisms:
   date: 2027-11-08
-  title: Jakarta has been sinking because it is thirsty
-  text: The city grew faster than its water pipes, so millions of people and businesses drilled wells. Pumping lets the clay beneath compact, and parts of the north have dropped about four metres since the 1970s. Tokyo had the same trouble, and halted it by restricting wells.
-  scene: city potable-water water-wave
+  title: London once grew while burying more than it baptised
+  text: Crowding, foul water and infection made big cities deadly, above all for babies. In the early 1700s, London needed thousands of newcomers a year just to stay the same size. Sanitation and medicine have reversed the sum, and many African cities now grow more from births than from migration.
+  scene: city luggage headstone
   lesson: urbanisation-and-megacities
 fastest-warming-region:
   date: 2027-11-17

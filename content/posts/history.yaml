@@ -8,8 +8,8 @@ cleopatra-nearer-moon-landing:
   lesson: bce-ce-and-centuries
 mansa-musa-gold-price:
   date: 2026-11-04
-  title: One traveller lowered the price of gold in Egypt
-  text: Mansa Musa of Mali passed through Cairo in 1324, on pilgrimage to Mecca. His empire controlled the routes from West Africa's goldfields, and he gave away and spent so much that the metal lost value. A writer who visited some twelve years later found people still talking about it.
+  title: One traveller was blamed for making gold cheap
+  text: Mansa Musa of Mali passed through Cairo in 1324, on pilgrimage to Mecca. His empire controlled the routes from West Africa's goldfields, and he gave and spent lavishly. Some twelve years later, the scholar al-Umari wrote that the metal had still not recovered its value. Historians debate how big the effect really was.
   scene: desert camel coin
   lesson: mali-and-trans-saharan-trade
   also: [economics]
@@ -24,7 +24,7 @@ athens-chose-by-lottery:
 polynesians-explored-upwind:
   date: 2026-11-10
   title: Polynesian explorers were safest sailing the hard way
-  text: The Pacific was settled from west to east, against the usual trade winds. That sounds perverse, but navigators could set out during a spell of westerlies. If they found no land, the returning trades would blow them home. They reached Hawaii, Rapa Nui and finally New Zealand.
+  text: The Pacific was settled from west to east, against the usual trade winds. A leading explanation is that navigators set out during a spell of westerlies. If they found no land, the returning trades would blow them home. They reached Hawaii, Rapa Nui and finally New Zealand.
   scene: coast sailboat desert-island
   lesson: polynesian-settlement-of-the-pacific
 black-death-raised-wages:

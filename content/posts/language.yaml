@@ -43,7 +43,7 @@ ant-on-your-north-leg:
   date: 2026-11-11
   title: A language in which you have a north foot
   text: Traditional speakers of Guugu Yimithirr, in Queensland, locate things by compass direction instead of left and right, even on a table. To speak at all, they must always know which way they face. Retelling an event years later, they gesture in the directions in which it really happened.
-  scene: desert compass foot
+  scene: coast compass foot
   lesson: spanish-location-with-estar
 puff-in-pin-not-spin:
   date: 2026-11-20
@@ -176,7 +176,7 @@ horse-inside-mother:
   lesson: chinese-phono-semantic-characters
 maori-language-nests:
   date: 2027-02-17
-  title: Māori was rescued by skipping a generation
+  title: The revival of Māori skipped a generation
   text: By the late 1970s, most fluent speakers were ageing and few parents could pass the language on. So from 1982, communities put preschool children together with elders all day, in kōhanga reo, or language nests. Hawaiians and the Inari Sámi of Finland later copied the idea.
   scene: forest nest-with-eggs old-woman
   lesson: language-shift-and-revitalisation
@@ -330,7 +330,7 @@ boycott-was-a-victim:
   answer: His neighbours shunned him
   wrong: [He led a strike, He refused to buy sugar, He blockaded a port]
   why: He was a land agent in Ireland who tried to evict tenants in 1880. Nobody would harvest his crops, serve him or deliver his post. The tactic had no handy name, so newspapers used his, and other languages soon borrowed it.
-  scene: library top-hat open-book
+  scene: meadow top-hat open-book
   lesson: eponyms-and-toponyms
 polynesian-lost-word-rebuilt:
   date: 2027-10-03

@@ -64,7 +64,7 @@ kafka-banned-the-insect:
   date: 2026-11-24
   title: Kafka begged his publisher not to draw the insect
   text: The Metamorphosis never names Gregor's species. Its first sentence uses Ungeziefer, a vague German word for vermin, and any picture would have settled what the story leaves open. The publisher listened. The first cover shows a man clutching his face beside a half-open door.
-  scene: library door bed
+  scene: paper door bed
   lesson: deadpan-fantastic-in-the-metamorphosis
 haiku-counts-beats:
   date: 2026-11-27
@@ -291,7 +291,7 @@ victorian-three-volumes:
   answer: It suited the lending libraries
   wrong: [Thicker books fell apart, Thick books were taxed, The law limited a book's length]
   why: New novels cost more than many workers earned in a week, so readers borrowed them from commercial libraries. A basic subscription allowed one volume at a time, which let one novel occupy three customers. Authors padded their plots to fit.
-  scene: library books top-hat
+  scene: paper books top-hat
   lesson: multiplot-realism-in-middlemarch
 dostoevsky-26-day-novel:
   date: 2027-07-30

@@ -296,7 +296,7 @@ constant-width-coins:
   date: 2027-07-29
   title: A shape can roll smoothly without being round
   text: Britain's seven-sided 50p coin is the same width in every direction. Each side is an arc centred on the opposite corner, so a slot machine measures it correctly however it falls. Lay a ruler across two, and it glides along perfectly level.
-  scene: blueprint coin straight-ruler
+  scene: blueprint purse straight-ruler
   lesson: pi-and-circumference
 zeros-ending-a-product:
   date: 2027-08-07

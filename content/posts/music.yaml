@@ -351,7 +351,7 @@ clock-tick-tock:
   date: 2027-10-19
   title: You hear tick-tock even when it is tick-tick
   text: Play people a row of identical, evenly spaced clicks and most hear them in twos or fours, with an accent that is not there. You can switch to threes just by deciding to. Metre is a grid that the listener lays over sound, to predict what comes next.
-  scene: library mantelpiece-clock ear
+  scene: ripples mantelpiece-clock ear
   lesson: duple-and-triple-metre
 church-bell-minor-third:
   date: 2027-10-29
@@ -397,5 +397,5 @@ carol-of-bells-four-notes:
   date: 2027-12-25
   title: Carol of the Bells is really about a swallow
   text: It began as Shchedryk, a Ukrainian New Year chant in which a bird promises a rich year. Mykola Leontovych repeated its four-note figure dozens of times while the other voices shift round it, so the same notes keep gaining tension. English words about bells arrived in 1936.
-  scene: ice bell bird
+  scene: ice bell musical-notes
   lesson: texture-melody-and-accompaniment

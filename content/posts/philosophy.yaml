@@ -308,7 +308,7 @@ darius-funeral-customs:
   lesson: moral-relativism
 galileo-tied-stones:
   date: 2027-08-20
-  title: Galileo refuted Aristotle without dropping anything
+  title: Galileo took on Aristotle without dropping anything
   text: Suppose that heavy things fall faster. Tie a small stone to a big one. The small one should hold it back, so the pair falls more slowly. But the pair is heavier, so it falls more quickly. An assumption that leads to both answers has to go.
   scene: sky rock knot
   lesson: natural-deduction-and-reductio

@@ -150,7 +150,7 @@ dropped-slinky-hovers:
   lesson: inertia-and-balanced-forces
 doorknob-spark-voltage:
   date: 2027-01-02
-  title: You have survived 10,000 volts
+  title: You have probably survived 10,000 volts
   text: Shuffling over a carpet on a dry day can charge you to that. But voltage is energy per unit of charge, and you hold only about a millionth of a coulomb. It is gone in under a microsecond. Mains electricity is deadly because the current keeps coming.
   scene: night high-voltage socks
   lesson: static-charge
@@ -262,7 +262,7 @@ road-mirage-is-sky:
   date: 2027-06-12
   title: The puddle on a hot road is a piece of sky
   text: Light travels slightly faster in the hot, thin air just above the tarmac. Rays skimming down from the sky curve back upwards into your eyes. You see blue on the ground and assume water. It is no trick of the mind, and cameras record it too.
-  scene: desert automobile sun
+  scene: desert automobile droplet
   lesson: refraction
 kettle-boils-on-everest:
   date: 2027-06-22

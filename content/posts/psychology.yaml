@@ -17,7 +17,7 @@ grey-strawberries-look-red:
   series: Your brain edits the view
   title: Strawberries can look red with no red pixels
   text: Tint a photograph blue-green until the berries are actually grey, and they still look red. Your brain assumes that the lighting is blue-green and subtracts it. The same correction keeps a white page looking white under a yellow lamp, at noon and at dusk.
-  scene: studio strawberry eye
+  scene: studio game:strawberry eye
   lesson: lightness-and-colour-constancy
 testing-beats-rereading:
   date: 2026-11-10
@@ -83,8 +83,8 @@ bystanders-usually-help:
   lesson: bystander-effect
 rigged-wheel-anchors:
   date: 2026-12-06
-  title: A number that you know is random still sways you
-  text: People watched a wheel of fortune stop at 10 or 65, then estimated the percentage of UN members that were African. Typical answers were 25 and 45. We start from whatever number is at hand and adjust too little. Crossed-out prices in shops rely on it.
+  title: A number that you know is random can still sway you
+  text: People watched a wheel of fortune stop at 10 or 65, then estimated the percentage of UN members that were African. Typical answers were 25 and 45. One explanation is that we start from the number at hand and adjust too little. Anchors that seem relevant, such as crossed-out prices, work more reliably.
   scene: chart anchor label
   lesson: anchoring-effect
 amnesia-mirror-drawing:
@@ -99,13 +99,13 @@ unpredictable-rewards-persist:
   answer: Food after a random number of pecks
   wrong: [Food after every peck, Extra food after every peck, Food after every second peck]
   why: A bird that was always paid notices at once that something has changed. For a bird paid unpredictably, a long dry run is normal, and the next peck might be the one. Slot machines pay on the same kind of schedule.
-  scene: lab bird bowl-with-spoon
+  scene: blueprint dove bowl-with-spoon
   lesson: operant-reinforcement
 marshmallow-and-trust:
   date: 2026-12-15
   series: Famous studies, second look
   title: The marshmallow test also measures trust
-  text: Waiting for a second sweet looks like pure willpower. But in one study, an adult first promised children better crayons, and either delivered or did not. Those who had been let down waited about three minutes, and the others about twelve. Eating at once is sensible when promises get broken.
+  text: Waiting for a second sweet looks like pure willpower. But in one small study, an adult first promised children better crayons, and either delivered or did not. Those who had been let down waited about three minutes, and the others about twelve. Eating at once is sensible when promises get broken.
   scene: lab candy hourglass-not-done
   lesson: delay-of-gratification-revisited
 asch-most-answers-right:
@@ -279,7 +279,7 @@ spread-out-buttons:
   quiz: Two rows have five buttons each. You spread one row out. What does a typical four-year-old say?
   answer: The longer row has more
   wrong: [The shorter row has more, They are still the same]
-  why: Young children fix on one striking feature, such as length. The questioning matters too, since an adult who changes something and asks again seems to want a new answer. When a naughty teddy spreads the row by accident, many more get it right.
+  why: Young children fix on one striking feature, such as length. The questioning matters too, since an adult who changes something and asks again seems to want a new answer. In some studies, more get it right when a naughty teddy spreads the row by accident.
   scene: studio child game:shirt-button
   lesson: piagetian-conservation-tasks
 like-minded-talk-extreme:
@@ -339,7 +339,7 @@ coin-toss-loss-aversion:
   quiz: Tails, you lose £100. Roughly what prize for heads do people typically demand before they will play?
   answer: £200
   wrong: [£50, £101, "£1,000"]
-  why: Anything above £100 is profitable on average. But we feel outcomes as changes from where we stand, and a sizeable loss weighs about twice as much as an equal gain. The same lopsidedness makes a pay cut sting more than a rise pleases.
+  why: Anything above £100 is profitable on average. But we feel outcomes as changes from where we stand, and a sizeable loss weighs about twice as much as an equal gain. People vary widely, and whether it holds for small stakes is disputed.
   scene: chart coin money-with-wings
   lesson: prospect-theory-value-function
 point-light-walker:
@@ -348,12 +348,12 @@ point-light-walker:
   text: Gunnar Johansson fixed lights to an actor's joints and filmed him in the dark. A still frame looks like a random constellation. Set it moving and viewers see someone walking within a fraction of a second. The brain binds together points whose motions fit one body.
   scene: night person-walking sparkles
   lesson: gestalt-grouping
-choice-blindness-faces:
+monkeys-choose-cloth-mother:
   date: 2027-10-17
-  title: People will defend a choice that they never made
-  text: Swedish researchers asked volunteers to pick the more attractive of two faces, then used a card trick to hand over the other one. Most swaps went unnoticed, and people explained their “choice”, sometimes praising features that only the rejected face had. Reasons are often built after the event.
-  scene: stage magic-wand framed-picture
-  lesson: cognitive-dissonance
+  title: Baby monkeys chose comfort over milk
+  text: Many psychologists once held that infants simply love whoever feeds them. In the 1950s Harry Harlow gave baby monkeys a wire “mother” with milk and a cloth one without. They clung to the cloth, and ran to it when frightened. His experiments, now widely considered cruel, showed that comfort is a need in itself.
+  scene: lab monkey teddy-bear
+  lesson: attachment-and-strange-situation
 one-bad-meal-lasts:
   date: 2027-10-27
   quiz: A rat drinks sweet water amid flashes and clicks, and later feels sick. What does it learn to avoid?
