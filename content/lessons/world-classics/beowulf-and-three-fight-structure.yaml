@@ -5,7 +5,7 @@ steps:
     title: A life with the middle left out
     icon: dragon
     text: "*Beowulf* is an Old English poem of 3,182 lines, surviving in one manuscript from about 1000 CE. Its hero fights two monsters when young, rules for fifty years and then fights a dragon. How long does the poem take to get him through those fifty years?"
-    reveal: "**About ten lines.** The poet wants the fights side by side."
+    reveal: "**About ten lines.** That sets the fights side by side."
   three-fights:
     text: Grendel raids a Danish king's hall. Grendel's mother comes to avenge her son. Long afterwards a dragon, robbed of one cup, burns Beowulf's own land. Compare the three fights, and watch what he carries.
     figure:

@@ -23,7 +23,7 @@ steps:
           <repeat n=7><g if="i < day"><path d="M{16 + i*42} 134 q0 -24 18 -24 t18 24Z" fill={crusts[max(0, day-1-i)]}/><path d="M{27 + i*42} 122 l4 -6 m5 7 l4 -6" stroke=white opacity=0.5 fill=none/><text x={34 + i*42} y=151 size=12 color=black>Day {i+1}</text></g></repeat>
   why-sleep:
     tap: Gilgamesh asks how to escape death, and is told first to stay awake for a week. Why is that a fitting test?
-    answer: Sleep resembles death, and even sleep beats him
+    answer: Sleep resembles death, and even sleep defeats him
     wrong:
       It measures how strong he is in a fight: His strength is already famous. The test picks something that muscle cannot help with.
       A king has to guard his city through the night: He has come to ask about dying, not about ruling.

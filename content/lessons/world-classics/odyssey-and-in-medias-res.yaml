@@ -28,7 +28,7 @@ steps:
           <box x=160 y=170 w=304 color=orange>{notes[part]}</box>
   told-order:
     sort: Step through the figure. In what order does the poem narrate these events in full?
-    figure: { from: two-orders, alt: Five episodes in order of time. A slider highlights the one that each part of the poem tells. }
+    figure: { from: two-orders, alt: "In order of time, Troy is followed by the monsters (Books 9 to 12), Calypso (Book 5), a feast (Books 6 to 8) and home (Books 13 to 24)." }
     answer: [Odysseus builds a raft to leave Calypso, Strangers welcome him to a feast, He blinds the one-eyed monster, He fights the suitors at home]
     ends: [Told first, Told last]
     hint: Follow the book numbers, not the arrow of time.
@@ -59,7 +59,7 @@ steps:
     why: The poet confirms some of it, such as the blinding. But most details rest on the word of a famous liar with an audience to impress.
   two-questions:
     icon: red-question-mark
-    text: An opening at the very beginning can only make you ask what comes next. A late opening shows a result without its cause, so you also ask how it came to this. A great commander sits weeping on a beach. Where are his twelve ships?
+    text: An opening at the very beginning mainly makes you ask what comes next. A late opening shows a result without its cause, so you also ask how it came to this. A great commander sits weeping on a beach. Where are his twelve ships?
   pick-opening:
     tap: Amara enters a baking contest, cheats, is found out and runs. Which first sentence starts her story in medias res?
     answer: Amara crouched in the van, still holding the trophy.

@@ -6,7 +6,7 @@ steps:
     icon: skull
     text: The lords of Xibalba, the Maya underworld, hand each guest a burning torch and a lit cigar. Keep them alight all night, they say, and return them unused in the morning. Two brothers try, fail and are killed. Years later, the twin sons of one of them get the same order.
   dark-house:
-    text: The twins are Hunahpu and Xbalanque, heroes of the *Popol Vuh*, which K'iche' Maya authors wrote down in Guatemala in the 1550s. All night the guards see a red flame and two glowing tips. Bring up the daylight.
+    text: The twins are Hunahpu and Xbalanque, heroes of the *Popol Vuh*, which K'iche' Maya authors wrote down in Guatemala, probably in the 1550s. All night the guards see a red flame and two glowing tips. Bring up the daylight.
     figure:
       alt: In darkness a flame and two sparks glow. In daylight they turn out to be red macaw feathers on an unlit torch and fireflies on two unlit cigars.
       drawing:

@@ -9,13 +9,13 @@ steps:
   dharma:
     text: The *Ramayana*, a Sanskrit epic over 2,000 years old, turns on **dharma**, the right conduct for your role. The trouble is that everyone has several roles. Slide through three characters and see what pulls at each.
     figure:
-      alt: A prince is pulled by two ropes. Rama chooses his father's word over the people's wish. Bharata chooses his brother's right over his mother's plan. Vibhishana, whose brother Ravana abducts Rama's wife Sita, chooses justice over family.
+      alt: A prince is pulled by two ropes. Rama chooses his father's word over the people's wish. Bharata chooses his brother's right over his mother's plan. Vibhishana, whose elder brother Ravana abducts Rama's wife Sita, chooses justice over family.
       drawing:
         height: 216
         sliders:
           person: { label: Character, stages: [Rama, Bharata, Vibhishana] }
         let:
-          situations: [Ordered into exile, Handed his brother’s throne, His brother Ravana abducts Rama’s wife]
+          situations: [Ordered into exile, Handed his brother’s throne, His elder brother abducts Rama’s wife]
           lefts: [Keep my father’s word, Obey my mother, Stand by my brother]
           rights: [Serve the people who want me, Respect my brother’s right, Oppose a crime]
           choices: [He goes to the forest, He refuses the crown, He joins Rama’s side]

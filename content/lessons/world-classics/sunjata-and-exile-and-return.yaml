@@ -73,7 +73,7 @@ steps:
     answer: His power looks like a rescue, not a grab
     wrong:
       It shows that he is afraid of the sorcerer: He is already a proven commander, and sets out once he is asked.
-      It shows that he has no claim by birth: He is a king's son. The plea adds a second claim to that one.
+      It shows that he has no claim to rule by birth: He is a king's son. The plea adds a second claim to that one.
     hint: Imagine the same army arriving uninvited.
     why: An epic about a founder also explains why he deserved to rule. Being sent for shows that the people chose him.
   same-pattern:

@@ -50,7 +50,7 @@ steps:
     why: The image lets her say goodbye without saying it. It also makes her death part of something that happens to everything.
   poems:
     icon: scroll
-    text: The tale holds nearly 800 such poems, because courtiers used them as we use messages. Each picks something in nature that changes in the same way as the feeling. The receiver is expected to work it out, and to answer with the same image.
+    text: The tale holds nearly 800 such poems, because courtiers used them as we use messages. Many pick something in nature that changes in the same way as the feeling. The receiver is expected to work it out, and to answer with the same image.
   send-a-poem:
     match: You are a courtier. Match each image to the message that it would carry.
     answer:
@@ -68,7 +68,7 @@ steps:
     answer: The blossom comes back, and she does not
     wrong:
       The flowers show that he has forgotten her: It is her tree, so the flowers make him remember.
-      Nature is sharing in his sadness: A tree in bright flower is doing just the opposite.
+      The whole of nature is sharing in his sadness: A tree in bright flower is doing just the opposite.
     hint: Compare the shape of a year with the shape of a life.
     why: Seasons run in a circle and a life runs in a line. Setting one against the other makes the loss visible.
   modern-aware:

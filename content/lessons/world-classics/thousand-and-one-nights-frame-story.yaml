@@ -17,7 +17,7 @@ steps:
   nesting:
     text: Her story is a **frame**, a tale that holds other tales. It let Arabic storytellers gather material from India, Persia, Iraq and Egypt for centuries. And her characters tell stories too. Go down through one famous set.
     figure:
-      alt: Arches stand one inside another. Shahrazad tells of a fisherman and a jinni. The fisherman tells of King Yunan and his doctor. Yunan tells of a man and his parrot.
+      alt: Arches stand one inside another. Shahrazad, whose king means to kill her, tells of a jinni who means to kill the fisherman who freed him. The fisherman tells of King Yunan, who kills his healer. Yunan tells of a man who kills his truthful parrot.
       caption: The innermost tale varies between versions.
       drawing:
         height: 250
@@ -45,7 +45,7 @@ steps:
       Someone poor is rewarded for years of hard work: Only the fisherman is poor, and his first reward is a death threat.
       Someone guilty is caught and justly punished by a king: The bride, the rescuer, the healer and the parrot are all innocent.
     hint: At each depth, ask who is threatened and what they did to deserve it.
-    why: The inner tales mirror the frame. Night after night, the king hears about people like himself and finds himself on the side of their victims.
+    why: The inner tales mirror the frame. Night after night, the king hears about people like himself and is invited to side with their victims.
   two-audiences:
     text: So a line in an inner tale has two audiences. When the healer begs King Yunan to spare him, and warns that God destroys killers, the words come out of Shahrazad's mouth, in the bedroom of another king.
     figure:
