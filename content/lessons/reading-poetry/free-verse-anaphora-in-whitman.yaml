@@ -9,7 +9,7 @@ steps:
       *Out of the mocking-bird's throat, the musical shuttle,*
       *Out of the Ninth-month midnight,*
 
-      Walt Whitman's lines do not rhyme, and no two are the same length. Why do they still sound like a poem?
+      These lines by Walt Whitman do not rhyme, and no two are the same length. Why do they still sound like a poem?
     reveal: The echo has moved to **the front of the line**.
   anaphora:
     text: Poetry with no fixed metre or rhyme is **free verse**. Whitman's *Leaves of Grass*, first printed in 1855, did much to launch it. His favourite binding is **anaphora**, starting several lines with the same words. Once the start is fixed, the rest can run as far as it likes.

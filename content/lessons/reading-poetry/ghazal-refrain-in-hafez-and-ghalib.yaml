@@ -28,7 +28,7 @@ steps:
   necklace:
     text: The refrain is the **radif**. It ends both lines of the first couplet, to teach it to the audience, and afterwards only the second line. The couplets need share no story or even mood. They are often compared to pearls on one thread. Slide along four of Hafez's.
     figure:
-      alt: Four pearls on a thread show a rose, a wave, a desert and a candle. Their couplets concern a lost son, a flood, a long road and the poet's own poverty. Each ends "Do not grieve".
+      alt: Four pearls on a thread show a rose, a wave, a camel and a candle. Their couplets concern a lost son, a flood, a long road and the poet's own poverty. Each ends "Do not grieve".
       caption: Four couplets of the poem, in summary.
       drawing:
         height: 190
@@ -43,7 +43,7 @@ steps:
   swap:
     tap: Slide through the couplets. A scribe accidentally swaps the flood and the road. What happens to the poem?
     figure: necklace
-    answer: Very little, since each couplet is complete
+    answer: Very little, since each couplet is complete in itself
     wrong:
       Its story no longer makes sense: There is no story. The flood does not cause the journey.
       The audience can no longer predict the refrain: Both couplets still end in the same words.
@@ -58,12 +58,12 @@ steps:
     why: It comes twice in the first couplet and once in each of the other six, which makes 8.
   ghalib:
     text: |-
-      Just before the refrain comes a rhyme, the **qafiya**. Ghalib, writing in Urdu in nineteenth-century Delhi, took the refrain *kyā hai*, "what is". It begins:
+      Just before the refrain comes a rhyme, the **qafiya**. Ghalib, writing in Urdu in nineteenth-century Delhi, took the refrain *kyā hai*, "what is". He begins:
 
       *Foolish heart, what is the matter with you?*
       *For this pain, after all, what is the cure?*
 
-      In Urdu, the question words come last.
+      In Urdu, both lines end with the refrain.
     audio:
       - { label: The first couplet, alt: 'dil-e nādāṅ tujhe huā kyā hai, ākhir is dard kī davā kyā hai', say: 'दिल-ए-नादाँ तुझे हुआ क्या है, आख़िर इस दर्द की दवा क्या है', language: hi-IN }
     figure:

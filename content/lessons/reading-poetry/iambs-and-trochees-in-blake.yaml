@@ -87,4 +87,4 @@ steps:
       It changes from iambs to trochees: That would need "an-GRY" in the first line, which nobody says.
       It stays in trochees throughout: That would stress "my" twice in the second line, and leave "wrath" light.
     hint: Start from the stresses that you are sure of, in "angry" and "wrath", and work outwards.
-    why: I was AN-gry WITH my FRIEND starts on a beat and has seven syllables. In the second line, TOLD, WRATH, WRATH and END each follow a light syllable. The rhythm relaxes with the speaker.
+    why: I was AN-gry WITH my FRIEND starts on a beat and has seven syllables. In the second line, TOLD, WRATH, WRATH and END each follow a light syllable. The rhythm seems to relax with the speaker.
