@@ -58,6 +58,7 @@ steps:
   isolate:
     text: Far above resonance, the force reverses before the mass has time to go anywhere, so the springs hardly flex and little force reaches the floor. The washing machine is mounted **softly on purpose**. It passes through resonance at low speed, and then spins in this quiet region.
     formula: \text{share passed on} \approx \frac{1}{|r^2 - 1|}
+    symbols: { r: driving frequency ÷ natural frequency }
     spoken: with light damping, the share of force passed on is about one over the size of r squared minus one
   mounts:
     sort: A pump vibrates at 20 Hz. Order these lightly damped mountings, named by natural frequency, by the force that they pass to the floor.
@@ -73,4 +74,4 @@ steps:
       Thrashes, a quarter of a turn behind the heavy side: 9 s
       Hums, shifted slightly away from the heavy side: 60 s
     hint: The lag grows from nothing to half a cycle as r rises.
-    why: The lag passes 90° at resonance and approaches 180° above it. At full speed the tub moves opposite to the lump, and the whole turns about its true centre of mass.
+    why: The lag passes 90° at resonance and approaches 180° above it. At full speed the tub moves opposite to the lump, and the whole turns about its true centre of mass. The times are illustrative.

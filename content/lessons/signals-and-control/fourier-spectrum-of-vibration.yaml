@@ -24,7 +24,7 @@ steps:
           <curve x="62+1260*t" y="188-16*(2*sin(20*pi*t)+sin(70*pi*t))*sin(2*pi*frequency*t)" y2="188" to=0.2 fill=purple-mid/>
   second:
     tap: This signal has a 10 Hz component of amplitude 2. What else does it contain?
-    figure: probe
+    figure: { from: probe, alt: "An irregular signal, a test sine wave and their product. A slider sets the test frequency, and a read-out gives the average of the product." }
     answer: 35 Hz, with amplitude 1
     wrong:
       35 Hz, with amplitude 0.5: The average of sin² is a half, so the read-out is only half of the amplitude.

@@ -15,7 +15,7 @@ steps:
             <g transform="translate({43+frame*78} 56) rotate({-30*frame})"><circle cx=0 cy=0 r=28 fill=none stroke=grey-mid sw=7/><path d="M0 0L23 13M0 0L-23 13" fill=none stroke=grey-mid sw=4/><path d="M0 0V-26" fill=none stroke=orange-mid sw=6/><circle cx=0 cy=0 r=5 fill=ink/></g>
           </repeat>
   spokes:
-    estimate: A wheel has 8 identical spokes and is filmed at 24 frames a second. What is the slowest rotation at which it appears to stand still?
+    estimate: A turning wheel has 8 identical spokes and is filmed at 24 frames a second. What is the slowest rotation at which it appears to stand still?
     answer: 3
     unit: turns a second
     tolerance: 0.02

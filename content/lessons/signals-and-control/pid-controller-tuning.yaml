@@ -3,7 +3,7 @@ keywords: [PID, controller, tuning, drone, integral, derivative, proportional, w
 steps:
   parcel:
     title: Hook a parcel on a hovering drone
-    text: A 1 kg drone sets its extra thrust in proportion to how far it is below its target. That is exactly the law of a spring, and in thin air there is nothing to damp it. Add a parcel, and the drone sags and bobs without end.
+    text: A 1 kg drone sets its extra thrust in proportion to how far it is below its target. That is exactly the law of a spring, and with air drag ignored, nothing damps it. Add a parcel, and the drone sags and bobs without end.
     figure:
       alt: A drone carrying a parcel hangs below a dashed target line, as if from an imaginary spring. The gap is the error.
       drawing:
@@ -86,4 +86,4 @@ steps:
       Far too high, it drains the integral: 12 s
       It sinks back and settles: 18 s
     hint: The integral starts to shrink only when the error changes sign.
-    why: On reaching the target, the integral is at its very largest. The drone must spend time above the target to cancel the time that it spent below.
+    why: On reaching the target, the integral is at its very largest. The drone must spend time above the target to cancel the time that it spent below. The times are illustrative.

@@ -48,7 +48,7 @@ steps:
     hint: The controller must cover both the drag and the hill.
     why: (50 × 30 + 1,000) ÷ (50 + K) = 1 gives K = 2,450. Halving the error again would take twice the gain.
   general:
-    text: Every loop works this way. Let L be the **loop gain**, the product of all the blocks around it. The output is L times the error, and the error is the target minus the output. Solving gives the most used formula in control.
+    text: Every loop works this way. Let L be the **loop gain**, the product of all the blocks around it. The output is L times the error, and the error is the target minus the output. Solving gives a central formula of control.
     formula: \frac{Y}{R} = \frac{L}{1 + L} \qquad \frac{E}{R} = \frac{1}{1 + L}
     symbols: { Y: output, R: target, E: error }
     spoken: output over target is L over one plus L, and error over target is one over one plus L

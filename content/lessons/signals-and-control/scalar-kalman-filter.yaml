@@ -64,13 +64,13 @@ steps:
     hint: Let the variance grow first, with no measurements to shrink it.
     why: P reaches 36 m², so K = 36 ÷ 40. After a long spell of guessing, the filter leans heavily on the first fix, which is why the dot on a map jumps.
   trust:
-    sort: Order these situations by how far the filter moves towards the measurement.
+    sort: A Kalman filter's prediction has variance P, and its measurement has variance R. Order these cases by how far it moves towards the measurement.
     answer: ["P = 1, R = 99", "P = 20, R = 60", "P = 0.1, R = 0.1", "P = 9, R = 1"]
     ends: [Almost ignores it, Almost adopts it]
     hint: Only the ratio of the two variances matters.
     why: The gains are 0.01, 0.25, 0.5 and 0.9.
   smug:
-    tap: A designer sets Q = 0, claiming that the model is perfect. It is not. What happens after many measurements?
+    tap: A Kalman filter's designer sets Q, the variance added at each prediction, to 0, claiming that the model is perfect. It is not. What happens after many measurements?
     answer: The filter ignores the sensor and drifts away
     wrong:
       The filter copies every jitter of the sensor: That happens when the gain is near 1, with a large Q or a tiny R.
