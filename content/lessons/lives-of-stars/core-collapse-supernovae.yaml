@@ -46,7 +46,7 @@ steps:
     hint: Compare how far the curve drops or climbs in each case.
     why: The first step, to helium, releases about four fifths of all that fusion can give. Past iron, the change is uphill.
   collapse:
-    text: At about 1.4 solar masses, the iron core gives way. In under a second it falls from the size of a planet to the size of a city, crushing protons and electrons into neutrons. Then it stops dead. The rebound, reheated by a flood of neutrinos, blasts the star apart in a **supernova**.
+    text: At about 1.4 solar masses, the iron core gives way. In under a second it falls from the size of a planet to the size of a city, crushing protons and electrons into neutrons. Then it stops dead. In the leading theory, the rebound, reheated by a flood of neutrinos, blasts the star apart in a **supernova**.
   early-warning:
     tap: In 1987, detectors caught neutrinos from a supernova a few hours before anyone saw it brighten. Why did they arrive first?
     answer: The blast took hours to reach the star's surface

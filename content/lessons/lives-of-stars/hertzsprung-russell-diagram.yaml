@@ -57,18 +57,18 @@ steps:
     hint: Set both sliders, or ask how much area it needs when each square metre gives 1/16 as much.
     why: It needs 100 × 16 = 1,600 times the area, and so 40 times the radius.
   by-size:
-    sort: Order these stars by radius.
+    sort: Each star's temperature and luminosity are given. Order the stars by radius.
     answer: ["20,000 K, 1/100 of the Sun's luminosity", "3,000 K, 1/100 of the Sun's luminosity", "20,000 K, 1,000 Suns", "3,000 K, 1,000 Suns"]
     ends: [Smallest, Largest]
     hint: At equal luminosity, the cooler star must be the bigger. Compare each with the Sun, at 5,800 K.
     why: Their radii are about 0.01, 0.4, 3 and 120 times the Sun's. Size grows from the lower left of the chart to the upper right.
   snapshot:
-    tap: Stars move between regions of the chart as they age. In a survey, about 90% are on the main sequence and under 1% are giants. What best explains that?
+    tap: Stars move between regions of the chart as they age. In a survey, about 90% are on the main sequence and under 1% are giants. Which of these helps to explain that?
     answer: The giant stage is brief
     wrong:
       Giants are too faint to find easily: They are among the easiest stars to see.
-      Hardly any stars can become giants: Ordinary stars such as the Sun do become giants.
+      Only the heaviest stars become giants: Ordinary stars such as the Sun do become giants.
     hint: Why does a photograph of a crowd show more adults than newborn babies?
-    why: A snapshot catches most stars in their longest stage. The main sequence is where they spend most of their lives.
+    why: A snapshot catches most stars in their longest stage. The main sequence is where they spend most of their lives, and the many light stars have not yet had time to leave it.
   not-a-track:
     text: The main sequence is not a path that stars slide along. A star settles at one spot on it, set by its **mass**, and stays near there until its fuel runs low. Heavy stars sit at the hot, bright end, and light ones at the cool, dim end.

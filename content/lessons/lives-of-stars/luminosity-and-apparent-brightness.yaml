@@ -1,4 +1,4 @@
-takeaway: Starlight weakens with the square of distance, so a star's true power is its apparent brightness times its distance squared.
+takeaway: Starlight weakens with the square of distance, so a star's true power is proportional to its apparent brightness times its distance squared.
 keywords: [luminosity, apparent brightness, inverse square law, Sirius, Rigel, bright stars, distance, magnitude]
 steps:
   sirius:

@@ -5,7 +5,7 @@ steps:
     title: Running on empty
     icon: sunset
     text: In about five billion years, the Sun's core will have turned all of its hydrogen into helium. A fire dies down as its fuel runs out. What will the Sun do?
-    reveal: Grow over **2,000 times brighter**, and more than 100 times wider.
+    reveal: Slowly grow over **2,000 times brighter**, and more than 100 times wider.
   shell:
     text: With no fusion to keep it up, the helium core shrinks and heats. That ignites the untouched hydrogen just outside it, in a **shell** that burns far more fiercely than the core did. The outer layers balloon out and cool. The star has become a **red giant**.
     figure:

@@ -9,7 +9,7 @@ steps:
   glow:
     text: A hot, opaque object gives off a broad spread of wavelengths, with a shape set by its temperature. Astronomers use kelvins (K), which are degrees Celsius plus 273. Heat this star, and watch the peak slide through the visible colours.
     figure:
-      alt: A curve of brightness against wavelength, with the visible band from 400 to 700 nanometres marked. A slider raises the temperature, the peak moves to shorter wavelengths, and a star changes from orange to white to blue.
+      alt: A curve of brightness against wavelength, with the visible band from 400 to 700 nanometres marked. A slider raises the temperature, the peak moves to shorter wavelengths, and a star changes from orange to white to blue. The peak is at 970 nm for 3,000 K, 720 nm for 4,000 K and 580 nm for 5,000 K.
       caption: Each curve is scaled to the same height.
       drawing:
         height: 210

@@ -9,7 +9,7 @@ steps:
   contest:
     text: In these **molecular clouds**, each clump is a contest. Gravity pulls inwards, and is stronger if more mass is packed into the same space. The jostling of the molecules pushes outwards, and is stronger if they are warmer. This clump has a fixed width.
     figure:
-      alt: A round clump of gas with inward arrows for gravity and outward arrows for pressure. Sliders set its mass and temperature, and a read-out says whether it collapses.
+      alt: A round clump of gas with inward arrows for gravity and outward arrows for pressure. Sliders set its mass and temperature, and a read-out says whether it collapses. That takes 2 Suns at 10 K and 4 Suns at 20 K.
       caption: A simple model of a clump about half a light-year wide.
       drawing:
         height: 220
