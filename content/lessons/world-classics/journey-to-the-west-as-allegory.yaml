@@ -43,7 +43,7 @@ steps:
     figure: palm
     answer: Cleverness can mistake its own limits for the world's
     wrong:
-      With a little more effort, the mind could get anywhere at all: He makes his greatest leap and has not even left the hand.
+      With more effort, the mind could get anywhere: He makes his greatest leap and has not even left the hand.
       Travelling is a poor way to learn anything: The rest of the book is a journey that teaches him a great deal.
     hint: What did he believe that the pillars were?
     why: He is sure that he has reached the edge of everything, while he stands inside something too large for him to see. Speed is not wisdom.
