@@ -28,4 +28,4 @@ explanation: >-
 overlay: |
   <rect x="16" y="25" width="328" height="75" rx="5" fill="none" stroke="#808CAD" stroke-width="1.5"/>
   <rect x="167" y="334" width="26" height="22" rx="5" fill="#59648A"/><rect x="173" y="329" width="14" height="7" rx="2" fill="#DDE3F5"/>
-  <g font-family="Inter_600SemiBold" font-size="13" fill="#C3CAE0"><text x="18" y="17">Screen</text><text x="18" y="313">Two slits</text><text x="203" y="350">Light source</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="18" y="17">Screen</text><text x="18" y="313">Two slits</text><text x="203" y="350">Light source</text></g>

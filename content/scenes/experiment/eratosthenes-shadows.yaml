@@ -28,4 +28,4 @@ explanation: >-
 overlay: |
   <rect x="262" y="16" width="92" height="106" rx="12" fill="none" stroke="#808CAD"/>
   <path d="M30 30v44m-4-6 4 6 4-6M66 30v30m-4-6 4 6 4-6M102 30v22m-4-6 4 6 4-6" fill="none" stroke="#FFCC47" stroke-width="1.5" opacity=".8"/>
-  <g font-family="Inter_600SemiBold" font-size="13" fill="#C3CAE0"><text x="24" y="20" fill="#FFDD8A">Sunlight</text><text x="142" y="84" text-anchor="end" fill="#fff">Syene</text><text x="308" y="112" text-anchor="middle">Close-up</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="24" y="20" fill="#FFDD8A">Sunlight</text><text x="142" y="84" text-anchor="end" fill="#fff">Syene</text><text x="308" y="112" text-anchor="middle">Close-up</text></g>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { FONT_FAMILY, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -14,6 +15,7 @@ interface ReadOutsProps {
 
 export function ReadOuts({ values }: ReadOutsProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {Object.entries(values).map(([label, value]) => (
@@ -22,7 +24,11 @@ export function ReadOuts({ values }: ReadOutsProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={{ flexGrow: 1, flexBasis: MIN_CELL_WIDTH * fontScale }}
+          style={
+            isLargeText
+              ? styles.fullWidthCell
+              : { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * fontScale }
+          }
         >
           <AppText variant="overline" tone="textSecondary">
             {label}
@@ -38,5 +44,13 @@ export function ReadOuts({ values }: ReadOutsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  fullWidthCell: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   value: { fontFamily: FONT_FAMILY.proseBold, fontVariant: ['tabular-nums'] },
 });

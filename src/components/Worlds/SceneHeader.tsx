@@ -38,6 +38,7 @@ export function SceneHeader({ actions }: SceneHeaderProps): ReactNode {
           role="heading"
           variant="heading"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
@@ -46,6 +46,7 @@ export function SceneLayout({
   const { contentWidth } = useLayout();
   const { height: windowHeight } = useWindowDimensions();
   const [size, setSize] = useState<LayoutRectangle>();
+  const panelRef = useRef<ScrollView>(null);
   const hasPanel = Boolean(controls);
   const hasSidePanel = hasPanel && contentWidth > windowHeight;
   const topInset = insets.top + SCENE_HEADER_HEIGHT;
@@ -73,6 +74,10 @@ export function SceneLayout({
       {hasPanel && (
         <ScrollView
           key={pageKey}
+          ref={panelRef}
+          // The scroll indicator reveals controls that are below the visible area.
+          persistentScrollbar
+          onContentSizeChange={() => panelRef.current?.flashScrollIndicators()}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={[

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { BRAND, MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -15,6 +16,7 @@ export function StepIndicator<Step extends string>({
   currentStep,
 }: StepIndicatorProps<Step>): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const currentIndex = steps.indexOf(currentStep);
   return (
     <View
@@ -24,7 +26,10 @@ export function StepIndicator<Step extends string>({
       style={styles.row}
     >
       {steps.map((step, index) => (
-        <View key={step} style={styles.step}>
+        <View
+          key={step}
+          style={[styles.step, isLargeText && index === currentIndex && styles.wideStep]}
+        >
           <View
             style={[
               styles.bar,
@@ -37,7 +42,7 @@ export function StepIndicator<Step extends string>({
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {step}
+            {isLargeText && index !== currentIndex ? index + 1 : step}
           </AppText>
         </View>
       ))}
@@ -48,5 +53,6 @@ export function StepIndicator<Step extends string>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.xs },
   step: { flex: 1, gap: SPACE.xs },
+  wideStep: { flex: 3 },
   bar: { height: 4, borderRadius: 2 },
 });

@@ -3,11 +3,12 @@ import type { ElementPack } from '@tawny/domain/elements';
 import { formatFixed } from '@tawny/domain/expressions';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ElementSummary } from './ElementSummary';
 import { ElementTable } from './ElementTable';
-import { WORLD_COLORS } from '../../../theme';
+import { useLayout } from '../../../context/LayoutContext';
+import { SPACE, WORLD_COLORS } from '../../../theme';
 import { createPhaseColoring } from '../../../utils/elements/createPhaseColoring';
 import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
@@ -32,6 +33,9 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
   const phaseColoring = createPhaseColoring(elements, kelvins);
   const coloringNames = colorings.map(({ name }) => name);
   const element = elements[selectedIndex];
+  // On a phone the facts scroll with the stage, so that the panel does not cover the summary.
+  const { isTablet } = useLayout();
+  const facts = element && <ReadOuts values={element.facts} />;
 
   function setTemperature(sliderPosition: number): void {
     setKelvins(Math.round(MAX_KELVINS * (sliderPosition / SLIDER_STEP_COUNT) ** 2));
@@ -61,6 +65,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
             atomSize={Math.min(0.38 * width, MAX_ATOM_SIZE)}
           />
         )}
+        {!isTablet && <View style={styles.facts}>{facts}</View>}
       </ScrollView>
     );
   }
@@ -93,11 +98,14 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
             valueText={`${formatFixed(kelvins - ZERO_CELSIUS_KELVINS, 0)} °C · ${kelvins} K`}
             onChange={setTemperature}
           />
-          {element && <ReadOuts values={element.facts} />}
+          {isTablet && facts}
         </>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ stage: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  facts: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

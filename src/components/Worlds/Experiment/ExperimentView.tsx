@@ -3,15 +3,14 @@ import type { QuestionOption } from '@tawny/domain/puzzles';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
+import { ExperimentOverlay } from './ExperimentOverlay';
 import { ResultsTable } from './ResultsTable';
 import { useTrials } from './useTrials';
 import { useWorld } from '../../../context/WorldContext';
 import { SPACE } from '../../../theme';
 import { createExperimentRenderer } from '../../../utils/experiments/createExperimentRenderer';
 import { SIMULATIONS } from '../../../utils/experiments/simulations';
-import { fitSquare } from '../../../utils/worlds/fitSquare';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
 import { Chip } from '../../Chip';
@@ -59,9 +58,7 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
           store={store}
           createRenderer={(gl) => createExperimentRenderer(gl, stage, SIMULATIONS[experiment.id])}
         />
-        <View aria-hidden style={fitSquare(stage)}>
-          <SvgXml xml={experiment.overlaySvg} width="100%" height="100%" />
-        </View>
+        <ExperimentOverlay svg={experiment.overlaySvg} stage={stage} />
         <GestureArea
           label={experiment.alt}
           onDrag={sliderState.dragValues}

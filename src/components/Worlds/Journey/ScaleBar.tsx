@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useSampledValue } from '../../../hooks/useSampledValue';
-import { SPACE, WORLD_COLORS } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
 import { formatLength } from '../../../utils/journey/journeyScale';
 import { AppText } from '../../AppText';
 
@@ -21,7 +21,9 @@ export function ScaleBar({ exponent, stageSize }: ScaleBarProps): ReactNode {
   );
   return (
     <View style={styles.container}>
-      <AppText variant="caption">{lengthText}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {lengthText}
+      </AppText>
       <View style={styles.bar} />
     </View>
   );
