@@ -60,13 +60,13 @@ steps:
     hint: In Latin the names mean layer, heap, curl of hair and rain heap.
     why: The blue gaps between cumulus clouds are where air is sinking again. Sinking air warms, so its droplets evaporate.
   watching:
-    text: To forecast, watch how clouds **change**. Heaps that stay wider than they are tall have hit a lid of warmer air, and the day will stay fine. Heaps that keep sprouting upwards have not. Wisps that thicken into a lowering sheet often mean steady rain within a day.
+    text: To forecast, watch how clouds **change**. Heaps that stay wider than they are tall have hit a lid of warmer air, and the day usually stays fine. Heaps that keep sprouting upwards have not. Wisps that thicken into a lowering sheet often mean steady rain within a day.
   picnic:
     tap: At 10 am there were a few small puffy clouds. By noon they are much taller than they are wide, and still growing. What should you expect this afternoon?
     answer: Sudden, heavy showers
     wrong:
       Hours of fine drizzle: Drizzle comes from low, flat sheets of cloud.
-      Thick fog: Fog needs still air cooled from below. This air is rising fast.
+      Thick fog until the evening: Fog needs still air cooled from below. This air is rising fast.
       A steadily clearing sky: That would follow if the heaps stayed flat.
     hint: What does a tall cloud say about how far the air is rising?
     why: Nothing is stopping the rising air, so the heaps may grow into cumulonimbus. Each is only a few kilometres wide, so the rain will be heavy but patchy.
@@ -78,4 +78,4 @@ steps:
       The heaps are at their biggest: 3 pm
       The heaps flatten and melt away: 7 pm
     hint: The clouds follow the warmth of the ground.
-    why: Each cloud lasts only some minutes, and needs fresh bubbles of warm air to replace it. When the Sun gets low, the supply stops.
+    why: Each cloud lasts only some minutes, and needs fresh bubbles of warm air to replace it. When the Sun gets low, the supply stops. The times are examples.

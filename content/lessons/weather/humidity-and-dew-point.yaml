@@ -27,7 +27,7 @@ steps:
           <repeat n=16><circle cx={200+(i%8)*14+2*floor(i/8)} cy={156-floor(i/8)*22-10*noise(i)} r=4 fill=blue-mid stroke=card sw=1 if="i < (9.35-vapour)*3.6"/></repeat>
   find-dew-point:
     estimate: Each cubic metre of this evening air contains 9.4 g of water vapour. How cool must it get before it reaches its limit?
-    figure: limit
+    figure: { from: limit, alt: "A jar stands for the air's limit, which is about 17 grams at 20 °C, 13 at 15 °C and 7 at 5 °C. A slider sets the temperature, and a read-out gives the relative humidity." }
     answer: 10
     unit: °C
     hint: Cool it until the humidity first reaches 100%.

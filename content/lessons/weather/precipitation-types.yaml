@@ -45,13 +45,13 @@ steps:
           </g></repeat></repeat>
           <rect x=100 y=199 w=150 h=6 rx=3 fill=teal-mid if="stage == 2"/>
   glaze:
-    tap: It is −2 °C in your street, yet liquid rain is falling. What must be true?
+    tap: It is −2 °C in your street, yet liquid rain is falling. What is the likeliest explanation?
     figure: { from: layers, alt: Snow falls from a cloud through layers of air. A slider changes the layers., values: { stage: 0 } }
     answer: There is warmer air somewhere overhead
     wrong:
       The air gets steadily colder all the way up: Then falling snow would have had no chance to melt.
       The freezing air is several kilometres deep: The drops would have time to freeze into pellets.
-      The thermometer has to be broken: Drops can stay liquid for a short fall through freezing air.
+      The thermometer must be broken: Drops can stay liquid for a short fall through freezing air.
     hint: Find the setting at which drops reach frozen ground.
     why: This is freezing rain. It turns to clear ice on everything that it touches. In 1998 it brought down about a thousand pylons in Canada.
   sleet:

@@ -42,7 +42,7 @@ steps:
       Heavy rain and a cold gust hit the ground: 30 min
       Only light rain and a flat icy top remain: 55 min
     hint: Air must go up before water can come down.
-    why: First there is only an updraught, then an updraught beside a downdraught, and finally only sinking air.
+    why: First there is only an updraught, then an updraught beside a downdraught, and finally only sinking air. The times are examples.
   lightning:
     text: In the updraught, tiny ice crystals bump against soft hail and exchange electric charge. The light crystals carry positive charge to the top, while the heavier hail keeps negative charge lower down. When enough builds up, a giant spark jumps. It heats the air to nearly 30,000 °C, and the air's sudden expansion is **thunder**.
     figure:

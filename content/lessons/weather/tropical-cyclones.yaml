@@ -5,7 +5,7 @@ steps:
     title: The false ending
     icon: cyclone
     text: For hours the wind has screamed. Then within minutes it drops, and the Sun comes out. Is it safe to go and inspect the damage?
-    reveal: "**No.** You are in the **eye**, the calm centre of a hurricane. The other half of the storm is about to arrive."
+    reveal: "**No.** You may be in the **eye**, the calm centre of a hurricane, with the other half of the storm about to arrive."
   engine:
     text: Hurricanes, typhoons and cyclones are the same thing in different oceans. Air spirals in over warm sea, gathering vapour. It rises in a ring of clouds, the **eyewall**, where the vapour condenses and releases heat. That lowers the pressure at the centre, which draws in faster wind, which gathers more vapour.
     figure:

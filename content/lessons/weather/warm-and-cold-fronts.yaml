@@ -14,7 +14,7 @@ steps:
     hint: Latitude sets the temperature, and the surface sets the moisture.
     why: Much of a day's weather depends simply on where its air has come from.
   warm-front:
-    text: Air masses mix very little. They meet along a boundary called a **front**, where the lighter warm air goes over the cold. At a **warm front**, warm air is advancing, and slides up a very gentle slope. Its highest clouds arrive long before it does.
+    text: Air masses mix only slowly. They meet along a boundary called a **front**, where the lighter warm air goes over the cold. At a **warm front**, warm air is advancing, and slides up a very gentle slope. Its highest clouds arrive long before it does.
     figure:
       alt: A warm front slopes up ahead of itself over cold air. A town 900 km ahead sees high wisps, at 600 km a milky sheet, and within 300 km low cloud with steady rain.
       caption: The real slope is only about 1 in 150.
