@@ -14,7 +14,7 @@ steps:
           <text x=32 y=12 color=muted>Case</text><repeat n=6><text x={84+i*41} y=12 color=muted>{i+1}</text></repeat><repeat n=3><icon name={trees[i]} x=32 y={ys[i]} size=32/></repeat><text x=32 y=168 bold>Vote</text><path d="M8 143H312" color=muted sw=1.5/>
           <repeat n=24><g transform="translate({84+(i%6)*41} {ys[floor(i/6)]})"><circle r=15 fill="{results[i] == 1 ? 'teal-soft' : 'red-soft'}"/><path d="{results[i] == 1 ? 'M-7 0l5 5l9 -10' : 'M-6 -6l12 12m0 -12l-12 12'}" fill=none stroke="{results[i] == 1 ? 'teal' : 'red'}" sw=2.5/></g></repeat>
   overlap:
-    sort: In each team, three trees vote on six cases. The numbers are the cases that each tree gets wrong. Order the teams by their voting score.
+    sort: In each team, three trees vote on six cases. Each pair of numbers gives the cases that one tree gets wrong. Order the teams by their voting score.
     answer: [1 and 2; 3 and 4; 5 and 6, 1 and 2; 1 and 3; 4 and 5, 1 and 2; 1 and 2; 1 and 2, 1 and 2; 2 and 3; 1 and 3]
     ends: [Best, Worst]
     hint: The vote fails on any case that at least two trees get wrong.

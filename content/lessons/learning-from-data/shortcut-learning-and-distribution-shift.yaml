@@ -55,7 +55,7 @@ steps:
     hint: The accidental clue should appear with both labels.
     why: Once a clue turns up equally on both sides, it stops paying. The model must then look at the leaf.
   life-story:
-    timeline: Order the story of a model that learnt "snow means wolf" from winter photos.
+    timeline: Order this imagined story of a model that learnt "snow means wolf" from winter photos.
     answer:
       Wolves are photographed on snow, and dogs on lawns: January
       The model passes a test drawn from those photos: February

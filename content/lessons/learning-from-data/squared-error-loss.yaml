@@ -20,7 +20,7 @@ steps:
   squares:
     text: You can see the loss. Each miss is the side of a real square, and the loss is their **average area**. Tilting the line shrinks some squares and swells others. "Best fit" now has an exact meaning, the setting with the least area.
     figure:
-      alt: Three points lie at 2, 3 and 4, 2 and 6, 7. A slider tilts a line through the origin, and a square is drawn on each point's vertical miss.
+      alt: Three points lie at x values 2, 4 and 6, with heights 3, 2 and 7. A slider tilts a line through the origin, and a square is drawn on each point's vertical miss.
       caption: Example data.
       drawing:
         height: 216
@@ -50,7 +50,7 @@ steps:
     hint: Square first, and add afterwards.
     why: The squares add up to 4, 9, 16 and 25. This loss would rather have many small misses than one large one.
   outlier:
-    text: That makes it sensitive to freak values, or **outliers**. If you must predict one number for every case, squared error is least at the **mean**. Five bus waits of 2 to 6 minutes have a mean of 4. Mistype the 6 as 36, and the best guess is dragged beyond all the real waits.
+    text: Squaring makes the loss sensitive to freak values, or **outliers**. If you must predict one number for every case, squared error is least at the **mean**. Five bus waits of 2 to 6 minutes have a mean of 4. Mistype the 6 as 36, and the best guess is dragged beyond all the real waits.
     figure:
       alt: On a number line, waits of 2, 3, 4 and 5 minutes sit together and a typing error sits at 36. The best guess has moved from 4 to 10.
       numberline:
