@@ -53,7 +53,7 @@ steps:
       You climb steep stairs between the towers: 30 min
       You reach a small, dark shrine: 35 min
     hint: Travel from the edge of the world to its summit.
-    why: The spaces shrink and rise at every stage. The visitor crosses the ocean and the ranges, and then has to climb the mountain.
+    why: The spaces shrink and rise at every stage. The visitor crosses the ocean and the ranges, and then has to climb the mountain. The times are illustrative.
   towers:
     text: The five towers stand like the dots on a dice, so they hide and reveal each other as you move. Cambodia's flag shows the temple with only three. Walk round it to find out why.
     figure:

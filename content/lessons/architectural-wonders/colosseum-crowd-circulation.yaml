@@ -3,7 +3,7 @@ keywords: [Colosseum, Rome, amphitheatre, stadium, crowd, exits, vomitorium, arc
 steps:
   gates:
     title: A town's worth of people, all leaving at once
-    text: Rome's Colosseum opened in 80 CE with room for roughly 50,000. A temple or palace would have had one grand entrance. But only about 50 people a minute can pass through a gateway and its stairs. Try giving this crowd more ways out.
+    text: Rome's Colosseum opened in 80 CE with room for roughly 50,000. A temple or palace would have had one grand entrance. But suppose that only 50 people a minute can pass through a gateway and its stairs. Try giving this crowd more ways out.
     figure:
       alt: An oval amphitheatre from above. A slider adds gates around its rim, dividing the seats into ever thinner wedges.
       caption: A simple model, with 50 people a minute at each gate.
@@ -24,7 +24,7 @@ steps:
     hint: How many people can one gate pass in that time?
     why: Each gate passes 1,250 people in 25 minutes, and 50,000 ÷ 1,250 = 40. The Romans built twice as many.
   wedges:
-    text: The whole ground floor is a ring of **80 arches**. Four were kept for dignitaries and performers, and the other 76 had numbers carved above them, some still readable. Your number led to your own wedge of seats. The great crowd never met indoors, because it was sorted out in the street.
+    text: The whole ground floor is a ring of **80 arches**. Four were kept for dignitaries and performers, and the other 76 had numbers carved above them, some still readable. Your number led to your own wedge of seats. The great crowd was largely sorted out before it left the street.
     icon: admission-tickets
   wedge-size:
     estimate: About 50,000 spectators shared 76 numbered gates. Roughly how many used each?

@@ -15,7 +15,7 @@ steps:
           <path d="M58 150H262M68 136H252M78 122H242M88 108H232M103 94H217M118 80H202M132 66H188" fill=none stroke=black opacity=0.15 sw=1/>
           <text x=42 y=132 bold>54°</text><text x=142 y=95 bold color=black>43°</text><label x=256 y=26 to=184,41 color=muted>First slope, continued</label>
   steps:
-    text: Nobody yet knew how to build one. Early kings lay under flat-topped tombs called mastabas. Around 2650 BCE, King Djoser's builders stacked six shrinking layers in stone. About fifty years later King Sneferu wanted smooth sides. After the Bent Pyramid, he tried again with the cautious Red Pyramid.
+    text: Smooth pyramids were a new idea. Early kings lay under flat-topped tombs called mastabas. Around 2650 BCE, King Djoser's builders stacked six shrinking layers in stone. About fifty years later King Sneferu wanted smooth sides. After the Bent Pyramid, he tried again with the cautious Red Pyramid.
     figure:
       alt: Four pyramids to one scale. Djoser's stepped one is 62 m high, the Bent and Red Pyramids are each 105 m, and the Great Pyramid is 147 m.
       drawing:
@@ -52,7 +52,7 @@ steps:
     hint: Read the mass at each slope.
     why: It drops from 4.4 to 3.0 million tonnes. Eleven degrees removes a third of the hauling, and a third of the load on the ground.
   courses:
-    text: The builders changed the inside too. Early pyramids were made of layers leaning inwards. From the top of the Bent Pyramid onwards, large blocks were laid in **level courses**, which pass weight straight down. Sneferu's son Khufu added solid bedrock, at Giza, and could risk 52° for the Great Pyramid.
+    text: The builders changed the inside too. Early pyramids were made of layers leaning inwards. From the top of the Bent Pyramid onwards, large blocks were laid in **level courses**, which pass weight straight down. Sneferu's son Khufu chose solid bedrock, at Giza, and could risk 52° for the Great Pyramid.
     icon: brick
   why-stands:
     tap: The Bent Pyramid cracked at 54°, on clay, with tilted courses. The far heavier Great Pyramid stands at 52°, on rock, with level courses. What does that suggest?
@@ -62,7 +62,7 @@ steps:
       Heavier pyramids are safer: Extra weight only adds to the load. Something else let Giza carry it.
       The ground makes no difference: The ground is one of the two things that clearly changed.
     hint: Which features are nearly the same, and which are different?
-    why: The slopes are almost equal, so the better ground and masonry are the likely reasons for success. The builders had worked out which of their fixes mattered.
+    why: The slopes are almost equal, so the better ground and masonry are the likely reasons for success.
   half:
     text: A pyramid is also the easiest way to build high, because it needs so little stone near the top. Slice it at half its height, and the upper piece is a small copy, half as tall, half as wide and half as deep.
   top-half:

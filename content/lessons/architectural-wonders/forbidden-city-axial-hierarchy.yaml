@@ -21,7 +21,7 @@ steps:
             <repeat n=15><rect x={22+20*(i%3)} y={24+14*floor(i/3)} w=13 h=5/><rect x={129+20*(i%3)} y={24+14*floor(i/3)} w=13 h=5/></repeat><repeat n=4><rect x=33 y={116+i*30} w=17 h=6/><rect x=154 y={116+i*30} w=17 h=6/></repeat></g>
           <path d="M102 252V{positions[stop]}" fill=none stroke=#7A3FD0 sw=2.5/><circle cx=102 cy={positions[stop]} r=5 fill=#7A3FD0 stroke=white/><text x=260 y={min(positions[stop], 220)} w=104 bold>{notes[stop]}</text>
   access:
-    sort: Each gate of the palace let fewer people through. Order these people by how far in they could go.
+    sort: Each gate of the Forbidden City let fewer people through. Order these people by how far in they could go.
     figure: low
     answer: [A Beijing shopkeeper, A junior official attending a ceremony, A prince standing on the throne hall's terrace, The empress]
     ends: [Stopped soonest, Furthest in]

@@ -3,7 +3,7 @@ keywords: [Parthenon, Greek temple, columns, Doric, Ionic, Corinthian, Athens, c
 steps:
   kit:
     title: You have seen this front before
-    text: Banks, museums and parliaments on every continent borrow it. The Parthenon was finished in Athens in 432 BCE, to house a statue of the goddess Athena. Worshippers gathered outside, so the outside got the attention. Like nearly every Greek temple, it stacks the same few parts.
+    text: Banks, museums and parliaments around the world borrow it. The Parthenon was finished in Athens in 432 BCE, to house a statue of the goddess Athena. Worshippers gathered outside, so the outside got the attention. Like nearly every Greek temple, it stacks the same few parts.
     figure:
       alt: The front of the Parthenon. Three steps carry eight fluted columns, each topped by a capital. Above are a plain beam, a frieze of grooved blocks and panels, and a low triangular pediment.
       drawing:

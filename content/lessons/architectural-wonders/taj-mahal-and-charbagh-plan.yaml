@@ -17,15 +17,15 @@ steps:
           </g></repeat>
           <path d="M160 29V14" fill=none stroke=#C9971C sw=2.5/><path d="M160 6V200" fill=none stroke=#7A3FD0 dashed sw=1/>
   twin:
-    tap: West of the tomb stands a mosque, with its prayer wall on the side towards Mecca. To the east stands its mirror image. Why is that one not a mosque too?
+    tap: West of the Taj Mahal stands a mosque, with its prayer wall on the side towards Mecca. To the east stands its mirror image. Why is that one not a mosque too?
     answer: Its back wall faces away from Mecca
     wrong:
       It is too small to hold worshippers: A mirror image is exactly the same size.
       It is further away from the tomb: Mirrored buildings are equally far from the centre line.
     hint: What does a mirror do to east and west?
-    why: Mirroring reverses its direction. It is called the jawab, the answer, and it served as a guest hall while keeping the picture balanced.
+    why: Mirroring reverses its direction. It is called the jawab, the answer, and it probably served as a guest hall while keeping the picture balanced.
   garden:
-    text: In front lies a **charbagh**, Persian for four gardens. Two water channels cut a square into quarters, and paths quarter each of those again. The pattern began as a way to water dry land, and came to suggest the four rivers of paradise.
+    text: In front lies a **charbagh**, Persian for four gardens. Two water channels cut a square into quarters, and paths quarter each of those again. The pattern probably began as a way to water dry land, and is often linked with the four rivers of paradise.
     figure:
       alt: A plan with the river at the top. The tomb stands on a terrace between two matching buildings, at the end of a square garden. A slider divides the garden into four, then divides each part again.
       caption: The real garden stops at two divisions.
@@ -67,7 +67,7 @@ steps:
     hint: Picture the view with each one taken away.
     why: Nothing can be built close behind the tomb, the water doubles it, the minarets mark out its space, and the darker neighbours step back.
   exception:
-    tap: Inside, Mumtaz's memorial lies exactly on the centre line. Shah Jahan's larger one, added after his death in 1666, is beside it. What does that do to the plan?
+    tap: Inside the Taj Mahal, Mumtaz's memorial lies exactly on the centre line. Shah Jahan's larger one, added after his death in 1666, is beside it. What does that do to the plan?
     answer: It breaks the mirror symmetry
     wrong:
       It completes the mirror symmetry: A balanced pair would lie on either side of the line, but hers is on it.
