@@ -48,7 +48,7 @@ steps:
     hint: Each band may stretch halfway across the gap.
     why: The margin must be 5 points, so √n = 20 and n = 400.
   halve-margin:
-    gap: With 1,000 rollouts, the margin of error is about 3 points. Halving that margin takes ___ rollouts.
+    gap: With 1,000 rollouts, the margin of error is about 3 points. Halving that margin takes ___ rollouts in all.
     answer: "4,000"
     wrong: ["1,500", "2,000", "10,000"]
     hint: The margin shrinks with the square root of the count.
@@ -73,4 +73,4 @@ steps:
       That reply becomes the opponent's usual choice: Rollout 300
       The move's win rate falls below another move's: Rollout 900
     hint: A reply must be found before it can be favoured, and favoured before it can shift an average.
-    why: Given enough rollouts, the estimates approach the minimax values, with most of the effort spent on lines that matter.
+    why: Given enough rollouts, the estimates approach the minimax values, with most of the effort spent on lines that matter. The rollout numbers are only an example.

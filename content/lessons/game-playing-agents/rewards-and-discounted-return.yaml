@@ -63,7 +63,7 @@ steps:
     tap: A robot with γ = 0.9 ignores a reward of 1,000 that is 100 moves away, and takes a reward of 1 next door instead. It can have only one. Why?
     answer: The big prize is discounted to less than the small one
     wrong:
-      It has a bug, since 1,000 is far more than 1: It is maximising exactly the return that it was given.
+      It must have a bug, since 1,000 is worth far more than 1: It is maximising exactly the return that it was given.
       Rewards over ten moves away count as zero: They fade smoothly. The same prize at 30 moves would win easily.
     hint: Ten moves of delay leave about a third of a reward. What do ten such stretches leave?
     why: 1,000 × 0.9¹⁰⁰ is about 0.03. For long tasks, γ must be very close to 1.
