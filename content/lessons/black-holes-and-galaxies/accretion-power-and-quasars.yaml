@@ -48,7 +48,7 @@ steps:
           <arrow from=217,64 to=283,64 color="#FFD76A" sw=3/><text x=252 y=42 color="#FFD76A" bold>Light</text><text x=160 y=42 color="#6CD4FF" bold>Gravity</text><text x=204 y=92 color=white>Gas</text>
           <arrow from=191,64 to={191-mass*0.7},64 color="#6CD4FF" sw=3/>
   least-mass:
-    gap: The figure shows a quasar of 3 trillion Suns. One that is ten times as bright needs a black hole of at least about ___ solar masses to keep feeding.
+    gap: The figure shows a quasar as bright as 3 trillion Suns. One that is ten times as bright needs a black hole of at least about ___ solar masses to keep feeding.
     figure: eddington
     answer: a billion
     wrong: [10 million, 100 million, 10 billion]

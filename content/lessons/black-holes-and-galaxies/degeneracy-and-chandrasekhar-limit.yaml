@@ -62,7 +62,7 @@ steps:
     hint: By what factor does each pressure grow?
     why: Both grow 16-fold, so the shortfall remains and the collapse goes on. Slow electrons would have gained 32-fold, and stopped it.
   fates:
-    text: With the radius cancelled out, only mass decides the contest. The crossover, about **1.4 Suns**, is the **Chandrasekhar limit**. An iron core that reaches it collapses. A white dwarf of carbon is still full of fuel, which ignites as it nears the limit and destroys it in a **Type Ia supernova**.
+    text: With the radius cancelled out, only mass decides the contest. The crossover, about **1.4 Suns**, is the **Chandrasekhar limit**. An iron core that reaches it collapses. A white dwarf of carbon is still full of fuel, which can ignite as it nears the limit and destroy it in a **Type Ia supernova**.
   outcomes:
     match: Match each object to its fate.
     answer:

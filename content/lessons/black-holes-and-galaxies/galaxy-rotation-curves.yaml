@@ -4,7 +4,7 @@ steps:
   expectation:
     title: The edges go too fast
     icon: cyclone
-    text: Neptune moves more slowly than Earth, because it is farther from the Sun's mass. A galaxy's light is concentrated towards its centre, so its outer stars should be slow too. In the 1970s, Vera Rubin, Kent Ford and radio astronomers measured the outskirts.
+    text: Neptune moves more slowly than Earth, because it is farther from the Sun's mass. A galaxy's light is concentrated towards its centre, so its outer stars should be slow too. In the 1970s, Vera Rubin, Kent Ford and radio astronomers measured the outskirts. What did they find?
     reveal: The speeds **did not drop**, even far beyond the visible edge.
   weigh:
     text: Doppler shifts give the speed of orbiting gas at each radius. A graph of those speeds is a **rotation curve**. Each point on it is a weighing. Treating the galaxy as roughly round, it gives the mass inside that orbit.
@@ -25,7 +25,7 @@ steps:
       caption: An example galaxy.
       plot:
         sliders:
-          dark: { label: Dark ÷ visible mass, min: 0, max: 5, step: 0.5, value: 0 }
+          dark: { label: Dark ÷ visible mass, min: 0, max: 5, step: 0.5, value: 0.5 }
         x: { min: 0, max: 105, step: 25, title: Radius (thousand light-years) }
         y: { min: 0, max: 300, step: 100, title: Speed (km/s) }
         series:

@@ -4,7 +4,7 @@ steps:
   tremor:
     title: A fifth of a second
     icon: water-wave
-    text: On 14 September 2015, two instruments 3,000 km apart trembled in the same way, seven milliseconds apart. For a moment, the source had given out more power than all the visible stars in the universe. It gave out no light that we know of.
+    text: On 14 September 2015, two instruments 3,000 km apart trembled in the same way, seven milliseconds apart. For a moment, the source had given out more power than all the visible stars in the universe. Yet no light was confirmed. What was it?
     reveal: Two **black holes** had merged, over a billion years ago, and shaken space itself.
   ring:
     text: Masses whirling round each other send out **gravitational waves** at the speed of light. A wave coming out of the screen stretches space one way while squeezing it the other, then swaps. The LIGO detectors use lasers to compare two arms at right angles.
@@ -57,7 +57,7 @@ steps:
     timeline: Order these moments from one merger.
     answer: { Weak waves at 35 Hz: 0 s, Stronger waves at 70 Hz: 0.15 s, The horizons join: 0.18 s, One hole rings and falls quiet: 0.2 s }
     hint: The orbit only ever shrinks.
-    why: The pair may have circled for billions of years. Only the last few laps are fast and strong enough to detect.
+    why: The pair may have circled for billions of years. Only the last few laps are fast and strong enough to detect. The times are rough.
   missing-mass:
     tap: In the first merger detected, black holes of about 36 and 29 solar masses formed one of about 62. Where did the rest go?
     answer: It left as the energy of the waves
@@ -75,4 +75,4 @@ steps:
     hint: Think of how you judge the size, range and bearing of a barking dog.
     why: The chirp's shape gives the masses, and so the true strength. Comparing that with the strength received gives the distance.
   neutron-stars:
-    text: In 2017 came a chirp that lasted over a minute, from two neutron stars. Gamma rays arrived 1.7 seconds after it ended, having travelled for 130 million years. Gravity and light really do move at the same speed.
+    text: In 2017 came a chirp that lasted over a minute, from two neutron stars. Gamma rays arrived 1.7 seconds after it ended, having travelled for 130 million years. So the speeds of gravity and light match to within a few parts in 10¹⁵.
