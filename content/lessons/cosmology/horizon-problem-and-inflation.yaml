@@ -4,7 +4,7 @@ steps:
   agreement:
     title: A suspicious agreement
     icon: thermometer
-    text: Microwaves from opposite sides of the sky have the same temperature, to about one part in 100,000. They are only now meeting, here, after travelling for almost the whole age of the universe. So when did their sources have a chance to even out?
+    text: Allowing for our motion, microwaves from opposite sides of the sky match in temperature to a few parts in 100,000. They only now meet, after travelling for almost the universe's whole age. So when did their sources have a chance to even out?
     reveal: In a universe of only radiation and matter, **never**. This is the **horizon problem**.
   cones:
     text: In this diagram the expansion is factored out, and time is scaled so that light moves at 45°. A and B are two sources of the background. Only events in the triangle below each could have affected it. Try giving light more room before the hot Big Bang.

@@ -40,7 +40,7 @@ steps:
           - { y: 100*(x/6*(1 + 4/sqrt((1 - dark)*(1 + x/2)^3 + dark) + 1/sqrt((1 - dark)*(1 + x)^3 + dark))/(2 - 2/sqrt(1 + x)) - 1), from: 0.01, color: purple }
           - { points: [[0.08, 4], [0.2, 10], [0.35, 14.5], [0.5, 20.5], [0.65, 23.5], [0.8, 29], [0.97, 31]], line: false, dots: true, color: orange }
   best-fit:
-    gap: These supernova distances are best fitted when dark energy is ___% of today's total.
+    gap: These supernova distances are best fitted, to the nearest 10%, when dark energy is ___% of today's total.
     figure: fit
     answer: 70
     hint: Raise the curve until it runs through the dots.
@@ -66,4 +66,4 @@ steps:
     hint: Add up ρ + 3p/c² for both, and set the total to zero.
     why: The bracket is the matter density minus twice that of Λ. It passed zero about six billion years ago. Very distant supernovae show the earlier slowing, which simple dust could not mimic.
   unknown:
-    text: Dark energy is a name for whatever does this, and nobody knows what it is. A cosmological constant is the simplest candidate, but no theory explains its tiny value. Large surveys are testing whether it changes with time.
+    text: Dark energy is a name for whatever does this, and nobody knows what it is. A cosmological constant is the simplest candidate, but no accepted theory explains its tiny value. Large surveys are testing whether it changes with time.
