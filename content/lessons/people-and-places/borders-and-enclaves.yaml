@@ -68,7 +68,7 @@ steps:
           <repeat n=10 as=column><repeat n=6><circle cx={25+column*30} cy={20+i*28} r=9 fill=orange-mid if="(i*5+column*2)%6 < orangeCounts[column]"/><rect x={17+column*30} y={12+i*28} w=16 h=16 rx=2 fill=blue-mid if="(i*5+column*2)%6 >= orangeCounts[column]"/></repeat></repeat>
           <path d="M{10+position*30} 4V176" color=ink sw=3 dashed/>
   best-line:
-    estimate: With the best straight border that you can find here, how many villages in all are left on the other group's side?
+    estimate: With the best north–south border that you can find here, how many villages in all are left on the other group's side?
     figure: redraw
     answer: 10
     unit: villages

@@ -5,11 +5,11 @@ steps:
     title: More people, fewer babies
     icon: baby
     text: Between 1800 and 2022 the world went from one billion people to eight billion. Over that time, did the average woman come to have more children, or fewer?
-    reveal: "**Far fewer**, down from nearly six to about 2.3. The boom came because children stopped dying."
+    reveal: "**Far fewer**, down from nearly six to about 2.3. The boom came because far more children survived."
   rates:
     text: Leaving migration aside, a population changes by births minus deaths, each counted per 1,000 people a year. For most of history both were near 40, and almost half of all children died. Then clean water, more food and vaccines cut deaths. Births stayed high for a while, and later fell too.
     figure:
-      alt: The death rate falls from 40 to 10 per 1,000. The birth rate makes the same fall after a delay. The gap between the curves is shaded, and grows with the delay.
+      alt: The death rate falls from 40 to 10 per 1,000. The birth rate makes the same fall after a delay. The gap between the curves is shaded, and grows with the delay. The population multiplies by 2.1 for a delay of 25 years, and by 6.0 for 60.
       caption: A model of the demographic transition.
       plot:
         sliders:
@@ -60,7 +60,7 @@ steps:
       Family size is fixed by religion and hardly changes: Catholic Brazil and Muslim Iran both went from over six children to under two.
       Families shrink only when a government forces them to: Brazil had no such policy, and its births fell about as far as China's.
     hint: Think of both curves, not just the first.
-    why: Every country with very few child deaths has seen its families get much smaller. Survival is the first step towards a stable population.
+    why: Almost every country with very few child deaths has seen its families get much smaller. Survival is the first step towards a stable population.
   peak:
     text: A generation replaces itself at about **2.1** children per woman. Some two-thirds of people now live in countries below that level. The United Nations projects a peak of a little over 10 billion in the 2080s, with most of the growth in Africa. Some researchers expect an earlier, lower peak.
   grandchildren:

@@ -60,7 +60,7 @@ steps:
   chains:
     text: The first migrant from a village pays the full price. The next has a sofa to sleep on, a job tip and a loan for the fare. So flows reinforce themselves, in **chain migration**. Most British Bangladeshis trace their roots to one region, Sylhet, whose men once worked on British ships.
   two-villages:
-    gap: Two villages are equally poor, but only one sends many workers to Madrid. The likeliest difference is that it already has ___ there.
+    gap: Two villages are equally poor, but only one sends many workers to Madrid. The likeliest difference is that its people already have ___ there.
     answer: relatives
     wrong: [farmland, an embassy, tourists]
     hint: What lowers the cost and risk of arriving?

@@ -1,9 +1,9 @@
 takeaway: A town's site is the ground that it stands on and its situation is its position among other places, and it is mostly situation that makes a city great.
-keywords: [Singapore, city location, site, situation, port, settlement, trade route, bridge, Chicago, why cities]
+keywords: [Singapore, city location, site, situation, port, settlement, trade route, bridge, New York, why cities]
 steps:
   unpromising:
     title: A poor place for a city
-    text: Singapore is a small, steamy island with no oil, little farmland and too little water. In 1819 about a thousand people lived there. Today it has six million, and one of the busiest ports on Earth. Nothing on the island explains that, so look at the sea around it.
+    text: Singapore is a small, steamy island with no oil, little farmland and too little water. In 1819 about a thousand people lived there. Today it has six million, and one of the busiest ports on Earth. The land itself hardly explains that, so look at the sea around it.
     figure:
       alt: The sea route from India to China is forced south by the Malay Peninsula, passes through the Strait of Malacca and turns north at Singapore.
       map:
@@ -76,6 +76,6 @@ steps:
       A small harbour, with foreign trade restricted by Spain: "1800"
       Ships bound for California's gold rush crowd in: "1849"
       The Panama Canal opens a short cut: "1914"
-      Trading houses have left and the port is quiet: "1935"
+      Fewer ships call and many trading houses have left: "1935"
     hint: Its harbour never changed. Follow the route between the two oceans.
     why: A canal nearly 5,000 km away took much of its passing trade. The same logic makes Singapore watch every proposal for a canal across Thailand.

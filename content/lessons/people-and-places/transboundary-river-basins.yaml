@@ -13,7 +13,7 @@ steps:
           28N 98.9E -- 24.7N 100.1E -- 22N 100.9E -- 20.3N 100.1E -- 19.9N 102.1E -- 18.1N 101.6E -- 18.3N 103.9E -- 16.5N 104.8E -- 14.5N 105.9E -- 12.4N 106E -- 11.6N 105E -- 9.8N 106.4E: Mekong @blue
         places: |
           Largest dams: 23.6N 100.4E @red
-          Tonle Sap: 12.9N 104.1E @teal
+          Tonle Sap (Cambodia): 12.9N 104.1E @teal
           Delta (Vietnam): 10N 106E @green
         labels: |
           China: 26N 107E
@@ -23,13 +23,14 @@ steps:
   basin:
     text: All the land that drains to one river is its **basin**, and about two people in five live in a basin shared between countries. The sharing is lopsided. What happens upstream flows down, and little flows back. China and Laos have built large dams on the Mekong to generate electricity.
   leverage:
-    sort: The Mekong flows south from China to a delta in Vietnam. Order these countries by how much of the river's flow is exposed to other countries' dams before it reaches them.
+    sort: The Mekong flows south from China to a delta in Vietnam. Order these countries by how exposed they are to other countries' dams.
+    figure: backwards
     answer: [China, Laos, Cambodia]
     ends: [Least exposed, Most exposed]
     hint: Count who lies upstream of each.
     why: China holds the source. Laos is both downstream and upstream, so it suffers from dams and builds them. Cambodia receives the effects of nearly everyone's.
   pulse:
-    text: A power dam uses up almost no water. It stores the flood and releases it in the dry season, because customers want electricity all year. Add storage to this river, and watch the peak that the lake depends on.
+    text: Apart from evaporation, a power dam uses up no water. It stores the flood and releases it in the dry season, because customers want electricity all year. Add storage to this river, and watch the peak that the lake depends on.
     figure:
       alt: River flow over a year averages 100 and peaks at 180 in September. Storage flattens the curve without changing the average. Each 10% of smoothing lowers the peak by 8. The forests flood above 140.
       caption: A model river, with an average flow of 100.

@@ -1,4 +1,4 @@
-takeaway: Cities grow because being close to many people makes everyone more productive, and they deliver that benefit only if housing and transport keep up.
+takeaway: Cities grow because being close to many people tends to make work more productive, and they deliver that benefit only if housing and transport keep up.
 keywords: [city, megacity, urbanisation, slum, Lagos, Dhaka, Tokyo, commute, traffic, housing]
 steps:
   growth:
@@ -61,7 +61,7 @@ steps:
       They wanted to return to farming: They went back to the city centre.
       The flats cost more to rent than the shacks: The flats were free. It was the journey that cost too much.
     hint: What did the shack have that the flat lacks?
-    why: Location was the shack's whole value. Many cities now upgrade settlements where they stand, and Medellín in Colombia linked its hillside districts to the metro by cable car.
+    why: Location was the shack's main value. Many cities now upgrade settlements where they stand, and Medellín in Colombia linked its hillside districts to the metro by cable car.
   spread:
     timeline: Half an hour's travel sets a city's size. Order these shapes of city as they appeared.
     answer:

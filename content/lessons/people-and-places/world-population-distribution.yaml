@@ -43,15 +43,14 @@ steps:
           <rect x={160-0.92*settledShare} y=3 w={1.84*settledShare} h=184 rx=4 fill=green-soft/><path d="M160 4q5 22 0 45t0 46t0 45t0 46" fill=none stroke=blue-mid sw=3/>
           <repeat n=100><circle cx={160+1.74*settledShare*(noise(i)-0.5)} cy={8+i*1.75} r=2.5 fill=orange/></repeat>
   squeeze:
-    tap: Everyone in a country moves into one twentieth of its land. What happens to its official population density?
-    figure: density
-    answer: It stays the same
+    tap: Australia has about 3 people per square kilometre. What does that figure alone tell you about how Australians live?
+    answer: Very little
     wrong:
-      It rises twentyfold: That is the crowding that people feel. The official figure still divides by the whole area.
-      It falls to a twentieth: Most land is now empty, but no people have left the country.
-      It roughly doubles: Neither of the two numbers in the sum has changed.
-    hint: Which two numbers go into the calculation?
-    why: That is how Australia can average about 3 people per square kilometre while most Australians live in big cities.
+      Most live far from any neighbour: That would follow only if they were spread evenly.
+      Most live on farms: The same average fits scattered farms or one huge city.
+      Their cities must be small: Sydney and Melbourne each hold about five million people.
+    hint: Would the figure change if they all moved to one place?
+    why: Density divides by the whole area, empty or not. In fact most Australians live in a few big coastal cities.
   egypt:
     estimate: Egypt has about 110 million people and 1 million km² of land. Nearly all live on the 4% that the Nile waters. What is the density there?
     figure:
