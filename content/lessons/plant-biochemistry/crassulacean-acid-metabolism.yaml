@@ -49,12 +49,12 @@ steps:
           <arrow from=238,112 to=238,136 color=orange sw=3/><text x=264 y=123 color=orange bold>CO₂</text><text x=238 y=147 color=black>Rubisco</text>
           <text x=82 y=182 bold>Stomata open</text><text x=238 y=182 bold>Stomata shut</text>
   one-day:
-    timeline: Order one day in a pineapple leaf, starting at sunset.
+    timeline: Order a night and the following day in a CAM leaf, starting after dark.
     answer:
-      Starch is at its peak: Sunset
       PEP carboxylase is filling the vacuole: Midnight
       The sap is at its most acidic: Sunrise
       Internal CO₂ soars behind shut stomata: Late morning
+      The starch store is fully rebuilt: Sunset
     hint: Starch and acid take turns as the store.
     why: Starch supplies the carrier for the night's fixation. By day the carrier is rebuilt into starch, and the new carbon is the profit.
   tank-size:

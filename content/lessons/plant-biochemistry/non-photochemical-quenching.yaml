@@ -68,15 +68,15 @@ steps:
     hint: Divide the two peaks before subtracting.
     why: 1,500 ÷ 500 − 1 = 2. The regulated heat drain is twice as fast as all the fixed losses together, and the leaf was not even touched.
   cloud:
-    tap: NPQ takes many minutes to switch off. What does that mean for a crop leaf just after a cloud covers the sun?
+    tap: Non-photochemical quenching (NPQ) takes many minutes to switch off. What does that mean for a crop leaf just after a cloud covers the sun?
     answer: It wastes light that it could now use
     wrong:
       It is at greater risk of damage: With less light and the heat drain open, it is very safe.
-      It fixes extra carbon from stored heat: Heat cannot be turned back into excitation.
+      It fixes carbon using stored heat: Heat cannot be turned back into excitation.
     hint: In shade, photons are what limits photosynthesis.
     why: The open drain now competes with photochemistry for scarce photons. Tobacco engineered to relax faster grew about 15% more in one field trial, though results in other species have been mixed.
   cold-sun:
-    sort: Order these leaves of one plant by the NPQ that they need.
+    sort: Order these leaves of one plant by the non-photochemical quenching that they need.
     answer: ["Dim light, 25 °C", "Full sun, 25 °C, extra CO₂", "Full sun, 25 °C, normal air", "Full sun, 2 °C, normal air"]
     ends: [Least, Most]
     hint: Compare light absorbed with what the Calvin cycle can spend. Cold slows enzymes but not absorption.

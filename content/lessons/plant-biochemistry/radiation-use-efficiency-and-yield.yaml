@@ -5,7 +5,7 @@ steps:
     title: A field as a solar panel
     icon: sheaf-of-rice
     text: A rooftop panel turns about 20% of sunlight into electricity. Over a growing season, how much of the sunlight on an excellent wheat field ends up in the grain?
-    reveal: Less than **1%**. This course has already met nearly every loss along the way.
+    reveal: Only about **1%**, or less. This course has already met nearly every loss along the way.
   losses:
     text: Half of sunlight lies outside the usable band. Some is reflected, and blue photons are degraded to red. Making sugar from eight or more photons per carbon keeps a third of what remains. Photorespiration and respiration take their cuts. The ceiling is about 4.6% for C₃ plants and 6% for C₄.
     figure:
