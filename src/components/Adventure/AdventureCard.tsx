@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BoardTerrain } from './BoardTerrain';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePack } from '../../hooks/usePack';
 import { useProgress } from '../../hooks/useProgress';
 import { RADIUS, SPACE } from '../../theme';
@@ -19,6 +20,7 @@ const PICTURE_GRID = ['##.', '...', '~.#'];
 export function AdventureCard(): ReactNode {
   const navigation = useNavigation();
   const { grass } = BOARD_COLORS[useTheme().scheme];
+  const isLargeText = useIsLargeText();
   const pack = usePack(ADVENTURE_PACK).data;
   const levels = pack ? listLevels(pack) : [];
   const solvedCount = countDoneExercises(useProgress(), levels);
@@ -30,7 +32,7 @@ export function AdventureCard(): ReactNode {
     <Card
       aria-label={`Code adventure. ${caption}`}
       onPress={() => navigation.navigate('Adventure')}
-      style={styles.card}
+      style={[styles.card, !isLargeText && styles.row]}
     >
       <View aria-hidden style={[styles.picture, { backgroundColor: grass }]}>
         <BoardTerrain grid={PICTURE_GRID} cellSize={32} />
@@ -38,7 +40,7 @@ export function AdventureCard(): ReactNode {
           <LearnerOwl size={60} />
         </View>
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.fill]}>
         <AppText variant="overline" tone="brand">
           Code adventure
         </AppText>
@@ -53,7 +55,9 @@ export function AdventureCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  card: { gap: SPACE.md, padding: SPACE.md },
   picture: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   owl: { position: 'absolute' },
-  texts: { flex: 1, gap: SPACE.xs },
+  texts: { gap: SPACE.xs },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACE } from '../../theme';
 import type { RunDescription } from '../../utils/studio/describeRun';
 import { AppText } from '../AppText';
@@ -23,6 +24,7 @@ interface VerdictProps extends RunDescription {
 /** How a run turned out. It is announced to screen readers. */
 export function Verdict({ tone, title, detail, action }: VerdictProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const colorStyle = {
     backgroundColor: colors[`${tone}Soft`],
     borderColor: colors[`${tone}Border`],
@@ -38,7 +40,7 @@ export function Verdict({ tone, title, detail, action }: VerdictProps): ReactNod
       ) : (
         <Glyph name="alert-circle" color={colors.incorrect} />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && detail !== undefined && styles.wideTexts]}>
         <AppText role="alert" variant="label" tone={tone}>
           {title}
         </AppText>
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   texts: { flexGrow: 1, flexBasis: 110 },
+  wideTexts: { flexBasis: '75%' },
 });

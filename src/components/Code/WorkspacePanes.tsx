@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { PanelScroll } from '../PanelScroll';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 680;
 
@@ -34,9 +35,9 @@ export function WorkspacePanes({
       ]}
     >
       <View style={styles.fill}>
-        <ScrollView tabIndex={0} alwaysBounceVertical={false} style={[styles.brief, borderStyle]}>
+        <PanelScroll tabIndex={0} style={[styles.brief, borderStyle]}>
           {brief}
-        </ScrollView>
+        </PanelScroll>
         {children}
       </View>
       <View

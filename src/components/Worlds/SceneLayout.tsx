@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { SidePanelContext } from '../../context/SidePanelContext';
 import { MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../theme';
 import type { Stage } from '../../utils/worlds/stage';
+import { PanelScroll } from '../PanelScroll';
 
 const SIDE_PANEL_WIDTH = 360;
 const PAGED_PANEL_HEIGHT = 394;
@@ -46,7 +47,6 @@ export function SceneLayout({
   const { contentWidth } = useLayout();
   const { height: windowHeight } = useWindowDimensions();
   const [size, setSize] = useState<LayoutRectangle>();
-  const panelRef = useRef<ScrollView>(null);
   const hasPanel = Boolean(controls);
   const hasSidePanel = hasPanel && contentWidth > windowHeight;
   const topInset = insets.top + SCENE_HEADER_HEIGHT;
@@ -65,20 +65,14 @@ export function SceneLayout({
         {size && renderStage({ width: size.width, height: size.height, topInset })}
         {!hasSidePanel && Boolean(detail) && (
           <View style={[styles.overlay, !hasPanel && { bottom: insets.bottom }]}>
-            <ScrollView alwaysBounceVertical={false} style={styles.detail}>
-              {detail}
-            </ScrollView>
+            <PanelScroll style={styles.detail}>{detail}</PanelScroll>
           </View>
         )}
       </View>
       {hasPanel && (
-        <ScrollView
+        <PanelScroll
           key={pageKey}
-          ref={panelRef}
-          // The scroll indicator reveals controls that are below the visible area.
-          persistentScrollbar
-          onContentSizeChange={() => panelRef.current?.flashScrollIndicators()}
-          alwaysBounceVertical={false}
+
           keyboardShouldPersistTaps="handled"
           style={[
             styles.panel,
@@ -98,7 +92,7 @@ export function SceneLayout({
               <WorldAbout />
             </DetailCard>
           )}
-        </ScrollView>
+        </PanelScroll>
       )}
     </KeyboardAvoidingView>
   );

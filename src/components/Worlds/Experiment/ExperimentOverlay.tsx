@@ -29,7 +29,13 @@ export function ExperimentOverlay({ svg, stage }: ExperimentOverlayProps): React
         width="100%"
         height="100%"
       >
-        <G fontSize={clampValue(base * scale, min, max) / scale}>{elements}</G>
+        <G
+          fontSize={clampValue(base * scale, min, max) / scale}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {elements}
+        </G>
       </Svg>
     </View>
   );
