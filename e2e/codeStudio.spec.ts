@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, openApp, test } from './support/fixtures';
 import { findControl } from './support/lessonDriver';
 
@@ -34,6 +35,7 @@ test('Undo removes what a symbol key inserted', async ({ page }) => {
   await openProject(page, 'javascript', 'hoot');
   await findControl(page, '(').click();
   await expect(findEditor(page)).toHaveText('hoot()');
+  await expectAccessible(page, 'project');
 
   await findControl(page, 'Undo').click();
 
@@ -72,4 +74,23 @@ test('Python that reaches the nest solves the first level', async ({ page }) => 
   await findControl(page, 'Run').click();
 
   await expect(page.getByText('Home safe!')).toBeVisible({ timeout: 60_000 });
+  await expectAccessible(page, 'solved level');
+});
+
+test('the lists and a failed lesson have no serious accessibility violation', async ({ page }) => {
+  await openApp(page, '/code');
+  await page.getByRole('button', { name: 'Code adventure' }).click();
+  await page.getByText('One step at a time').waitFor();
+  await expectAccessible(page, 'level list');
+
+  await findControl(page, 'Back').click();
+  await expectAccessible(page, 'studio');
+
+  await page.getByRole('button', { name: /^SQL/ }).click();
+  await expectAccessible(page, 'lesson list');
+
+  await page.getByRole('button', { name: 'The top three' }).click();
+  await findControl(page, 'Run').click();
+  await page.getByText('Not quite yet').waitFor();
+  await expectAccessible(page, 'failed lesson');
 });

@@ -1,3 +1,4 @@
+import { expectAccessibleWorld } from './support/accessibility';
 import { connectApi, expect, openApp, test } from './support/fixtures';
 
 const EXPEDITIONS = [
@@ -15,6 +16,7 @@ for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
 
     await page.getByRole('button', { name: firstDiscovery }).click();
     await expect(page.getByRole('heading', { name: firstDiscovery })).toBeVisible();
+    await expectAccessibleWorld(page);
 
     await page.getByRole('img', { name: 'gauge' }).click();
     await expect(page.getByRole('radio', { name: middleZone })).toBeChecked();
@@ -27,6 +29,7 @@ test('the time machine travels by typing and by dragging', async ({ page }) => {
   await page.getByRole('searchbox').fill('44 BC');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Julius Caesar' })).toBeVisible();
+  await expectAccessibleWorld(page);
 
   await page.mouse.move(320, 250);
   await page.mouse.down();
@@ -40,6 +43,7 @@ test('the rabbit hole keeps a trail across a reload', async ({ page, context, ap
   await page.getByRole('button', { name: 'Explore: Why is the sky blue?' }).click();
   await page.getByRole('button', { name: 'Explore: Gravity' }).click();
   await expect(page.getByRole('button', { name: 'Step 2: Gravity' })).toBeVisible();
+  await expectAccessibleWorld(page);
 
   await page.reload();
   await page.getByRole('button', { name: 'Open trail' }).click();

@@ -1,9 +1,11 @@
 import { EXPERIMENT_IDS } from '@tawny/domain/experiments';
 import sharp from 'sharp';
 
+import { expectAccessibleWorld } from './support/accessibility';
 import { readBuiltPack } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
 import { findControl } from './support/lessonDriver';
+import { pinchOpen } from './support/pinch';
 
 const findCell = (page, row, column) =>
   page.getByRole('button', { name: `Row ${row}, column ${column},` });
@@ -37,6 +39,7 @@ for (const id of EXPERIMENT_IDS) {
       await expect(page.getByRole('group', { name: `Run ${index + 1}:` })).toBeAttached();
     }
     await findControl(page, 'Draw a conclusion').click();
+    await expectAccessibleWorld(page);
     await findControl(page, conclusion.answer).click();
 
     await expect(page.getByText(explanation)).toBeVisible();
@@ -55,6 +58,7 @@ test('a case is solved from clues tapped in its picture', async ({ page }) => {
     await picture.click({ position: { x: x * scale, y: y * scale } });
   }
   await findControl(page, 'Solve the case').click();
+  await expectAccessibleWorld(page);
   await findControl(page, verdict.answer).click();
   await findControl(page, proof.clue, 'radio').click();
   await findControl(page, 'Present this clue').click();
@@ -82,6 +86,7 @@ test('a nonogram is solved by dragging and tapping', async ({ page }) => {
   }
 
   await expect(findControl(page, 'Puzzle 1, solved', 'radio')).toBeVisible();
+  await expectAccessibleWorld(page);
 });
 
 test('formula art is reshaped by a drag and shared as an image', async ({ page }) => {
@@ -89,6 +94,7 @@ test('formula art is reshaped by a drag and shared as an image', async ({ page }
   await findControl(page, 'Sunflower', 'radio').click();
   await dragWithin(page.getByRole('img', { name: 'Sunflower with' }), [0.2, 0.5], [0.9, 0.5]);
   await expect(page.getByText('a = 140°')).toBeVisible();
+  await expectAccessibleWorld(page);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -107,6 +113,7 @@ test('a drag across the periodic table selects the element under the finger', as
   });
 
   await expect(page.getByText('80 · Transition metal · liquid')).toBeVisible();
+  await expectAccessibleWorld(page);
 });
 
 test('a stroke drawn in the Game of Life can be erased', async ({ page }) => {
@@ -116,9 +123,22 @@ test('a stroke drawn in the Game of Life can be erased', async ({ page }) => {
   await expect(findControl(page, 'Alive: 0', 'group')).toBeVisible();
   await dragWithin(grid, [0.3, 0.4], [0.7, 0.4]);
   await expect(page.getByRole('group', { name: /^Alive: \d\d$/ })).toBeVisible();
+  await expectAccessibleWorld(page);
 
   await findControl(page, 'Erase', 'radio').click();
   await dragWithin(grid, [0.9, 0.4], [0.1, 0.4]);
 
   await expect(findControl(page, 'Alive: 0', 'group')).toBeVisible();
+});
+
+test('a pinch enlarges the Game of Life without drawing', async ({ page }) => {
+  const grid = page.getByRole('img', { name: 'The grid of cells' });
+  await openApp(page, '/worlds/game-of-life');
+  await findControl(page, 'Clear').click();
+
+  await pinchOpen(grid);
+
+  // At the initial zoom this stroke covers more than 10 cells.
+  await dragWithin(grid, [0.3, 0.4], [0.6, 0.4]);
+  await expect(page.getByRole('group', { name: /^Alive: [1-9]$/ })).toBeVisible();
 });

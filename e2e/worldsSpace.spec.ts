@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
+import { expectAccessibleWorld } from './support/accessibility';
 import { connectApi, expect, openApp, test } from './support/fixtures';
+import { pinchOpen } from './support/pinch';
 import { CAMERA_DISTANCE, RELATIVE_FOCAL_LENGTH } from '../src/utils/journey/blackHoleShader';
 
 const NAIROBI_NIGHT = '2027-01-08T19:00Z';
@@ -63,6 +65,7 @@ test('the space journey zooms from Earth to the observable universe', async ({ p
   const stage = page.getByRole('img', { name: 'true relative sizes' });
   await stage.click();
   await expect(getHeading(page, 'Earth')).toBeVisible();
+  await expectAccessibleWorld(page);
 
   const slider = page.getByRole('slider', { name: 'Scale' });
   await dragStage(page, 0, 400);
@@ -75,6 +78,19 @@ test('the space journey zooms from Earth to the observable universe', async ({ p
     await stage.click();
     await expect(getHeading(page, 'Observable universe')).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test('a pinch zooms the space journey in', async ({ page }) => {
+  await openApp(page, '/worlds/space-journey');
+  const stage = page.getByRole('img', { name: 'true relative sizes' });
+
+  await pinchOpen(stage);
+  await pinchOpen(stage);
+
+  await expect(page.getByRole('slider', { name: 'Scale' })).toHaveAttribute(
+    'aria-valuetext',
+    /10[⁴⁵⁶] m/,
+  );
 });
 
 test('the black hole’s shadow matches the critical impact parameter within 2%', async ({
@@ -113,6 +129,7 @@ test('the live sky finds a star from a chosen city, and turns red', async ({ pag
   const starMap = page.getByRole('img', { name: 'Star map' });
   await starMap.click();
   await expect(getHeading(page, 'Sirius')).toBeVisible();
+  await expectAccessibleWorld(page);
   await dragStage(page, 150);
   await starMap.click();
   await expect(getHeading(page, 'Sirius')).toBeHidden();
@@ -162,12 +179,14 @@ test('the weather globe spins and reads out the API’s data', async ({ page, co
 
   await expect(page.getByRole('heading', { name: /° S, / })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Temperature: .+ °C$/ })).toBeVisible();
+  await expectAccessibleWorld(page);
 });
 
 test('the orrery moves its planets while it plays', async ({ page }) => {
   await openApp(page, '/worlds/orrery');
   await getButton(page, 'Next planet').click();
   await expect(page.getByText('One orbit takes 88 days')).toBeVisible();
+  await expectAccessibleWorld(page);
   const marsLabel = page.getByText('Mars', { exact: true });
   const initialBox = await marsLabel.boundingBox();
 
@@ -183,6 +202,7 @@ test('the fractal explorer zooms and draws the Julia set of a landmark', async (
 
   await page.getByRole('img', { name: 'The fractal' }).click();
   await expect(page.getByRole('group', { name: 'Zoom: 2×' })).toBeVisible();
+  await expectAccessibleWorld(page);
   await expect.poll(countInteriorPixels).toBeGreaterThan(40_000);
 
   await getRadio(page, 'Elephant valley').click();

@@ -28,3 +28,8 @@ export async function expectAccessible(page, screenName) {
       .toEqual([]);
   }
 }
+
+/** A world is dark in both themes, so one scan covers it. */
+export async function expectAccessibleWorld(page) {
+  await expect.poll(() => listViolations(page)).toEqual([]);
+}
