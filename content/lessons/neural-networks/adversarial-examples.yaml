@@ -60,9 +60,9 @@ steps:
           <text x=40 y=18 color=teal bold>“Panda”</text><text x=266 y=82 color=red bold>“Gibbon”</text>
   safety-test:
     tap: A road-sign reader keeps 99% accuracy when faint random speckle is added to its test photos. What does that show about faint changes that are chosen deliberately?
-    answer: Very little
+    answer: It shows very little about them
     wrong:
-      They will fail 99% of the time too: Random speckle almost never lines up with the model's most sensitive direction.
+      They will fool it only 1% of the time: Random speckle almost never lines up with the model's most sensitive direction.
       They would have to be large enough to see: Aligned changes can be far smaller than random ones, and still do more.
       They are impossible: The test sampled typical changes, and never searched for the worst.
     hint: Does the test measure the average case or the worst case?

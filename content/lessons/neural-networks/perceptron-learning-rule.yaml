@@ -58,10 +58,10 @@ steps:
     hint: Each correction raises the total by the sum of the squared inputs.
     why: Each adds 4 + 1 = 5, so the total goes −7, −2 and then 3.
   guarantee:
-    text: Fixing one example can spoil another, so the perceptron goes through them all repeatedly. Remarkably, if **any** straight line separates the two groups with room to spare, it is certain to find one after a finite number of mistakes. If none does, it never settles.
+    text: Fixing one example can spoil another, so the perceptron goes through them all repeatedly. Remarkably, if **any** straight line separates the two groups with room to spare, a perceptron with a bias is certain to find one after a finite number of mistakes. If none does, it never settles.
   stops:
     tap: A perceptron's line now separates all its examples, but passes very close to one of them. What will 100 more rounds on the same examples do?
-    answer: Nothing
+    answer: Leave the line and its weights as they are
     wrong:
       Move the line to the middle of the gap: The rule has no notion of a near miss. A narrow success causes no update.
       Make the weights steadily larger: Weights change only after a wrong answer.

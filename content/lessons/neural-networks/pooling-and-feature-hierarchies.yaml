@@ -5,7 +5,7 @@ steps:
     title: A face through a keyhole
     text: A filter sees three pixels across, but a face spans hundreds. Instead of enlarging the filter, a network **shrinks the map**. In **max pooling**, each 2 × 2 block is replaced by its largest value. That keeps "the feature is around here", and drops exactly where.
     figure:
-      alt: A four by four map has blocks holding 1, 8, 0, 2, then 0, 1, 3, 0, then 0, 0, 1, 0, then 2, 4, 1, 6. Pooling gives a two by two map of 8, 3, 1 and 6.
+      alt: A four by four map has four blocks. Read row by row, they hold 1, 8, 0, 2, then 0, 1, 3, 0, then 0, 0, 1, 0, then 2, 4, 1, 6. Pooling gives a two by two map of 8, 3, 1 and 6.
       drawing:
         height: 156
         let: { values: [1,8,0,2, 0,1,3,0, 0,0,1,0, 2,4,1,6], maxima: [8, 3, 1, 6], hues: [orange, teal, blue, purple] }

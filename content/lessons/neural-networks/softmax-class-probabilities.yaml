@@ -53,7 +53,7 @@ steps:
   toaster:
     title: Now show it a teapot
     icon: teapot
-    text: The shares must still add up to 100%, because "none of these" is not on the list. If the teapot is a little less unlike a cat than it is unlike the others, the network may announce "cat, 99%". A confident output is not proof of a good match.
+    text: The shares must still add up to 100%, because "none of these" is not on the list. If all three scores are low, but the cat's leads by five points, the network announces "cat, 99%". A confident output is not proof of a good match.
   calibration:
     gap: On 200 test photos, a network gives its answer a probability of 90%. If that confidence is honest, about ___ of those answers will be wrong.
     answer: 20

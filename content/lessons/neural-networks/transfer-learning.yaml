@@ -5,7 +5,7 @@ steps:
     title: Only 600 photos
     icon: leafy-green
     text: A team in Tanzania wants an app that spots diseased cassava leaves. Imagine that it has 600 labelled photos, while good image networks learn from a million. Could a network trained on dogs, cars and teapots be any use?
-    reveal: Very much so. Most of it detects **edges, spots and textures**, and leaves have those too.
+    reveal: Very much so. Its early layers detect **edges, spots and textures**, and leaves have those too.
   new-head:
     text: Only the last layer, the **head**, is tied to the old list of answers. So cut it off and fit a new one. The rest can be **frozen**, meaning that training leaves its weights alone. This is **transfer learning**. Unfreezing more layers gives more freedom, and more weights to pin down.
     figure:
