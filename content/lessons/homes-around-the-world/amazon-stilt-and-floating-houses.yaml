@@ -37,7 +37,7 @@ steps:
     text: Why stilts, and not a solid base? Thin posts let the current slip between them, while a wall would take its full push. In the dry months the space becomes a shady workshop, and the gap helps keep damp and snakes out of the house.
     icon: canoe
   raft:
-    text: A floating house has a different limit, which is **weight**. It traditionally rests on giant logs of assacu, a very light wood. Fully under water, each cubic metre of log is pushed up by 1,000 kg. It weighs about 400 kg itself, which leaves 600 kg for the house.
+    text: A floating house has a different limit, which is **weight**. It traditionally rests on giant logs of assacu, a very light wood. Fully under water, each cubic metre of log can support 1,000 kg. It weighs about 400 kg itself, which leaves 600 kg for the house.
     figure:
       alt: A bar for one cubic metre of log shows 1,000 kg of support, split into 400 kg for the log itself and 600 kg to spare.
       drawing:

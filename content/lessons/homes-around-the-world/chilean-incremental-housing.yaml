@@ -15,7 +15,7 @@ steps:
   half:
     text: The families wanted to stay. Alejandro Aravena's firm, Elemental, proposed treating the money as enough for **half of a good house**. At Quinta Monroy they built homes of about 36 m², each with an empty slot beside it. The owners could fill their slots whenever they had saved enough.
     figure:
-      alt: A row of narrow three-storey concrete houses with gaps between them. Over time the gaps fill with rooms of different colours.
+      alt: A row of three narrow concrete houses that each have a gap beside them. Over time the gaps fill with rooms of different colours.
       caption: A sketch of the idea.
       drawing:
         height: 170

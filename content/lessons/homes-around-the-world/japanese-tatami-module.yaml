@@ -66,10 +66,10 @@ steps:
     answer:
       The futons are folded away: 0 min
       The low table comes out for the first time: 20 min
-      The table is stood against the wall for the last time: 840 min
-      The futons cover the floor again: 860 min
+      The table is stood against the wall for the last time: 14 h
+      The futons cover the floor again: 14.5 h
     hint: Each use needs the floor cleared of the one before.
-    why: About 10 m² works as bedroom, dining room and living room in turn. The house saves space by using time.
+    why: About 10 m² works as bedroom, dining room and living room in turn. The house saves space by using time. The times are examples.
   trade:
     match: Every design choice has a price. Match each feature to its drawback.
     answer:

@@ -57,7 +57,7 @@ steps:
     hint: Think of a ladder on a slippery floor.
     why: The poles push out all round, against a wall that is designed to stretch. Something has to stop it.
   belt:
-    text: That something is a **rope belt** around the top of the wall. The harder the roof pushes, the tighter the belt pulls. The forces balance within the frame, so a ger needs no foundations or pegs. It leaves only a circle of flattened grass.
+    text: What stops the spreading is a **rope belt** around the top of the wall. The harder the roof pushes, the tighter the belt pulls. The forces balance within the frame, so a ger needs no foundations or pegs. It leaves only a circle of flattened grass.
     icon: knot
   parts:
     match: Match each part of a ger to what it does.
@@ -67,7 +67,7 @@ steps:
       Lattice: Carries weight down to the ground
       Felt: Holds a layer of still air
     hint: Each roof pole pushes on whatever is at its two ends.
-    why: The poles press in on the crown and out against the belt, while the lattice holds them up. The felt carries nothing, so layers can be added in winter and rolled up in summer.
+    why: The poles press in on the crown and out against the belt, while the lattice holds them up, usually helped by two posts under the crown. The felt carries nothing, so layers can be added in winter and rolled up in summer.
   pitch:
     timeline: Order the steps in putting up a ger.
     answer:
@@ -76,4 +76,4 @@ steps:
       Fit the poles between wall and crown: 25 min
       Spread the heavy felt on the roof: 45 min
     hint: What must be in place before anything pushes on the wall?
-    why: The belt goes on before the roof, or the poles would simply spread the wall and fall in. The felt needs the finished frame to lie on.
+    why: The belt goes on before the roof, or the poles would simply spread the wall and fall in. The felt needs the finished frame to lie on. The times are examples.

@@ -55,7 +55,7 @@ steps:
     text: Privacy comes in **layers**, and they begin long before the door. Busy market streets branch into quiet lanes, and those into dead ends shared by a few households, where a stranger is noticed at once. A guest room near the entrance lets visitors be welcomed without meeting the whole family.
     icon: door
   journey:
-    sort: Order these places in Fez by how few people would be expected there.
+    sort: Order these places in Fez by how close to a family you must be to go there.
     answer: [The market street, A dead-end lane, The bent entrance passage, The courtyard, An upstairs bedroom]
     ends: [Most public, Most private]
     hint: Each place is reached only through the one before.

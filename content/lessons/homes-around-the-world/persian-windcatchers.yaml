@@ -17,7 +17,7 @@ steps:
   shafts:
     text: Inside, walls divide the tower into separate shafts. Wind piles up against the side that faces it, and is **pushed down**. On the sheltered side the pressure drops, and air is **sucked up**. The room below becomes a bend in the path. Change the wind and see.
     figure:
-      alt: A slice through a tower with a west and an east shaft, above a room with a pool. Air goes down the shaft that faces the wind, across the pool and up the other shaft.
+      alt: A slice through a tower with a west and an east shaft, above a room with a pool. Air goes down the shaft that faces the wind, across the pool and up the other shaft. Each 1 m/s of wind brings in 12 m³ a minute.
       caption: An example tower. Negative speeds blow from the east.
       drawing:
         height: 236

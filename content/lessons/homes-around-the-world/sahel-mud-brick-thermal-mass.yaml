@@ -57,7 +57,7 @@ steps:
     tap: You live in a heavy house, with scorching days and cool nights. When should you open the shutters to keep it coolest?
     answer: From late evening until early morning
     wrong:
-      Through the hottest hours: That lets hot air bypass the walls and warm them from inside.
+      Through the hottest hours of the afternoon: That lets hot air bypass the walls and warm them from inside.
       All day and all night: The room would then simply follow the outdoor air.
       Never: The walls would lose their best chance to get rid of stored heat.
     hint: When is the outdoor air cooler than the walls?
