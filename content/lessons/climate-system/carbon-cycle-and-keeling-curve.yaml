@@ -45,7 +45,7 @@ steps:
     answer:
       Oxygen falls as carbon dioxide rises: Something is being burnt
       The added carbon has no radioactive carbon-14: It is very old
-      It is poor in carbon-13, as leaves are: It was once plant matter
+      The added carbon is poor in carbon-13, as leaves are: It was once plant matter
       The rise appears first in the north: It comes from where industry is
     hint: Carbon-14 decays away within about 50,000 years.
     why: Ancient plant matter, being burnt, mostly in the northern hemisphere, is a description of fossil fuel.
@@ -82,5 +82,5 @@ steps:
       Currents carry it into the deep ocean: centuries
       Chalky mud on the sea bed neutralises it: thousands of years
       Weathering mountains lock it into new rock: hundreds of thousands of years
-    hint: The carbon must pass through each store to reach the next, and rock is slowest.
+    hint: Ask how far the carbon must travel, and how fast each material can react.
     why: The fast stores are small and the large ones are slow. We are returning in centuries what geology took millions of years to bury.

@@ -25,7 +25,7 @@ steps:
           <arrow from=282,118 to=282,90 stroke=white sw=2.5/>
           <icon name=cloud-with-rain x={236-1.6*wind} y=30 size=56/><arrow from={164+0.6*wind},72 to={156-0.6*wind},72 color=teal sw={1+wind/35} if="wind > 0"/>
   threshold:
-    gap: Upwelling off Peru draws water from 60 m down. Lowering the wind step by step in this model, it first brings up warm water at ___% of normal.
+    gap: Upwelling off Peru draws water from 60 m down. As this model's wind falls in steps of 25%, upwelling first brings up warm water at ___% of normal.
     figure: basin
     answer: 50
     hint: Find the first setting at which the warm layer reaches below the intake.
@@ -62,7 +62,8 @@ steps:
           36N 121W; 34N 78W; 26N 80W; 27N 112W @blue
           8N 36E; 8N 50E; 7S 41E; 5S 32E @blue
   la-nina:
-    match: In La Niña the trade winds are stronger than normal. Match each thing to what you would expect.
+    match: In La Niña the trade winds are stronger than normal. The map shows the effects of El Niño. Match each thing to what you would expect in La Niña.
+    figure: reach
     answer:
       Eastern Australia: More floods
       Peru's fishing grounds: Rich catches

@@ -60,7 +60,7 @@ steps:
     tap: Since the 1970s, the lower atmosphere has warmed while the upper stratosphere, 40 km up, has cooled. Why does this count against a brighter Sun as the cause?
     answer: More sunlight would warm both layers
     wrong:
-      Sunlight does not pass through the stratosphere: All of it passes through, and ozone there absorbs the ultraviolet.
+      Sunlight does not pass through the stratosphere: Most of it passes through, while ozone there is warmed by absorbing ultraviolet.
       A brighter Sun would cool the lower atmosphere: More absorbed energy means a warmer surface.
       The Sun has no effect on Earth's temperature: It supplies virtually all the energy. The question is whether it has changed.
     hint: Would turning up the heating cool any room of a house?

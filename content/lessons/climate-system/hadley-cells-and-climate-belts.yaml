@@ -21,7 +21,7 @@ steps:
           5N 8E; 4N 29E; 5S 28E; 4S 9E @green
           8N 95E; 7N 120E; 2S 150E; 9S 148E; 7S 103E @green
   cell:
-    text: Over the warmest ground, moist air rises in thunderstorms and rains out its water. About 15 km up it spreads towards the poles. Earth's spin turns it eastwards, and it gets only to about 30° before it sinks and flows back along the surface. Each loop is a **Hadley cell**.
+    text: Near the equator, warm, moist air rises in thunderstorms and rains out its water. About 15 km up it spreads towards the poles. Earth's spin turns it eastwards, and it gets only to about 30° before it sinks and flows back along the surface. Each loop is a **Hadley cell**.
     figure:
       alt: A slice from 30° south to 30° north. Air rises in a rain cloud over forest at the equator, spreads out high up, sinks over deserts at both ends and returns along the ground.
       drawing:
@@ -43,7 +43,7 @@ steps:
     answer: Sinking air stops clouds from growing tall
     wrong:
       Salt water gives off hardly any vapour: These seas evaporate so much that they are unusually salty.
-      It is too hot there for vapour to condense: The equator is hotter and far wetter.
+      It is too hot there for vapour to condense: The sea nearer the equator is warmer and far wetter.
       Rain can form only over land: Most of the world's rain falls at sea.
     hint: Rain needs moisture and one other thing.
     why: Moist air must rise to make rain. Under the sinking branch it is capped, and its vapour is carried off towards the equator.

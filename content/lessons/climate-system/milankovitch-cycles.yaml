@@ -72,7 +72,7 @@ steps:
     timeline: Order the stages in the ending of the last ice age.
     answer:
       Ice sheets are at their largest: 22,000 years ago
-      Stronger northern summers start to melt their edges: 19,000 years ago
+      Stronger northern summers start to melt the edges of the ice: 19,000 years ago
       Carbon dioxide from the ocean spreads the warming: 16,000 years ago
       The last of Canada's great ice sheet goes: 7,000 years ago
     hint: First comes the trigger, then the amplifier, then the slowest response.

@@ -45,7 +45,7 @@ steps:
     hint: Surface air leaves the colder region. What has it passed over?
     why: The circulation reverses. Only the south-east coast, around Chennai, gets its main rain from this wind, because there it has crossed the Bay of Bengal.
   feedback:
-    text: A monsoon is more than a giant sea breeze. Once the rain starts it cools the land, yet the wind grows stronger. The reason is **latent heat**. Condensing vapour warms the air aloft, which rises faster and draws in more moist air. The Himalayas help, by shutting out dry air from the north.
+    text: A monsoon is more than a giant sea breeze. Once the rain starts it cools the land, yet the wind grows stronger. One reason is **latent heat**. Condensing vapour warms the air aloft, which rises faster and draws in more moist air. The Himalayas help, by shutting out dry air from the north.
     figure:
       alt: Moist air flows from the sea into a cloud in front of a mountain wall. As daily rain increases, the cloud grows, more heat is released and the inflow strengthens.
       drawing:
@@ -65,7 +65,7 @@ steps:
     answer: 9
     accept: [nine]
     hint: Raise the rain until the read-out passes the sunlight figure.
-    why: 9 mm a day gives 260 W/m², and Mumbai's July average is about three times that. The monsoon largely powers itself, which helps to explain why it starts so abruptly.
+    why: 9 mm a day gives 260 W/m², and Mumbai's July average is about three times that. That heat helps to keep the monsoon going once it has begun.
   advance:
     timeline: The summer rains advance from the south and from the Bay of Bengal towards the dry north-west. Order their usual arrival.
     answer:

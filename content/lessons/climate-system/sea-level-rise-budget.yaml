@@ -1,4 +1,4 @@
-takeaway: The sea is rising because warming water expands and ice on land melts, and separate measurements of the two add up to the rise that satellites see.
+takeaway: The sea is rising because warming water expands and ice on land melts, and separate measurements of the two account for most of the rise that satellites see.
 keywords: [sea level, rising seas, melting ice, Greenland, Antarctica, thermal expansion, flooding, glaciers, coast]
 steps:
   glasses:

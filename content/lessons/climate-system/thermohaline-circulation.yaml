@@ -63,7 +63,7 @@ steps:
     text: Warming and meltwater both make the northern surface lighter. And the flow supplies its own salt, so a slowdown can feed itself. Sea-bed sediments suggest that this happened several times as the last ice age ended, cooling Europe sharply. Models agree that the circulation will weaken this century. The risk of collapse is disputed.
   salt-loop:
     sort: Meltwater freshens the sea near Greenland. Order the steps by which the effect feeds itself.
-    answer: [Surface water becomes lighter, Less of it sinks, Less salty water is drawn up from the subtropics, The northern sea becomes fresher still]
+    answer: [Surface water becomes lighter, Less of it sinks, Less salt is carried north from the subtropics, The northern sea becomes fresher still]
     hint: Sinking water has to be replaced from somewhere.
     why: The last step repeats the first. A loop like this can give a system two stable states, so that it does not simply recover when the push stops.
   power:
