@@ -57,7 +57,7 @@ steps:
     unit: km
     tolerance: 0.05
     hint: Tripling an area multiplies lengths by √3.
-    why: 7 × (√3)⁴ = 63 km. Christaller found roughly this series, 7, 12, 21, 36 and 62 km, in southern Germany.
+    why: 7 × (√3)⁴ = 63 km. Christaller's ideal series ran 7, 12, 21, 36 and 62 km, and he argued that southern Germany roughly fitted it.
   services:
     sort: Order these services by how far apart you would expect to find them.
     answer: [A bakery, A secondary school, A general hospital, A heart transplant unit]
@@ -68,7 +68,7 @@ steps:
     tap: Cars let a farming region's people travel much farther, and larger shops are cheaper. What happens to its hierarchy of centres?
     answer: The smallest centres lose their shops
     wrong:
-      Every village gains more kinds of shop: Its customers can now drive past it to somewhere with more choice.
+      Every village gains more shops: Its customers can now drive past it to somewhere with more choice.
       New villages appear between the old ones: Longer ranges call for fewer centres.
       The largest centres lose the most trade: They gain, since more people can now reach them.
     hint: What had been keeping village customers loyal?

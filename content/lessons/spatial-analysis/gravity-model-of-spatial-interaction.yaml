@@ -54,7 +54,7 @@ steps:
     why: 4/40² = 1/20². The city's market reaches twice as far as the town's, the square root of their ratio of sizes.
   motorway:
     tap: A fast new road makes shoppers less sensitive to distance, lowering β. What does the model predict for the small town's shops?
-    figure: huff
+    figure: { from: huff, alt: "The share of shoppers who choose a city, along the road to a town a quarter of its size. A slider sets beta." }
     answer: Their market area shrinks
     wrong:
       Their market area grows: The town is easier to reach, but so is its larger rival.

@@ -23,7 +23,7 @@ steps:
     hint: Count the districts with at least three orange voters.
     why: The same 40% of votes gives 0%, 40% or 60% of the seats. This is the zoning effect. Notice that the neat-looking rows are no fairer than the irregular plan.
   minimum:
-    gap: A city has nine districts of nine voters each. If it can draw the boundaries freely, a party can win most of the districts with only ___ of the 81 votes.
+    gap: A city has nine districts of nine voters each. If it can draw the boundaries freely, a party can win most of the districts with as few as ___ of the 81 votes.
     answer: 25
     hint: It needs a bare majority in a bare majority of districts.
     why: Five votes in each of five districts is 25, or 31%. With many large districts, the minimum approaches a quarter.

@@ -3,8 +3,8 @@ keywords: [cluster, random, nearest neighbour, point pattern, Poisson, Clark-Eva
 steps:
   which-random:
     title: Which one is random?
-    text: Londoners in 1944 felt that flying bombs fell in clusters. An actuary later counted hits across south London, and found an excellent fit to pure chance. Our eyes are poor judges. In which panel was each point placed independently, at random?
-    reveal: "**B**, clumps and all. Most people pick A."
+    text: Londoners in 1944 felt that flying bombs fell in clusters. An actuary later counted hits in part of south London, and found an excellent fit to pure chance. Our eyes are poor judges. In which panel was each point placed independently, at random?
+    reveal: "**B**, clumps and all. Many people pick A."
     figure:
       alt: Three squares of 36 points. In A they are fairly evenly spaced. In B there are some close pairs and some empty patches. In C they form three tight groups.
       drawing:
@@ -28,7 +28,7 @@ steps:
     hint: Find the density, then take one over twice its square root.
     why: λ = 0.01 per m², so E[D] = 1 ÷ (2 × 0.1) = 5 m. Planted in a square grid, the same trees would be 10 m apart.
   ratio:
-    text: The **Clark–Evans ratio** R divides the observed mean distance by the expected one. It is near 1 for randomness, falls towards 0 with clustering, and reaches 2.15 for a perfect honeycomb spacing. Chance alone moves it a little, so we standardise it. A z beyond ±1.96 is significant at the 5% level.
+    text: The **Clark–Evans ratio** R divides the observed mean distance by the expected one. It is near 1 for randomness, falls towards 0 with clustering, and reaches 2.15 for a perfect triangular lattice. Chance alone moves it a little, so we standardise it. A z beyond ±1.96 is significant at the 5% level.
     formula: R = 2\bar d\sqrt{\lambda}, \qquad z = \frac{(R-1)\sqrt{n}}{0.523}
     symbols: { d̄: observed mean distance, n: number of points }
     spoken: R equals two d bar root lambda, and z equals R minus one, times root n, over 0.523
@@ -66,8 +66,8 @@ steps:
     hint: Find the boundary at which R equals 1.
     why: At that size the expected distance is also 10 m. The trees are regular at one scale and clustered at another, and one number cannot say both. Ripley's K function tests many distances at once.
   illness:
-    tap: The homes of patients with a rare illness give R = 0.4 across a province, which is highly significant. What should be done before looking for a local cause?
-    answer: Compare them with the homes of a sample of healthy people
+    tap: The homes of patients with a rare illness give a nearest-neighbour ratio of 0.4 across a province, which is highly significant. What should be done before looking for a local cause?
+    answer: Compare them with a sample of healthy people's homes
     wrong:
       Collect more cases, to make the result more significant: That would reject the same irrelevant benchmark more firmly.
       Draw a tight boundary round the densest clump and retest: Choosing the target after seeing the shots invalidates the test.

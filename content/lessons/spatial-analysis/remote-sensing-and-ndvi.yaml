@@ -75,11 +75,11 @@ steps:
   series:
     text: One image rarely settles what a pixel is. A soya field at its peak can be as green as the forest that it replaced. Time separates them, since evergreen forest stays high all year while a crop rises and crashes. Brazil uses frequent satellite passes to flag new clearings within days.
   clearing:
-    timeline: A patch of evergreen forest is felled, left to dry, burnt and sown with grass. Order its readings.
+    timeline: A patch of evergreen forest is felled, left to dry, burnt and sown with grass. Order these example NDVI readings.
     answer:
       Steady at 0.85: May
       Sliding through 0.45: July
       Close to 0.05, and very dark: September
       Climbing through 0.45: December
     hint: Dying leaves lose their chlorophyll gradually.
-    why: The same value, 0.45, appears twice with opposite meanings. A pixel's history identifies what a single date cannot.
+    why: The same value, 0.45, appears twice with opposite meanings. A pixel's history identifies what a single date cannot. The months are illustrative.

@@ -44,7 +44,7 @@ steps:
     answer: 0.02
     accept: ["2%", ".02"]
     hint: Add one to both counts.
-    why: (19 + 1) ÷ (999 + 1) = 0.02. Positive autocorrelation is so usual that Waldo Tobler called it the first law of geography.
+    why: (19 + 1) ÷ (999 + 1) = 0.02. Positive autocorrelation is very common. Waldo Tobler's first law of geography says that near things are more related than distant ones.
   scatterplot:
     text: To see where the pattern lies, plot each place's deviation against the average for its neighbours. When each place's weights sum to 1, the slope of the fitted line is I. Points at the upper right are **hot spots**, and those at the lower left cold spots. The other two corners hold spatial outliers.
     figure:
