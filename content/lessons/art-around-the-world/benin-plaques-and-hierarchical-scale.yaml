@@ -49,7 +49,7 @@ steps:
     answer: lesser figures
     wrong: [far out at sea, very young, unusually short]
     hint: What does size measure in this art?
-    why: They appear as accessories to the king's wealth. Egyptian pharaohs and medieval European saints dwarf their companions by the same rule.
+    why: They are usually read as signs of the king's wealth. Egyptian pharaohs and medieval European saints dwarf their companions by the same rule.
   looting:
     text: In 1897, after a British party heading for the city was ambushed, Britain invaded, exiled the Oba and looted thousands of artworks. Sold to museums, they became known as the **Benin Bronzes**. Nigeria has long asked for them back. Some museums have now returned theirs, and others have not.
   biography:
@@ -60,4 +60,4 @@ steps:
       Seized by British troops: "1897"
       Signed over to Nigeria by a German museum: "2022"
     hint: The metal had to arrive before it could be cast, and leave before it could return.
-    why: When the plaques were scattered, nobody recorded how they belonged together. Scholars are still trying to reconstruct their order.
+    why: The first two dates are examples. When the plaques were scattered, nobody recorded how they belonged together. Scholars are still trying to reconstruct their order.

@@ -31,7 +31,7 @@ steps:
           <ellipse cx={offsets[part]} cy={centres[part]} rx={widths[part]} ry={heights[part]} fill=none stroke=#1f5fd0 sw=2.5/>
           <text x=260 y=120 w=104 bold>{notes[part]}</text>
   purpose:
-    text: This was not clumsiness. Egyptian statues show that artists knew exactly how bodies fit together. But a tomb picture was meant to serve the dead person for ever, so it had to be complete. An arm hidden behind the body, or a foot shrunk to a stub, would not do.
+    text: This was not clumsiness. Egyptian statues show that artists knew exactly how bodies fit together. The usual explanation is that a tomb picture served the dead person for ever, so it had to be complete. An arm hidden behind the body, or a foot shrunk to a stub, would not do.
   clearest-side:
     match: Think like an Egyptian painter. Match each creature to the view that shows it most completely.
     answer:

@@ -7,7 +7,7 @@ steps:
     text: Stand to attention, with your hands on your hips. Now relax, as if the bus were late, and let your right leg take your weight. What do your hands do?
     reveal: The right one **rises** and the left one drops. Around 480 BCE, Greek sculptors began to carve that small shift.
   shift:
-    text: Earlier Greek statues of young men, called **kouroi**, borrowed a pose from Egypt. One foot is forward, but both legs are locked and the hips are level. Shift this figure's weight, and watch the change travel up the body. The result is called **contrapposto**, Italian for "set against".
+    text: Earlier Greek statues of young men, called **kouroi**, probably borrowed their pose from Egypt. One foot is forward, but both legs are locked and the hips are level. Shift this figure's weight, and watch the change travel up the body. The result is called **contrapposto**, Italian for "set against".
     figure:
       alt: A standing figure with lines through its hips and shoulders. A slider moves its weight onto the leg on our left, and the lines tilt.
       drawing:
@@ -61,4 +61,4 @@ steps:
       An athlete in full, balanced contrapposto: about 440 BCE
       A god swaying so far that he leans on a tree: about 350 BCE
     hint: Follow the growing curve of the body.
-    why: These are the New York Kouros, the Kritios Boy, the Spear Bearer and Praxiteles' Apollo. Michelangelo's David uses the same idea 2,000 years on, and so do fashion models.
+    why: These are the New York Kouros, the Kritios Boy, the Spear Bearer and an Apollo attributed to Praxiteles. Michelangelo's David uses the same idea 2,000 years on, and so do fashion models.

@@ -34,7 +34,7 @@ steps:
           <rect x=0 y=0 w=320 h=200 rx=8 fill=#7d5540/>
           <repeat n=2><path transform="translate(0 100) scale(1 {(1-2*i)*sind(viewAngle)})" d="M14 -2H106Q110 -12 122 -10L134 -6H146V-84q4 -8 8 0V-34h5V-88q4 -8 8 0V-34h5V-78q4 -8 8 0V-30h5V-62q4 -8 8 0V-9H208l6 -16q5 -3 5 3l-2 13H232L274 -30q8 1 3 7L246 -9L294 -15q8 4 0 8L254 -3H304q5 0 5 3" fill=none stroke=#f0dcae sw=2.4/></repeat>
   half-span:
-    gap: Use the slider. The bird's wings first appear half their true span when you look down at ___ degrees.
+    gap: The wings of this ground drawing first appear half their true span when you look down at ___ degrees.
     figure: viewpoint
     answer: 30
     wrong: [10, 45, 60]
