@@ -6,7 +6,7 @@ steps:
     text: Without working it out, guess the answer to 1 × 2 × 3 × 4 × 5 × 6 × 7 × 8.
     reveal: It is **40,320**. Students given five seconds typically guessed 512. Others saw the same numbers starting 8 × 7 × 6, and typically guessed 2,250. The first few steps set the scale.
   wheel:
-    text: Amos Tversky and Daniel Kahneman then tried a plainly useless number. They spun a wheel, rigged to stop at 10 or 65. People said whether Africa's percentage of United Nations members was higher or lower than that, and then estimated it. The wheel acted as an **anchor**.
+    text: Amos Tversky and Daniel Kahneman also tried a plainly useless number. They spun a wheel, rigged to stop at 10 or 65. People said whether Africa's percentage of United Nations members was higher or lower than that, and then estimated it. The wheel acted as an **anchor**.
     figure:
       alt: People whose wheel stopped at 10 typically estimated 25 per cent. People whose wheel stopped at 65 typically estimated 45 per cent.
       caption: The middle estimate in each group, published in 1974.
@@ -59,7 +59,7 @@ steps:
     hint: For which one is your believable range widest?
     why: Hundreds of ants or hundreds of thousands both sound possible, so where you start decides where you stop.
   measuring:
-    text: You can measure the pull. Divide the gap between two groups' estimates by the gap between their anchors. For the wheel, that is 20 ÷ 55, or 36%. Anchoring by a higher-or-lower question has held up strongly in large repeat studies across many countries.
+    text: You can measure the pull. Divide the gap between two groups' estimates by the gap between their anchors. For the wheel, that is 20 ÷ 55, or 36%. Anchoring by a higher-or-lower question has held up in large repeat studies, though plainly random anchors pull less reliably.
     formula: \text{pull} = \frac{45 - 25}{65 - 10} \approx 36\%
     spoken: The pull is 45 minus 25, over 65 minus 10, which is about 36 per cent
   rug:

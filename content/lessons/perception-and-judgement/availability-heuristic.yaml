@@ -21,11 +21,11 @@ steps:
     unit: years
     tolerance: 0.15
     hint: Find the daily toll from snakes first.
-    why: 100,000 ÷ 365 is about 270 a day. At 10 a year, sharks would need 27 years. Most snakebite victims are poor farmers, whose deaths seldom make the news.
+    why: 100,000 ÷ 365 is about 270 a day. At 10 a year, sharks would need 27 years. Most snakebite victims live in poor rural areas, and their deaths seldom make the news.
   news-filter:
     text: The short cut often works, since common things do leave more memories. It fails when something filters what reaches you. In this imaginary town, falls injure 95 people and fires 5. Every fire is reported. Choose how many falls make the news.
     figure:
-      alt: A grid of 100 accidents holds 5 fires and 95 falls. Beside it are the reported accidents. When few falls are reported, fires make up most of the news.
+      alt: A grid of 100 accidents holds 5 fires and 95 falls. Beside it are the reported accidents. When few falls are reported, fires make up half of the news or more.
       drawing:
         height: 190
         sliders:
@@ -74,7 +74,7 @@ steps:
     hint: A risk is a count of bad outcomes out of all the chances for one.
     why: Dividing by distance travelled counts all the uneventful journeys that nobody remembers. By that measure, airlines are many times safer than cars.
   flood-memory:
-    timeline: A town's chance of flooding is the same every year, but its people judge the risk from memory. Put its story in order.
-    answer: { The river bursts its banks: Year 0, Sales of flood insurance peak: Year 1, Many people stop renewing: Year 5, Newcomers build on the riverbank: Year 30 }
+    timeline: A town's chance of flooding is the same every year, but its people judge the risk from memory. Order the story of one flood and the dry decades that follow.
+    answer: { The river bursts its banks: Year 0, Sales of flood insurance peak: Year 1, Many people stop renewing: Year 5, Hardly anyone remembers the flood: Year 50 }
     hint: Follow how easily a flood comes to mind as time passes.
-    why: The felt risk leaps after a flood and then fades with the memory, while the real risk stays put. Insurance sales really do rise and fall like this.
+    why: The felt risk leaps after a flood and then fades with the memory, while the real risk stays put. The years are illustrative, but insurance sales really do rise and fall like this.

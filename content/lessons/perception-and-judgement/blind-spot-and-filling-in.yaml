@@ -98,4 +98,4 @@ steps:
     timeline: A broken bar flashes up with its break in your blind spot. Order what happens next.
     answer: { Light from the two halves lands on the retina: At once, Signals leave along the nerve: After about 0.03 s, The brain receives two lined-up ends: After about 0.06 s, You see one whole bar: After about 0.2 s }
     hint: Follow the signal inwards. Nothing can be filled in until its surroundings are known.
-    why: The eye reports only the two halves. The missing piece is added afterwards in the brain, before you are aware of any of it.
+    why: The eye reports only the two halves. The missing piece is added afterwards in the brain, before you are aware of any of it. The times are rough.

@@ -35,7 +35,7 @@ steps:
           cardIndex: { label: Card, stages: [Choose first, E, K, '4', '7'], value: 0 }
         let:
           faces: [E, K, '4', '7']
-          notes: [Most people pick E and 4., Turn it. An odd number here would break the rule., Leave it. The rule says nothing about consonants., Leave it. A vowel fits and a consonant does no harm., Turn it. A vowel here would break the rule.]
+          notes: [A common choice is E and 4., Turn it. An odd number here would break the rule., Leave it. The rule says nothing about consonants., Leave it. A vowel fits and a consonant does no harm., Turn it. A vowel here would break the rule.]
           hues: [grey, green, grey, grey, green]
         svg: |
           <repeat n=4>

@@ -65,7 +65,7 @@ steps:
     wrong:
       Nothing, so long as both his hands stay on the wheel: His hands are not what notices a child stepping out.
       Talking blurs the image inside his eyes: The image is as sharp as ever. The loss happens in the brain.
-    hint: Were the radiologists' eyes pointing the wrong way?
+    hint: Is pointing your eyes at something enough to notice it?
     why: In driving simulators, people on hands-free calls react later and remember fewer of the things that their eyes landed on.
   overconfidence:
     text: Most people are sure that they would spot the gorilla. That is natural. You remember every surprising thing that you have noticed, and have no record at all of those that you missed.

@@ -4,7 +4,7 @@ steps:
   bad-film:
     title: Half an hour in
     text: The film is dreadful, and there are 90 minutes to go. You paid for the ticket and there are no refunds. Many people stay so as not to waste the money. Would they stay if the ticket had been free?
-    reveal: Far fewer say that they would. Yet the **next 90 minutes** are the same either way.
+    reveal: Fewer say that they would. Yet the **next 90 minutes** are the same either way.
     icon: popcorn
   two-paths:
     text: Draw the choice as a fork in the road. The ticket lies behind you, on the stretch that both routes share. A cost that no choice can bring back is **sunk**. Letting it steer you is the **sunk cost fallacy**.
