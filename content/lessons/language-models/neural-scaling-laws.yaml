@@ -36,7 +36,7 @@ steps:
   balance:
     text: Every point on this curve costs the same. On the left, a small model reads more than it can absorb. On the right, a giant is stopped before it has learnt much. In 2022, DeepMind's Chinchilla beat a model four times its size on a similar budget, by reading over four times as much.
     figure:
-      alt: For a fixed budget, loss forms a valley as the model grows from 1 to 100 billion parameters. A slider sets the size, with read-outs of the tokens read and the loss.
+      alt: For a fixed budget, loss forms a valley as the model grows from 1 to 100 billion parameters. A slider sets the size, with read-outs of the tokens read and the loss. The lowest point is at 10 billion parameters and 200 billion tokens.
       caption: An example curve.
       plot:
         height: 190

@@ -34,7 +34,7 @@ steps:
     hint: How many tokens does each hand need for a full turn?
     why: They repeat every 4 and every 12 tokens, so both are back after 12. Only a slower hand can break the tie.
   rotary:
-    text: The first transformers added such readings to the embeddings. Many newer ones use **rotary** encoding. They treat pairs of entries in each query and key as hands, and turn them according to position. A dot product depends on the angle *between* two vectors, so only the **distance** between the tokens affects it.
+    text: The first transformers added such readings to the embeddings. Many newer ones use **rotary** encoding. They treat pairs of entries in each query and key as hands, and turn them according to position. A dot product depends on the angle *between* two vectors, so position affects it only through the **distance** between the tokens.
     formula: \text{extra angle} = (m - n)\,\theta
     symbols: { "m, n": positions of the query and key, θ: turn per token }
     spoken: the extra angle equals m minus n, times theta
@@ -43,7 +43,7 @@ steps:
       drawing:
         height: 158
         svg: |
-          <repeat n=2><g transform="translate({82+i*156} 68)"><circle r=62 fill=surface/><sector x=0 y=0 r=34 from={-i*150} to={60-i*150} fill=purple-mid opacity=0.5/><arrow from=0,0 to={58*sind(30+i*150)},{-58*cosd(30+i*150)} color=teal sw=3/><arrow from=0,0 to={58*sind(90+i*150)},{-58*cosd(90+i*150)} color=orange sw=3/><text x={-20+i*40} y={10-i*22} color=purple bold>60°</text><text x=0 y=78>Positions {1+i*5} and {3+i*5}</text></g></repeat>
+          <repeat n=2><g transform="translate({82+i*156} 68)"><circle r=62 fill=surface/><sector x=0 y=0 r=34 from={-i*150} to={60-i*150} fill=purple-mid opacity=0.5/><arrow from=0,0 to={58*sind(30+i*150)},{-58*cosd(30+i*150)} color=teal sw=3/><arrow from=0,0 to={58*sind(90+i*150)},{-58*cosd(90+i*150)} color=orange sw=3/><text x={41-i*63} y={-22+i*63} color=purple bold>60°</text><text x=0 y=78>Positions {1+i*5} and {3+i*5}</text></g></repeat>
   similarity:
     sort: A query and a key start out identical, and each is turned 10° per position. Order these pairs of positions by their dot product.
     answer: [500 and 501, 2 and 6, 40 and 49, 1 and 19]

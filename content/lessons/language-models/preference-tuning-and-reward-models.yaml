@@ -25,6 +25,7 @@ steps:
   lead-needed:
     estimate: Four people in five prefer reply A to reply B. What lead in score should a reward model give A?
     figure: comparisons
+    formula: comparisons
     answer: 1.4
     unit: points
     tolerance: 0.12

@@ -18,7 +18,7 @@ steps:
         let: { names: [Pets, Hot dogs, Luggage, Vaccines, Cabins, Fares], distances: [42, 66, 90, 114, 142, 170], angles: [20, 240, 150, 330, 30, 355] }
         svg: |
           <circle cx=116 cy=100 r={distances[chunkCount-1]+12} color=teal dashed/><icon name=dog-face x=116 y=100 size=32/>
-          <repeat n=6><g transform="translate({116+distances[i]*cosd(angles[i])} {100-distances[i]*sind(angles[i])})"><path d="M-8 -10h11l5 5v15h-16Z" fill="{i < chunkCount ? 'orange-mid' : 'grey-mid'}"/><path d="M-4 -1h8M-4 4h8" stroke=black sw=1.2 opacity=0.5/><text x=0 y=20 size=12 bold>{names[i]}</text></g></repeat>
+          <repeat n=6><g transform="translate({116+distances[i]*cosd(angles[i])} {100-distances[i]*sind(angles[i])})"><path d="M-8 -10h11l5 5v15h-16Z" fill="{i < chunkCount ? 'orange-mid' : 'grey-mid'}"/><path d="M-4 -1h8M-4 4h8" stroke=black sw=1.2 opacity=0.5/><text x=0 y=20 size=12 bold halo>{names[i]}</text></g></repeat>
   enough:
     gap: A full answer about bringing a dog needs both the Pets chunk and the Vaccines chunk. The search must fetch at least ___ chunks.
     figure: nearest

@@ -39,7 +39,7 @@ steps:
     unit: units
     tolerance: 0.02
     hint: Scale each value by its share.
-    why: 7 − 1 + 2 = 8. The output lies near the favoured token's value, and the largest value counts for little.
+    why: 7 − 1 + 2 = 8. The output lies near the favoured token's value, and the largest value gets only a tenth of the weight.
   edits:
     match: In one attention calculation, a single vector belonging to "owl" is altered. Match each alteration to its effect.
     answer:

@@ -25,7 +25,7 @@ steps:
   overtake:
     tap: '"Tea" has a higher score than "coffee". At what temperature does "coffee" become the more likely?'
     figure: temperature
-    answer: At no temperature
+    answer: At no temperature whatsoever
     wrong:
       At any temperature above 1: The gap narrows, but tea stays ahead.
       At a temperature close to 0: That gives the favourite almost all of the probability.

@@ -3,7 +3,7 @@ keywords: [transformer, layers, residual stream, MLP, feed-forward, architecture
 steps:
   lanes:
     title: One lane for every token
-    text: To continue "Peru's capital is", the last token must gather the topic and then recall a fact. A **transformer block** has a part for each job. **Attention** moves information between tokens. Then a small network, the **MLP**, works on each token separately. A large model stacks dozens of these blocks.
+    text: To continue "Peru's capital is", the last token must gather the topic and then recall a fact. A **transformer block** has a part suited to each job. **Attention** moves information between tokens. Then a small network, the **MLP**, works on each token separately. A large model stacks dozens of these blocks.
     figure:
       alt: Three vertical lanes rise from the tokens Peru's, capital and is. In each of two blocks, attention arrows cross from earlier lanes to later ones, and each lane then passes through an MLP. The last lane predicts Lima.
       drawing:
