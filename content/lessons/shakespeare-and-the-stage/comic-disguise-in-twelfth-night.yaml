@@ -64,7 +64,7 @@ steps:
     hint: Compare knowing that a trap is waiting with knowing that a rescue is coming.
     why: We know that the knot can be untied, so the characters' distress is safe to laugh at. A gap in knowledge can serve comedy as well as tragedy.
   chain:
-    timeline: Each mistake in the play causes the next. Put them in order.
+    timeline: In *Twelfth Night*, each of these events leads to the next. Put them in order.
     answer:
       Olivia falls for Cesario: Act 1
       She takes Sebastian for Cesario, and fetches a priest: Act 4

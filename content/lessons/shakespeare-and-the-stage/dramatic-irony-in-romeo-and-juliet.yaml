@@ -71,7 +71,7 @@ steps:
     text: Dramatic irony has to be built in order. First show the audience the fact. Then show why a character cannot know it. Only then let that character act. Shakespeare even spends a short scene on the friar who was shut in by a plague scare and could not deliver the letter.
   build:
     sort: Order these moments of a new scene so that the audience squirms for as long as possible.
-    answer: ['Alone, a boy hides his pet frog in the teapot', He is sent out before he can tell anyone, His aunt says that she hopes for a lively tea, She lifts the lid]
+    answer: ['Alone, a boy hides his pet frog in the teapot', He is sent out before he can tell anyone, 'With him gone, his aunt says that she hopes for a lively tea', She lifts the lid]
     hint: The innocent remark works only once we know, and nobody on stage does.
     why: Fact, ignorance, innocent remark, discovery. The machinery of the tomb scene also drives farce, with only the stakes changed.
   cut-the-scene:

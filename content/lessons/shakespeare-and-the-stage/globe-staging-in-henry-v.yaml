@@ -10,7 +10,7 @@ steps:
       *Within this wooden O the very casques*
       *That did affright the air at Agincourt?*
 
-      Casques are helmets. In 1599 Shakespeare had two armies to show, and about sixteen actors. What was the "wooden O"?
+      Casques are helmets. In 1599 Shakespeare had two armies to show, and perhaps sixteen actors. What was the "wooden O"?
     reveal: "**The theatre itself**, either the new Globe or the older Curtain."
   playhouse:
     text: The Globe was a ring of galleries around an open yard, holding up to about 3,000 people. Plays ran in the afternoon, by daylight, with fine costumes but hardly any scenery. For a penny you could stand with your chin almost on the stage.

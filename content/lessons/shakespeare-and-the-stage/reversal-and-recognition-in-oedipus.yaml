@@ -4,7 +4,7 @@ steps:
   cold-case:
     title: A king opens a cold case
     icon: magnifying-glass-tilted-left
-    text: Plague grips Thebes, and will not lift until the killer of the old king, Laius, is found. The new king, Oedipus, curses the culprit and starts questioning witnesses. Sophocles' play, from about 429 BCE, is little more than those interviews. Who did it?
+    text: Plague grips Thebes, and will not lift until the killer of the old king, Laius, is found. The new king, Oedipus, curses the culprit and starts questioning witnesses. Sophocles' play, probably from the 420s BCE, is little more than those interviews. Who did it?
     reveal: "**Oedipus.** And he has no idea."
   two-files:
     text: Oedipus fled Corinth because an oracle said that he would kill his father and marry his mother. Laius, warned that his son would kill him, had the baby left to die. So there are two life stories, and each witness pushes them closer together.
@@ -31,7 +31,7 @@ steps:
     hint: Use only what is known at that stage.
     why: Each holds one piece, and it is Oedipus who insists on fitting them together. His skill as a detective is what destroys him.
   backstory:
-    timeline: The play uncovers the past out of order. Put these events in the order in which they really happened.
+    timeline: Sophocles' Oedipus uncovers his past out of order. Put these events in the order in which they really happened.
     answer:
       A shepherd spares a baby: Oedipus's infancy
       A youth runs from Corinth to escape a prophecy: On growing up
@@ -40,7 +40,7 @@ steps:
     hint: Each event puts him in position for the next.
     why: The widow, Jocasta, is his mother. All this is over before the play begins, so the only thing left to happen is that he finds out.
   two-terms:
-    text: Aristotle used this play to name two things. **Recognition** is a change from ignorance to knowledge. **Reversal** is an action swinging round to its opposite. The messenger mentions the adoption in order to free Oedipus from his fear of the prophecy, and so proves it true.
+    text: Aristotle used this play to illustrate two ideas. **Recognition** is a change from ignorance to knowledge. **Reversal** is an action swinging round to its opposite. The messenger mentions the adoption in order to free Oedipus from his fear of the prophecy, and so helps to prove it true.
     figure:
       alt: Through the play, Oedipus's knowledge rises and his fortune falls. The two curves cross steeply near the end.
       caption: A sketch. Aristotle thought it best when the two come together.

@@ -40,7 +40,7 @@ steps:
     why: The words stay the same while their meaning turns over. Saying one thing to convey its opposite is verbal irony, and it lets Antony keep to the letter of his promise.
   will:
     icon: scroll
-    text: Next he shows them Caesar's will, and refuses to read it. "'Tis good you know not that you are his heirs," he says. Mentioning something while claiming to pass over it is **paralipsis**. Now the crowd is ordering him to do what he came to do.
+    text: Next he shows them Caesar's will, and refuses to read it. “’Tis good you know not that you are his heirs,” he says. Mentioning something while claiming to pass over it is **paralipsis**. Now the crowd is ordering him to do what he came to do.
   spot-paralipsis:
     tap: Which candidate is using Antony's trick of telling while claiming not to?
     answer: '"I will not bring up my rival''s unpaid taxes."'
@@ -50,7 +50,7 @@ steps:
     hint: After which refusal do you know something new?
     why: The charge is delivered, and the speaker collects credit for restraint.
   cloak:
-    text: Only then does he turn to pathos. He comes down among them, holds up Caesar's cloak and gives each hole its owner, though he was not there to see the stabbing. When they are weeping over cloth, he pulls it away and shows them the body.
+    text: Then he turns fully to pathos. He comes down among them, holds up Caesar's cloak and gives each hole its owner, though he was not there to see the stabbing. When they are weeping over cloth, he pulls it away and shows them the body.
     figure:
       alt: A pale cloak with a purple border has bloodstained slashes, labelled Cassius, Casca and Brutus.
       drawing:
@@ -63,7 +63,7 @@ steps:
     answer: [Agree that the treasurer is a careful man, Mention figures that do not fit his claim, Hold up a child's worn library card, Let someone else shout that it must stay open]
     ends: [First, Last]
     hint: Get a hearing, then raise doubt, and only then raise feeling.
-    why: An emotional appeal to people who still disagree only annoys them. And a conclusion that they voice themselves is one that they will defend.
+    why: An emotional appeal to people who still disagree may only annoy them. And a conclusion that they voice themselves is one that they will defend.
   no-orator:
     tap: Near the end of this masterly speech, Antony says, "I am no orator, as Brutus is", only "a plain blunt man". What is that for?
     answer: It makes their anger seem to come from the facts alone

@@ -74,7 +74,7 @@ steps:
     hint: How much would a stranger need to be told in order to understand each?
     why: The last mentions neither her going nor his feelings. It works only if the audience knows the situation, and then it can hurt the most.
   needs-setup:
-    tap: A playwright's scene about a pear tree is meant to be heartbreaking, but the audience thinks that it is about gardening. Which repair keeps the subtext?
+    tap: In a new play, a father who dreads his daughter's leaving talks only of a pear tree. The audience thinks that the scene is about gardening. Which repair keeps the subtext?
     answer: Show the daughter's packed suitcase by the door
     wrong:
       Have the father explain what the tree means: That makes it clear by turning the subtext into text.

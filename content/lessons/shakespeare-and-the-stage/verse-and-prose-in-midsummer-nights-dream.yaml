@@ -15,7 +15,7 @@ steps:
   three-worlds:
     text: An audience hears the difference. Courtiers mostly speak lines of five rising beats, called **blank verse** when unrhymed. So do the fairy king and queen, but spells use four falling beats, with rhyme. The workmen use prose, which has no regular beat.
     figure:
-      alt: Tall and short columns mark stresses. The courtier's "The course of true love never did run smooth" alternates light and strong five times. The spell "Through the forest have I gone" has four beats and starts strong. The workman's "Let me play the lion too. I will roar" is uneven.
+      alt: Tall and short columns mark stresses. The courtier's "The course of true love never did run smooth" alternates light and strong five times. Puck's "Through the forest have I gone" has four beats and starts strong. The workman's "Let me play the lion too. I will roar" is uneven.
       caption: The underlying beat. Actors vary it.
       drawing:
         height: 160
@@ -54,7 +54,7 @@ steps:
       You have been swept away by passion: Then you would expect him to catch her rhythm.
       You have turned into a lord of the fairies: His head has changed, but his speech still belongs to the workshop.
     hint: What would it mean if he began to speak as she does?
-    why: Magic changes nearly everyone in the wood except the man with the donkey's head. Her verse soars and his prose plods, and the gap is the joke.
+    why: Magic has changed her heart, but only his head. Her verse soars and his prose plods, and the gap is the joke.
   bad-verse:
     text: |-
       Bottom does speak verse when he acts a tragic lover for the duke's wedding:
