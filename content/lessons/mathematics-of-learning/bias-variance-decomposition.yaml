@@ -32,7 +32,7 @@ steps:
     hint: One of the two numbers must be squared first.
     why: Before the noise, they give 4, 6, 7 and 9. Neither the unbiased method nor the perfectly steady one wins.
   shrink:
-    text: The two can be traded. Suppose that the truth is 3, and an unbiased estimate has variance 6. Multiply the estimate by a factor c below 1. It is now too low on average, but its variance falls by c². Near c = 1, the variance falls much faster than the squared bias grows.
+    text: The two can be traded. Suppose that the truth is 3, and an unbiased estimate has variance 6. Multiply the estimate by a factor c below 1. It now averages too low, but its variance is multiplied by c². Near c = 1, the variance falls much faster than the squared bias grows.
     formula: \text{error} = 9\,(1-c)^2 + 6\,c^2
     spoken: the error is nine times one minus c squared, plus six c squared
     figure:

@@ -53,7 +53,7 @@ steps:
   one-jump:
     tap: The only real pictures are −1 and +1, equally common. A perfect denoiser is given pure noise, with ᾱ = 0, and jumps straight to its best guess. What comes out?
     figure: average
-    answer: Always 0
+    answer: The value 0, every time
     wrong:
       Either −1 or +1, at random: That is what we want, but a guess that minimises squared error does not gamble.
       Whichever of the two is nearer: With no signal left, the input says nothing about the original.
@@ -70,4 +70,4 @@ steps:
       The mass gains a head, wings and eyes: Step 20
       The edges of single feathers sharpen: Step 50
     hint: Reverse the order in which growing noise would hide things.
-    why: Large shapes average over many pixels, so they can be made out in heavy noise. A text prompt steers the process by being a further input to every guess.
+    why: Large shapes average over many pixels, so they can be made out in heavy noise. A text prompt steers the process by being a further input to every guess. The step numbers are examples.

@@ -26,6 +26,7 @@ steps:
     gap: A logistic model has w = 0 and b = 0. It takes one gradient step on the example x = 4, y = 1, with learning rate 0.1. The new w is ___.
     formula: derive
     answer: 0.2
+    accept: ["1/5"]
     hint: What probability does the model give when z is zero?
     why: With p = 0.5, the gradient is (0.5 − 1) × 4 = −2. Subtracting 0.1 times that raises w to 0.2.
   pulls:
@@ -63,7 +64,7 @@ steps:
     figure: separable
     answer: It grows without limit, ever more slowly
     wrong:
-      It stops once every example is right: That is the perceptron. Here p never quite equals y, so the gradient never vanishes.
+      It stops once every example is classified correctly: That is the perceptron. Here p never quite equals y, so the gradient never vanishes.
       It settles at a finite best value: Any larger weight has a lower loss still.
       It swings to and fro: Every example pulls the same way, on every step.
     hint: Can the sigmoid ever output exactly 1?

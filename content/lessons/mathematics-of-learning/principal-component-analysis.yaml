@@ -5,7 +5,7 @@ steps:
     title: Two numbers for the price of one
     text: Tall people tend to have long arms, so one number could nearly replace both measurements. Centre the data, choose a line, and keep only each point's **shadow** on it. A good line keeps the shadows spread out. Notice what the red gaps do as the spread grows.
     figure:
-      alt: Six points form a slanting cloud. A slider turns a line through their centre, and each point is joined to its projection. Read-outs give the variance kept and lost.
+      alt: Six points form a long, thin cloud that slants upwards at 30°. A slider turns a line through their centre, and each point is joined to its projection. Read-outs give the variance kept and lost.
       caption: Example data.
       drawing:
         height: 210
@@ -21,6 +21,7 @@ steps:
     gap: For this cloud, the direction that keeps the least variance is ___°.
     figure: shadow
     answer: 120
+    accept: [-60, 300]
     hint: Find the best direction first. How must the worst be related to it?
     why: It is at right angles to the best, 30°. By Pythagoras, kept and lost always add to the same total, so maximising the spread also minimises the gaps.
   eigen:

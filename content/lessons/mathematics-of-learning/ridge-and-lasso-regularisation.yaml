@@ -63,7 +63,7 @@ steps:
           <circle cx=75.5 cy=76 r=5 fill=ink/><circle cx=236 cy=86 r=5 fill=ink/><text x=42 y=9 color=muted>w₂</text><text x=201 y=9 color=muted>w₂</text><text x=78 y=144 color=blue bold>Ridge: w₂ is small</text><text x=240 y=144 color=orange bold>Lasso: w₂ = 0</text>
   choose-lambda:
     tap: A student chooses λ by picking whichever value gives the smallest squared error on the training data. What will they get?
-    answer: No penalty at all
+    answer: A value of zero, so no penalty
     wrong:
       The best balance of bias and variance: Variance shows up only on data that the model has not been fitted to.
       The largest penalty on offer: That pushes the weights towards zero, which fits the training data worst.
