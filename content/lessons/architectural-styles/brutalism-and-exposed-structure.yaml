@@ -41,7 +41,7 @@ steps:
   trellick:
     text: Uses are put on show too, with each given its own shape. At Ernő Goldfinger's Trellick Tower in London, the noisy lifts and rubbish chutes stand in a separate shaft. Bridges cross to a corridor on every third floor, and flats have their own stairs up or down from it.
     figure:
-      alt: A concrete slab of flats, A, has rows of balconies. A thin tower, B, has only slit windows. Short bridges, C, join the two at every third floor.
+      alt: A wide concrete block, A, has rows of balconies. A thin tower, B, has only slit windows. Short bridges, C, join the two at every third floor.
       caption: Simplified, with fewer floors.
       drawing:
         height: 226

@@ -36,7 +36,7 @@ steps:
       The four outside walls: This frame is standing without any.
       Nothing at all: The slabs still need something to hold them up.
     hint: Move the lower wall, and see whether anything depends on it.
-    why: The load goes from slab to column to ground. This is the free plan, the ancestor of every open-plan office and kitchen.
+    why: The load goes from slab to column to ground. This is the free plan, the same idea as in a modern open-plan office.
   five:
     text: In 1927 he listed **five points** that follow from such a frame. Raise the house on slim columns, or *pilotis*. Plan each floor freely. Treat the facade as a free skin. Run windows in long ribbons. Make the flat roof a garden.
   reversals:

@@ -71,9 +71,9 @@ steps:
   towers:
     timeline: Order these office buildings by their likely date.
     answer:
-      Five storeys of brick, with stairs only: 1840
-      Ten storeys of thick brick, with a lift: 1878
-      Thirty storeys of steel, dressed in stone: 1910
-      Forty storeys of steel, wrapped in glass: 1958
+      Five storeys of brick, with stairs only: about 1840
+      Ten storeys of thick brick, with a lift: about 1880
+      Thirty storeys of steel, dressed in stone: about 1910
+      Forty storeys of steel, wrapped in glass: about 1960
     hint: Each removes one more limit or habit.
     why: First the lift arrived, and then the frame. For decades framed towers still wore masonry, until air conditioning and changing taste made all-glass walls common.

@@ -14,7 +14,7 @@ steps:
           <g fill=#FBF8EF stroke=#A8A392 sw=1><path d="M92 122L112 94L150 122Z" fill=#DDD8C8/><path d="M40 74Q84 70 114 96L92 122Q70 90 40 74Z"/><path d="M196 20Q138 34 112 94L152 122Q186 80 196 20Z"/><path d="M248 48Q202 50 168 92L204 122Q236 92 248 48Z"/><path d="M292 78Q252 72 222 100L246 122Q276 106 292 78Z"/><path d="M152 122L170 94L204 122ZM204 122L223 101L246 122Z" fill=#DDD8C8/></g>
           <path d="M152 122L132 62M152 122L154 42M152 122L176 28M204 122L192 69M204 122L220 54M246 122L246 84M246 122L268 78M92 122L88 80M92 122L66 74" fill=none stroke=#CFC9B8 sw=0.8/><path d="M12 144L44 122H300V144Z" fill=#B98F72/>
   trouble:
-    text: Concrete needs a mould, and a curved mould costs far more than the concrete poured into it. The early roofs were shaped like parabolas or ellipses, which bend by a different amount at every point. Slide one piece along each of these curves.
+    text: Concrete needs a mould, and a curved mould can cost far more than the concrete poured into it. The early roofs were shaped like parabolas or ellipses, which bend by a different amount at every point. Slide one piece along each of these curves.
     figure:
       alt: A short curved piece slides along a parabola and along a circle. On the parabola it fits only at the top. On the circle it fits everywhere.
       drawing:
@@ -43,7 +43,7 @@ steps:
     hint: It must bend equally at every point and in every direction.
     why: Apart from a flat plane, only a sphere is the same everywhere and in all directions.
   sphere:
-    text: In 1961 Utzon saw the answer. Every half-shell could be a triangle cut from the skin of **one sphere**, with a radius of about 75 m. Large or small, the pieces share the same curve, like bits of peel from one orange. Each is a fan of identical ribs, stopped at different lengths.
+    text: The answer, usually credited to Utzon, came in 1961. Every half-shell could be a triangle cut from the skin of **one sphere**, with a radius of about 75 m. Large or small, the pieces share the same curve, like bits of peel from one orange. Each is a fan of identical ribs, stopped at different lengths.
     figure:
       alt: A curved triangle is marked on a sphere, made of ribs that fan out from one point. A slider lengthens the ribs to make a larger shell on the same sphere.
       drawing:
@@ -68,5 +68,5 @@ steps:
     hint: Count the different shapes in each.
     why: They need 1, 6, 60 and 120 moulds. What costs money is variety, more than curvature.
   after:
-    text: Utzon resigned in 1966 after disputes with the government, and never saw the finished building. It opened in 1973, ten years late. Since the 1990s, computer-guided tools have made one-off parts far cheaper, so a building of truly free curves is probably younger than that.
+    text: Utzon resigned in 1966 after disputes with the government, and never saw the finished building. It opened in 1973, ten years late. Since the 1990s, computer-guided tools have made one-off parts far cheaper, and freely curving buildings, once rare, have become much more common.
     icon: laptop
