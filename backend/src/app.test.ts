@@ -1,20 +1,13 @@
 import { errorResponseSchema } from '@tawny/domain/api';
 import { describe, expect, it } from 'vitest';
 
-import { createLogger } from './logger';
-import { createTestClient, setUpTestDatabase } from './testing';
+import { createRecordingLogger, createTestClient, setUpTestDatabase } from './testing';
 
 const { database } = setUpTestDatabase();
 const client = createTestClient({ database, corsOrigins: ['https://preview.test'] });
 
 const QUERY_ERROR = Object.assign(new Error('duplicate key'), { detail: 'learner@mail.test' });
 const failingDatabase = { ...database, query: () => Promise.reject(QUERY_ERROR) };
-
-function createRecordingLogger() {
-  const entries = [];
-  const logger = createLogger('info', { write: (line) => entries.push(JSON.parse(line)) });
-  return { logger, entries };
-}
 
 describe('error responses', () => {
   it('answers an unknown route with 404 in the shared format', async () => {

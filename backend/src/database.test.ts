@@ -5,6 +5,7 @@ import { findPack, savePack } from './repositories/contentRepository';
 import { setUpTestDatabase } from './testing';
 
 const { database, startOutage } = setUpTestDatabase();
+const ADMIN_SHUTDOWN_SQLSTATE = '57P01';
 const PACK = { id: 'catalogue', hash: 'hash', body: Buffer.from('{}') };
 
 describe('query', () => {
@@ -37,6 +38,25 @@ describe('runTransaction', () => {
     });
 
     await expect(result).rejects.toThrow(DatabaseUnavailableError);
+  });
+
+  it('keeps the cause of a connection lost during a statement', async () => {
+    const result = database.runTransaction((transaction) =>
+      transaction.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+    );
+
+    await expect(result).rejects.toMatchObject({ cause: { code: ADMIN_SHUTDOWN_SQLSTATE } });
+  });
+
+  it('rolls back after a statement timeout', async () => {
+    const result = database.runTransaction(async (transaction) => {
+      await savePack(transaction, PACK);
+      await transaction.query('SET LOCAL statement_timeout = 10');
+      await transaction.query('SELECT pg_sleep(5)');
+    });
+
+    await expect(result).rejects.toThrow();
+    expect(await findPack(database, PACK.id)).toBeUndefined();
   });
 
   it('reports a statement timeout as unavailable', async () => {

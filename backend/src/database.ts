@@ -57,20 +57,25 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     const client = await pool.connect().catch((error: unknown) => {
       throw new DatabaseUnavailableError(databaseUrl, error);
     });
-    let isBroken = false;
+    let connectionError: DatabaseUnavailableError | undefined;
     function rethrowQueryError(error: unknown): never {
       if (isStatementError(error)) {
         throw error;
       }
-      isBroken = true;
-      throw new DatabaseUnavailableError(databaseUrl, error);
+      connectionError = new DatabaseUnavailableError(databaseUrl, error);
+      throw connectionError;
     }
     try {
       return await operation({
-        query: (sql, values) => client.query(sql, values).catch(rethrowQueryError),
+        // On a failed connection, ROLLBACK would wait for a second timeout and replace the cause.
+        query: (sql, values) =>
+          connectionError
+            ? Promise.reject(connectionError)
+            : client.query(sql, values).catch(rethrowQueryError),
       });
     } finally {
-      client.release(isBroken);
+      // With an error the pool closes the connection, which rolls back its transaction.
+      client.release(connectionError);
     }
   }
 

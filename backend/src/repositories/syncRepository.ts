@@ -1,12 +1,7 @@
 import type { SyncRecord } from '@tawny/domain/sync';
 
 import type { Queryable } from '../database';
-
-export interface AccountUsage {
-  recordCount: number;
-  /** The total length of the records' JSON values. */
-  recordLength: number;
-}
+import type { AccountUsage } from './accountRepository';
 
 export interface RecordRow {
   id: string;
@@ -23,19 +18,6 @@ export function parseRecordRow({ id, value }: RecordRow): SyncRecord {
   };
 }
 
-/** Serialises one account's writers, so that its revisions increase in commit order. */
-export async function lockAccount(
-  transaction: Queryable,
-  uid: string,
-): Promise<AccountUsage | undefined> {
-  const { rows } = await transaction.query<AccountUsage>(
-    `SELECT record_count AS "recordCount", record_length AS "recordLength"
-     FROM accounts WHERE uid = $1 FOR NO KEY UPDATE`,
-    [uid],
-  );
-  return rows[0];
-}
-
 export async function findRecordRows(
   database: Queryable,
   uid: string,
@@ -48,7 +30,7 @@ export async function findRecordRows(
   return rows;
 }
 
-/** Gives each row the account's next revision. The account must be locked. */
+/** Assigns each row the next revision. Only the account's lock keeps revisions in commit order. */
 export async function saveRecordRows(
   transaction: Queryable,
   uid: string,

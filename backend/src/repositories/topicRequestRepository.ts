@@ -7,11 +7,6 @@ interface TopicRequestRow {
   expiresAt: Date;
 }
 
-/** Serialises the account's topic requests until `transaction` ends. */
-export async function lockTopicRequests(transaction: Queryable, uid: string): Promise<void> {
-  await transaction.query('SELECT FROM accounts WHERE uid = $1 FOR NO KEY UPDATE', [uid]);
-}
-
 export async function deleteExpiredRequests(
   database: Queryable,
   uid: string,

@@ -3,9 +3,14 @@ import { buildGapTask, buildLesson, buildLibraryPacks } from '@tawny/domain/test
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createFakeLanguageModel } from '../../../dev/languageModel.fake';
-import { createLogger } from '../logger';
 import { publishContent } from '../services/publishContent';
-import { buildContent, createTestAccount, createTestClient, setUpTestDatabase } from '../testing';
+import {
+  buildContent,
+  createRecordingLogger,
+  createTestAccount,
+  createTestClient,
+  setUpTestDatabase,
+} from '../testing';
 
 const { database } = setUpTestDatabase();
 
@@ -128,12 +133,12 @@ describe('POST /owl', () => {
   });
 
   it('logs a failure without the question', async () => {
-    const lines = [];
-    const logger = createLogger('trace', { write: (line) => lines.push(line) });
+    const { logger, entries } = createRecordingLogger();
 
     await createOwlClient({ logger, createReply: rejectWithReason('timeout') }).postQuestion();
 
-    expect(lines).toEqual([expect.not.stringContaining(QUESTION.text)]);
+    expect(entries).toMatchObject([{ res: { statusCode: 503 } }]);
+    expect(JSON.stringify(entries)).not.toContain(QUESTION.text);
   });
 });
 

@@ -2,11 +2,11 @@ import { getRecordId, mergeUpload, type RecordPage, type SyncRecord } from '@taw
 
 import { ApiError } from '../apiError';
 import type { Database, Queryable } from '../database';
+import { acquireAccountLock } from './acquireAccountLock';
+import type { AccountUsage } from '../repositories/accountRepository';
 import {
-  type AccountUsage,
   findRecordRows,
   listRecordRowsAfter,
-  lockAccount,
   parseRecordRow,
   type RecordRow,
   saveRecordRows,
@@ -75,10 +75,7 @@ export function storeRecords(
   uploads: SyncRecord[],
 ): Promise<SyncRecord[]> {
   return database.runTransaction(async (transaction) => {
-    const previousUsage = await lockAccount(transaction, uid);
-    if (!previousUsage) {
-      throw new ApiError('unauthorized', `The account of uid "${uid}" is deleted`);
-    }
+    const previousUsage = await acquireAccountLock(transaction, uid);
     const storedRows = await findRecordRows(transaction, uid, uploads.map(getRecordId));
     const { records, changedRows, usage } = mergeBatch(uploads, storedRows, previousUsage);
     assertWithinQuota(usage);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateRetrySeconds, runWithinQuota } from './topicQuota';
+import { deleteAccount } from '../repositories/accountRepository';
 import { createTestAccount, setUpTestDatabase } from '../testing';
 
 const { database } = setUpTestDatabase();
@@ -39,17 +40,30 @@ describe('calculateRetrySeconds', () => {
 });
 
 describe('runWithinQuota', () => {
+  it('rejects as unauthorized when the account was deleted after authentication', async () => {
+    const { uid } = await createTestAccount(database);
+    await deleteAccount(database, uid);
+
+    const result = runWithinQuota(
+      database,
+      { uid, timeZone: 'UTC', now: new Date() },
+      async () => 'posts',
+    );
+
+    await expect(result).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
   it('stops counting operations that never settle', async () => {
     const { uid } = await createTestAccount(database);
-    const runAt = (time, operation) =>
+    const runOperationAt = (time, operation) =>
       runWithinQuota(database, { uid, timeZone: 'UTC', now: new Date(time) }, operation);
     for (let index = 0; index < 5; index += 1) {
       await new Promise((notifyStart) =>
-        runAt('2027-03-10T12:00Z', () => new Promise(() => notifyStart())),
+        runOperationAt('2027-03-10T12:00Z', () => new Promise(() => notifyStart())),
       );
     }
 
-    const result = await runAt('2027-03-10T12:03Z', async () => 'posts');
+    const result = await runOperationAt('2027-03-10T12:03Z', async () => 'posts');
 
     expect(result).toBe('posts');
   });

@@ -9,12 +9,12 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { ApiError } from '../apiError';
 import type { Database } from '../database';
+import { acquireAccountLock } from './acquireAccountLock';
 import {
   deleteExpiredRequests,
   deleteTopicRequest,
   insertTopicRequest,
   listRequestTimes,
-  lockTopicRequests,
   updateRequestExpiry,
 } from '../repositories/topicRequestRepository';
 
@@ -46,7 +46,7 @@ export function calculateRetrySeconds(requestTimes: Date[], now: Date, timeZone:
 
 function reserveRequest(database: Database, { uid, timeZone, now }: QuotaRequest): Promise<string> {
   return database.runTransaction(async (transaction) => {
-    await lockTopicRequests(transaction, uid);
+    await acquireAccountLock(transaction, uid);
     await deleteExpiredRequests(transaction, uid, now);
     const retryAfterSeconds = calculateRetrySeconds(
       await listRequestTimes(transaction, uid),

@@ -1,4 +1,5 @@
 export * from './contentFactories';
+export * from './createRecordingLogger';
 export * from './dumpTables';
 export * from './serverProcess';
 export * from './testAccount';
