@@ -58,7 +58,7 @@ steps:
     hint: Would you still do it if the others could not see you? What if they were not there at all?
     why: You would follow the crowd even unseen, because they know the way. You laugh only because they can see you. The umbrella would go up on an empty street.
   ally:
-    text: The strongest change was the smallest. When just one actor gave the right answer, conformity fell to about a quarter of its usual level. Even an actor who gave a *different wrong* answer helped greatly. What holds people is **unanimity**.
+    text: One small change had a large effect. When just one actor gave the right answer, conformity fell to about a quarter of its usual level. Even an actor who gave a *different wrong* answer helped greatly. What holds people is **unanimity**.
   with-ally:
     estimate: Facing a unanimous group, people conform on about 36 of every 100 rounds. One ally cuts this to a quarter. With an ally, on how many of 100 rounds do they resist the majority?
     answer: 91

@@ -70,5 +70,5 @@ steps:
     gap: Four clerks in a row have been sacked from the same post for late reports. All four were punctual in their other jobs. The manager should look for the cause in ___.
     answer: the post's workload
     wrong: [the clerks' laziness, the clerks' upbringing, sheer coincidence]
-    hint: Is this a row of the grid, or a column?
+    hint: Does the lateness follow the people or the place?
     why: Different people fail in one place, and the same people succeed elsewhere. That pattern points to the situation, and a fifth clerk will probably be late too.

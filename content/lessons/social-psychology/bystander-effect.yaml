@@ -66,7 +66,7 @@ steps:
     hint: Set each person's chance, then add people until the bar passes the lone witness.
     why: Seven give 1 − 0.8⁷ = 79%, and eight give 83%. Numbers can make up for reluctance, but it takes a lot of them.
   cameras:
-    text: Real streets are encouraging. Researchers studied security footage of 219 public conflicts in Amsterdam, Lancaster and Cape Town. Someone stepped in about nine times in ten, and more often when the crowd was larger. The bystander effect is weakest when danger is unmistakable.
+    text: Real streets are encouraging. Researchers studied security footage of 219 public conflicts in Amsterdam, Lancaster and Cape Town. Someone stepped in about nine times in ten, and more often when the crowd was larger. The bystander effect tends to be weaker when danger is unmistakable.
   what-to-shout:
     tap: You feel a crushing pain in your chest in a busy market. Which words are most likely to bring help?
     answer: You in the green hat, it's my heart, call an ambulance!

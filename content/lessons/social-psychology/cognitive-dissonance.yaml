@@ -14,7 +14,7 @@ steps:
           <repeat n=48><g transform="translate({28+(i%12)*24} {33+floor(i/12)*25}) rotate({i == 17 ? 40 : 0})"><rect x=-6 y=-5 w=15 h=15 rx=2 fill=black opacity=0.25/><rect x=-7.5 y=-7.5 w=15 h=15 rx=2 fill="{i == 17 ? '#FFD21F' : '#F2DFC0'}"/><path d="{i < 17 ? 'M0 0h5' : 'M0 0v-5'}" stroke=black sw=1.5/></g></repeat>
           <arrow d="M134 47A18 18 0 0 1 165 65" color=black sw=2.5/>
   result:
-    text: Leon Festinger had predicted this. "It was dull" and "I said that it was fun" clash, and the clash is uncomfortable. He called it **cognitive dissonance**. Twenty dollars, a large sum then, explains the lie. One dollar does not. The words cannot be unsaid, so the opinion moves.
+    text: Leon Festinger had predicted this. "It was dull" and "I said that it was fun" clash, and the clash is uncomfortable. He called it **cognitive dissonance**. Twenty dollars, a large sum then, explains the lie. One dollar does not. The words cannot be unsaid, so, he argued, the opinion moves.
     figure:
       alt: On a scale from minus 5 to plus 5, enjoyment averaged minus 0.45 with no lie, minus 0.05 after lying for 20 dollars, and plus 1.35 after lying for 1 dollar.
       caption: Festinger and Carlsmith, with 20 students in each group.
@@ -53,7 +53,7 @@ steps:
     timeline: Put this recruit's story in the order that dissonance theory predicts.
     answer: { Endures gruelling trials to join a club: Week 1, Finds its first meeting rather dull: Week 2, Feels foolish for having tried so hard: Week 3, Insists that the club is special: Week 4 }
     hint: A clash needs two things in place before it can be felt, and relief comes last.
-    why: Effort and disappointment together produce the discomfort. The effort cannot be undone, so the opinion of the club rises to match it.
+    why: Effort and disappointment together produce the discomfort. The effort cannot be undone, so the opinion of the club rises to match it. The weeks are illustrative.
   disputed:
     text: The mechanism is still debated. Daryl Bem argued that no discomfort is needed, because we simply infer our attitudes from our acts. And in a large 2024 replication, writing an essay against their own view did shift people's opinions, but feeling free to refuse made no difference.
   replication:

@@ -63,7 +63,7 @@ steps:
     timeline: An online forum starts out mildly in favour of a diet. Order the stages by which it could become extreme.
     answer: { Curious people join and swap success stories: Month 1, The average member grows more convinced: Month 3, Moderates now feel out of step and leave: Month 6, "With no doubters left, wild claims go unchallenged": Month 12 }
     hint: Each stage creates the conditions for the next.
-    why: One-sided stories shift the average. That makes moderates uncomfortable, and their leaving shifts it again. Nobody had to start out extreme.
+    why: One-sided stories shift the average. That makes moderates uncomfortable, and their leaving shifts it again. Nobody had to start out extreme. The months are illustrative.
   remedies:
     text: Moving outwards is not always an error, since the group may be right. The warning sign is confidence that grew without anyone hearing the other side's best case. Good procedures make sure that it is heard.
   match-remedy:

@@ -48,7 +48,7 @@ steps:
   iraq:
     text: How far does the change spread? In northern Iraq, Salma Mousa randomly added Muslim players to some Christian football teams. Their Christian team-mates became more willing to train with Muslims and to vote them a prize. But their behaviour towards Muslim strangers barely changed.
     figure:
-      alt: Three nested circles. Change was clear towards team-mates and towards other players in the league, but slight towards strangers.
+      alt: Three nested circles. Change was clear towards team-mates, smaller towards other players in the league, and slight towards strangers.
       drawing:
         height: 180
         svg: |

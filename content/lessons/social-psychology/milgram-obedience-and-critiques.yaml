@@ -31,12 +31,12 @@ steps:
   variations:
     text: That famous figure comes from just one of more than twenty versions. Milgram moved the learner closer, sent the experimenter away, and added other "teachers" who refused. Similar volunteers behaved utterly differently.
     figure:
-      alt: Full obedience was 65 per cent with the learner next door, 40 with him in the same room, 30 when holding his hand down, about 21 with orders by telephone, and 10 when two peers refused.
+      alt: Full obedience was 65 per cent with the learner next door, 40 with him in the same room, 30 when holding his hand down, about 23 with orders by telephone, and 10 when two peers refused.
       bar:
         title: Volunteers who went to 450 V
         unit: '%'
         horizontal: true
-        bars: [[Learner next door, 65], [Learner in the room, 40], [Holding his hand down, 30], [Orders by phone, 21], [Two peers refuse, 10]]
+        bars: [[Learner next door, 65], [Learner in the room, 40], [Holding his hand down, 30], [Orders by phone, 23], [Two peers refuse, 10]]
   clerk:
     sort: A clerk is told to cancel a family's benefits unfairly. Going by the pattern in Milgram's variations, order these situations by how likely she is to comply.
     figure: variations
@@ -47,7 +47,7 @@ steps:
   prods:
     text: Was it blind obedience? The experimenter had four prompts, from a polite request to a flat order saying that there was no choice. In a milder repeat published in 2009, everyone who heard the flat order refused. Some researchers conclude that people continued because they believed in helping science.
   last-prod:
-    tap: The flat order was always the fourth prompt, used only after a volunteer had objected to three others. Everyone who heard it refused. Why does that not prove that orders backfire?
+    tap: In a repeat of Milgram's study, a flat order was always the fourth prompt, used only after a volunteer had objected to three others. Everyone who heard it refused. Why does that not prove that orders backfire?
     answer: Only the most defiant ever heard it
     wrong:
       The shocks were not real: What matters here is what volunteers believed, and that was the same for every prompt.
@@ -55,7 +55,7 @@ steps:
     hint: Were the people given the fourth prompt typical of the whole group?
     why: People who have already objected three times might refuse whatever was said next. A fair test would vary the order of the prompts.
   archives:
-    text: Milgram's archives raise more doubts. The experimenter sometimes pressed far beyond his script. Some volunteers suspected a trick, and those who believed in the shocks were more likely to refuse. Many went home without being told the full truth. No ethics committee would approve the study today.
+    text: Milgram's archives raise more doubts. The experimenter sometimes pressed far beyond his script. Some volunteers suspected a trick, and one analysis found that those who believed in the shocks refused more often. Many went home without being told the full truth. No ethics committee would approve the study today.
   criticisms:
     match: Match each fact about Milgram's research to the question that it raises.
     answer:
