@@ -9,7 +9,7 @@ export interface FakeAudio extends AudioOutput {
 }
 
 export function createFakeAudio(): FakeAudio {
-  const finishBySource = new Map<Sound | Utterance, () => void>();
+  const resolveBySource = new Map<Sound | Utterance, () => void>();
 
   async function playSource(source: Sound | Utterance, signal: AbortSignal): Promise<void> {
     if (audio.isFailing) {
@@ -19,16 +19,16 @@ export function createFakeAudio(): FakeAudio {
       return;
     }
     await new Promise<void>((resolve) => {
-      finishBySource.set(source, resolve);
+      resolveBySource.set(source, resolve);
       signal.addEventListener('abort', () => resolve());
     });
-    finishBySource.delete(source);
+    resolveBySource.delete(source);
   }
 
   const audio: FakeAudio = {
     isFailing: false,
-    listActiveSources: () => [...finishBySource.keys()],
-    finishPlayback: () => finishBySource.forEach((finish) => finish()),
+    listActiveSources: () => [...resolveBySource.keys()],
+    finishPlayback: () => resolveBySource.forEach((resolve) => resolve()),
     playSound: playSource,
     speakText: playSource,
   };

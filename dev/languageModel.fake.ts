@@ -5,7 +5,7 @@ export interface FakeLanguageModel extends LanguageModel {
 }
 
 /** Quotes the takeaway of the first lesson in an owl prompt. */
-export function createFakeOwlReply({ messages }: ModelRequest): string {
+function createFakeOwlReply({ messages }: ModelRequest): string {
   const takeaway = messages[0]?.content.match(/^Lesson ".*?": (.*)$/m)?.[1];
   return [
     takeaway ?? 'No lesson covers that question.',

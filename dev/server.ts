@@ -1,4 +1,4 @@
-import { createSecretKey, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { DEV_DATABASE_URL } from './backend/devDatabase';
 import { replaceContent } from './backend/replaceContent';
@@ -8,15 +8,13 @@ import { createFakeWeatherSource } from './backend/weatherSource.fake';
 import { createFakeLanguageModel } from './languageModel.fake';
 import { exitWithError } from '../backend/src/cli/exitWithError';
 import { parseConfig, serverConfigSchema } from '../backend/src/config';
-import { createDatabase } from '../backend/src/database';
+import { createDependencies } from '../backend/src/createDependencies';
 import { createLogger } from '../backend/src/logger';
 import { migrateDatabase } from '../backend/src/migrateDatabase';
 import { createCodeRunner } from '../backend/src/sandbox/codeRunner';
 import { runServer } from '../backend/src/server';
 import { createConfiguredModel } from '../backend/src/services/configuredModel';
 import { CONTENT_BUILD_DIRECTORY, readContentBuild } from '../backend/src/services/contentBuild';
-import { createMailer } from '../backend/src/services/mailer';
-import { createOpenMeteoSource } from '../backend/src/services/openMeteoSource';
 
 async function main(): Promise<void> {
   const smtpReceiver = await startSmtpReceiver(({ recipients, subject }) => {
@@ -34,23 +32,15 @@ async function main(): Promise<void> {
 
   await waitForDatabase(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL, logger);
-  const database = createDatabase(config.DATABASE_URL, logger);
-  await replaceContent(database, await readContentBuild(CONTENT_BUILD_DIRECTORY));
+  const dependencies = createDependencies(config, logger);
+  await replaceContent(dependencies.database, await readContentBuild(CONTENT_BUILD_DIRECTORY));
 
   await runServer(config.PORT, {
-    database,
-    logger,
-    mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
-    secretKey: createSecretKey(config.JWT_SECRET, 'utf8'),
+    ...dependencies,
     // The browser preview's host and port vary.
     corsOrigins: '*',
-    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     languageModel: createConfiguredModel(process.env) ?? createFakeLanguageModel(),
-    owlDailyLimit: config.OWL_DAILY_LIMIT,
-    topicDailyLimit: config.TOPIC_DAILY_LIMIT,
-    weatherSource: config.WEATHER_BASE_URL
-      ? createOpenMeteoSource(config.WEATHER_BASE_URL)
-      : createFakeWeatherSource(),
+    weatherSource: dependencies.weatherSource ?? createFakeWeatherSource(),
     codeRunner: createCodeRunner(process.env, logger),
   });
   await smtpReceiver.close();

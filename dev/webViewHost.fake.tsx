@@ -67,11 +67,11 @@ export function createFakeWebViewHost(): FakeWebViewHost {
       }
     }
 
-    const announceReady = useEffectEvent(() => postToApp({ type: 'ready' }));
+    const postReadyMessage = useEffectEvent(() => postToApp({ type: 'ready' }));
     useImperativeHandle(ref, () => ({
       postMessage: (text) => handleCommand(JSON.parse(text.slice(NONCE.length))),
     }));
-    useEffect(() => announceReady(), []);
+    useEffect(() => postReadyMessage(), []);
 
     return (
       html === 'editor.html' && (

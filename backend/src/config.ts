@@ -54,6 +54,8 @@ export const serverConfigSchema = z.object({
     .default([]),
 });
 
+export type ServerConfig = z.infer<typeof serverConfigSchema>;
+
 /** Blank variables count as unset. Errors omit the values, which can hold passwords. */
 export function parseConfig<Config>(
   schema: z.ZodType<Config>,

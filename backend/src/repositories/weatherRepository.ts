@@ -1,6 +1,6 @@
 import type { Queryable } from '../database';
 
-export interface CachedWeather {
+interface CachedWeather {
   /** The response's JSON. */
   body: string | null;
   isRefreshDue: boolean;

@@ -24,9 +24,9 @@ async function receiveCode(email = EMAIL) {
   return readLastCode();
 }
 
-function guessConcurrently(code, guessCount) {
-  const wrongCode = code === '000000' ? '000001' : '000000';
-  return Promise.all(Array.from({ length: guessCount }, () => verifyCode(wrongCode)));
+function sendIncorrectCodes(code, guessCount) {
+  const incorrectCode = code === '000000' ? '000001' : '000000';
+  return Promise.all(Array.from({ length: guessCount }, () => verifyCode(incorrectCode)));
 }
 
 describe('POST /auth/request-code', () => {
@@ -123,22 +123,22 @@ describe('POST /auth/verify', () => {
   it.each([
     [4, 200],
     [5, 400],
-  ])('answers the correct code after %i wrong ones with %i', async (guessCount, status) => {
+  ])('answers the correct code after %i incorrect ones with %i', async (guessCount, status) => {
     const code = await receiveCode();
-    await guessConcurrently(code, guessCount);
+    await sendIncorrectCodes(code, guessCount);
 
     await verifyCode(code).expect(status);
   });
 
   it('checks only 5 of 20 concurrent guesses', async () => {
-    await guessConcurrently(await receiveCode(), 20);
+    await sendIncorrectCodes(await receiveCode(), 20);
 
     const { rows } = await database.query('SELECT attempt_count FROM sign_in_codes');
     expect(rows).toEqual([{ attempt_count: 5 }]);
   });
 
   it('accepts a new code after the attempts at the previous one are used', async () => {
-    await guessConcurrently(await receiveCode(), 5);
+    await sendIncorrectCodes(await receiveCode(), 5);
 
     await verifyCode(await receiveCode()).expect(200);
   });

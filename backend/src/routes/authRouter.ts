@@ -3,6 +3,7 @@ import {
   requestCodeBodySchema,
   verifyCodeBodySchema,
 } from '@tawny/domain/api';
+import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 
 import { parseInput } from './parseInput';
@@ -11,17 +12,19 @@ import { createRateLimiter, getAddressKey } from '../services/rateLimiter';
 import { refreshSession, revokeSession } from '../services/sessions';
 import { redeemCode, sendCode, type SignInDependencies } from '../services/signInCodes';
 
-const HOUR_SECONDS = 60 * 60;
-
-/** The limits by address leave room for a school class behind one router. */
-const CODES_BY_ADDRESS = { name: 'codes-by-address', maxCount: 60, windowSeconds: HOUR_SECONDS };
-const CHECKS_BY_ADDRESS = { name: 'checks-by-address', maxCount: 150, windowSeconds: HOUR_SECONDS };
-const CODES_BY_EMAIL = { name: 'codes-by-email', maxCount: 5, windowSeconds: HOUR_SECONDS / 4 };
-/** Bounds the guesses at one account, since every new code brings new attempts. */
+/** The limits by address allow for a school class behind one NAT gateway. */
+const CODES_BY_ADDRESS = { name: 'codes-by-address', maxCount: 60, windowSeconds: secondsInHour };
+const CHECKS_BY_ADDRESS = {
+  name: 'checks-by-address',
+  maxCount: 150,
+  windowSeconds: secondsInHour,
+};
+const CODES_BY_EMAIL = { name: 'codes-by-email', maxCount: 5, windowSeconds: 15 * secondsInMinute };
+/** Bounds the guesses at one account, because each new code resets attempt_count. */
 const DAILY_CODES_BY_EMAIL = {
   name: 'daily-codes-by-email',
   maxCount: 20,
-  windowSeconds: 24 * HOUR_SECONDS,
+  windowSeconds: secondsInDay,
 };
 
 export function createAuthRouter(dependencies: SignInDependencies): Router {

@@ -1,13 +1,14 @@
 import { Router } from 'express';
 
 import type { Queryable } from '../database';
+import { forbidCaching } from '../middleware/forbidCaching';
 
 export function createHealthRouter({ database }: { database: Queryable }): Router {
   const router = Router();
 
-  router.get('/', async (_request, response) => {
+  router.get('/', forbidCaching, async (_request, response) => {
     await database.query('SELECT 1');
-    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
+    response.json({ status: 'ok' });
   });
 
   return router;

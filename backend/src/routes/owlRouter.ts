@@ -1,17 +1,19 @@
 import { type OwlReply, owlRequestSchema } from '@tawny/domain/api';
 import { answerQuestion, type LanguageModel, LanguageModelError } from '@tawny/domain/owl';
+import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 import { type Request, type Response, Router } from 'express';
 
 import { ApiError } from '../apiError';
+import { createDisconnectSignal } from './createDisconnectSignal';
 import { parseInput } from './parseInput';
 import { findUid } from '../middleware/authentication';
 import { createLibraryLoader } from '../services/publishedLibrary';
-import { createRateLimiter, getAddressKey, SECONDS_PER_DAY } from '../services/rateLimiter';
+import { createRateLimiter, getAddressKey } from '../services/rateLimiter';
 import { resolveOwlFocus } from '../services/resolveOwlFocus';
 import type { AuthDependencies } from '../services/sessions';
 
-const SENDER_MINUTE_LIMIT = { name: 'owl-minute', maxCount: 12, windowSeconds: 60 };
-const SENDER_DAY_LIMIT = { name: 'owl-day', maxCount: 200, windowSeconds: SECONDS_PER_DAY };
+const SENDER_MINUTE_LIMIT = { name: 'owl-minute', maxCount: 12, windowSeconds: secondsInMinute };
+const SENDER_DAY_LIMIT = { name: 'owl-day', maxCount: 200, windowSeconds: secondsInDay };
 const DEFAULT_DAILY_LIMIT = 10_000;
 
 const REFUSAL_REPLY: OwlReply = {
@@ -43,7 +45,7 @@ export function createOwlRouter(dependencies: OwlDependencies): Router {
   const totalLimiter = createRateLimiter(dependencies, {
     name: 'owl-total',
     maxCount: owlDailyLimit,
-    windowSeconds: SECONDS_PER_DAY,
+    windowSeconds: secondsInDay,
   });
 
   /** The total is counted last, so that one sender's refused requests cannot exhaust it. */
@@ -60,13 +62,12 @@ export function createOwlRouter(dependencies: OwlDependencies): Router {
       throw new ApiError('service_unavailable', 'MODEL_BASE_URL is not configured');
     }
     // Stops the model when the learner cancels.
-    const controller = new AbortController();
-    response.on('close', () => controller.abort());
+    const signal = createDisconnectSignal(response);
 
     await enforceRateLimits(request);
     const library = await loadLibrary();
     const focus = await resolveOwlFocus(library, input);
-    const question = { messages: input.messages, focus, signal: controller.signal };
+    const question = { messages: input.messages, focus, signal };
     response.json(await answerQuestion(languageModel, library, question).catch(handleModelError));
   });
 }

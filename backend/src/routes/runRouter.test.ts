@@ -10,7 +10,7 @@ const STUB_RUNNER = { runProgram: async () => ({ stdout: '', stderr: '', timedOu
 
 const { database } = setUpTestDatabase();
 
-async function signIn(codeRunner) {
+async function createRunClient(codeRunner) {
   const client = createTestClient({ database, codeRunner });
   const { headers } = await createTestAccount(database);
   return (body) =>
@@ -33,7 +33,7 @@ describe('POST /run', () => {
     ['source', { source: undefined }],
     ['stdin', { stdin: 'x'.repeat(MAX_STDIN_LENGTH + 1) }],
   ])('answers 400 and names an invalid %s', async (fieldName, body) => {
-    const postRun = await signIn(STUB_RUNNER);
+    const postRun = await createRunClient(STUB_RUNNER);
 
     const response = await postRun(body);
 
@@ -42,7 +42,7 @@ describe('POST /run', () => {
   });
 
   it('answers 429 to the 21st run in a minute', async () => {
-    const postRun = await signIn(STUB_RUNNER);
+    const postRun = await createRunClient(STUB_RUNNER);
 
     const responses = await Promise.all(Array.from({ length: 21 }, () => postRun()));
 
@@ -53,7 +53,9 @@ describe('POST /run', () => {
     ['a missing runtime', '/missing/python3'],
     ['a runtime that does not start', '/usr/bin/false'],
   ])('answers 503 when the start-up check finds %s', async (_description, pythonPath) => {
-    const postRun = await signIn(createCodeRunner({ SANDBOX_PYTHON: pythonPath }, SILENT_LOGGER));
+    const postRun = await createRunClient(
+      createCodeRunner({ SANDBOX_PYTHON: pythonPath }, SILENT_LOGGER),
+    );
 
     expect((await postRun({ language: 'java' })).status).toBe(503);
   });
@@ -64,7 +66,7 @@ describe('POST /run', () => {
     it.each(['python', ' Python '])(
       'returns the output for the language "%s"',
       async (language) => {
-        const postRun = await signIn(runner);
+        const postRun = await createRunClient(runner);
 
         expect((await postRun({ language })).body).toEqual({
           stdout: '42\n',
@@ -75,7 +77,7 @@ describe('POST /run', () => {
     );
 
     it('acceptance check 10: an endless Python loop times out', async () => {
-      const postRun = await signIn(runner);
+      const postRun = await createRunClient(runner);
 
       const response = await postRun({ source: 'while True: pass' });
 
@@ -83,7 +85,7 @@ describe('POST /run', () => {
     });
 
     it('answers 503 with Retry-After while the queue is full', async () => {
-      const postRun = await signIn(runner);
+      const postRun = await createRunClient(runner);
       const controller = new AbortController();
       const slowProgram = { language: 'python', source: 'import time\ntime.sleep(10)' };
       const slowRuns = Promise.allSettled(

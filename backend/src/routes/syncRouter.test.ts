@@ -16,7 +16,7 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 const { database } = setUpTestDatabase();
 const client = createTestClient({ database });
 
-async function signIn() {
+async function createSyncClient() {
   const { uid, headers } = await createTestAccount(database);
   return {
     uid,
@@ -27,7 +27,7 @@ async function signIn() {
 
 describe('PUT /sync', () => {
   it('returns the records merged with the stored ones', async () => {
-    const { pushRecords } = await signIn();
+    const { pushRecords } = await createSyncClient();
     await pushRecords([buildStatsRecord(50, 10, 1), buildHatRecord('hat-bow', 2)]);
 
     const { body } = await pushRecords([buildStatsRecord(20, 30, 2), buildHatRecord('hat-top', 1)]);
@@ -36,7 +36,7 @@ describe('PUT /sync', () => {
   });
 
   it('clamps a future updatedAt', async () => {
-    const { pushRecords } = await signIn();
+    const { pushRecords } = await createSyncClient();
 
     const { body } = await pushRecords([buildHatRecord('hat-bow', Date.now() + WEEK_MS)]);
 
@@ -44,7 +44,7 @@ describe('PUT /sync', () => {
   });
 
   it('changes nothing when a batch is repeated', async () => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
     const records = [buildLessonRecord('speed'), buildHatRecord('hat-bow', Date.now() + WEEK_MS)];
     await pushRecords(records);
     const firstPage = await pullPage();
@@ -55,7 +55,7 @@ describe('PUT /sync', () => {
   });
 
   it('keeps an unknown type and any text unchanged', async () => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
     const value = { updatedAt: 1, nested: { text: '\0 \ud800 🦉 "\'\\ {,}' } };
     const record = { type: 'constructor', key: `a/b "c",'d'\\`, value };
 
@@ -73,7 +73,7 @@ describe('PUT /sync', () => {
     ['a duplicate record', [buildLessonRecord('speed')]],
     ['too many records', buildLessonRecords(MAX_BATCH_RECORD_COUNT)],
   ])('stores nothing of a batch with %s', async (_, invalidRecords) => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
 
     await pushRecords([buildLessonRecord('speed'), ...invalidRecords]).expect(400);
 
@@ -84,7 +84,7 @@ describe('PUT /sync', () => {
     ['record_count', ACCOUNT_QUOTA.recordCount - 1],
     ['record_length', ACCOUNT_QUOTA.recordLength - 50],
   ])('refuses the batch that takes %s over the quota', async (column, value) => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
     await database.query(`UPDATE accounts SET ${column} = $1`, [value]);
     await pushRecords(buildLessonRecords(1));
 
@@ -94,7 +94,7 @@ describe('PUT /sync', () => {
   });
 
   it('updates a stored record of a full account', async () => {
-    const { pushRecords } = await signIn();
+    const { pushRecords } = await createSyncClient();
     await pushRecords([buildStatsRecord(10, 10)]);
     await database.query('UPDATE accounts SET record_count = $1', [ACCOUNT_QUOTA.recordCount]);
 
@@ -102,7 +102,7 @@ describe('PUT /sync', () => {
   });
 
   it.each([1, 50, MAX_BATCH_RECORD_COUNT])('runs 7 queries for %i records', async (recordCount) => {
-    const { pushRecords } = await signIn();
+    const { pushRecords } = await createSyncClient();
     const querySpy = vi.spyOn(Client.prototype, 'query');
     onTestFinished(() => querySpy.mockRestore());
 
@@ -114,7 +114,7 @@ describe('PUT /sync', () => {
 
 describe('GET /sync', () => {
   it('returns only a week-old record that was uploaded after the last pull', async () => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
     await pushRecords([buildLessonRecord('recent', { updatedAt: Date.now() })]);
     const { cursor } = await pullPage();
     const offlineRecord = buildLessonRecord('offline', { updatedAt: Date.now() - WEEK_MS });
@@ -124,7 +124,7 @@ describe('GET /sync', () => {
   });
 
   it('returns every record once across pages', async () => {
-    const { pushRecords, pullPage } = await signIn();
+    const { pushRecords, pullPage } = await createSyncClient();
     const records = buildLessonRecords(PAGE_RECORD_COUNT + 1);
     for (let index = 0; index < records.length; index += MAX_BATCH_RECORD_COUNT) {
       await pushRecords(records.slice(index, index + MAX_BATCH_RECORD_COUNT));
@@ -138,7 +138,7 @@ describe('GET /sync', () => {
   });
 
   it.each(['2027-03-10', '-1', '9'.repeat(19)])('refuses since=%s', async (since) => {
-    const { pullPage } = await signIn();
+    const { pullPage } = await createSyncClient();
 
     expect(await pullPage({ since })).toHaveProperty('error.code', 'invalid_request');
   });
@@ -146,14 +146,14 @@ describe('GET /sync', () => {
 
 describe('two accounts', () => {
   it('cannot read each other’s records', async () => {
-    const [owner, other] = [await signIn(), await signIn()];
+    const [owner, other] = [await createSyncClient(), await createSyncClient()];
     await owner.pushRecords([buildHatRecord('hat-bow')]);
 
     expect((await other.pullPage({ uid: owner.uid })).records).toEqual([]);
   });
 
   it('cannot write each other’s records', async () => {
-    const [owner, other] = [await signIn(), await signIn()];
+    const [owner, other] = [await createSyncClient(), await createSyncClient()];
     await owner.pushRecords([buildHatRecord('hat-bow', 1)]);
 
     await other.pushRecords([{ ...buildHatRecord('hat-top', 2), uid: owner.uid }]).expect(200);

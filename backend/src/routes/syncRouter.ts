@@ -1,16 +1,10 @@
-import { progressSchema } from '@tawny/domain/progress';
-import {
-  getRecordId,
-  MAX_VALUE_LENGTH,
-  recordBatchSchema,
-  type SyncRecord,
-} from '@tawny/domain/sync';
+import { secondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { ApiError } from '../apiError';
 import type { Database } from '../database';
 import { parseInput } from './parseInput';
+import { parseUploads } from './parseUploads';
 import { requireUid } from '../middleware/authentication';
 import { forbidCaching } from '../middleware/forbidCaching';
 import { createRateLimiter } from '../services/rateLimiter';
@@ -26,41 +20,6 @@ const pullQuerySchema = z.object({
     .regex(/^\d{0,18}$/, 'expected the cursor of an earlier response')
     .optional(),
 });
-
-const batchSchema = z.compile(recordBatchSchema);
-
-const { lesson, stats } = progressSchema.shape;
-
-/** The merge reads fields of these types. The server stores any other type unread. */
-const SCHEMA_BY_RECORD_TYPE = new Map<string, z.ZodType>(
-  Object.entries({ lesson, stats }).map(([type, table]) => [
-    type,
-    z.compile(z.object({ value: table.valueType })),
-  ]),
-);
-
-function findRecordProblem(record: SyncRecord): string | undefined {
-  const valueLength = JSON.stringify(record.value).length;
-  if (valueLength > MAX_VALUE_LENGTH) {
-    return `value has length ${valueLength}, expected at most ${MAX_VALUE_LENGTH}`;
-  }
-  const issue = SCHEMA_BY_RECORD_TYPE.get(record.type)?.safeParse(record).error?.issues[0];
-  return issue && `${issue.path.join('.')}: ${issue.message}`;
-}
-
-function parseUploads(body: unknown): SyncRecord[] {
-  const { records } = parseInput(batchSchema, body);
-  const ids = new Set<string>();
-  for (const record of records) {
-    const id = getRecordId(record);
-    const problem = ids.has(id) ? 'expected once in a batch' : findRecordProblem(record);
-    if (problem) {
-      throw new ApiError('invalid_request', `Record "${id}": ${problem}`);
-    }
-    ids.add(id);
-  }
-  return records;
-}
 
 export function createSyncRouter(dependencies: AuthDependencies & { database: Database }): Router {
   const { database } = dependencies;

@@ -2,21 +2,23 @@ import { TZDate } from '@date-fns/tz';
 import { type TopicReply, topicRequestSchema } from '@tawny/domain/api';
 import { type LanguageModel, LanguageModelError } from '@tawny/domain/owl';
 import { formatLocalDate } from '@tawny/domain/progress';
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { type Response, Router } from 'express';
 
 import { ApiError } from '../apiError';
+import { createDisconnectSignal } from './createDisconnectSignal';
 import { parseInput } from './parseInput';
 import { parseTimeZone } from './parseTimeZone';
 import type { Database } from '../database';
 import { requireUid } from '../middleware/authentication';
 import { generatePosts } from '../services/generatePosts';
 import { createLibraryLoader } from '../services/publishedLibrary';
-import { createRateLimiter, SECONDS_PER_DAY } from '../services/rateLimiter';
+import { createRateLimiter } from '../services/rateLimiter';
 import type { AuthDependencies } from '../services/sessions';
 import { runWithinQuota } from '../services/topicQuota';
 
 /** Refusals and failures are outside the daily quota, but each still costs a model call. */
-const MODEL_CALL_LIMIT = { name: 'topic-model-calls', maxCount: 30, windowSeconds: 3600 };
+const MODEL_CALL_LIMIT = { name: 'topic-model-calls', maxCount: 30, windowSeconds: secondsInHour };
 const DEFAULT_DAILY_LIMIT = 2000;
 
 interface TopicDependencies extends AuthDependencies {
@@ -42,13 +44,12 @@ export function createTopicsRouter(dependencies: TopicDependencies): Router {
   const totalLimiter = createRateLimiter(dependencies, {
     name: 'topic-total',
     maxCount: topicDailyLimit,
-    windowSeconds: SECONDS_PER_DAY,
+    windowSeconds: secondsInDay,
   });
 
   return Router().post('/', async (request, response: Response<TopicReply>) => {
     // A client that disconnects receives no posts, so its request is aborted and not counted.
-    const controller = new AbortController();
-    response.on('close', () => controller.abort());
+    const signal = createDisconnectSignal(response);
 
     const uid = await requireUid(dependencies, request);
     const input = parseInput(topicRequestSchema, request.body);
@@ -67,7 +68,7 @@ export function createTopicsRouter(dependencies: TopicDependencies): Router {
         text: input.text,
         subjectIds: catalogue.subjects.map(({ id }) => id),
         publishedAt: formatLocalDate(new TZDate(now, timeZone)),
-        signal: controller.signal,
+        signal,
       }).catch(rethrowModelError);
     });
     response.json({ posts });

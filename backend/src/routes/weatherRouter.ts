@@ -9,7 +9,7 @@ export function createWeatherRouter(dependencies: WeatherDependencies): Router {
   router.get('/live', async (_request, response) => {
     const body = await loadLiveWeather(dependencies);
     if (body === null) {
-      throw new ApiError('service_unavailable', 'no weather data has been fetched yet');
+      throw new ApiError('service_unavailable', 'No weather data has been fetched yet');
     }
     response.set('Cache-Control', 'public, max-age=60').type('json').send(body);
   });

@@ -7,12 +7,12 @@ import { createChatCompletionsModel } from './chatCompletionsModel';
 
 const REQUEST = { messages: [{ role: 'user', content: 'A private question' }], maxTokenCount: 50 };
 
-async function startModelServer(respond, options = {}) {
+async function startModelServer(sendResponse, options = {}) {
   const requests = [];
   const server = express()
     .post('/v1/chat/completions', express.json(), (request, response) => {
       requests.push(request);
-      respond(response);
+      sendResponse(response);
     })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -100,8 +100,8 @@ describe('createChatCompletionsModel', () => {
     ['status 429', 'unavailable', sendError(429)],
     ['status 500', 'unavailable', sendError(500)],
     ['a dropped connection', 'unavailable', (response) => response.destroy()],
-  ])('rejects %s as %s', async (_, reason, respond) => {
-    const { model } = await startModelServer(respond);
+  ])('rejects %s as %s', async (_, reason, sendResponse) => {
+    const { model } = await startModelServer(sendResponse);
 
     await expect(model.generateText(REQUEST)).rejects.toMatchObject({ reason });
   });
@@ -109,8 +109,8 @@ describe('createChatCompletionsModel', () => {
   it.each([
     ['headers', () => {}],
     ['body', (response) => response.type('json').write('{')],
-  ])('times out while waiting for the %s', async (_, respond) => {
-    const { model } = await startModelServer(respond, { timeoutMs: 300 });
+  ])('times out while waiting for the %s', async (_, sendResponse) => {
+    const { model } = await startModelServer(sendResponse, { timeoutMs: 300 });
 
     await expect(model.generateText(REQUEST)).rejects.toMatchObject({ reason: 'timeout' });
   });

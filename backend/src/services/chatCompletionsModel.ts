@@ -2,7 +2,7 @@ import { type LanguageModel, LanguageModelError } from '@tawny/domain/owl';
 import OpenAI, { APIError } from 'openai';
 import { z } from 'zod';
 
-export interface ChatCompletionsOptions {
+interface ChatCompletionsOptions {
   baseUrl: string;
   modelName: string;
   apiKey?: string;

@@ -10,6 +10,7 @@ const MAX_TOKEN_COUNT = 1200;
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_BODY_LENGTH = 700;
 const CODE_FENCE_PATTERN = /^\s*```(json)?|```\s*$/gi;
+const LINK_PATTERN = /https?:\/\/|www\./i;
 
 function createProseSchema(maxLength: number): z.ZodString {
   return z
@@ -17,7 +18,7 @@ function createProseSchema(maxLength: number): z.ZodString {
     .trim()
     .min(1)
     .max(maxLength)
-    .refine((text) => !/https?:\/\/|www\./i.test(text));
+    .refine((text) => !LINK_PATTERN.test(text));
 }
 
 const modelReplySchema = z.object({

@@ -1,11 +1,11 @@
 import type { Coordinates } from '@tawny/domain/sky';
+import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { WeatherSource } from './liveWeather';
 
 /** Keeps a request's URL under 4 kB. */
 const BATCH_SIZE = 216;
-const SECONDS_PER_HOUR = 3600;
 
 const variablesSchema = z.object({
   temperature_2m: z.number().nullable(),
@@ -58,7 +58,7 @@ export function createOpenMeteoSource(baseUrl: string): WeatherSource {
         temperatureCelsius: readings.map((reading) => reading.temperature_2m),
         cloudPercent: readings.map((reading) => reading.cloud_cover),
         precipitationMmPerHour: readings.map(({ precipitation, interval }) =>
-          precipitation === null ? null : precipitation * (SECONDS_PER_HOUR / interval),
+          precipitation === null ? null : precipitation * (secondsInHour / interval),
         ),
         windKmPerHour: readings.map((reading) => reading.wind_speed_10m),
         windDegrees: readings.map((reading) => reading.wind_direction_10m),

@@ -5,11 +5,10 @@ import { ApiError } from '../apiError';
 import { createKeyedHash } from './keyedHash';
 import type { AuthDependencies } from './sessions';
 
-export const SECONDS_PER_DAY = 86_400;
 /** Providers commonly give one subscriber a whole /56. */
 const IPV6_PREFIX_BYTE_COUNT = 7;
 
-export interface RateLimit {
+interface RateLimit {
   /** Unique among the API's limits. */
   name: string;
   maxCount: number;
@@ -17,11 +16,9 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one request for `key`, and throws a 429 with Retry-After when it exceeds the limit. */
   countRequest(key: string): Promise<void>;
-  /** Reverts one `countRequest`, for a request that failed through no fault of the client. */
-  refundRequest(key: string): Promise<void>;
 }
 
 /** The counters are shared by every API process. Keys are stored only as keyed hashes. */
@@ -54,9 +51,6 @@ export function createRateLimiter(
   return {
     countRequest: async (key) => {
       await limiter.consume(createKeyedHash(secretKey, name, key)).catch(rethrowRefusal);
-    },
-    refundRequest: async (key) => {
-      await limiter.reward(createKeyedHash(secretKey, name, key));
     },
   };
 }

@@ -83,6 +83,7 @@ export async function refreshSession(
   return { accessToken: signAccessToken(secretKey, uid, id), refreshToken: nextToken, uid };
 }
 
+/** Reads only the session id. `refreshSession` also ends a session for an incorrect secret. */
 export async function revokeSession(database: Queryable, refreshToken: string): Promise<void> {
   await deleteSession(database, getSessionId(refreshToken));
 }

@@ -49,7 +49,7 @@ export async function redeemCode(
   code: string,
 ): Promise<AuthTokens> {
   const hashes = hashCode(secretKey, email, code);
-  // A refusal is thrown after the commit, because a rollback would uncount the attempt.
+  // A refusal is thrown after the commit, because a rollback would revert attempt_count.
   const { attempt, tokens } = await database.runTransaction(async (transaction) => {
     const attempt = await countCodeAttempt(transaction, hashes);
     if (!attempt?.isMatch) {
