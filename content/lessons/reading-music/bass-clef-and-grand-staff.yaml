@@ -3,7 +3,7 @@ keywords: [bass clef, grand staff, piano music, left hand, middle C, low notes, 
 steps:
   too-many-rungs:
     title: Running out of ladder
-    text: A cello or a pianist's left hand lives below middle C. Here are five everyday low notes on a treble staff. Nobody could count those ledger lines at speed. What would you do about it?
+    text: A cello or a pianist's left hand often plays below middle C. Here are five everyday low notes on a treble staff. Those ledger lines are hard to count at speed. What would you do about it?
     figure:
       alt: Five notes descend from middle C far below a treble staff. The last needs four ledger lines.
       staff: C A, G, E, C,

@@ -47,7 +47,7 @@ steps:
       - { label: A 3rd, alt: When the Saints starts with a small skip., tempo: 170, notes: C4 E4 F4 G4:2 }
       - { label: A 4th, alt: Here Comes the Bride starts with a firm leap., tempo: 100, notes: C4 F4:0.75 F4:0.25 F4:1.5 }
   by-ear:
-    sort: Each clip leaps up from the same note. Order them by how far apart their two notes would be on the page.
+    sort: Each clip moves up from the same note. Order them by how far apart their two notes would be on the page.
     audio:
       - { label: Clip 1, alt: C up to G., tempo: 110, notes: C4 G4:1.5 }
       - { label: Clip 2, alt: C up to D., tempo: 110, notes: C4 D4:1.5 }

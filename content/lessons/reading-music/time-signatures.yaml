@@ -9,7 +9,7 @@ steps:
       - { label: In 6/8, alt: DA-da-da DA-da-da., tempo: 130, notes: [(G4:0.5)*12, { notes: (ff C4:1.5 mp C4:1.5)*2, instrument: drum }] }
     reveal: The **grouping**. One is three pairs, like a waltz. The other is two threes, like a jig.
   two-numbers:
-    text: Upright lines cut the music into **bars**, each starting on a strong beat. The **time signature** says what fills one. Its lower number names a note by how many fit in a semibreve, so 2 means minims, 4 crotchets and 8 quavers. Its upper number says how many.
+    text: Upright lines cut the music into **bars**, each starting on a strong beat. The **time signature** says what fills one. Its lower number names a note by how many fit in a semibreve, so 2 means minims, 4 crotchets and 8 quavers. Its upper number says how many fill a bar.
     figure:
       alt: Three bars in three-four time. One has three crotchets, one a minim and a crotchet, and one two quavers and a minim. Each adds up to three beats.
       caption: Any mixture will do, if it adds up to three crotchets.
@@ -40,7 +40,7 @@ steps:
     why: Four quavers make two beats, and the crotchet makes three. The busiest-looking bar is a beat short.
   regroup:
     title: Twos or threes
-    text: In 2/4, 3/4 and 4/4, every beat splits into two quavers. This is **simple time**. When the upper number is 6, 9 or 12, the quavers gather in threes, and each three is felt as one beat. This is **compound time**. The beams show you the groups.
+    text: In 2/4, 3/4 and 4/4, every beat splits into two quavers. This is **simple time**. In 6/8, 9/8 and 12/8, the quavers gather in threes, and each three is felt as one beat. This is **compound time**. The beams show you the groups.
     figure:
       alt: One bar of quavers in a choice of time signatures. In two-four and three-four they are beamed in pairs, and in six-eight and nine-eight in threes. A drum marks the start of each group.
       drawing:
