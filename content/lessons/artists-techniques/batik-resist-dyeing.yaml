@@ -24,7 +24,7 @@ steps:
   why-green:
     tap: Step through to the end. The last bath was blue, so why is the background green?
     figure: baths
-    answer: It took up both dyes
+    answer: It took up both of the dyes
     wrong:
       Wax stained it: The background was never waxed.
       Boiling changed the blue: It was already green before it was boiled.

@@ -16,7 +16,7 @@ steps:
           <g size=12><text x=40 y=144>Wall</text><text x=102 y=151>Rough<br/>plaster</text><text x=160 y=151>Fine<br/>plaster</text></g>
   too-late:
     tap: A fresco painter returns after three days and carries on, with pigment and water, on the same plaster. What becomes of the new part?
-    answer: It dusts off
+    answer: It dusts off once it has dried
     wrong:
       It bonds even more firmly: The crust has already formed, beneath the new grains.
       It sinks in and blurs: Set plaster does not draw the grains in.

@@ -3,7 +3,7 @@ keywords: [draw a face, portrait, proportions, eyes, head, sketching, measuring,
 steps:
   eye-line:
     title: Where do the eyes go?
-    text: Most beginners put the eyes near the top of the head. We attend to features and ignore foreheads and hair, so we give the features too much room. Slide until this face looks like a real adult's.
+    text: Beginners usually put the eyes too high on the head. We tend to overlook foreheads and hair, and give the features too much room. Slide until this face looks like a real adult's.
     reveal: The eyes belong about **halfway** between the chin and the top of the skull.
     figure:
       alt: A face whose eyes, nose and mouth can be moved up or down within the same head.

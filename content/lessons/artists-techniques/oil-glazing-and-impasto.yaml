@@ -9,7 +9,8 @@ steps:
   glazes:
     text: A **glaze** is a little transparent pigment in plenty of oil. The painter first models the light and shade in solid paint, lets it dry, and then tints it, as if laying on sheets of coloured glass. Add some glazes to this grey cloth.
     figure:
-      alt: A hanging cloth with folds painted in greys. Each red glaze makes it a deeper, richer red, while the folds stay visible.
+      alt: A hanging cloth with folds painted in greys. Each red glaze makes it a deeper, richer red, while the folds stay visible. Each glaze halves the green light returned.
+      caption: The percentages are examples.
       drawing:
         height: 180
         sliders:

@@ -24,7 +24,7 @@ steps:
   vanishing:
     text: The width of a road shrinks in the same way, until its edges meet at a **vanishing point**. Every line parallel to them aims there too. On level ground that point lies on the **horizon**, which is always at the height of your own eyes. Crouch, and then climb a ladder.
     figure:
-      alt: A straight road with lamp posts and three equally tall people at different distances. A slider changes the viewer's eye height, and with it where the horizon crosses the people.
+      alt: A straight road with lamp posts and three people of 1.75 m at different distances. A slider changes the viewer's eye height, and with it where the horizon crosses the people.
       drawing:
         height: 220
         sliders:

@@ -66,7 +66,7 @@ steps:
     timeline: Order these additions to the painter's kit.
     answer:
       Red earth: Over 40,000 years ago
-      Blue from lapis lazuli: 6th century
+      Blue from lapis lazuli: about 500 CE
       Factory-made ultramarine: 1820s
       The metal paint tube: "1841"
       Water-based acrylic: 1950s
