@@ -32,7 +32,7 @@ steps:
     answer: realism
     wrong: [melodrama, science fiction]
     hint: What else lies at the same height on the chart?
-    why: He describes a giant insect as another writer would describe a head cold. Neither the event nor the tone is new, but the combination is.
+    why: He describes a giant insect as another writer would describe a head cold. The strangeness lies in the mismatch between event and tone.
   continue:
     tap: '"On Tuesday, Mrs Okafor found that she had turned to glass." Which next sentence is most like Kafka?'
     answer: It would be awkward, with the auditors coming.
@@ -70,7 +70,7 @@ steps:
     text: Gregor dies, and the cleaner disposes of him. The family take a tram into the sunshine and agree that their prospects are rather good. The narrator's voice does not flicker. Gabriel García Márquez said that reading this story showed him how he might write.
   why-flat:
     tap: After Gregor's death, Kafka calmly describes his family's pleasant outing, with no word of blame. What does that restraint do?
-    answer: It leaves the reader as the only one to mourn him
+    answer: It leaves the reader to supply the grief for him
     wrong:
       It proves that the author approves of the family's conduct: A narrator's silence is not an author's approval.
       It reveals that the change was only imagined: Nothing takes the event back.

@@ -20,7 +20,7 @@ steps:
           <text x=146 y=66 bold color=pink>Character</text><text x=266 y=66 bold color=teal>Narrator</text><repeat n=4><text x=12 y={92 + i*26} anchor=start>{features[i]}</text><path d="M146 {92 + i*26} h120" color=line sw=6/><circle cx="{mode > (i < 2 ? 1 : 0) ? 266 : 146}" cy={92 + i*26} r=9 fill="{mode > (i < 2 ? 1 : 0) ? 'teal-mid' : 'pink-mid'}"/></repeat>
   what-moves:
     gap: Slide from direct to free indirect. The narrator takes over the ___, and the character keeps the rest.
-    figure: dial
+    figure: { from: dial, alt: 'Three versions of one thought. Direct: "What a fool I have been!" she thought. Free indirect: What a fool she had been! Indirect: She thought that she had been foolish.' }
     answer: pronoun and tense
     wrong: [wording and tense, wording and exclamation, exclamation and pronoun]
     hint: Watch which markers cross at the first step.

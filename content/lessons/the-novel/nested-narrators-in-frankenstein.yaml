@@ -9,7 +9,7 @@ steps:
   boxes:
     text: The explorer, Walton, rescues Victor Frankenstein and writes down his story. Victor repeats what the creature told him. The creature recounts the history of a family whom he watched through a chink in a wall. Each narrator is **nested** in another. Move through the book.
     figure:
-      alt: Four stacked bands, each shorter than the one beneath. Walton spans the whole book, Victor most of it, the creature the middle, and the family's history the very centre. A marker shows how many bands lie under each point.
+      alt: Four stacked bands, each shorter than the one beneath. Walton spans the whole book, Victor most of it, the creature the middle, and the family's history the very centre. The creature recalls his first days in Chapter 11, and boards Walton's ship in the last pages.
       caption: Chapters as numbered in the 1831 edition.
       drawing:
         height: 190
@@ -34,7 +34,7 @@ steps:
         svg: |
           <repeat n=2><g transform="translate({i*164} 0)"><rect w=156 h=132 rx=8 fill={grounds[i]}/><path d="M0 76 L50 62 L58 92 L0 110Z" fill={skins[i]}/><ellipse cx=70 cy=73 rx=27 ry=22 fill={skins[i]}/><path d="M62 58 L72 36 L84 28 M86 58 L112 44 L128 44 M92 69 L122 62 L138 65 M92 80 L120 80 L134 85 M84 89 L106 96 L118 102" stroke={skins[i]} sw=10 fill=none/><path d="M54 76 Q70 74 76 60" stroke=black opacity=0.2 fill=none/><text x=78 y=147 size=12 bold>{names[i]}</text></g></repeat>
   reread:
-    match: Reread Victor's description, knowing that the creature is only hours old. Match each of his phrases to a kinder reading.
+    match: Victor Frankenstein describes fleeing from his creature, who is only hours old. Match each of Victor's phrases to a kinder reading.
     answer:
       Inarticulate sounds: A baby's babble
       A grin: A first smile

@@ -27,7 +27,7 @@ steps:
     hint: Count the points of view that have real authority, not the speakers.
     why: Polyphony is about independence. You could not be sure, from the argument alone, which side the author is on.
   inside:
-    text: Each person whom Raskolnikov meets has a position on his idea, and each gets inside his head. Even alone, he argues with them. Bring them in one at a time.
+    text: Several people whom Raskolnikov meets embody a position on his idea, and each gets inside his head. Even alone, he argues with them. Bring them in one at a time.
     figure:
       alt: Four voices press on Raskolnikov. Luzhin, a businessman, says that self-interest benefits all. Svidrigailov, a predator, says that they are alike. Porfiry, the investigator, asks how one can tell who is extraordinary. Sonya, a believer, asks who made her judge of who should live.
       caption: Their positions, paraphrased.

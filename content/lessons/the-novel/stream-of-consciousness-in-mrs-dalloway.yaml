@@ -43,7 +43,7 @@ steps:
     figure: aeroplane
     answer: People share a moment while living in different worlds
     wrong:
-      One watcher sees the truth, and the narrator confirms it: No voice steps in to say what the letters spell.
+      Advertising makes everybody think exactly the same thing: The same smoke gives these three people three different thoughts.
       The watchers are able to sense each other's thoughts: Only the narration crosses between them.
     hint: What is the same for all three, and what is not?
     why: The object joins them and their readings divide them. Septimus's illness appears as an extreme form of what everyone is doing.

@@ -4,7 +4,7 @@ steps:
   verdict:
     title: Did she or didn't she?
     icon: eyes
-    text: In Machado de Assis's *Dom Casmurro*, of 1899, an ageing Rio lawyer named Bento tells how his wife, Capitu, betrayed him with his best friend. For sixty years most critics took his word. Then Helen Caldwell pressed a simple point. What was it?
+    text: In Machado de Assis's *Dom Casmurro*, of 1899, an ageing Rio lawyer named Bento tells how his wife, Capitu, betrayed him with his best friend. For sixty years most critics took his word. Then the scholar Helen Caldwell pressed a simple point. What was it?
     reveal: We have heard **only the prosecution**.
   exhibits:
     text: A narrator is **unreliable** when the book gives you reasons to doubt his account. Bento's case rests mainly on three moments involving the friend, Escobar. Turn his jealousy down, and see what is left of each.
