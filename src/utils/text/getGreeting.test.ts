@@ -2,7 +2,8 @@ import { getGreeting } from './getGreeting';
 
 describe('getGreeting', () => {
   it.each([
-    [4, 'Good evening'],
+    [0, 'Hello, night owl'],
+    [4, 'Hello, night owl'],
     [5, 'Good morning'],
     [11, 'Good morning'],
     [12, 'Good afternoon'],
