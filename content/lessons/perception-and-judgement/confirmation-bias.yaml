@@ -26,7 +26,7 @@ steps:
     hint: Which one does your guess say should fail?
     why: The other three all double, so both your guess and a broader rule would say yes. If 3, 6, 7 fits, you have learnt at once that doubling is not the rule.
   four-cards:
-    text: Each card has a letter on one side and a number on the other. Someone claims that **every card with a vowel has an even number on its back**. Which two must you turn to check? Choose, then slide through them.
+    text: These four cards all pair a letter with a number, one on each face. Someone claims that **every card with a vowel has an even number on its back**. Which two must you turn to check? Choose, then slide through them.
     figure:
       alt: Four cards show E, K, 4 and 7. An odd number behind E, or a vowel behind 7, would break the rule. Nothing behind K or 4 could break it.
       drawing:
