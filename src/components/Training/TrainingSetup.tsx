@@ -13,6 +13,8 @@ import { Grid } from '../Grid';
 import { StepFooter } from '../Lesson/StepFooter';
 import { ScreenScroll } from '../ScreenScroll';
 import { TextButton } from '../TextButton';
+import { RecentLessons } from './RecentLessons';
+import { TrainingHero } from './TrainingHero';
 
 interface TrainingSetupProps {
   subjects: Subject[];
@@ -35,6 +37,7 @@ export function TrainingSetup({ subjects }: TrainingSetupProps): ReactNode {
   return (
     <>
       <ScreenScroll>
+        <TrainingHero />
         <ModePicker mode={mode} onSelect={setMode} />
         <View>
           <View style={styles.titleRow}>
@@ -59,6 +62,7 @@ export function TrainingSetup({ subjects }: TrainingSetupProps): ReactNode {
             ))}
           </Grid>
         </View>
+        <RecentLessons />
       </ScreenScroll>
       <StepFooter
         label={subjectIds.length > 0 ? 'Start training' : 'Choose a subject'}

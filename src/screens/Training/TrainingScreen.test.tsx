@@ -1,3 +1,4 @@
+import { formatLocalDate } from '@tawny/domain/progress';
 import {
   buildCataloguePack,
   buildCourse,
@@ -62,6 +63,29 @@ describe('Training', () => {
     await pressControl('Start training');
 
     expect(await screen.findByRole('heading', { name: expectedPrompt })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [0, /^Today already counts/],
+    [1, /takes your streak to 2 days/],
+    [2, /starts a streak/],
+  ])('with the last activity %i days ago says %s', async (dayCount, expected) => {
+    const activeDates = [formatLocalDate(addDays(NOW, -dayCount))];
+
+    await openTraining({
+      stores: { progress: buildProgress({ doneLessonIds: ['speed'], activeDates }) },
+    });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('offers a replay of a passed lesson but not of a skipped one', async () => {
+    const progress = buildProgress({ doneLessonIds: ['speed'], skippedLessonIds: ['beat'] });
+    progress.lesson.speed.completedAt = NOW.toISOString();
+
+    await openTraining({ packs: TEMPLATE_PACKS, stores: { progress } });
+
+    expect(screen.getAllByRole('button', { name: /^Lesson: / })).toHaveLength(1);
   });
 
   it('gives the hint of a generated task', async () => {

@@ -1,4 +1,4 @@
-import { listTrainableSubjects, SET_SIZE } from '@tawny/domain/training';
+import { listTrainableSubjects } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
@@ -12,7 +12,7 @@ export function TrainingScreen(): ReactNode {
   const subjects = listTrainableSubjects(useCatalogue(), useProgress());
   return (
     <Screen>
-      <ScreenHeader title="Training" subtitle={`A set of ${SET_SIZE} counts for your streak`} />
+      <ScreenHeader title="Training" />
       {subjects.length > 0 ? <TrainingSetup subjects={subjects} /> : <TrainingEmptyState />}
     </Screen>
   );
