@@ -68,7 +68,8 @@ export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsP
           step={step}
           pack={pack}
           tint={summary.subject.tint}
-          overline={stepIndex === 0 ? summary.title : undefined}
+          lessonTitle={summary.title}
+          isFirst={stepIndex === 0}
           isCompleted={session.completedStepIds.includes(step.id)}
           onContinue={showNextStep}
           onBack={showPreviousStep}

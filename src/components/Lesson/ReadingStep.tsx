@@ -4,24 +4,26 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { OwlNarration } from './OwlNarration';
 import { RevealCard } from './RevealCard';
+import { StepBody } from './StepBody';
 import { StepFooter } from './StepFooter';
 import { StepLayout } from './StepLayout';
 import { useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
-import { Illustration } from '../Illustration';
+import { IconTile } from '../IconTile';
 import { StepMediaView } from '../Media/StepMediaView';
 import { RichText } from '../RichText';
 
-const ICON_WINDOW_HEIGHT_FRACTION = 0.12;
+const ICON_WINDOW_HEIGHT_FRACTION = 0.17;
 
 interface ReadingStepProps {
   step: Step;
   pack: CoursePack;
   tint: Tint;
-  /** A small line above the step's title. */
-  overline: string | undefined;
+  lessonTitle: string;
+  isFirst: boolean;
   isCompleted: boolean;
   onContinue: () => void;
   onBack?: () => void;
@@ -32,7 +34,8 @@ export function ReadingStep({
   step,
   pack,
   tint,
-  overline,
+  lessonTitle,
+  isFirst,
   isCompleted,
   onContinue,
   onBack,
@@ -42,10 +45,30 @@ export function ReadingStep({
   const { title, body, icon, reveal = '', mediaRef } = step;
   const [isRevealed, setIsRevealed] = useState(isCompleted || reveal === '');
 
+  const hasPicture = icon !== undefined || mediaRef !== undefined;
+
   function revealAnswer(): void {
     setIsRevealed(true);
     AccessibilityInfo.announceForAccessibility(stripInlineMarkup(reveal));
   }
+
+  const content = (
+    <>
+      <View style={styles.texts}>
+        {(isFirst || !hasPicture) && (
+          <AppText variant="overline" tone={hasPicture ? 'brand' : 'text'}>
+            {lessonTitle}
+          </AppText>
+        )}
+        {title !== undefined && <RichText role="heading" variant="title" text={title} />}
+        <StepBody text={body} />
+      </View>
+      <StepMediaView pack={pack} mediaRef={mediaRef} />
+      {reveal !== '' && (
+        <RevealCard text={reveal} isRevealed={isRevealed} onReveal={revealAnswer} />
+      )}
+    </>
+  );
 
   return (
     <StepLayout
@@ -59,30 +82,20 @@ export function ReadingStep({
     >
       {icon !== undefined && (
         <View style={[styles.banner, { backgroundColor: colors.tints[tint] }]}>
-          <Illustration
+          <IconTile
+            isRound
+            tint={tint}
             icon={pack.icons[icon]}
             size={Math.round(height * ICON_WINDOW_HEIGHT_FRACTION)}
           />
         </View>
       )}
-      <View style={styles.texts}>
-        {overline !== undefined && (
-          <AppText variant="overline" tone="brand">
-            {overline}
-          </AppText>
-        )}
-        {title !== undefined && <RichText role="heading" variant="title" text={title} />}
-        <RichText text={body} />
-      </View>
-      <StepMediaView pack={pack} mediaRef={mediaRef} />
-      {reveal !== '' && (
-        <RevealCard text={reveal} isRevealed={isRevealed} onReveal={revealAnswer} />
-      )}
+      {hasPicture ? content : <OwlNarration tint={tint}>{content}</OwlNarration>}
     </StepLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', padding: SPACE.xl, borderRadius: RADIUS.lg },
+  banner: { alignItems: 'center', padding: SPACE.md, borderRadius: RADIUS.lg },
   texts: { gap: SPACE.sm },
 });

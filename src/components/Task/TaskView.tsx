@@ -6,7 +6,7 @@ import { TaskInputView } from './TaskInputView';
 import { TaskPrompt } from './TaskPrompt';
 import type { TaskAttempt } from '../../hooks/useTaskAttempt';
 import { SPACE } from '../../theme';
-import { RichText } from '../RichText';
+import { StepBody } from '../Lesson/StepBody';
 
 export interface TaskViewProps {
   attempt: TaskAttempt;
@@ -24,7 +24,7 @@ export function TaskView({ attempt, body = '', media, icons = {} }: TaskViewProp
     <View style={styles.container}>
       <View style={styles.texts}>
         <TaskPrompt prompt={task.type === 'gap' ? 'Fill in the gap' : task.prompt} />
-        {body !== '' && <RichText text={body} variant="smallProse" tone="textSecondary" />}
+        {body !== '' && <StepBody text={body} variant="smallProse" tone="textSecondary" />}
       </View>
       {media}
       <TaskInputView attempt={attempt} icons={icons} />

@@ -32,6 +32,13 @@ describe('a text step', () => {
     expect(screen.getByText('Speed is distance per second.')).toBeOnTheScreen();
   });
 
+  it('sets each line of a verse on its own', async () => {
+    await openLesson([buildTextStep({ body: '*An old pond,*\n*a frog jumps in.*\n\nA haiku.' })]);
+
+    expect(screen.getByText('a frog jumps in.')).toBeOnTheScreen();
+    expect(screen.queryByText(/pond,\s+a frog/)).toBeNull();
+  });
+
   it('hides the answer to a guess at first', async () => {
     await openLesson([GUESS_STEP]);
 
