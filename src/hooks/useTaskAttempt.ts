@@ -11,7 +11,7 @@ import { getInitialInput } from '../utils/task/taskInput';
 
 export interface TaskAttemptOptions {
   task: Task;
-  /** Seeds the order of the options. */
+  /** Seeds the order of the options and the wording of the feedback. */
   seed: number;
   /** Shows the task as already checked. */
   initialAnswer?: CheckedAnswer;
@@ -26,6 +26,7 @@ export interface TaskAttemptOptions {
 
 export interface TaskAttempt {
   task: Task;
+  seed: number;
   /** `task.options` in their initial display order. */
   options: string[];
   input: TaskInput;
@@ -87,5 +88,5 @@ export function useTaskAttempt({
 
   // Typed input can always be checked, so that the learner is told what is invalid about it.
   const canCheck = options.length === 0 || grade.status !== 'invalid';
-  return { task, options, input, status, errorMessage, canCheck, changeInput, checkAnswer };
+  return { task, seed, options, input, status, errorMessage, canCheck, changeInput, checkAnswer };
 }

@@ -5,9 +5,12 @@ import { createTestServices } from './createTestServices';
 import { pressControl, renderApp } from './renderApp';
 import { PROGRESS_STORE } from '../storage/progressStore';
 import { deserializeState } from '../storage/storeFormat';
+import { CORRECT_HEADLINES } from '../utils/task/createFeedback';
 
 /** The deep link to the first lesson of the default course. */
 export const FIRST_LESSON_PATH = 'lessons/speed';
+
+export const CORRECT_HEADLINE_PATTERN = new RegExp(`^(${CORRECT_HEADLINES.join('|')})$`);
 
 /** Opens the first lesson with `steps`. Other options are those of `createTestServices`. */
 export async function openLesson(steps, { media = {}, packs = {}, size, ...options } = {}) {

@@ -58,7 +58,13 @@ export function AnswerField({
           {...inputProps}
         />
         {unit !== '' && (
-          <AppText aria-hidden variant="prose" tone="textSecondary" style={styles.unit}>
+          <AppText
+            aria-hidden
+            variant="smallProse"
+            tone="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.unit}
+          >
             {unit}
           </AppText>
         )}
@@ -97,7 +103,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  unit: { maxWidth: '45%' },
+  unit: { maxWidth: '45%', textAlign: 'right' },
   error: { flexDirection: 'row', gap: SPACE.xs },
   errorText: { flex: 1 },
 });

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import {
   checkTypedAnswer,
+  CORRECT_HEADLINE_PATTERN,
   getAnswerField,
   openTask,
   typeAnswer,
 } from '../../testing/lessonActions';
 import { pressControl } from '../../testing/renderApp';
 
-const EXACT = 'That’s right!';
 const WITHIN_TOLERANCE = 'Close enough!';
 const TOO_HIGH = 'Not quite. That’s too high.';
 
@@ -30,10 +30,10 @@ describe('an estimate task', () => {
   );
 
   it.each([
-    [2.5, 'de-DE', '2,5', EXACT],
+    [2.5, 'de-DE', '2,5', CORRECT_HEADLINE_PATTERN],
     [42, 'en-US', '42,000', TOO_HIGH],
-    [42_000, 'en-US', '42,000', EXACT],
-    [3e8, 'en-GB', '300 000 000', EXACT],
+    [42_000, 'en-US', '42,000', CORRECT_HEADLINE_PATTERN],
+    [3e8, 'en-GB', '300 000 000', CORRECT_HEADLINE_PATTERN],
     [100, 'en-GB', '50', 'Not quite. That’s too low.'],
   ])('with truth %d in %s, %s gives "%s"', async (answer, languageTag, text, expected) => {
     await openTask(buildEstimateTask({ answer }), {
@@ -85,7 +85,7 @@ describe('an estimate task', () => {
     await pressControl('Change sign');
     await pressControl('Check');
 
-    expect(screen.getByRole('heading', { name: EXACT })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 
   it('enters an exponent with the power of ten key', async () => {
@@ -95,6 +95,6 @@ describe('an estimate task', () => {
     await pressControl('Times ten to the power of');
     await checkTypedAnswer(`${getAnswerField().props.value}8`);
 
-    expect(screen.getByRole('heading', { name: EXACT })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 });

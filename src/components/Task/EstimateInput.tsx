@@ -40,7 +40,7 @@ export function EstimateInput({
       <AnswerField
         ref={inputRef}
         label="Your answer"
-        placeholder="Type a number"
+        placeholder={task.unit ? 'Number' : 'Type a number'}
         unit={task.unit}
         inputMode="decimal"
         value={value}

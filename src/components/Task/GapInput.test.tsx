@@ -4,6 +4,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import {
   checkOption,
   checkTypedAnswer,
+  CORRECT_HEADLINE_PATTERN,
   getAnswerField,
   openTask,
   typeAnswer,
@@ -19,16 +20,27 @@ describe('a typed gap task', () => {
     expect(screen.getByText(/Leaves are green because of\s+\*sap\*/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['450', 'decimal'],
+    ['0.75', 'decimal'],
+    ['-5', 'text'],
+    ['CO2', 'text'],
+  ])('for the answer "%s" opens the %s keyboard', async (answer, expected) => {
+    await openTask(buildGapTask({ answer }));
+
+    expect(getAnswerField()).toHaveProp('inputMode', expected);
+  });
+
   it('accepts a curly apostrophe, another case and extra spaces', async () => {
     await openTask(buildGapTask({ answer: "Ohm's law" }));
 
     await checkTypedAnswer(' OHM’S  Law ');
 
-    expect(screen.getByRole('heading', { name: 'That’s right!' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 
   it.each([
-    [false, 'That’s right!'],
+    [false, CORRECT_HEADLINE_PATTERN],
     [true, 'Not quite.'],
   ])(
     'with testsAccents %s, a missing accent gives "%s" and the spelling',
@@ -56,7 +68,7 @@ describe('a typed gap task', () => {
 
     await fireEventAsync(getAnswerField(), 'submitEditing');
 
-    expect(screen.getByRole('heading', { name: 'That’s right!' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,9 @@ import { OptionCard } from './OptionCard';
 import type { TaskInputProps } from './taskInputProps';
 import { SPACE } from '../../theme';
 
+/** The answers that the decimal keypad can type: it has no minus key. */
+const UNSIGNED_NUMBER_PATTERN = /^\d+(\.\d+)?$/;
+
 export function GapInput({
   task,
   options,
@@ -21,6 +24,7 @@ export function GapInput({
   onSubmit,
 }: TaskInputProps<GapTask, string>): ReactNode {
   const hasWordBank = options.length > 0;
+  const isNumeric = UNSIGNED_NUMBER_PATTERN.test(task.answer);
   const gapText = hasWordBank ? stripInlineMarkup(value) : value.trim().slice(0, MAX_INPUT_LENGTH);
   return (
     <View style={styles.container}>
@@ -45,7 +49,8 @@ export function GapInput({
       ) : (
         <AnswerField
           label="Your answer"
-          placeholder="Type what’s missing"
+          placeholder={isNumeric ? 'Type a number' : 'Type what’s missing'}
+          inputMode={isNumeric ? 'decimal' : 'text'}
           enterKeyHint="done"
           value={value}
           status={status}
@@ -60,6 +65,6 @@ export function GapInput({
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.xl },
-  wordBank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.md },
-  word: { minWidth: 64, maxWidth: '100%', minHeight: 50, paddingHorizontal: SPACE.lg },
+  wordBank: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  word: { flexGrow: 1, minWidth: 64, maxWidth: '100%', minHeight: 50, paddingHorizontal: SPACE.lg },
 });

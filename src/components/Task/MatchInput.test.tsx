@@ -1,8 +1,8 @@
 import { buildMatchTask } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { openTask } from '../../testing/lessonActions';
-import { pressControl } from '../../testing/renderApp';
+import { CORRECT_HEADLINE_PATTERN, openTask } from '../../testing/lessonActions';
+import { PHONE, pressControl } from '../../testing/renderApp';
 
 async function pressCards(...names) {
   for (const name of names) {
@@ -50,7 +50,7 @@ describe('a match task', () => {
 
     await pressControl('Check');
 
-    expect(screen.getByRole('heading', { name: 'That’s right!' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 
   it('corrects only the incorrect pairs', async () => {
@@ -60,5 +60,15 @@ describe('a match task', () => {
 
     expect(screen.getByText('Peru → Lima')).toBeOnTheScreen();
     expect(screen.queryByText('Japan → Tokyo')).toBeNull();
+  });
+});
+
+describe('a match task in large text on a phone', () => {
+  it('names the partner on a linked card, in place of a drawn link', async () => {
+    await openTask(buildMatchTask(), { size: { ...PHONE, fontScale: 2 } });
+
+    await pressCards('Peru', 'Lima');
+
+    expect(screen.getByText('paired with Lima')).toBeOnTheScreen();
   });
 });

@@ -15,7 +15,9 @@ import type { OptionColors } from './optionColors';
 import { findOptionIcon } from './taskInputProps';
 import type { TaskInputProps } from './taskInputProps';
 import { TaskInstruction } from './TaskInstruction';
+import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACE } from '../../theme';
 import { putPair } from '../../utils/task/taskInput';
 import type { Pair } from '../../utils/task/taskInput';
@@ -52,6 +54,9 @@ export function MatchInput({
   const { scheme, colors } = useTheme();
   const [selectedCell, setSelectedCell] = useState<Cell>();
   const [centerYByRow, setCenterYByRow] = useState<Record<number, number>>({});
+  const { isTablet } = useLayout();
+  // Half of a phone's width is less than one word of large text.
+  const isStacked = useIsLargeText() && !isTablet;
   const terms = task.answer.map(([term]) => term);
   const termFraction = getTermFraction(terms, options);
 
@@ -91,11 +96,16 @@ export function MatchInput({
     const pair = pairs.find((candidate) => candidate[cell.column] === cell.text);
     const partner = pair?.[isTerm ? OPTION_COLUMN : TERM_COLUMN];
     const isSelected = selectedCell?.column === cell.column && selectedCell.text === cell.text;
+    const pairDescription = partner && `paired with ${stripInlineMarkup(partner)}`;
     return (
-      <View style={{ flex: isTerm ? termFraction : 1 - termFraction }}>
+      <View
+        key={`${cell.column}:${cell.text}`}
+        style={!isStacked && { flex: isTerm ? termFraction : 1 - termFraction }}
+      >
         <OptionCard
           text={cell.text}
-          spokenState={partner && `paired with ${stripInlineMarkup(partner)}`}
+          detail={isStacked ? pairDescription : undefined}
+          spokenState={isStacked ? undefined : pairDescription}
           accessibilityState={{ selected: isSelected }}
           icon={findOptionIcon(task, icons, cell.text)}
           layout="smallTile"
@@ -107,6 +117,16 @@ export function MatchInput({
           onPress={() => handleCellPress(cell)}
           style={styles.card}
         />
+      </View>
+    );
+  }
+
+  if (isStacked) {
+    return (
+      <View style={styles.rows}>
+        {terms.map((text) => renderCell({ column: TERM_COLUMN, text }))}
+        <TaskInstruction text="Pair each card above with one below" />
+        {options.map((text) => renderCell({ column: OPTION_COLUMN, text }))}
       </View>
     );
   }

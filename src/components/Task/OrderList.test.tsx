@@ -3,7 +3,7 @@ import { act, waitFor, fireEventAsync, screen } from '@testing-library/react-nat
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openTask } from '../../testing/lessonActions';
+import { CORRECT_HEADLINE_PATTERN, openTask } from '../../testing/lessonActions';
 import {
   pressControl,
   resizeWindow,
@@ -43,7 +43,7 @@ describe('a sort task', () => {
     await arrangeRows(['Snail', 'Horse', 'Falcon']);
     await pressControl('Check');
 
-    expect(screen.getByRole('heading', { name: 'That’s right!' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,7 +1,7 @@
 import { buildTapTask } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { checkOption, openTask } from '../../testing/lessonActions';
+import { checkOption, CORRECT_HEADLINE_PATTERN, openTask } from '../../testing/lessonActions';
 import { pressControl } from '../../testing/renderApp';
 
 describe('a tap task', () => {
@@ -17,7 +17,7 @@ describe('a tap task', () => {
 
     await checkOption('Jupiter');
 
-    expect(screen.getByRole('heading', { name: 'That’s right!' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: CORRECT_HEADLINE_PATTERN })).toBeOnTheScreen();
   });
 
   it('addresses only the misconception of the selected option', async () => {

@@ -20,9 +20,10 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.36;
 interface TaskFeedbackProps {
   task: Task;
   answer: CheckedAnswer;
+  seed: number;
 }
 
-export function TaskFeedback({ task, answer }: TaskFeedbackProps): ReactNode {
+export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNode {
   const { locale } = useServices();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -32,6 +33,7 @@ export function TaskFeedback({ task, answer }: TaskFeedbackProps): ReactNode {
     task,
     answer,
     locale.getLanguageTag(),
+    seed,
   );
 
   useEffect(() => {

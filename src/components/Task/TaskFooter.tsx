@@ -14,7 +14,7 @@ interface TaskFooterProps {
 /** The Check button, and after the check the feedback panel with the Continue button. */
 export function TaskFooter({ attempt, onContinue, onBack }: TaskFooterProps): ReactNode {
   const { colors } = useTheme();
-  const { task, input, status, canCheck, checkAnswer } = attempt;
+  const { task, seed, input, status, canCheck, checkAnswer } = attempt;
   if (!status) {
     return (
       <StepFooter label="Check" isDisabled={!canCheck} onPress={checkAnswer} onBack={onBack} />
@@ -27,7 +27,7 @@ export function TaskFooter({ attempt, onContinue, onBack }: TaskFooterProps): Re
       onPress={onContinue}
       onBack={onBack}
     >
-      <TaskFeedback task={task} answer={{ input, status }} />
+      <TaskFeedback task={task} answer={{ input, status }} seed={seed} />
     </StepFooter>
   );
 }

@@ -6,7 +6,15 @@ import type { ArrangementTask } from '@tawny/domain/grading';
 import { readText } from './taskInput';
 import type { CheckedAnswer } from '../lesson/lessonSession';
 
-const CORRECT_HEADLINE = 'That’s right!';
+export const CORRECT_HEADLINES = [
+  'That’s right!',
+  'Exactly!',
+  'Well done!',
+  'You’ve got it!',
+  'Spot on!',
+  'Yes, that’s it!',
+  'Nicely done!',
+] as const;
 const INCORRECT_HEADLINE = 'Not quite.';
 
 /** What is said about one answer, beside the task's explanation. */
@@ -20,13 +28,14 @@ function createEstimateFeedback(
   task: EstimateTask,
   { input, status }: CheckedAnswer,
   locale: string,
+  correctHeadline: string,
 ): Feedback {
   const parsed = parseNumber(readText(input), locale, task.unit);
   if ('reason' in parsed) {
     throw new RangeError(`checked input "${readText(input)}" is invalid: ${parsed.reason}`);
   }
   if (isWithinTolerance(parsed.value, task.answer, 0)) {
-    return { headline: CORRECT_HEADLINE };
+    return { headline: correctHeadline };
   }
   const direction = parsed.value > task.answer ? 'high' : 'low';
   return {
@@ -50,16 +59,24 @@ function createArrangementFeedback(task: ArrangementTask, { input }: CheckedAnsw
   return { headline, solution: { label: 'Correct order', lines } };
 }
 
-export function createFeedback(task: Task, answer: CheckedAnswer, locale: string): Feedback {
+/** Consecutive values of `seed` give different headlines for a correct answer. */
+export function createFeedback(
+  task: Task,
+  answer: CheckedAnswer,
+  locale: string,
+  seed: number,
+): Feedback {
+  const correctHeadline =
+    CORRECT_HEADLINES.at(seed % CORRECT_HEADLINES.length) ?? CORRECT_HEADLINES[0];
   if (task.type === 'estimate') {
-    return createEstimateFeedback(task, answer, locale);
+    return createEstimateFeedback(task, answer, locale, correctHeadline);
   }
   const grade = gradeAnswer(task, answer.input, locale);
   if (grade.status === 'correct') {
     const solution = grade.correctSpelling
       ? { label: 'It’s spelled', lines: [grade.correctSpelling] }
       : undefined;
-    return { headline: CORRECT_HEADLINE, solution };
+    return { headline: correctHeadline, solution };
   }
   if (task.type !== 'tap' && task.type !== 'gap') {
     return createArrangementFeedback(task, answer);
