@@ -47,7 +47,7 @@ export function PlacementResultView({
       message={
         skippedLessonCount > 0
           ? `You skip ${formatCount(skippedLessonCount, 'lesson')}, and can go back at any time.`
-          : 'Your trail stays as it was.'
+          : 'The next lesson on your trail is the right place to start.'
       }
       footer={<StepFooter label={exits.finishLabel} onPress={exits.onFinish} />}
     >

@@ -1,13 +1,15 @@
 import type { LessonSummary } from '@tawny/domain/content';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Chip } from '../Chip';
 import { GlyphButton } from '../GlyphButton';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 
@@ -18,12 +20,18 @@ interface LockedLessonNoticeProps {
 
 export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const openLesson = useOpenLesson();
   const previousTitle = lesson.course.lessonTitles[lesson.index - 1];
   const message = `Finish “${previousTitle}” and I’ll open “${lesson.title}” for you.`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  function openPreview(): void {
+    onDismiss();
+    openLesson(lesson.id);
+  }
 
   return (
     <Animated.View
@@ -32,9 +40,10 @@ export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProp
     >
       <Card style={styles.card}>
         <LearnerOwl size={48} />
-        <AppText variant="smallLabel" style={styles.message}>
-          {message}
-        </AppText>
+        <View style={styles.message}>
+          <AppText variant="smallLabel">{message}</AppText>
+          <Chip label="Preview it now" onPress={openPreview} />
+        </View>
         <GlyphButton glyph="close" label="Dismiss" onPress={onDismiss} />
       </Card>
     </Animated.View>
@@ -62,5 +71,5 @@ const styles = StyleSheet.create({
     borderColor: TRAIL_COLORS.unlitPath,
     backgroundColor: TRAIL_COLORS.panel,
   },
-  message: { flex: 1 },
+  message: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs },
 });

@@ -59,6 +59,15 @@ describe('TrailScreen', () => {
     expect(screen.getByRole('button', { name: 'Lesson 3, locked' })).toBeOnTheScreen();
   });
 
+  it('opens a preview from the notice of a locked lesson', async () => {
+    await renderTrail();
+    await pressControl('Lesson 3, locked');
+
+    await pressControl('Preview it now');
+
+    expect(await screen.findByText(/^Preview: your progress/)).toBeOnTheScreen();
+  });
+
   it('lights only the segments that leave a done lesson', async () => {
     await renderTrail({ doneLessonIds: ['speed'] });
 
