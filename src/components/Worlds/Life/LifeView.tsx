@@ -120,7 +120,7 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
           </>
         }
       >
-        <ChoiceChips label="Tool" options={TOOLS} selectedOption={tool} onSelect={setTool} />
+        <ChoiceChips label="Tool" options={LIFE_TOOLS} selectedOption={tool} onSelect={setTool} />
       </ControlRow>
       <ControlRow buttons={<ZoomButtons factor={1.5} onZoom={zoomGrid} />}>
         <LabelledSlider
