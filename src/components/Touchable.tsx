@@ -1,7 +1,9 @@
+import { use } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
+import { FocusableContext } from '../context/FocusableContext';
 import { MIN_TOUCH_SIZE } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -10,9 +12,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button role, the minimum target size and visible press feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  const isFocusable = use(FocusableContext);
   return (
     <Pressable
       role="button"
+      tabIndex={isFocusable ? undefined : -1}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

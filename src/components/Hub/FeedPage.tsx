@@ -7,6 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { CaughtUpCard } from './CaughtUpCard';
 import { FeedPost } from './FeedPost';
+import { FocusableContext } from '../../context/FocusableContext';
 import { useTheme } from '../../context/ThemeContext';
 import { ELEVATION, RADIUS, SPACE } from '../../theme';
 import type { FeedLayout } from '../../utils/hub/feedLayout';
@@ -54,11 +55,13 @@ export const FeedPage = memo(function FeedPage({
           motionStyle,
         ]}
       >
-        {item.kind === 'caughtUp' ? (
-          <CaughtUpCard onShowOlder={showNext} />
-        ) : (
-          <FeedPost post={item} layout={layout} onNext={showNext} />
-        )}
+        <FocusableContext value={isVisible}>
+          {item.kind === 'caughtUp' ? (
+            <CaughtUpCard onShowOlder={showNext} />
+          ) : (
+            <FeedPost post={item} layout={layout} onNext={showNext} />
+          )}
+        </FocusableContext>
       </Animated.View>
     </View>
   );

@@ -31,7 +31,7 @@ export function SharePreview({ post }: SharePreviewProps): ReactNode {
   });
   return (
     <>
-      <ScrollView contentContainerStyle={[styles.column, styles.preview]}>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.preview]}>
         <View style={styles.frame}>
           <ShareCard ref={cardRef} post={post} />
         </View>

@@ -15,7 +15,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const isSignedIn = useIsSignedIn();
   return (
     <Screen hasDarkTop>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
         <WelcomeHero />
         <View style={styles.introduction}>
           <AppText variant="title" isCentered>
