@@ -8,6 +8,8 @@ import type { TextVariant } from '../theme';
 
 /** Layouts are designed for text of up to twice the default size. */
 const MAX_FONT_SCALE = 2;
+/** Titles grow less than body text, so that a long word still fits the width of a phone. */
+const MAX_FONT_SIZE = 38;
 
 export type TextTone = 'text' | 'textSecondary' | 'brand' | 'correct' | 'incorrect' | 'danger';
 
@@ -30,7 +32,10 @@ export function AppText({
     <Text
       // Unlike `View`, `Text` does not translate `aria-live`.
       accessibilityLiveRegion={textProps['aria-live']}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize,
+      )}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[tone] },

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
-import { RADIUS, SPACE } from '../theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
+
+const PILL_HEIGHT = 38;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -35,7 +37,12 @@ export function Chip({
     >
       <View style={[styles.pill, pillColors]}>
         {leading}
-        <AppText variant="smallLabel" tone={isHighlighted ? 'brand' : 'text'} style={styles.label}>
+        <AppText
+          variant="smallLabel"
+          tone={isHighlighted ? 'brand' : 'text'}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailing}
@@ -45,10 +52,14 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: (MIN_TOUCH_SIZE - PILL_HEIGHT) / 2,
+  },
   disabled: { opacity: 0.5 },
   pill: {
-    minHeight: 38,
+    minHeight: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import { Glyph } from './Glyph';
 import { IconTile } from './IconTile';
 import type { IllustrationSource } from './Illustration';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { BRAND, RADIUS, SPACE } from '../theme';
 
 interface ChoiceCardProps {
@@ -29,6 +30,7 @@ export function ChoiceCard({
   onSelect,
 }: ChoiceCardProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       role="radio"
@@ -37,7 +39,7 @@ export function ChoiceCard({
       onPress={onSelect}
       style={[styles.card, { borderColor: isSelected ? BRAND.fill : colors.border }]}
     >
-      <IconTile icon={icon} tint={tint} />
+      {!isLargeText && <IconTile icon={icon} tint={tint} />}
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" tone="textSecondary">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { BRAND, RADIUS, SPACE } from '../theme';
+import { BRAND, MAX_CONTROL_FONT_SCALE, RADIUS, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { HorizontalGradient } from './HorizontalGradient';
 import { Touchable } from './Touchable';
@@ -31,7 +31,12 @@ export function PrimaryButton({
     >
       <HorizontalGradient colors={BRAND.buttonGradient} style={styles.fill}>
         {isBusy && <ActivityIndicator aria-hidden color={BRAND.onGradient} />}
-        <AppText variant="heading" isCentered style={styles.label}>
+        <AppText
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </HorizontalGradient>
@@ -46,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.md,
   },

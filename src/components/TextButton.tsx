@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '../theme';
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -15,7 +15,12 @@ interface TextButtonProps {
 export function TextButton({ label, onPress, isDisabled = false }: TextButtonProps): ReactNode {
   return (
     <Touchable onPress={onPress} disabled={isDisabled} style={styles.button}>
-      <AppText variant="label" tone={isDisabled ? 'textSecondary' : 'brand'} isCentered>
+      <AppText
+        variant="label"
+        tone={isDisabled ? 'textSecondary' : 'brand'}
+        isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

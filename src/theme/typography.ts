@@ -26,3 +26,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Text in headers and tab bars does not scroll, so it grows less and leaves room for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Buttons and chips also sit in footers, where a wrapped label would leave no room for content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PostIcon } from './PostIcon';
 import { PostLabel } from './PostLabel';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACE } from '../../theme';
 import { Card } from '../Card';
 import { Glyph } from '../Glyph';
@@ -17,9 +18,10 @@ interface PostRowProps {
 
 export const PostRow = memo(function PostRow({ post }: PostRowProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => navigation.navigate('Post', { postId: post.id })} style={styles.row}>
-      <PostIcon post={post} />
+      {!isLargeText && <PostIcon post={post} />}
       <View style={styles.texts}>
         <PostLabel post={post} />
         <RichText text={post.title} variant="label" />

@@ -1,7 +1,7 @@
 import type { Formula } from '@tawny/domain/content';
 import { createFormulaSvg } from '@tawny/domain/figures';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { RichText } from '../RichText';
 
 const FONT_SIZE = 26;
+const MIN_FONT_SIZE = 13;
 
 interface FormulaCardProps {
   formula: Formula;
@@ -17,28 +18,38 @@ interface FormulaCardProps {
   glyphs: Record<string, string>;
 }
 
-/** A formula that is wider than the card shrinks to fit. */
+/** A formula that is wider than the card shrinks to `MIN_FONT_SIZE`, and then scrolls. */
 export function FormulaCard({ formula, glyphs }: FormulaCardProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { widthEm, heightEm, alt, symbols } = formula;
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={alt}
-        style={[styles.formula, { maxWidth: widthEm * FONT_SIZE * fontScale }]}
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { minWidth: widthEm * MIN_FONT_SIZE * fontScale },
+        ]}
       >
-        <View style={{ aspectRatio: widthEm / heightEm }}>
-          <SvgXml
-            xml={createFormulaSvg(formula, glyphs)}
-            width="100%"
-            height="100%"
-            color={colors.text}
-          />
+        <View
+          accessible
+          role="img"
+          aria-label={alt}
+          style={[styles.formula, { maxWidth: widthEm * FONT_SIZE * fontScale }]}
+        >
+          <View style={{ aspectRatio: widthEm / heightEm }}>
+            <SvgXml
+              xml={createFormulaSvg(formula, glyphs)}
+              width="100%"
+              height="100%"
+              color={colors.text}
+            />
+          </View>
         </View>
-      </View>
+      </ScrollView>
       {symbols.length > 0 && (
         <View style={[styles.symbols, { borderTopColor: colors.border }]}>
           {symbols.map(({ symbol, meaning }) => (
@@ -63,7 +74,8 @@ export function FormulaCard({ formula, glyphs }: FormulaCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.lg },
-  formula: { width: '100%', alignSelf: 'center', marginVertical: SPACE.sm },
+  scrollContent: { width: '100%', justifyContent: 'center' },
+  formula: { flex: 1, marginVertical: SPACE.sm },
   symbols: { gap: SPACE.sm, paddingTop: SPACE.lg, borderTopWidth: 1 },
   symbolRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   symbolTile: {

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { FigureCard } from './FigureCard';
 import { SliderRow } from './SliderRow';
 import { useTheme } from '../../context/ThemeContext';
-import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
+import { FONT_FAMILY, MAX_CONTROL_FONT_SCALE, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 
 interface InteractiveFigureCardProps {
@@ -36,10 +36,20 @@ export function InteractiveFigureCard({ figure }: InteractiveFigureCardProps): R
               aria-label={`${label}: ${text}`}
               style={[styles.readout, { backgroundColor: colors.surface }]}
             >
-              <AppText variant="caption" tone="textSecondary" isCentered>
+              <AppText
+                variant="caption"
+                tone="textSecondary"
+                isCentered
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {label}
               </AppText>
-              <AppText variant="smallProse" isCentered style={styles.readoutValue}>
+              <AppText
+                variant="smallProse"
+                isCentered
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.readoutValue}
+              >
                 {text}
               </AppText>
             </View>

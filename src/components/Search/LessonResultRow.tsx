@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
@@ -22,13 +23,14 @@ export const LessonResultRow = memo(function LessonResultRow({
   const { colors } = useTheme();
   const { icons } = useCatalogue();
   const openLesson = useOpenLesson();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       aria-label={`${title}, ${subject.name}, ${course.title}`}
       onPress={() => openLesson(id)}
       style={[styles.row, { borderColor: colors.border }]}
     >
-      <IconTile icon={icons[course.icon]} tint={subject.tint} size={44} />
+      {!isLargeText && <IconTile icon={icons[course.icon]} tint={subject.tint} size={44} />}
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" tone="textSecondary">

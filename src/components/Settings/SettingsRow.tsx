@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import type { TextTone } from '../AppText';
@@ -31,12 +32,15 @@ export function SettingsRow({
   ...touchableProps
 }: SettingsRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...touchableProps}>
-      <View style={[styles.tile, { backgroundColor: colors.tints[tint] }]}>
-        <Glyph name={glyph} size={20} color={colors.text} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.tile, { backgroundColor: colors.tints[tint] }]}>
+          <Glyph name={glyph} size={20} color={colors.text} />
+        </View>
+      )}
       <View style={styles.labels}>
         <AppText variant="label" tone={tone}>
           {label}
