@@ -60,10 +60,10 @@ steps:
     text: In 1748 Giambattista Nolli published a plan of Rome with one twist. He left the insides of churches and many courtyards white, like the streets. His map is often read as dividing the city into **where you may go** and where you may not.
     icon: world-map
   public:
-    gap: On a plan that shows everywhere open to the public as white, ___ would change from white to black.
+    gap: A plan shows buildings in black. If it is redrawn so that only public places are white, ___ would change from white to black.
     answer: a private golf course
     wrong: [a station concourse, a covered market, a block of flats]
     hint: Look for something that is unbuilt, yet closed to most people.
     why: The golf course has no roof, but you cannot enter it. The concourse and market change the other way, and the flats stay black.
   blind:
-    text: Every diagram leaves something out. A figure-ground plan cannot tell a park from a motorway, or a bungalow from a tower. It is the first drawing that an urban designer makes, and never the last.
+    text: Every diagram leaves something out. A figure-ground plan cannot tell a park from a motorway, or a bungalow from a tower. It is often the first drawing that an urban designer makes, and never the last.

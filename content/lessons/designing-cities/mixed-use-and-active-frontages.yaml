@@ -8,7 +8,7 @@ steps:
   hours:
     text: Each use has its own timetable. Offices fill a pavement at nine, one and five, and then abandon it. Homes supply people early and late, and restaurants and theatres later still. Here a district of fixed size swaps some of its offices for homes and evening venues.
     figure:
-      alt: People passing per minute from 7 in the morning to 11 at night. With only offices there are three sharp peaks and an empty evening. As other uses are mixed in, the peaks fall and the troughs fill.
+      alt: People passing per minute from 7 in the morning to 11 at night. With only offices there are three sharp peaks and an empty evening. As other uses are mixed in, the peaks fall and the troughs fill. Each 10% adds 2 people a minute at 21:00.
       caption: An invented district.
       plot:
         sliders:

@@ -14,7 +14,7 @@ steps:
     hint: Find the area first.
     why: 1,350 ÷ 9 = 150 m, as long as its whole perimeter. A few benches come nowhere near, so good designers make every wall and step sittable.
   size:
-    text: People attract people, so a square must look occupied. The commonest mistake is to make it too big. You can read a face at up to about 25 m, and at 100 m a person is just a moving figure. Here are the same 60 people in squares of different sizes.
+    text: People attract people, so a square must look occupied. A common mistake is to make it too big. You can read a face at up to about 25 m, and at 100 m a person is just a moving figure. Here are the same 60 people in squares of different sizes.
     figure:
       alt: Sixty dots are scattered over a square between buildings. As the square widens from 20 to 120 m, they thin out. A circle of radius 25 m surrounds the centre.
       caption: Within the circle, someone at the centre can read faces.
@@ -44,7 +44,7 @@ steps:
           <rect x=30 y=8 w=260 h=194 fill=surface/><path d="M30 8H226V36H60V150H30ZM290 202H94V174H260V60H290Z" fill=brown-mid/>
           <path d="M62 172L258 38" fill=none stroke=purple-soft sw=26/><repeat n=26><circle cx={66+i*7.4+12*(noise(i)-0.5)} cy={169-i*5.05+16*(noise(i+30)-0.5)} r=2.2 fill=purple/></repeat>
           <path d="M206 172V134H246" fill=none stroke=green-mid sw=9/><circle cx=112 cy=52 r=15 fill=green-mid/><text x=58 y=190 bold size=12>Station</text><text x=262 y=22 bold size=12>Market</text>
-          <box x=160 y=105 w=26 h=26 bold>A</box><box x=144 y=52 w=26 h=26 bold>B</box><box x=236 y=156 w=26 h=26 bold>C</box>
+          <g size=12><text x=112 y=77>Tree</text><text x=228 y=120>Tall hedge</text></g><box x=160 y=105 w=26 h=26 bold>A</box><box x=144 y=52 w=26 h=26 bold>B</box><box x=236 y=156 w=26 h=26 bold>C</box>
   benches:
     match: A bench is put at each marked spot. Match it to its likely fate.
     figure: routes

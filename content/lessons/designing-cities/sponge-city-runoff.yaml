@@ -5,7 +5,7 @@ steps:
     title: The same rain, a new flood
     text: A stream copes with storms for centuries. Then the fields upstream are built over, and it starts bursting its banks. Soil used to swallow most of the rain and release the rest slowly. Roofs and pipes deliver nearly all of it, **all at once**.
     figure:
-      alt: Stream flow after a storm. With little paving it is a low, late hump. With more paving the peak grows taller and earlier, and passes a line for the channel's capacity of 10 cubic metres a second.
+      alt: Stream flow after a storm. With little paving it is a low, late hump. With more paving the peak grows taller and earlier, and passes a line for the channel's capacity of 10 cubic metres a second. The peak is 7.0 at 50% sealed, 8.9 at 60%, 11.3 at 70% and 14.5 at 80%.
       caption: An invented valley, with the same storm each time.
       plot:
         sliders:
@@ -59,9 +59,9 @@ steps:
       The first runoff sinks into dry soil: 5 min
       A pond rises around the plants: 20 min
       Water spills into the overflow: 45 min
-      The last of the pond soaks away: 1200 min
+      The last of the pond soaks away: 20 hours
     hint: Each store has to fill before the next is used.
-    why: Even when it overflows, the garden has removed some water and delayed the rest. It empties well before mosquitoes could breed.
+    why: The times are an example. Even when it overflows, the garden has removed some water and delayed the rest. It empties well before mosquitoes could breed.
   limits:
     text: A full sponge absorbs nothing more. In 2021 Zhengzhou received about 200 mm in one hour, far beyond what any garden could hold. So cities also plan where the excess will go. Bangkok has a park tilted towards a pond, and Rotterdam a sunken sports court that is meant to flood.
     icon: cloud-with-rain

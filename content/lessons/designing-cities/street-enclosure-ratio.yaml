@@ -42,7 +42,7 @@ steps:
     hint: Work out the new height and width for each option.
     why: Trees act as walls. They make three spaces about 16 m wide, each with a ratio of over 0.5. That is how a boulevard works.
   sun:
-    text: The same ratio rations sunlight. When the sun shines across a street from a height α, one side casts a shadow H/tan α long. The whole floor is shaded once H/W exceeds tan α. So the right proportion depends on whether the sun is a friend.
+    text: The same ratio rations sunlight. When the sun shines across a street from an angle α above the horizon, one side casts a shadow H/tan α long. The whole floor is shaded once H/W exceeds tan α. So the right proportion depends on whether the sun is a friend.
     figure:
       alt: Two streets as high as they are wide. With the sun 63 degrees up, half of the floor is lit. With the sun 20 degrees up, only the top third of the far wall is lit.
       drawing:

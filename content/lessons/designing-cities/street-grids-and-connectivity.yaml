@@ -51,7 +51,7 @@ steps:
     hint: You walk to the nearest crossing, over it, and all the way back.
     why: The trips are 200, 400, 500 and 700 m. Big blocks act just like the railway, so even a perfect grid is poor for walking if its blocks are huge.
   quiet:
-    text: Dead ends are popular for a good reason. With no through traffic, they are quiet enough to play in. The cost falls elsewhere, since every trip is longer and all of them pour onto the same main road. But people on foot and in cars need not have the same network.
+    text: Dead ends are popular for a good reason. With no through traffic, they are quiet enough to play in. The cost falls elsewhere, since most trips are longer and all of them pour onto the same main road. But people on foot and in cars need not have the same network.
     icon: automobile
   filter:
     tap: Drivers use a residential grid as a short cut. Which change stops them, while keeping walks short?

@@ -25,9 +25,9 @@ steps:
     hint: Work out people per hour for each lane.
     why: The cars carry 1,125 people an hour and the buses 3,600. The lane looks empty because it is working well.
   share:
-    text: A city street cannot be widened without demolishing the city. It can only be shared out differently. This one has four lanes. Convert them in pairs, and see what happens to the total.
+    text: A city street cannot be widened without demolishing its buildings. Otherwise it can only be shared out differently. This one has four lanes. Convert them in pairs, and see what happens to the total.
     figure:
-      alt: A slice across a four-lane street. Its lanes can carry cars at 1,100 people an hour each, buses at 4,000 or bicycles at 3,500.
+      alt: A slice across a four-lane street. In pairs, its lanes can carry cars at 1,100 people an hour each, buses at 4,000 or bicycles at 3,500.
       caption: Rough capacities in people an hour. Actual use depends on demand.
       drawing:
         height: 140
@@ -73,4 +73,4 @@ steps:
       Families move to homes further out: Day 1000
       Queues are as slow as before, with more cars in them: Day 3000
     hint: Habits change faster than addresses.
-    why: Each response uses up some of the time saved. More trips are made, which has some value, but the jam returns.
+    why: The times are an example. Each response uses up some of the time saved. More trips are made, which has some value, but the jam returns.

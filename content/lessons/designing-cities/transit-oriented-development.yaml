@@ -24,7 +24,7 @@ steps:
   frequency:
     text: More riders can fill more buses, and that transforms the service for each of them. Turn up at random, and you wait half the gap between buses on average. Once they come every ten minutes or so, nobody needs a timetable.
     figure:
-      alt: The gap between buses falls steeply as density rises, from 60 minutes at 10 people per hectare. A slider moves a point along the curve.
+      alt: The gap between buses falls steeply as density rises, from 60 minutes at 10 people per hectare to 30 at 20 and 12 at 50. A slider moves a point along the curve.
       caption: An example line that runs only as many buses as it can fill.
       plot:
         sliders:
@@ -62,10 +62,10 @@ steps:
   price:
     text: Success has a catch. Flats along Curitiba's corridors became expensive, and many poorer families, who need buses most, ended up on the city's far edges. Planning homes and transport together is called **transit-oriented development**, and who gets those homes is part of the design.
   site:
-    tap: A city owns two hectares beside a new station. Which use is likely to put the most riders on its trains?
+    tap: A city owns two hectares beside a new inner-city station. Which use is likely to put the most riders on its trains?
     answer: 500 affordable flats above shops
     wrong:
-      A free car park with 600 spaces: Each space yields about one commuter a day, and the site is dead in between.
+      A landscaped car park with 400 spaces: Each space yields about one commuter a day, and the site is dead in between.
       40 large houses with gardens: That is only about 120 people, most with cars.
     hint: Count the people, and think about trips outside the rush hour.
     why: The flats house well over a thousand people, who travel at all hours, and the shops draw riders from other stops.
