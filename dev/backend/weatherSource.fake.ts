@@ -1,4 +1,5 @@
-import { type Coordinates, RADIANS_PER_DEGREE } from '@tawny/domain/sky';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
+import { type Coordinates } from '@tawny/domain/sky';
 
 import type { WeatherSource } from '../../backend/src/services/liveWeather';
 

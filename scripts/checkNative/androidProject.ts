@@ -35,16 +35,17 @@ const reactNativeModulesSchema = z.object({
   ),
 });
 
+type ExpoModule = z.infer<typeof expoModulesSchema>['modules'][number];
+
 function queryAutolinking<Result>(command: string, schema: z.ZodType<Result>): Result {
   const output = runCommand('expo-modules-autolinking', [command, '--platform=android', '--json']);
   return schema.parse(JSON.parse(output));
 }
 
-function readLibraryManifests(): Promise<AndroidManifest[]> {
-  const { modules } = queryAutolinking('resolve', expoModulesSchema);
+function readLibraryManifests(expoModules: ExpoModule[]): Promise<AndroidManifest[]> {
   const { dependencies } = queryAutolinking('react-native-config', reactNativeModulesSchema);
   const gradleProjects = [
-    ...modules.flatMap(({ projects }) => projects),
+    ...expoModules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
   ];
   const manifestPaths = gradleProjects
@@ -91,9 +92,10 @@ export async function readAndroidSettings(projectDirectory: string): Promise<Nat
   const manifest = await readAndroidManifestAsync(path.join(mainDirectory, 'AndroidManifest.xml'));
   const application = getMainApplicationOrThrow(manifest).$;
   const properties = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  const expoModules = queryAutolinking('resolve', expoModulesSchema).modules;
 
   return {
-    permissions: mergePermissions(manifest, await readLibraryManifests()),
+    permissions: mergePermissions(manifest, await readLibraryManifests(expoModules)),
     screenOrientation:
       getMainActivityOrThrow(manifest).$['android:screenOrientation'] ?? 'unspecified',
     allowBackup: application['android:allowBackup'],
@@ -101,8 +103,8 @@ export async function readAndroidSettings(projectDirectory: string): Promise<Nat
     dataExtractionRules: application['android:dataExtractionRules'],
     asyncStorageSizeMb: /^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(properties)?.[1],
     widgetReceivers: listWidgetReceivers(manifest),
-    iosWidgetPackages: queryAutolinking('resolve', expoModulesSchema)
-      .modules.map(({ packageName }) => packageName)
+    iosWidgetPackages: expoModules
+      .map(({ packageName }) => packageName)
       .filter((packageName) => IOS_WIDGET_PACKAGES.includes(packageName)),
   };
 }

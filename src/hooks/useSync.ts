@@ -33,7 +33,7 @@ export function useSync(): SyncState {
       uid,
       replica: await getReplica(),
       server: createRecordServer(api, { signal }),
-      isCancelled: () => signal.aborted || account.getState().uid !== uid,
+      isCanceled: () => signal.aborted || account.getState().uid !== uid,
     });
     account.updateState((state) => ({ ...state, lastSyncedAt: clock.getNow().toISOString() }));
     return result;

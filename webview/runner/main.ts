@@ -50,7 +50,8 @@ async function startRun(runId: number, program: DeviceProgram, signal: AbortSign
 listenToApp<RunnerCommand>((command) => {
   switch (command.type) {
     case 'prepare':
-      void prepareLanguage(command.language);
+      // `loadRuntime` caches a failure, which the next run reports as "crashed".
+      prepareLanguage(command.language).catch(() => undefined);
       break;
     case 'run':
       runController.abort();

@@ -5,7 +5,7 @@ import type { RunReporter } from './runReporter';
 export type ExceededLimit = 'timeout' | 'outputLimit';
 export type FindExceededLimit = () => ExceededLimit | undefined;
 
-/** Starts the clock of a run. */
+/** Sets the run's deadline to `RUN_TIMEOUT_MS` from now. */
 export function startLimits(reporter: RunReporter): FindExceededLimit {
   const deadlineMs = Date.now() + RUN_TIMEOUT_MS;
   return () => {

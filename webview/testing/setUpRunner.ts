@@ -31,9 +31,9 @@ export async function setUpBrowser() {
 /** Returns an `it` whose tests each get a `runner` on a page of their own. */
 export function extendWithRunner(browser) {
   return it.extend({
-    runner: async ({}, provide) => {
+    runner: async ({}, provideRunner) => {
       const runner = openRunner(browser, 'javascript');
-      await provide(runner);
+      await provideRunner(runner);
       await runner.close();
     },
   });

@@ -6,7 +6,7 @@ import {
   type FigureModel,
   isElement,
   listExternalIds,
-  serialiseNode,
+  serializeNode,
 } from '@tawny/domain/figures';
 
 import { indexElementsById, resolveDefinitions } from './definitions';
@@ -37,7 +37,7 @@ export async function compileFigure({ alt, caption, render }: FigureSource): Pro
   const inspection = inspectStates(dynamicTemplate, { model, height, constantBoxes });
 
   const markup = minifyElements([...layout.elements, ...background])
-    .map(serialiseNode)
+    .map(serializeNode)
     .join('');
   const backgroundReferences = resolveDefinitions(listExternalIds(markup), elements);
   const dynamicIds = indexElementsById(dynamicTemplate);

@@ -4,7 +4,7 @@ import {
   isElement,
   listExternalIds,
   parseIconId,
-  serialiseNode,
+  serializeNode,
   type SvgElement,
 } from '@tawny/domain/figures';
 
@@ -57,7 +57,7 @@ export function resolveDefinitions(
   const requiredIds = new Set(ids);
   for (const id of requiredIds) {
     try {
-      const markup = serialiseNode(elementsById.get(id) ?? defineIcon(id));
+      const markup = serializeNode(elementsById.get(id) ?? defineIcon(id));
       definitions[id] = markup;
       listExternalIds(markup).forEach((nestedId) => requiredIds.add(nestedId));
     } catch (error) {

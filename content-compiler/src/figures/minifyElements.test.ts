@@ -1,4 +1,4 @@
-import { serialiseNode } from '@tawny/domain/figures';
+import { serializeNode } from '@tawny/domain/figures';
 import { describe, expect, it } from 'vitest';
 
 import { minifyElements } from './minifyElements';
@@ -7,7 +7,7 @@ import { parseSvg } from './toolkit';
 const PAINT = 'fill="blue-soft" stroke="blue" stroke-width="2"';
 
 function minifyMarkup(markup) {
-  return minifyElements(parseSvg(markup)).map(serialiseNode).join('');
+  return minifyElements(parseSvg(markup)).map(serializeNode).join('');
 }
 
 describe('minifyElements', () => {

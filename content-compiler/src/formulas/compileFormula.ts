@@ -1,5 +1,5 @@
 import { type Formula, idSchema } from '@tawny/domain/content';
-import { isElement, serialiseNode } from '@tawny/domain/figures';
+import { isElement, serializeNode } from '@tawny/domain/figures';
 import { z } from 'zod';
 
 import { getGlyphId, type GlyphTable, simplifyElement } from './simplifyElement';
@@ -93,7 +93,7 @@ export async function compileFormula(
   const formula = {
     body: elements
       .flatMap((element) => simplifyElement(element, glyphs))
-      .map(serialiseNode)
+      .map(serializeNode)
       .join(''),
     viewBox: [...origin, paddedWidth, paddedHeight].join(' '),
     widthEm: paddedWidth / UNITS_PER_EM,

@@ -5,7 +5,7 @@ import {
   createElement,
   type Figure,
   FONT_FAMILIES,
-  serialiseNode,
+  serializeNode,
 } from '@tawny/domain/figures';
 import { composeScene, groupItems } from '@tawny/domain/hub';
 
@@ -45,7 +45,7 @@ async function drawCell(
     { x, y: y + PICTURE_HEIGHT + 14, 'font-size': 13, 'font-family': FONT_FAMILIES.bold },
     [id],
   );
-  return serialiseNode(image) + serialiseNode(label);
+  return serializeNode(image) + serializeNode(label);
 }
 
 async function renderContactSheet(entries: HubEntry[]): Promise<Buffer> {

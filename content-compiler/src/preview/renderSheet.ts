@@ -4,7 +4,7 @@ import {
   createElement,
   FIGURE_WIDTH,
   FONT_FAMILIES,
-  serialiseNode,
+  serializeNode,
 } from '@tawny/domain/figures';
 
 import { rasteriseSvg } from '../figures/rasterise';
@@ -55,7 +55,7 @@ async function drawPanel(panel: Panel): Promise<string> {
       'font-size': LABEL_FONT_SIZE,
       'font-family': index === 0 ? FONT_FAMILIES.bold : FONT_FAMILIES.regular,
     };
-    return serialiseNode(createElement('text', attributes, [label]));
+    return serializeNode(createElement('text', attributes, [label]));
   });
   const cards = COLOR_SCHEMES.map(async (scheme, index) => {
     const card = await drawCard(panel, scheme);

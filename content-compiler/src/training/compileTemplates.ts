@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { idSchema } from '@tawny/domain/content';
 import { ExpressionError } from '@tawny/domain/expressions';
-import { TemplateError, type TrainingTemplate } from '@tawny/domain/training';
+import { TrainingTemplateError, type TrainingTemplate } from '@tawny/domain/training';
 import { z } from 'zod';
 
 import { compileTable, type FactTable, tableSourceSchema } from './compileTable';
@@ -70,7 +70,8 @@ function compileValidTemplate(
     if (template) lintInstances(template);
     return template;
   } catch (error) {
-    const isAuthoringError = error instanceof ExpressionError || error instanceof TemplateError;
+    const isAuthoringError =
+      error instanceof ExpressionError || error instanceof TrainingTemplateError;
     throw isAuthoringError ? new SourceError(error.message) : error;
   }
 }

@@ -4,7 +4,7 @@ import {
   EXPERIMENT_IDS,
   EXPERIMENT_VIEW_SIZE,
 } from '@tawny/domain/experiments';
-import { serialiseNode } from '@tawny/domain/figures';
+import { serializeNode } from '@tawny/domain/figures';
 
 import { createSceneBuilder } from './createSceneBuilder';
 import { questionSourceSchema } from './questionSource';
@@ -31,7 +31,7 @@ function compileOverlay(markup: string): string {
   if (problems.length > 0) {
     throw new SourceError(...problems);
   }
-  return `<svg viewBox="0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
+  return `<svg viewBox="0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serializeNode).join('')}</svg>`;
 }
 
 async function compileExperiment(

@@ -1,4 +1,4 @@
-import { isElement, serialiseNode, type SvgNode } from '@tawny/domain/figures';
+import { isElement, serializeNode, type SvgNode } from '@tawny/domain/figures';
 import sharp from 'sharp';
 
 import { artworkAttributesSchema } from './artworkAttributes';
@@ -40,7 +40,7 @@ async function expandNode(node: SvgNode, id: string): Promise<SvgNode[]> {
     );
   }
   const transform = `translate(${data.x} ${data.y}) rotate(${data.rotate}) scale(1 ${data.flatten})`;
-  const markup = await drawElement(data, id, children.map(serialiseNode).join(''));
+  const markup = await drawElement(data, id, children.map(serializeNode).join(''));
   return parseSvg(`<g transform="${transform}" opacity="${data.opacity}">${markup}</g>`);
 }
 
@@ -55,7 +55,7 @@ export async function renderArtwork(
   // The rasteriser registers fonts on import, which a build with a warm cache does not need.
   const { rasteriseSvg } = await import('../figures/rasterise');
   const nodes = await expandNodes(parseSvg(markup), 'element');
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serialiseNode).join('')}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serializeNode).join('')}</svg>`;
   const bytes = await sharp(await rasteriseSvg(svg, scale))
     .webp({ quality, alphaQuality, smartSubsample: true })
     .toBuffer();

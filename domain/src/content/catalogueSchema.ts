@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './idSchema';
 
-export const TINTS = [
+const TINTS = [
   'red',
   'orange',
   'amber',

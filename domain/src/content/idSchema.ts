@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_ID_LENGTH = 96;
+const MAX_ID_LENGTH = 96;
 
 /** An authored kebab-case slug. Ids also appear in file names, URLs and storage keys. */
 export const idSchema = z

@@ -30,7 +30,7 @@ export function formatAxisPosition({ label }: ExpeditionAxis, position: number):
 }
 
 /** Returns the formatted values by label. */
-export function calculateReadOuts(
+export function calculateReadouts(
   { profiles, readOuts }: ExpeditionAxis,
   position: number,
 ): Record<string, string> {

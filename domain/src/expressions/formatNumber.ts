@@ -1,3 +1,5 @@
+import { removeFloatError } from '../math';
+
 const SIGNIFICANT_DIGIT_COUNT = 3;
 const MIN_PLAIN_MAGNITUDE = 1e-4;
 const MAX_PLAIN_MAGNITUDE = 1e12;
@@ -22,14 +24,12 @@ export function formatScientific(value: number): string {
   return `${punctuateDecimal(String(Number(mantissa)))} × 10${superscript}`;
 }
 
-/** Keeps every digit of `value`, apart from binary floating-point error. */
+/** Rounds only floating-point error, unless the magnitude of `value` needs scientific notation. */
 export function formatExact(value: number): string {
   const magnitude = Math.abs(value);
   const isPlain =
     value === 0 || (magnitude >= MIN_PLAIN_MAGNITUDE && magnitude < MAX_PLAIN_MAGNITUDE);
-  return isPlain
-    ? punctuateDecimal(String(Number(value.toPrecision(12))))
-    : formatScientific(value);
+  return isPlain ? punctuateDecimal(String(removeFloatError(value))) : formatScientific(value);
 }
 
 /** Rounds to three significant digits, but never rounds away integer digits. */

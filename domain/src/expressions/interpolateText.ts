@@ -7,7 +7,7 @@ const PLACEHOLDER_PATTERN = /\{\{|\}\}|\{([^{}]*)\}/g;
 export function interpolateText(
   template: string,
   scope: Scope,
-  format: (value: number) => string = formatNumber,
+  formatValue: (value: number) => string = formatNumber,
 ): string {
   return template.replace(PLACEHOLDER_PATTERN, (match, source?: string) => {
     if (source === undefined) {
@@ -20,6 +20,6 @@ export function interpolateText(
     if (typeof value !== 'number' || !Number.isFinite(value)) {
       throw new ExpressionError(source, `expected text or a finite number, received ${value}`);
     }
-    return format(value);
+    return formatValue(value);
   });
 }

@@ -1,12 +1,7 @@
 import { Parser } from 'expr-eval-fork';
 
 import { formatFixed, formatScientific } from './formatNumber';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
+import { clampValue, RADIANS_PER_DEGREE } from '../math';
 
 /** Exact at multiples of 180°, where `Math.sin` would leave a read-out at 1.22 × 10⁻¹⁶. */
 function calculateSine(degrees: number): number {

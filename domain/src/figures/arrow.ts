@@ -1,6 +1,12 @@
-import { createElement, formatPolyline, type Point, type SvgElement } from './svgElement';
+import {
+  createElement,
+  DEFAULT_STROKE_WIDTH,
+  formatPolyline,
+  type Point,
+  type SvgElement,
+} from './svgElement';
 
-export const DASH_PATTERN = '4 5';
+const DASH_PATTERN = '4 5';
 
 export interface ArrowStyle {
   color?: string;
@@ -26,7 +32,10 @@ export function getArrowheadLength(strokeWidth: number): number {
 
 /** Returns a triangle with its apex at `tip`. It shrinks so as not to extend past `from`. */
 export function createArrowhead(from: Point, tip: Point, style: ArrowStyle = {}): SvgElement {
-  const length = Math.min(getArrowheadLength(style.strokeWidth ?? 2), getDistance(from, tip));
+  const length = Math.min(
+    getArrowheadLength(style.strokeWidth ?? DEFAULT_STROKE_WIDTH),
+    getDistance(from, tip),
+  );
   const base = movePoint(tip, from, length);
   const offsetX = (tip.y - base.y) * HEAD_HALF_WIDTH_RATIO;
   const offsetY = (base.x - tip.x) * HEAD_HALF_WIDTH_RATIO;
@@ -43,14 +52,17 @@ export function createArrowShaft(pathData: string, style: ArrowStyle = {}): SvgE
     d: pathData,
     fill: 'none',
     stroke: style.color ?? 'ink',
-    'stroke-width': style.strokeWidth ?? 2,
+    'stroke-width': style.strokeWidth ?? DEFAULT_STROKE_WIDTH,
     'stroke-dasharray': style.isDashed ? DASH_PATTERN : undefined,
   });
 }
 
 /** The shaft ends inside the head, so that its round cap does not blunt the apex. */
 export function createArrow(from: Point, to: Point, style: ArrowStyle = {}): SvgElement {
-  const inset = Math.min(getArrowheadLength(style.strokeWidth ?? 2) - 1, getDistance(from, to));
+  const inset = Math.min(
+    getArrowheadLength(style.strokeWidth ?? DEFAULT_STROKE_WIDTH) - 1,
+    getDistance(from, to),
+  );
   const start = style.isDoubleHeaded ? movePoint(from, to, inset) : from;
   return createElement('g', {}, [
     createArrowShaft(formatPolyline([start, movePoint(to, from, inset)]), style),

@@ -1,7 +1,7 @@
 import { assembleSvg } from './assembleSvg';
 import type { InteractiveFigure } from './figureSchema';
 import { createScope, type SliderValues } from './sliders';
-import { isElement, serialiseNode } from './svgElement';
+import { isElement, serializeNode } from './svgElement';
 import { expandTemplate } from './template/expandTemplate';
 import { convertApostrophes, DEFAULT_FONT_SIZE, type TextStyle } from './text';
 import { ExpressionError, interpolateText, type Scope } from '../expressions';
@@ -49,7 +49,7 @@ export function createFigureRenderer(
     const markup = figure.overlayTemplate
       .flatMap((node) =>
         isElement(node)
-          ? expandTemplate([node], scope, measureText).elements.map(serialiseNode)
+          ? expandTemplate([node], scope, measureText).elements.map(serializeNode)
           : node,
       )
       .join('');

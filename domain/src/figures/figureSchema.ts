@@ -63,7 +63,6 @@ export const figureSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Figure = z.infer<typeof figureSchema>;
-export type StaticFigure = z.infer<typeof staticFigureSchema>;
 export type InteractiveFigure = z.infer<typeof interactiveFigureSchema>;
 export type FigureSlider = z.infer<typeof sliderSchema>;
 export type FigureModel = z.infer<typeof figureModelSchema>;

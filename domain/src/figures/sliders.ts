@@ -1,11 +1,6 @@
 import type { FigureModel, FigureSlider } from './figureSchema';
-import {
-  attachUnit,
-  clampValue,
-  evaluateExpression,
-  formatExact,
-  type Scope,
-} from '../expressions';
+import { attachUnit, evaluateExpression, formatExact, type Scope } from '../expressions';
+import { clampValue } from '../math';
 
 /** Slider value by slider name. */
 export type SliderValues = Record<string, number>;

@@ -1,5 +1,6 @@
 /** The view box width of every figure: the inner width of a card on a 360-point phone. */
 export const FIGURE_WIDTH = 320;
+export const DEFAULT_STROKE_WIDTH = 2;
 
 export type SvgNode = SvgElement | string;
 
@@ -57,7 +58,7 @@ function escapeAttribute(value: string): string {
   return value.replace(/[<&"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-export function serialiseNode(node: SvgNode): string {
+export function serializeNode(node: SvgNode): string {
   if (!isElement(node)) {
     return escapeText(node);
   }
@@ -66,7 +67,7 @@ export function serialiseNode(node: SvgNode): string {
     .join('');
   return node.children.length === 0
     ? `<${node.name}${attributes}/>`
-    : `<${node.name}${attributes}>${node.children.map(serialiseNode).join('')}</${node.name}>`;
+    : `<${node.name}${attributes}>${node.children.map(serializeNode).join('')}</${node.name}>`;
 }
 
 export function createSvgDocument(markup: string, height: number): string {

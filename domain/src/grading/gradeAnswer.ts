@@ -16,10 +16,10 @@ function gradeTap(task: TapTask, input: TaskInput): Grade {
 }
 
 function gradeArrangement(task: ArrangementTask, input: TaskInput): Grade {
-  const placedOptions = typeof input === 'string' ? [] : Object.values(input);
+  const arrangedOptions = typeof input === 'string' ? [] : Object.values(input);
   const isComplete =
-    placedOptions.length === task.answer.length &&
-    task.options.every((option) => placedOptions.includes(option));
+    arrangedOptions.length === task.answer.length &&
+    task.options.every((option) => arrangedOptions.includes(option));
   if (!isComplete) return { status: 'invalid', reason: 'incomplete' };
   return createGrade(Object.values(gradeItems(task, input)).every(Boolean));
 }

@@ -10,7 +10,7 @@ export type ParsedNumber = { value: number } | { reason: InvalidReason };
 interface Notation {
   pattern: RegExp;
   /** Returns undefined when the separators have no single reading. */
-  evaluate(groups: (string | undefined)[], locale: string): number | undefined;
+  evaluateMatch(groups: (string | undefined)[], locale: string): number | undefined;
 }
 
 const DECIMAL = "([.,]?\\d+(?:[.,' ]\\d+)*)";
@@ -21,18 +21,18 @@ const POWER_OF_TEN = '10 ?(?:\\^|\\*\\*)';
 const NOTATIONS: Notation[] = [
   {
     pattern: new RegExp(`^${POWER_OF_TEN}${EXPONENT}`),
-    evaluate: ([exponent]) => Number(`1e${exponent}`),
+    evaluateMatch: ([exponent]) => Number(`1e${exponent}`),
   },
   {
     pattern: new RegExp(`^${DECIMAL} ?(?:e|[x*] ?${POWER_OF_TEN})${EXPONENT}`),
-    evaluate: ([mantissaText = '', exponent], locale) => {
+    evaluateMatch: ([mantissaText = '', exponent], locale) => {
       const mantissa = parseDecimal(mantissaText, locale);
       return mantissa === undefined ? undefined : mantissa * Number(`1e${exponent}`);
     },
   },
   {
     pattern: new RegExp(`^(?:(\\d+) (?=\\d{1,2} ?/))?${DECIMAL} ?/ ?${DECIMAL}`),
-    evaluate: ([integerText = '0', numeratorText = '', denominatorText = ''], locale) => {
+    evaluateMatch: ([integerText = '0', numeratorText = '', denominatorText = ''], locale) => {
       const numerator = parseDecimal(numeratorText, locale);
       const denominator = parseDecimal(denominatorText, locale);
       if (numerator === undefined || denominator === undefined) return undefined;
@@ -41,11 +41,11 @@ const NOTATIONS: Notation[] = [
   },
   {
     pattern: new RegExp(`^${DECIMAL}`),
-    evaluate: ([text = ''], locale) => parseDecimal(text, locale),
+    evaluateMatch: ([text = ''], locale) => parseDecimal(text, locale),
   },
   {
     pattern: new RegExp(`^(${NUMBER_WORDS_SOURCE})`),
-    evaluate: ([text = '']) => parseNumberWords(text),
+    evaluateMatch: ([text = '']) => parseNumberWords(text),
   },
 ];
 
@@ -87,13 +87,13 @@ export function parseNumber(input: string, locale: string, unit = ''): ParsedNum
   const sign = PREFIX_PATTERN.exec(text)?.[1] ? -1 : 1;
   const unsignedText = text.replace(PREFIX_PATTERN, '').replace(/[.,]$/, '');
 
-  for (const { pattern, evaluate } of NOTATIONS) {
+  for (const { pattern, evaluateMatch } of NOTATIONS) {
     const match = pattern.exec(unsignedText);
     if (!match) continue;
 
     const suffix = parseSuffix(unsignedText.slice(match[0].length).trim(), unit);
     if ('reason' in suffix) return suffix;
-    const magnitude = evaluate(match.slice(1), locale);
+    const magnitude = evaluateMatch(match.slice(1), locale);
     if (magnitude === undefined) return { reason: 'ambiguousSeparator' };
     const value = sign * magnitude * suffix.factor;
     return Number.isFinite(value) ? { value } : { reason: 'notFinite' };

@@ -5,7 +5,7 @@ interface ItemMention extends Mention {
   item: string;
 }
 
-const MIN_ITEM_KEYWORD_SHARE = 1 / 3;
+const MIN_ITEM_KEYWORD_FRACTION = 1 / 3;
 /** Bounds the pairwise comparisons when a model repeats itself. */
 const MAX_MENTIONS_PER_ITEM = 30;
 /** The distance in tokens up to which a term and an option read as a pair. */
@@ -29,7 +29,7 @@ function findItems(reply: Token[], items: string[]): ItemMention[] {
     const itemMentions =
       fullMentions.length > 0
         ? fullMentions
-        : findKeywords(reply, keywords, MIN_ITEM_KEYWORD_SHARE);
+        : findKeywords(reply, keywords, MIN_ITEM_KEYWORD_FRACTION);
     return itemMentions
       .slice(0, MAX_MENTIONS_PER_ITEM)
       .map((mention) => ({ ...mention, item, isFull: fullMentions.length > 0 }));
@@ -56,10 +56,10 @@ function isMentionedInOrder(mentions: ItemMention[], order: string[]): boolean {
 }
 
 function removeQuestions(reply: Token[]): Token[] {
-  const questionIndexes = new Set(
+  const questionIndices = new Set(
     reply.filter(({ text }) => text === '?').map(({ sentenceIndex }) => sentenceIndex),
   );
-  return reply.filter(({ sentenceIndex }) => !questionIndexes.has(sentenceIndex));
+  return reply.filter(({ sentenceIndex }) => !questionIndices.has(sentenceIndex));
 }
 
 /**

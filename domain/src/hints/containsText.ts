@@ -14,7 +14,7 @@ export interface TextAnswer {
 
 /** An answer of up to this many characters matches only as a whole word or number. */
 const MAX_SHORT_ANSWER_LENGTH = 3;
-const MIN_PARAPHRASE_KEYWORD_SHARE = 0.75;
+const MIN_PARAPHRASE_KEYWORD_FRACTION = 0.75;
 const MAX_UNIT_WORD_COUNT = 2;
 
 const QUANTITY_PREFIX_PATTERN = /^(?:about|around|roughly|[-+~≈$£€])$/;
@@ -45,7 +45,7 @@ function isSubjectOfStatement(reply: Token[], mention: Mention): boolean {
 }
 
 /** The note "A", the gate "AND" or the element "He", which prose uses as ordinary words. */
-function isCapitalisedStopWord([token, ...otherTokens]: Token[]): boolean {
+function isCapitalizedStopWord([token, ...otherTokens]: Token[]): boolean {
   if (!token || otherTokens.length > 0 || token.source === token.text) return false;
   return STOP_WORDS.has(token.text) || token.text === 'no' || token.text === 'not';
 }
@@ -71,7 +71,7 @@ function containsInsideWord(reply: Token[], { answer, prompt }: TextAnswer): boo
 /** Finds the answer's keywords in other wording, unless they fit a distractor equally well. */
 function findParaphrases(reply: Token[], { answer, distractors }: TextAnswer): Mention[] {
   const keywords = listKeywords(answer);
-  return findKeywords(reply, keywords, MIN_PARAPHRASE_KEYWORD_SHARE).filter(({ start, end }) => {
+  return findKeywords(reply, keywords, MIN_PARAPHRASE_KEYWORD_FRACTION).filter(({ start, end }) => {
     const usedKeywords = keywords.filter((keyword) => hasStem(reply.slice(start, end), keyword));
     return !distractors.some((distractor) =>
       usedKeywords.every((keyword) => hasStem(distractor, keyword)),
@@ -104,7 +104,7 @@ export function containsText(reply: Token[], textAnswer: TextAnswer): boolean {
   const answer = removeArticle(textAnswer.answer);
   const mentions = findPhrase(reply, answer);
   if (mentions.some((mention) => isAsserted(reply, mention))) return true;
-  if (isCapitalisedStopWord(answer)) {
+  if (isCapitalizedStopWord(answer)) {
     const isNamed = (tokens: Token[]): boolean =>
       findPhrase(tokens, answer).some((mention) => hasSignificantCase(tokens, mention, answer));
     return isNamed(reply) && !isNamed(prompt);

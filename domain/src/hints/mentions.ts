@@ -80,8 +80,8 @@ export function listKeywords(phrase: Token[]): string[] {
   return [...new Set(keywords.map(({ stem }) => stem))];
 }
 
-/** Finds the sentences that hold at least `minimumShare` of `keywords`, in any order. */
-export function findKeywords(tokens: Token[], keywords: string[], minimumShare: number): Mention[] {
+/** Finds the sentences that hold at least `minFraction` of `keywords`, in any order. */
+export function findKeywords(tokens: Token[], keywords: string[], minFraction: number): Mention[] {
   const matchBySentence = new Map<number, Mention & { stems: Set<string> }>();
   for (const [index, { stem, sentenceIndex }] of tokens.entries()) {
     if (!keywords.includes(stem)) continue;
@@ -89,7 +89,7 @@ export function findKeywords(tokens: Token[], keywords: string[], minimumShare: 
     matchBySentence.set(sentenceIndex, { start, end: index + 1, stems: stems.add(stem) });
   }
   return [...matchBySentence.values()]
-    .filter(({ stems }) => stems.size >= minimumShare * keywords.length)
+    .filter(({ stems }) => stems.size >= minFraction * keywords.length)
     .map(({ start, end }) => ({ start, end }));
 }
 

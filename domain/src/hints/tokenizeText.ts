@@ -43,10 +43,20 @@ const SPOKEN_OPERATORS: [RegExp, string][] = [
   [/♭/g, ' flat '],
 ];
 
-const DIGITS =
-  '(?:\\d{1,3}(?:[, ]\\d{3})+(?!\\d)|\\d+,\\d{1,2}(?![\\d)]|,\\d)|\\d+|(?<!\\S)(?=\\.\\d))(?:\\.\\d+)?';
+/** "42,000" or "300 000". */
+const GROUPED_INTEGER = '\\d{1,3}(?:[, ]\\d{3})+(?!\\d)';
+/** "2,5", but not the coordinates "(2,5)" or the list "2,5,7". */
+const COMMA_DECIMAL = '\\d+,\\d{1,2}(?![\\d)]|,\\d)';
+/** The empty integer part of ".5". */
+const OMITTED_ZERO = '(?<!\\S)(?=\\.\\d)';
+const DIGITS = `(?:${GROUPED_INTEGER}|${COMMA_DECIMAL}|\\d+|${OMITTED_ZERO})(?:\\.\\d+)?`;
 const EXPONENT = '(?:[+-]?\\d+|\\([+-]?\\d+\\))';
-const NUMERAL = `(?:10\\^${EXPONENT}|${DIGITS}(?:(?:e| ?[x*] ?10\\^)${EXPONENT}|(?: \\d+)?/\\d+)?)(?: (?:${[...SCALE_FACTORS.keys()].join('|')}))?`;
+/** What follows the 3 in "3e8" or "3 x 10^8". */
+const EXPONENT_SUFFIX = `(?:e| ?[x*] ?10\\^)${EXPONENT}`;
+/** What follows the 3 in "3/4" or "3 1/2". */
+const FRACTION_SUFFIX = '(?: \\d+)?/\\d+';
+const SCALE_SUFFIX = ` (?:${[...SCALE_FACTORS.keys()].join('|')})`;
+const NUMERAL = `(?:10\\^${EXPONENT}|${DIGITS}(?:${EXPONENT_SUFFIX}|${FRACTION_SUFFIX})?)(?:${SCALE_SUFFIX})?`;
 /** Chinese and Japanese have no spaces, so each character is a token. */
 const WORD = "[\\u3040-\\u30ff\\u3400-\\u9fff]|[\\p{L}\\p{M}]+(?:'(?:s|t|d|m|ll|re|ve)\\b)?";
 const TOKEN_PATTERN = new RegExp(`(${NUMERAL}|${NUMBER_WORDS_SOURCE})|(${WORD})|\\S`, 'giu');

@@ -7,7 +7,7 @@ export const CAUGHT_UP_ITEM = { id: ':caught-up', kind: 'caughtUp' } as const;
 export type FeedItem = HubPost | typeof CAUGHT_UP_ITEM;
 
 /** No `topics` selects every post. */
-export function filterByTopics(posts: HubPost[], topics: string[]): HubPost[] {
+function filterByTopics(posts: HubPost[], topics: string[]): HubPost[] {
   return topics.length === 0
     ? posts
     : posts.filter((post) => post.topics.some((topic) => topics.includes(topic)));

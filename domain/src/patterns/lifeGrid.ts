@@ -42,8 +42,8 @@ function countBlocks(grid: LifeGrid): Uint8Array {
     const column = index % LIFE_GRID_SIZE;
     for (let y = row - 1; y <= row + 1; y++) {
       for (let x = column - 1; x <= column + 1; x++) {
-        const neighbourIndex = wrapCoordinate(y) * LIFE_GRID_SIZE + wrapCoordinate(x);
-        counts[neighbourIndex] = (counts[neighbourIndex] ?? 0) + 1;
+        const neighborIndex = wrapCoordinate(y) * LIFE_GRID_SIZE + wrapCoordinate(x);
+        counts[neighborIndex] = (counts[neighborIndex] ?? 0) + 1;
       }
     }
   });
@@ -54,11 +54,11 @@ function countBlocks(grid: LifeGrid): Uint8Array {
 export function stepLifeGrid(grid: LifeGrid): LifeGrid {
   const blockCounts = countBlocks(grid);
   return grid.map((age, index) => {
-    const neighbourCount = (blockCounts[index] ?? 0) - Number(age > 0);
+    const neighborCount = (blockCounts[index] ?? 0) - Number(age > 0);
     if (age <= 0) {
-      return neighbourCount === 3 ? 1 : Math.min(age + 1, 0);
+      return neighborCount === 3 ? 1 : Math.min(age + 1, 0);
     }
-    return neighbourCount === 2 || neighbourCount === 3
+    return neighborCount === 2 || neighborCount === 3
       ? Math.min(age + 1, MAX_CELL_AGE)
       : -MAX_CELL_AGE;
   });

@@ -16,14 +16,14 @@ const CATALOGUE = createCatalogue(
   }),
 );
 
-function placeLearner(knownBandCount, progress = buildProgress()) {
+function runPlacement(knownBandCount, progress = buildProgress()) {
   const { test } = simulatePlacement((bandIndex) => bandIndex < knownBandCount);
   return applyPlacement(progress, test, NOW);
 }
 
 describe('applyPlacement', () => {
   it('marks the lessons before the first failed band as done', () => {
-    const { progress } = placeLearner(2);
+    const { progress } = runPlacement(2);
 
     expect(getCourseProgress(progress, COURSE)).toMatchObject({
       doneCount: 4,
@@ -32,7 +32,7 @@ describe('applyPlacement', () => {
   });
 
   it('awards no feathers, XP, badge or streak', () => {
-    const { progress } = placeLearner(5);
+    const { progress } = runPlacement(5);
 
     expect(getStats(progress, NOW)).toEqual(getStats(buildProgress(), NOW));
   });
@@ -40,11 +40,11 @@ describe('applyPlacement', () => {
   it.each([0, 2])('keeps six passed lessons unchanged after %i passed bands', (bandCount) => {
     const previousProgress = buildProgress({ doneLessonIds: LESSON_IDS.slice(0, 6) });
 
-    expect(placeLearner(bandCount, previousProgress).progress).toEqual(previousProgress);
+    expect(runPlacement(bandCount, previousProgress).progress).toEqual(previousProgress);
   });
 
   it('leaves the reward of a skipped lesson for its first real pass', () => {
-    const { progress } = placeLearner(1);
+    const { progress } = runPlacement(1);
     const lesson = buildLesson({ id: 'lesson-0' });
 
     const result = completeLesson(progress, { lesson, course: COURSE, correctCount: 4, now: NOW });
@@ -59,11 +59,11 @@ describe('recommendCourse', () => {
     ['level-2', 0],
     [undefined, 3],
   ])('recommends %s after %i passed bands of a level 3 course', (expectedId, bandCount) => {
-    expect(recommendCourse(CATALOGUE, COURSE, placeLearner(bandCount))?.id).toBe(expectedId);
+    expect(recommendCourse(CATALOGUE, COURSE, runPlacement(bandCount))?.id).toBe(expectedId);
   });
 
   it('passes over a course that is already complete', () => {
-    const result = placeLearner(5, buildProgress({ doneLessonIds: ['only-4'] }));
+    const result = runPlacement(5, buildProgress({ doneLessonIds: ['only-4'] }));
 
     expect(recommendCourse(CATALOGUE, COURSE, result).id).toBe('level-5');
   });

@@ -6,7 +6,7 @@ import type { Progress } from './progressSchema';
 import { recordActivity } from './recordActivity';
 import { addReward, getTotals } from './stats';
 import { getStreak, type Streak } from './streak';
-import type { Course, Lesson } from '../content';
+import { type Course, type Lesson, listTaskSteps } from '../content';
 
 const XP_PER_COURSE_LEVEL = 10;
 
@@ -34,7 +34,7 @@ export interface LessonResult {
 }
 
 function calculateScore(lesson: Lesson, correctCount: number): number {
-  const taskCount = lesson.steps.filter((step) => step.task).length;
+  const taskCount = listTaskSteps(lesson).length;
   if (!Number.isInteger(correctCount) || correctCount < 0 || correctCount > taskCount) {
     throw new RangeError(
       `correctCount ${correctCount} is not an integer from 0 to ${taskCount} for lessonId "${lesson.id}"`,

@@ -4,7 +4,7 @@ export const GROWTH_STAGES = ['chick', 'young', 'adult', 'wise'] as const;
 
 export type GrowthStage = (typeof GROWTH_STAGES)[number];
 
-export const FIRST_LEVEL_BY_GROWTH_STAGE: Record<GrowthStage, number> = {
+const FIRST_LEVEL_BY_GROWTH_STAGE: Record<GrowthStage, number> = {
   chick: 1,
   young: 5,
   adult: 10,

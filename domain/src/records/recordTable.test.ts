@@ -18,10 +18,10 @@ describe('putRecord', () => {
   });
 
   it('keeps fields that it does not write', () => {
-    const previous = { hat: { itemId: 'crown', colour: 'gold', updatedAt: 1 } };
+    const previous = { hat: { itemId: 'crown', color: 'gold', updatedAt: 1 } };
 
     const table = putRecord(previous, 'hat', { itemId: 'beanie' }, new Date(5000));
 
-    expect(table.hat.colour).toBe('gold');
+    expect(table.hat.color).toBe('gold');
   });
 });

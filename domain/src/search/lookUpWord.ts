@@ -19,7 +19,7 @@ function isWithinEditDistance(left: string, right: string, maxDistance: number):
 
   let offset = 0;
   while (left[offset] === right[offset]) offset += 1;
-  const matchesAfter = (leftSkip: number, rightSkip: number): boolean =>
+  const isRemainderWithinDistance = (leftSkip: number, rightSkip: number): boolean =>
     isWithinEditDistance(
       left.slice(offset + leftSkip),
       right.slice(offset + rightSkip),
@@ -27,7 +27,10 @@ function isWithinEditDistance(left: string, right: string, maxDistance: number):
     );
   const isSwap = left[offset] === right[offset + 1] && left[offset + 1] === right[offset];
   return (
-    matchesAfter(1, 1) || matchesAfter(1, 0) || matchesAfter(0, 1) || (isSwap && matchesAfter(2, 2))
+    isRemainderWithinDistance(1, 1) ||
+    isRemainderWithinDistance(1, 0) ||
+    isRemainderWithinDistance(0, 1) ||
+    (isSwap && isRemainderWithinDistance(2, 2))
   );
 }
 

@@ -6,7 +6,7 @@ import { splitSearchWords } from './splitSearchWords';
 const MAX_QUERY_WORD_COUNT = 16;
 const MAX_WORD_LENGTH = 40;
 const MAX_RESULT_COUNT = 20;
-/** The share of the query's rarity that a lesson must match. */
+/** The fraction of the query's total inverse document frequency that a lesson must match. */
 const MIN_COVERAGE = 0.55;
 const HEADING_COVERAGE_FACTOR = 2;
 /** Lower, because the supposed misspelling can be a real word that no lesson has. */
@@ -36,24 +36,28 @@ function listQueryWords(query: string): string[] {
   return (topicWords.length > 0 ? topicWords : words).slice(0, MAX_QUERY_WORD_COUNT);
 }
 
-/** A word's rarity is its inverse document frequency, which is highest when no lesson has it. */
+/** A word's inverse document frequency is highest when no lesson has it. */
 function collectCandidates(index: LessonIndex, words: string[]): Candidate[] {
   const lookups = words.map((word) => {
     const lookup = lookUpWord(index, word, word === words.at(-1));
     return {
       ...lookup,
-      rarity: Math.log(1 + index.lessonIds.length / (lookup.postings.length + 1)),
+      inverseFrequency: Math.log(1 + index.lessonIds.length / (lookup.postings.length + 1)),
     };
   });
-  const totalRarity = lookups.reduce((sum, { rarity }) => sum + rarity, 0);
+  const totalInverseFrequency = lookups.reduce(
+    (sum, { inverseFrequency }) => sum + inverseFrequency,
+    0,
+  );
 
   const candidates = new Map<number, Candidate>();
-  for (const { postings, isCorrected, rarity } of lookups) {
+  for (const { postings, isCorrected, inverseFrequency } of lookups) {
     const headingFactor = isCorrected ? CORRECTED_COVERAGE_FACTOR : HEADING_COVERAGE_FACTOR;
     for (const { lessonIndex, weight } of postings) {
       const candidate = candidates.get(lessonIndex) ?? { lessonIndex, score: 0, coverage: 0 };
-      candidate.score += rarity * (MATCH_WEIGHT + weight);
-      candidate.coverage += ((weight >= HEADING_WEIGHT ? headingFactor : 1) * rarity) / totalRarity;
+      candidate.score += inverseFrequency * (MATCH_WEIGHT + weight);
+      candidate.coverage +=
+        ((weight >= HEADING_WEIGHT ? headingFactor : 1) * inverseFrequency) / totalInverseFrequency;
       candidates.set(lessonIndex, candidate);
     }
   }

@@ -16,7 +16,8 @@ import { describe, expect, it } from 'vitest';
 import { calculateBodyPosition, calculateLocalRotation } from './bodyPosition';
 import { calculateHeliocentricPosition } from './planetOrbits';
 import { bodyNameSchema, planetNameSchema } from './skyPacks';
-import { convertToLocalVector, RADIANS_PER_DEGREE } from './vectors';
+import { convertToLocalVector } from './vectors';
+import { RADIANS_PER_DEGREE } from '../math';
 
 const MAX_ERROR_DEGREES = 0.05;
 const EARTH_RADIUS_KM = 6371;
@@ -76,18 +77,21 @@ function convertToReferenceVector({ ra, dec, parallax = 0 }, observer, date) {
 }
 
 describe('calculateBodyPosition', () => {
-  it.each(bodyNameSchema.options)('places %s within 0.05° of an independent ephemeris', (body) => {
-    const errors = DATES.flatMap((date) =>
-      OBSERVERS.map((observer) =>
-        measureAngleDegrees(
-          convertToLocalVector(calculateBodyPosition(body, observer, date)),
-          convertToReferenceVector(getReferenceCoordinates(body, date), observer, date),
+  it.each(bodyNameSchema.options)(
+    'positions %s within 0.05° of an independent ephemeris',
+    (body) => {
+      const errors = DATES.flatMap((date) =>
+        OBSERVERS.map((observer) =>
+          measureAngleDegrees(
+            convertToLocalVector(calculateBodyPosition(body, observer, date)),
+            convertToReferenceVector(getReferenceCoordinates(body, date), observer, date),
+          ),
         ),
-      ),
-    );
+      );
 
-    expect(Math.max(...errors)).toBeLessThan(MAX_ERROR_DEGREES);
-  });
+      expect(Math.max(...errors)).toBeLessThan(MAX_ERROR_DEGREES);
+    },
+  );
 
   it.each([
     ['a latitude beyond the pole', { latitude: 91, longitude: 0 }, DATES[0]],
@@ -99,7 +103,7 @@ describe('calculateBodyPosition', () => {
 });
 
 describe('calculateLocalRotation', () => {
-  it.each(DATES)('places Sirius within 0.05° of its apparent position on %s', (date) => {
+  it.each(DATES)('positions Sirius within 0.05° of its apparent position on %s', (date) => {
     const sirius = new coord.Equatorial(
       101.2872 * RADIANS_PER_DEGREE,
       -16.7161 * RADIANS_PER_DEGREE,
@@ -122,7 +126,7 @@ describe('calculateLocalRotation', () => {
 });
 
 describe('calculateHeliocentricPosition', () => {
-  it.each(planetNameSchema.options)('places %s within 0.05° from 1700 to 2300', (planet) => {
+  it.each(planetNameSchema.options)('positions %s within 0.05° from 1700 to 2300', (planet) => {
     const errors = [1700, 2027, 2300].map((year) => {
       const date = new Date(Date.UTC(year, 5, 1));
       const { lon, lat } = loadPlanet(planet).position2000(julian.DateToJDE(date));

@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '../math';
+
 export type Vector = [number, number, number];
 
 /** In degrees. The azimuth runs clockwise from true north. */
@@ -5,8 +7,6 @@ export interface HorizontalPosition {
   altitude: number;
   azimuth: number;
 }
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns a unit vector in the local frame, whose axes point east, north and up. */
 export function convertToLocalVector({ altitude, azimuth }: HorizontalPosition): Vector {

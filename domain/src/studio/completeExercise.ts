@@ -1,4 +1,4 @@
-import { getLevel, getTotals, addReward, type Progress, recordActivity } from '../progress';
+import { addReward, getLevel, getTotals, type Progress, recordActivity } from '../progress';
 import { putRecord } from '../records';
 
 /** The reward of a lesson in a level 1 course. */

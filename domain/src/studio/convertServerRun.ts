@@ -5,7 +5,10 @@ import { OUTPUT_LIMIT_NOTICE, type RunResponse } from '../api';
 const END_OF_INPUT_PATTERN = /^EOFError|NoSuchElementException.*\s+at \S*java\.util\.Scanner/m;
 const FAILURE_PATTERN = /^Exception in thread|\.java:\d+: error|^\w*Error\b|^Traceback/m;
 
-/** Frames of the JDK have a module prefix with a slash, so the Java pattern skips them. */
+/**
+ * Matches "Main.java:2", "\tat Main.main(Main.java:2" and "Error on line 2". Frames of the JDK do not
+ * match, because their module prefix has a slash.
+ */
 const JAVA_OR_SQL_LINE_PATTERN = /^(?:(?:\tat [^/(]+\()?[^\s/(]+\.java:|Error on line )(\d+)/m;
 const PYTHON_LINE_PATTERN = /File "main\.py", line (\d+)/g;
 

@@ -79,7 +79,7 @@ async function syncDevice(device, server) {
     uid: 'uid-1',
     replica: device.replica,
     server,
-    isCancelled: () => false,
+    isCanceled: () => false,
   }).catch((error) => expect(error).toBeInstanceOf(TimeoutError));
   device.isSyncing = false;
 }

@@ -6,9 +6,14 @@ export const MAX_BATCH_RECORD_COUNT = 200;
 /** In UTF-16 code units of JSON. */
 export const MAX_VALUE_LENGTH = 8192;
 
+/** Excludes "/", which separates the type from the key in a record id. */
+const TYPE_PATTERN = /^[a-z][A-Za-z0-9]{0,39}$/;
+/** Printable ASCII. Assigning the key "__proto__" would replace the prototype of a record table. */
+const KEY_PATTERN = /^(?!__proto__$)[ -~]{1,200}$/;
+
 export const syncRecordSchema = z.object({
-  type: z.string().regex(/^[a-z][A-Za-z0-9]{0,39}$/),
-  key: z.string().regex(/^(?!__proto__$)[ -~]{1,200}$/),
+  type: z.string().regex(TYPE_PATTERN),
+  key: z.string().regex(KEY_PATTERN),
   value: recordValueSchema,
 });
 

@@ -19,7 +19,7 @@ function createServer(records = []) {
 }
 
 function runSync(replica, server, options = {}) {
-  return syncReplica({ uid: 'uid-1', replica, server, isCancelled: () => false, ...options });
+  return syncReplica({ uid: 'uid-1', replica, server, isCanceled: () => false, ...options });
 }
 
 describe('syncReplica', () => {
@@ -84,12 +84,12 @@ describe('syncReplica', () => {
 
   it('discards a reply that arrives after a cancellation', async () => {
     const replica = createMemoryReplica();
-    let isCancelled = false;
+    let isCanceled = false;
     const sync = runSync(replica, createServer(buildLessonRecords(1)), {
-      isCancelled: () => isCancelled,
+      isCanceled: () => isCanceled,
     });
 
-    isCancelled = true;
+    isCanceled = true;
 
     await expect(sync).rejects.toThrow('cancelled');
     expect(replica.listRecords()).toEqual([]);

@@ -46,7 +46,7 @@ interface SyncRun {
   replica: Replica;
   server: RecordServer;
   /** True once the device has left the account of `uid`. */
-  isCancelled(): boolean;
+  isCanceled(): boolean;
 }
 
 interface Reconciliation {
@@ -55,8 +55,8 @@ interface Reconciliation {
   result: SyncRecord;
 }
 
-function throwIfCancelled({ uid, isCancelled }: SyncRun): void {
-  if (isCancelled()) {
+function throwIfCanceled({ uid, isCanceled }: SyncRun): void {
+  if (isCanceled()) {
     throw new Error(`sync of uid "${uid}" was cancelled`);
   }
 }
@@ -78,13 +78,13 @@ async function saveReconciliations(
   cursor: string | undefined,
 ): Promise<void> {
   const { uid, replica } = run;
-  throwIfCancelled(run);
+  throwIfCanceled(run);
   if (reconciliations.length === 0) {
     return;
   }
   const changes = reconciliations.filter(({ local, result }) => !dequal(local, result));
   await replica.putRecords(changes.map(({ result }) => result));
-  throwIfCancelled(run);
+  throwIfCanceled(run);
 
   const syncedVersions = { ...replica.getCheckpoint().syncedVersions };
   for (const { remote, result } of reconciliations) {
@@ -164,7 +164,7 @@ async function pushBatch(run: SyncRun, batch: SyncRecord[]): Promise<void> {
  * a rejection at any point. `skippedCount` counts the records that are too large or malformed.
  */
 export async function syncReplica(run: SyncRun): Promise<{ skippedCount: number }> {
-  throwIfCancelled(run);
+  throwIfCanceled(run);
   resetObsoleteCheckpoint(run);
   await pullChanges(run);
   let batch = createNextBatch(run.replica);

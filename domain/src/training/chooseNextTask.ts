@@ -97,10 +97,10 @@ async function findItem(
     .slice(-TEMPLATE_COOLDOWN_TASK_COUNT)
     .map(({ templateId }) => templateId);
   // The second and fourth tasks of a mixed set come from lessons, and the others from templates.
-  const isLessonTurn = session.mode === 'review' || (session.answerCount % SET_SIZE) % 2 === 1;
+  const prefersLessonTask = session.mode === 'review' || (session.answerCount % SET_SIZE) % 2 === 1;
 
   let item: TrainingItem | undefined;
-  if (isLessonTurn) {
+  if (prefersLessonTask) {
     const lessonIds = listDueLessonIds(pool.reviews, now).filter((id) => doneIds.has(id));
     item = await findLessonItem(search, { lessonIds, isDue: true });
   } else {

@@ -1,16 +1,11 @@
 import { isSeparated } from './isSeparated';
-import { TemplateError } from './TemplateError';
 import type { NumericTemplate, TemplateVariable } from './templateSchema';
+import { TrainingTemplateError } from './TrainingTemplateError';
 import { evaluateExpression, evaluateNumber, type Scope } from '../expressions';
+import { removeFloatError } from '../math';
 import { pickItem, type Random } from '../random';
 
 const MAX_DRAW_COUNT = 1000;
-const RELIABLE_DIGIT_COUNT = 12;
-
-/** Makes 0.1 + 0.2 equal 0.3 in constraints. */
-export function removeFloatError(value: number): number {
-  return Number(value.toPrecision(RELIABLE_DIGIT_COUNT));
-}
 
 function drawVariable(variable: TemplateVariable, scope: Scope, random: Random): Scope {
   switch (variable.kind) {
@@ -28,7 +23,7 @@ function drawVariable(variable: TemplateVariable, scope: Scope, random: Random):
   }
 }
 
-function hasClearOrder(template: NumericTemplate, scope: Scope): boolean {
+function hasSeparatedValues(template: NumericTemplate, scope: Scope): boolean {
   if (template.taskType !== 'sort') return true;
   const values = template.items.map(([, expression]) => evaluateNumber(expression, scope));
   return values.every((value, index) =>
@@ -44,7 +39,10 @@ export function drawScope(template: NumericTemplate, random: Random): Scope {
       Object.assign(scope, drawVariable(variable, scope, random));
     }
     const isAllowed = template.constraints.every((source) => evaluateExpression(source, scope));
-    if (isAllowed && hasClearOrder(template, scope)) return scope;
+    if (isAllowed && hasSeparatedValues(template, scope)) return scope;
   }
-  throw new TemplateError(template.id, `no draw in ${MAX_DRAW_COUNT} satisfies the constraints`);
+  throw new TrainingTemplateError(
+    template.id,
+    `no draw in ${MAX_DRAW_COUNT} satisfies the constraints`,
+  );
 }

@@ -1,8 +1,9 @@
-import { drawScope, removeFloatError } from './drawScope';
+import { drawScope } from './drawScope';
 import { renderText } from './renderText';
 import type { NumericTemplate } from './templateSchema';
 import type { Task } from '../content';
 import { evaluateNumber, type Scope } from '../expressions';
+import { removeFloatError } from '../math';
 import type { Random } from '../random';
 
 const MAX_EXACT_DIGIT_COUNT = 4;

@@ -18,7 +18,7 @@ function readIndex(text) {
   return Number(/\d+/.exec(text)[0]);
 }
 
-function listSteps({ answer }) {
+function listDifferences({ answer }) {
   const values = answer.map(readIndex);
   return values.slice(1).map((value, index) => value - values[index]);
 }
@@ -78,7 +78,7 @@ describe('generateTask with a numeric template', () => {
       explanation: 'Compare them.',
     });
 
-    expect(Math.min(...generateTasks(template).flatMap(listSteps))).toBe(3);
+    expect(Math.min(...generateTasks(template).flatMap(listDifferences))).toBe(3);
   });
 });
 
@@ -86,7 +86,7 @@ describe('generateTask with a fact table', () => {
   it.each(['sort', 'timeline'])('keeps the rows of a %s apart and ascending', (taskType) => {
     const template = buildTableTemplate({ taskType, separation: ABSOLUTE_SEPARATION });
 
-    expect(Math.min(...generateTasks(template).flatMap(listSteps))).toBe(3);
+    expect(Math.min(...generateTasks(template).flatMap(listDifferences))).toBe(3);
   });
 
   it.each(['tap', 'gap', 'match'])('never offers one value twice in a %s task', (taskType) => {
@@ -109,12 +109,12 @@ describe('generateTask with a fact table', () => {
     expect(Math.max(...similarCounts)).toBe(1);
   });
 
-  it('gives each wrong option the fact of its own row as feedback', () => {
+  it('gives each incorrect option the fact of its own row as feedback', () => {
     const task = generateTask(buildTableTemplate({ taskType: 'tap' }), 1);
 
-    const wrongOption = task.options.find((option) => option !== task.answer);
+    const incorrectOption = task.options.find((option) => option !== task.answer);
 
-    expect(task.optionFeedback[wrongOption]).toBe(`Fact ${readIndex(wrongOption)}.`);
+    expect(task.optionFeedback[incorrectOption]).toBe(`Fact ${readIndex(incorrectOption)}.`);
   });
 });
 

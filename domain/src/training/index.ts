@@ -2,6 +2,6 @@ export * from './chooseNextTask';
 export * from './doneLessons';
 export * from './generateTask';
 export * from './renderText';
-export * from './TemplateError';
 export * from './templateSchema';
 export * from './trainingSession';
+export * from './TrainingTemplateError';

@@ -1,6 +1,6 @@
-import { clampValue } from '@tawny/domain/expressions';
 import { snapSliderValue } from '@tawny/domain/figures';
 import type { FigureSlider, SliderValues } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';

@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 import { createFractionSource } from '@tawny/domain/random';
 
 /** The charges of an alpha particle and a gold nucleus, times e² / 4πε₀ in MeV·fm. */

@@ -1,5 +1,5 @@
-import { clampValue, RADIANS_PER_DEGREE } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
+import { clampValue, RADIANS_PER_DEGREE } from '@tawny/domain/math';
 
 /** `heading` is in degrees clockwise from the x axis, with y downwards. */
 export function movePoint({ x, y }: Point, heading: number, distance: number): Point {

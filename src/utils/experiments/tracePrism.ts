@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 
 import { movePoint } from './geometry';
 

@@ -1,4 +1,5 @@
-import { clampValue, formatFixed } from '@tawny/domain/expressions';
+import { formatFixed } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { Complex, FractalLandmark } from '@tawny/domain/worlds';
 
 import type { Stage, StagePoint } from '../worlds/stage';

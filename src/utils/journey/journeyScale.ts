@@ -1,4 +1,4 @@
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { JourneyObject } from '@tawny/domain/space';
 import { interpolate } from 'react-native-reanimated';
 

@@ -1,5 +1,5 @@
-import { clampValue } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import { LIFE_GRID_SIZE, type LifeGrid } from '@tawny/domain/patterns';
 import { createRandom } from '@tawny/domain/random';
 

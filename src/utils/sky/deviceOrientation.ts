@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@tawny/domain/sky';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 import * as quat from 'gl-matrix/quat';
 
 import type { MotionSample } from './motionSample';

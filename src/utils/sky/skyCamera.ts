@@ -1,10 +1,5 @@
-import { clampValue } from '@tawny/domain/expressions';
-import {
-  convertToHorizontal,
-  type HorizontalPosition,
-  RADIANS_PER_DEGREE,
-  type Vector,
-} from '@tawny/domain/sky';
+import { clampValue, RADIANS_PER_DEGREE } from '@tawny/domain/math';
+import { convertToHorizontal, type HorizontalPosition, type Vector } from '@tawny/domain/sky';
 
 import {
   composeRotation,

@@ -1,8 +1,8 @@
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 import {
   calculateBodyPosition,
   convertToLocalVector,
   type Coordinates,
-  RADIANS_PER_DEGREE,
   type Vector,
 } from '@tawny/domain/sky';
 

@@ -1,5 +1,6 @@
-import { clampValue, formatFixed } from '@tawny/domain/expressions';
-import { type Coordinates, RADIANS_PER_DEGREE } from '@tawny/domain/sky';
+import { formatFixed } from '@tawny/domain/expressions';
+import { clampValue, RADIANS_PER_DEGREE } from '@tawny/domain/math';
+import { type Coordinates } from '@tawny/domain/sky';
 import {
   findCellIndex,
   GRID_CELL_COUNT,

@@ -1,4 +1,4 @@
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 
 import { composeRotation, type Rotation } from './rotation';
 import type { StagePoint } from './stage';

@@ -1,4 +1,5 @@
-import { RADIANS_PER_DEGREE, type Vector } from '@tawny/domain/sky';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
+import { type Vector } from '@tawny/domain/sky';
 import type { ReadonlyQuat } from 'gl-matrix';
 import * as mat3 from 'gl-matrix/mat3';
 import * as quat from 'gl-matrix/quat';

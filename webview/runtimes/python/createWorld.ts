@@ -27,7 +27,7 @@ export interface World {
   performCommand(commandName: CommandName, line: number): string | undefined;
 }
 
-function returnBoolean(value: boolean): Effect {
+function createBooleanEffect(value: boolean): Effect {
   return { returnValue: value ? 'True' : 'False' };
 }
 
@@ -54,7 +54,7 @@ export function createWorld({ grid, start, goal }: LevelMap): World {
     return !(getTile(cell) in ENDING_BY_OBSTACLE);
   }
 
-  function countCleared(tile: string): number {
+  function countClearedCells(tile: string): number {
     return clearedCells.filter(({ x, y }) => grid[y]?.[x] === tile).length;
   }
 
@@ -74,16 +74,17 @@ export function createWorld({ grid, start, goal }: LevelMap): World {
       getTile(pose) === TILES.key ? { clearedCell: getCell(0) } : { failure: 'noKeyHere' },
     unlock() {
       if (getTile(getCell(1)) !== TILES.gate) return { failure: 'noGate' };
-      if (countCleared(TILES.key) === countCleared(TILES.gate)) return { failure: 'noKeyHeld' };
+      if (countClearedCells(TILES.key) === countClearedCells(TILES.gate))
+        return { failure: 'noKeyHeld' };
       return { clearedCell: getCell(1) };
     },
-    path_ahead: () => returnBoolean(isWalkable(getCell(1))),
-    path_left: () => returnBoolean(isWalkable(getCell(1, -1))),
-    path_right: () => returnBoolean(isWalkable(getCell(1, 1))),
-    water_ahead: () => returnBoolean(getTile(getCell(1)) === TILES.water),
-    gate_ahead: () => returnBoolean(getTile(getCell(1)) === TILES.gate),
-    on_key: () => returnBoolean(getTile(pose) === TILES.key),
-    at_nest: () => returnBoolean(isSameCell(pose, goal)),
+    path_ahead: () => createBooleanEffect(isWalkable(getCell(1))),
+    path_left: () => createBooleanEffect(isWalkable(getCell(1, -1))),
+    path_right: () => createBooleanEffect(isWalkable(getCell(1, 1))),
+    water_ahead: () => createBooleanEffect(getTile(getCell(1)) === TILES.water),
+    gate_ahead: () => createBooleanEffect(getTile(getCell(1)) === TILES.gate),
+    on_key: () => createBooleanEffect(getTile(pose) === TILES.key),
+    at_nest: () => createBooleanEffect(isSameCell(pose, goal)),
     read_sign: () => ({ returnValue: String(getSignNumber(getTile(pose))) }),
     position: () => ({ returnValue: `(${pose.x}, ${pose.y})` }),
   };

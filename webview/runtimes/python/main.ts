@@ -38,7 +38,7 @@ function connectStreams(pyodide: PyodideAPI, reporter: RunReporter, stdin?: stri
  * Python polls element 0 of its interrupt buffer. No other thread can write to it without
  * SharedArrayBuffer, so a getter computes it.
  */
-function interruptWhen(pyodide: PyodideAPI, shouldInterrupt: () => boolean): void {
+function installInterruptCheck(pyodide: PyodideAPI, shouldInterrupt: () => boolean): void {
   const signalProperty = { get: () => (shouldInterrupt() ? SIGINT : 0), set: () => {} };
   pyodide.setInterruptBuffer(Object.create(null, { 0: signalProperty }));
 }
@@ -55,7 +55,7 @@ serveRuns(async (files) => {
   return ({ source, stdin, levelMap }, reporter) => {
     const world = levelMap && createWorld(levelMap);
     const findExceededLimit = startLimits(reporter);
-    interruptWhen(pyodide, () => findExceededLimit() !== undefined);
+    installInterruptCheck(pyodide, () => findExceededLimit() !== undefined);
     connectStreams(pyodide, reporter, stdin);
 
     let result: RunResult;

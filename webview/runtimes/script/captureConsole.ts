@@ -15,10 +15,20 @@ function formatLine(values: unknown[]): string {
 
 /** Sends `console` and `alert` to the run's output. */
 export function captureConsole(reporter: RunReporter): void {
-  const log = (...values: unknown[]): void => reporter.writeText('stdout', formatLine(values));
-  const error = (...values: unknown[]): void => reporter.writeText('stderr', formatLine(values));
-  Object.assign(console, { log, info: log, debug: log, dir: log, table: log, warn: error, error });
-  Object.assign(self, { alert: log });
+  const writeStdout = (...values: unknown[]): void =>
+    reporter.writeText('stdout', formatLine(values));
+  const writeStderr = (...values: unknown[]): void =>
+    reporter.writeText('stderr', formatLine(values));
+  Object.assign(console, {
+    log: writeStdout,
+    info: writeStdout,
+    debug: writeStdout,
+    dir: writeStdout,
+    table: writeStdout,
+    warn: writeStderr,
+    error: writeStderr,
+  });
+  Object.assign(self, { alert: writeStdout });
 }
 
 /** Writes an uncaught error, and returns its innermost line in the script at `scriptUrl`. */

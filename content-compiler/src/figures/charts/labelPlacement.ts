@@ -1,4 +1,4 @@
-import { clampValue, interpolateText, type Scope } from '@tawny/domain/expressions';
+import { interpolateText, type Scope } from '@tawny/domain/expressions';
 import {
   createElement,
   FIGURE_WIDTH,
@@ -10,6 +10,7 @@ import {
   type Point,
   type SvgElement,
 } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 
 import { formatVisibility } from './annotationMarks';
 import type { Rectangle } from './frame';

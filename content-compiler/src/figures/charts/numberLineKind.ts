@@ -1,4 +1,3 @@
-import { clampValue } from '@tawny/domain/expressions';
 import {
   createArrow,
   createArrowhead,
@@ -11,6 +10,7 @@ import {
   movePoint,
   type SvgElement,
 } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import { z } from 'zod';
 
 import { createScale, fitHorizontalTicks, getTickMargin, resolveAxis, TICK_STYLE } from './axis';

@@ -1,5 +1,5 @@
-import { clampValue } from '@tawny/domain/expressions';
 import { createText, FIGURE_WIDTH, type Point, type SvgElement } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 
 import { createLines, type Rectangle, TICK_LINE_HEIGHT } from './frame';
 import { countOverlaps, createRectangle, LABEL_STYLE } from './labelPlacement';

@@ -1,4 +1,4 @@
-import { clampValue, evaluateNumber, type Scope } from '@tawny/domain/expressions';
+import { evaluateNumber, type Scope } from '@tawny/domain/expressions';
 import {
   createElement,
   getShade,
@@ -7,6 +7,7 @@ import {
   type SvgAttributes,
   type SvgElement,
 } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import { curveMonotoneX, line } from 'd3-shape';
 
 import type { Axis } from './axis';

@@ -5,7 +5,7 @@ import {
   type FigureModel,
   type InteractiveFigure,
   listExternalIds,
-  serialiseNode,
+  serializeNode,
   type SliderValues,
   type SvgElement,
   type TextStyle,
@@ -57,7 +57,7 @@ export function inspectStates(
   function lintState(state: SliderValues): string[] {
     const scope = createScope(model, state);
     const { elements, problems } = expandTemplate(template, scope, measureAndRecordText);
-    listExternalIds(elements.map(serialiseNode).join('')).forEach((id) => externalIds.add(id));
+    listExternalIds(elements.map(serializeNode).join('')).forEach((id) => externalIds.add(id));
     const boxes = listTextBoxes(elements);
     return [
       ...problems,

@@ -3,7 +3,7 @@ import {
   BASE_SCOPE,
   expandTemplate,
   type FigureModel,
-  serialiseNode,
+  serializeNode,
   type SvgElement,
   type SvgNode,
 } from '@tawny/domain/figures';
@@ -58,7 +58,7 @@ export function splitTemplate(template: SvgElement[], model: FigureModel): Templ
     if (parts.overlayTemplate.length === 0) {
       parts.background.push(...elements);
     } else {
-      parts.overlayTemplate.push(minifyElements(elements).map(serialiseNode).join(''));
+      parts.overlayTemplate.push(minifyElements(elements).map(serializeNode).join(''));
     }
   }
   return parts;

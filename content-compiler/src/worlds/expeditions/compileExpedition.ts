@@ -1,5 +1,5 @@
 import {
-  calculateReadOuts,
+  calculateReadouts,
   type Discovery,
   type Expedition,
   type ExpeditionAxis,
@@ -23,7 +23,7 @@ function checkAxis(axis: ExpeditionAxis, maxOffset: number): ExpeditionAxis {
     const position = getAxisPosition(axis, offset);
     reportExpressionErrors(() => [
       formatAxisPosition(axis, position),
-      calculateReadOuts(axis, position),
+      calculateReadouts(axis, position),
     ]);
   }
   return axis;

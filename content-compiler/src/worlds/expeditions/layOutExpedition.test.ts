@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { calculateReadOuts, getAxisPosition } from '@tawny/domain/expeditions';
+import { calculateReadouts, getAxisPosition } from '@tawny/domain/expeditions';
 import { describe, expect, it } from 'vitest';
 
 import { expeditionSourceSchema } from './expeditionSource';
@@ -66,6 +66,6 @@ describe('the shipped expeditions', () => {
     ['human-body', 50, 'Acidity', 'pH 2.0'],
     ['hand-to-quarks', 1.8e-10, 'Magnified', '1 × 10⁹'],
   ])('%s at %d reads %s %s', (id, position, label, expected) => {
-    expect(calculateReadOuts(readExpedition(id).axis, position)[label]).toBe(expected);
+    expect(calculateReadouts(readExpedition(id).axis, position)[label]).toBe(expected);
   });
 });

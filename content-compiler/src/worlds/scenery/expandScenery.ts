@@ -2,7 +2,7 @@ import { interpolateText, type Scope } from '@tawny/domain/expressions';
 import {
   createElement,
   isElement,
-  serialiseNode,
+  serializeNode,
   type SvgElement,
   type SvgNode,
 } from '@tawny/domain/figures';
@@ -58,5 +58,5 @@ function expandNodes(nodes: SvgNode[], scope: Scope): SvgElement[] {
 
 /** Converts the syntax of a figure's `drawing`, with free colours, to the markup of `renderArtwork`. */
 export function expandScenery(source: string): string {
-  return serialiseNode(createElement('g', { fill: 'none' }, expandNodes(parseDrawing(source), {})));
+  return serializeNode(createElement('g', { fill: 'none' }, expandNodes(parseDrawing(source), {})));
 }

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 
-import { RADIANS_PER_DEGREE, type SkyPack, type Vector } from '@tawny/domain/sky';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
+import { type SkyPack, type Vector } from '@tawny/domain/sky';
 import type { Feature, Geometry, MultiLineString, Point, Position } from 'geojson';
 
 const require = createRequire(import.meta.url);

@@ -1,4 +1,4 @@
-import { createElement, FONT_FAMILIES, serialiseNode } from '@tawny/domain/figures';
+import { createElement, FONT_FAMILIES, serializeNode } from '@tawny/domain/figures';
 import {
   COMPASS_POINTS,
   type SkyImagesPack,
@@ -128,7 +128,7 @@ function drawLabel({ name, x, y, width, style }: StyledLabel & SkyLabel): string
     'letter-spacing': style.spacing,
   };
   const text = style === LABEL_STYLES.constellation ? name.toUpperCase() : name;
-  return serialiseNode(createElement('text', attributes, [text]));
+  return serializeNode(createElement('text', attributes, [text]));
 }
 
 async function renderOnBlack(

@@ -1,7 +1,7 @@
 import { createShape } from './shapeStyle';
 import { type Attributes, readNumber, readPosition, type Shorthand } from './shorthand';
 import { drawTextBeside, layOutText } from './textBlock';
-import { clampValue } from '../../expressions';
+import { clampValue } from '../../math';
 import { formatCoordinate, formatPolyline, type Point } from '../svgElement';
 
 /** Angles are in degrees, anticlockwise from the positive x axis. */
@@ -58,7 +58,7 @@ function defineArcShorthand(
 ): Shorthand {
   return {
     attributeNames: ARC_ATTRIBUTE_NAMES,
-    expand(element, context) {
+    createElements(element, context) {
       const attributes = { ...defaultStyle, ...element.attributes };
       const arc = readArc(attributes);
       const textAttributes = { ...attributes, fill: attributes.color ?? 'ink' };

@@ -1,6 +1,5 @@
 import { svgPathProperties } from 'svg-path-properties';
 
-import { DEFAULT_STROKE_WIDTH } from './shapeStyle';
 import {
   type Attributes,
   readFlag,
@@ -20,7 +19,7 @@ import {
   movePoint,
 } from '../arrow';
 import { isPathData } from '../pathData';
-import type { Point, SvgElement } from '../svgElement';
+import { DEFAULT_STROKE_WIDTH, type Point, type SvgElement } from '../svgElement';
 
 interface ArrowGeometry {
   elements: SvgElement[];
@@ -80,7 +79,7 @@ function getTextDirection({ start, middle, end }: ArrowGeometry): Point {
 
 export const arrowShorthand: Shorthand = {
   attributeNames: ['from', 'to', 'x1', 'y1', 'x2', 'y2', 'd', 'both'],
-  expand(element, context) {
+  createElements(element, context) {
     const { attributes } = element;
     const style = {
       color: attributes.color ?? attributes.stroke ?? 'ink',

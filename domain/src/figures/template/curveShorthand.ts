@@ -1,6 +1,7 @@
 import { createShape } from './shapeStyle';
 import { type Attributes, readNumber, type Shorthand, TemplateError } from './shorthand';
-import { clampValue, evaluateExpression, evaluateNumber, type Scope } from '../../expressions';
+import { evaluateExpression, evaluateNumber, type Scope } from '../../expressions';
+import { clampValue } from '../../math';
 import { getDistance } from '../arrow';
 import { formatPolyline, type Point } from '../svgElement';
 
@@ -95,7 +96,7 @@ export function sampleCurve(attributes: Attributes, outerScope: Scope): Point[][
 
 export const curveShorthand: Shorthand = {
   attributeNames: ['x', 'y', 'y2', 'from', 'to', 'as', 'min-y', 'max-y'],
-  expand({ attributes }, { scope }) {
+  createElements({ attributes }, { scope }) {
     const segments = sampleCurve(attributes, scope);
     if (attributes.y2 === undefined) {
       return [createShape('path', { d: segments.map(formatPolyline).join('') }, attributes)];

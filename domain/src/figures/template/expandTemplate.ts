@@ -84,7 +84,7 @@ function expandShorthand(
     groupAttributes.transform = `${groupAttributes.transform ?? ''} ${rotation}`.trim();
   }
   const attributes = { ...context.inheritedStyle, ...element.attributes };
-  const elements = shorthand.expand({ ...element, attributes }, context);
+  const elements = shorthand.createElements({ ...element, attributes }, context);
   return Object.keys(groupAttributes).length > 0
     ? [createElement('g', groupAttributes, elements)]
     : elements;

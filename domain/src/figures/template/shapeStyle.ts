@@ -1,6 +1,11 @@
 import { type Attributes, readFlag, readNumber } from './shorthand';
 import { getShade } from '../palette';
-import { createElement, type SvgAttributes, type SvgElement } from '../svgElement';
+import {
+  createElement,
+  DEFAULT_STROKE_WIDTH,
+  type SvgAttributes,
+  type SvgElement,
+} from '../svgElement';
 
 const PAINT_ATTRIBUTE_NAMES = [
   'fill',
@@ -37,8 +42,6 @@ export const SHAPE_NAMES = new Set([
   'rect',
   'use',
 ]);
-
-export const DEFAULT_STROKE_WIDTH = 2;
 
 function isOpenShape(name: string, geometry: SvgAttributes): boolean {
   return name === 'path' ? !/z\s*$/i.test(String(geometry.d)) : ['line', 'polyline'].includes(name);

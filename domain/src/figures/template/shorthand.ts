@@ -14,7 +14,7 @@ export interface Shorthand {
   /** Besides the style attributes, which every element accepts. */
   attributeNames: string[];
   /** The attributes of `element` are interpolated; its children are not. */
-  expand(element: SvgElement, context: ShorthandContext): SvgElement[];
+  createElements(element: SvgElement, context: ShorthandContext): SvgElement[];
 }
 
 export class TemplateError extends Error {}

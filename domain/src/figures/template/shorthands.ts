@@ -10,7 +10,7 @@ const DEFAULT_ICON_SIZE = 40;
 
 const iconShorthand: Shorthand = {
   attributeNames: ['name', 'x', 'y', 'rotate', 'flip'],
-  expand({ attributes }) {
+  createElements({ attributes }) {
     const { name = '', fill, color = fill } = attributes;
     const { x, y } = readPosition(attributes);
     const icon = createIcon(name, {

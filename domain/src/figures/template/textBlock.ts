@@ -28,7 +28,7 @@ export interface TextBlock {
   width: number;
   height: number;
   /** Returns no element for empty text. */
-  draw(position: Point, anchor?: string): SvgElement[];
+  drawText(position: Point, anchor?: string): SvgElement[];
 }
 
 interface TextRun {
@@ -126,7 +126,7 @@ export function layOutText(
   return {
     width: Math.max(...lines.map((line) => measureText(line, style))),
     height: lines.length * style.size * LINE_HEIGHT_EM,
-    draw: (position, anchor) =>
+    drawText: (position, anchor) =>
       plainText ? [createText(content, { ...style, ...position, anchor, fill, hasHalo })] : [],
   };
 }
@@ -140,5 +140,8 @@ export function drawTextBeside(
 ): SvgElement[] {
   const distance =
     gap + (Math.abs(direction.x) * block.width + Math.abs(direction.y) * block.height) / 2;
-  return block.draw({ x: origin.x + direction.x * distance, y: origin.y + direction.y * distance });
+  return block.drawText({
+    x: origin.x + direction.x * distance,
+    y: origin.y + direction.y * distance,
+  });
 }

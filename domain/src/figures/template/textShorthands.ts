@@ -1,7 +1,7 @@
 import { createShape } from './shapeStyle';
 import { readNumber, readPoint, readPosition, type Shorthand, TemplateError } from './shorthand';
 import { layOutText } from './textBlock';
-import { clampValue } from '../../expressions';
+import { clampValue } from '../../math';
 import { createElement, FIGURE_WIDTH, formatPolyline } from '../svgElement';
 import { ANCHOR_RATIOS } from '../text';
 
@@ -14,16 +14,16 @@ const MIN_BOX_PADDING = 4;
 
 export const textShorthand: Shorthand = {
   attributeNames: ['x', 'y', 'width', 'rotate'],
-  expand(element, context) {
+  createElements(element, context) {
     const { attributes } = element;
     const block = layOutText(element, context, readNumber(attributes, 'width', DEFAULT_TEXT_WIDTH));
-    return block.draw(readPosition(attributes), attributes.anchor);
+    return block.drawText(readPosition(attributes), attributes.anchor);
   },
 };
 
 export const labelShorthand: Shorthand = {
   attributeNames: ['x', 'y', 'width', 'to'],
-  expand(element, context) {
+  createElements(element, context) {
     const { attributes } = element;
     const { anchor = 'middle', color } = attributes;
     const { x, y } = readPosition(attributes);
@@ -33,7 +33,7 @@ export const labelShorthand: Shorthand = {
       readNumber(attributes, 'width', DEFAULT_LABEL_WIDTH),
     );
     if (attributes.to === undefined) {
-      return block.draw({ x, y }, anchor);
+      return block.drawText({ x, y }, anchor);
     }
     const target = readPoint(attributes, 'to');
     const left = x - block.width * (ANCHOR_RATIOS[anchor] ?? 0);
@@ -63,14 +63,14 @@ export const labelShorthand: Shorthand = {
         fill: color ?? 'ink',
         stroke: 'card',
       }),
-      ...block.draw({ x, y }, anchor),
+      ...block.drawText({ x, y }, anchor),
     ];
   },
 };
 
 export const boxShorthand: Shorthand = {
   attributeNames: ['x', 'y', 'width', 'height', 'rx', 'rotate', 'text-color'],
-  expand(element, context) {
+  createElements(element, context) {
     const { attributes } = element;
     const { x, y } = readPosition(attributes);
     const block = layOutText(
@@ -93,7 +93,7 @@ export const boxShorthand: Shorthand = {
         { x: x - width / 2, y: y - height / 2, width, height, rx },
         { ...defaultStyle, ...attributes },
       ),
-      ...block.draw({ x, y }),
+      ...block.drawText({ x, y }),
     ];
   },
 };

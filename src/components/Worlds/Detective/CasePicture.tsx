@@ -1,5 +1,5 @@
-import { clampValue } from '@tawny/domain/expressions';
 import type { Point } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import { CASE_PICTURE_SIZE } from '@tawny/domain/puzzles';
 import type { Clue, DetectiveCase } from '@tawny/domain/puzzles';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { Discovery } from '@tawny/domain/expeditions';
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';

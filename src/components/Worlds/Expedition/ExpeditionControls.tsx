@@ -1,4 +1,4 @@
-import { calculateReadOuts, formatAxisPosition, getAxisPosition } from '@tawny/domain/expeditions';
+import { calculateReadouts, formatAxisPosition, getAxisPosition } from '@tawny/domain/expeditions';
 import type { Expedition } from '@tawny/domain/expeditions';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -61,7 +61,7 @@ export function ExpeditionControls({
           {positionText}
         </AppText>
       </ControlRow>
-      <ReadOuts values={calculateReadOuts(axis, position)} />
+      <ReadOuts values={calculateReadouts(axis, position)} />
       <ChoiceChips
         label="Zone"
         options={zones.map(({ name }) => name)}

@@ -1,5 +1,5 @@
 import type { Expedition } from '@tawny/domain/expeditions';
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';

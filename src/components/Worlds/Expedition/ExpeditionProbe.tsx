@@ -1,4 +1,4 @@
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { SCENERY_SIZE, WALL_THICKNESS } from '@tawny/domain/expeditions';
 import type { ExpeditionZone } from '@tawny/domain/expeditions';
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';

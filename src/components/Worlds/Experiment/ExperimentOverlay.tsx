@@ -1,5 +1,5 @@
 import { EXPERIMENT_VIEW_SIZE } from '@tawny/domain/experiments';
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

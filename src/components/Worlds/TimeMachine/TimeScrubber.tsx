@@ -1,5 +1,5 @@
 import { SCENERY_SIZE } from '@tawny/domain/expeditions';
-import { clampValue } from '@tawny/domain/expressions';
+import { clampValue } from '@tawny/domain/math';
 import { STRIP_HEIGHT } from '@tawny/domain/timeMachine';
 import type { TimeEvent, TimeScenery } from '@tawny/domain/timeMachine';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@tawny/domain/sky';
+import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 import { EARTH_PACK, findCellIndex, getCellCenter } from '@tawny/domain/weather';
 import type { EarthPack } from '@tawny/domain/weather';
 import { millisecondsInMinute } from 'date-fns/constants';

@@ -1,6 +1,6 @@
-export class TemplateError extends Error {
+export class TrainingTemplateError extends Error {
   constructor(templateId: string, reason: string) {
     super(`template "${templateId}": ${reason}`);
-    this.name = 'TemplateError';
+    this.name = 'TrainingTemplateError';
   }
 }
