@@ -26,7 +26,7 @@ steps:
     unit: m²
     tolerance: 0.03
     hint: Find the junction's loss in watts per kelvin first.
-    why: 4.8 W/K ÷ 0.15 = 32 m². A strip 20 cm high leaks more than the flat's whole outside wall.
+    why: 4.8 W/K ÷ 0.15 = 32 m². A strip 20 cm high leaks more than a small flat's whole outside wall.
   share:
     text: Bridges were once a minor correction, because the walls leaked so much anyway. But thickening the insulation does almost nothing to a path that goes around it. The better the wall, the more the junctions dominate.
     figure:

@@ -59,7 +59,7 @@ steps:
       It is eight times as long: The volume is, but the absorbing area has grown too.
       It halves: There is four times the absorption, but the volume has grown even faster.
     hint: How do volume and area each scale?
-    why: V grows eightfold and A fourfold. Acoustics cannot simply be scaled up, which is why cathedrals ring and chapels do not.
+    why: V grows eightfold and A fourfold. Acoustics cannot simply be scaled up, which is why cathedrals ring far longer than chapels.
   audience:
     text: Orchestras sound best at about 2 s, which blends notes without smearing them. In a concert hall the audience is most of the absorption, so the designer's real choice is the **volume per seat**. Sabine applied his law to Boston's Symphony Hall, opened in 1900 and still ranked among the finest.
     icon: violin

@@ -1,4 +1,4 @@
-takeaway: The noon sun is 47° higher in midsummer than in midwinter, so a fixed overhang of the right depth can shade a window in one season and not the other.
+takeaway: Outside the tropics, the noon sun is 47° higher in midsummer than in midwinter, so a fixed overhang of the right depth can shade a window in one season and not the other.
 keywords: [overhang, passive solar, sun angle, shading, declination, latitude, solstice, south-facing, eaves]
 steps:
   switch:
@@ -64,7 +64,7 @@ steps:
     answer: April
     wrong: [February, May, October]
     hint: Count the same distance to the other side of the June solstice.
-    why: Both are two months from the solstice. In Beijing, late August is about ten degrees warmer than late April, yet the window gets the same sun.
+    why: Both are two months from the solstice. In Beijing, late August is roughly eight degrees warmer than late April, yet the window gets the same sun.
   facades:
     match: A house in Adelaide, 35° S, has windows on every side. Match each to its treatment.
     answer:

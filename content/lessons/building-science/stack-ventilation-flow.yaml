@@ -84,4 +84,4 @@ steps:
       The vents close as the morning warms: 18 hours
       Cool slabs soak up the midday heat: 21 hours
     hint: The flow follows the difference between indoors and outdoors.
-    why: The vents open only while the outdoor air is the cooler. The building's mass carries that coolness into the hours when the stack would stall or reverse.
+    why: The vents open only while the outdoor air is the cooler. The building's mass carries that coolness into the hours when the stack would stall or reverse. The times are examples.
