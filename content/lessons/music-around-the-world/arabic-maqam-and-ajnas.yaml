@@ -12,7 +12,7 @@ steps:
   fretless:
     text: The oud, the Arab lute, has no frets, so a finger can stop the string anywhere. Move just the third note and you get three different building blocks. Each short run is a **jins**, plural *ajnas*. Steps are named to the nearest quarter tone, though players fine-tune them by ear.
     figure:
-      alt: An oud, with its fretless neck enlarged. Fingers mark C, D and F. The note between D and F can move from E flat through E half-flat to E.
+      alt: An oud, with its fretless neck enlarged. Fingers mark C, D and F. The note between D and F is E flat in Nahawand, E half-flat in Rast and E in Ajam.
       caption: Steps are in tones.
       drawing:
         height: 216
@@ -43,7 +43,7 @@ steps:
     hint: F stays still, so a higher third note leaves less room.
     why: The steps are ½, ¾ and 1 tone. Whatever one step gains, its neighbour loses, so C to F is always 2½ tones.
   hijaz:
-    text: Other ajnas share out the same 2½ tones differently. **Bayati** begins with two three-quarter steps. **Hijaz** squeezes its first and last steps to a semitone each, which leaves a striking stride in the middle.
+    text: Several other ajnas share out the same 2½ tones differently. **Bayati** begins with two three-quarter steps. **Hijaz** squeezes its first and last steps to a semitone each, which leaves a striking stride in the middle.
     audio:
       - { label: Bayati, alt: Two gentle equal steps and a wider one., tempo: 150, instrument: pluck, notes: D4 320Hz F4 G4 F4 320Hz D4 }
       - { label: Hijaz, alt: "A tiny step, a wide stride and a tiny step.", tempo: 150, instrument: pluck, notes: D4 Eb4 F#4 G4 F#4 Eb4 D4 }

@@ -37,7 +37,7 @@ steps:
     answer: 11
     accept: [eleven]
     hint: Say it in apples and gallopings, and count the syllables.
-    why: 2 + 2 + 3 + 2 + 2 = 11. Dancers never count that high. They feel five beats, with a long one in the middle.
+    why: 2 + 2 + 3 + 2 + 2 = 11. Dancers need not count that high. They feel five beats, with a long one in the middle.
   order-matters:
     text: The total does not tell you the dance. The Greek *kalamatianos* is also in seven, but its long beat comes first. Such rhythms run through the Balkans and Turkey, and scholars call them *aksak*, from the Turkish for "limping". The long beat gives time for a bigger step or a lift.
   hear-it:

@@ -6,7 +6,7 @@ steps:
     text: This is the start of "Mo Li Hua", or "Jasmine Flower", a Chinese song over two centuries old. You could play the whole song on a piano's white keys and never touch F or B. How many different letters does that leave?
     audio:
       - { label: Jasmine Flower, alt: "A graceful tune arches up and settles, twice.", tempo: 112, instrument: pluck, notes: (E4 E4:0.5 G4:0.5 A4:0.5 C5:0.5 C5:0.5 A4:0.5 | G4 G4:0.5 A4:0.5 G4:2)*2 }
-    reveal: Five, C, D, E, G and A. A five-note scale is called **pentatonic**.
+    reveal: Five. They are C, D, E, G and A. A five-note scale is called **pentatonic**.
   cutting-pipes:
     text: Chinese scholars described a recipe for these notes over 2,000 years ago. Take a pipe 81 units long. Cut the next **a third shorter**. Make the next **a third longer** than that one, and keep alternating. The shorter the pipe, the higher its note.
     figure:

@@ -39,11 +39,11 @@ steps:
   diagnose:
     tap: A learner's drone cuts out each time she sniffs. What is the most likely reason?
     figure: circular
-    answer: Her mouth is not pushing out the air that it has stored
+    answer: Her mouth is not pushing out air
     wrong:
       Her lungs stop blowing while she breathes in: Everyone's do. Something else has to cover that moment.
       She takes her sniffs too quickly and too often: Quick sniffs help, because a mouthful of air is soon spent.
-      Her lungs are too small: Bigger lungs would only postpone the gap.
+      Her lungs are too small for the tube: Bigger lungs would only postpone the gap.
     hint: What is feeding the tube during the sniff?
     why: While the lungs refill, the mouth is the only supply. If it does not squeeze, the lips stop buzzing.
   mouthful:

@@ -53,7 +53,7 @@ steps:
           - r:5 (234Hz:4)*3
           - r:15 ff 117Hz:5
   lost-player:
-    gap: You are lost in a lancaran. Since the last great gong, you have heard the kempul twice. The next kenong stroke will be beat ___.
+    gap: You are lost in a lancaran. The kempul has just sounded, for the second time since the great gong. The next kenong stroke will be beat ___.
     figure: clock
     answer: 12
     accept: [twelve]

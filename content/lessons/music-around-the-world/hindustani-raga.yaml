@@ -59,7 +59,7 @@ steps:
   unfolding:
     text: A sitar performance reveals its raga gradually. In the **alap** there is no beat, and the notes are introduced one by one. The **jor** adds a pulse. Only later do the tabla drums enter, with a composed theme in a rhythmic cycle. From there the music gathers speed.
   concert:
-    timeline: These four moments come from one half-hour sitar recording. Put them in order.
+    timeline: These four moments come from an imagined half-hour sitar performance. Put them in order.
     answer:
       Slow slides around Sa, with nothing to tap to: Minute 1
       A steady pulse, but still no drums: Minute 9
