@@ -15,7 +15,7 @@ export const PRIVACY_STATEMENTS: Statement[] = [
     glyph: 'eye-off-outline',
     tint: 'green',
     title: 'No ads, no tracking',
-    text: 'Your progress, chats and code are kept on this device and in its backups. Tawny downloads new lessons and the weather without saying who you are.',
+    text: 'Your progress, chats and code are kept on this device and in its backups. You don’t need an account, and without one Tawny sends no name or device ID.',
   },
   {
     glyph: 'chatbubble-outline',
