@@ -24,6 +24,8 @@ for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
 }
 
 test('the time machine travels by typing and by dragging', async ({ page }) => {
+  // Without the travel animation, the drag starts from exactly the typed year.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, '/worlds/time-machine');
 
   await page.getByRole('searchbox').fill('44 BC');
@@ -31,10 +33,13 @@ test('the time machine travels by typing and by dragging', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Julius Caesar' })).toBeVisible();
   await expectAccessibleWorld(page);
 
-  await page.mouse.move(320, 250);
-  await page.mouse.down();
-  await page.mouse.move(120, 250, { steps: 8 });
-  await expect(page.getByRole('heading', { name: /^\d+ CE$/ })).toBeVisible();
+  const timeline = page.getByRole('img', { name: 'Landmarks along a timeline' });
+  await timeline.dragTo(timeline, {
+    sourcePosition: { x: 340, y: 200 },
+    targetPosition: { x: 40, y: 200 },
+    steps: 12,
+  });
+  await expect(page.getByRole('heading', { name: /^\d{3} CE$/ })).toBeVisible();
 });
 
 test('the rabbit hole keeps a trail across a reload', async ({ page, context, api }) => {
