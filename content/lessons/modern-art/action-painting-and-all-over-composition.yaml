@@ -54,7 +54,7 @@ steps:
       Ochre: Day 4
       White and silver: Day 9
     hint: Later paint lies on top, and colours blend only when both are wet.
-    why: Crisp crossings show that a layer had dried. Pollock often stopped, studied a canvas for days and came back to it.
+    why: Crisp crossings show that a layer had dried. Pollock often stopped, studied a canvas for days and came back to it. The days here are examples.
   child:
     title: Could a child do it?
     text: Psychologists have tested this. In a 2011 study, people saw pairs of similar-looking pictures, one by a recognised abstract painter and one by a child or an animal. They judged the painter's to be better about two times in three, and often said that it looked more intentional.

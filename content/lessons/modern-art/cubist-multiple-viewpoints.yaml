@@ -58,7 +58,7 @@ steps:
       A haze of brown facets with one clear pipe: "1911"
       A bottle cut from newspaper, on blue card: "1913"
     hint: Objects are first loosened, then dissolved and then rebuilt.
-    why: The order runs from Cézanne through early and Analytic Cubism to collage.
+    why: The order runs from Cézanne through early and Analytic Cubism to collage. The pictures are imagined, with typical dates.
   africa:
     text: Picasso also learnt from African sculpture, which had reached Paris through colonial trade and conquest. He owned a mask from Côte d'Ivoire whose eyes are projecting cylinders, and he gave a sculpted guitar a projecting tube for its hole. Collectors rarely recorded the carvers' names, or what the works meant.
   mask-lesson:

@@ -4,7 +4,7 @@ steps:
   wild-beasts:
     title: A green stripe down her nose
     icon: artist-palette
-    text: In Paris in 1905, Henri Matisse showed a portrait of his wife with green across her face. A critic called him and his friends *fauves*, wild beasts. Yet nobody had trouble seeing a solid head. Why not?
+    text: In Paris in 1905, Henri Matisse showed a portrait of his wife with green across her face. A critic called him and his friends *fauves*, wild beasts. Yet it is easy to see a solid head. Why?
     reveal: We read form mainly from **value**, meaning light and dark. That leaves **hue** free for other work.
   free-hue:
     text: Test it on this head. One slider changes the hues, while each patch stays about as light or dark as before. The other makes the values equal and leaves the hues different.
@@ -70,7 +70,7 @@ steps:
   no-code:
     text: Do colours have fixed meanings? Franz Marc thought so, and painted horses blue because blue was spiritual. To him yellow was gentle, but his friend Wassily Kandinsky found it shrill and aggressive. White means weddings in some countries and funerals in others.
   dictionary:
-    gap: Two close colleagues felt yellow to be gentle and aggressive. That counts against the claim that the meanings of colours are ___.
+    gap: One painter found yellow gentle, while a close colleague found it aggressive. That counts against the claim that the meanings of colours are ___.
     answer: universal
     wrong: [personal, learned, powerful]
     hint: Which claim requires everyone to agree?

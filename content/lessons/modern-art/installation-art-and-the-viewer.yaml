@@ -9,7 +9,7 @@ steps:
   mirrors:
     text: Yayoi Kusama has built mirrored rooms since 1965. Facing mirrors copy a few lamps without end, and the walls seem to vanish. You are copied too, ever smaller, until you are one more dot. She calls this loss of self in a pattern *self-obliteration*.
     figure:
-      alt: A visitor in a small dark room with a few coloured lamps. With more reflections, lamps and copies of the visitor recede in all directions.
+      alt: A visitor in a small dark room with a few coloured lamps. With more reflections, lamps and copies of the visitor recede in all directions. The room seems 4 m deep with none, and 12 m with two.
       caption: An original sketch of the principle.
       drawing:
         height: 210

@@ -11,7 +11,7 @@ steps:
     answer:
       Fresco on a public building: No collector can lock it away
       Solid, recognisable figures: No training is needed to follow it
-      Indigenous farmers as heroes: The majority see themselves in history
+      Indigenous farmers as heroes: Ordinary people see themselves in history
       Forms drawn from Aztec sculpture: Europe is not the only tradition
     hint: Think about ownership, legibility, subject and ancestry.
     why: For the muralists, being modern meant reaching a new audience, more than inventing a private style.

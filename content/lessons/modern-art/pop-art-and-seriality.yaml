@@ -4,7 +4,7 @@ steps:
   thirty-two:
     title: Why thirty-two?
     icon: canned-food
-    text: In 1962 Andy Warhol showed 32 paintings of Campbell's soup tins, lined up on a narrow shelf in a Los Angeles gallery. They were identical except for the name of the flavour. How did he decide on the number?
+    text: In 1962 Andy Warhol showed 32 paintings of Campbell's soup tins, lined up on a narrow shelf in a Los Angeles gallery. They were almost identical except for the name of the flavour. How did he decide on the number?
     reveal: He didn't. The company sold **32 varieties**. Even that choice was handed over to the supermarket.
   repeat:
     text: The reigning style, Abstract Expressionism, prized the unique, heartfelt gesture. **Pop art**, which arose in Britain and America, answered with things that everyone had already seen. One of its main tools was **seriality**, repeating a unit with no climax. Watch what happens to this face.
@@ -30,9 +30,9 @@ steps:
       It tells a story in many scenes: Nothing develops from one frame to the next.
       It singles out one face as the original: The grid gives every copy the same rank.
     hint: At which setting do you wonder why she is crying?
-    why: Feeling drains away as the image multiplies. Warhol repeated Marilyn Monroe just after her death, and car crashes too, much as the news does.
+    why: Many viewers find that feeling drains away as the image multiplies. Warhol repeated Marilyn Monroe just after her death, and car crashes too, much as the news does.
   screen:
-    text: The soup tins were painted by hand, but Warhol soon took up **screen printing**, a commercial method in which ink is pushed through a stencil on fine mesh. Assistants did much of the work, in a studio called the Factory. He kept the slips, so no two copies are quite alike.
+    text: The soup tins were mostly hand-painted, but Warhol soon took up **screen printing**, a commercial method in which ink is pushed through a stencil on fine mesh. Assistants did much of the work, in a studio called the Factory. He kept the slips, so no two copies are quite alike.
   slips:
     match: Match each flaw in a screen-printed face to its cause.
     answer:
