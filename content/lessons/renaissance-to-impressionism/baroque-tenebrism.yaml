@@ -3,7 +3,7 @@ keywords: [Baroque, tenebrism, chiaroscuro, Artemisia Gentileschi, Caravaggio, J
 steps:
   tent:
     title: Did someone hear?
-    text: Judith has just killed the general who was besieging her town. She and her maid are still inside his tent, and both freeze. Artemisia Gentileschi painted this moment around 1625, by the light of a single candle. Turn down the daylight and see what the darkness does.
+    text: Judith has just killed the general who was besieging her town. She and her maid are still inside his tent, and both freeze. Artemisia Gentileschi painted this moment around 1625, and lit it with a single candle. Turn down the daylight and see what the darkness does.
     figure:
       alt: A woman in gold holds a sword and raises a hand beside a candle, while her maid crouches below. As the slider darkens the tent, its furniture disappears and only lit faces, arms and cloth remain.
       caption: A free sketch after Judith and Her Maidservant.

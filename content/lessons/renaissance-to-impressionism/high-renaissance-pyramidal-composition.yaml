@@ -32,7 +32,7 @@ steps:
   stability:
     text: Raphael learnt this **pyramidal composition** from Leonardo. We judge painted shapes as if they had weight, and a pyramid cannot topple. Inside it, bodies can twist freely, and glances keep our attention circling. Push the peak sideways, and the calm drains away.
     figure:
-      alt: A triangle with a plumb line hanging from its centre of weight. A slider moves its peak to the right.
+      alt: A triangle with a plumb line hanging from its centre of weight. A slider moves its peak to the right. The base is 14 units wide, and each step moves the plumb line one unit from the middle.
       drawing:
         height: 170
         sliders:

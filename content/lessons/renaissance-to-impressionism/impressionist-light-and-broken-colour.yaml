@@ -3,7 +3,7 @@ keywords: [Impressionism, Monet, haystacks, light, broken colour, blue shadows, 
 steps:
   stacks:
     title: What colour is a haystack?
-    text: In 1890 and 1891, Claude Monet painted the stacks of grain near his house some 25 times. He kept several canvases going, and switched as the light changed. The stack hardly mattered. His subject was the light that fell on it.
+    text: In 1890 and 1891, Claude Monet painted the stacks of grain near his house some 25 times. He kept several canvases going, and switched as the light changed. What he was chasing, above all, was the light that fell on them.
     figure:
       alt: A stack in snow at four times. It is mauve at dawn, golden with a blue shadow at noon, dull brown with almost no shadow under cloud, and fiery red with a long violet-blue shadow at sunset.
       caption: A sketch in the manner of the series.

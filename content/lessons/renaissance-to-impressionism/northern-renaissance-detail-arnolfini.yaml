@@ -16,7 +16,7 @@ steps:
           <g clip-path="url(#panel)"><g transform="translate(160 {82+(zoom-1)*10}) scale({zoom})">
             <rect x=-100 y=-82 w=200 h=270 fill=#5d5140/><path d="M-100 130L-60 80H100V188H-100Z" fill=#8a7250/><path d="M-100 -70L-80 -56V30L-100 40Z" fill=#dfe3d2/><path d="M-100 -34L-80 -26M-90 -62V34" stroke=#4a3c2a/>
             <path d="M44 -82H100V120H30V50H70V-40H44Z" fill=#9c2a22/>
-            <path d="M0 -82V-42M-24 -60q10 20 24 6q14 14 24 -6M-12 -64q4 12 12 6q8 6 12 -6" fill=none stroke=#c9a548/><path d="M-18 -27q3 -6 5 0t5 0t5 0t5 0t5 0t5 0t5 0" fill=none stroke=#241c14 sw=0.7/>
+            <path d="M0 -82V-42M-24 -60q10 20 24 6q14 14 24 -6M-12 -64q4 12 12 6q8 6 12 -6" fill=none stroke=#c9a548/><path d="M-24 -61v-8" stroke=#f0e6c8 sw=2/><ellipse cx=-24 cy=-73 rx=1.6 ry=3 fill=#ffd35a/><path d="M-18 -27q3 -6 5 0t5 0t5 0t5 0t5 0t5 0t5 0" fill=none stroke=#241c14 sw=0.7/>
             <circle cx=0 cy=0 r=16 fill=#3b2c1e/><repeat n=10><circle cx={14.4*cosd(i*36+18)} cy={14.4*sind(i*36+18)} r=2.6 fill=#8c8f9a stroke=#3b2c1e sw=1.4/></repeat>
             <circle cx=0 cy=0 r=11 fill=#7d7662/><path d="M-7 -7Q-11 -1 -8 5L-6 4Q-8 -1 -5 -6Z" fill=#f0f2e6/><path d="M6 -8Q13 0 7 7L5 4Q8 -1 4 -6Z" fill=#9c2a22/><rect x=-2 y=-4 w=4 h=6 fill=#c9c0a4/>
             <path d="M-0.9 -1.2v2.6" stroke=#2f5fc4 sw=1.4/><path d="M0.9 -1.2v2.6" stroke=#c8352a sw=1.4/><circle cx=-0.9 cy=-2.4 r=0.6 fill=#8a5636/><circle cx=0.9 cy=-2.4 r=0.6 fill=#8a5636/>
@@ -57,7 +57,7 @@ steps:
     text: Extend the floorboards and ceiling beams of this room, and they miss any single vanishing point. In Florence at the same date, painters were building exact geometric spaces, but with fairly plain, matt surfaces. This **Northern Renaissance** reached realism by another road. Within decades, each side was borrowing from the other.
   place-panel:
     gap: A panel from about 1440 shows every hair of a fur collar and a window reflected in an eye, but its floor tilts oddly. It was probably painted in ___.
-    answer: the Netherlands
+    answer: Bruges
     wrong: [Florence, Constantinople, Rome]
     hint: Is its strength surface or geometry?
     why: Minute effects of light in oil, with space judged by eye, point north.

@@ -23,7 +23,7 @@ steps:
   sizes:
     text: Size followed rank. Heroes got whole walls, and servants got small panels. Then, at the official Paris exhibition of 1850–51, the **Salon**, Gustave Courbet showed a funeral in his home town. Its dozens of plain provincial mourners were as large as life.
     figure:
-      alt: Three canvases to scale beside a visitor. Vermeer's Milkmaid is 0.4 m wide, David's Oath of the Horatii is 4.3 m wide and Courbet's Burial at Ornans is 6.7 m wide.
+      alt: Three canvases to scale beside a visitor. Vermeer's Milkmaid is 0.45 by 0.4 m, David's Oath of the Horatii is 3.3 by 4.3 m and Courbet's Burial at Ornans is 3.2 by 6.7 m.
       caption: Sketches, to scale.
       drawing:
         height: 176
@@ -67,7 +67,7 @@ steps:
           <path d="M244 180L244 116Q266 100 280 120L286 180Z" fill=#55666b/><path d="M262 116L244 90" stroke=#a89878 sw=26/><path d="M240 98L228 130" stroke=#d9cdb4 sw=8/><circle cx=232 cy=78 r=9 fill=#9c6a48/><path d="M222 76Q230 62 242 74L242 84Z" fill=#c9a04c/><path d="M228 132l-16 8M228 132l-16 2M228 132l-12 13" stroke=#e6cf86 sw=1.5/>
   which-realist:
     gap: In Courbet's sense of the word, the most Realist of these pictures is a ___.
-    answer: roughly painted laundry
+    answer: roughly painted laundress
     wrong: [minutely detailed angel, lifelike Julius Caesar, polished Venus]
     hint: Which could the painter actually have seen?
     why: Realism is about the subject. Academic painters often had the smoother, more photographic finish.

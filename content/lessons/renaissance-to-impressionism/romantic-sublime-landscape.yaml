@@ -16,7 +16,7 @@ steps:
   monk:
     text: Older landscapes usually framed the view with trees and gave the eye things to visit. In *The Monk by the Sea*, finished in 1810, Caspar David Friedrich removed almost everything. He even painted out the ships that he had first put in. Follow him.
     figure:
-      alt: A shore with framing trees, ships and a large figure. In steps, the trees and ships go, the figure shrinks, and the horizon sinks under a huge dark sky.
+      alt: A shore with framing trees, ships and a large figure. In steps, the trees and ships go, the figure shrinks, and the horizon sinks to about a fifth of the way up, under a huge dark sky.
       caption: The last stage is a sketch of Friedrich's composition.
       drawing:
         height: 200

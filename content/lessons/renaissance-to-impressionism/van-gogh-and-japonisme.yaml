@@ -54,11 +54,11 @@ steps:
     hint: What is the surface of a print like?
     why: A print is thin ink on smooth paper. The separate strokes grew out of Impressionism, and he made them heavier and more rhythmic.
   beyond:
-    text: Monet used colour to record light. Van Gogh exaggerated it to convey feeling, which is why he is called a **Post-Impressionist**. He never visited Japan, and imagined its artists as simple, monk-like lovers of nature. In fact, the prints were commercial products from one of the world's largest cities.
+    text: Monet used colour to record light. Van Gogh exaggerated it to convey feeling, and is known as a **Post-Impressionist**. He never visited Japan, and imagined its artists as simple, monk-like lovers of nature. In fact, the prints were commercial products from one of the world's largest cities.
   spot-influence:
     gap: In an 1891 print by the American Mary Cassatt, the clearest sign of Japanese influence would be ___.
     answer: flat, outlined patterns
-    wrong: ["deep candlelit shadows", "smoky blended edges", "a gold background"]
+    wrong: ["deep candlelit shadows", "smoky blended edges", "a calm, shaded pyramid"]
     hint: The other choices belong to earlier European styles.
     why: Cassatt, Degas and Toulouse-Lautrec all borrowed from the prints. Through posters, the look passed into modern graphic design.
   whole-course:
