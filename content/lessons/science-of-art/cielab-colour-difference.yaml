@@ -27,7 +27,7 @@ steps:
     unit: '%'
     tolerance: 0.1
     hint: Slide until the read-out is halfway up its scale.
-    why: (66 ÷ 116)³ = 0.184. This is why a photographer's mid-grey card reflects 18%.
+    why: (66 ÷ 116)³ = 0.184. A photographer's mid-grey card likewise reflects 18%.
   plane:
     text: The other two axes follow the way that vision sets colours in opposition. Coordinate **a** runs from green (negative) to red (positive), and **b** from blue (negative) to yellow (positive). Greys lie at the centre, and colours grow more vivid outwards.
     figure:

@@ -3,7 +3,7 @@ keywords: [infrared, reflectography, underdrawing, hidden sketch, carbon black, 
 steps:
   look-through:
     title: Paint is only opaque to us
-    text: Just beyond red, most pigments stop absorbing, and their grains scatter less as the wavelength grows. Infrared can then reach the white ground and come back, except where it meets carbon, which absorbs it. A camera records the **underdrawing**. This is reflected radiation, not a heat image.
+    text: Just beyond red, many pigments stop absorbing, and their grains scatter less as the wavelength grows. Infrared can then reach the white ground and come back, except where it meets carbon, which absorbs it. A camera records the **underdrawing**. This is reflected radiation, not a heat image.
     figure:
       alt: A painted jug with a red upper half and a blue lower half. As the wavelength rises, the picture turns grey and drawn lines appear, first under the red and later under the blue. They include a second handle that was never painted.
       caption: A simulation with a red lake and azurite.

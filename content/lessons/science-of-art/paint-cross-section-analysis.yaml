@@ -8,7 +8,7 @@ steps:
   section:
     text: Layers are read from the bottom, like rock strata. First comes the **ground**, which prepares the surface, then paint, then varnish. Under ultraviolet light, aged natural varnish **fluoresces** a milky blue-green, so films that were nearly invisible stand out. Switch the lamp.
     figure:
-      alt: From the bottom, a white ground, blue paint, a thin clear film topped by dark specks, brown paint and another clear film. Brown runs down a crack in the blue. Under ultraviolet, both clear films glow.
+      alt: From the bottom, a white ground, blue paint, a thin clear film topped by dark specks, brown paint and another clear film. Brown runs down a crack in the blue. Under ultraviolet, both clear films glow. The blue is four fifths as thick as a 50 µm scale bar is long.
       caption: An invented sample.
       drawing:
         height: 210
@@ -39,7 +39,7 @@ steps:
       While the blue was still wet: Wet layers swirl together. These have another film between them.
       A few days later, as the artist's own correction: Varnish, grime and a deep crack do not appear in days.
     hint: Look at what lies between the two colours, and inside the crack.
-    why: The blue was varnished, grew dirty and cracked before the brown arrived and flowed into the crack. That takes decades at least.
+    why: The blue was varnished, grew dirty and cracked before the brown arrived and flowed into the crack. That usually takes decades.
   sequence:
     timeline: In a sample, brown paint lies on dirty varnish and fills a crack in the blue beneath. A clean varnish covers it all. Order the events.
     answer:

@@ -19,7 +19,7 @@ steps:
             <ellipse cx=184 cy=100 rx=34 ry=44 fill=#85888c/><g fill=#33363a><ellipse cx=170 cy=92 rx=9 ry=5/><ellipse cx=199 cy=92 rx=9 ry=5/><path d="M187 94l6 20h-12ZM172 124q12 -4 24 0q-12 7 -24 0Z"/></g><path d="M160 136L184 152L208 136L240 170L196 178L184 156L172 178L124 170Z" fill=white opacity=0.55/>
             <path d="M112 130H138Q134 144 148 160Q154 190 138 196H112Q96 190 102 160Q116 144 112 130Z" fill=white opacity=0.7/><repeat n=6><circle cx={94+12*cosd(i*60)} cy={56+12*sind(i*60)} r=9 fill=#b9bcc0/></repeat></g>
   attenuation:
-    text: Visible colour is irrelevant. At these energies, absorption climbs steeply with atomic number. At 30 keV, a gram of lead or mercury attenuates about a hundred times as strongly as a gram of carbon. Since old painters mixed lead white into every light tone, a radiograph resembles a ghostly picture.
+    text: Visible colour is irrelevant. At these energies, absorption climbs steeply with atomic number. At 30 keV, a gram of lead or mercury attenuates about a hundred times as strongly as a gram of carbon. Since oil painters long mixed lead white into most light tones, a radiograph resembles a ghostly picture.
     formula: \frac{I}{I_0} = e^{-\mu_m\,m}
     symbols: { I/I₀: share transmitted, μm: "about 30 cm²/g for lead and 0.26 for carbon", m: mass per unit area }
     spoken: I over I nought equals e to the minus mu m times m
