@@ -7,7 +7,7 @@ import {
   MOTION_LESSON_IDS,
 } from '../../testing/createLearnerServices';
 import { NOW } from '../../testing/createTestServices';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { pressControl, renderApp, TABLET_PORTRAIT } from '../../testing/renderApp';
 import { createSession } from '../../utils/lesson/lessonSession';
 
 function renderHome(options) {
@@ -25,6 +25,14 @@ describe('HomeScreen', () => {
 
     expect(screen.getByRole('button', { name: /^Continue: Lesson 1/ })).toBeOnTheScreen();
     expect(bundledContent.readPackIds.filter((id) => id.startsWith('course-'))).toEqual([]);
+  });
+
+  it('offers a lesson of an unselected subject on a tablet', async () => {
+    const services = createLearnerServices({ settings: { selectedSubjectIds: ['physics'] } });
+
+    await renderApp({ services, size: TABLET_PORTRAIT });
+
+    expect(screen.getByRole('button', { name: /^The Nile, History/ })).toBeOnTheScreen();
   });
 
   it('opens the lesson on the continue card', async () => {

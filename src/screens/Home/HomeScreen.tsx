@@ -5,14 +5,17 @@ import { CatalogueCompleteCard } from '../../components/Home/CatalogueCompleteCa
 import { ContinueCard } from '../../components/Home/ContinueCard';
 import { DailyCards } from '../../components/Home/DailyCards';
 import { HomeScroll } from '../../components/Home/HomeScroll';
+import { OtherSubjectLessons } from '../../components/Home/OtherSubjectLessons';
 import { ReviewInvitation } from '../../components/Home/ReviewInvitation';
 import { ShortcutCard } from '../../components/Home/ShortcutCard';
 import { SuggestedLessons } from '../../components/Home/SuggestedLessons';
 import { Screen } from '../../components/Screen';
+import { useLayout } from '../../context/LayoutContext';
 import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
 
 export function HomeScreen(): ReactNode {
   const [firstLesson, ...otherLessons] = useSuggestedLessons();
+  const { isTablet } = useLayout();
   return (
     <Screen hasDarkTop>
       <HomeScroll>
@@ -22,7 +25,8 @@ export function HomeScreen(): ReactNode {
         </Grid>
         <ReviewInvitation />
         <DailyCards />
-        <SuggestedLessons lessons={otherLessons} />
+        <SuggestedLessons title="More for you" lessons={otherLessons} />
+        {isTablet && <OtherSubjectLessons />}
       </HomeScroll>
     </Screen>
   );
