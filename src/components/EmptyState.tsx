@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.xl,
   },
-  action: { marginTop: SPACE.sm },
+  action: { minWidth: 200, marginTop: SPACE.sm },
 });

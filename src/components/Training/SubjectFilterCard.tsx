@@ -12,7 +12,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Glyph } from '../Glyph';
 import { HorizontalGradient } from '../HorizontalGradient';
-import { Illustration } from '../Illustration';
+import { IconTile } from '../IconTile';
 
 interface SubjectFilterCardProps {
   subject: Subject;
@@ -40,7 +40,7 @@ export function SubjectFilterCard({
         colors={[isSelected ? colors.tints[subject.tint] : colors.card, colors.card]}
         style={styles.row}
       >
-        <Illustration icon={catalogue.icons[subject.icon]} size={32} />
+        <IconTile icon={catalogue.icons[subject.icon]} tint={subject.tint} size={44} />
         <View style={styles.texts}>
           <AppText variant="label">{subject.name}</AppText>
           <AppText variant="caption" tone="textSecondary">
@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
     padding: SPACE.md,
-    paddingLeft: SPACE.lg,
     borderRadius: RADIUS.md,
   },
   texts: { flex: 1 },
