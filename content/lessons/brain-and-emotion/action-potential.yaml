@@ -42,7 +42,7 @@ steps:
     timeline: Order the events of one action potential.
     answer: { Inputs lift the voltage to threshold: 0 ms, Sodium entry snowballs: 0.2 ms, "Sodium channels lock, and the voltage peaks": 0.5 ms, Escaping potassium pulls the voltage below rest: 1.5 ms }
     hint: Positive charge coming in raises the voltage, and going out lowers it.
-    why: The rise is positive feedback, which is why it always runs to completion. Potassium channels are slow to close as well as to open, so the fall overshoots.
+    why: The rise is positive feedback, which is why it always runs to completion. Potassium channels are slow to close as well as to open, so the fall overshoots. The times are rough.
   pufferfish:
     match: Match each chemical's action to its effect on a neuron.
     answer:

@@ -7,7 +7,7 @@ steps:
     reveal: Her belief is that dogs bite **if she goes near**. Twenty years have not tested it once.
     icon: dog
   trials:
-    text: A learnt fear fades when its cue keeps appearing and nothing bad follows. This is **extinction**, and it runs on prediction error. Escape removes the error, and the relief rewards escaping. Choose the encounter at which Nadia starts to stay.
+    text: A learnt fear fades when its cue keeps appearing and nothing bad follows. This is **extinction**, and it is thought to run on prediction error. Escape removes the error, and the relief rewards escaping. Choose the encounter at which Nadia starts to stay.
     figure:
       alt: Twelve bars show expected danger at each encounter with a dog. They remain at 80 per cent while she escapes, and fall by a quarter after each encounter in which she stays.
       caption: A simple model. Each bar shows her expectation just before that encounter.
@@ -65,7 +65,7 @@ steps:
     answer: [Six talks about how rarely dogs bite, Six meetings with one dog in one room, Six meetings with different dogs in different places]
     ends: [Weakest, Strongest]
     hint: Safety has to be experienced, and it tends to stay attached to its setting.
-    why: Facts alone barely reach the fear. One dog teaches "this dog is safe here". Variety leaves "dogs are usually safe" as the simplest lesson.
+    why: Facts alone usually do less than experience. One dog teaches "this dog is safe here". Variety leaves "dogs are usually safe" as the simplest lesson.
   best-session:
     gap: Before four exposure tasks, a man rates the chance of disaster. He completes them all, and nothing bad happens. By the prediction-error account, he learns most from the one that he rated ___.
     answer: 80%

@@ -81,6 +81,6 @@ steps:
       Their parents are often musical too: That would fit an inherited difference just as well.
       The most successful players have the largest maps: People born with large maps might be the ones who succeed.
     hint: An inborn gift for touch should show up on both sides.
-    why: The change is specific to the fingers that do the fine work. It is also larger in those who started young.
+    why: The change is specific to the fingers that do the fine work. In one small study, it was also larger in those who had started young.
   limits:
-    text: Plasticity has limits, and popular accounts overstate it. Most people who lose a hand go on feeling a **phantom** one. Scans find its finger-by-finger map still in place decades later. Experience adjusts the adult map far more than it redraws it.
+    text: Plasticity has limits, and popular accounts overstate it. Most people who lose a hand go on feeling a **phantom** one. Scans can find its finger-by-finger map still in place decades later. Experience seems to adjust the adult map far more than it redraws it.

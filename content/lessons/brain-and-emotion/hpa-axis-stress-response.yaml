@@ -41,7 +41,7 @@ steps:
     timeline: A lorry just misses a cyclist. Order what happens in her body.
     answer: { Nerves set her heart pounding: 1 second, ACTH is rising in her blood: 3 minutes, Cortisol reaches its peak: 25 minutes, Feedback has restored normal levels: 90 minutes }
     hint: Nerves beat hormones, and each hormone must wait for the one before.
-    why: The emergency is over long before cortisol peaks. Its role is to keep fuel available and to manage the aftermath.
+    why: The emergency is over long before cortisol peaks. Its role is to keep fuel available and to manage the aftermath. The times are rough.
   diagnose:
     match: ACTH from the pituitary drives the adrenals to make cortisol, and cortisol inhibits ACTH. Match each blood result to the fault.
     answer:

@@ -59,7 +59,7 @@ steps:
           <icon name=chicken x=230 y=134 size=50/>
           <text x=90 y=174 bold>Left hand</text><text x=230 y=174 bold>Right hand</text>
   invented-reason:
-    tap: The word "walk" is flashed to a split-brain patient's right hemisphere, and he stands up. His speaking hemisphere tends to explain actions as it did with the shovel, by inventing a cause. Asked why he rose, what might he say?
+    tap: The word "walk" is flashed to a split-brain patient's right hemisphere, and he stands up. Only his left hemisphere can speak. Asked why he rose, what is he most likely to say?
     answer: “I wanted to get a drink”
     wrong:
       “Your screen told me to walk”: That is the true cause, but the speaking half never saw it.

@@ -36,7 +36,7 @@ steps:
     hint: Find the broken step, and start the chain just after it.
     why: Release has failed, but the receptors are fine. They respond to the chemical wherever it comes from, which is why drugs can work at all.
   adding:
-    text: Why bother with a gap? Because a chemical can say no as well as yes. **Excitatory** synapses raise the next cell's voltage, and **inhibitory** ones lower it. A neuron has thousands of each, and fires when the total reaches threshold. In this toy version each input is worth 3 mV.
+    text: Why bother with a gap? Because a chemical can say no as well as yes. **Excitatory** synapses raise the next cell's voltage, and **inhibitory** ones lower it. A neuron may have thousands, and fires when the total reaches threshold. In this toy version each input is worth 3 mV.
     figure:
       alt: A neuron receives up to eight excitatory and four inhibitory inputs. A gauge starts at minus 70 millivolts, and the cell fires when it reaches minus 55.
       drawing:
