@@ -76,4 +76,4 @@ steps:
     timeline: A composer's tune pauses on a question, then seems about to finish but swerves, then really finishes, and then adds an "Amen". Order its cadences.
     answer: { I then V: Bar 4, V then vi: Bar 8, V then I: Bar 10, IV then I: Bar 12 }
     hint: Turn each part of the story into the name of a cadence.
-    why: They are imperfect, interrupted, perfect and plagal. Dodging the ending once makes it more satisfying when it comes.
+    why: They are imperfect, interrupted, perfect and plagal. Dodging the ending once makes it more satisfying when it comes. The bar numbers are examples.

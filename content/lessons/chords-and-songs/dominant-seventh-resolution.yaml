@@ -64,4 +64,4 @@ steps:
     hint: Call the root note 5, and count down to note 1.
     why: Each resolves to the chord a fifth below. One chord is enough to announce a key, which makes it a good introduction for singers.
   birthday:
-    text: Try it the next time a cake comes in. Play or sing a single dominant seventh, and the room will usually start "Happy Birthday" on its root, all in the same key. The tonic chord arrives on "birth".
+    text: Try it the next time a cake comes in. Play or sing a single dominant seventh, and the room can start "Happy Birthday" on its root, all in the same key. The tonic chord arrives on "birth".

@@ -71,11 +71,11 @@ steps:
       F, C, Dm, …: B♭
       E, B, C♯m, …: A
     hint: Count four letters up from the first chord, including it.
-    why: Chord IV is built on the fourth note of the key. It is also always a tone below the loop's second chord, V.
+    why: Chord IV is built on the fourth note of the key. Its root is always a tone below that of the loop's second chord, V.
   how-many-loops:
     estimate: A three-minute song runs at 96 beats a minute. Each chord of its four-chord loop lasts four beats. How many times does the loop go round?
     answer: 18
     unit: times
     tolerance: 0.03
     hint: Compare the beats in the song with the beats in one loop.
-    why: The song has 288 beats and the loop 16, so it repeats 18 times. The contrast between verse and chorus must come from something other than the chords.
+    why: The song has 288 beats and the loop 16, so it goes round 18 times. In such a song, the contrast between verse and chorus must come from something other than the chords.

@@ -30,7 +30,7 @@ steps:
           <repeat n=9><g if="i == 0 or i == third or i == fifth"><circle cx={25+i*30} cy=112 r=13 fill=blue-mid/><text x={25+i*30} y=112 bold color=black>{names[i]}</text></g></repeat>
   widths:
     sort: Order these triads by the distance from root to fifth.
-    figure: builder
+    figure: { from: builder, alt: "A triad on C, built from two adjustable thirds of three or four semitones. A read-out names its quality." }
     answer: [Diminished, Minor, Augmented]
     ends: [Narrowest, Widest]
     hint: Add the two thirds together for each.
