@@ -10,7 +10,7 @@ steps:
     text: So look at the situation. In a 2005 study, people played a driving game, gaining points by driving on after a light turned amber and risking a crash. Some played alone, and others with two people of their own age looking on. Compare the two.
     figure:
       alt: Alone, teenagers, young adults and adults take similar risks. With friends present, teenagers take about twice as many, young adults about half as many again, and adults about the same.
-      caption: The approximate pattern in Gardner and Steinberg's study. Playing alone counts as 1.
+      caption: The approximate pattern in Gardner and Steinberg's study. Playing alone counts as 1. Later studies often find a smaller effect.
       drawing:
         height: 196
         sliders:
@@ -28,7 +28,7 @@ steps:
       Teenagers always take twice the risk: That gap appears only with an audience, which she never provides.
       Friends make everybody reckless: She has no data on friends at all.
     hint: Set the slider to her condition.
-    why: The age difference lies mostly in the response to company. A quiet room removes the very thing that brings it out.
+    why: In this game, the age difference lies mostly in the response to company. A quiet room removes the very thing that brings it out.
   two-systems:
     text: A study of over 5,000 people in eleven countries, including Kenya, China and Colombia, found two different timetables. The appetite for thrills climbs from puberty and peaks at about 19. Self-control grows slowly into the mid-twenties. One influential, though simplified, theory blames the gap between them.
     figure:
@@ -44,9 +44,9 @@ steps:
     timeline: Put these descriptions of a typical person in age order.
     answer: { "Weak self-control, but little taste for thrills": Age 10, "Strong taste for thrills, self-control still growing": Age 17, "Full self-control, taste for thrills fading": Age 28 }
     hint: One tendency rises early and falls again. The other rises slowly and stays.
-    why: Immature self-control cannot be the whole story, or ten-year-olds would be the wildest of all. Risk peaks when strong pull meets unfinished control.
+    why: Immature self-control cannot be the whole story, or ten-year-olds would be the wildest of all. On one influential theory, risk peaks when strong pull meets unfinished control.
   passengers:
-    text: Friends need not egg anyone on. In brain scans, just knowing that friends were watching raised activity in teenagers' reward circuits. Road statistics fit. In American data on drivers aged 16 and 17, the risk of dying per kilometre climbs with each young passenger.
+    text: Friends need not egg anyone on. In one small brain-scan study, just knowing that friends were watching raised activity in teenagers' reward circuits. Road statistics fit. In American data on drivers aged 16 and 17, the risk of dying per kilometre climbs with each young passenger.
     figure:
       alt: Compared with driving alone, the risk is about 0.4 times with an adult over 35, 1.4 times with one young passenger, 2 times with two and 4 times with three or more.
       bar:
@@ -68,7 +68,7 @@ steps:
     hint: Three of these supply knowledge. Is knowledge what is missing?
     why: Changing the situation works where information does little. Licences that restrict passengers and night driving at first, as in New Zealand, have reduced crashes.
   upside:
-    text: The same appetite has a use. Leaving home, auditioning and speaking to someone new are all risks, and adolescence is when they must be taken. Sensitivity to friends also cuts both ways. Teenagers become more generous or more careful when that is what their friends admire.
+    text: The same appetite has a use. Leaving home, auditioning and speaking to someone new are all risks, and adolescence is when they must be taken. Sensitivity to friends also cuts both ways. Teenagers can become more generous or more careful when that is what their friends admire.
   hot-and-cold:
     sort: Order these decisions by how much a typical 17-year-old's choice is likely to differ from an adult's.
     answer: [Weighing up a medical form calmly at home, Deciding alone whether to dive off a high rock, Deciding whether to dive with friends filming]

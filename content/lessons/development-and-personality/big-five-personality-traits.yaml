@@ -22,7 +22,7 @@ steps:
           <repeat n=7><text x={40+i*40} y=172 size=12 color=muted>{20+i*10}</text></repeat>
           <rect x={140+4*(score-50)} y=143 w=40 h=14 rx=7 fill=purple-mid opacity=0.6/><circle cx={160+4*(score-50)} cy=150 r=6 fill=purple/><text x={160+4*(score-50)} y=130 bold halo color=purple>You</text>
   most-alike:
-    tap: A test calls anyone above 50 an extravert. Ali scores 24, Bea 48, Cai 52 and Dee 78. Which two will behave most alike at a party?
+    tap: A test calls anyone above 50 an extravert. Ali scores 24, Bea 48, Cai 52 and Dee 78. Which two are likely to behave most alike at a party?
     answer: Bea and Cai
     wrong:
       Ali and Bea: They share a label, but are 24 points apart.
@@ -64,7 +64,7 @@ steps:
     hint: Each added trait multiplies the number of combinations.
     why: 3 × 3 × 3 × 3 × 3 = 243. Even this crude scheme needs far more boxes than any popular test offers. Five numbers are simpler.
   change:
-    text: The five appear in many countries, though less clearly in some small societies, such as the Tsimane of Bolivia. Traits are fairly stable without being fixed. Most people grow more conscientious and calmer through adulthood, while keeping roughly their rank among people of their age.
+    text: The five appear in many countries, though less clearly in some small societies, such as the Tsimane of Bolivia. Traits are fairly stable without being fixed. On average, people grow more conscientious and calmer through adulthood, while keeping roughly their rank among people of their age.
   reunion:
     gap: At 20, Jo is among the least organised in her class. If she changes in the typical way, at the reunion 30 years later she will be ___.
     answer: tidier, but still below average

@@ -65,7 +65,7 @@ steps:
     hint: Move to the right while staying inside one cloud.
     why: Each cloud is flat. The dashed line slopes only because it joins two different groups, and training does not move a child from one home to the other.
   revisited:
-    text: The real data lie in between. Mischel's follow-ups tracked fewer than 200 children from one university nursery. A 2018 study of about 900 more varied children found a link half as strong. Allowing for family background and early ability removed about two-thirds of that.
+    text: The real data lie in between. Mischel's best-known follow-up tracked fewer than 200 children from one university nursery. A 2018 study of about 900 more varied children found a link half as strong. Allowing for family background and early ability removed about two-thirds of that.
   what-is-left:
     estimate: A new study finds a link half as strong as the original. Allowing for background then removes two-thirds of it. What percentage of the original link is left?
     answer: 17

@@ -51,11 +51,11 @@ steps:
           <arrow from=94,32 to=126,32 both sw=1.5/><arrow from=72,112 to=104,112 both sw=1.5/>
           <text x=70 y=156 bold>Seen until bored</text><text x=191 y=156 bold>Whole</text><text x=277 y=156 bold>Broken</text>
   rod-result:
-    gap: Babies grew bored with a rod moving behind a block. With the block gone, they stared at a broken rod and barely glanced at a whole one. This suggests that behind the block they had perceived ___.
+    gap: Babies grew bored with a rod moving behind a block. With the block gone, they looked much longer at a broken rod than at a whole one. This suggests that behind the block they had perceived ___.
     answer: one whole rod
     wrong: [two separate pieces, nothing but the block]
     hint: Long looks go to what seems new, and short looks to more of the same.
-    why: The broken rod matched what had been visible, yet it was the one that surprised them. They had already joined the two ends into one object.
+    why: The broken rod matched what had been visible, yet it was the one that they treated as new. They seem to have joined the two ends into one object.
   sounds:
     text: Similar tests work with sound. Hindi has two kinds of "t" that most English-speaking adults cannot tell apart. Babies in English-speaking homes notice the switch at six months, but mostly fail to at twelve. Babies hearing Hindi keep the ability. Learning a language includes learning what to ignore.
   tokyo:

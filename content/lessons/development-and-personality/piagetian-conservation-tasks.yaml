@@ -59,7 +59,7 @@ steps:
     answer: Have the teddy really add a counter
     wrong:
       Repeat the study with many more children: More children would measure the effect better, without showing its cause.
-      Use a funnier teddy: More "same" answers would fit both explanations.
+      Use a funnier teddy that is even naughtier: More "same" answers would fit both explanations.
     hint: You need a trial that catches out a child who is not looking.
     why: A child who is reasoning will now say "more", and a distracted one will still say "the same". Some children do fail this check, so the teddy may flatter them.
   gradual:

@@ -60,7 +60,7 @@ steps:
   assumption:
     text: The method assumes that identical twins are not treated more alike in ways that affect the trait. If they are, it overstates heritability. And the result describes a population. A heritability of 80% for height does not mean that 80% of your centimetres came from genes.
   two-trays:
-    text: Sow one packet of mixed seed in two trays. Within each tray the soil is uniform, so every difference in height is genetic, and heritability is 100%. Yet the gap *between* the trays is entirely due to soil. Heritability within groups cannot explain a difference between them.
+    text: Sow one packet of mixed seed in two trays. Within each tray the soil is uniform, so every difference in height is genetic, and heritability is 100%. Yet the gap *between* the trays is entirely due to soil. Heritability within groups cannot tell you what causes a difference between them.
     figure:
       alt: Five plants of varied heights grow in rich soil. Five with the same variety are all much shorter in poor soil.
       drawing:
