@@ -1,5 +1,5 @@
 import { FONT_FAMILIES } from '@tawny/domain/figures';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { FONT_FILES } from './toolkit/fonts';
 
@@ -18,10 +18,10 @@ for (const fontfile of Object.values(FONT_FILES)) {
 }
 
 /**
- * Renders an SVG document, whose palette is already applied, to PNG with the app's fonts. As on a
+ * Opens an SVG document, whose palette is already applied, with the app's fonts. As on a
  * device, a character that they lack is drawn in a system font.
  */
-export function rasteriseSvg(svg: string, scale: number): Promise<Buffer> {
+export function openSvg(svg: string, scale: number): Sharp {
   const mappedSvg = svg
     // librsvg otherwise drops the space at the start of a span.
     .replaceAll('<tspan', '<tspan xml:space="preserve"')
@@ -31,5 +31,10 @@ export function rasteriseSvg(svg: string, scale: number): Promise<Buffer> {
     );
   // A sheet's embedded images can exceed the XML parser's default size limit.
   const options = { density: SVG_DENSITY_DPI * scale, unlimited: true };
-  return sharp(Buffer.from(mappedSvg), options).png().toBuffer();
+  return sharp(Buffer.from(mappedSvg), options);
+}
+
+/** Returns PNG bytes. */
+export function rasteriseSvg(svg: string, scale: number): Promise<Buffer> {
+  return openSvg(svg, scale).png().toBuffer();
 }

@@ -1,10 +1,12 @@
 import { isElement, serializeNode, type SvgNode } from '@tawny/domain/figures';
-import sharp from 'sharp';
 
 import { artworkAttributesSchema } from './artworkAttributes';
 import { ARTWORK_ELEMENTS } from './artworkElements';
 import { parseSvg } from '../figures/toolkit/parseSvg';
 import { SourceError } from '../sources/diagnostics';
+
+/** From 0 to 6. The default of 4 encodes much more slowly for slightly smaller files. */
+const WEBP_EFFORT = 2;
 
 interface ArtworkFormat {
   /** "minX minY width height" */
@@ -53,11 +55,11 @@ export async function renderArtwork(
   { viewBox, scale, quality = 82, alphaQuality = 100 }: ArtworkFormat,
 ): Promise<string> {
   // The rasteriser registers fonts on import, which a build with a warm cache does not need.
-  const { rasteriseSvg } = await import('../figures/rasterise');
+  const { openSvg } = await import('../figures/rasterise');
   const nodes = await expandNodes(parseSvg(markup), 'element');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serializeNode).join('')}</svg>`;
-  const bytes = await sharp(await rasteriseSvg(svg, scale))
-    .webp({ quality, alphaQuality, smartSubsample: true })
+  const bytes = await openSvg(svg, scale)
+    .webp({ quality, alphaQuality, smartSubsample: true, effort: WEBP_EFFORT })
     .toBuffer();
   return `data:image/webp;base64,${bytes.toString('base64')}`;
 }

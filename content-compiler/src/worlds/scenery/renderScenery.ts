@@ -6,7 +6,7 @@ import { expandScenery } from './expandScenery';
 import { SourceError } from '../../sources/diagnostics';
 import { renderArtwork } from '../renderArtwork';
 
-const WEBP_QUALITY = 38;
+const WEBP_QUALITY = 48;
 const PANORAMA_TOP = -SCENERY_SIZE / 2;
 
 /** Lights the opaque parts from the top left, so that icons and drawings share one style. */
@@ -28,14 +28,14 @@ function wrapTile(markup: string, axis: 'x' | 'y'): string {
 const FORMATS = {
   sprite: {
     viewBox: '-60 -60 120 120',
-    scale: 2,
-    alphaQuality: 25,
+    scale: 3,
+    alphaQuality: 72,
     wrapMarkup: (markup) => `${SHADING_FILTER}<g filter="url(#shading)">${markup}</g>`,
   },
   panorama: {
     viewBox: `0 ${PANORAMA_TOP} ${SCENERY_SIZE} ${SCENERY_SIZE}`,
     scale: 1,
-    alphaQuality: 70,
+    alphaQuality: 74,
     wrapMarkup: (markup) => `${EDGE_MASK}<g mask="url(#edge-mask)">${markup}</g>`,
   },
   backdrop: {
@@ -46,7 +46,7 @@ const FORMATS = {
   wall: {
     viewBox: `0 0 ${WALL_THICKNESS} ${SCENERY_SIZE}`,
     scale: 1,
-    alphaQuality: 10,
+    alphaQuality: 30,
     wrapMarkup: (markup) => `<g transform="rotate(90)">${wrapTile(markup, 'x')}</g>`,
   },
   strip: {
