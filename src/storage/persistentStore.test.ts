@@ -28,7 +28,7 @@ function createDependencies(items = {}) {
 
 async function writeCount(store, count) {
   store.updateState(() => ({ count }));
-  return store.waitForWrites();
+  return store.flushWrites();
 }
 
 describe('loadStore', () => {
@@ -102,7 +102,7 @@ describe('loadStore', () => {
     expect(dependencies.keyValueStore.items.get('counter')).toBe('original');
   });
 
-  it('resolves waitForWrites to false after a failed write', async () => {
+  it('resolves flushWrites to false after a failed write', async () => {
     const dependencies = createDependencies();
     const store = await loadStore(COUNTER_STORE, dependencies);
     dependencies.keyValueStore.isFull = true;

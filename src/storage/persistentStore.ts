@@ -12,8 +12,8 @@ import type { Clock, KeyValueStore } from '../services/AppServices';
 export interface PersistentStore<State> extends Omit<StoreApi<State>, 'setState'> {
   /** Changes the state in memory at once and schedules a write. */
   updateState(update: (state: State) => State): void;
-  /** Waits for scheduled writes. Resolves to false if the last one failed. */
-  waitForWrites(): Promise<boolean>;
+  /** Writes any unsaved state, also after an earlier failure. Resolves to false if that fails. */
+  flushWrites(): Promise<boolean>;
 }
 
 export interface StoreDependencies {
@@ -98,6 +98,9 @@ export async function loadStore<State>(
   return {
     ...store,
     updateState: (update) => setState(update, true),
-    waitForWrites: () => writeQueue,
+    flushWrites: () => {
+      scheduleWrite();
+      return writeQueue;
+    },
   };
 }

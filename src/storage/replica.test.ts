@@ -48,6 +48,19 @@ describe('loadReplica', () => {
     await expect(replica.putRecords([buildLessonRecord('speed')])).rejects.toThrow('failed');
   });
 
+  it('writes the records of a failed call with the next call', async () => {
+    const { services, replica } = await launchReplica();
+    services.keyValueStore.isFull = true;
+    await expect(replica.putRecords([buildLessonRecord('speed')])).rejects.toThrow('failed');
+    services.keyValueStore.isFull = false;
+
+    await replica.putRecords([]);
+
+    expect((await launchReplica(services)).replica.listRecords()).toEqual([
+      buildLessonRecord('speed'),
+    ]);
+  });
+
   it('replaces the records of every store', async () => {
     const { replica } = await launchReplica();
     await replica.putRecords([

@@ -104,7 +104,7 @@ export async function loadReplica(
     unknownStore.updateState(() => [...unknownById.values()]);
 
     const writtenStores = [...syncedStores.map(({ store }) => store), unknownStore];
-    const results = await Promise.all(writtenStores.map((store) => store.waitForWrites()));
+    const results = await Promise.all(writtenStores.map((store) => store.flushWrites()));
     if (results.includes(false)) {
       throw new Error(`writing ${records.length} synced records to storage failed`);
     }

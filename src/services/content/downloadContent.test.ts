@@ -139,6 +139,17 @@ describe('downloadContent', () => {
 
     expect(listCacheKeys(services)).toEqual([]);
   });
+
+  it('drops an interrupted download when an app update has caught up', async () => {
+    const services = createServices();
+    publishPacks(services, NEWEST_PACKS);
+    delete services.apiTransport.handlers[COURSE_ROUTE];
+    await expect(runDownload(services)).rejects.toThrow('unreachable');
+
+    await runDownload({ ...services, bundledContent: bundlePacks(NEWEST_PACKS, 2) });
+
+    expect(listCacheKeys(services)).toEqual([]);
+  });
 });
 
 describe('a corrupt cached pack', () => {

@@ -87,6 +87,10 @@ export async function downloadContent(download: Download): Promise<boolean> {
     manifestSchema,
   );
   if (!isUpgrade(manifest, bundledManifest) || isUpgrade(installedManifest, manifest)) {
+    if (installedManifest === bundledManifest) {
+      // An interrupted download leaves packs that no cached manifest lists.
+      await deleteUnusedPacks(keyValueStore, []);
+    }
     return false;
   }
 
