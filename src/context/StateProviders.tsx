@@ -4,7 +4,6 @@ import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { AccountContext } from './AccountContext';
-import { ApiContext } from './ApiContext';
 import { ContentContext } from './ContentContext';
 import { createOwlPanelStore, OwlPanelContext } from './OwlPanelContext';
 import { useServices } from './ServicesContext';
@@ -33,11 +32,9 @@ export function StateProviders({ startupData, children }: StateProvidersProps): 
     <StoresContext value={stores}>
       <ContentContext value={contentStore}>
         <AccountContext value={accountServices}>
-          <ApiContext value={accountServices.session.api}>
-            <ThemeContext value={theme === 'system' ? systemScheme : theme}>
-              <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
-            </ThemeContext>
-          </ApiContext>
+          <ThemeContext value={theme === 'system' ? systemScheme : theme}>
+            <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
+          </ThemeContext>
         </AccountContext>
       </ContentContext>
     </StoresContext>

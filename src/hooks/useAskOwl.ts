@@ -6,7 +6,7 @@ import type { LessonLibrary } from '@tawny/domain/owl';
 
 import { createLessonIndexQuery } from './useLessonIndex';
 import { createPackQuery } from './usePack';
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/AccountContext';
 import { useContent } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { askOnDevice } from '../services/owl/askOnDevice';

@@ -5,7 +5,7 @@ import type { Program, Run } from '@tawny/domain/studio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useIsSignedIn } from './useIsSignedIn';
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/AccountContext';
 import { ApiRequestError } from '../services/api/ApiRequestError';
 import type { RunnerClient } from '../services/studio/runnerClient';
 

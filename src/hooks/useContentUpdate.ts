@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useForegroundEffect } from './useForegroundEffect';
-import { useApi } from '../context/ApiContext';
+import { useGuestApi } from '../context/AccountContext';
 import { useContentStore } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { downloadContent } from '../services/content/downloadContent';
@@ -14,7 +14,7 @@ import { loadLatestContent } from '../services/content/loadLatestContent';
  * true. Returns the fraction downloaded while a download is in progress.
  */
 export function useContentUpdate(canSwitch: boolean): number | undefined {
-  const api = useApi();
+  const api = useGuestApi();
   const services = useServices();
   const contentStore = useContentStore();
   const [fraction, setFraction] = useState<number>();

@@ -1,6 +1,6 @@
 import { topicReplySchema } from '@tawny/domain/api';
 
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { ApiRequestError } from '../services/api/ApiRequestError';

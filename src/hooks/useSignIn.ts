@@ -2,7 +2,7 @@ import { authTokensSchema } from '@tawny/domain/api';
 import type { AuthTokens } from '@tawny/domain/api';
 import { pullAllRecords } from '@tawny/domain/sync';
 import type { SyncRecord } from '@tawny/domain/sync';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useGetReplica } from './useGetReplica';
 import { useAccountServices } from '../context/AccountContext';
@@ -34,24 +34,45 @@ interface SignInFlow {
 /** The learner stays a guest, with local data untouched, until the last step succeeds. */
 export function useSignIn(): SignInFlow {
   const { session } = useAccountServices();
-  const { api } = session;
+  const { guestApi } = session;
   const getReplica = useGetReplica();
   const [step, setStep] = useState<SignInStep>({ name: 'email' });
   // A code works once, so a retry after a later failure reuses the tokens that it gave.
   const unusedTokensRef = useRef<AuthTokens>(undefined);
+  const isMountedRef = useRef(false);
 
-  useEffect(
-    () => () => {
-      if (unusedTokensRef.current) {
-        session.revokeTokens(unusedTokensRef.current);
-      }
-    },
-    [session],
-  );
+  function revokeUnusedTokens(): void {
+    if (unusedTokensRef.current) {
+      session.revokeTokens(unusedTokensRef.current);
+      unusedTokensRef.current = undefined;
+    }
+  }
 
-  async function startSession(tokens: AuthTokens, email: string): Promise<void> {
+  const handleUnmount = useEffectEvent(revokeUnusedTokens);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      handleUnmount();
+    };
+  }, []);
+
+  /** Completes even if the screen closes meanwhile, so `tokens` are unused only after a failure. */
+  async function startSession(
+    tokens: AuthTokens,
+    email: string,
+    replacementRecords?: SyncRecord[],
+  ): Promise<void> {
     unusedTokensRef.current = undefined;
-    await session.signIn(tokens, email);
+    try {
+      if (replacementRecords) {
+        await (await getReplica()).replaceRecords(replacementRecords);
+      }
+      await session.signIn(tokens, email);
+    } catch (error) {
+      unusedTokensRef.current = tokens;
+      throw error;
+    }
   }
 
   async function findConflict(
@@ -64,7 +85,7 @@ export function useSignIn(): SignInFlow {
     if (!previousUid || previousUid === tokens.uid || localRecords.length === 0) {
       return undefined;
     }
-    const server = createRecordServer(api, { accessToken: tokens.accessToken });
+    const server = createRecordServer(guestApi, { accessToken: tokens.accessToken });
     const cloudRecords = await pullAllRecords(server);
     return cloudRecords.length > 0 ? { tokens, email, localRecords, cloudRecords } : undefined;
   }
@@ -73,28 +94,26 @@ export function useSignIn(): SignInFlow {
     step,
     editEmail: (email) => setStep({ name: 'email', email }),
     requestCode: async (email) => {
-      await api.requestText({ method: 'POST', path: '/auth/request-code', body: { email } });
-      unusedTokensRef.current = undefined;
+      await guestApi.requestText({ method: 'POST', path: '/auth/request-code', body: { email } });
+      revokeUnusedTokens();
       setStep({ name: 'code', email });
     },
     verifyCode: async (email, code) => {
-      unusedTokensRef.current ??= await api.requestJson(
+      unusedTokensRef.current ??= await guestApi.requestJson(
         { method: 'POST', path: '/auth/verify', body: { email, code } },
         authTokensSchema,
       );
       const tokens = unusedTokensRef.current;
       const conflict = await findConflict(tokens, email);
-      if (conflict) {
+      if (!isMountedRef.current) {
+        revokeUnusedTokens();
+      } else if (conflict) {
         setStep({ name: 'conflict', conflict });
       } else {
         await startSession(tokens, email);
       }
     },
-    resolveConflict: async ({ tokens, email, cloudRecords }, choice) => {
-      if (choice === 'replace') {
-        await (await getReplica()).replaceRecords(cloudRecords);
-      }
-      await startSession(tokens, email);
-    },
+    resolveConflict: ({ tokens, email, cloudRecords }, choice) =>
+      startSession(tokens, email, choice === 'replace' ? cloudRecords : undefined),
   };
 }

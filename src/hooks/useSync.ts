@@ -3,7 +3,7 @@ import { syncReplica } from '@tawny/domain/sync';
 import { useStore } from 'zustand';
 
 import { useGetReplica } from './useGetReplica';
-import { useApi } from '../context/ApiContext';
+import { useApi } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { createRecordServer } from '../services/account/recordServer';

@@ -1,9 +1,10 @@
 import { buildProgress } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../testing/accountActions';
+import { advanceTime, listRequests } from '../testing/accountActions';
 import { trackAppState } from '../testing/appState';
 import { buildCoursePacks, publishPacks } from '../testing/contentApi';
+import { createSignedInServices } from '../testing/createSignedInServices';
 import { createTestServices } from '../testing/createTestServices';
 import { pressControl, renderApp } from '../testing/renderApp';
 
@@ -30,6 +31,14 @@ describe('ContentUpdater', () => {
     await pressControl('Close lesson');
 
     expect(await screen.findByRole('button', { name: 'units, available' })).toBeOnTheScreen();
+  });
+
+  it('sends no access token for a signed-in learner', async () => {
+    const { apiTransport } = await renderApp({ services: createSignedInServices() });
+
+    expect(listRequests(apiTransport, 'GET /content/manifest')).toMatchObject([
+      { authorization: null },
+    ]);
   });
 
   it('shows the progress of a long download', async () => {

@@ -1,8 +1,9 @@
 import { buildLesson, buildLessonRecord, buildProgress } from '@tawny/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../dev/apiTransport.fake';
 import {
+  advanceTime,
   createAccountApi,
   enterCode,
   listRequests,
@@ -10,7 +11,11 @@ import {
   signOut,
   submitEmail,
 } from '../../testing/accountActions';
-import { createSignedInServices, TEST_EMAIL } from '../../testing/createSignedInServices';
+import {
+  createSignedInServices,
+  TEST_EMAIL,
+  TEST_TOKENS,
+} from '../../testing/createSignedInServices';
 import { createTestServices } from '../../testing/createTestServices';
 import {
   answerTapTasks,
@@ -21,6 +26,7 @@ import {
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
 
 const PROGRESS = buildProgress({ doneLessonIds: ['speed'] });
+const TRANSITION_DURATION_MS = 2000;
 
 function openSettings(createServices = createTestServices) {
   const services = createServices({
@@ -79,6 +85,35 @@ describe('SignInScreen', () => {
 
     const requests = listRequests(apiTransport, 'POST /auth/request-code');
     expect(requests.map(({ body }) => body.email)).toEqual([TEST_EMAIL, TEST_EMAIL]);
+  });
+
+  it('stays a guest when it is closed while the code is being verified', async () => {
+    const { apiTransport, tokenStore } = await openSettings();
+    let resolveVerification;
+    apiTransport.handlers['POST /auth/verify'] = () =>
+      new Promise((resolve) => (resolveVerification = resolve));
+    await submitEmail();
+    await enterCode();
+    await pressControl('Close');
+    await advanceTime(TRANSITION_DURATION_MS);
+
+    await act(async () => resolveVerification(TEST_TOKENS));
+
+    expect(await tokenStore.readText()).toBeNull();
+    expect(listRequests(apiTransport, 'POST /auth/sign-out')).toHaveLength(1);
+  });
+
+  it('repeats a failed token write without using the code again', async () => {
+    const { apiTransport, tokenStore } = await openSettings();
+    jest.spyOn(tokenStore, 'writeText').mockRejectedValueOnce(new Error('keystore error'));
+    await submitEmail();
+    await enterCode();
+    await screen.findByRole('alert');
+
+    await pressControl('Confirm code');
+
+    await screen.findByText(/^Last synced/);
+    expect(listRequests(apiTransport, 'POST /auth/verify')).toHaveLength(1);
   });
 
   it('resumes a lesson at step 5 of 8 after signing in', async () => {

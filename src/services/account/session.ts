@@ -11,6 +11,8 @@ import type { AppServices, TokenStore } from '../AppServices';
 export interface Session {
   /** Sends the access token while signed in, and refreshes it when the API refuses it. */
   api: ApiClient;
+  /** Never adds a token, so the API cannot attribute the request to an account. */
+  guestApi: ApiClient;
   signIn(tokens: AuthTokens, email: string): Promise<void>;
   /** Takes effect at once, also offline. Local data stays. */
   signOut(): void;
@@ -115,6 +117,7 @@ export async function loadSession(
 
   return {
     api,
+    guestApi,
     revokeTokens,
     signIn: async (tokens, email) => {
       await tokenStore.writeText(JSON.stringify(tokens));

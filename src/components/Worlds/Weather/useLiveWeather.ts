@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { liveWeatherSchema } from '@tawny/domain/weather';
 import type { LiveWeather } from '@tawny/domain/weather';
 
-import { useApi } from '../../../context/ApiContext';
+import { useGuestApi } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useIsActive } from '../../../hooks/useIsActive';
 
@@ -19,7 +19,7 @@ export interface LiveWeatherResult {
 }
 
 export function useLiveWeather(): LiveWeatherResult {
-  const api = useApi();
+  const api = useGuestApi();
   const { keyValueStore } = useServices();
   // A missing or corrupt cache fails this query, which then has no data.
   const cache = useQuery({
