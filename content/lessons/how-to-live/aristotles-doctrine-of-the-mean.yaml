@@ -55,7 +55,7 @@ steps:
       She makes herself share, though it stings: Age 12
       She sees what is needed, and enjoys giving it: Age 30
     hint: The actions come first, and the feelings follow.
-    why: Many people admire the struggle most. Aristotle thinks that it shows the training is unfinished, as with a pianist who still hunts for the keys.
+    why: Many people admire the struggle most. Aristotle thinks that it shows the training is unfinished, as with a pianist who still hunts for the keys. The ages are examples.
   warped:
     icon: wood
     text: There is a catch. From where you stand, the mean looks like the opposite fault. To a miser, a generous person seems wasteful. So Aristotle advises finding which way you lean and pulling hard the other way, as people do when they straighten warped timber.
@@ -67,7 +67,7 @@ steps:
     why: The target lies on the bold side of what he is used to. Feeling that he has overdone it is no proof that he has.
   no-mean:
     tap: Someone argues, "Everything in moderation, so a moderate amount of cruelty is a virtue." What is the mistake?
-    answer: Cruelty already names a way of missing
+    answer: Cruelty is already the name of a fault
     wrong:
       The right amount of cruelty depends on the person: No situation makes it fitting. Firmness can be, but that is something else.
       Nothing, since every action has its own proper mean: Aristotle denies this, and gives murder and theft as examples.

@@ -77,4 +77,4 @@ steps:
     unit: knives
     tolerance: 0.03
     hint: Turn the years into months.
-    why: 19 × 12 = 228. The lord who is watching says that he has learned how to care for life. You are the knife, and forcing wears you out.
+    why: 19 × 12 = 228. The lord who is watching says that he has learned how to care for life. On a common reading, you are the knife, and forcing wears you out.

@@ -26,7 +26,7 @@ steps:
   three-kinds:
     text: So he sorts desires into three kinds. Some are **natural and necessary**, like those for food, shelter and friends. Some are **natural but unnecessary**, like wanting the food to be fancy. Others, like craving fame or limitless riches, are **empty**. Pour some effort into each.
     figure:
-      alt: Three jars. A small one for needs fills almost at once. A large one for luxuries fills slowly. A cracked one for fame leaks and never fills.
+      alt: Three jars. A small one for needs fills in two hours. A large one for luxuries fills slowly. A cracked one for fame leaks and never fills.
       caption: His follower Lucretius used the image of a leaking jar. The amounts are illustrative.
       drawing:
         height: 186

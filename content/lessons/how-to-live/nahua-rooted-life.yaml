@@ -1,4 +1,4 @@
-takeaway: Nahua thinkers held that everyone slips, so a worthwhile life depends less on being flawless than on being rooted in many supports.
+takeaway: On one modern reading, Nahua thinkers held that everyone slips, so a worthwhile life depends less on being flawless than on being rooted in many supports.
 keywords: [Aztec philosophy, Nahua, rootedness, slippery earth, Mexico, balance, mistakes, neltiliztli, good life]
 steps:
   proverb:
@@ -37,7 +37,7 @@ steps:
     gap: Add all four roots. They leave the wind as it was, and change only the tree's ___.
     figure: roots
     answer: steadiness
-    wrong: [height, luck, need for soil]
+    wrong: [size, luck, need for soil]
     hint: Compare the two ends of the slider.
     why: A rooted life has as much trouble as any other, and may not feel happier. It is a life that trouble does not easily overturn.
   four-levels:

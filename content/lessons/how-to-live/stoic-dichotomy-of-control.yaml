@@ -63,6 +63,6 @@ steps:
   campaign:
     gap: Your town plans to close its clinic, which you think unjust. A Stoic would ___.
     answer: campaign, and face either result
-    wrong: ['do nothing, and stay calm', 'refuse to rest until you win']
+    wrong: ['do nothing, and stay calm', 'campaign, and despair at defeat']
     hint: One part of this is your action, and another is the council's decision.
     why: Doing nothing neglects what is yours. Needing to win hands your peace to the council. The Stoic shoots as well as possible, and lets the arrow go.
