@@ -35,7 +35,7 @@ steps:
         svg: |
           <rect w=320 h=148 rx=8 fill=#B9BFCB/><rect x=116 y=98 w=96 h=46 fill=#8F8A80/><rect x=16 y=26 w=104 h=118 fill=#EFE4CC/><path d="M10 28 L28 8 H108 L126 28Z" fill=#4C505A/><repeat n=3><rect x={27 + i*32} y=42 w=18 h=28 fill=#F5C860/></repeat><path d="M54 102 a14 14 0 0 1 28 0Z" fill=#F5C860/><rect x=54 y=104 w=28 h=40 fill=#8A2430/><path d="M208 144 V62 L256 36 L304 62 V144Z" fill=#55504C/><path d="M222 74 h18 M270 84 h20 M216 110 h14" stroke=black opacity=0.3 sw=4/><rect x=244 y=104 w=26 h=40 fill=#22202B/><arrow from=88,124 to=238,124 both dashed color=black/><text x=164 y=84 color=black>one property</text><text x=68 y=161 bold>Jekyll’s door</text><text x=256 y=161 bold>Hyde’s door</text>
   undone:
-    match: Match each opposition to the detail in the novel that undoes it.
+    match: Match each opposition to the detail in Jekyll and Hyde that undoes it.
     answer:
       Respectable address and sordid den: Both doors lead into the same home
       Genuine signature and forgery: One hand writes both, at a different slope
@@ -52,7 +52,7 @@ steps:
     hint: What stays the same across the comma?
     why: The sentence needs a speaker who is both men, or neither. The grammar that reports the split also denies it.
   salt:
-    text: At last the potion stops working. Jekyll has London searched for a purer batch of one salt, since the new supply must be contaminated. Then he realises the truth.
+    text: At last the potion stops working. Jekyll has London searched for a purer batch of one salt, since the new supply must be contaminated. What does he finally conclude?
     reveal: He now believes that the **first** supply was impure. The drug for separating a self into pure parts **depended on an impurity**.
   method:
     sort: An advertisement says, "Be your natural self, with our make-up." Order the steps of a deconstructive reading.

@@ -14,7 +14,7 @@ steps:
   authority:
     text: Charlotte Perkins Gilman's story of 1892 was long read as a horror tale. In the 1970s, **feminist critics** reread it as an analysis of power. John is loving, and he is both husband and physician. He decides whether she is ill, what she needs and whether she may write. He says that she may not.
   bind:
-    tap: If the narrator agrees with John, his treatment continues. If she protests, he takes it as a symptom, and the treatment continues. What has she lost?
+    tap: In "The Yellow Wallpaper", if the narrator agrees with her doctor husband, his treatment continues. If she protests, he takes it as a symptom, and the treatment continues. What has she lost?
     answer: Her standing as a witness to her own life
     wrong:
       Her husband's affection and concern for her: He is full of both. The trap needs no villain.
@@ -50,7 +50,7 @@ steps:
     hint: What else in the story has two layers?
     why: She can see in a double what she cannot say of herself. The story contains a lesson in how to read it.
   identify:
-    timeline: The narrator draws steadily closer to the figure in the paper. Order her views.
+    timeline: The narrator of "The Yellow Wallpaper" draws steadily closer to the figure in the paper. Order her views.
     answer:
       The pattern is merely ugly: On arrival
       There is some dim shape behind it: After two weeks

@@ -4,12 +4,12 @@ steps:
   late-arrival:
     title: Thirty years late
     icon: derelict-house
-    text: Emily Brontë's *Wuthering Heights* opens in 1801. A visitor, Lockwood, finds a savage household and guesses all its relationships wrongly. Only then does the housekeeper, Nelly, begin at 1771, when the orphan Heathcliff arrived. What would be lost by starting there?
+    text: Emily Brontë's *Wuthering Heights* opens in 1801. A visitor, Lockwood, finds a savage household and guesses its relationships wrongly. Only then does the housekeeper, Nelly, begin at 1771, when the orphan Heathcliff arrived. What would be lost by starting there?
     reveal: "**The riddle.** We meet the damage first, and read the past as its explanation."
   graph:
     text: In 1972 Gérard Genette gave such effects a geometry. **Story** is the events in their own order, and **discourse** is the text that presents them. Plot one against the other. A jump back is an **analepsis**, a leap ahead to tell something early is a **prolepsis**, and the distance is its **reach**.
     figure:
-      alt: Story year against chapter. Chapters 1 to 3 are in 1801. Chapter 4 drops to 1771. The line climbs to 1784 by Chapter 17, jumps to 1797 in Chapter 18 and reaches 1802 at Chapter 31.
+      alt: Story year against chapter. Chapters 1 to 3 are in 1801. Chapter 4 drops to 1771. The line climbs to 1780 by Chapter 9 and 1784 by Chapter 17, jumps to 1797 in Chapter 18 and reaches 1802 at Chapter 31.
       caption: Simplified, with the commonly reconstructed dates.
       plot:
         height: 230
@@ -62,9 +62,9 @@ steps:
     why: 156 ÷ (9 ÷ 7) is about 120. Nelly calls twelve of those years "the happiest of my life". Happiness gives this novel almost nothing to tell.
   hole:
     icon: hole
-    text: Heathcliff runs off a penniless farmhand and returns three years later with money and manners. Lockwood asks whether he studied, went to America or robbed travellers. Nelly does not know. Most gaps in a novel are filled later by an analepsis. This one never is.
+    text: Heathcliff runs off a penniless farmhand and returns three years later with money and manners. Lockwood asks whether he studied, went to America or robbed travellers. Nelly does not know. Such gaps in a novel are often filled later by an analepsis. This one never is.
   effect:
-    tap: A new edition adds a chapter showing how Heathcliff earned his fortune as a wool merchant. What would it chiefly destroy?
+    tap: An imagined edition of Wuthering Heights adds a chapter showing how Heathcliff earned his fortune as a wool merchant. What would it chiefly destroy?
     answer: The sense that he might be capable of anything
     wrong:
       The order in which the story's events happen: Filling a gap changes the discourse. The story's order stays the same.

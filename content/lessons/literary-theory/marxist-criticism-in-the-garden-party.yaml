@@ -36,7 +36,7 @@ steps:
     hint: Which one turns an economic relation into a fact of someone's nature?
     why: If they work because they love it, nobody is being used. Ideology is most effective when the speaker sincerely believes it.
   hat:
-    text: Mrs Sheridan wins without an argument. She pops a new hat on Laura's head. Laura catches sight of a charming girl in the mirror, and the dead man's family goes blurry. Louis Althusser would call this **interpellation**. Ideology offers you an image, and you answer, "Yes, that is me."
+    text: Mrs Sheridan wins by other means than argument. She pops a new hat on Laura's head. Laura catches sight of a charming girl in the mirror, and the dead man's family goes blurry. Louis Althusser would call this **interpellation**. Ideology offers you an image, and you answer, "Yes, that is me."
     figure:
       alt: An oval mirror shows a girl in a wide black hat with gold daisies. Outside the mirror, a mother and five children have faded almost to nothing.
       drawing:
@@ -53,7 +53,7 @@ steps:
     hint: One is a relation, one a general belief and one a moment of accepting an identity.
     why: The relation produces the profit, the belief excuses it, and the flattering name recruits a person to live it willingly.
   distance:
-    timeline: Trace how Laura's protest is absorbed. Put the stages in order.
+    timeline: In "The Garden Party", a workman dies and Laura's protest is gradually absorbed. Put the stages in order.
     answer:
       She demands that the party be stopped: Morning
       Seeing herself in the hat, she puts the matter off: Minutes later

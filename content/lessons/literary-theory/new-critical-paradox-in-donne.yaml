@@ -44,7 +44,7 @@ steps:
           <rect x=2 y=126 w=316 h=86 rx=8 fill=surface/><ellipse cx=160 cy=166 rx={radius} ry={radius*0.22} fill=none stroke=muted dashed sw=1.5/><circle cx=160 cy=166 r=3 fill=ink/><path d="M160 166 L{hingeX - 8} {hingeY} h10Z" fill=teal-mid stroke=teal-mid/><path d="M{160 + radius} 166 L{hingeX + 8} {hingeY} h-10Z" fill=orange-mid stroke=orange-mid/><path d="M{hingeX} {hingeY} v-20" stroke=grey-mid sw=5/><circle cx={hingeX} cy={hingeY} r=10 fill=yellow-mid/><circle cx={hingeX} cy={hingeY} r=3 fill=black opacity=0.5/><text x={144 + radius/4} y=92 anchor=end bold color=teal>She stays</text><text x={178 + radius*0.7} y=84 anchor=start bold color=orange>He</text>
   leaning:
     gap: Open the compasses. The paradox that she "makes no show to move, but doth" is exactly true, because her leg ___ while its point stays put.
-    figure: compass
+    figure: { from: compass, alt: "A pair of compasses with two equal, stiff legs joined at a hinge. A slider moves his foot outwards while hers stays on its spot." }
     answer: leans after his
     wrong: [grows longer, tilts away from his, remains upright]
     hint: Compare its angle at the two ends of the slider.

@@ -30,11 +30,11 @@ steps:
       The housekeeper sees nothing: That is its best evidence, and the ghost reading's problem.
       She is isolated and sleepless: That supplies a cause for hallucinations.
     hint: Look among the stars that it leaves unjoined.
-    why: The housekeeper recognises the dead valet Peter Quint from her description. Sceptics have to suppose that she picked up village gossip, in a scene that James never wrote.
+    why: The housekeeper recognises the dead valet Peter Quint from her description. Sceptics may suppose that she picked up village gossip, in a scene that James never wrote.
   absorb:
     text: Once a pattern has formed, it feeds on whatever comes next. The housekeeper, told to look straight at a ghost, asks, "Where on earth do you see anything?" For one reader that settles it. Another agrees with the governess that the woman's eyes are "hopelessly sealed", and finds the scene more terrifying still.
   same-fact:
-    match: The little girl denies seeing any ghost, and begs to be taken away. Match each reader to what they make of it.
+    match: In The Turn of the Screw, a girl denies seeing the ghost that her governess sees, and begs to be taken away. Match each reader to what they make of it.
     answer:
       One who believes in the ghosts: She has been corrupted, and is lying
       One who thinks the governess deluded: She is truthful, and afraid of a disturbed adult
