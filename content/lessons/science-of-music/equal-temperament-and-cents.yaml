@@ -3,7 +3,7 @@ keywords: [equal temperament, cents, piano tuning, semitone, twelfth root of two
 steps:
   on-purpose:
     title: Out of tune on purpose
-    text: One of these C major chords is tuned in pure ratios. The other is tuned like every modern piano. Which is the piano's?
+    text: One of these C major chords is tuned in pure ratios. The other is tuned like nearly every modern piano. Which is the piano's?
     audio:
       - { label: Chord 1, alt: A chord with a restless shimmer., tempo: 60, instrument: organ, notes: C4+E4+G4:2.5 }
       - { label: Chord 2, alt: A perfectly still chord., tempo: 60, instrument: organ, notes: 261.6Hz+327Hz+392.4Hz:2.5 }

@@ -10,7 +10,7 @@ steps:
   spiral:
     text: Each fifth multiplies the frequency by 3/2. On this dial, a full turn is seven octaves, and the spokes divide it into twelve equal parts. Add pure fifths one at a time. Each lands a little further past its spoke, and the circle becomes a spiral.
     figure:
-      alt: A path of fifths spirals round a twelve-spoke dial starting from C. After twelve fifths it has gone slightly past its starting spoke.
+      alt: A path of fifths spirals round a twelve-spoke dial starting from C. After twelve fifths it has gone slightly past its starting spoke, and is 1.36% too high.
       caption: The overshoot is drawn 12 times too large.
       drawing:
         height: 240
@@ -28,7 +28,7 @@ steps:
     figure: spiral
     answer: 9
     accept: [nine]
-    hint: Each fifth adds about 0.11%.
+    hint: Each fifth adds about the same amount. Watch the read-out.
     why: Eight fifths are 0.91% too high and nine are 1.02%. An error too small to notice in one step builds up steadily.
   numbers:
     text: Twelve fifths multiply a frequency by about 129.75. Seven octaves multiply it by 128. The ratio between them is the **Pythagorean comma**, about a quarter of a semitone. It was known in both ancient Greece and ancient China.

@@ -32,7 +32,7 @@ steps:
           <curve to=12.566 x="14+t*23.2" y="62-30*(sin(t)+a2*sin(2*t)+a3*sin(3*t)+a4*sin(4*t)+a5*sin(5*t)+a6*sin(6*t)+a7*sin(7*t)+a8*sin(8*t)+a9*sin(9*t))" color=blue sw=2.5/>
           <repeat n={top}><rect if="odd == 0 or i%2 == 0" x={22+i*32} y={190-58/(i+1)} w=20 h={58/(i+1)} rx=2 fill=orange-mid/></repeat>
   odd-only:
-    tap: You add more and more harmonics, but only the odd ones. Which shape does the wave approach?
+    tap: You add more and more harmonics, giving harmonic n an amplitude of 1/n, but use only the odd ones. Which shape does the wave approach?
     figure: fourier
     answer: A square wave
     wrong:

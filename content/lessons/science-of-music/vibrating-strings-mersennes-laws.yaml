@@ -64,7 +64,7 @@ steps:
           <text x=12 y=64 anchor=start bold>Bass: copper round a steel core</text><path d="M14 98H306" color=grey-mid sw=7/>
           <repeat n=25><path d="M{72+i*9.5} 85l5 26" color=orange-mid sw=8.5/><path d="M{71+i*9.5} 86l2 10" color=white opacity=0.5 sw=2/></repeat>
   heavy-string:
-    tap: Two guitar strings have the same length and tension. One sounds two octaves below the other, at a quarter of the frequency. How much heavier is it?
+    tap: Two guitar strings have the same length and tension. One sounds two octaves below the other, at a quarter of the frequency. How many times as heavy is it?
     answer: 16 times
     wrong:
       4 times: That would only halve the frequency, because of the square root.
