@@ -26,12 +26,11 @@ steps:
     why: You gain 30 and the seller 40. The total is 150 − 80 at any price. Nothing new was made, but the bicycle moved to someone who values it more.
   haggling:
     tap: Zara values a guitar at 100 and Leo at 40. By haggling hard, she gets the price down from 80 to 50. What does this do to their combined gain?
-    figure: { from: guitar, alt: "A bar from 40 to 100, divided at the price." }
     answer: It leaves it unchanged
     wrong:
       It raises it by 30: Zara gains 30, but Leo loses the same 30.
       It lowers it by 30: Leo's loss has not vanished. It is in Zara's pocket.
-    hint: Does the price change the length of the whole bar?
+    hint: Work out each person's gain at both prices.
     why: The trade creates the gain and the price divides it. Haggling destroys value only if it makes the deal fall through.
   market:
     text: A market is many such deals. The demand curve shows each buyer's value, and the supply curve each seller's cost. All the buyers' gains add up to the triangle above the price, and all the sellers' gains to the triangle below.
@@ -57,7 +56,7 @@ steps:
     hint: Find the average gain per melon, or the area of the triangle.
     why: The average gain is 2 coins, on 40 melons. It appears on no receipt, but it is the reason for going shopping.
   lost-deals:
-    text: The market stops at the right place. Beyond the crossing, a melon would cost more to grow than anyone would pay for it. But if something blocks a deal *before* the crossing, its gain goes to nobody. That is called a **deadweight loss**.
+    text: If no outsiders are affected, the total gain is largest at the crossing. Beyond it, a melon would cost more to grow than anyone would pay for it. But if something blocks a deal *before* the crossing, its gain goes to nobody. That is called a **deadweight loss**.
   fee:
     match: A new fee of 10 coins must be paid on every sale. Match each possible deal to what happens.
     answer:

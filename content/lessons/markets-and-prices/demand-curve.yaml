@@ -55,12 +55,12 @@ steps:
     hint: Put all the limits into one list, from highest to lowest.
     why: The combined list is 8, 6, 5, 3, 2. At each price, count the entries above it.
   sale:
-    tap: A cinema halves its prices on Tuesdays, and twice as many people come. What has happened to each person's willingness to pay?
+    tap: A cinema halves its prices on Tuesdays, and twice as many people come. What must have happened to each person's willingness to pay?
     answer: Nothing
     wrong:
       It has doubled: More people came because the price fell below their limits. The limits did not need to move.
       It has halved: What you would pay is separate from what you are asked to pay.
-    hint: When you moved the price line, did the bars change?
+    hint: Does the price on the door alter the most that you would pay?
     why: A price change moves you along the same demand curve. The curve already describes what happens at every price.
   need:
     text: Willingness to pay is not the same as need. It also depends on how much money you have, and on what else you could buy. A rich tourist who slightly fancies a mango may outbid a hungry child.

@@ -41,7 +41,7 @@ steps:
     gap: Bricks cost 40 a load to make, and their smoke does 20 of harm. The gain to society is largest with a tax of ___ coins.
     figure: tax
     answer: 20
-    accept: [twenty]
+    wrong: [0, 10, 40]
     hint: Keep every load that is worth more than its full cost, and no others.
     why: A tax equal to the harm makes the price tell the truth. The two wasteful loads go and the four worthwhile ones stay, so the best amount of smoke is not zero.
   cleaning:

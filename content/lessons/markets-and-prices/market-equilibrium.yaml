@@ -3,7 +3,7 @@ keywords: [equilibrium, supply and demand, market price, shortage, surplus, comp
 steps:
   beach:
     title: Who sets the price of fish?
-    text: On a beach in Senegal, hundreds of boats land their catch and hundreds of traders haggle for it. Nobody is in charge. Yet within an hour, nearly everyone is paying about the same price. How do they find it?
+    text: Picture a beach in Senegal, where hundreds of boats land their catch and hundreds of traders haggle for it. Nobody is in charge. Yet before long, nearly everyone is paying about the same price. How do they find it?
     icon: fish
   gap:
     text: Put buyers and sellers on one chart, and try a price. Too high, and sellers have fish left over, so they undercut each other. Too low, and buyers go without, so they offer more. The pressure stops at just one price, the **equilibrium**.

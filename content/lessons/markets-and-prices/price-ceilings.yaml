@@ -3,7 +3,7 @@ keywords: [rent control, price ceiling, rent cap, shortage, housing, waiting lis
 steps:
   stockholm:
     title: Nine years in the queue
-    text: In Stockholm, rents are held below what people would pay, and flats are handed out by a waiting list. The typical wait has been around nine years, and far longer in the centre. A legal maximum price is called a **price ceiling**. Why does it come with a queue?
+    text: In Stockholm, rents are held below what people would pay, and many flats are handed out by a waiting list. The typical wait has been around nine years, and far longer in the centre. A legal maximum price is called a **price ceiling**. Why does it come with a queue?
     icon: houses
   cap:
     text: In this imaginary town, eight flats are let to eight households at a rent of 800. Bring the cap down. More people want a place of their own, while some owners sell up or leave rooms empty. The rent can no longer rise to close the gap.
