@@ -47,7 +47,7 @@ steps:
     answer: It measures the same biased gap more precisely
     wrong:
       It averages away the remaining confounding: Only random error averages away. A bias points the same way in every sample.
-      It shows causation, provided that p is small enough: A small p rules out chance as the source of the gap, and nothing else.
+      It shows causation, provided that p is small enough: A small p counts against chance as the source of the gap. It says nothing about confounding.
     hint: Is sample size anywhere in the formula for the bias?
     why: Within each income band, musical families still differ in wealth, ambition and much else. Well-controlled trials find little or no effect of music lessons on marks.
   coin:
@@ -67,7 +67,7 @@ steps:
     timeline: Order the steps of a trial so that nobody's choices can create a difference between the groups.
     answer: { Decide who is eligible and enrol them: Week 0, Let a random draw assign each person: Week 1, Deliver the treatment or the control: Week 2, "Assess everyone, including those who quit": Week 12 }
     hint: Could someone who knew the next assignment use it when deciding whom to admit?
-    why: Enrolment must come before the draw, or staff could steer promising patients into treatment. Everyone is assessed because quitting is a choice too.
+    why: Enrolment must come before the draw, or staff could steer promising patients into treatment. Everyone is assessed because quitting is a choice too. The weeks are examples.
   dropouts:
     gap: In a randomised trial of a useless exercise plan, the most depressed people quit the exercise group. Nobody quits the control group. Comparing only those who finished makes the plan look ___.
     answer: helpful

@@ -7,7 +7,7 @@ steps:
   walk:
     text: In the **drift diffusion model**, you keep a running total of noisy evidence. It drifts towards the correct answer at an average rate v, and you respond when it first touches a boundary at +a or −a. Here is one trial. Move the boundaries.
     figure:
-      alt: A jagged evidence path first dips towards the wrong boundary and then climbs. Narrow boundaries catch the dip and give a fast error. Wider ones give a slower, correct answer.
+      alt: A jagged evidence path first dips to −0.5, towards the wrong boundary, and then climbs. Narrow boundaries catch the dip and give a fast error. Wider ones give a slower, correct answer.
       caption: An example trial.
       drawing:
         height: 210

@@ -6,7 +6,7 @@ steps:
     text: Your study method really does raise marks by 4 points, on a test with a standard deviation of 10. You try it on 20 people, with 20 controls. How likely are you to get a statistically significant result?
     reveal: Only about **one time in four**. That probability is the study's **power**.
   cohens-d:
-    text: To compare effects across different scales, divide the difference in means by the standard deviation. This is **Cohen's d**. Your method has d = 0.4, which is typical of psychology. The two groups overlap a great deal. The difference between men's and women's heights is nearly 2.
+    text: To compare effects across different scales, divide the difference in means by the standard deviation. This is **Cohen's d**. Your method has d = 0.4, which is typical of psychology. The two groups overlap a great deal. For men's and women's heights, d is nearly 2.
     formula: d = \frac{\mu_1 - \mu_0}{\sigma}
     spoken: d is the difference between the means divided by sigma
     figure:
@@ -65,7 +65,7 @@ steps:
     tap: A published study with 20 per group reports d = 0.7, just significant. You plan a replication with 16 ÷ 0.7² ≈ 33 per group. What is your real power likely to be?
     answer: Well under 80%
     wrong:
-      Almost exactly 80%: That assumes that 0.7 is the truth, but the study could only have been significant with an estimate that large.
+      Almost exactly 80%: That assumes that 0.7 is the truth, but the study could only have been significant with an estimate about that large.
       Over 80%, as your sample is larger: Larger than a tiny sample can still be far too small.
     hint: What filter did the published estimate pass through?
     why: If the true effect is 0.4, then 33 per group gives about 37% power. It is safer to plan for the smallest effect that would matter.

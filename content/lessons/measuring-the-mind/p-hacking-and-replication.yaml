@@ -68,7 +68,7 @@ steps:
     timeline: A Registered Report is designed so that neither the analysis nor the decision to publish can depend on the results. Order its stages.
     answer: { Authors write the hypothesis and analysis plan: Month 1, Reviewers judge the plan: Month 2, The journal commits to publishing: Month 4, The data are collected and analysed: Month 10 }
     hint: Every decision must be made while the outcome is still unknown.
-    why: In one comparison, 96% of standard papers supported their first hypothesis, against 44% of Registered Reports. Exploring data is still welcome, so long as it is labelled as exploration.
+    why: The months are examples. In one comparison, 96% of standard papers supported their first hypothesis, against 44% of Registered Reports. Exploring data is still welcome, so long as it is labelled as exploration.
   too-good:
     estimate: A paper reports five independent studies, all significant. Even if the effect is real, each had only 50% power. What was the chance of five successes out of five?
     answer: 3.1

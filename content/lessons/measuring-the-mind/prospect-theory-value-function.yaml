@@ -51,7 +51,7 @@ steps:
       She sells the loser and keeps the winner: Selling would make the loss certain, and with losses she prefers a gamble.
       She is indifferent between the two shares: That would hold if only final wealth mattered to her.
     hint: Selling is the sure thing, and holding is the gamble.
-    why: She locks in the gain and gambles on recovering the loss. Brokerage records show this pattern, which is called the disposition effect.
+    why: She locks in the gain and gambles on recovering the loss. Brokerage records show this pattern, called the disposition effect, though its cause is debated.
   bundles:
     sort: Each separate event is valued at √x for a gain of x and −2√x for a loss of x. Order these days by total value.
     answer: ["Lose 50, then lose 50", Lose 100 at once, "Win 100, then lose 100", Win 100 at once, "Win 50, then win 50"]
