@@ -26,7 +26,7 @@ steps:
     timeline: A housing boom ends. Order the steps by which trouble reaches a farmer who has nothing to do with housing.
     answer: { Orders for new homes dry up: January, Builders are laid off: March, Restaurants find their tables empty: May, Orders for vegetables are cancelled: July }
     hint: Each group's lost income becomes the next group's lost sales.
-    why: A shock to one industry travels along the chain of spending. A broad fall in output that lasts for months is a recession.
+    why: The months are an example. A shock to one industry travels along the chain of spending. A broad fall in output that lasts for months is a recession.
   sticky:
     text: If all prices and wages fell instantly, the smaller flow of money would buy just as much as before. But they are **sticky**. Contracts run for years, and pay cuts wreck morale. So firms mostly respond to weak sales by producing less.
     formula: \text{spending} = \text{price} \times \text{output}
@@ -47,7 +47,7 @@ steps:
     hint: Work out each one's new income.
     why: Each earns 80 and spends 80. This is the paradox of thrift. Saving builds wealth only when somebody else borrows or invests it.
   supply-shocks:
-    text: Not every recession starts with demand. In the 1970s, soaring oil prices made nearly everything costlier to produce. That is a **supply shock**. You can tell the two apart by inflation, which falls when demand is weak and rises when supply is.
+    text: Not every recession starts with demand. In the 1970s, soaring oil prices made nearly everything costlier to produce. That is a **supply shock**. One clue is inflation, which tends to fall when demand is weak and rise when supply is.
     figure:
       alt: From a normal starting point, weak demand moves output and inflation down together. A supply shock moves output down and inflation up.
       plot:

@@ -40,15 +40,15 @@ steps:
     hint: Repaying cancels a deposit along with the debt.
     why: 1,000 + 70 − 85 = 985. When everyone pays down debt at once, the amount of money shrinks.
   paying:
-    text: When you spend the loan, the deposit moves to the seller's bank. Your bank must settle up using **reserves**, the money that banks keep at the central bank. It cannot create those itself. A bank that lends much faster than its rivals will see its reserves drain away.
+    text: When you spend some of the loan, that deposit moves to the seller's bank. Your bank must settle up using **reserves**, the money that banks keep at the central bank. It cannot create those itself. A bank that lends much faster than its rivals will see its reserves drain away.
     figure:
-      alt: When you pay a seller 40, your bank loses a deposit and reserves of 40, and the seller's bank gains both.
+      alt: When you pay a seller 10, your bank loses a deposit and reserves of 10, and the seller's bank gains both.
       drawing:
         height: 140
-        let: { names: [Your bank, Seller’s bank], changes: [Deposits −40, Deposits +40], hues: [blue-mid, teal-mid] }
+        let: { names: [Your bank, Seller’s bank], changes: [Deposits −10, Deposits +10], hues: [blue-mid, teal-mid] }
         svg: |
           <repeat n=2 as=bank><g transform="translate({58+bank*204} 8)"><g fill={hues[bank]}><path d="M-46 28L0 2L46 28Z"/><repeat n=4><rect x={-37+i*21} y=32 w=11 h=42/></repeat><rect x=-46 y=77 w=92 h=9/></g><text x=0 y=102 bold>{names[bank]}</text><text x=0 y=120>{changes[bank]}</text></g></repeat>
-          <icon name=coin x=160 y=36 size=28/><arrow from=112,60 to=208,60 color=orange sw=3/><text x=160 y=78 bold color=orange>Reserves 40</text>
+          <icon name=coin x=160 y=36 size=28/><arrow from=112,60 to=208,60 color=orange sw=3/><text x=160 y=78 bold color=orange>Reserves 10</text>
   effects:
     match: Match each event to its effect on the public's money, counting both deposits and cash.
     answer:
@@ -65,9 +65,9 @@ steps:
     answer: 250
     accept: []
     hint: Find the sum of which the capital is 8%.
-    why: 20 ÷ 0.08 = 250. It works in reverse too, since each million of capital lost means 12.5 million less lending.
+    why: 20 ÷ 0.08 = 250. It works in reverse too, since each million of capital lost lowers the limit by 12.5 million.
   crunch:
     timeline: Order the stages of a credit crunch.
     answer: { Many borrowers fail to repay: January, Banks find their capital too low: March, New lending falls below repayments: June, The amount of money has shrunk: December }
     hint: Follow a loss through the balance sheet.
-    why: Losses eat capital, so banks stop lending, while old loans go on being repaid. Money contracts just when the economy most needs spending.
+    why: The months are an example. Losses eat capital, so banks cut lending, while old loans go on being repaid. Money contracts just when the economy most needs spending.

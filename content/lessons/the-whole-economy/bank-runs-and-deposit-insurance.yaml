@@ -61,11 +61,11 @@ steps:
     hint: What share of each account is unprotected?
     why: The uninsured shares are 0%, 20% and 95%. Silicon Valley Bank resembled the last, and in 2023 its customers asked for $42 billion in one day.
   hazard:
-    text: Insurance has a side effect. Protected savers stop caring what their bank does, and its owners can gamble, keeping the wins and passing on large losses. This is **moral hazard**, and it is why insured banks are regulated.
+    text: Insurance has a side effect. Protected savers stop caring what their bank does, and its owners can gamble, keeping the wins and passing on large losses. This is **moral hazard**, and it is one reason why insured banks are regulated.
   gamble:
     estimate: A bank's owners have put in 10 million and can lose no more than that. They consider a bet with equal chances of gaining or losing 50 million. What is their own average gain?
     answer: 20
     unit: million
     tolerance: 0
     hint: Work out what the owners themselves get in each outcome.
-    why: Half of +50 and half of −10 makes +20, for a bet that is worth nothing overall. Making owners put in more capital removes the temptation.
+    why: Half of +50 and half of −10 makes +20, for a bet that is worth nothing overall. Making owners put in more capital weakens the temptation.

@@ -9,7 +9,7 @@ steps:
   rounds:
     text: At each round, some income **leaks** out of the chain into savings, taxes and imports. The rest is spent again on local output. Choose the share that is passed on.
     figure:
-      alt: Twelve bars show successive rounds of spending, starting at 100. Each is a fixed share of the one before.
+      alt: Twelve bars show successive rounds of spending, starting at 100. Each is a fixed share of the one before. The total is 200 for a share of 50%, and 250 for 60%.
       drawing:
         height: 180
         sliders:

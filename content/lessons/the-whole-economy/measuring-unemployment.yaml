@@ -6,11 +6,11 @@ steps:
     text: A town's unemployment rate falls from 25% to 10% in a year. Yet not one person has found a job, and nobody has moved away. How?
     reveal: People **stopped looking**. To count as unemployed, it is not enough to have no job.
   definitions:
-    text: Most countries use a survey with the same rules. You are **employed** if you did even one hour of paid work last week. You are **unemployed** if you did none, have recently looked for work and could start. Everyone else is **outside the labour force**.
+    text: Most countries use a survey with the same rules. You are **employed** if you did even one hour of paid work last week, or were on leave. You are **unemployed** if you have no job, have recently looked for work and could start. Everyone else is **outside the labour force**.
   classify:
     match: Match each person to their official status.
     answer:
-      An engineer who drove a taxi for three hours: Employed
+      An engineer who drove a taxi for three hours last week: Employed
       A graduate sending applications every day: Unemployed
       A miner who wants work but gave up asking: Outside the labour force
     hint: Ask about paid work first, and then about searching.

@@ -20,7 +20,7 @@ steps:
           <repeat n=12><icon name=bread x={191+(i%4)*35} y={37+floor(i/4)*50} size=33/></repeat>
           <repeat n=48><g transform="translate({6+(i%4)*38} {148-floor(i/4)*13})" if="i < noteCount"><rect w=35 h=11.5 rx=2 fill=green-mid/><circle cx=17.5 cy=5.7 r=4 fill=white opacity=0.6/></g></repeat>
   both:
-    gap: The island still bakes 12 loaves. With 36 notes, each spent twice a week, a loaf costs ___ notes.
+    gap: An island's only product is 12 loaves a week. With 36 notes, each spent twice a week, a loaf costs ___ notes.
     figure: island
     answer: 6
     accept: [six]
@@ -40,7 +40,7 @@ steps:
     hint: M rose a lot, while the right-hand side barely moved.
     why: Most of the new money sat in banks' reserve accounts. Money raises prices only when it is spent.
   spiral:
-    text: Hyperinflations begin with a government that can neither tax nor borrow enough, often after war or collapse. Printing pays its bills by shrinking everyone else's cash. People respond by spending their pay within hours, so prices outrun the presses, and it must print faster still.
+    text: Hyperinflations usually begin with a government that can neither tax nor borrow enough, often after war or collapse. Printing pays its bills by shrinking everyone else's cash. People respond by spending their pay within hours, so prices outrun the presses, and it must print faster still.
     figure:
       alt: A budget gap leads to printing, which raises prices. People get rid of cash and taxes lose value, which widens the gap.
       cycle: |
