@@ -32,7 +32,7 @@ export function createFakeBilling(keyValueStore: KeyValueStore): FakeBilling {
         throw new RangeError(`fake billing has no productId "${productId}"`);
       }
       if (billing.outcome === 'cancellation') {
-        return { status: 'cancelled' };
+        return { status: 'canceled' };
       }
       await keyValueStore.setItem(PURCHASE_KEY, productId);
       return { status: 'purchased', entitlementIds: await getEntitlements() };

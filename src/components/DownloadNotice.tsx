@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
+import { useIsDelayElapsed } from '../hooks/useIsDelayElapsed';
 
 /** A shorter download is not worth the learner's attention. */
 const DISPLAY_DELAY_MS = 1500;
@@ -25,12 +25,7 @@ export function DownloadNotice({ fraction }: DownloadNoticeProps): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
   const bottom = useSafeAreaInsets().bottom + SPACE.lg + (isTablet ? 0 : TAB_BAR_CLEARANCE);
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsDelayElapsed(DISPLAY_DELAY_MS);
 
   if (!isVisible) {
     return null;

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACE } from '../theme';
 
 const APPEARANCE_BY_KIND = {
@@ -21,9 +21,7 @@ interface FormMessageProps {
 export function FormMessage({ kind, message }: FormMessageProps): ReactNode {
   const { colors } = useTheme();
   const { glyph, tone } = APPEARANCE_BY_KIND[kind];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.row}>
       <Glyph name={glyph} size={18} color={colors[tone]} />

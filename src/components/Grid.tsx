@@ -26,15 +26,14 @@ export function Grid({
     (contentWidth - 2 * SPACE.lg + GAP) / (minColumnWidth * fontScale + GAP),
   );
   const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+  // Rounded down to two decimals, so that a row never exceeds 100% and wraps.
+  const cellPercentage = Math.floor(10_000 / columnCount) / 100;
   return (
     <View style={styles.grid}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View
-            key={child.key}
-            style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
-          >
+          <View key={child.key} style={[styles.cell, { width: `${cellPercentage}%` }]}>
             {child}
           </View>
         ))}

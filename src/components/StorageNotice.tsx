@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,6 +8,7 @@ import type { StorageHealth } from '../storage/storageHealth';
 import { SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const UNREADABLE_MESSAGE =
   'Some saved data couldn’t be read. It hasn’t been erased, and you can carry on.';
@@ -28,12 +28,7 @@ export function StorageNotice({ health }: StorageNoticeProps): ReactNode {
   const isVisible = hasUnreadableData || retries.length > 0;
   const message = hasUnreadableData ? UNREADABLE_MESSAGE : UNSAVED_MESSAGE;
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (isVisible) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isVisible, message]);
+  useAnnouncement(isVisible ? message : undefined);
 
   if (!isVisible) {
     return null;

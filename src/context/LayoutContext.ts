@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export interface Layout {
+interface Layout {
   isTablet: boolean;
   /** The width that a screen has: the window without the side panels. */
   contentWidth: number;

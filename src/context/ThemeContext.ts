@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { PALETTES } from '../theme';
 import type { ColorScheme, Palette } from '../theme';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Palette;
 }

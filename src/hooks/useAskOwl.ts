@@ -5,7 +5,7 @@ import { filterReply } from '@tawny/domain/owl';
 import type { LessonLibrary } from '@tawny/domain/owl';
 
 import { createLessonIndexQuery } from './useLessonIndex';
-import { createPackQuery } from './usePack';
+import { usePackSource } from './usePackSource';
 import { useApi } from '../context/AccountContext';
 import { useContent } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
@@ -17,7 +17,7 @@ import type { OwlTarget } from '../utils/tutor/owlTarget';
 /** Longer than the server's own deadline for the model. */
 const CLOUD_TIMEOUT_MS = 30_000;
 
-export interface AskOwlOptions {
+interface AskOwlOptions {
   /** The conversation, ending with the learner's question. */
   messages: OwlMessage[];
   target?: OwlTarget;
@@ -26,7 +26,7 @@ export interface AskOwlOptions {
   signal?: AbortSignal;
 }
 
-export interface OwlAnswer extends OwlReply {
+interface OwlAnswer extends OwlReply {
   source: ReplySource;
 }
 
@@ -38,13 +38,14 @@ export function useAskOwl(): (options: AskOwlOptions) => Promise<OwlAnswer> {
   const { findOnDeviceModel } = useServices();
   const api = useApi();
   const content = useContent();
+  const { readPack } = usePackSource();
   const queryClient = useQueryClient();
 
   async function loadLibrary(): Promise<LessonLibrary> {
     return {
       catalogue: content.catalogue,
       index: await queryClient.fetchQuery(createLessonIndexQuery(content)),
-      readPack: (descriptor) => queryClient.fetchQuery(createPackQuery(content, descriptor)),
+      readPack,
     };
   }
 

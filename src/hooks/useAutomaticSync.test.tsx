@@ -8,7 +8,8 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/apiTransport.fake';
-import { advanceTime, createAccountApi, signIn, signOut } from '../testing/accountActions';
+import { createAccountApi, signIn, signOut } from '../testing/accountActions';
+import { advanceTime } from '../testing/advanceTime';
 import { trackAppState } from '../testing/appState';
 import { createSignedInServices, TEST_TOKENS } from '../testing/createSignedInServices';
 import { createTestServices } from '../testing/createTestServices';

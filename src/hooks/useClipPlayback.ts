@@ -1,12 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { describeAudioPack } from '@tawny/domain/content';
 import type { AudioClip } from '@tawny/domain/content';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { createPackQuery } from './usePack';
-import { useContent } from '../context/ContentContext';
+import { usePackSource } from './usePackSource';
 import { useServices } from '../context/ServicesContext';
 
 interface ClipPlayback {
@@ -19,8 +17,7 @@ interface ClipPlayback {
 /** Plays one clip at a time, and stops it on unmount, on blur and when the app leaves the foreground. */
 export function useClipPlayback(): ClipPlayback {
   const { audio } = useServices();
-  const content = useContent();
-  const queryClient = useQueryClient();
+  const { readPack } = usePackSource();
   const controllerRef = useRef<AbortController>(null);
   const [playingClip, setPlayingClip] = useState<AudioClip>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -44,9 +41,7 @@ export function useClipPlayback(): ClipPlayback {
     if (clip.kind === 'speech') {
       return audio.speakText({ text: clip.text, language: clip.language }, signal);
     }
-    const pack = await queryClient.fetchQuery(
-      createPackQuery(content, describeAudioPack(clip.packId)),
-    );
+    const pack = await readPack(describeAudioPack(clip.packId));
     const base64Mp3 = pack.clips[clip.clipId];
     if (base64Mp3 === undefined) {
       throw new RangeError(`packId "${clip.packId}" has no clipId "${clip.clipId}"`);

@@ -55,7 +55,7 @@ export function useCodeRunner(documentId: string): CodeRunner {
       const request = { method: 'POST', path: '/run', body, ...options } as const;
       return showRun(convertServerRun(await api.requestJson(request, runResponseSchema)));
     } catch (error) {
-      const isFailure = error instanceof ApiRequestError && error.code !== 'cancelled';
+      const isFailure = error instanceof ApiRequestError && error.code !== 'canceled';
       return showRun({ status: 'stopped', output: [] }, isFailure ? error : undefined);
     }
   }

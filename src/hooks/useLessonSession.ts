@@ -18,7 +18,7 @@ import {
 } from '../utils/lesson/lessonSession';
 import type { CheckedAnswer, LessonSession, SessionScope } from '../utils/lesson/lessonSession';
 
-export type LessonOutcome = { kind: 'preview' } | { kind: 'scored'; result: LessonResult };
+type LessonOutcome = { kind: 'preview' } | { kind: 'scored'; result: LessonResult };
 
 export interface LessonController {
   session: LessonSession;

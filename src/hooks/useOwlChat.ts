@@ -12,7 +12,7 @@ import type { OwlTarget } from '../utils/tutor/owlTarget';
 export interface OwlChatController {
   target: OwlTarget | undefined;
   messages: ChatMessage[];
-  /** The last question, if it is pending, failed or was cancelled. */
+  /** The last question, if it is pending, failed or was canceled. */
   unansweredQuestion: string | undefined;
   isPending: boolean;
   error: unknown;

@@ -2,7 +2,7 @@ import { getUnlockedItems } from '@tawny/domain/companion';
 import type { OwlItem } from '@tawny/domain/companion';
 import { useMemo } from 'react';
 
-import { useIsSupporter } from './useEntitlements';
+import { useIsSupporter } from './useIsSupporter';
 import { useLevel } from './useLevel';
 
 export function useOwnedItems(): OwlItem[] {

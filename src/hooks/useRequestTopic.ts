@@ -22,11 +22,16 @@ export function useRequestTopic(): (text: string) => Promise<void> {
 
   return async (text) => {
     const id = text.toLowerCase();
-    const previous = topicRequests.getState().requests.find((request) => request.id === id);
-    if (previous?.status === 'pending') {
+    const previousRequest = topicRequests.getState().requests.find((request) => request.id === id);
+    if (previousRequest?.status === 'pending') {
       return;
     }
-    const request = { id, text, posts: previous?.posts ?? [], createdAt: clock.getNow().getTime() };
+    const request = {
+      id,
+      text,
+      posts: previousRequest?.posts ?? [],
+      createdAt: clock.getNow().getTime(),
+    };
     saveRequest({ ...request, status: 'pending' });
     try {
       const body = { text, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };

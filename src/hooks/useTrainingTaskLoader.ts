@@ -1,6 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { describeCoursePack } from '@tawny/domain/content';
-import type { CoursePack, PackDescriptor } from '@tawny/domain/content';
+import type { CoursePack } from '@tawny/domain/content';
 import { readLesson } from '@tawny/domain/owl';
 import {
   chooseNextTask,
@@ -10,8 +9,8 @@ import {
 } from '@tawny/domain/training';
 import type { TrainingItem, TrainingSession, TrainingTemplate } from '@tawny/domain/training';
 
-import { createPackQuery } from './usePack';
-import { useContent } from '../context/ContentContext';
+import { usePackSource } from './usePackSource';
+import { useCatalogue } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 
@@ -23,19 +22,14 @@ export interface LoadedTask {
   pack?: CoursePack;
 }
 
-/** The returned function resolves to null if the subjects have no task. No id selects them all. */
+/** An empty `subjectIds` selects every subject. The loader resolves to null if there is no task. */
 export function useTrainingTaskLoader(
   subjectIds: readonly string[],
 ): (session: TrainingSession) => Promise<LoadedTask | null> {
-  const content = useContent();
-  const queryClient = useQueryClient();
+  const catalogue = useCatalogue();
+  const { manifest, readPack } = usePackSource();
   const { clock } = useServices();
   const { progress, reviews } = useStores();
-  const { catalogue, manifest } = content;
-
-  function readPack<Pack>(descriptor: PackDescriptor<Pack>): Promise<Pack> {
-    return queryClient.fetchQuery(createPackQuery(content, descriptor));
-  }
 
   async function readTemplates(): Promise<TrainingTemplate[]> {
     const packIds = new Set(manifest.packs.map(({ id }) => id));

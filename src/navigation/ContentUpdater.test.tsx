@@ -1,7 +1,8 @@
 import { buildProgress } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, listRequests } from '../testing/accountActions';
+import { listRequests } from '../testing/accountActions';
+import { advanceTime } from '../testing/advanceTime';
 import { trackAppState } from '../testing/appState';
 import { buildCoursePacks, publishPacks } from '../testing/contentApi';
 import { createSignedInServices } from '../testing/createSignedInServices';

@@ -19,7 +19,7 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-export interface Hasher {
+interface Hasher {
   /** Resolves to the hexadecimal digest of the UTF-8 bytes of `text`. */
   calculateSha256(text: string): Promise<string>;
 }
@@ -72,7 +72,7 @@ export interface Clock {
   getNow(): Date;
 }
 
-export interface Locale {
+interface Locale {
   /** A BCP 47 tag such as "de-DE". */
   getLanguageTag(): string;
 }

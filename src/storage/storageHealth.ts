@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-export interface StorageHealthState {
+interface StorageHealthState {
   /** True when stored data could not be read at start-up, until the learner dismisses the notice. */
   hasUnreadableData: boolean;
   /** A function that repeats the write, for each key whose last write failed. */

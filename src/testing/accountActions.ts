@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { TEST_EMAIL, TEST_TOKENS } from './createSignedInServices';
 import { NOW } from './createTestServices';
@@ -6,7 +6,7 @@ import { pressControl } from './renderApp';
 import { createErrorResponse, createFakeApiTransport } from '../../dev/apiTransport.fake';
 import { createFakeRecordServer } from '../../dev/recordServer.fake';
 
-export const TEST_CODE = '123456';
+const TEST_CODE = '123456';
 
 /** A fake API with one account that holds `records` and accepts `TEST_CODE`. */
 export function createAccountApi(records = [], uid = TEST_TOKENS.uid) {
@@ -25,10 +25,6 @@ export function createAccountApi(records = [], uid = TEST_TOKENS.uid) {
 
 export function listRequests(transport, route) {
   return transport.requests.filter((request) => request.route === route);
-}
-
-export async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export async function submitEmail(email = TEST_EMAIL) {

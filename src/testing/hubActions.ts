@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
-import { advanceTime } from './accountActions';
+import { advanceTime } from './advanceTime';
 
 const PAGE_SIZE = { width: 390, height: 600 };
 /** Exceeds the batching period of FlatList's rendering. */

@@ -1,6 +1,7 @@
 import { buildLibraryPacks } from '@tawny/domain/testing';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { listRequests } from './accountActions';
 import { createTestServices } from './createTestServices';
 import { pressControl } from './renderApp';
 import { createFakeApiTransport } from '../../dev/apiTransport.fake';
@@ -16,7 +17,7 @@ export function createOwlServices({ handleCloudRequest, createDeviceReply } = {}
 }
 
 export function listOwlRequests({ apiTransport }) {
-  return apiTransport.requests.filter(({ route }) => route === 'POST /owl');
+  return listRequests(apiTransport, 'POST /owl');
 }
 
 export async function typeQuestion(text) {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { buildWorld } from '@tawny/domain/testing';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestServices } from './createTestServices';
 import { renderApp } from './renderApp';
@@ -28,8 +28,4 @@ export function readBuiltPacks(idPrefix) {
       JSON.parse(readFileSync(`content/dist/${name}`, 'utf8')),
     ]),
   );
-}
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -1,7 +1,7 @@
 import type { Tint } from '@tawny/domain/content';
 
 export type ColorScheme = 'light' | 'dark';
-export type Gradient = readonly [string, string, ...string[]];
+type Gradient = readonly [string, string, ...string[]];
 
 /** Colours that are the same in both schemes. */
 export const BRAND = {

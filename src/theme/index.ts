@@ -1,6 +1,7 @@
 export * from './colors';
 export * from './fonts';
 export * from './hubColors';
+export * from './motion';
 export * from './shadows';
 export * from './spacing';
 export * from './trailColors';

@@ -4,7 +4,7 @@ import { buildHubPacks, buildMoment, buildPost, buildProgress } from '@tawny/dom
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeClock } from '../../dev/clock.fake';
-import { advanceTime } from '../testing/accountActions';
+import { advanceTime } from '../testing/advanceTime';
 import { trackAppState } from '../testing/appState';
 import { createTestServices } from '../testing/createTestServices';
 import { pressControl, renderApp } from '../testing/renderApp';
@@ -70,11 +70,11 @@ describe('WidgetUpdater', () => {
   });
 
   it('does not send an unchanged timeline again', async () => {
-    const returnToForeground = trackAppState();
+    const enterForeground = trackAppState();
     const { widget, clock } = await launchOnMonday();
 
     clock.setNow(new Date(`${MONDAY}T21:00`));
-    await returnToForeground();
+    await enterForeground();
     await advanceTime(PUBLISH_TIMEOUT_MS);
 
     expect(widget.timelines).toHaveLength(1);

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACE } from '../../theme';
 import type { RunDescription } from '../../utils/studio/describeRun';
@@ -29,9 +29,7 @@ export function Verdict({ tone, title, detail, action }: VerdictProps): ReactNod
     backgroundColor: colors[`${tone}Soft`],
     borderColor: colors[`${tone}Border`],
   };
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={[styles.verdict, colorStyle]}>

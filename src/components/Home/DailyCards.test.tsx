@@ -1,7 +1,7 @@
 import { buildHubPacks, buildMoment, buildPost } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../testing/accountActions';
+import { advanceTime } from '../../testing/advanceTime';
 import { trackAppState } from '../../testing/appState';
 import { createTestServices } from '../../testing/createTestServices';
 import { getVisibleHeading, layOutFeed } from '../../testing/hubActions';
@@ -56,11 +56,11 @@ describe('DailyCards', () => {
   });
 
   it('changes the moment on return to the foreground', async () => {
-    const returnToForeground = trackAppState();
+    const enterForeground = trackAppState();
     const { clock } = await renderApp({ services: createDailyServices() });
 
     clock.setNow(new Date(2027, 3, 1, 9));
-    await returnToForeground();
+    await enterForeground();
 
     expect(await screen.findByText('Moment of 2027-04-01')).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { SPACE } from '../../theme';
+import { toggleId } from '../../utils/selection/toggleId';
 import { Chip } from '../Chip';
 import { Glyph } from '../Glyph';
 
@@ -45,13 +46,7 @@ export function TopicBar({ topics, selectedIds, onChange }: TopicBarProps): Reac
             label={name}
             isHighlighted={isSelected}
             leading={isSelected && <Glyph name="checkmark" size={16} color={colors.brand} />}
-            onPress={() =>
-              onChange(
-                isSelected
-                  ? selectedIds.filter((selectedId) => selectedId !== id)
-                  : [...selectedIds, id],
-              )
-            }
+            onPress={() => onChange(toggleId(selectedIds, id))}
           />
         );
       })}

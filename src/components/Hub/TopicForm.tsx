@@ -17,12 +17,12 @@ interface TopicFormProps {
 
 export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
   const [text, setText] = useState('');
-  const [showsError, setShowsError] = useState(false);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
   const debouncedText = useDebouncedValue(text);
   const result = topicTextSchema.safeParse(text);
 
   function handleSubmit(): void {
-    setShowsError(!result.success);
+    setIsErrorVisible(!result.success);
     if (result.success) {
       Keyboard.dismiss();
       setText('');
@@ -43,7 +43,7 @@ export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
         <OutlinedField
           label="Topic"
           value={text}
-          errorMessage={showsError ? result.error?.issues[0]?.message : undefined}
+          errorMessage={isErrorVisible ? result.error?.issues[0]?.message : undefined}
           enterKeyHint="send"
           onChangeText={setText}
           onSubmitEditing={handleSubmit}

@@ -1,13 +1,13 @@
 import type { CoursePack, LessonSummary, TaskInput } from '@tawny/domain/content';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { HintButton } from './HintButton';
 import { PreviewNotice } from './PreviewNotice';
 import { ReadingStep } from './ReadingStep';
 import { StepHeader } from './StepHeader';
 import { TaskStep } from './TaskStep';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LessonController } from '../../hooks/useLessonSession';
 import { findAnswer } from '../../utils/lesson/lessonSession';
 import { StepMediaView } from '../Media/StepMediaView';
@@ -33,9 +33,7 @@ export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsP
     isChecked: answer !== undefined,
   };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(progressLabel);
-  }, [progressLabel]);
+  useAnnouncement(progressLabel);
 
   return (
     <>

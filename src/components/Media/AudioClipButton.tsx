@@ -9,13 +9,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
-import { BRAND, FONT_FAMILY, RADIUS, SPACE } from '../../theme';
+import { BRAND, FONT_FAMILY, INFINITE_REPETITIONS, RADIUS, SPACE } from '../../theme';
 import { Glyph } from '../Glyph';
 import { HorizontalGradient } from '../HorizontalGradient';
 import { RichText } from '../RichText';
 import { Touchable } from '../Touchable';
-
-const REPEAT_FOREVER = -1;
 
 interface AudioClipButtonProps {
   label: string;
@@ -27,7 +25,7 @@ export function AudioClipButton({ label, isPlaying, onPress }: AudioClipButtonPr
   const { colors } = useTheme();
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: isPlaying
-      ? withRepeat(withSequence(withTiming(0.3), withTiming(1)), REPEAT_FOREVER)
+      ? withRepeat(withSequence(withTiming(0.3), withTiming(1)), INFINITE_REPETITIONS)
       : 1,
   }));
   return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SubjectOption } from './SubjectOption';
 import { useCatalogue } from '../../context/ContentContext';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { toggleId } from '../../utils/selection/toggleId';
 import { Grid } from '../Grid';
 
 /** Edits the `selectedSubjectIds` setting. Each change is saved at once. */
@@ -12,10 +13,7 @@ export function SubjectPicker(): ReactNode {
   const updateSettings = useUpdateSettings();
 
   function toggleSubject(subjectId: string): void {
-    const selectedSubjectIds = selectedIds.includes(subjectId)
-      ? selectedIds.filter((id) => id !== subjectId)
-      : [...selectedIds, subjectId];
-    updateSettings({ selectedSubjectIds });
+    updateSettings({ selectedSubjectIds: toggleId(selectedIds, subjectId) });
   }
 
   return (

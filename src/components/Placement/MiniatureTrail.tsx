@@ -19,14 +19,14 @@ interface MiniatureTrailProps {
   states: LessonState[];
 }
 
-function getNodeCentre(index: number): { cx: number; cy: number } {
+function getNodeCenter(index: number): { cx: number; cy: number } {
   return { cx: (index + 0.5) * NODE_SPACING, cy: HEIGHT / 2 + (-1) ** index * WAVE_AMPLITUDE };
 }
 
 /** The curve from the node at `index` to the next one. */
 function formatSegment(index: number): string {
-  const start = getNodeCentre(index);
-  const end = getNodeCentre(index + 1);
+  const start = getNodeCenter(index);
+  const end = getNodeCenter(index + 1);
   const middleX = (start.cx + end.cx) / 2;
   return `M${start.cx} ${start.cy}C${middleX} ${start.cy} ${middleX} ${end.cy} ${end.cx} ${end.cy}`;
 }
@@ -47,7 +47,7 @@ export function MiniatureTrail({ states }: MiniatureTrailProps): ReactNode {
           />
         ))}
         {states.map((state, index) => (
-          <Circle key={index} {...getNodeCentre(index)} {...NODE_STYLES[state]} />
+          <Circle key={index} {...getNodeCenter(index)} {...NODE_STYLES[state]} />
         ))}
       </Svg>
     </View>

@@ -8,13 +8,13 @@ import {
 } from '@tawny/domain/placement';
 import type { PlacementTest } from '@tawny/domain/placement';
 import { createSeed } from '@tawny/domain/random';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { LeaveTestSheet } from './LeaveTestSheet';
 import { PlacementQuestion } from './PlacementQuestion';
 import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { StepHeader } from '../Lesson/StepHeader';
 import { MissingContent } from '../MissingContent';
 
@@ -32,9 +32,7 @@ export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps):
   const step = findCurrentQuestion(test);
   const progressLabel = `Question ${test.answerCount + 1}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(progressLabel);
-  }, [progressLabel]);
+  useAnnouncement(progressLabel);
 
   function saveAnswer(isCorrect: boolean): void {
     const nextTest = recordPlacementAnswer(test, isCorrect);

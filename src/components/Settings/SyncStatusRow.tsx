@@ -14,7 +14,7 @@ import { formatCount } from '../../utils/text/formatCount';
 import { describeFailure } from '../Account/describeFailure';
 import { Glyph } from '../Glyph';
 
-function describeProblem({ error, result }: SyncState): string | undefined {
+function describeSyncFailure({ error, result }: SyncState): string | undefined {
   if (error) {
     return describeFailure(error);
   }
@@ -28,16 +28,16 @@ export function SyncStatusRow(): ReactNode {
   const now = useNow();
   const sync = useSync();
   const lastSyncedAt = useStore(useStores().account, (account) => account.lastSyncedAt);
-  const problem = sync.isSyncing ? undefined : describeProblem(sync);
-  const status = lastSyncedAt
+  const failureText = sync.isSyncing ? undefined : describeSyncFailure(sync);
+  const statusText = lastSyncedAt
     ? `Last synced ${formatSyncTime(new Date(lastSyncedAt), now, locale.getLanguageTag())}`
     : 'Not synced yet';
   return (
     <SettingsRow
-      glyph={problem ? 'cloud-offline-outline' : 'cloud-done-outline'}
-      tint={problem ? 'amber' : 'green'}
+      glyph={failureText ? 'cloud-offline-outline' : 'cloud-done-outline'}
+      tint={failureText ? 'amber' : 'green'}
       label={sync.isSyncing ? 'Syncing…' : 'Sync now'}
-      detail={problem ? `${status}. ${problem}` : status}
+      detail={failureText ? `${statusText}. ${failureText}` : statusText}
       trailing={
         sync.isSyncing ? (
           <ActivityIndicator aria-hidden color={BRAND.fill} />

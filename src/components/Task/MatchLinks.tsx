@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 export const GUTTER_WIDTH = 40;
 const ENDPOINT_RADIUS = 5;
 
-export interface MatchLink {
+interface MatchLink {
   term: string;
   termY: number;
   optionY: number;

@@ -1,11 +1,12 @@
 import type { Task } from '@tawny/domain/content';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentBelow } from '../../hooks/useContentBelow';
 import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
@@ -36,9 +37,7 @@ export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNo
     seed,
   );
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  useAnnouncement(headline);
 
   return (
     <View>
@@ -47,7 +46,6 @@ export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNo
         ref={scrollRef}
         tabIndex={0}
         alwaysBounceVertical={false}
-
         style={{ maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
       >
         <Animated.View entering={FadeInDown} style={styles.content}>

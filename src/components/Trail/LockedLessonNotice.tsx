@@ -1,10 +1,10 @@
 import type { LessonSummary } from '@tawny/domain/content';
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
 import { AppText } from '../AppText';
@@ -24,9 +24,7 @@ export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProp
   const previousTitle = lesson.course.lessonTitles[lesson.index - 1];
   const message = `Finish “${previousTitle}” and I’ll open “${lesson.title}” for you.`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   function openPreview(): void {
     onDismiss();

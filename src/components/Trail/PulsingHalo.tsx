@@ -10,12 +10,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { TRAIL_COLORS } from '../../theme';
+import { INFINITE_REPETITIONS, TRAIL_COLORS } from '../../theme';
 import { NEXT_NODE_SIZE } from '../../utils/trail/trailLayout';
 
 const PULSE_TIMING = { duration: 2000, easing: Easing.out(Easing.quad) };
 const PULSE_GROWTH = 0.4;
-const INFINITE_REPETITIONS = -1;
 
 interface PulsingHaloProps {
   centerX: number;

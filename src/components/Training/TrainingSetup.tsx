@@ -15,6 +15,7 @@ import { ScreenScroll } from '../ScreenScroll';
 import { TextButton } from '../TextButton';
 import { RecentLessons } from './RecentLessons';
 import { TrainingHero } from './TrainingHero';
+import { toggleId } from '../../utils/selection/toggleId';
 
 interface TrainingSetupProps {
   subjects: Subject[];
@@ -26,12 +27,10 @@ export function TrainingSetup({ subjects }: TrainingSetupProps): ReactNode {
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const allIds = subjects.map(({ id }) => id);
   const subjectIds = allIds.filter((id) => !excludedIds.includes(id));
-  const isEverySelected = excludedIds.length === 0;
+  const isEverySubjectSelected = excludedIds.length === 0;
 
   function toggleSubject(subjectId: string): void {
-    setExcludedIds((ids) =>
-      ids.includes(subjectId) ? ids.filter((id) => id !== subjectId) : [...ids, subjectId],
-    );
+    setExcludedIds((ids) => toggleId(ids, subjectId));
   }
 
   return (
@@ -46,8 +45,8 @@ export function TrainingSetup({ subjects }: TrainingSetupProps): ReactNode {
             </AppText>
             {subjects.length > 1 && (
               <TextButton
-                label={isEverySelected ? 'Clear' : 'Select all'}
-                onPress={() => setExcludedIds(isEverySelected ? allIds : [])}
+                label={isEverySubjectSelected ? 'Clear' : 'Select all'}
+                onPress={() => setExcludedIds(isEverySubjectSelected ? allIds : [])}
               />
             )}
           </View>

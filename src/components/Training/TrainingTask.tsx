@@ -1,10 +1,9 @@
 import { SET_SIZE } from '@tawny/domain/training';
 import type { TrainingItem, TrainingSession } from '@tawny/domain/training';
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { LessonLink } from './LessonLink';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LoadedTask } from '../../hooks/useTrainingTaskLoader';
 import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { HintButton } from '../Lesson/HintButton';
@@ -40,9 +39,7 @@ export function TrainingTask({
   const indexInSet = taskIndex % SET_SIZE;
   const progressLabel = `Task ${indexInSet + 1} of ${SET_SIZE}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(progressLabel);
-  }, [progressLabel]);
+  useAnnouncement(progressLabel);
 
   return (
     <>

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChatBubble } from './ChatBubble';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getFailureCode } from '../../services/api/ApiRequestError';
 import { OnDeviceModelError } from '../../services/owl/askOnDevice';
 import { SPACE } from '../../theme';
@@ -13,7 +14,7 @@ import { SearchField } from '../SearchField';
 
 const MAX_RESULT_COUNT = 3;
 
-function describeFailure(error: unknown): { title: string; detail: string } {
+function describeOwlFailure(error: unknown): { title: string; detail: string } {
   if (error instanceof OnDeviceModelError) {
     return {
       title: 'I couldn’t answer on this device',
@@ -50,11 +51,9 @@ export function OwlFailureNotice({
 }: OwlFailureNoticeProps): ReactNode {
   const [query, setQuery] = useState(question);
   const searchOffsetY = useRef(0);
-  const { title, detail } = describeFailure(error);
+  const { title, detail } = describeOwlFailure(error);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   const actions = (
     <View style={styles.actions}>

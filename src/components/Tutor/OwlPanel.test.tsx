@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createErrorResponse } from '../../../dev/apiTransport.fake';
+import { advanceTime } from '../../testing/advanceTime';
 import {
   createOwlServices,
   listOwlRequests,
@@ -73,7 +74,7 @@ describe('routing', () => {
   it('offers the cloud when the on-device model never replies', async () => {
     await askOwl({ createDeviceReply: () => new Promise(() => {}) });
 
-    await act(() => jest.advanceTimersByTimeAsync(45_000));
+    await advanceTime(45_000);
 
     expect(screen.getByRole('button', { name: 'Ask in the cloud' })).toBeOnTheScreen();
   });
@@ -104,7 +105,7 @@ describe('the conversation', () => {
     expect(listOwlRequests(services).at(-1).body.messages).toHaveLength(1);
   });
 
-  it('discards the reply to a cancelled question', async () => {
+  it('discards the reply to a canceled question', async () => {
     let resolveReply;
     const reply = new Promise((resolve) => (resolveReply = resolve));
     await askOwl({ createDeviceReply: () => reply });

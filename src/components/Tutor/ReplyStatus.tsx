@@ -13,7 +13,7 @@ interface ReplyStatusProps {
   onSearchFocus: (offsetY: number) => void;
 }
 
-/** What stands in for the reply to a question that is pending, failed or was cancelled. */
+/** Replaces the reply to a question that is pending, failed or was canceled. */
 export function ReplyStatus({ chat, onSearchFocus }: ReplyStatusProps): ReactNode {
   const { target, unansweredQuestion, isPending, error, retryQuestion } = chat;
   if (unansweredQuestion === undefined) {

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
-import { RADIUS } from '../../theme';
+import { INFINITE_REPETITIONS, RADIUS } from '../../theme';
 
 const BOUNCE_HEIGHT = 5;
 const RISE_DURATION_MS = 380;
@@ -25,7 +25,7 @@ export function ThinkingDot({ delayMs }: ThinkingDotProps): ReactNode {
 
   useEffect(() => {
     const rise = withTiming(-BOUNCE_HEIGHT, { duration: RISE_DURATION_MS });
-    offsetY.set(withDelay(delayMs, withRepeat(rise, -1, true)));
+    offsetY.set(withDelay(delayMs, withRepeat(rise, INFINITE_REPETITIONS, true)));
   }, [offsetY, delayMs]);
 
   const bounceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));

@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../dev/apiTransport.fake';
 import {
-  advanceTime,
   createAccountApi,
   enterCode,
   listRequests,
@@ -11,6 +10,7 @@ import {
   signOut,
   submitEmail,
 } from '../../testing/accountActions';
+import { advanceTime } from '../../testing/advanceTime';
 import {
   createSignedInServices,
   TEST_EMAIL,

@@ -14,7 +14,7 @@ async function openSupporterScreen(outcome = 'success') {
 }
 
 /** Restarts while the store is unavailable, so that only the stored entitlements count. */
-async function ownsSupporterItems(services) {
+async function readOwnershipAfterRestart(services) {
   services.billing.outcome = 'error';
   await restartApp({ services, path: 'profile' });
   return screen.queryByRole('radio', { name: 'Golden feathers' }) !== null;
@@ -38,7 +38,7 @@ describe('SupporterScreen', () => {
 
       await pressControl('Become a supporter');
 
-      expect(await ownsSupporterItems(services)).toBe(isOwned);
+      expect(await readOwnershipAfterRestart(services)).toBe(isOwned);
     },
   );
 
@@ -68,6 +68,6 @@ describe('SupporterScreen', () => {
 
     const services = await renderApp({ services: createTestServices({ billing, stores }) });
 
-    expect(await ownsSupporterItems(services)).toBe(false);
+    expect(await readOwnershipAfterRestart(services)).toBe(false);
   });
 });

@@ -75,7 +75,7 @@ describe('the feed', () => {
   });
 
   it('keeps the visible post when a new one is published, and shows the new one next', async () => {
-    const returnToForeground = trackAppState();
+    const enterForeground = trackAppState();
     const { clock } = await renderHub([
       ...buildPosts(5),
       buildPost({ id: 'new', publishedAt: '2027-03-11' }),
@@ -83,7 +83,7 @@ describe('the feed', () => {
     await scrollFeedTo(2);
 
     clock.setNow(new Date(2027, 2, 11, 8));
-    await returnToForeground();
+    await enterForeground();
     await scrollFeedTo(2);
 
     expect(getVisibleHeading()).toHaveTextContent('Title of post-2');

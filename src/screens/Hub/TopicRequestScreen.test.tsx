@@ -2,7 +2,8 @@ import { buildHubPacks, buildPost } from '@tawny/domain/testing';
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../dev/apiTransport.fake';
-import { advanceTime, createAccountApi, listRequests } from '../../testing/accountActions';
+import { createAccountApi, listRequests } from '../../testing/accountActions';
+import { advanceTime } from '../../testing/advanceTime';
 import { createSignedInServices } from '../../testing/createSignedInServices';
 import { layOutFeed } from '../../testing/hubActions';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';

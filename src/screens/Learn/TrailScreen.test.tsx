@@ -1,9 +1,10 @@
 import { buildCoursePack, buildLesson } from '@tawny/domain/testing';
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { advanceTime } from '../../testing/advanceTime';
 import { createLearnerServices, MOTION_LESSON_IDS } from '../../testing/createLearnerServices';
 import { createTestServices } from '../../testing/createTestServices';
 import { checkOption } from '../../testing/lessonActions';
@@ -35,12 +36,12 @@ function emitRowLayout(lessonId, y) {
 }
 
 async function samplePulseOpacity() {
-  await act(() => jest.advanceTimersByTimeAsync(300));
+  await advanceTime(300);
   return getAnimatedStyle(screen.getByTestId('trail-pulse', INCLUDE_HIDDEN)).opacity;
 }
 
 async function getSettledDashOffset() {
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
   // In Jest, Reanimated writes shared animated props only to the last component that uses them.
   const path = screen
     .UNSAFE_getAllByType(Path)

@@ -81,7 +81,7 @@ describe('an expired access token', () => {
     session.signOut();
     await session.signIn({ ...NEXT_TOKENS, uid: 'uid-2' }, 'grace@example.com');
 
-    await expect(request).rejects.toThrow('cancelled');
+    await expect(request).rejects.toThrow('canceled');
   });
 });
 
@@ -103,7 +103,7 @@ describe('signing out', () => {
       return NEXT_TOKENS;
     });
 
-    await expect(session.api.requestText(REQUEST)).rejects.toThrow('cancelled');
+    await expect(session.api.requestText(REQUEST)).rejects.toThrow('canceled');
 
     expect(await tokenStore.readText()).toBeNull();
   });

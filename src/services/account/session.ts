@@ -101,7 +101,7 @@ export async function loadSession(
       await credentials.pendingRefresh;
     }
     if (credentials !== activeCredentials) {
-      throw new ApiRequestError('cancelled', request);
+      throw new ApiRequestError('canceled', request);
     }
     return guestApi.requestText({ ...request, accessToken: credentials.tokens.accessToken });
   }

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@tawny/domain/api';
 
 /** A code from the API's error format, or the reason why there is no usable response. */
 export type ApiFailureCode =
-  ErrorCode | 'unreachable' | 'timeout' | 'cancelled' | 'invalid_response';
+  ErrorCode | 'unreachable' | 'timeout' | 'canceled' | 'invalid_response';
 
 interface ApiRequestErrorOptions extends ErrorOptions {
   retryAfterSeconds?: number;

@@ -54,12 +54,12 @@ describe('requestJson', () => {
     expect((await result).code).toBe('timeout');
   });
 
-  it('rejects with cancelled when the caller aborts', async () => {
+  it('rejects with canceled when the caller aborts', async () => {
     const controller = new AbortController();
     const result = requestEcho(createPendingResponse, { signal: controller.signal });
 
     controller.abort();
 
-    expect((await result).code).toBe('cancelled');
+    expect((await result).code).toBe('canceled');
   });
 });

@@ -36,7 +36,7 @@ async function fetchResponse(
 ): Promise<{ response: Response; text: string }> {
   const { method, path, body, accessToken, timeoutMs = DEFAULT_TIMEOUT_MS, signal } = request;
   if (signal?.aborted) {
-    throw new ApiRequestError('cancelled', request);
+    throw new ApiRequestError('canceled', request);
   }
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
@@ -55,7 +55,7 @@ async function fetchResponse(
     return { response, text: await response.text() };
   } catch (cause) {
     // An aborted fetch rejects with a generic error on a device, so the signals give the cause.
-    const abortCode = signal?.aborted ? 'cancelled' : 'timeout';
+    const abortCode = signal?.aborted ? 'canceled' : 'timeout';
     throw new ApiRequestError(controller.signal.aborted ? abortCode : 'unreachable', request, {
       cause,
     });

@@ -20,7 +20,7 @@ export function findOnDeviceModel(): LanguageModel | undefined {
     return undefined;
   }
   return {
-    // The native call cannot be aborted, so the caller discards the reply to a cancelled question.
+    // The native call cannot be aborted, so the caller discards the reply to a canceled question.
     async generateText({ messages, maxTokenCount }) {
       const parts = await nativeModule.generateText(messages, { maxTokens: maxTokenCount });
       return parts.map((part) => (part.type === 'text' ? part.text : '')).join('');

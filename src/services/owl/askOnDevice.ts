@@ -16,12 +16,14 @@ export function askOnDevice(
 ): Promise<OwlReply> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new OnDeviceModelError(`No reply within ${TIMEOUT_MS} ms`)),
+      () => reject(new OnDeviceModelError(`on-device model did not reply within ${TIMEOUT_MS} ms`)),
       TIMEOUT_MS,
     );
     loadLibrary()
       .then((library) => answerQuestion(model, library, question))
-      .then(resolve, (cause) => reject(new OnDeviceModelError('Generation failed', { cause })))
+      .then(resolve, (cause) =>
+        reject(new OnDeviceModelError('on-device generation failed', { cause })),
+      )
       .finally(() => clearTimeout(timer));
   });
 }

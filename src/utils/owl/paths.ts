@@ -1,5 +1,8 @@
 import type { Vector } from './layers';
 
+/** A star with fewer tips has a smaller inner radius, which keeps its tips narrow. */
+const TIP_COUNT_AT_EQUAL_RADII = 11;
+
 function formatPoint(x: number, y: number): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
@@ -23,7 +26,7 @@ function getRadialPoints(x: number, y: number, radii: number[]): Vector[] {
 }
 
 export function traceStar(x: number, y: number, radius: number, tipCount = 5): string {
-  const innerRadius = (radius * tipCount) / 11;
+  const innerRadius = (radius * tipCount) / TIP_COUNT_AT_EQUAL_RADII;
   const radii = Array.from({ length: tipCount }, () => [radius, innerRadius]).flat();
   const points = getRadialPoints(x, y, radii).map((point) => formatPoint(...point));
   return `M${points.join('L')}Z`;

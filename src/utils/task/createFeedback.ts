@@ -18,7 +18,7 @@ export const CORRECT_HEADLINES = [
 const INCORRECT_HEADLINE = 'Not quite.';
 
 /** What is said about one answer, beside the task's explanation. */
-export interface Feedback {
+interface Feedback {
   headline: string;
   misconception?: string;
   solution?: { label: string; lines: string[] };

@@ -1,6 +1,8 @@
 const MINUS_SIGN = '−';
 const POWER_OF_TEN = '×10^';
+/** A hyphen, any Unicode dash or a minus sign. */
 const LEADING_MINUS_PATTERN = /^\s*[-\u2010-\u2015\u2212\uFE63\uFF0D]/;
+/** The text through "^", or through the "e" of "3e8" but not of a unit as in "3eV". */
 const EXPONENT_PREFIX_PATTERN = /^.*(\^|\de(?![a-z]))/i;
 
 /** As on a calculator, the sign key applies to the exponent once there is one. */

@@ -1,5 +1,6 @@
 import { stripInlineMarkup } from '@tawny/domain/text';
 
+/** The complete sentences before the first "?". A capital letter marks the next sentence. */
 const LEADING_SENTENCES_PATTERN = /^[^?]*[.!] (?=\p{Lu})/u;
 
 /** Splits before the first question, or else before the last sentence, but never inside markup. */

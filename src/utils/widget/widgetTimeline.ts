@@ -21,7 +21,7 @@ export const widgetTimelineSchema = z.object({
   days: z.array(widgetDaySchema),
 });
 
-export type WidgetDay = z.infer<typeof widgetDaySchema>;
+type WidgetDay = z.infer<typeof widgetDaySchema>;
 export type WidgetTimeline = z.infer<typeof widgetTimelineSchema>;
 
 export const DEFAULT_WIDGET_TEXTS = {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 async function openRamp() {
   const [experiment] = Object.values(readBuiltPacks('scene-experiment-galileo-ramp'));

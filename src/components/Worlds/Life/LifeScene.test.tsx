@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../testing/advanceTime';
 import { pressControl } from '../../../testing/renderApp';
-import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 async function readGeneration() {
   await advanceTime(500);

@@ -1,9 +1,10 @@
 import { buildCourse } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { advanceTime, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 const { 'scene-orrery': pack } = readBuiltPacks('scene-orrery');
 

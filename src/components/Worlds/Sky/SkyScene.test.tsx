@@ -2,15 +2,11 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeLocationSensor } from '../../../../dev/sensors.fake';
+import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { sendQuestion } from '../../../testing/owlActions';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import {
-  advanceTime,
-  layOutStage,
-  readBuiltPacks,
-  renderWorld,
-} from '../../../testing/worldActions';
+import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('scene-sky');
 const POSITION = { latitude: 48.8566, longitude: 2.3522 };

@@ -1,12 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../testing/advanceTime';
 import { pressControl } from '../../../testing/renderApp';
-import {
-  advanceTime,
-  layOutStage,
-  readBuiltPacks,
-  renderWorld,
-} from '../../../testing/worldActions';
+import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('time-');
 

@@ -4,7 +4,7 @@ import { fillPath, type Shape, strokePath, type Vector } from '../layers';
 import { traceEllipse } from '../paths';
 
 /** Items are drawn for the adult owl. The offsets and scales fit them to the other stages. */
-export interface StageGeometry {
+interface StageGeometry {
   scale: number;
   headOffsetY: number;
   garmentScaleY: number;

@@ -1,16 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
 
 import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
-import { SUPPORTER_ENTITLEMENT_ID } from '../services/Billing';
-
-export function useIsSupporter(): boolean {
-  return useStore(useStores().entitlements, ({ entitlementIds }) =>
-    entitlementIds.includes(SUPPORTER_ENTITLEMENT_ID),
-  );
-}
 
 /** Adopts refunds and purchases on other devices, on launch and in the foreground. */
 export function useEntitlementRefresh(): void {
