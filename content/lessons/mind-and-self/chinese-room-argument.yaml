@@ -50,7 +50,7 @@ steps:
     tap: Suppose that the Chinese room argument succeeds. What has it shown?
     answer: Nothing understands just by running a program
     wrong:
-      No machine of any kind could ever understand: Searle thinks that the brain is a machine, which understands because of its biology.
+      No machine of any kind could ever understand: Searle held that the brain is a machine, which understands because of its biology.
       No computer will ever converse convincingly: He grants that the room converses perfectly.
     hint: The conclusion is about what is enough.
     why: It sets no limit on what computers can do. So better chatbots do not by themselves refute it.

@@ -43,7 +43,7 @@ steps:
     hint: How strong must a reason be before it makes a difference?
     why: All three may be equally determined. The difference between compulsion and choice survives, and it comes in degrees.
   hierarchy:
-    text: Frankfurt's own version looks inward. Unlike other animals, we have desires **about our desires**. An unwilling addict craves the drug, and wishes that the craving did not move him. Your will is free, he suggests, when the desire that moves you is one that you want to be moved by.
+    text: Frankfurt's own version looks inward. Unlike other animals, he says, we have desires **about our desires**. An unwilling addict craves the drug, and wishes that the craving did not move him. Your will is free when the desire that moves you is one that you want to be moved by.
     figure:
       alt: A runner's higher wish approves her urge to run, which leads to running. A smoker's higher wish opposes his urge to smoke, which leads to smoking anyway.
       drawing:

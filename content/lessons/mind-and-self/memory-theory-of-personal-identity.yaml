@@ -4,7 +4,7 @@ steps:
   cobbler:
     title: Who wakes up in the workshop?
     text: One morning a cobbler's body wakes with all the memories of a prince, and none of its own. It demands to be taken to the palace. John Locke posed the case in 1694. Is this the cobbler with strange ideas, or the prince with new hands?
-    reveal: Locke says **the prince**, and most readers agree.
+    reveal: Locke says **the prince**, and many readers agree.
     figure:
       alt: A thought bubble holding a castle has moved from a robed prince to an aproned cobbler beside a boot.
       drawing:
@@ -58,7 +58,7 @@ steps:
     why: The chain runs 80, 65, 50, 35, 20, 5. She recalls nothing of the child, and is still continuous with her.
   circle:
     icon: counterclockwise-arrows-button
-    text: Joseph Butler raised a deeper problem. A deluded man vividly "remembers" commanding at Waterloo, but he is not Napoleon. We want to say that only real memories count. But what makes a memory real? If the answer is "it happened to the same person", then the theory has assumed what it set out to explain.
+    text: Another problem goes back to Joseph Butler. A deluded man "remembers" commanding at Waterloo, but he is not Napoleon. We want to say that only real memories count. But what makes a memory real? If the answer is "it happened to the same person", then the theory has assumed what it set out to explain.
   repair:
     tap: Which account of a genuine memory avoids assuming personal identity?
     answer: It was caused by the experience, through a stored trace

@@ -14,7 +14,7 @@ steps:
         svg: |
           <defs><clipPath id=hull><path d="M30 104 H290 Q280 140 296 156 H84 Q44 150 30 104Z"/></clipPath></defs><rect w=320 h=180 fill=#D5E8F3/><rect y=154 w=320 h=26 fill=#4F94C4/><path d="M160 104 V10 M104 20 H216 M34 108 Q12 66 40 62 M286 106 L294 80" stroke=#5A3D28 sw=5 fill=none/><path d="M108 22 H212 Q224 58 212 88 H108 Q120 58 108 22Z" fill=#FBF3E0/><repeat n=3><path d="M{128 + i*28} 22 h10 q12 36 0 66 h-10 q12 -30 0 -66Z" fill=#C8423B/></repeat><g clip-path="url(#hull)"><repeat n=20><rect x={30 + (i % 5)*53.4} y={104 + floor(i/5)*13} w=53.4 h=13 fill="{(i*7) % 20 < replaced ? '#EBC987' : '#7A5230'}" stroke=#3B281B sw=1/></repeat></g><ellipse cx=268 cy=118 rx=8 ry=5 fill=white/><circle cx=270 cy=118 r=3 fill=black/>
   cut-off:
-    gap: Someone says that it is his ship as long as more than half of the wood is original. By that rule, his ship ceases to exist with replacement number ___.
+    gap: Someone says that this is Theseus's ship as long as more than half of the wood is original. By that rule, his ship ceases to exist with replacement number ___.
     figure: planks
     answer: 10
     accept: [ten]

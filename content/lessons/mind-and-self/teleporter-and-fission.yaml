@@ -62,7 +62,7 @@ steps:
     text: A new scanner leaves you standing on Earth, but damages your heart, so that you will die within days. Your replica calls from Mars to comfort you. She will love your family and finish your book. Is that nearly as good as living?
     reveal: Parfit said **yes**. Many readers conclude that the old booth had been killing people all along.
   delay:
-    gap: A critic says, "If I outlive the scan by a minute, the person on Mars is clearly just a copy. Destroying me a minute sooner cannot change ___."
+    gap: A critic of the teleporter says, "If I outlive the scan by a minute, the person on Mars is clearly just a copy. Destroying me a minute sooner cannot change ___."
     answer: who that person is
     wrong: [how long I live, how many people overlap]
     hint: Which of these concerns only what happens on Mars?
