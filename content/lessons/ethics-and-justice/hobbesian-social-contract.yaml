@@ -61,7 +61,7 @@ steps:
     why: Nobody can be understood to give up the very thing that the deal was for. Even Hobbes keeps a right of self-defence.
   critics:
     icon: lion
-    text: John Locke objected that this is like avoiding polecats and foxes by agreeing to be devoured by lions. He wanted limited government, which the people may remove. David Hume added that hardly anyone has really consented. Staying in your country is no more a choice than staying on a ship that you were carried aboard asleep.
+    text: John Locke objected that absolute rule is like avoiding polecats and foxes by agreeing to be devoured by lions. He wanted limited government, which the people may remove. David Hume added that hardly anyone has really consented. For the poor, staying put is no more a choice than staying on a ship that you were carried aboard asleep.
   who-says:
     match: Match each modern remark to the thinker whom it echoes.
     answer:

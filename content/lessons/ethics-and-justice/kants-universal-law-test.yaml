@@ -69,4 +69,4 @@ steps:
     why: Even if the research saves thousands, the patient has been handled as equipment. Here Kant forbids what a utilitarian might allow.
   door:
     text: The theory has its own hard case. A murderer knocks and asks whether your friend is hiding inside. May you lie?
-    reveal: Kant said **no**, even then. Most of his followers disagree, and argue that a maxim of deceiving murderers to protect their victims can pass the test.
+    reveal: Kant said **no**, even then. Many of his followers disagree, and argue that a maxim of deceiving murderers to protect their victims can pass the test.

@@ -31,14 +31,14 @@ steps:
       2. Ann and Bea differ only in what they did not control.
       3. Bea deserves more blame than Ann.
   lottery:
-    estimate: Suppose that one such glance in 200,000 kills someone, and that a country's drivers take 6 million a year. How many deaths should we expect?
+    estimate: Suppose that a country's drivers glance at their phones 6 million times a year, and that one glance in 200,000 kills someone. How many deaths should we expect?
     answer: 30
     unit: deaths
     tolerance: 0
     hint: Divide the glances by the number that it takes for one death.
     why: 6,000,000 ÷ 200,000 = 30. In this invented example, millions buy the same ticket and thirty are handed all the guilt.
   kinds:
-    text: Could we judge just the choice, and ignore **results**? Nagel shows that luck goes deeper. There is luck in your **circumstances**, the tests that you happen to face. There is luck in your **constitution**, the temperament that birth and upbringing gave you. Peel them all off, and what is left to judge?
+    text: Could we judge just the choice, and ignore **results**? Nagel argues that luck goes deeper. There is luck in your **circumstances**, the tests that you happen to face. There is luck in your **constitution**, the temperament that birth and upbringing gave you. Peel them all off, and what is left to judge?
     figure:
       alt: Nested circles. The outer layer is results, then circumstances, then constitution. At the centre is a tiny dot marked "purely you?".
       drawing:

@@ -45,7 +45,7 @@ steps:
     hint: Find the case designed to put pressure on exactly that word.
     why: A test can fail by shutting out someone who plainly matters, or by letting in so much that ordinary life becomes a massacre.
   equal:
-    text: Counting does not mean being treated alike. Singer asks that **similar interests** get similar weight. A pig has no interest in voting, but has one in not being in pain. Tom Regan went further, arguing that animals have rights and may not be used at all. India's Jains have taught non-harm for over two millennia.
+    text: Counting does not mean being treated alike. Singer asks that **similar interests** get similar weight. A pig has no interest in voting, but has one in not being in pain. Tom Regan went further, arguing that animals have rights and may not be treated as resources. India's Jains have taught non-harm for over two millennia.
   positions:
     sort: Order these views by how much they restrict our use of animals.
     answer: [Animals matter only when people are affected, We may farm them if their lives and deaths are good, 'We may not farm them, however kindly']

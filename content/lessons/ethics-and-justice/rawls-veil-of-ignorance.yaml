@@ -5,7 +5,7 @@ steps:
     title: Fairness from greed
     icon: birthday-cake
     text: A greedy child is to cut a cake for five. You cannot make her care about the others. What one rule will get you five equal slices?
-    reveal: "**She does not get to know which slice is hers.** Better still, she takes the last one."
+    reveal: "**She cuts without knowing which slice will be hers**, because the others choose first."
   veil:
     text: In 1971 John Rawls applied this to society. Imagine choosing its basic rules behind a **veil of ignorance**. You know how economies and people work. You do not know your class, sex, race, talents or religion. Since you might be anyone, you cannot rig the rules.
     figure:
@@ -46,7 +46,7 @@ steps:
     hint: You are equally likely to land in each group.
     why: 120 ÷ 3 = 40, against 27 for a society of 16, 25 and 40. So the veil alone does not settle things. It matters how you treat the risk of getting 5.
   difference:
-    text: Rawls's answer is the **difference principle**. Inequalities are just only if they work to the greatest benefit of the least advantaged. Higher pay may draw people into surgery or invention, and so enlarge the cake for all. Past some point, it only enlarges the top slice.
+    text: Rawls's answer is the **difference principle**. Inequalities are just only if they work to the greatest benefit of the least advantaged. Higher pay may draw people into surgery or invention, and so enlarge the cake for all. Past some point, it may only enlarge the top slice.
     figure:
       alt: As the level of inequality rises from 0 to 10, the richest group's income climbs steadily. The poorest group's rises from 10 to a peak of 18 and then falls to zero.
       caption: An invented economy.
