@@ -12,7 +12,11 @@ import type { AuthDependencies } from '../services/sessions';
 import { readRecordPage, storeRecords } from '../services/syncRecords';
 
 /** A first sync of a full account takes 350 requests. */
-const SYNCS_BY_ACCOUNT = { name: 'syncs-by-account', maxCount: 600, windowSeconds: 60 };
+const SYNCS_BY_ACCOUNT = {
+  name: 'syncs-by-account',
+  maxCount: 600,
+  windowSeconds: secondsInMinute,
+};
 
 const pullQuerySchema = z.object({
   since: z
