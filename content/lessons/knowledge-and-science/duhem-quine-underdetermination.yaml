@@ -7,7 +7,7 @@ steps:
     text: By the 1840s, Uranus had clearly strayed from the path calculated from Newton's law of gravity. A precise prediction had failed. Did astronomers declare the law refuted?
     reveal: No. Urbain Le Verrier blamed **an unseen planet**, and worked out where it must be. In 1846 Neptune was found within a degree of the spot.
   bundle:
-    text: The physicist Pierre Duhem drew the moral in 1906. A theory predicts nothing alone. It needs **auxiliary assumptions** about the instruments, the conditions and what else is present. When the prediction fails, logic says only that at least one of them is false, as when a string of lamps goes dark.
+    text: The physicist Pierre Duhem drew the moral in 1906. A theory predicts nothing alone. It needs **auxiliary assumptions** about the instruments, the conditions and what else is present. When the prediction fails, logic says only that the theory or an assumption is false, as when a string of lamps goes dark.
     formula:
       - (T \land A_1 \land A_2) \to P
       - \neg P \;\Rightarrow\; \neg T \lor \neg A_1 \lor \neg A_2

@@ -24,7 +24,7 @@ steps:
         svg: |
           <repeat n=2 as=j><g transform="translate({82 + j*156} 68)"><circle r=58 fill=white stroke="{j == 0 ? 'brown-mid' : 'blue-mid'}" sw=7/><repeat n=12><path d="M0 -50 v7" stroke=black transform="rotate({i*30})"/></repeat><path d="M0 0 V-40" stroke=black sw=3/><path d="M0 0 V-28" stroke=#C8423B sw=5 transform="rotate({j == 0 ? 60 : hour*30})"/><circle r=4 fill=black/><text x=0 y=78 bold>{names[j]}</text></g></repeat>
   verdict:
-    tap: Walk past at two. Your belief is now justified and true, yet it hardly seems that you know the time. What does that show about the three conditions?
+    tap: At two, you read the time from a trusted clock that has stopped at two. Your belief is justified and true, yet it hardly seems that you know. What does that show about justification, truth and belief as conditions for knowledge?
     figure: clock
     answer: Together they are not sufficient
     wrong:

@@ -21,7 +21,7 @@ steps:
         points: [{ x: 1, y: 5 }, { x: 2, y: 5 }, { x: 3, y: 5 }, { x: 4, y: 5 }, { x: 5, y: 5 }, { x: 6, y: 5 }]
         guides: [{ x: 6, label: Today }]
   surviving:
-    estimate: Try every setting, from −4 to 4. How many of these theories agree with all the observations so far?
+    estimate: Try every whole-number setting, from −4 to 4. How many of these theories agree with all the observations so far?
     figure: curves
     answer: 9
     unit: theories
@@ -29,7 +29,7 @@ steps:
     hint: Watch the first read-out, and do not forget zero.
     why: All nine. More data would remove these rivals, but new ones would branch off from the new today. Something besides the data makes you prefer the straight line.
   fork:
-    text: That something, said David Hume in 1739, is the assumption that **the unobserved resembles the observed**. How could it be justified? Not by pure logic, since a change in nature is no contradiction. And not by experience, since any argument from experience already assumes it.
+    text: Behind every such forecast, said David Hume in 1739, is the assumption that **the unobserved resembles the observed**. How could it be justified? Not by pure logic, since a change in nature is no contradiction. And not by experience, since any argument from experience already assumes it.
     figure:
       alt: The claim that nature is uniform could be supported by logic or by experience. Logic fails because change is conceivable. Experience fails because it assumes the claim.
       tree: |
@@ -79,4 +79,4 @@ steps:
     sort: Follow a defender of induction round the circle, starting from the prediction. Each claim is defended by the next.
     answer: [This bread will nourish me, 'For bread always has, and nature is uniform', For nature has been uniform so far, 'And "so far" is a good guide, for nature is uniform']
     hint: After each line, ask "Why believe that?"
-    why: The principle turns up in its own defence. All of science leans on a step that it cannot underwrite.
+    why: The principle turns up in its own defence. If Hume is right, all of science leans on a step that it cannot underwrite.

@@ -4,7 +4,7 @@ steps:
   indoors:
     title: Birdwatching from the sofa
     icon: green-apple
-    text: You want evidence that all ravens are black, but it is raining. So you look in the fruit bowl, find a green apple and note it down as support. Absurd? In the 1940s Carl Hempel showed that it follows from two principles that almost everyone accepts.
+    text: You want evidence that all ravens are black, but it is raining. So you look in the fruit bowl, find a green apple and note it down as support. Absurd? In the 1940s Carl Hempel showed that it follows from two principles that both seem obvious.
   principles:
     text: |-
       1. "All A are B" is supported by finding an A that is B.

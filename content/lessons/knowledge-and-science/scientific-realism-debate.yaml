@@ -68,7 +68,7 @@ steps:
     hint: Each should include the one before.
     why: Even van Fraassen, at the second step, goes beyond the evidence. The dispute is over how much risk is worth taking for how much explanation.
   converge:
-    text: One case persuaded many doubters. Around 1900, leading scientists still treated atoms as a convenient fiction. Then Jean Perrin compared thirteen ways of counting them, drawn from such unrelated things as jiggling grains, radioactivity and the blue of the sky. All gave nearly the same number.
+    text: One case persuaded many doubters. Around 1900, some leading scientists still treated atoms as a convenient fiction. Then Jean Perrin compared thirteen ways of counting them, drawn from such unrelated things as jiggling grains, radioactivity and the blue of the sky. All gave nearly the same number.
     figure:
       alt: Four different phenomena all point to one value, roughly 6 to 7 times ten to the 23 molecules in a mole.
       drawing:
