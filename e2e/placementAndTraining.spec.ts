@@ -13,6 +13,7 @@ import {
   recordTrainingAnswer,
 } from '@tawny/domain/training';
 
+import { expectAccessible } from './support/accessibility';
 import { readBuiltPack, readLessons } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
 import { completeSteps, enterAnswer, findControl } from './support/lessonDriver';
@@ -63,4 +64,5 @@ test('a set of five training tasks starts a streak', async ({ page }) => {
 
   await expect(findControl(page, '5 of 5 correct', 'group')).toBeVisible();
   await expect(findControl(page, '1 day streak', 'group')).toBeVisible();
+  await expectAccessible(page, 'Set done');
 });
