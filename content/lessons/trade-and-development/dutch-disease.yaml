@@ -3,12 +3,12 @@ keywords: [Dutch disease, resource curse, oil, natural gas, Norway, sovereign we
 steps:
   gas:
     title: An unlucky piece of luck
-    text: In 1959 the Netherlands found one of the world's largest gas fields. By the 1970s, gas money was pouring in, and Dutch factories were shedding jobs. Journalists named the link **Dutch disease**. How could one successful export harm the others?
+    text: In 1959 the Netherlands found one of the world's largest gas fields. By the 1970s, gas money was pouring in, and Dutch factories were shedding jobs. Journalists named the suspected link **Dutch disease**. How could one successful export harm the others?
     reveal: Foreigners buying the gas push up the **currency**, which makes everything else that the country sells dearer.
   squeeze:
     text: Each of these imaginary businesses sells a crate abroad for $10, and pays its costs in pesos. With no oil, a dollar is worth 10 pesos, so a crate brings in 100. Turn on the oil. As dollars flood in, each one fetches fewer pesos.
     figure:
-      alt: A crate costs 55 pesos to produce for tools, 65 for cocoa, 75 for fish and 85 for shirts. A line shows the pesos earned per crate, which falls from 100 to 50 as oil exports grow.
+      alt: A crate costs 55 pesos to produce for tools, 65 for cocoa, 75 for fish and 85 for shirts. A line shows the pesos earned per crate, which falls from 100 to 50 as oil exports grow from 0 to 5 billion.
       drawing:
         height: 216
         sliders:

@@ -3,7 +3,7 @@ keywords: [institutions, Botswana, diamonds, property rights, corruption, rule o
 steps:
   two-countries:
     title: Two countries with diamonds
-    text: At independence in 1966, Botswana was landlocked, mostly desert and among the world's poorest countries, with about 12 km of paved road. Sierra Leone had rain, a fine harbour and a university. Both had diamonds. Over the next thirty years, Botswana's economy was about the fastest growing on Earth.
+    text: At independence in 1966, Botswana was landlocked, mostly desert and among the world's poorest countries, with about 12 km of paved road. Sierra Leone had rain, a fine harbour and a university. Both proved to have diamonds. Over the next thirty years, Botswana's economy was about the fastest growing on Earth.
     figure:
       alt: Sierra Leone lies on the coast of West Africa. Botswana lies inland in southern Africa.
       map:
@@ -62,7 +62,7 @@ steps:
     hint: Ask whose temptation each rule removes.
     why: None of these relies on leaders being saints. Each makes it harder, or less rewarding, to grab.
   caution:
-    text: Causes are hard to prove, since wealth also improves institutions. Botswana had luck too. Its diamonds lie in deep mines that are easy to guard, while Sierra Leone's can be dug from riverbeds. And Botswana still has high inequality and unemployment, and depends heavily on one export.
+    text: Causes are hard to prove, since wealth also improves institutions. Botswana had luck too. Its diamonds come from a few big mines that are easy to guard, while Sierra Leone's can be dug from riverbeds. And Botswana still has high inequality and unemployment, and depends heavily on one export.
   compounding:
     estimate: Income that grows at 7% a year doubles about every ten years. Two countries start level. One grows at that rate for 30 years, while the other stands still. How many times richer is the first?
     answer: 8

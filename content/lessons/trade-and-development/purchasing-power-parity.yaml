@@ -22,7 +22,7 @@ steps:
     hint: How much of each is local labour?
     why: Gold is easily shipped and has one world price. Babysitting is all local labour, and the pizza is a mixture.
   parity:
-    text: To compare living standards, statisticians price the same basket in both countries. The ratio is the **purchasing power parity**, or PPP, exchange rate. The answer depends on what goes in. Here goods cost the same at 80 rupees to the dollar, and services at 8.
+    text: To compare living standards, statisticians price the same basket in both countries. The ratio is the **purchasing power parity**, or PPP, exchange rate. The answer depends on what goes in. In this example, goods cost the same at 80 rupees to the dollar, and services at 8.
     figure:
       alt: A basket that costs 100 dollars in America is split between traded goods and local services. The more services it holds, the less it costs in India.
       drawing:
@@ -64,4 +64,4 @@ steps:
     timeline: A poor country's export factories become much more productive. Order what follows.
     answer: { Factories can afford higher wages: Year 1, Barbers start leaving for factory jobs: Year 3, Salons raise their pay and their prices: Year 5, Visitors no longer find the country cheap: Year 20 }
     hint: Barbers and factories hire from the same pool of people.
-    why: A barber is no faster than before, yet earns more and charges more. That is the main reason why rich countries are expensive.
+    why: A barber is no faster than before, yet earns more and charges more. That is the standard explanation of why rich countries are expensive.

@@ -50,13 +50,13 @@ steps:
   exports:
     text: The new factories needed customers, and Koreans were poor, so they sold abroad. They began with simple goods that needed many hands, and reinvested the earnings in machines and schooling. The state steered cheap loans to exporters. How much that steering helped is still debated, and workers' rights were harshly suppressed.
   ladder:
-    timeline: Each of South Korea's export industries needed more capital and skill than the last. Order them by when they took off.
+    timeline: Each of these South Korean export industries built on the capital and skills of the last. Order them by when they took off.
     answer: { Wigs and simple clothing: 1960s, Steel and ships: 1970s, Memory chips: 1990s, Smartphones: 2010s }
     hint: Start with what can be made with little equipment or training.
     why: Each stage paid for the next and taught the skills for it. Rising wages then pushed the simpler industries on to poorer countries.
   cities-alone:
     tap: In another country, millions leave farms for the cities, but output per worker hardly rises. What is the likeliest reason?
-    answer: Their new jobs are barely more productive
+    answer: Their new jobs are barely more productive than farming
     wrong:
       Too few people are left to buy the food: The migrants still eat, wherever they live.
       Only factory goods count towards output: Services count too, and some are highly productive.
