@@ -33,7 +33,7 @@ steps:
     hint: It fails only where some arrow leads to a world without p.
     why: It holds at A, at C and, vacuously, at D, which has no arrows. Notice that at A, □p is true although p is false.
   frames:
-    text: That oddity disappears if every world has an arrow to itself, for then whatever holds everywhere accessible holds here. This is the central discovery. Laws of modal logic correspond to **shapes** of the accessibility relation. In each sketch, the shape demands the dashed arrow.
+    text: If every world has an arrow to itself, then whatever holds everywhere accessible holds here, so □p implies p. This is the central discovery. Laws of modal logic correspond to **shapes** of the accessibility relation. In each sketch, the shape demands the dashed arrow.
     figure:
       alt: Reflexive, each world sees itself, gives box p implies p. Transitive, two steps can be made in one, gives box p implies box box p. Symmetric, every arrow has a return, gives p implies box diamond p.
       drawing:

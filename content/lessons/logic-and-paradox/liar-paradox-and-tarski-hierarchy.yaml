@@ -28,7 +28,7 @@ steps:
     hint: Each arrow reverses the value.
     why: An odd number of reversals makes a card equivalent to its own negation. The original liar is a ring of one.
   schema:
-    text: In the 1930s Alfred Tarski isolated the ingredients. Any account of truth should yield every instance of the **T-schema**, such as "'Snow is white' is true if and only if snow is white". Add a sentence L that says that L is not true, and classical logic does the rest.
+    text: In the 1930s Alfred Tarski isolated the ingredients. Any account of truth should yield every instance of the **T-schema**, such as “‘Snow is white’ is true if and only if snow is white”. Add a sentence L that says that L is not true, and classical logic does the rest.
     formula:
       - T(\ulcorner L \urcorner) &\leftrightarrow L
       - L &\leftrightarrow \neg T(\ulcorner L \urcorner)
@@ -57,7 +57,7 @@ steps:
         svg: |
           <repeat n=3><box x={150 + i*40} y={148 - i*58} w=160 h=40 size=15 color={hues[i]}>{sentences[i]}</box><text x={36 + i*40} y={148 - i*58} bold color={hues[i]}>Level {i}</text></repeat><arrow d="M296 54 Q298 88 274 90" color=purple/><arrow d="M256 112 Q258 146 234 148" color=blue/>
   level:
-    estimate: Ana says, "Snow is white", at level 0. Ben says that her remark is true. Cai says that Ben's is false. Dev says that Ana's and Cai's are not both true. What is the lowest level for Dev's remark?
+    estimate: Ana says, "Snow is white", at level 0. Ben says that her remark is true. Cai says that Ben's is false. Dev says that Ana's and Cai's are not both true. In Tarski's hierarchy, what is the lowest level for Dev's remark?
     answer: 3
     unit: levels up
     tolerance: 0

@@ -35,7 +35,7 @@ steps:
     hint: Check the three claims one at a time.
     why: '"The" promises exactly one. With no king it is existence that fails. In every case the sentence has a truth value, and no ghostly king is needed.'
   failures:
-    match: Match each false sentence to the claim that fails in it.
+    match: On Russell's analysis of "the", match each false sentence to the claim that fails in it.
     answer:
       The largest prime number is odd: At least one
       The moon of Mars is small: At most one

@@ -35,7 +35,7 @@ steps:
         svg: |
           <text x=130 y=14 bold>Divisible by 4</text><text x=250 y=14 bold>Even</text><repeat n=4><rect x=62 y={30 + i*36} w=250 h=31 rx=8 fill="{i == row ? 'green-soft' : 'surface'}" stroke="{i == row ? 'green' : 'surface'}"/><text x=130 y={46 + i*36} size=15>{i < 2 ? 'True' : 'False'}</text><text x=250 y={46 + i*36} size=15>{i % 2 == 0 ? 'True' : 'False'}</text></repeat><circle cx=30 cy={46 + row*36} r=18 fill=green-mid/><text x=30 y={46 + row*36} size=16 bold color=black>{number}</text>
   missing-row:
-    tap: Try all the numbers. Which is the only row in which the conditional can be allowed to be false?
+    tap: For every n, it is true that if n is divisible by 4, then n is even. Try all the numbers. Which is the only row in which a conditional can be allowed to be false?
     figure: { from: forced, alt: Four rows combine whether n is divisible by 4 with whether it is even. A slider sets n and highlights its row. }
     answer: First part true, second false
     wrong:
