@@ -16,7 +16,7 @@ steps:
           Botswana: 22.3S 24.7E @teal
   comparison:
     tap: Botswana and Sierra Leone both had rich diamond fields. One prospered, while the other grew poorer and fell into civil war. What can this comparison show by itself?
-    answer: Diamonds alone do not decide the outcome
+    answer: Diamonds alone do not decide a country's fortunes
     wrong:
       Diamonds played no part in Botswana's growth: They paid for much of it. They were just not sufficient.
       Being landlocked helps a country to grow: Two cases differ in many ways, and cannot single out one cause.
