@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { startApiProcess } from './apiProcess';
 import { startPreviewServer } from '../../dev/preview/previewServer';
-import { SETTINGS_STORE } from '../../src/storage/settingsStore';
+import { SETTINGS_STORE } from '../../src/storage/definitions/settingsStore';
 
 const DEV_API_PORT = '4000';
 

@@ -8,7 +8,7 @@ import { Glyph } from './Glyph';
 import { IconTile } from './IconTile';
 import type { IllustrationSource } from './Illustration';
 import { useTheme } from '../context/ThemeContext';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layout/useIsLargeText';
 import { BRAND, RADIUS, SPACE } from '../theme';
 
 interface ChoiceCardProps {

@@ -5,7 +5,7 @@ import { Chip } from './Chip';
 import { Glyph } from './Glyph';
 import { Illustration } from './Illustration';
 import { useCatalogue } from '../context/ContentContext';
-import { useOpenLesson } from '../hooks/useOpenLesson';
+import { useOpenLesson } from '../hooks/lesson/useOpenLesson';
 import { SPACE } from '../theme';
 
 interface LessonChipsProps {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FloatingOwlButton } from './Owl/FloatingOwlButton';
 import { useTheme } from '../context/ThemeContext';
-import { useIsTabScreen } from '../hooks/useIsTabScreen';
+import { useIsTabScreen } from '../hooks/layout/useIsTabScreen';
 
 interface ScreenProps {
   /** Forces light status bar icons, for a screen whose top is dark in both schemes. */

@@ -8,7 +8,7 @@ import { GlyphButton } from './GlyphButton';
 import { HorizontalGradient } from './HorizontalGradient';
 import { OwlButton } from './Owl/OwlButton';
 import { useTheme } from '../context/ThemeContext';
-import { useIsTabScreen } from '../hooks/useIsTabScreen';
+import { useIsTabScreen } from '../hooks/layout/useIsTabScreen';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
 import type { OwlTarget } from '../utils/tutor/owlTarget';
 

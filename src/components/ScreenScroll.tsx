@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useScrollBottomPadding } from '../hooks/useScrollBottomPadding';
+import { useScrollBottomPadding } from '../hooks/layout/useScrollBottomPadding';
 import { MAX_READING_WIDTH, SPACE } from '../theme';
 
 interface ScreenScrollProps {

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/StoresContext';
-import type { Settings } from '../storage/settingsStore';
+import type { Settings } from '../storage/definitions/settingsStore';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useStore(useStores().settings, (settings) => settings[name]);

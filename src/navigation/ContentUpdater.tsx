@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { StackRoutes } from './types';
 import { DownloadNotice } from '../components/DownloadNotice';
-import { useContentUpdate } from '../hooks/useContentUpdate';
+import { useContentUpdate } from '../hooks/content/useContentUpdate';
 
 /** Any other screen, such as a lesson, holds a position in content that must not change under it. */
 const BROWSING_ROUTE_NAMES: string[] = [

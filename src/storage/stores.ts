@@ -1,22 +1,22 @@
-import { ACCOUNT_STORE } from './accountStore';
-import { CHALLENGE_DRAFTS_STORE } from './challengeDraftsStore';
-import { CHALLENGES_STORE } from './challengesStore';
-import { CODE_DRAFTS_STORE } from './codeDraftsStore';
-import { CODE_PROJECTS_STORE } from './codeProjectsStore';
-import { COLLECTION_STORE } from './collectionStore';
-import { ENTITLEMENTS_STORE } from './entitlementsStore';
-import { FEED_HISTORY_STORE } from './feedHistoryStore';
-import { LESSON_SESSIONS_STORE } from './lessonSessionsStore';
-import { OWL_CHATS_STORE } from './owlChatsStore';
-import { OWL_PROFILE_STORE } from './owlProfileStore';
-import { loadStore } from './persistentStore';
+import { ACCOUNT_STORE } from './definitions/accountStore';
+import { CHALLENGE_DRAFTS_STORE } from './definitions/challengeDraftsStore';
+import { CHALLENGES_STORE } from './definitions/challengesStore';
+import { CODE_DRAFTS_STORE } from './definitions/codeDraftsStore';
+import { CODE_PROJECTS_STORE } from './definitions/codeProjectsStore';
+import { COLLECTION_STORE } from './definitions/collectionStore';
+import { ENTITLEMENTS_STORE } from './definitions/entitlementsStore';
+import { FEED_HISTORY_STORE } from './definitions/feedHistoryStore';
+import { LESSON_SESSIONS_STORE } from './definitions/lessonSessionsStore';
+import { OWL_CHATS_STORE } from './definitions/owlChatsStore';
+import { OWL_PROFILE_STORE } from './definitions/owlProfileStore';
+import { PROGRESS_STORE } from './definitions/progressStore';
+import { RABBIT_HOLE_STORE } from './definitions/rabbitHoleStore';
+import { REVIEWS_STORE } from './definitions/reviewsStore';
+import { SETTINGS_STORE } from './definitions/settingsStore';
+import { SKY_STORE } from './definitions/skyStore';
+import { TOPIC_REQUESTS_STORE } from './definitions/topicRequestsStore';
 import type { PersistentStore, StoreDependencies } from './persistentStore';
-import { PROGRESS_STORE } from './progressStore';
-import { RABBIT_HOLE_STORE } from './rabbitHoleStore';
-import { REVIEWS_STORE } from './reviewsStore';
-import { SETTINGS_STORE } from './settingsStore';
-import { SKY_STORE } from './skyStore';
-import { TOPIC_REQUESTS_STORE } from './topicRequestsStore';
+import { loadStore } from './persistentStore';
 
 export const STORE_DEFINITIONS = {
   account: ACCOUNT_STORE,

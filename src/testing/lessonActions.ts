@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestServices } from './createTestServices';
 import { pressControl, renderApp } from './renderApp';
-import { PROGRESS_STORE } from '../storage/progressStore';
+import { PROGRESS_STORE } from '../storage/definitions/progressStore';
 import { deserializeState } from '../storage/storeFormat';
 import { CORRECT_HEADLINES } from '../utils/task/createFeedback';
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useServices } from '../context/ServicesContext';
+import { usePackSource } from '../hooks/content/usePackSource';
+import { useOwlAppearance } from '../hooks/owl/useOwlAppearance';
+import { useProgress } from '../hooks/progress/useProgress';
 import { useNow } from '../hooks/useNow';
-import { useOwlAppearance } from '../hooks/useOwlAppearance';
-import { usePackSource } from '../hooks/usePackSource';
-import { useProgress } from '../hooks/useProgress';
 import { renderOwlSvg } from '../utils/owl/renderOwlSvg';
 import { createWidgetDays } from '../utils/widget/widgetTimeline';
 

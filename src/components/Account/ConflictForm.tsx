@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import type { AccountConflict, ConflictChoice } from '../../hooks/useSignIn';
+import type { AccountConflict, ConflictChoice } from '../../hooks/account/useSignIn';
 import { listRemovals } from '../../utils/account/listRemovals';
 import { FormMessage } from '../FormMessage';
 import { PrimaryButton } from '../PrimaryButton';

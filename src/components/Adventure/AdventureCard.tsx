@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { BoardTerrain } from './BoardTerrain';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { usePack } from '../../hooks/usePack';
-import { useProgress } from '../../hooks/useProgress';
+import { usePack } from '../../hooks/content/usePack';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { RADIUS, SPACE } from '../../theme';
 import { BOARD_COLORS } from '../../theme/boardColors';
 import { AppText } from '../AppText';

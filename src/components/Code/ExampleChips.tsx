@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProjectActions } from '../../hooks/useCodeProjects';
+import { useProjectActions } from '../../hooks/studio/useCodeProjects';
 import { SPACE } from '../../theme';
 import { Chip } from '../Chip';
 import { FormMessage } from '../FormMessage';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExampleChips } from './ExampleChips';
-import { JAVA_SIGN_IN_REASON } from '../../hooks/useCodeRunner';
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
+import { JAVA_SIGN_IN_REASON } from '../../hooks/studio/useCodeRunner';
 import { SPACE } from '../../theme';
 import { Chip } from '../Chip';
 import { FormMessage } from '../FormMessage';

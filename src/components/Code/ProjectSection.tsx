@@ -3,7 +3,7 @@ import type { StudioPack } from '@tawny/domain/studio';
 import type { ReactNode } from 'react';
 
 import { ListCard } from './ListCard';
-import { useCodeProjects } from '../../hooks/useCodeProjects';
+import { useCodeProjects } from '../../hooks/studio/useCodeProjects';
 import { AppText } from '../AppText';
 import { Grid } from '../Grid';
 import { IconTile } from '../IconTile';

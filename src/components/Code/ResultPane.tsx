@@ -6,7 +6,7 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { OutputBlockView } from './OutputBlockView';
 import { RunnerView } from './RunnerView';
-import type { CodeRunner } from '../../hooks/useCodeRunner';
+import type { CodeRunner } from '../../hooks/studio/useCodeRunner';
 import { BRAND, MIN_TOUCH_SIZE, SPACE } from '../../theme';
 import { splitOutput } from '../../utils/studio/splitOutput';
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Verdict } from './Verdict';
-import type { CodeRunner } from '../../hooks/useCodeRunner';
+import type { CodeRunner } from '../../hooks/studio/useCodeRunner';
 import { describeRun } from '../../utils/studio/describeRun';
 import { describeFailure } from '../Account/describeFailure';
 

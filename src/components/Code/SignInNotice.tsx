@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { JAVA_SIGN_IN_REASON } from '../../hooks/useCodeRunner';
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
+import { JAVA_SIGN_IN_REASON } from '../../hooks/studio/useCodeRunner';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';

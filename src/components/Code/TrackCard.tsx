@@ -4,8 +4,8 @@ import type { Track } from '@tawny/domain/studio';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
-import { useProgress } from '../../hooks/useProgress';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { formatCount } from '../../utils/text/formatCount';
 import { AppText } from '../AppText';

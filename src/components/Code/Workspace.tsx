@@ -14,7 +14,7 @@ import { SymbolBar } from './SymbolBar';
 import { useEditingState } from './useEditingState';
 import { WorkspacePanes } from './WorkspacePanes';
 import { useTheme } from '../../context/ThemeContext';
-import type { CodeRunner } from '../../hooks/useCodeRunner';
+import type { CodeRunner } from '../../hooks/studio/useCodeRunner';
 import { SPACE } from '../../theme';
 import { getErrorHighlight } from '../../utils/studio/describeRun';
 import { listSymbolKeys } from '../../utils/studio/symbolKeys';

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useLessonResumeFraction } from '../../hooks/useLessonResumeFraction';
-import { useProgress } from '../../hooks/useProgress';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useLessonResumeFraction } from '../../hooks/lesson/useLessonResumeFraction';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { BRAND, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HubTeaser } from './HubTeaser';
-import { useDailyMoment } from '../../hooks/useDailyMoment';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useDailyMoment } from '../../hooks/hub/useDailyMoment';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { SPACE } from '../../theme';
 import { Grid } from '../Grid';
 import { MomentCard } from '../Moment/MomentCard';

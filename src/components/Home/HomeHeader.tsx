@@ -7,8 +7,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground } from './HeaderBackground';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
-import { useProgress } from '../../hooks/useProgress';
 import { BRAND, MAX_BAR_FONT_SCALE, PALETTES, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
 import { getGreeting } from '../../utils/text/getGreeting';
 import { AppText } from '../AppText';

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground } from './HeaderBackground';
 import { EXPANDED_HEADER_HEIGHT, HomeHeader } from './HomeHeader';
-import { useScrollBottomPadding } from '../../hooks/useScrollBottomPadding';
+import { useScrollBottomPadding } from '../../hooks/layout/useScrollBottomPadding';
 import { SPACE } from '../../theme';
 
 /** How far the header's background continues behind the first card. */

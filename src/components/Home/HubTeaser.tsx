@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/StoresContext';
-import { useOpenFeed } from '../../hooks/useOpenFeed';
-import { useScheduleQuery } from '../../hooks/useScheduleQuery';
+import { useOpenFeed } from '../../hooks/hub/useOpenFeed';
+import { useScheduleQuery } from '../../hooks/hub/useScheduleQuery';
 import { useSetting } from '../../hooks/useSettings';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';

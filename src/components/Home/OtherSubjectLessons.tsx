@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { SuggestedLessons } from './SuggestedLessons';
 import { useCatalogue } from '../../context/ContentContext';
-import { useProgress } from '../../hooks/useProgress';
-import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+import { useProgress } from '../../hooks/progress/useProgress';
+import { useSuggestedLessons } from '../../hooks/progress/useSuggestedLessons';
 
 const MAX_LESSON_COUNT = 8;
 

@@ -2,7 +2,7 @@ import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useLessonToReview } from '../../hooks/useLessonToReview';
+import { useLessonToReview } from '../../hooks/training/useLessonToReview';
 import { IconTile } from '../IconTile';
 import { MilestoneCard } from '../Lesson/MilestoneCard';
 

@@ -2,7 +2,7 @@ import type { Tint } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';

@@ -8,8 +8,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Shortcut } from './Shortcut';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
-import { useProgress } from '../../hooks/useProgress';
 import { ELEVATION, RADIUS, SPACE } from '../../theme';
 import { formatCount } from '../../utils/text/formatCount';
 import { Card } from '../Card';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useOpenLesson } from '../../hooks/useOpenLesson';
-import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
+import { useSuggestedLessons } from '../../hooks/progress/useSuggestedLessons';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { LearnerOwl } from '../Owl/LearnerOwl';

@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { usePostFlag } from '../../hooks/usePostFlag';
+import { usePostFlag } from '../../hooks/hub/usePostFlag';
 import { LIKE_COLORS } from '../../theme';
 import { Glyph } from '../Glyph';
 

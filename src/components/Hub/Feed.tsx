@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FeedList } from './FeedList';
 import { useLayout } from '../../context/LayoutContext';
-import { useFeed } from '../../hooks/useFeed';
+import { useFeed } from '../../hooks/hub/useFeed';
 import { calculateFeedLayout } from '../../utils/hub/feedLayout';
 import type { FeedLayout } from '../../utils/hub/feedLayout';
 

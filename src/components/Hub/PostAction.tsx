@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import type { GlyphName } from '../Glyph';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PostAction } from './PostAction';
 import { useTheme } from '../../context/ThemeContext';
-import { usePostFlag } from '../../hooks/usePostFlag';
+import { usePostFlag } from '../../hooks/hub/usePostFlag';
 import { LIKE_COLORS, SPACE } from '../../theme';
 import { GlyphButton } from '../GlyphButton';
 

@@ -2,7 +2,7 @@ import type { HubPost } from '@tawny/domain/hub';
 import type { ReactNode } from 'react';
 
 import { usePostSubject } from './usePostSubject';
-import { useArtwork } from '../../hooks/useArtwork';
+import { useArtwork } from '../../hooks/hub/useArtwork';
 import { IconTile } from '../IconTile';
 
 interface PostIconProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
-import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PostRow } from './PostRow';
 import { useLayout } from '../../context/LayoutContext';
-import { useScrollBottomPadding } from '../../hooks/useScrollBottomPadding';
+import { useScrollBottomPadding } from '../../hooks/layout/useScrollBottomPadding';
 import { SPACE } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 380;

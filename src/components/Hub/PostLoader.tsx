@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { HubPost } from '@tawny/domain/hub';
 import type { ReactNode } from 'react';
 
-import { usePosts } from '../../hooks/usePosts';
+import { usePosts } from '../../hooks/hub/usePosts';
 import { EmptyState } from '../EmptyState';
 import { QueryBoundary } from '../QueryBoundary';
 

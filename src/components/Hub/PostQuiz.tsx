@@ -6,7 +6,7 @@ import { stripInlineMarkup } from '@tawny/domain/text';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useQuizAnswer } from '../../hooks/useQuizAnswer';
+import { useQuizAnswer } from '../../hooks/hub/useQuizAnswer';
 import { MIN_TOUCH_SIZE, SPACE } from '../../theme';
 import type { TextVariant } from '../../theme';
 import { RichText } from '../RichText';

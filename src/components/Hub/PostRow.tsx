@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PostIcon } from './PostIcon';
 import { PostLabel } from './PostLabel';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { SPACE } from '../../theme';
 import { Card } from '../Card';
 import { Glyph } from '../Glyph';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { useArtwork } from '../../hooks/useArtwork';
+import { useArtwork } from '../../hooks/hub/useArtwork';
 
 interface SceneImageProps {
   scene: Scene;

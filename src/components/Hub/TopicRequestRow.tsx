@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useNow';
-import type { TopicRequest } from '../../storage/topicRequestsStore';
+import type { TopicRequest } from '../../storage/definitions/topicRequestsStore';
 import { SPACE } from '../../theme';
 import { describeTopicFailure } from '../../utils/hub/describeTopicFailure';
 import { formatCount } from '../../utils/text/formatCount';

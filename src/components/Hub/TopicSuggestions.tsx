@@ -3,7 +3,7 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 
 import { PostRow } from './PostRow';
-import { usePosts } from '../../hooks/usePosts';
+import { usePosts } from '../../hooks/hub/usePosts';
 import { Section } from '../Section';
 
 const MAX_SUGGESTION_COUNT = 3;

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CourseSummary } from './CourseSummary';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { formatLessonProgress } from '../../utils/text/formatLessonProgress';
 import { Card } from '../Card';
 

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { formatLessonProgress } from '../../utils/text/formatLessonProgress';
 import { AppText } from '../AppText';

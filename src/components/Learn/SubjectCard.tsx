@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from './ProgressRing';
 import { useCatalogue } from '../../context/ContentContext';
-import { useSubjectProgress } from '../../hooks/useSubjectProgress';
+import { useSubjectProgress } from '../../hooks/progress/useSubjectProgress';
 import { SPACE } from '../../theme';
 import { formatCount } from '../../utils/text/formatCount';
 import { formatLessonProgress } from '../../utils/text/formatLessonProgress';

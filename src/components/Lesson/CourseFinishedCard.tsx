@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { MilestoneCard } from './MilestoneCard';
 import { useCatalogue } from '../../context/ContentContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { IconTile } from '../IconTile';
 
 interface CourseFinishedCardProps {

@@ -1,7 +1,7 @@
 import { isHintMode } from '@tawny/domain/owl';
 import type { ReactNode } from 'react';
 
-import { useOpenOwl } from '../../hooks/useOpenOwl';
+import { useOpenOwl } from '../../hooks/tutor/useOpenOwl';
 import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { Chip } from '../Chip';
 import { LearnerOwl } from '../Owl/LearnerOwl';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { LessonPlayer } from './LessonPlayer';
 import type { LessonPlayerProps } from './LessonPlayer';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import { MissingContent } from '../MissingContent';
 import { QueryBoundary } from '../QueryBoundary';
 import { ScreenHeader } from '../ScreenHeader';

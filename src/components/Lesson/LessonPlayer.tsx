@@ -5,7 +5,7 @@ import { LessonPassedView } from './LessonPassedView';
 import { LessonRetryView } from './LessonRetryView';
 import { LessonSteps } from './LessonSteps';
 import { PreviewEndView } from './PreviewEndView';
-import { useLessonSession } from '../../hooks/useLessonSession';
+import { useLessonSession } from '../../hooks/lesson/useLessonSession';
 import { countCorrectAnswers } from '../../utils/lesson/lessonSession';
 
 export interface LessonPlayerProps {

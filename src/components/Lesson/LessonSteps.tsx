@@ -7,8 +7,8 @@ import { PreviewNotice } from './PreviewNotice';
 import { ReadingStep } from './ReadingStep';
 import { StepHeader } from './StepHeader';
 import { TaskStep } from './TaskStep';
+import type { LessonController } from '../../hooks/lesson/useLessonSession';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { LessonController } from '../../hooks/useLessonSession';
 import { findAnswer } from '../../utils/lesson/lessonSession';
 import { StepMediaView } from '../Media/StepMediaView';
 

@@ -4,8 +4,8 @@ import { getGrowthStage } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 
 import { MilestoneCard } from './MilestoneCard';
-import { useOwlAppearance } from '../../hooks/useOwlAppearance';
-import { useWearItem } from '../../hooks/useWearItem';
+import { useOwlAppearance } from '../../hooks/owl/useOwlAppearance';
+import { useWearItem } from '../../hooks/owl/useWearItem';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { OwlItemPreview } from '../Owl/OwlItemPreview';

@@ -6,7 +6,7 @@ import Animated, { FadeIn, useAnimatedRef, useReducedMotion } from 'react-native
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { ScrollDownButton } from './ScrollDownButton';
-import { useContentBelow } from '../../hooks/useContentBelow';
+import { useContentBelow } from '../../hooks/layout/useContentBelow';
 import { MAX_READING_WIDTH, SPACE } from '../../theme';
 
 /** Lets a step's content scroll it. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { StepLayout } from './StepLayout';
-import { useTaskAttempt } from '../../hooks/useTaskAttempt';
-import type { TaskAttemptOptions } from '../../hooks/useTaskAttempt';
+import { useTaskAttempt } from '../../hooks/lesson/useTaskAttempt';
+import type { TaskAttemptOptions } from '../../hooks/lesson/useTaskAttempt';
 import { TaskFooter } from '../Task/TaskFooter';
 import { TaskView } from '../Task/TaskView';
 import type { TaskViewProps } from '../Task/TaskView';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AudioClipButton } from './AudioClipButton';
-import { useClipPlayback } from '../../hooks/useClipPlayback';
+import { useClipPlayback } from '../../hooks/lesson/useClipPlayback';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import { formatSliderValue } from '@tawny/domain/figures';
 import type { FigureSlider } from '@tawny/domain/figures';
 import type { ReactNode } from 'react';
 
-import { LabelledSlider } from '../LabelledSlider';
+import { LabeledSlider } from '../LabeledSlider';
 
 interface SliderRowProps {
   slider: FigureSlider;
@@ -12,5 +12,5 @@ interface SliderRowProps {
 
 export function SliderRow({ slider, value, onChange }: SliderRowProps): ReactNode {
   const valueText = formatSliderValue(slider, value);
-  return <LabelledSlider {...slider} value={value} valueText={valueText} onChange={onChange} />;
+  return <LabeledSlider {...slider} value={value} valueText={valueText} onChange={onChange} />;
 }

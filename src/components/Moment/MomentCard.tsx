@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MomentCardPicture } from './MomentCardPicture';
 import { useLayout } from '../../context/LayoutContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { MOMENT_COLORS, SPACE } from '../../theme';
 import { AppText } from '../AppText';

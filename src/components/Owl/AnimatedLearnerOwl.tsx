@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { OwlAnimation } from './OwlAnimation';
 import { OwlPicture } from './OwlPicture';
-import { useOwlAppearance } from '../../hooks/useOwlAppearance';
+import { useOwlAppearance } from '../../hooks/owl/useOwlAppearance';
 import type { OwlMood } from '../../utils/owl/moods';
 
 interface AnimatedLearnerOwlProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OwlPicture } from './OwlPicture';
-import { useOwlAppearance } from '../../hooks/useOwlAppearance';
+import { useOwlAppearance } from '../../hooks/owl/useOwlAppearance';
 
 interface LearnerOwlProps {
   size: number;

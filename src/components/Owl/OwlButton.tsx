@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { LearnerOwl } from './LearnerOwl';
-import { useOpenOwl } from '../../hooks/useOpenOwl';
+import { useOpenOwl } from '../../hooks/tutor/useOpenOwl';
 import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { Touchable } from '../Touchable';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OwlPicture } from './OwlPicture';
 import { useTheme } from '../../context/ThemeContext';
-import { useOwlAppearance } from '../../hooks/useOwlAppearance';
+import { useOwlAppearance } from '../../hooks/owl/useOwlAppearance';
 import { RADIUS, SPACE } from '../../theme';
 
 interface OwlItemPreviewProps {

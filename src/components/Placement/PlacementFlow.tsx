@@ -12,7 +12,7 @@ import type { PlacementExits } from './PlacementResultView';
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import { QueryBoundary } from '../QueryBoundary';
 import { ScreenHeader } from '../ScreenHeader';
 

@@ -1,7 +1,7 @@
 import type { CoursePack, TaskStep } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 
-import { useTaskAttempt } from '../../hooks/useTaskAttempt';
+import { useTaskAttempt } from '../../hooks/lesson/useTaskAttempt';
 import { SecondaryActions } from '../Lesson/SecondaryActions';
 import { StepFooter } from '../Lesson/StepFooter';
 import { StepLayout } from '../Lesson/StepLayout';

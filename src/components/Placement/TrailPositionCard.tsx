@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { MiniatureTrail } from './MiniatureTrail';
 import { ThemeContext } from '../../context/ThemeContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import { BADGE_IDS, listBadges } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -3,7 +3,7 @@ import type { GrowthStage } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';

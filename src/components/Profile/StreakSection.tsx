@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
-import { useProgress } from '../../hooks/useProgress';
 import { RADIUS, SPACE } from '../../theme';
 import { formatCount } from '../../utils/text/formatCount';
 import { AppText } from '../AppText';

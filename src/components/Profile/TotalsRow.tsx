@@ -5,8 +5,8 @@ import { getTotals } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDoneLessonCount } from '../../hooks/useDoneLessonCount';
-import { useProgress } from '../../hooks/useProgress';
+import { useDoneLessonCount } from '../../hooks/progress/useDoneLessonCount';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { pluralize } from '../../utils/text/formatCount';
 import { StatTile } from '../StatTile';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

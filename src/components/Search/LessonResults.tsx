@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { LessonResultRow } from './LessonResultRow';
 import { useCatalogue } from '../../context/ContentContext';
+import { useLessonIndex } from '../../hooks/content/useLessonIndex';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLessonIndex } from '../../hooks/useLessonIndex';
 import { SPACE } from '../../theme';
 import { QueryBoundary } from '../QueryBoundary';
 

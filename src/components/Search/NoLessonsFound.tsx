@@ -2,7 +2,7 @@ import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-t
 import type { ReactNode } from 'react';
 
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
-import { useOpenOwl } from '../../hooks/useOpenOwl';
+import { useOpenOwl } from '../../hooks/tutor/useOpenOwl';
 import { EmptyState } from '../EmptyState';
 
 interface NoLessonsFoundProps {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 import { useAccountServices } from '../../context/AccountContext';
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
 import { DangerButton } from '../Account/DangerButton';
 import { AppText } from '../AppText';
 import { Sheet } from '../Sheet';

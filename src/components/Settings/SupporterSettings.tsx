@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 import { useServices } from '../../context/ServicesContext';
-import { useIsSupporter } from '../../hooks/useIsSupporter';
+import { useIsSupporter } from '../../hooks/account/useIsSupporter';
 
 export function SupporterSettings(): ReactNode {
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ import type { TaskInputProps } from './taskInputProps';
 import { TaskInstruction } from './TaskInstruction';
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { SPACE } from '../../theme';
 import { putPair } from '../../utils/task/taskInput';
 import type { Pair } from '../../utils/task/taskInput';

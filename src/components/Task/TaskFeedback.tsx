@@ -6,8 +6,8 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useContentBelow } from '../../hooks/layout/useContentBelow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useContentBelow } from '../../hooks/useContentBelow';
 import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
 import { createFeedback } from '../../utils/task/createFeedback';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { TaskFeedback } from './TaskFeedback';
 import { useTheme } from '../../context/ThemeContext';
-import type { TaskAttempt } from '../../hooks/useTaskAttempt';
+import type { TaskAttempt } from '../../hooks/lesson/useTaskAttempt';
 import { StepFooter } from '../Lesson/StepFooter';
 
 interface TaskFooterProps {

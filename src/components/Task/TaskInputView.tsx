@@ -7,7 +7,7 @@ import { MatchInput } from './MatchInput';
 import { SortInput } from './SortInput';
 import { TapInput } from './TapInput';
 import { TimelineInput } from './TimelineInput';
-import type { TaskAttempt } from '../../hooks/useTaskAttempt';
+import type { TaskAttempt } from '../../hooks/lesson/useTaskAttempt';
 import { getItemStatuses } from '../../utils/task/getItemStatuses';
 import { readOrder, readPairs, readText } from '../../utils/task/taskInput';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TaskInputView } from './TaskInputView';
 import { TaskPrompt } from './TaskPrompt';
-import type { TaskAttempt } from '../../hooks/useTaskAttempt';
+import type { TaskAttempt } from '../../hooks/lesson/useTaskAttempt';
 import { SPACE } from '../../theme';
 import { StepBody } from '../Lesson/StepBody';
 

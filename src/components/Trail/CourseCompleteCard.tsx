@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { BRAND, RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -9,9 +9,9 @@ import { CourseCompleteCard } from './CourseCompleteCard';
 import { TrailRow } from './TrailRow';
 import { useScrollToRow } from './useScrollToRow';
 import { useCatalogue } from '../../context/ContentContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useProgress } from '../../hooks/useProgress';
-import { useScrollBottomPadding } from '../../hooks/useScrollBottomPadding';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useScrollBottomPadding } from '../../hooks/layout/useScrollBottomPadding';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 
 const MAX_TRAIL_WIDTH = 520;

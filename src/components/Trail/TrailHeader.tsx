@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { PlacementButton } from '../Placement/PlacementButton';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { LessonChips } from '../LessonChips';
 import { Section } from '../Section';
 

@@ -6,8 +6,8 @@ import type { TrainingSession } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
-import { useProgress } from '../../hooks/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { RADIUS, SPACE } from '../../theme';
 import { formatCount } from '../../utils/text/formatCount';
 import { AppText } from '../AppText';

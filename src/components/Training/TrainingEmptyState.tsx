@@ -1,8 +1,8 @@
 import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
 import type { ReactNode } from 'react';
 
-import { useOpenLesson } from '../../hooks/useOpenLesson';
-import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
+import { useSuggestedLessons } from '../../hooks/progress/useSuggestedLessons';
 import { EmptyState } from '../EmptyState';
 import { ScreenScroll } from '../ScreenScroll';
 

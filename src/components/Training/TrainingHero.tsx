@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
-import { useProgress } from '../../hooks/useProgress';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';

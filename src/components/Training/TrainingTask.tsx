@@ -3,8 +3,8 @@ import type { TrainingItem, TrainingSession } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
 
 import { LessonLink } from './LessonLink';
+import type { LoadedTask } from '../../hooks/training/useTrainingTaskLoader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { LoadedTask } from '../../hooks/useTrainingTaskLoader';
 import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { HintButton } from '../Lesson/HintButton';
 import { StepHeader } from '../Lesson/StepHeader';

@@ -7,7 +7,7 @@ import { ChatIntroduction } from './ChatIntroduction';
 import { ChatMessageView } from './ChatMessageView';
 import { ReplyStatus } from './ReplyStatus';
 import { useReplySource } from './useReplySource';
-import type { OwlChatController } from '../../hooks/useOwlChat';
+import type { OwlChatController } from '../../hooks/tutor/useOwlChat';
 import { SPACE } from '../../theme';
 import { suggestQuestions } from '../../utils/tutor/suggestQuestions';
 import { Chip } from '../Chip';

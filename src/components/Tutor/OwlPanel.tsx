@@ -11,7 +11,7 @@ import { ChatTranscript } from './ChatTranscript';
 import { QuestionInput } from './QuestionInput';
 import { useSheetMotion } from './useSheetMotion';
 import { useTheme } from '../../context/ThemeContext';
-import { useOwlChat } from '../../hooks/useOwlChat';
+import { useOwlChat } from '../../hooks/tutor/useOwlChat';
 import { BRAND, RADIUS, SPACE } from '../../theme';
 import { getChatId } from '../../utils/tutor/owlChats';
 

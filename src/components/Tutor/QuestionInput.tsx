@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
 import { useTheme } from '../../context/ThemeContext';
-import type { OwlChatController } from '../../hooks/useOwlChat';
+import type { OwlChatController } from '../../hooks/tutor/useOwlChat';
 import { BRAND, MAX_BAR_FONT_SCALE, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { OwlFailureNotice } from './OwlFailureNotice';
 import { ThinkingBubble } from './ThinkingBubble';
-import type { OwlChatController } from '../../hooks/useOwlChat';
+import type { OwlChatController } from '../../hooks/tutor/useOwlChat';
 import { Chip } from '../Chip';
 import { Glyph } from '../Glyph';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { FONT_FAMILY, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 

@@ -2,7 +2,7 @@ import type { PackDescriptor } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 
 import { SceneLayout } from './SceneLayout';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import { QueryBoundary } from '../QueryBoundary';
 
 interface SceneBoundaryProps<Pack> {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { BRAND, MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 

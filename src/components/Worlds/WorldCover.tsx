@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import { WORLD_COLORS } from '../../theme';
 
 interface WorldCoverProps extends ViewProps {

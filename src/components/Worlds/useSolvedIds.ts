@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { useSuccessHaptics } from '../../hooks/useSuccessHaptics';
-import type { Challenges } from '../../storage/challengesStore';
+import type { Challenges } from '../../storage/definitions/challengesStore';
 
 export function useSolvedIds(
   recordType: keyof Challenges,

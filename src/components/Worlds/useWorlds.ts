@@ -5,7 +5,7 @@ import type { World } from '@tawny/domain/worlds';
 
 import { SCENE_RENDERERS } from './sceneRenderers';
 import { useContent } from '../../context/ContentContext';
-import { createPackQuery } from '../../hooks/usePack';
+import { createPackQuery } from '../../hooks/content/usePack';
 
 function selectSupportedWorlds({ worlds }: { worlds: World[] }): World[] {
   return worlds.filter(({ kind }) => Object.hasOwn(SCENE_RENDERERS, kind));

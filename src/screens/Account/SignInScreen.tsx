@@ -8,7 +8,7 @@ import { ConflictForm } from '../../components/Account/ConflictForm';
 import { EmailForm } from '../../components/Account/EmailForm';
 import { SignInLayout } from '../../components/Account/SignInLayout';
 import { useStores } from '../../context/StoresContext';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import type { ScreenProps } from '../../navigation/types';
 
 /** Returns to the screen that opened it, which stays mounted, or continues onboarding. */

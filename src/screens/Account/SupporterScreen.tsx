@@ -7,7 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { SupporterActions } from '../../components/Supporter/SupporterActions';
 import { SupporterItems } from '../../components/Supporter/SupporterItems';
-import { useIsSupporter } from '../../hooks/useIsSupporter';
+import { useIsSupporter } from '../../hooks/account/useIsSupporter';
 import type { Billing } from '../../services/Billing';
 import { SPACE } from '../../theme';
 

@@ -6,7 +6,7 @@ import { LevelWorkspace } from '../../components/Adventure/LevelWorkspace';
 import { MissingContent } from '../../components/MissingContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AdventureLevelScreen({

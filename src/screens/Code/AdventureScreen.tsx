@@ -9,8 +9,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { Section } from '../../components/Section';
-import { usePack } from '../../hooks/usePack';
-import { useProgress } from '../../hooks/useProgress';
+import { usePack } from '../../hooks/content/usePack';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { getExerciseState } from '../../utils/studio/exerciseState';
 
 export function AdventureScreen(): ReactNode {

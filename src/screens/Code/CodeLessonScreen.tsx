@@ -6,7 +6,7 @@ import { LessonWorkspace } from '../../components/Code/LessonWorkspace';
 import { MissingContent } from '../../components/MissingContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CodeLessonScreen({ route, navigation }: ScreenProps<'CodeLesson'>): ReactNode {

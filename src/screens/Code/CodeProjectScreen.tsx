@@ -9,8 +9,8 @@ import { MissingContent } from '../../components/MissingContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useCodeProjects, useProjectActions } from '../../hooks/useCodeProjects';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
+import { useCodeProjects, useProjectActions } from '../../hooks/studio/useCodeProjects';
 import type { ScreenProps } from '../../navigation/types';
 import type { CodeProject } from '../../utils/studio/codeProjects';
 

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { Section } from '../../components/Section';
-import { usePack } from '../../hooks/usePack';
+import { usePack } from '../../hooks/content/usePack';
 
 /** At the default text size. A narrower header has no room for the button's label. */
 const LABELLED_BUTTON_MIN_WIDTH = 380;

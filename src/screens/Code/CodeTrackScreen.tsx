@@ -14,8 +14,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { Section } from '../../components/Section';
-import { usePack } from '../../hooks/usePack';
-import { useProgress } from '../../hooks/useProgress';
+import { usePack } from '../../hooks/content/usePack';
+import { useProgress } from '../../hooks/progress/useProgress';
 import type { ScreenProps } from '../../navigation/types';
 import { CAPTION_BY_STATE, getExerciseState } from '../../utils/studio/exerciseState';
 

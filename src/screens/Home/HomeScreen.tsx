@@ -11,7 +11,7 @@ import { ShortcutCard } from '../../components/Home/ShortcutCard';
 import { SuggestedLessons } from '../../components/Home/SuggestedLessons';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../context/LayoutContext';
-import { useSuggestedLessons } from '../../hooks/useSuggestedLessons';
+import { useSuggestedLessons } from '../../hooks/progress/useSuggestedLessons';
 
 export function HomeScreen(): ReactNode {
   const [firstLesson, ...otherLessons] = useSuggestedLessons();

@@ -5,7 +5,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { useDailyMoment } from '../../hooks/useDailyMoment';
+import { useDailyMoment } from '../../hooks/hub/useDailyMoment';
 
 export function MomentScreen(): ReactNode {
   const query = useDailyMoment();

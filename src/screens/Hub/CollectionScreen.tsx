@@ -17,8 +17,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { useStores } from '../../context/StoresContext';
+import { usePosts } from '../../hooks/hub/usePosts';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePosts } from '../../hooks/usePosts';
 import type { ScreenProps } from '../../navigation/types';
 import { SPACE } from '../../theme';
 

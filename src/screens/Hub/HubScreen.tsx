@@ -11,7 +11,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useCatalogue } from '../../context/ContentContext';
-import { usePosts } from '../../hooks/usePosts';
+import { usePosts } from '../../hooks/hub/usePosts';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { TabRoutes } from '../../navigation/types';
 

@@ -10,11 +10,11 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { Section } from '../../components/Section';
 import { useStores } from '../../context/StoresContext';
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
-import { useOpenFeed } from '../../hooks/useOpenFeed';
-import { useRequestTopic } from '../../hooks/useRequestTopic';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
+import { useOpenFeed } from '../../hooks/hub/useOpenFeed';
+import { useRequestTopic } from '../../hooks/hub/useRequestTopic';
 import type { ScreenProps } from '../../navigation/types';
-import { removeTopicRequest } from '../../storage/topicRequestsStore';
+import { removeTopicRequest } from '../../storage/definitions/topicRequestsStore';
 
 export function TopicRequestScreen({ navigation }: ScreenProps<'TopicRequest'>): ReactNode {
   const { topicRequests } = useStores();

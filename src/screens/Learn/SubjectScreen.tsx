@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { useCatalogue } from '../../context/ContentContext';
-import { useSubjectProgress } from '../../hooks/useSubjectProgress';
+import { useSubjectProgress } from '../../hooks/progress/useSubjectProgress';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/text/formatCount';
 import { formatLessonProgress } from '../../utils/text/formatLessonProgress';

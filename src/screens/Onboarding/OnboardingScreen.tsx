@@ -7,7 +7,7 @@ import { WelcomeHero } from '../../components/Onboarding/WelcomeHero';
 import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
-import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
 import type { ScreenProps } from '../../navigation/types';
 import { SPACE } from '../../theme';
 

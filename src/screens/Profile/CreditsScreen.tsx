@@ -7,8 +7,8 @@ import { AppText } from '../../components/AppText';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { usePack } from '../../hooks/usePack';
-import { useScrollBottomPadding } from '../../hooks/useScrollBottomPadding';
+import { usePack } from '../../hooks/content/usePack';
+import { useScrollBottomPadding } from '../../hooks/layout/useScrollBottomPadding';
 import { MAX_READING_WIDTH, SPACE } from '../../theme';
 
 export function CreditsScreen(): ReactNode {

@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { TrainingEmptyState } from '../../components/Training/TrainingEmptyState';
 import { TrainingSetup } from '../../components/Training/TrainingSetup';
 import { useCatalogue } from '../../context/ContentContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useProgress } from '../../hooks/progress/useProgress';
 
 export function TrainingScreen(): ReactNode {
   const subjects = listTrainableSubjects(useCatalogue(), useProgress());

@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SetSummary } from '../../components/Training/SetSummary';
 import { TrainingEmptyState } from '../../components/Training/TrainingEmptyState';
 import { TrainingTask } from '../../components/Training/TrainingTask';
-import { useTrainingSession } from '../../hooks/useTrainingSession';
+import { useTrainingSession } from '../../hooks/training/useTrainingSession';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TrainingSessionScreen({

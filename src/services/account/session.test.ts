@@ -1,6 +1,6 @@
 import { loadSession } from './session';
 import { createErrorResponse, createFakeApiTransport } from '../../../dev/apiTransport.fake';
-import { ACCOUNT_STORE } from '../../storage/accountStore';
+import { ACCOUNT_STORE } from '../../storage/definitions/accountStore';
 import { loadStore } from '../../storage/persistentStore';
 import { createStorageHealth } from '../../storage/storageHealth';
 import {

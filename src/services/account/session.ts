@@ -1,7 +1,7 @@
 import { authTokensSchema } from '@tawny/domain/api';
 import type { AuthTokens } from '@tawny/domain/api';
 
-import type { Account } from '../../storage/accountStore';
+import type { Account } from '../../storage/definitions/accountStore';
 import type { PersistentStore } from '../../storage/persistentStore';
 import { createApiClient, sendApiRequest } from '../api/apiClient';
 import type { ApiClient, ApiRequest } from '../api/apiClient';

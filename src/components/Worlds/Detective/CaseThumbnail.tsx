@@ -2,7 +2,7 @@ import { describeCasePack } from '@tawny/domain/puzzles';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { usePack } from '../../../hooks/usePack';
+import { usePack } from '../../../hooks/content/usePack';
 
 interface CaseThumbnailProps {
   caseId: string;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../../context/StoresContext';
-import type { CaseDraft } from '../../../storage/challengeDraftsStore';
+import type { CaseDraft } from '../../../storage/definitions/challengeDraftsStore';
 import { useSolvedIds } from '../useSolvedIds';
 
 const EMPTY_DRAFT: CaseDraft = { step: 'Examine', clueNames: [] };

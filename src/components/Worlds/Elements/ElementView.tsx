@@ -12,7 +12,7 @@ import { SPACE, WORLD_COLORS } from '../../../theme';
 import { createPhaseColoring } from '../../../utils/elements/createPhaseColoring';
 import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 import { ChoiceChips } from '../ChoiceChips';
 import { ReadOuts } from '../ReadOuts';
 import { SceneLayout } from '../SceneLayout';
@@ -89,7 +89,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
             selectedOption={coloringName}
             onSelect={setColoringName}
           />
-          <LabelledSlider
+          <LabeledSlider
             label="Temperature"
             min={0}
             max={SLIDER_STEP_COUNT}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { ZoneLayers } from './ZoneLayers';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
 import { findZoneIndex } from '../../../utils/expeditions/expeditionTravel';
 import type { Stage } from '../../../utils/worlds/stage';

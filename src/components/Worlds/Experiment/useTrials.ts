@@ -9,7 +9,7 @@ import { createStore, useStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
 import { useServices } from '../../../context/ServicesContext';
-import { useFrameLoop } from '../../../hooks/useFrameLoop';
+import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import type { ExperimentFrame } from '../../../utils/experiments/simulation';
 import { SIMULATIONS } from '../../../utils/experiments/simulations';
 

@@ -2,7 +2,7 @@ import type { FractalLandmark } from '@tawny/domain/worlds';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { formatComplex, toggleJuliaSet, zoomView } from '../../../utils/fractal/fractalView';
 import type { FractalView } from '../../../utils/fractal/fractalView';
 import { formatRounded } from '../../../utils/worlds/formatRounded';

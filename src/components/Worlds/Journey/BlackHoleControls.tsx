@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE } from '../../../theme';
 import type { BlackHoleState } from '../../../utils/journey/createBlackHoleRenderer';
 import { Chip } from '../../Chip';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 import { ControlRow } from '../ControlRow';
 
 interface BlackHoleControlsProps {
@@ -31,7 +31,7 @@ export function BlackHoleControls({ store }: BlackHoleControlsProps): ReactNode 
         />
       }
     >
-      <LabelledSlider
+      <LabeledSlider
         label="Viewing angle"
         min={-90}
         max={90}

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
 import { BlackHoleControls } from './BlackHoleControls';
-import { useFrameLoop } from '../../../hooks/useFrameLoop';
+import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { createBlackHoleRenderer } from '../../../utils/journey/createBlackHoleRenderer';
 import type { BlackHoleState } from '../../../utils/journey/createBlackHoleRenderer';
 import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';

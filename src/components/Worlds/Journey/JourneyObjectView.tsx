@@ -6,7 +6,7 @@ import { Image, StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 
-import { usePack } from '../../../hooks/usePack';
+import { usePack } from '../../../hooks/content/usePack';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { AppText } from '../../AppText';
 

@@ -7,7 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { JourneyObjectView } from './JourneyObjectView';
 import { ScaleBar } from './ScaleBar';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import {
   createCameraPath,
   getCameraPosition,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
 import { formatLength } from '../../../utils/journey/journeyScale';
 import { AppText } from '../../AppText';

@@ -2,9 +2,9 @@ import { formatScientific } from '@tawny/domain/expressions';
 import type { ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_EXPONENT } from '../../../utils/journey/journeyScale';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 
 interface ScaleSliderProps {
   exponent: SharedValue<number>;
@@ -14,7 +14,7 @@ interface ScaleSliderProps {
 export function ScaleSlider({ exponent, onChange }: ScaleSliderProps): ReactNode {
   const value = useSampledValue(() => exponent.get());
   return (
-    <LabelledSlider
+    <LabeledSlider
       label="Scale"
       min={0}
       max={MAX_EXPONENT}

@@ -2,7 +2,7 @@ import { countLiveCells } from '@tawny/domain/patterns';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import type { LifeState } from '../../../utils/life/lifeState';
 import { ReadOuts } from '../ReadOuts';
 

@@ -1,5 +1,5 @@
 import type { Point } from '@tawny/domain/figures';
-import { createLifeGrid, setCells, stepLifeGrid } from '@tawny/domain/patterns';
+import { createLifeGrid, stepLifeGrid } from '@tawny/domain/patterns';
 import type { LifePattern } from '@tawny/domain/patterns';
 import { createSeed } from '@tawny/domain/random';
 import { useRef, useState } from 'react';
@@ -12,14 +12,14 @@ import { LifeReadOuts } from './LifeReadOuts';
 import { LIFE_TOOLS, LifeStage } from './LifeStage';
 import type { LifeTool } from './LifeStage';
 import { useServices } from '../../../context/ServicesContext';
-import { useFrameLoop } from '../../../hooks/useFrameLoop';
+import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { TEXT_VARIANTS } from '../../../theme';
 import { listRandomCells, zoomCamera } from '../../../utils/life/lifeState';
 import type { LifeState } from '../../../utils/life/lifeState';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { Illustration } from '../../Illustration';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 import { ChoiceChips } from '../ChoiceChips';
 import { ControlRow } from '../ControlRow';
 import { PlayButton } from '../PlayButton';
@@ -123,7 +123,7 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
         <ChoiceChips label="Tool" options={LIFE_TOOLS} selectedOption={tool} onSelect={setTool} />
       </ControlRow>
       <ControlRow buttons={<ZoomButtons factor={1.5} onZoom={zoomGrid} />}>
-        <LabelledSlider
+        <LabeledSlider
           label="Speed"
           min={1}
           max={30}

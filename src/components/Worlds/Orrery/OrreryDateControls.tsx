@@ -9,8 +9,8 @@ import type { StoreApi } from 'zustand';
 
 import { SteppedSlider } from './SteppedSlider';
 import { useServices } from '../../../context/ServicesContext';
-import { useFrameLoop } from '../../../hooks/useFrameLoop';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_YEAR, MIN_YEAR } from '../../../utils/orrery/orreryModel';
 import type { OrreryState } from '../../../utils/orrery/orreryModel';
 import { GlyphButton } from '../../GlyphButton';

@@ -2,7 +2,7 @@ import type { Planet } from '@tawny/domain/space';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { describePlanet } from '../../../utils/orrery/describePlanet';
 import type { OrreryState } from '../../../utils/orrery/orreryModel';
 import { DetailCard } from '../DetailCard';

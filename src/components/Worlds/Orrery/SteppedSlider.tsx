@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { GlyphButton } from '../../GlyphButton';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 import { ControlRow } from '../ControlRow';
 
-type SteppedSliderProps = Omit<ComponentProps<typeof LabelledSlider>, 'step'>;
+type SteppedSliderProps = Omit<ComponentProps<typeof LabeledSlider>, 'step'>;
 
 /** An integer slider with buttons, for a range that has more values than a finger can resolve. */
 export function SteppedSlider(sliderProps: SteppedSliderProps): ReactNode {
@@ -29,7 +29,7 @@ export function SteppedSlider(sliderProps: SteppedSliderProps): ReactNode {
         </>
       }
     >
-      <LabelledSlider {...sliderProps} step={1} />
+      <LabeledSlider {...sliderProps} step={1} />
     </ControlRow>
   );
 }

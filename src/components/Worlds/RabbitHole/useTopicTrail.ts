@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useStores } from '../../../context/StoresContext';
-import { useAskOwl } from '../../../hooks/useAskOwl';
+import { useAskOwl } from '../../../hooks/tutor/useAskOwl';
 import {
   appendStep,
   createTrailMessages,

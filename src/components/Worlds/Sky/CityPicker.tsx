@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { NamePicker } from './NamePicker';
 import type { LocationFailure, Observer } from './useObserver';
-import { usePack } from '../../../hooks/usePack';
+import { usePack } from '../../../hooks/content/usePack';
 import { Chip } from '../../Chip';
 import { QueryBoundary } from '../../QueryBoundary';
 import { DetailCard } from '../DetailCard';

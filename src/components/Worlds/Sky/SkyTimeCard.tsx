@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { SkyView } from './useSkyView';
 import { formatDateTime } from '../../../utils/worlds/formatDateTime';
 import { Chip } from '../../Chip';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 import { DetailCard } from '../DetailCard';
 
 interface SkyTimeCardProps {
@@ -23,7 +23,7 @@ export function SkyTimeCard({ view, onClose }: SkyTimeCardProps): ReactNode {
       subtitle="In this device’s time zone"
       onClose={onClose}
     >
-      <LabelledSlider
+      <LabeledSlider
         label="Hours"
         min={-12}
         max={12}
@@ -32,7 +32,7 @@ export function SkyTimeCard({ view, onClose }: SkyTimeCardProps): ReactNode {
         valueText={formatOffset(offsetHours)}
         onChange={(value) => updateSettings({ offsetHours: value })}
       />
-      <LabelledSlider
+      <LabeledSlider
         label="Days"
         min={-183}
         max={183}

@@ -7,7 +7,7 @@ import type { StoreApi } from 'zustand';
 
 import { useLayout } from '../../../context/LayoutContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { createCamera } from '../../../utils/sky/skyCamera';
 import type { SkyCamera } from '../../../utils/sky/skyCamera';
 import { createSnapshot } from '../../../utils/sky/skySnapshot';

@@ -6,11 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from './EventCard';
 import type { TimeTravel } from './useTimeTravel';
 import { YearField } from './YearField';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE } from '../../../theme';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
-import { LabelledSlider } from '../../LabelledSlider';
+import { LabeledSlider } from '../../LabeledSlider';
 
 interface TimeControlsProps {
   events: TimeEvent[];
@@ -48,7 +48,7 @@ export function TimeControls({
           </>
         }
       />
-      <LabelledSlider
+      <LabeledSlider
         label="Year"
         min={0}
         max={scale.maxOffset}

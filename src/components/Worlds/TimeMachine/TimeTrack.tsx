@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { TimeTravel } from './useTimeTravel';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE, WORLD_COLORS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
 import { AppText } from '../../AppText';

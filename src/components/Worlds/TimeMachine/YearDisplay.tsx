@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimeTravel } from './useTimeTravel';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 

@@ -11,8 +11,8 @@ import { useLiveWeather } from './useLiveWeather';
 import { WeatherLegend } from './WeatherLegend';
 import { WeatherStatus } from './WeatherStatus';
 import { useServices } from '../../../context/ServicesContext';
-import { useFrameLoop } from '../../../hooks/useFrameLoop';
-import { useSampledValue } from '../../../hooks/useSampledValue';
+import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
+import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { createGlobeRenderer } from '../../../utils/weather/createGlobeRenderer';
 import type { GlobeState } from '../../../utils/weather/createGlobeRenderer';
 import {
