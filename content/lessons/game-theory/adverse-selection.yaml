@@ -44,7 +44,7 @@ steps:
     hint: Does being willing to sell now reveal anything?
     why: Less information gives a better market. What does the damage is one side knowing more than the other.
   insurance:
-    text: In insurance it is the *buyer* who knows more. A premium based on the average customer looks dear to the healthy and cheap to the sick. As the healthy leave, the premium has to rise.
+    text: In insurance it is often the *buyer* who knows more. A premium based on the average customer looks dear to the healthy and cheap to the sick. As the healthy leave, the premium has to rise.
     figure:
       alt: Three equal groups have expected yearly medical costs of 100, 400 and 1,000.
       caption: An example with three groups of equal size.

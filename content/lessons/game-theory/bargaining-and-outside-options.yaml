@@ -21,12 +21,12 @@ steps:
         let: { singerShare: (100 + singerOption - guitaristOption)/2 }
         svg: |
           <icon name=microphone x=28 y=26 size=38/><icon name=guitar x=292 y=26 size=38/>
-          <text x=160 y=120 color=muted>Pale parts are the shared surplus</text>
+          <text x=160 y=120 color=muted>Faint parts are the shared surplus</text>
           <text x=54 y=26 anchor=start bold color=purple size=16>Gets {singerShare}</text><text x=266 y=26 anchor=end bold color=orange size=16>Gets {100-singerShare}</text>
           <rect x=10 y=58 w=300 h=40 fill=orange-soft/><rect x=10 y=58 w={3*singerShare} h=40 fill=purple-soft/><rect x=10 y=58 w={3*singerOption} h=40 fill=purple-mid/><rect x={310-3*guitaristOption} y=58 w={3*guitaristOption} h=40 fill=orange-mid/>
           <path d="M{10+3*singerShare} 50V106" sw=3/>
   new-offer:
-    gap: The guitarist finds solo work that raises his outside option from 10 to 30. He still plays with the singer. His pay rises by ___.
+    gap: A singer and a guitarist split equally the surplus from playing together. He finds solo work that raises his outside option from 10 to 30, but still plays with her. His pay rises by ___.
     figure: split
     answer: 10
     accept: [ten]
@@ -72,7 +72,7 @@ steps:
   fairness:
     text: People also care about fairness. Given one take-it-or-leave-it offer, many reject less than a fifth of the pot, although they then get nothing. Proposers commonly offer 40 to 50%. The norms vary, and among the Machiguenga of Peru low offers were both usual and accepted.
   outcomes:
-    match: Two partners can earn 100 together. Match their outside options to the predicted result.
+    match: Two partners can earn 100 together. Match their outside options to the predicted result, counting gains over having no deal.
     answer:
       0 and 0: A deal, with each gaining 50
       40 and 40: A deal, with each gaining 10

@@ -62,7 +62,7 @@ steps:
     answer: [The cart at 500 m, The cart at 700 m, The cart at 400 m]
     ends: [Smallest, Largest]
     hint: Mark the midpoints between neighbours.
-    why: The boundaries are at 450 m and 600 m, giving shares of 45%, 15% and 40%. With three players, the centre is the worst place to be.
+    why: The boundaries are at 450 m and 600 m, giving shares of 45%, 15% and 40%. With a rival close on each side, the centre is the worst place to be.
   apart:
     match: Each change gives two rivals a reason to move apart. Match it to the reason.
     answer:

@@ -60,7 +60,7 @@ steps:
     hint: Somebody has to absorb one blow without returning it.
     why: Where mistakes happen, a little generosity beats strict retaliation.
   last-round:
-    text: The future must be open-ended. If both know that round 100 is the last, neither has a reason to cooperate in it. Then nothing is at stake in round 99 either, and so on back. In experiments, people mostly cooperate for a while and defect near the end.
+    text: For purely selfish players, the future must be open-ended. If both know that round 100 is the last, neither has a reason to cooperate in it. Then nothing is at stake in round 99 either, and so on back. In experiments, people mostly cooperate for a while and defect near the end.
   honest-trader:
     sort: Order these sellers by how strongly repetition alone pushes them to treat a customer well.
     answer: [A stall serving tourists who never return, A mechanic whom you visit once a year, A grocer whom you visit every day]
