@@ -24,7 +24,7 @@ steps:
           <path d="M6 24H298L316 44L298 64H6Z" fill=blue-soft/>
           <repeat n={era+1}><g transform="translate({56+i*102} 0)"><text x=0 y=12 size=12 color=muted>{eras[i]}</text><text x=0 y=44 size=16 bold>{sources[i]}</text><arrow from=0,68 to=0,98 color=orange/><icon name={icons[i]} x=0 y=128 size=48/><text x=0 y=168 size=16 bold color=orange>{copies[i]}</text></g></repeat>
   lost-s:
-    gap: A French circumflex, as in *hôtel*, often marks a lost *s*. English borrowed *fête* recently. It had already borrowed the same word in the Middle Ages, as ___.
+    gap: A French circumflex, as in *hôtel*, often marks a lost *s*. English borrowed *fête* in the 1700s. It had already borrowed the same word in the Middle Ages, as ___.
     figure: snapshots
     answer: feast
     wrong: [fate, feat, fetch]
@@ -36,7 +36,7 @@ steps:
     wrong:
       chamber: It starts like "chip", so it was borrowed before the French sound changed.
       chapel: Its hard start marks it as a medieval loan.
-      championship: Its first sound is the medieval one.
+      chastisement: Its first sound is the medieval one.
     hint: Say each word aloud.
     why: Its soft *sh* dates it after the change. It arrived in the 1700s, long after its doublet *chandler*, a candle seller.
   dialects:

@@ -3,7 +3,7 @@ keywords: [loanword, borrowing, tea, chai, trade routes, sugar, chocolate, forei
 steps:
   two-teas:
     title: Two words for one drink
-    text: Listen to the word for tea in four languages. Nearly every language on Earth uses one of the two types that you hear. Both come from China. Why would there be two?
+    text: Listen to the word for tea in four languages. Most languages use one of the two types that you hear. Both come from China. Why would there be two?
     audio:
       - { label: Dutch, alt: tay, say: thee, language: nl-NL }
       - { label: Russian, alt: chai, say: чай, language: ru-RU }
@@ -35,8 +35,8 @@ steps:
     hint: People learn the name from whoever sells them the goods.
     why: The word records the supply chain. Overland customers have the *cha* type, and customers of the Dutch the *te* type.
   portugal:
-    tap: Portugal is in western Europe and fetched its tea by sea. Yet the Portuguese say *chá*. What is the best explanation?
-    answer: They traded at a different Chinese port from the Dutch
+    tap: The Dutch fetched tea by sea, and say *thee*. The Portuguese fetched it by sea too, yet say *chá*. What is the best explanation?
+    answer: They traded at another Chinese port
     wrong:
       They bought their tea from Dutch ships: Then they would have learnt the Dutch word with it.
       They took the word from Spain, next door: Spanish says *té*.

@@ -72,7 +72,7 @@ steps:
     why: 48 would die and 432 survive. A modern listener, told that the unit was decimated, would picture far fewer.
   fallacy:
     tap: A friend insists that a word's oldest meaning is its only correct one. Which example best shows the trouble with that?
-    answer: December would have to be the tenth month of the year
+    answer: December would have to be month ten
     wrong:
       A triangle would have to have three angles: It does, so here the origin and the modern meaning agree.
       A bicycle would have to have two wheels: It does, so your friend would be happy with this one.
