@@ -81,4 +81,4 @@ steps:
     hint: Consider both the shape of the lines and how completely the interval blends.
     why: Octaves sound like one doubled line. Sixths keep two colours but only one shape, which is why teachers limit them to about three in a row.
   style:
-    text: These rules describe an idealised sixteenth-century choir, and are not laws of nature. Rock guitarists play parallel fifths constantly, for the very reason that Fux banned them. They want several strings to fuse into one big voice.
+    text: These rules describe an idealised sixteenth-century choir, and are not laws of nature. Rock guitarists play parallel fifths constantly, for the very reason that counterpoint avoids them. They want several strings to fuse into one big voice.

@@ -90,4 +90,4 @@ steps:
       After an episode, the subject in B♭ major: Bar 12
       Overlapping entries, back in G minor: Bar 28
     hint: The texture fills up before the music leaves home.
-    why: The exposition adds one voice at a time. The middle visits related keys, and the stretto crowns the return.
+    why: The exposition adds one voice at a time. The middle visits related keys, and the stretto crowns the return. The bar numbers are examples.

@@ -68,7 +68,7 @@ steps:
       The first A: That is plainly V, and goes straight back to the old tonic.
       The last A: By then the modulation is complete.
     hint: Look for the first note outside D major, and go back a chord.
-    why: B minor is vi in D and ii in A. It is the last chord that makes sense in both keys.
+    why: B minor is vi in D and ii in A. It is the last shared chord before G♯ rules out the old key.
   compose:
     sort: Arrange these chords to start on the tonic of A minor, pass through a pivot and cadence in C major.
     answer: [Am, Dm, G7, C]

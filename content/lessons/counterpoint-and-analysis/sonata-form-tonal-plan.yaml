@@ -33,11 +33,11 @@ steps:
   rewrite:
     tap: A composer builds a recapitulation by copying the exposition's first group and transposing its second. Which passage usually needs real recomposing?
     figure: map
-    answer: The transition
+    answer: The linking transition
     wrong:
       The opening theme: It was in the tonic before, and can return unchanged.
       The second theme: It only needs moving bodily into the tonic.
-      The closing cadences: They are transposed along with the rest of the second group.
+      The cadences at the close: They are transposed along with the rest of the second group.
     hint: Compare the shapes of the two outer panels. Where does a slope become flat?
     why: The first time, it led to a new key. Now it must seem to travel, and yet arrive where it began.
   in-d:
@@ -49,7 +49,7 @@ steps:
       The opening theme returns in D: Bar 90
       The lyrical theme in D major: Bar 118
     hint: Assign each to the exposition, the development or the recapitulation.
-    why: G♯ is the leading note of A, so it marks the transition. The lyrical theme comes first in the dominant, and last in the tonic.
+    why: G♯ is the leading note of A, so it marks the transition. The lyrical theme comes first in the dominant, and last in the tonic. The bar numbers are examples.
   minor:
     text: In a major-key movement, the rival key is nearly always the **dominant**. In a minor key, it is usually the **relative major**, three semitones up. So a theme first heard in a consoling major may come back in the tonic minor, as it does in Mozart's Symphony No. 40.
   rival-keys:

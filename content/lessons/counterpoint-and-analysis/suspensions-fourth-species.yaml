@@ -28,7 +28,7 @@ steps:
   who-moves:
     tap: In a chain of suspensions in the upper voice, what creates each clash?
     figure: drag
-    answer: The lower voice moves
+    answer: The lower voice moves under a held note
     wrong:
       The upper voice strikes a new note: Its new notes are all consonant. They end the clashes.
       Both voices move at once: With the delay, they never move at the same time.
