@@ -60,7 +60,7 @@ steps:
     why: It joins "insect" to the sound *ma*. The other insect character has the phonetic *qīng*, and begins the word for a dragonfly.
   drift:
     title: Clues from long ago
-    text: Most of these pairings were made about two thousand years ago, and speech has changed since. Some phonetics are still exact, some only rhyme, and some no longer help. So readers do memorise each character, about 3,000 for a newspaper, but as a pair of familiar parts.
+    text: Many of these pairings were made two thousand or more years ago, and speech has changed since. Some phonetics are still exact, some only rhyme, and some no longer help. So readers do memorise each character, about 3,000 for a newspaper, but as a pair of familiar parts.
   reliability:
     sort: Order these characters by how well the phonetic still predicts their sound.
     answer: ["湖 hú, from 胡 hú", "妈 mā, from 马 mǎ", "睛 jīng, from 青 qīng", "猜 cāi, from 青 qīng"]

@@ -62,7 +62,7 @@ steps:
     answer: [ኩ, ኪ, ካ]
     ends: [ku, ka]
     hint: Look at what happens on the right-hand side in each column.
-    why: A stroke halfway up gives *u*, and one at the foot gives *i*. For *a*, the right leg is left longer than the other.
+    why: A stroke halfway up gives *u*, and one at the foot gives *i*. For *a*, the left leg is shortened.
   no-vowel:
     text: A built-in vowel creates a problem of its own. How do you write two consonants together? Devanagari often cuts the first letter in half and joins it to the next. So स *sa* and त *ta* become स्त *sta*, as in the greeting नमस्ते, *namaste*.
     audio:

@@ -67,7 +67,7 @@ steps:
     hint: Say each set aloud, with a finger on your throat.
     why: The first has one sound. The second has two, with and without a buzz. The third has three, from English, French and Greek habits.
   families:
-    text: Depth has one real benefit. It keeps related words looking related, even when they sound different. The silent *g* of *sign* wakes up in *signal*. The ending *-ed* always marks the past, although it sounds different in *jumped*, *played* and *wanted*.
+    text: Depth has a real benefit. It keeps related words looking related, even when they sound different. The silent *g* of *sign* wakes up in *signal*. The past ending *-ed* keeps one spelling, although it sounds different in *jumped*, *played* and *wanted*.
   reform:
     tap: A reformer respells every word exactly as she says it. What would be lost if *muscle* became *mussul*?
     answer: Its visible link with *muscular*

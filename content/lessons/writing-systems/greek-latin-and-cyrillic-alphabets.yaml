@@ -49,7 +49,7 @@ steps:
     figure: family
     answer: A meal
     wrong:
-      Pest control: The first letter looks like a Latin P, but it is the Greek letter for *r*.
+      Pest control: The first letter looks like a Latin P, but in Cyrillic, as in Greek, it is *r*.
       A postage stamp: That would begin with the sound *p*, which is written П.
       A train ticket: Sound out all eight letters. The last one is *n*.
     hint: Swap each letter for its sound, watching out for the highlighted ones.

@@ -35,7 +35,7 @@ steps:
     why: Each sign is read the same way wherever it appears in these words. You can sound out a word without knowing what it means.
   beats:
     title: Counting in beats
-    text: Strictly, each kana is one **beat**, or *mora*. A final *n*, ん, gets a beat to itself, and a long vowel gets two. So the city that English calls "Osaka", in three syllables, has four even beats in Japanese. A haiku's 5, 7, 5 counts these beats.
+    text: Strictly, each full-sized kana is one **beat**, or *mora*. A final *n*, ん, gets a beat to itself, and a long vowel gets two. So the city that English calls "Osaka", in three syllables, has four even beats in Japanese. A haiku's 5, 7, 5 counts these beats.
     figure:
       alt: Ōsaka is four equal boxes, o, o, sa, ka. Nihon, Japan, is three, ni, ho, n.
       drawing:

@@ -75,4 +75,4 @@ steps:
     hint: Each block here has something at the top left, at the top right and underneath.
     why: The first block is ㄱ, ㅣ and ㅁ. The second is ㅂ, ㅏ and ㅂ.
   morning:
-    text: The manual of 1446 boasts that a wise person can learn the letters before the morning is over, and a fool in ten days. Many scholars scorned them for that very reason, and Chinese stayed the official script until 1894. Today nearly all Korean is written in Hangul.
+    text: The manual of 1446 boasts that a wise person can learn the letters before the morning is over, and a fool in ten days. Many scholars scorned them as vulgar, and Chinese stayed the official script until 1894. Today nearly all Korean is written in Hangul.
