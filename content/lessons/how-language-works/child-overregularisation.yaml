@@ -59,7 +59,7 @@ steps:
     title: A race with memory
     text: Correction seems to play little part, and children often ignore it. What helps is hearing *went* again and again, until it comes to mind before *goed* can be built. Whether the pattern is a mental rule or a very strong analogy is still debated.
   last-to-go:
-    sort: An irregular form becomes secure by being heard often. Order these errors by how soon you would expect them to vanish.
+    sort: An irregular form becomes secure by being heard often. Order a child's regularised forms by how soon you would expect them to vanish.
     answer: ["“haved” for had", "“digged” for dug", "“strived” for strove"]
     ends: [Soonest, Latest]
     hint: How often does each verb come up at home?
@@ -72,4 +72,4 @@ steps:
     hint: Divide by all of his attempts.
     why: 12 out of 240 is 5%, which is in the range that real studies find. Parents remember the errors because they stand out.
   everywhere:
-    text: Children do this in every language that has exceptions. Spanish-speaking children say *sabo* for "I know", on the model of ordinary verbs, where adults say *sé*. Each generation rebuilds the grammar for itself, from examples alone.
+    text: Children do this in many other languages too. Spanish-speaking children say *sabo* for "I know", on the model of ordinary verbs, where adults say *sé*. Each generation rebuilds the grammar for itself, from the examples that it hears.

@@ -66,7 +66,7 @@ steps:
     why: You can add "but not in that order". We simply assume that a clear speaker tells events in sequence.
   advert:
     tap: An advert says, "No toothpaste cleans better than ours." Tests show that all brands clean equally well. What is the status of the advert?
-    answer: True, with a false implicature
+    answer: True, although its implicature is false
     wrong:
       False, because theirs is not the best of all: It never says so. It says only that none is better.
       True, and it suggests nothing further: Nobody would pay to announce a tie, so listeners infer more.

@@ -8,7 +8,7 @@ steps:
       - { label: evlerimde, alt: ev-leh-rim-DEH, say: evlerimde, language: tr-TR }
     reveal: No. It is four small pieces, *ev-ler-im-de*. The smallest pieces that carry meaning are called **morphemes**.
   train:
-    text: Turkish couples its morphemes like railway carriages. Each has one job and a fixed place in the line, and any can be left out. A language that works like this is **agglutinating**, from the Latin for "gluing". Build some words.
+    text: Turkish couples its morphemes like railway carriages. Each has one job and a fixed place in the line, and any but the first can be left out. A language that works like this is **agglutinating**, from the Latin for "gluing". Build some words.
     figure:
       alt: A locomotive labelled ev, house, pulls up to three carriages. First comes ler, plural. Next is im, my, or in, your. Last is de, in, or den, from.
       drawing:

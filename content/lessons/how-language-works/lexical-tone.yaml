@@ -28,7 +28,7 @@ steps:
   same-hertz:
     tap: You hear a level syllable at about 190 Hz. What do you most need to know to decide whether its tone is high or low?
     figure: contours
-    answer: The speaker's range
+    answer: The speaker's pitch range
     wrong:
       How loudly it was said: A high tone can be murmured, and a low one shouted.
       Its exact musical note: Tones are not fixed notes. Each voice has its own.

@@ -4,7 +4,7 @@ steps:
   not-english:
     title: Divided by a common language
     text: A Deaf Londoner meets a Deaf New Yorker. Both read and write English. Can they follow each other's signing?
-    reveal: Not easily. British and American Sign Language (ASL) are different languages. ASL is closer to French Sign Language, because a Deaf Frenchman helped to found its first school.
+    reveal: Not easily. British and American Sign Language (ASL) are different languages. ASL is closer to French Sign Language, because a Deaf Frenchman helped to found a pioneering American school.
   parts:
     text: In 1960, William Stokoe showed that signs are built from reusable parts, as spoken words are built from sounds. Here an open hand taps the body with its thumb. Change only the **location**, and you get three different ASL words.
     figure:
