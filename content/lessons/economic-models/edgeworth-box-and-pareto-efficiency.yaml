@@ -6,7 +6,7 @@ steps:
     text: Ana has 8 fish and 2 bowls of rice. Ben has 2 and 8. Each has utility equal to fish times rice. Measure Ana's goods from the bottom left and Ben's from the top right, and one point describes the whole economy. Move it to make both better off.
     figure:
       alt: A box is 10 fish wide and 10 rice tall. Ana's and Ben's indifference curves through the starting point enclose a shaded lens around the centre.
-      caption: The curves are their indifference curves through the start, with utility 16.
+      caption: Each person's utility is fish times rice. The curves are their indifference curves through the start, with utility 16.
       drawing:
         height: 260
         sliders:

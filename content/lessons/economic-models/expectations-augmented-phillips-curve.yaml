@@ -44,7 +44,7 @@ steps:
         guides: [{ x: 5, label: Natural rate }]
         points: [{ x: unemployment, y: inflation, color: orange }]
   sixth-year:
-    gap: Inflation starts at 2%, and people always expect last year's rate. With unemployment held at 3% in this model, inflation in year 6 is ___%.
+    gap: Inflation is 2% in year 0, and people always expect last year's rate. The natural rate is 5% and the slope b is 0.5. With unemployment held at 3% from year 1, inflation in year 6 is ___%.
     figure: accelerate
     answer: 8
     accept: [eight]
@@ -70,7 +70,7 @@ steps:
     text: The natural rate is neither fixed nor directly observable, and estimates of it are often revised. The slope varies too. Supply shocks, such as the oil price rises of the 1970s, add to inflation at any level of unemployment.
   infer:
     tap: Unemployment has stayed at 4% for years, with no supply shocks. Inflation has been steady, and equal to what people expected. Officials had put the natural rate at 6%. What does the model suggest?
-    answer: The natural rate is nearer 4%
+    answer: The true natural rate is much nearer 4%
     wrong:
       The natural rate is above 6%: Then the labour market would be even tighter, and inflation would overshoot by more.
       A permanent trade-off has been found: No extra inflation is being paid for the low unemployment.

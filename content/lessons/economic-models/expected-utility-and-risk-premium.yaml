@@ -69,7 +69,7 @@ steps:
     why: The logarithm gives the geometric mean, and the straight line gives the ordinary mean. A curve that bends upwards describes someone who would pay to take risks.
   small-risks:
     tap: Well-off people often pay three times the expected loss to insure a cheap gadget. Why is that hard to explain with a smooth utility of wealth?
-    answer: Over so small a range, the curve is almost straight
+    answer: Over so small a range, the curve is very nearly straight
     wrong:
       Risk-averse people never pay above the expected loss: They do, by up to their risk premium.
       Utility curves bend most sharply at high wealth: For the usual curves, absolute risk aversion falls with wealth.

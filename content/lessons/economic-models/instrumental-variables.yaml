@@ -59,7 +59,7 @@ steps:
     why: 0.3 ÷ 0.05 = 6. With a weak instrument, a tiny breach of exclusion becomes a large false finding.
   whom:
     tap: The draft lottery suggests that service cut the earnings of white American men by about 15% a decade later. To whom does that estimate most directly apply?
-    answer: Men who served only because they were drawn
+    answer: Men whom the draw pushed into serving
     wrong:
       Men who would have volunteered in any case: The lottery did not change their service, so it reveals nothing about them.
       All men whose birthdays came up in the lottery: Most of them never served. Their average loss was far smaller.

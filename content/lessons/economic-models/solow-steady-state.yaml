@@ -68,7 +68,7 @@ steps:
     text: Yet income per person in the United States has grown at nearly 2% a year for 150 years. In the model, only rising **productivity** can do that, by lifting the investment curve again and again. Solow's model shows that this is the engine, without explaining where it comes from.
   gift:
     tap: A poor Solow economy in its steady state receives a large one-off gift of machines. Its saving rate and productivity are unchanged. What happens to output?
-    answer: It jumps, then slides back to where it was
+    answer: It jumps, then slides all the way back
     wrong:
       It jumps, and stays at the higher level: Above the steady state, wear exceeds investment.
       It jumps, and then keeps on growing by itself: Diminishing returns rule that out here.
