@@ -6,7 +6,7 @@ import { createFractionSource } from '@tawny/domain/random';
 const COUPLING_MEV_FM = 2 * 79 * 1.44;
 /** For gold foil 1 µm thick. */
 const NUCLEI_PER_SQUARE_FM = 5.9e-8;
-/** Particles that miss every nucleus by more turn by less than 11° at 4 MeV, and are not sampled. */
+/** A larger impact parameter deflects by less than 11° at 4 MeV, and is not sampled. */
 const MAX_IMPACT_FM = 300;
 const FIRED_COUNT = 1e6;
 /** The step length as a fraction of the distance from the nucleus. */

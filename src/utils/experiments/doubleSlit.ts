@@ -9,11 +9,14 @@ const SCREEN_HALF_WIDTH_MM = 12;
 const SLIT_WIDTH_MM = 0.03;
 const PHOTON_COUNT = 2000;
 const BINS_PER_MM = 10;
+const NM_PER_MM = 1e6;
 /** The range in which the fringe spacing is searched. */
 const MIN_SPACING_MM = 0.8;
 const MAX_SPACING_MM = 6;
+const SPACING_STEP_MM = 0.01;
 const SCREEN_UNITS_PER_MM = 160 / SCREEN_HALF_WIDTH_MM;
 const BARRIER_UNITS_PER_MM = 200;
+const CENTER_X = 180;
 const BARRIER_Y = 290;
 const SCREEN_Y = 100;
 
@@ -35,7 +38,7 @@ function measureFringeSpacing(positionsMm: number[]): number {
     binCounts[binIndex] = (binCounts[binIndex] ?? 0) + 1;
   }
   let best = { spacingMm: 0, correlation: 0 };
-  for (let spacingMm = MIN_SPACING_MM; spacingMm < MAX_SPACING_MM; spacingMm += 0.01) {
+  for (let spacingMm = MIN_SPACING_MM; spacingMm < MAX_SPACING_MM; spacingMm += SPACING_STEP_MM) {
     const phasePerBin = (2 * Math.PI) / (spacingMm * BINS_PER_MM);
     const correlation = binCounts.reduce(
       (sum, count, index) => sum + count * Math.cos(index * phasePerBin),
@@ -62,7 +65,7 @@ vec2 getWave(float across, float along) {
 vec3 shadeScene(vec2 point, vec3 color) {
   if (point.y < ${SCREEN_Y}.) return color * .35;
   float along = max(${BARRIER_Y}. - point.y, .001), halfGap = gap * ${BARRIER_UNITS_PER_MM / 2}.;
-  vec2 wave = getWave(point.x - 180. - halfGap, along) + getWave(point.x - 180. + halfGap, along);
+  vec2 wave = getWave(point.x - ${CENTER_X}. - halfGap, along) + getWave(point.x - ${CENTER_X}. + halfGap, along);
   return color + (.15 + .85 * lightColor) * (.16 * max(wave.x, 0.) + .05 * dot(wave, wave));
 }`,
 
@@ -75,28 +78,25 @@ vec3 shadeScene(vec2 point, vec3 color) {
     const halfGap = (gap * BARRIER_UNITS_PER_MM) / 2;
     drawTriangle(
       [
-        { x: 180, y: 334 },
-        { x: 120, y: BARRIER_Y },
-        { x: 240, y: BARRIER_Y },
+        { x: CENTER_X, y: 334 },
+        { x: CENTER_X - 60, y: BARRIER_Y },
+        { x: CENTER_X + 60, y: BARRIER_Y },
       ],
-      color,
-      0.35,
+      { color, opacity: 0.35 },
     );
     for (const side of [-1, 1]) {
-      const slit = { x: 180 + side * halfGap, y: BARRIER_Y };
+      const slit = { x: CENTER_X + side * halfGap, y: BARRIER_Y };
       drawLine(
-        { ...slit, x: 180 },
+        { ...slit, x: CENTER_X },
         { ...slit, x: slit.x - side * 5 },
-        EXPERIMENT_COLORS.steel,
-        2.5,
+        { color: EXPERIMENT_COLORS.steel, radius: 2.5 },
       );
       drawLine(
         { ...slit, x: slit.x + side * 5 },
         { ...slit, x: side * 1000 },
-        EXPERIMENT_COLORS.steel,
-        2.5,
+        { color: EXPERIMENT_COLORS.steel, radius: 2.5 },
       );
-      drawLine(slit, slit, color, 5, 1, 6);
+      drawLine(slit, slit, { color, radius: 5, opacity: 1, blur: 6 });
     }
   },
 
@@ -106,20 +106,22 @@ vec3 shadeScene(vec2 point, vec3 color) {
       let positionMm: number;
       do {
         positionMm = (2 * drawFraction() - 1) * SCREEN_HALF_WIDTH_MM;
-      } while (drawFraction() > getDetectionProbability(positionMm, gap, wavelength / 1e6));
+      } while (drawFraction() > getDetectionProbability(positionMm, gap, wavelength / NM_PER_MM));
       return positionMm;
     });
     const points = positionsMm.map((positionMm) => ({
-      x: 180 + positionMm * SCREEN_UNITS_PER_MM,
+      x: CENTER_X + positionMm * SCREEN_UNITS_PER_MM,
       y: SCREEN_Y - 5 - 66 * drawFraction(),
     }));
-    const color = getSpectralColor(wavelength);
+    const photonStyle = { color: getSpectralColor(wavelength), radius: 1 };
     return {
       results: { spacing: measureFringeSpacing(positionsMm) },
       durationSeconds: 4,
       drawFrame({ drawBall }, progress) {
         // The first photons arrive slowly enough to be seen one by one.
-        points.slice(0, PHOTON_COUNT * progress ** 3).forEach((point) => drawBall(point, color, 1));
+        points
+          .slice(0, PHOTON_COUNT * progress ** 3)
+          .forEach((point) => drawBall(point, photonStyle));
       },
     };
   },

@@ -12,22 +12,29 @@ const QUAD_CORNERS = [
   [-1, 1],
 ] as const;
 
+interface FillStyle {
+  color: Rgb;
+  opacity?: number;
+}
+
+interface BallStyle extends FillStyle {
+  radius: number;
+}
+
+interface LineStyle extends BallStyle {
+  /** A `blur` as large as `radius` draws a glow. */
+  blur?: number;
+}
+
 /** Collects one frame's vertices in the layouts of `createExperimentRenderer`. */
 export interface DrawList {
   shapeVertices: number[];
   ballVertices: number[];
-  /** A line with round caps. A `blur` as large as `radius` makes it a glow. */
-  drawLine(
-    start: Point,
-    end: Point,
-    color: Rgb,
-    radius: number,
-    opacity?: number,
-    blur?: number,
-  ): void;
-  drawTriangle(corners: Point[], color: Rgb, opacity: number): void;
+  /** A line with round caps. */
+  drawLine(start: Point, end: Point, style: LineStyle): void;
+  drawTriangle(corners: Point[], style: FillStyle): void;
   /** Balls cost one vertex each, and cover all lines and triangles. */
-  drawBall(center: Point, color: Rgb, radius: number, opacity?: number): void;
+  drawBall(center: Point, style: BallStyle): void;
 }
 
 export function createDrawList(): DrawList {
@@ -36,7 +43,7 @@ export function createDrawList(): DrawList {
   return {
     shapeVertices,
     ballVertices,
-    drawLine(start, end, color, radius, opacity = 1, blur = EDGE_BLUR) {
+    drawLine(start, end, { color, radius, opacity = 1, blur = EDGE_BLUR }) {
       const angle = Math.atan2(end.y - start.y, end.x - start.x);
       const halfLength = Math.hypot(end.x - start.x, end.y - start.y) / 2;
       for (const [alongSign, acrossSign] of QUAD_CORNERS) {
@@ -59,13 +66,13 @@ export function createDrawList(): DrawList {
         );
       }
     },
-    drawTriangle(corners, color, opacity) {
+    drawTriangle(corners, { color, opacity = 1 }) {
       // An offset of zero inside a unit capsule gives full coverage.
       corners.forEach(({ x, y }) =>
         shapeVertices.push(x, y, 0, 0, 0, 1, EDGE_BLUR, ...color, opacity),
       );
     },
-    drawBall({ x, y }, color, radius, opacity = 1) {
+    drawBall({ x, y }, { color, radius, opacity = 1 }) {
       ballVertices.push(x, y, radius, color[0], color[1], color[2], opacity);
     },
   };

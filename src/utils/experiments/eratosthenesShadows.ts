@@ -47,15 +47,16 @@ vec3 shadeScene(vec2 point, vec3 color) {
 
   drawApparatus({ drawLine }, { baseline = 0 }) {
     for (const angle of [0, getCentralAngle(baseline)]) {
-      drawLine(
-        getGlobePoint(angle),
-        getGlobePoint(angle, DRAWN_STICK_HEIGHT),
-        angle ? orange : white,
-        2,
-      );
+      drawLine(getGlobePoint(angle), getGlobePoint(angle, DRAWN_STICK_HEIGHT), {
+        color: angle ? orange : white,
+        radius: 2,
+      });
     }
-    drawLine({ x: 276, y: 88 }, { x: 342, y: 88 }, gold, 5);
-    drawLine(INSET_STICK_BASE, movePoint(INSET_STICK_BASE, -90, INSET_STICK_HEIGHT), orange, 2);
+    drawLine({ x: 276, y: 88 }, { x: 342, y: 88 }, { color: gold, radius: 5 });
+    drawLine(INSET_STICK_BASE, movePoint(INSET_STICK_BASE, -90, INSET_STICK_HEIGHT), {
+      color: orange,
+      radius: 2,
+    });
   },
 
   runTrial({ baseline = 0 }) {
@@ -84,18 +85,24 @@ vec3 shadeScene(vec2 point, vec3 color) {
         const opacity = Math.min(3 * progress, 1);
         const sectorCount = ((1.5 * progress - 0.5) * 360) / stickAngle;
         for (let index = 0; index < sectorCount; index++) {
-          drawLine(GLOBE_CENTER, getGlobePoint(index * stickAngle), white, 0.35, 0.35);
+          drawLine(GLOBE_CENTER, getGlobePoint(index * stickAngle), {
+            color: white,
+            radius: 0.35,
+            opacity: 0.35,
+          });
         }
-        drawTriangle(
-          [GLOBE_CENTER, getGlobePoint(0), getGlobePoint(stickAngle)],
-          orange,
-          0.8 * opacity,
-        );
+        drawTriangle([GLOBE_CENTER, getGlobePoint(0), getGlobePoint(stickAngle)], {
+          color: orange,
+          opacity: 0.8 * opacity,
+        });
         for (const { base, tip, end } of shadows) {
           const source = tip.y < 2 * SUN_Y ? tip : { x: tip.x, y: SUN_Y };
-          drawTriangle([base, tip, end], ink, 0.7 * opacity);
-          drawLine(base, end, ink, 2, opacity);
-          drawLine(source, interpolatePoint(source, end, 3 * progress), gold, 0.9);
+          drawTriangle([base, tip, end], { color: ink, opacity: 0.7 * opacity });
+          drawLine(base, end, { color: ink, radius: 2, opacity });
+          drawLine(source, interpolatePoint(source, end, 3 * progress), {
+            color: gold,
+            radius: 0.9,
+          });
         }
       },
     };

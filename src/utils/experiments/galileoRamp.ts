@@ -12,15 +12,17 @@ const GRAVITY = 9.81;
 const INERTIA_FACTOR = 2 / 5;
 const STEPS_PER_SECOND = 200;
 const STEPS_PER_MARKER = 40;
-const RAMP_METRES = 7.4;
-const UNITS_PER_METRE = 44;
+const RAMP_METERS = 7.4;
+const UNITS_PER_METER = 44;
 const BALL_RADIUS = 9;
+const RAMP_RADIUS = 6;
+const BALL_CENTER_HEIGHT = RAMP_RADIUS + BALL_RADIUS;
 const RAMP_FOOT = { x: 342, y: 322 };
 const CLOCK_SPOUT = { x: 52, y: 52 };
 const BEAKER_BASE = { x: 52, y: 103 };
 const GRAPH_ORIGIN = { x: 205, y: 140 };
 
-/** Returns the distance in metres after each time step, for a ball that rolls without slipping. */
+/** Returns the distance in meters after each time step, for a ball that rolls without slipping. */
 function simulateRoll(slopeDegrees: number, durationSeconds: number): number[] {
   const acceleration =
     (GRAVITY * Math.sin(slopeDegrees * RADIANS_PER_DEGREE)) / (1 + INERTIA_FACTOR);
@@ -34,9 +36,9 @@ function simulateRoll(slopeDegrees: number, durationSeconds: number): number[] {
   });
 }
 
-function getRampPoint(slope: number, metres: number, height: number): Point {
+function getRampPoint(slope: number, meters: number, height: number): Point {
   return movePoint(
-    movePoint(RAMP_FOOT, slope, (metres - RAMP_METRES) * UNITS_PER_METRE),
+    movePoint(RAMP_FOOT, slope, (meters - RAMP_METERS) * UNITS_PER_METER),
     slope - 90,
     height,
   );
@@ -49,23 +51,25 @@ export const galileoRamp: Simulation = {
 
   drawApparatus({ drawBall, drawLine, drawTriangle }, { slope = 0 }, hasTrial) {
     const top = getRampPoint(slope, 0, 0);
-    drawTriangle([top, RAMP_FOOT, { ...RAMP_FOOT, x: top.x }], darkWood, 0.3);
-    for (const metres of [0, 2, 4, 6]) {
-      const joint = getRampPoint(slope, metres, 0);
-      drawLine(joint, { ...RAMP_FOOT, x: joint.x }, darkWood, 4);
+    drawTriangle([top, RAMP_FOOT, { ...RAMP_FOOT, x: top.x }], { color: darkWood, opacity: 0.3 });
+    for (const meters of [0, 2, 4, 6]) {
+      const joint = getRampPoint(slope, meters, 0);
+      drawLine(joint, { ...RAMP_FOOT, x: joint.x }, { color: darkWood, radius: 4 });
     }
-    drawLine({ ...RAMP_FOOT, x: top.x }, RAMP_FOOT, darkWood, 6);
-    drawLine(top, RAMP_FOOT, wood, 6);
-    for (let metres = 0; metres < RAMP_METRES; metres += 0.25) {
-      drawLine(
-        getRampPoint(slope, metres, 5),
-        getRampPoint(slope, metres, metres % 1 ? 2 : -2),
-        ink,
-        0.5,
-        0.7,
-      );
+    drawLine({ ...RAMP_FOOT, x: top.x }, RAMP_FOOT, { color: darkWood, radius: 6 });
+    drawLine(top, RAMP_FOOT, { color: wood, radius: RAMP_RADIUS });
+    for (let meters = 0; meters < RAMP_METERS; meters += 0.25) {
+      drawLine(getRampPoint(slope, meters, 5), getRampPoint(slope, meters, meters % 1 ? 2 : -2), {
+        color: ink,
+        radius: 0.5,
+        opacity: 0.7,
+      });
     }
-    drawBall(getRampPoint(slope, 0, 15), gold, BALL_RADIUS, hasTrial ? 0.3 : 1);
+    drawBall(getRampPoint(slope, 0, BALL_CENTER_HEIGHT), {
+      color: gold,
+      radius: BALL_RADIUS,
+      opacity: hasTrial ? 0.3 : 1,
+    });
   },
 
   runTrial({ slope = 0, time = 0 }) {
@@ -75,17 +79,25 @@ export const galileoRamp: Simulation = {
       durationSeconds: time,
       drawFrame({ drawBall, drawLine }, progress) {
         const waterLevel = { ...BEAKER_BASE, y: BEAKER_BASE.y - 14 * time * progress };
-        drawLine(CLOCK_SPOUT, BEAKER_BASE, blue, 1, progress < 1 ? 0.8 : 0);
-        drawLine(BEAKER_BASE, waterLevel, blue, 7);
+        drawLine(CLOCK_SPOUT, BEAKER_BASE, {
+          color: blue,
+          radius: 1,
+          opacity: progress < 1 ? 0.8 : 0,
+        });
+        drawLine(BEAKER_BASE, waterLevel, { color: blue, radius: 7 });
         const stepCount = Math.round(progress * distances.length);
         distances.slice(0, stepCount).forEach((distance, index) => {
           const isCurrent = index + 1 === stepCount;
           if (isCurrent || (index + 1) % STEPS_PER_MARKER === 0) {
             const barBase = movePoint(GRAPH_ORIGIN, 0, (65 * index) / STEPS_PER_SECOND);
             const barTop = movePoint(barBase, -90, 16 * distance);
-            drawLine(barBase, barTop, gold, 1, 0.35);
-            drawBall(barTop, gold, 3);
-            drawBall(getRampPoint(slope, distance, 15), gold, BALL_RADIUS, isCurrent ? 1 : 0.3);
+            drawLine(barBase, barTop, { color: gold, radius: 1, opacity: 0.35 });
+            drawBall(barTop, { color: gold, radius: 3 });
+            drawBall(getRampPoint(slope, distance, BALL_CENTER_HEIGHT), {
+              color: gold,
+              radius: BALL_RADIUS,
+              opacity: isCurrent ? 1 : 0.3,
+            });
           }
         });
       },

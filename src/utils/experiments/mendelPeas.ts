@@ -9,6 +9,9 @@ import { EXPERIMENT_COLORS, type Rgb } from '../../theme/labColors';
 const CROSSES = ['YYyy', 'YyYy', 'Yyyy'];
 const PEA_RADIUS = 3.6;
 const PEAS_PER_ROW = 18;
+const YELLOW_JAR_LEFT = 37;
+const GREEN_JAR_LEFT = 197;
+const JAR_BOTTOM = 319;
 /** The fraction of a trial for which one pea is moving. */
 const FLIGHT_FRACTION = 0.25;
 
@@ -30,21 +33,21 @@ function getJarPosition(jarLeft: number, index: number): Point {
   const row = Math.floor(index / PEAS_PER_ROW);
   return {
     x: jarLeft + PEA_RADIUS * (2 * (index % PEAS_PER_ROW) + (row % 2)),
-    y: 319 - row * PEA_RADIUS * Math.sqrt(3),
+    y: JAR_BOTTOM - row * PEA_RADIUS * Math.sqrt(3),
   };
 }
 
 export const mendelPeas: Simulation = {
   drawApparatus({ drawBall }, { cross = 0 }, hasTrial) {
-    drawBall({ x: 50, y: 104 }, getSeedColor(getAlleles(cross, 0, 1)), 13);
-    drawBall({ x: 310, y: 104 }, getSeedColor(getAlleles(cross, 2, 3)), 13);
+    drawBall({ x: 50, y: 104 }, { color: getSeedColor(getAlleles(cross, 0, 1)), radius: 13 });
+    drawBall({ x: 310, y: 104 }, { color: getSeedColor(getAlleles(cross, 2, 3)), radius: 13 });
     for (const eggIndex of [0, 1]) {
       for (const pollenIndex of [2, 3]) {
         const center = getCellCenter(eggIndex, pollenIndex);
         const alleles = getAlleles(cross, eggIndex, pollenIndex);
-        drawBall({ ...center, x: 128 }, getSeedColor(alleles.charAt(0)), 5);
-        drawBall({ ...center, y: 30 }, getSeedColor(alleles.charAt(1)), 5);
-        drawBall(center, getSeedColor(alleles), 12, Number(hasTrial));
+        drawBall({ ...center, x: 128 }, { color: getSeedColor(alleles.charAt(0)), radius: 5 });
+        drawBall({ ...center, y: 30 }, { color: getSeedColor(alleles.charAt(1)), radius: 5 });
+        drawBall(center, { color: getSeedColor(alleles), radius: 12, opacity: Number(hasTrial) });
       }
     }
   },
@@ -57,8 +60,8 @@ export const mendelPeas: Simulation = {
       const pollenIndex = random.drawInteger(2, 3);
       const alleles = getAlleles(cross, eggIndex, pollenIndex);
       const end = alleles.includes('Y')
-        ? getJarPosition(37, counts.yellow++)
-        : getJarPosition(197, counts.green++);
+        ? getJarPosition(YELLOW_JAR_LEFT, counts.yellow++)
+        : getJarPosition(GREEN_JAR_LEFT, counts.green++);
       return { start: getCellCenter(eggIndex, pollenIndex), end, color: getSeedColor(alleles) };
     });
     return {
@@ -70,7 +73,7 @@ export const mendelPeas: Simulation = {
           if (fraction > 0) {
             const { x } = interpolatePoint(start, end, 1.6 * fraction);
             const { y } = interpolatePoint(start, end, fraction ** 2);
-            drawBall({ x, y }, color, PEA_RADIUS);
+            drawBall({ x, y }, { color, radius: PEA_RADIUS });
           }
         });
       },

@@ -13,6 +13,7 @@ const MIN_WAVELENGTH_NM = 400;
 const MAX_WAVELENGTH_NM = 700;
 const SLIT_BANDWIDTH_NM = 4;
 const BOARD_DISTANCE = 185;
+const SLIT_TO_PRISM_DISTANCE = 30;
 const SCREEN_DISTANCE = 120;
 
 function arrangePrisms(incidence: number, wavelengthNm: number): [Prism, Prism] {
@@ -20,7 +21,12 @@ function arrangePrisms(incidence: number, wavelengthNm: number): [Prism, Prism] 
   const { exit, heading } = tracePrism(first, wavelengthNm);
   return [
     first,
-    { entry: movePoint(exit, heading, BOARD_DISTANCE + 30), heading, incidence, sideLength: 52 },
+    {
+      entry: movePoint(exit, heading, BOARD_DISTANCE + SLIT_TO_PRISM_DISTANCE),
+      heading,
+      incidence,
+      sideLength: 52,
+    },
   ];
 }
 
@@ -33,17 +39,17 @@ function getScalePoint(wavelengthNm: number, y: number): Point {
 }
 
 function drawBeam({ drawLine }: DrawList, start: Point, end: Point, color: Rgb): void {
-  drawLine(start, end, color, 5, 0.45, 6);
-  drawLine(start, end, color, 1.6);
+  drawLine(start, end, { color, radius: 5, opacity: 0.45, blur: 6 });
+  drawLine(start, end, { color, radius: 1.6 });
 }
 
 function drawPrism({ drawLine, drawTriangle }: DrawList, prism: Prism): void {
   const [apex, left, right] = getPrismCorners(prism);
-  drawTriangle([apex, left, right], blue, 0.16);
-  drawTriangle([apex, left, interpolatePoint(left, right, 0.3)], white, 0.1);
-  drawLine(apex, left, white, 0.8, 0.9);
-  drawLine(apex, right, blue, 0.8);
-  drawLine(left, right, blue, 0.8, 0.6);
+  drawTriangle([apex, left, right], { color: blue, opacity: 0.16 });
+  drawTriangle([apex, left, interpolatePoint(left, right, 0.3)], { color: white, opacity: 0.1 });
+  drawLine(apex, left, { color: white, radius: 0.8, opacity: 0.9 });
+  drawLine(apex, right, { color: blue, radius: 0.8 });
+  drawLine(left, right, { color: blue, radius: 0.8, opacity: 0.6 });
 }
 
 export const newtonPrism: Simulation = {
@@ -55,17 +61,27 @@ export const newtonPrism: Simulation = {
       const { exit, heading } = tracePrism(first, bandNm);
       const end = movePoint(exit, heading, BOARD_DISTANCE);
       const color = getSpectralColor(bandNm);
-      drawLine(exit, end, color, 6, 0.012, 12);
-      drawTriangle([exit, end, previousEnd ?? end], color, 0.95);
-      drawLine(getScalePoint(bandNm, 272), getScalePoint(bandNm, 298), color, 1.7);
+      drawLine(exit, end, { color, radius: 6, opacity: 0.012, blur: 12 });
+      drawTriangle([exit, end, previousEnd ?? end], { color, opacity: 0.95 });
+      drawLine(getScalePoint(bandNm, 272), getScalePoint(bandNm, 298), { color, radius: 1.7 });
       previousEnd = end;
     }
-    drawLine(getScalePoint(wavelength, 265), getScalePoint(wavelength, 305), white, 1.5);
+    drawLine(getScalePoint(wavelength, 265), getScalePoint(wavelength, 305), {
+      color: white,
+      radius: 1.5,
+    });
     drawBeam(drawList, movePoint(first.entry, first.heading, -400), first.entry, white);
-    drawLine(first.entry, tracePrism(first, wavelength).exit, white, 1.6, 0.7);
+    drawLine(first.entry, tracePrism(first, wavelength).exit, {
+      color: white,
+      radius: 1.6,
+      opacity: 0.7,
+    });
     const slit = movePoint(tracePrism(first, wavelength).exit, second.heading, BOARD_DISTANCE);
     for (const heading of [second.heading - 90, second.heading + 90]) {
-      drawLine(movePoint(slit, heading, 5), movePoint(slit, heading, 62), steel, 3.5);
+      drawLine(movePoint(slit, heading, 5), movePoint(slit, heading, 62), {
+        color: steel,
+        radius: 3.5,
+      });
     }
     drawPrism(drawList, first);
     drawPrism(drawList, second);
@@ -76,7 +92,7 @@ export const newtonPrism: Simulation = {
     const { exit, heading } = tracePrism(second, wavelength);
     const spot = movePoint(exit, heading, SCREEN_DISTANCE);
     const segments = [
-      [movePoint(second.entry, second.heading, -30), second.entry],
+      [movePoint(second.entry, second.heading, -SLIT_TO_PRISM_DISTANCE), second.entry],
       [second.entry, exit],
       [exit, spot],
     ] as const;
@@ -93,13 +109,11 @@ export const newtonPrism: Simulation = {
       },
       durationSeconds: 1.2,
       drawFrame(drawList, progress) {
-        drawList.drawLine(
-          movePoint(spot, heading + 90, -26),
-          movePoint(spot, heading + 90, 26),
-          white,
-          2.5,
-          0.85,
-        );
+        drawList.drawLine(movePoint(spot, heading + 90, -26), movePoint(spot, heading + 90, 26), {
+          color: white,
+          radius: 2.5,
+          opacity: 0.85,
+        });
         segments.slice(0, Math.ceil(progress * segments.length)).forEach(([start, end], index) => {
           drawBeam(
             drawList,
@@ -108,7 +122,12 @@ export const newtonPrism: Simulation = {
             color,
           );
         });
-        drawList.drawLine(spot, spot, color, 10, Math.floor(progress), 12);
+        drawList.drawLine(spot, spot, {
+          color,
+          radius: 10,
+          opacity: Math.floor(progress),
+          blur: 12,
+        });
       },
     };
   },

@@ -25,10 +25,11 @@ export interface TracedRay {
 }
 
 function getRefractiveIndex(wavelengthNm: number): number {
-  const square = (wavelengthNm / 1000) ** 2;
+  const squaredMicrometers = (wavelengthNm / 1000) ** 2;
   return Math.sqrt(
     SELLMEIER_TERMS.reduce(
-      (sum, [strength, resonance]) => sum + (strength * square) / (square - resonance),
+      (sum, [strength, resonance]) =>
+        sum + (strength * squaredMicrometers) / (squaredMicrometers - resonance),
       1,
     ),
   );
@@ -54,10 +55,10 @@ export function tracePrism(
   { entry, heading, incidence, sideLength }: Prism,
   wavelengthNm: number,
 ): TracedRay {
-  const index = getRefractiveIndex(wavelengthNm);
+  const refractiveIndex = getRefractiveIndex(wavelengthNm);
   const apex = APEX_DEGREES * RADIANS_PER_DEGREE;
-  const refraction = Math.asin(Math.sin(incidence * RADIANS_PER_DEGREE) / index);
-  const emergence = Math.asin(index * Math.sin(apex - refraction));
+  const refraction = Math.asin(Math.sin(incidence * RADIANS_PER_DEGREE) / refractiveIndex);
+  const emergence = Math.asin(refractiveIndex * Math.sin(apex - refraction));
   const pathLength = ((sideLength / 2) * Math.sin(apex)) / Math.cos(apex - refraction);
   return {
     exit: movePoint(entry, heading + incidence - refraction / RADIANS_PER_DEGREE, pathLength),

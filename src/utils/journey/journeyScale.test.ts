@@ -66,7 +66,7 @@ describe('formatLength', () => {
     [12_742_000, '13,000 km'],
     [1.392e9, '1.4 million km'],
     [8.8e26, '93 billion light-years'],
-  ])('formats %d metres as "%s"', (metres, expected) => {
-    expect(formatLength(metres)).toBe(expected);
+  ])('formats %d meters as "%s"', (meters, expected) => {
+    expect(formatLength(meters)).toBe(expected);
   });
 });

@@ -5,33 +5,33 @@ import { interpolate } from 'react-native-reanimated';
 import { formatRounded } from '../worlds/formatRounded';
 import type { Stage, StagePoint } from '../worlds/stage';
 
-/** At an exponent e, the stage's shorter side spans 10^e metres. */
+/** At an exponent e, the stage's shorter side spans 10^e meters. */
 export const MAX_EXPONENT = 27;
 
 const MIN_TAP_RADIUS = 22;
-const LIGHT_YEAR_METRES = 9.4607e15;
+const LIGHT_YEAR_METERS = 9.4607e15;
 
 const LENGTH_UNITS = [
-  { metres: 1e9 * LIGHT_YEAR_METRES, name: 'billion light-years' },
-  { metres: 1e6 * LIGHT_YEAR_METRES, name: 'million light-years' },
-  { metres: LIGHT_YEAR_METRES, name: 'light-years' },
-  { metres: 1e12, name: 'billion km' },
-  { metres: 1e9, name: 'million km' },
-  { metres: 1e3, name: 'km' },
+  { meters: 1e9 * LIGHT_YEAR_METERS, name: 'billion light-years' },
+  { meters: 1e6 * LIGHT_YEAR_METERS, name: 'million light-years' },
+  { meters: LIGHT_YEAR_METERS, name: 'light-years' },
+  { meters: 1e12, name: 'billion km' },
+  { meters: 1e9, name: 'million km' },
+  { meters: 1e3, name: 'km' },
 ];
 
-/** The camera is at each position when the stage has the span of the same index. Both are in metres. */
+/** The camera is at each position when the stage has the span of the same index. Both are in meters. */
 export interface CameraPath {
   spans: number[];
   positions: number[];
 }
 
-export function formatLength(metres: number): string {
-  const unit = LENGTH_UNITS.find((candidate) => metres >= candidate.metres) ?? {
-    metres: 1,
+export function formatLength(meters: number): string {
+  const unit = LENGTH_UNITS.find((candidate) => meters >= candidate.meters) ?? {
+    meters: 1,
     name: 'm',
   };
-  return `${formatRounded(Number((metres / unit.metres).toPrecision(2)))} ${unit.name}`;
+  return `${formatRounded(Number((meters / unit.meters).toPrecision(2)))} ${unit.name}`;
 }
 
 function clampExponent(exponent: number): number {
@@ -68,12 +68,12 @@ export function findObjectAt(
   stage: Stage,
   point: StagePoint,
 ): JourneyObject | undefined {
-  const pointsPerMetre = Math.min(stage.width, stage.height) / 10 ** exponent;
+  const pointsPerMeter = Math.min(stage.width, stage.height) / 10 ** exponent;
   const cameraPosition = getCameraPosition(createCameraPath(objects), exponent);
   return objects.findLast(({ position, size }) => {
-    const y = stage.height / 2 - (position - cameraPosition) * pointsPerMetre;
+    const y = stage.height / 2 - (position - cameraPosition) * pointsPerMeter;
     const distance = Math.hypot(stage.width / 2 - point.x, y - point.y);
-    return distance <= Math.max((size * pointsPerMetre) / 2, MIN_TAP_RADIUS);
+    return distance <= Math.max((size * pointsPerMeter) / 2, MIN_TAP_RADIUS);
   });
 }
 

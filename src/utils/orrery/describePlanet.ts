@@ -9,7 +9,7 @@ import * as vec3 from 'gl-matrix/vec3';
 import { formatLength } from '../journey/journeyScale';
 import { formatRounded } from '../worlds/formatRounded';
 
-const ASTRONOMICAL_UNIT_METRES = 149_597_870_700;
+const ASTRONOMICAL_UNIT_METERS = 149_597_870_700;
 
 interface PlanetDescription {
   period: string;
@@ -23,9 +23,9 @@ export function describePlanet(name: PlanetName, date: Date): PlanetDescription 
   const periodDays = getOrbitalPeriodDays(name);
   return {
     distances: {
-      'To the Sun': formatLength(Math.hypot(...position) * ASTRONOMICAL_UNIT_METRES),
+      'To the Sun': formatLength(Math.hypot(...position) * ASTRONOMICAL_UNIT_METERS),
       ...(name !== 'Earth' && {
-        'To Earth': formatLength(earthDistance * ASTRONOMICAL_UNIT_METRES),
+        'To Earth': formatLength(earthDistance * ASTRONOMICAL_UNIT_METERS),
       }),
     },
     period:
