@@ -12,4 +12,8 @@ describe('splitOutput', () => {
   it('divides a very long line', () => {
     expect(splitText('x'.repeat(2500)).map((row) => row.length)).toEqual([1000, 1000, 500]);
   });
+
+  it('keeps a surrogate pair in one row', () => {
+    expect(splitText(`${'x'.repeat(999)}🦉`)).toEqual(['x'.repeat(999), '🦉']);
+  });
 });
