@@ -58,7 +58,7 @@ steps:
     answer: "*Police* got its present form after the shift was over"
     wrong:
       "*Nice* was borrowed after the shift was over": Then it would have kept the French vowel.
-      The shift affected only words of one syllable: It also changed *advice*, *polite* and *divine*.
+      The shift affected only words of one syllable: It also changed *advice*, *arrive* and *divine*.
       The shift skipped all words that came from French: It changed *nice*, *price* and *fine*, which are all French loans.
     hint: Which of them still has the French vowel?
     why: A sound change affects only the words that are in the language at the time. *Machine* and *routine* also have the later French vowel.

@@ -3,7 +3,7 @@ keywords: [Grimm's law, sound change, Germanic, Indo-European, Latin and English
 steps:
   father:
     title: Pater, piscis, pes
-    text: The Latin for "father" is *pater*, for "fish" *piscis* and for "foot" *pes*. English did not borrow its words from Latin. Both languages inherited them from Proto-Indo-European, spoken perhaps 6,000 years ago. What happened on the English side?
+    text: The Latin for "father" is *pater*, for "fish" *piscis* and for "foot" *pes*. English did not borrow these words from Latin. Both languages inherited them from Proto-Indo-European, spoken perhaps 6,000 years ago. What happened on the English side?
     audio:
       - { label: "Italian keeps the p", alt: "padre, pesce, piede", say: "padre, pesce, piede", language: it-IT }
       - { label: German matches English, alt: "FAH-ter, fish, fooss", say: "Vater, Fisch, Fuß", language: de-DE }
@@ -25,7 +25,7 @@ steps:
           <repeat n=4 as=row><rect x=4 y={4+row*51} w=312 h=38 rx=8 fill=surface/><text x=12 y={23+row*51} anchor=start>{kinds[row]}</text><repeat n=3><text if="row == stage" x={160+i*60} y={23+row*51} size=16 color=muted>{sounds[row*3+i]}</text></repeat></repeat>
           <repeat n=3 as=set><repeat n=3><g transform="translate({160+i*60} {23+51*(set+(stage > set ? 0 : 1))})"><arrow if="stage > set" from=0,35 to=0,18 color={hues[set]}/><circle cx=0 cy=0 r=16 fill={hues[set]}-mid/><text x=0 y=0 size=16 bold color=black>{sounds[3*(set+(stage > set ? 0 : 1))+i]}</text></g></repeat></repeat>
   find-cousins:
-    match: Latin kept the old consonants, and spelt the sound *k* as *c*. Apply Grimm's law to find each word's English cognate.
+    match: Latin kept the old first consonants of these words, and spelt the sound *k* as *c*. Apply Grimm's law to find each word's English cognate.
     figure: shift
     answer: { tres: three, cornu: horn, genu: knee, duo: two, tenuis: thin }
     hint: Shift the first consonant, and go by the English spelling.
@@ -41,7 +41,7 @@ steps:
     why: A sound change cannot see a word's history. Since the two sets stayed distinct, the old *t* must have moved away in time.
   dating:
     title: A law with a closing date
-    text: The shift ran its course in the first millennium BCE, and then stopped. Words borrowed later were untouched. So English often has a root twice, shifted in an inherited word and unshifted in a loan, as in *foot* and *pedal*, or *tooth* and *dental*.
+    text: The shift probably ran its course in the first millennium BCE, and then stopped. Words borrowed later were untouched. So English often has a root twice, shifted in an inherited word and unshifted in a loan, as in *foot* and *pedal*, or *tooth* and *dental*.
   heart:
     gap: English borrowed *cordial* from the Latin root *cord-*. Apply Grimm's law to its first and last consonants, and you find the inherited English word ___.
     figure: shift
@@ -65,7 +65,7 @@ steps:
   p-history:
     timeline: Put these events in the history of *fish* in order.
     answer:
-      An ancestor of both Latin and English has a word with p: about 2500 BCE
+      An ancestor of both Latin and English has a word with p: about 4000 BCE
       Germanic speakers turn p into f: about 500 BCE
       Old English scribes write fisc: about 900 CE
       English coins pescatarian, and its p stays: 1990s

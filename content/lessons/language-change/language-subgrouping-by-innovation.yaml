@@ -66,7 +66,7 @@ steps:
       The loss of the sound *h*: That has happened independently in a great many languages.
       The same new word for a mobile phone: Such words spread between languages of any family.
       A change from *k* to *ch* before the vowel *i*: This is one of the most natural changes, and often recurs.
-    hint: Which is most like a bizarre wrong answer in two pupils' homework?
+    hint: Which is least likely to be either a coincidence or a loan?
     why: A quirk of core grammar is unlikely either to arise twice or to be borrowed.
   homeland:
     title: The tree points home
