@@ -40,6 +40,17 @@ export async function deleteSession(database: Queryable, id: string): Promise<vo
   await database.query('DELETE FROM sessions WHERE id = $1', [id]);
 }
 
+/** Deletes the session if `tokenHash` is its current or its previous one. */
+export async function deleteSessionByToken(
+  database: Queryable,
+  session: { id: string; tokenHash: string },
+): Promise<void> {
+  await database.query(
+    'DELETE FROM sessions WHERE id = $1 AND $2 IN (token_hash, previous_token_hash)',
+    [session.id, session.tokenHash],
+  );
+}
+
 export async function deleteExpiredSessions(database: Queryable): Promise<void> {
   await database.query('DELETE FROM sessions WHERE expires_at <= now()');
 }

@@ -56,7 +56,7 @@ export function createAuthRouter(dependencies: SignInDependencies): Router {
 
   router.post('/sign-out', async (request, response) => {
     const { refreshToken } = parseInput(refreshTokenBodySchema, request.body);
-    await revokeSession(dependencies.database, refreshToken);
+    await revokeSession(dependencies, refreshToken);
     response.status(204).end();
   });
 

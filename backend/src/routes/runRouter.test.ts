@@ -1,5 +1,5 @@
 import { MAX_SOURCE_LENGTH, MAX_STDIN_LENGTH } from '@tawny/domain/studio';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createCodeRunner } from '../sandbox/codeRunner';
 import { createTestAccount, createTestClient, setUpTestDatabase, SILENT_LOGGER } from '../testing';
@@ -10,14 +10,37 @@ const STUB_RUNNER = { runProgram: async () => ({ stdout: '', stderr: '', timedOu
 
 const { database } = setUpTestDatabase();
 
-async function createRunClient(codeRunner) {
-  const client = createTestClient({ database, codeRunner });
+async function createAccountClient(client) {
   const { headers } = await createTestAccount(database);
   return (body) =>
     client
       .post('/run')
       .set(headers)
       .send({ ...PROGRAM, ...body });
+}
+
+function createRunClient(codeRunner) {
+  return createAccountClient(createTestClient({ database, codeRunner }));
+}
+
+/** Starts two runs of one account that stay active until `finishRuns` is called. */
+async function startTwoRuns() {
+  let resolveRuns;
+  const result = new Promise((resolve) => (resolveRuns = resolve));
+  const runProgram = vi
+    .fn(STUB_RUNNER.runProgram)
+    .mockReturnValueOnce(result)
+    .mockReturnValueOnce(result);
+  const client = createTestClient({ database, codeRunner: { runProgram } });
+  const postRun = await createAccountClient(client);
+  const responses = Promise.all([postRun(), postRun()]);
+  async function finishRuns() {
+    resolveRuns(STUB_RUNNER.runProgram());
+    await responses;
+  }
+  onTestFinished(finishRuns);
+  await vi.waitUntil(() => runProgram.mock.calls.length === 2, { timeout: 10_000 });
+  return { client, postRun, finishRuns };
 }
 
 describe('POST /run', () => {
@@ -58,6 +81,29 @@ describe('POST /run', () => {
     );
 
     expect((await postRun({ language: 'java' })).status).toBe(503);
+  });
+
+  describe('while an account has two active runs', () => {
+    it('answers 429 with Retry-After to its third', async () => {
+      const { postRun } = await startTwoRuns();
+
+      expect(await postRun()).toMatchObject({ status: 429, headers: { 'retry-after': '5' } });
+    });
+
+    it('accepts a run of another account', async () => {
+      const { client } = await startTwoRuns();
+      const postOtherRun = await createAccountClient(client);
+
+      await postOtherRun().expect(200);
+    });
+
+    it('accepts its next run after they finish', async () => {
+      const { postRun, finishRuns } = await startTwoRuns();
+
+      await finishRuns();
+
+      await postRun().expect(200);
+    });
   });
 
   describe('with the sandbox', () => {

@@ -1,3 +1,5 @@
+import { createSecretKey } from 'node:crypto';
+
 import { buildLessonRecord } from '@tawny/domain/testing';
 import jwt from 'jsonwebtoken';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -10,6 +12,10 @@ const client = createTestClient({ database });
 const refreshTokens = ({ refreshToken }) => client.post('/auth/refresh').send({ refreshToken });
 const signOut = ({ refreshToken }) => client.post('/auth/sign-out').send({ refreshToken });
 const pullRecords = ({ accessToken }) => client.get('/sync').auth(accessToken, { type: 'bearer' });
+
+function forgeRefreshToken({ accessToken }) {
+  return { refreshToken: `${jwt.decode(accessToken).sid}.secret.signature` };
+}
 
 describe('an access token', () => {
   it.each([
@@ -68,6 +74,14 @@ describe('POST /auth/refresh', () => {
     await refreshTokens(third).expect(401);
   });
 
+  it('keeps the session when the token has only its id', async () => {
+    const account = await createTestAccount(database);
+
+    await refreshTokens(forgeRefreshToken(account)).expect(401);
+
+    await refreshTokens(account).expect(200);
+  });
+
   it('refuses an expired session', async () => {
     const account = await createTestAccount(database);
     await database.query('UPDATE sessions SET expires_at = now()');
@@ -94,6 +108,23 @@ describe('POST /auth/sign-out', () => {
 
     await pullRecords(account).expect(401);
     await refreshTokens(account).expect(401);
+  });
+
+  it('keeps the session when the token has only its id', async () => {
+    const account = await createTestAccount(database);
+
+    await signOut(forgeRefreshToken(account)).expect(204);
+
+    await pullRecords(account).expect(200);
+  });
+
+  it('ends the session after JWT_SECRET has changed', async () => {
+    const { refreshToken } = await createTestAccount(database);
+    const secretKey = createSecretKey('another secret', 'utf8');
+
+    await createTestClient({ database, secretKey }).post('/auth/sign-out').send({ refreshToken });
+
+    await refreshTokens({ refreshToken }).expect(401);
   });
 
   it('keeps the sessions of other devices', async () => {

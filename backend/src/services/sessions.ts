@@ -9,6 +9,7 @@ import type { Queryable } from '../database';
 import { createKeyedHash } from './keyedHash';
 import {
   deleteSession,
+  deleteSessionByToken,
   findSessionUid,
   insertSession,
   rotateSessionToken,
@@ -41,7 +42,19 @@ function verifyAccessToken(secretKey: KeyObject, accessToken: string): { sid: st
   }
 }
 
-/** A refresh token is "<session id>.<secret>". */
+/** The signature identifies a superseded token, whose hash the database no longer has. */
+function signRefreshToken(secretKey: KeyObject, sessionId: string, secret: string): string {
+  const payload = `${sessionId}.${secret}`;
+  return `${payload}.${createKeyedHash(secretKey, 'refresh-signature', payload)}`;
+}
+
+function hasValidSignature(secretKey: KeyObject, refreshToken: string): boolean {
+  const [sessionId = '', secret = ''] = refreshToken.split('.');
+  const expectedToken = signRefreshToken(secretKey, sessionId, secret);
+  // The duration of a comparison of hashes reveals nothing about expectedToken.
+  return hash('sha256', refreshToken) === hash('sha256', expectedToken);
+}
+
 function getSessionId(refreshToken: string): string {
   const { data: sessionId } = sessionIdSchema.safeParse(refreshToken.split('.')[0]);
   if (!sessionId) {
@@ -55,7 +68,8 @@ export async function createSession(
   uid: string,
 ): Promise<AuthTokens> {
   const id = randomUUID();
-  const refreshToken = `${id}.${randomBytes(REFRESH_SECRET_BYTE_COUNT).toString('base64url')}`;
+  const secret = randomBytes(REFRESH_SECRET_BYTE_COUNT).toString('base64url');
+  const refreshToken = signRefreshToken(secretKey, id, secret);
   await insertSession(database, { id, uid, tokenHash: hash('sha256', refreshToken) });
   return { accessToken: signAccessToken(secretKey, uid, id), refreshToken, uid };
 }
@@ -70,22 +84,32 @@ export async function refreshSession(
   refreshToken: string,
 ): Promise<AuthTokens> {
   const id = getSessionId(refreshToken);
-  const nextToken = `${id}.${createKeyedHash(secretKey, 'refresh-token', refreshToken)}`;
+  const nextSecret = createKeyedHash(secretKey, 'refresh-token', refreshToken);
+  const nextToken = signRefreshToken(secretKey, id, nextSecret);
   const uid = await rotateSessionToken(database, {
     id,
     tokenHash: hash('sha256', refreshToken),
     nextTokenHash: hash('sha256', nextToken),
   });
   if (!uid) {
-    await deleteSession(database, id);
+    await revokeSession({ database, secretKey }, refreshToken);
     throw new ApiError('unauthorized', 'refreshToken is revoked, superseded or expired');
   }
   return { accessToken: signAccessToken(secretKey, uid, id), refreshToken: nextToken, uid };
 }
 
-/** Reads only the session id. `refreshSession` also ends a session for an incorrect secret. */
-export async function revokeSession(database: Queryable, refreshToken: string): Promise<void> {
-  await deleteSession(database, getSessionId(refreshToken));
+/** Needs a token that was issued for the session, because every access token reveals its id. */
+export async function revokeSession(
+  { database, secretKey }: AuthDependencies,
+  refreshToken: string,
+): Promise<void> {
+  const id = getSessionId(refreshToken);
+  if (hasValidSignature(secretKey, refreshToken)) {
+    await deleteSession(database, id);
+  } else {
+    // A change of JWT_SECRET invalidates the signature of a token that is still in use.
+    await deleteSessionByToken(database, { id, tokenHash: hash('sha256', refreshToken) });
+  }
 }
 
 /** Reads the session, so that an access token ends with a sign-out or the account's deletion. */
