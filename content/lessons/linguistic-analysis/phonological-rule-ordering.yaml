@@ -75,14 +75,14 @@ steps:
     hint: One rule needs something that the other removes.
     why: Raising must apply while the *t* is still voiceless. Tapping then hides the reason for it, and so the interaction is called **opaque**.
   other-dialect:
-    tap: In another dialect, *t* and *d* become a voiced tap **before** the rule that raises vowels ahead of voiceless sounds. What happens to *writer* and *rider*?
+    tap: Imagine a dialect in which *t* and *d* become a voiced tap **before** the rule that raises vowels ahead of voiceless sounds. What happens to *writer* and *rider*?
     answer: They sound the same, with no raising in either
     wrong:
       They sound the same, with raising in both: After tapping, neither has a voiceless sound to trigger raising.
       They differ only in their vowels: That is the result of raising first.
       They differ only in their consonants: Tapping gives both the same consonant.
     hint: What do the two words look like when the second rule sees them?
-    why: Tapping now bleeds raising. Two dialects can have the same stored forms and the same rules, and differ only in their order.
+    why: Tapping now bleeds raising. In principle, two dialects could have the same stored forms and the same rules, and differ only in their order.
   orders:
     estimate: A grammar has four rules. Your data show only that rule A comes somewhere before rule B. How many complete orderings are still possible?
     answer: 12

@@ -48,7 +48,7 @@ steps:
     answer: [tw, pl, kn, pt, lb]
     ends: [Steepest rise, Steepest fall]
     hint: Subtract the first sound's rank from the second's.
-    why: The changes are +4, +3, +2, 0 and −3. English draws its line after the second, German after the third, and Russian allows even the last.
+    why: The changes are +4, +3, +2, 0 and −3. Among these five, English draws its line after the second, German after the third, and Russian allows even the last.
   dividing:
     text: Between two vowels, consonants join the **following** syllable, as far as they make a legal onset. So *April* divides as *A.pril*, but *Alfred* as *Al.fred*. This is the **maximal onset principle**.
   divide:
