@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { CASE_INDEX_PACK, describeCasePack } from '@tawny/domain/puzzles';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -7,16 +6,13 @@ import { CaseList } from './CaseList';
 import { CaseView } from './CaseView';
 import { SceneBoundary } from '../SceneBoundary';
 import { SceneLayout } from '../SceneLayout';
+import { useBackInterception } from '../useBackInterception';
 
 export function DetectiveScene(): ReactNode {
-  const navigation = useNavigation();
   const [caseId, setCaseId] = useState<string>();
   const closeCase = (): void => setCaseId(undefined);
 
-  // Going back from a case returns to the list. Any other navigation, such as a deep link, proceeds.
-  usePreventRemove(caseId !== undefined, ({ data: { action } }) =>
-    ['GO_BACK', 'POP'].includes(action.type) ? closeCase() : navigation.dispatch(action),
-  );
+  useBackInterception(caseId === undefined ? undefined : closeCase);
 
   return caseId === undefined ? (
     <SceneBoundary descriptor={CASE_INDEX_PACK}>

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { SearchField } from '../../SearchField';
 import { Touchable } from '../../Touchable';
 import { ControlRow } from '../ControlRow';
 import { SCENE_HEADER_HEIGHT } from '../SceneHeader';
+import { useBackInterception } from '../useBackInterception';
 
 interface NamePickerProps<Item> {
   label: string;
@@ -40,7 +40,7 @@ export function NamePicker<Item extends NamedItem>({
   const [query, setQuery] = useState('');
   const [searchItems] = useState(() => createNameSearch(items));
   const results = searchItems(query);
-  usePreventRemove(onClose !== undefined, () => onClose?.());
+  useBackInterception(onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.picker]}>
       <View style={[styles.column, { marginTop: insets.top + SCENE_HEADER_HEIGHT }]}>

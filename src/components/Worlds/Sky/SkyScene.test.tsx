@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createFakeLocationSensor } from '../../../../dev/sensors.fake';
 import { advanceTime } from '../../../testing/advanceTime';
@@ -133,6 +133,26 @@ describe('Live sky objects', () => {
     await selectSearchResult('north star', /^Polaris,/);
 
     expect(screen.getByText(/magnitude 2\.0 · 5[12]° up, N$/)).toBeOnTheScreen();
+  });
+
+  it('closes only the search on going back', async () => {
+    await openLocatedSky({ city: LONDON });
+    await pressControl('Search the sky');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Change place: London' })).toBeOnTheScreen();
+  });
+
+  it('follows a deep link while the search is open', async () => {
+    const addListenerSpy = jest.spyOn(Linking, 'addEventListener');
+    await openLocatedSky({ city: LONDON });
+    await pressControl('Search the sky');
+    const [, handleUrl] = addListenerSpy.mock.lastCall;
+
+    await act(async () => handleUrl({ url: 'tawny://home' }));
+
+    expect(await screen.findByRole('button', { name: 'Code studio' })).toBeOnTheScreen();
   });
 
   it('updates the selected Moon when the time changes', async () => {
