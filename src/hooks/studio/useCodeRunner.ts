@@ -13,10 +13,13 @@ import { useIsSignedIn } from '../account/useIsSignedIn';
 const SERVER_TIMEOUT_MS = 40_000;
 export const JAVA_SIGN_IN_REASON = 'Java runs on Tawny’s server, so it needs a free account.';
 
-interface RunState {
-  documentId: string;
+interface RunOutcome {
   run: Run;
   requestError?: ApiRequestError;
+}
+
+interface RunState extends RunOutcome {
+  documentId: string;
 }
 
 export interface CodeRunner {
@@ -40,24 +43,46 @@ export function useCodeRunner(documentId: string): CodeRunner {
   const [state, setState] = useState<RunState>();
   const requestController = useRef<AbortController>(undefined);
 
-  function showRun(run: Run, requestError?: ApiRequestError): Run {
+  function showRun(run: Run, requestError?: ApiRequestError): void {
     setState({ documentId, run, requestError });
-    return run;
   }
 
-  async function runOnServer({ language, source, stdin }: Program): Promise<Run> {
+  async function requestRun(
+    { language, source, stdin }: Program,
+    signal: AbortSignal,
+  ): Promise<RunOutcome> {
+    try {
+      const response = await api.requestJson(
+        {
+          method: 'POST',
+          path: '/run',
+          body: { language, source, stdin },
+          timeoutMs: SERVER_TIMEOUT_MS,
+          signal,
+        },
+        runResponseSchema,
+      );
+      return { run: convertServerRun(response) };
+    } catch (error) {
+      const isFailure = error instanceof ApiRequestError && error.code !== 'canceled';
+      return {
+        run: { status: 'stopped', output: [] },
+        requestError: isFailure ? error : undefined,
+      };
+    }
+  }
+
+  /** Cancels a pending request, whose outcome is then not shown. */
+  async function runOnServer(program: Program): Promise<Run> {
+    requestController.current?.abort();
     const controller = new AbortController();
     requestController.current = controller;
     showRun({ status: 'running', output: [] });
-    try {
-      const body = { language, source, stdin };
-      const options = { timeoutMs: SERVER_TIMEOUT_MS, signal: controller.signal };
-      const request = { method: 'POST', path: '/run', body, ...options } as const;
-      return showRun(convertServerRun(await api.requestJson(request, runResponseSchema)));
-    } catch (error) {
-      const isFailure = error instanceof ApiRequestError && error.code !== 'canceled';
-      return showRun({ status: 'stopped', output: [] }, isFailure ? error : undefined);
+    const { run, requestError } = await requestRun(program, controller.signal);
+    if (requestController.current === controller) {
+      showRun(run, requestError);
     }
+    return run;
   }
 
   async function startRun(program: Program): Promise<Run | undefined> {

@@ -1,6 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildRunEvents, STUDIO_PACKS, typeCode } from './testing/studioFixtures';
+import { advanceTime } from '../../testing/advanceTime';
+import { createSignedInServices } from '../../testing/createSignedInServices';
 import { createTestServices } from '../../testing/createTestServices';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
 
@@ -56,6 +58,24 @@ describe('a code project', () => {
     await pressControl('Stop');
 
     expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  });
+
+  it('discards the late result of a server run that a newer run replaced', async () => {
+    const services = createSignedInServices({ packs: STUDIO_PACKS });
+    services.apiTransport.handlers['POST /run'] = async ({ body: { stdin } }) => {
+      await new Promise((resolve) => setTimeout(resolve, stdin === '' ? 3000 : 0));
+      return { stdout: `Read [${stdin}]`, stderr: '', timedOut: false };
+    };
+    await renderApp({ services, path: 'code/languages/java' });
+    await pressControl('Hello');
+    await pressControl('Run');
+
+    await pressControl('Input');
+    await fireEventAsync.changeText(screen.getByLabelText('Lines of input'), '21');
+    await pressControl('Run with this input');
+    await advanceTime(3000);
+
+    expect(screen.getByText(/^Read/)).toHaveTextContent('Read [21]');
   });
 
   it('loads no page or runtime before one is opened', async () => {
