@@ -6,6 +6,7 @@ import { LevelWorkspace } from '../../components/Adventure/LevelWorkspace';
 import { MissingContent } from '../../components/MissingContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePack } from '../../hooks/content/usePack';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -13,6 +14,8 @@ export function AdventureLevelScreen({
   route,
   navigation,
 }: ScreenProps<'AdventureLevel'>): ReactNode {
+  const packQuery = usePack(ADVENTURE_PACK);
+
   function renderLevel(pack: AdventurePack): ReactNode {
     const levels = listLevels(pack);
     const index = levels.findIndex(({ id }) => id === route.params.levelId);
@@ -30,7 +33,8 @@ export function AdventureLevelScreen({
 
   return (
     <Screen>
-      <QueryBoundary query={usePack(ADVENTURE_PACK)}>{renderLevel}</QueryBoundary>
+      {packQuery.isError && <ScreenHeader title="Code adventure" />}
+      <QueryBoundary query={packQuery}>{renderLevel}</QueryBoundary>
     </Screen>
   );
 }

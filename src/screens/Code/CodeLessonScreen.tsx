@@ -6,10 +6,12 @@ import { LessonWorkspace } from '../../components/Code/LessonWorkspace';
 import { MissingContent } from '../../components/MissingContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePack } from '../../hooks/content/usePack';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CodeLessonScreen({ route, navigation }: ScreenProps<'CodeLesson'>): ReactNode {
+  const packQuery = usePack(STUDIO_PACK);
   const { lessonId } = route.params;
 
   function renderLesson({ tracks, database }: StudioPack): ReactNode {
@@ -29,7 +31,8 @@ export function CodeLessonScreen({ route, navigation }: ScreenProps<'CodeLesson'
 
   return (
     <Screen>
-      <QueryBoundary query={usePack(STUDIO_PACK)}>{renderLesson}</QueryBoundary>
+      {packQuery.isError && <ScreenHeader title="Code studio" />}
+      <QueryBoundary query={packQuery}>{renderLesson}</QueryBoundary>
     </Screen>
   );
 }

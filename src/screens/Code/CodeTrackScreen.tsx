@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { CAPTION_BY_STATE, getExerciseState } from '../../utils/studio/exerciseState';
 
 export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>): ReactNode {
+  const packQuery = usePack(STUDIO_PACK);
   const progress = useProgress();
 
   function renderTrack({ tracks }: StudioPack): ReactNode {
@@ -57,7 +58,8 @@ export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>)
 
   return (
     <Screen>
-      <QueryBoundary query={usePack(STUDIO_PACK)}>{renderTrack}</QueryBoundary>
+      {packQuery.isError && <ScreenHeader title="Code studio" />}
+      <QueryBoundary query={packQuery}>{renderTrack}</QueryBoundary>
     </Screen>
   );
 }
