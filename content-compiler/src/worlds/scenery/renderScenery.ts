@@ -6,7 +6,7 @@ import { expandScenery } from './expandScenery';
 import { SourceError } from '../../sources/diagnostics';
 import { renderArtwork } from '../renderArtwork';
 
-const WEBP_QUALITY = 48;
+const WEBP_QUALITY = 40;
 const PANORAMA_TOP = -SCENERY_SIZE / 2;
 
 /** Lights the opaque parts from the top left, so that icons and drawings share one style. */
@@ -35,7 +35,7 @@ const FORMATS = {
   panorama: {
     viewBox: `0 ${PANORAMA_TOP} ${SCENERY_SIZE} ${SCENERY_SIZE}`,
     scale: 1,
-    alphaQuality: 74,
+    alphaQuality: 72,
     wrapMarkup: (markup) => `${EDGE_MASK}<g mask="url(#edge-mask)">${markup}</g>`,
   },
   backdrop: {
@@ -46,7 +46,7 @@ const FORMATS = {
   wall: {
     viewBox: `0 0 ${WALL_THICKNESS} ${SCENERY_SIZE}`,
     scale: 1,
-    alphaQuality: 30,
+    alphaQuality: 10,
     wrapMarkup: (markup) => `<g transform="rotate(90)">${wrapTile(markup, 'x')}</g>`,
   },
   strip: {
