@@ -1,10 +1,10 @@
 import { buildProgress, buildTapTask, buildTaskStep, buildTextStep } from '@tawny/domain/testing';
 
 import { expectAccessible } from './support/accessibility';
-import { readBuiltPack, readLessons } from './support/builtContent';
 import { connectApi, expect, openApp, test } from './support/fixtures';
 import { completeSteps, enterAnswer, findControl } from './support/lessonDriver';
 import { signIn } from './support/signIn';
+import { readBuiltPack, readLessons } from '../dev/testing/builtContent';
 
 const LESSONS = readLessons('motion-and-forces');
 const TASK_TYPES = ['tap', 'sort', 'match', 'estimate', 'timeline', 'gap'];

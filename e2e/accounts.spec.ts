@@ -1,9 +1,9 @@
 import { buildProgress } from '@tawny/domain/testing';
 
-import { readLessons } from './support/builtContent';
 import { connectApi, expect, isApiUrl, openApp, test } from './support/fixtures';
 import { completeSteps, findControl } from './support/lessonDriver';
 import { signIn } from './support/signIn';
+import { readLessons } from '../dev/testing/builtContent';
 
 const [FIRST_LESSON] = readLessons('motion-and-forces');
 const GUEST_PATH_PATTERN = /^\/(auth\/.+|content\/.+|weather\/live|owl)$/;

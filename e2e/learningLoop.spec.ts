@@ -1,6 +1,6 @@
-import { readLessons } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
 import { completeSteps, findControl } from './support/lessonDriver';
+import { readLessons } from '../dev/testing/builtContent';
 
 const [FIRST_LESSON, SECOND_LESSON] = readLessons('motion-and-forces');
 

@@ -1,6 +1,6 @@
-import { readLessons } from './support/builtContent';
 import { connectApi, expect, openApp, test } from './support/fixtures';
 import { findControl } from './support/lessonDriver';
+import { readLessons } from '../dev/testing/builtContent';
 
 const LESSON = readLessons('motion-and-forces').find(({ id }) => id === 'free-fall');
 

@@ -14,9 +14,9 @@ import {
 } from '@tawny/domain/training';
 
 import { expectAccessible } from './support/accessibility';
-import { readBuiltPack, readLessons } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
 import { completeSteps, enterAnswer, findControl } from './support/lessonDriver';
+import { readBuiltPack, readLessons } from '../dev/testing/builtContent';
 
 /** The clock seeds the choice of tasks, so a fixed time lets a flow predict them. */
 const NOW = new Date(2027, 2, 10, 19);

@@ -1,7 +1,7 @@
 import { buildCoursePack, buildSortTask, buildTaskStep } from '@tawny/domain/testing';
 
-import { readLessons } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
+import { readLessons } from '../dev/testing/builtContent';
 
 const COURSE_ID = 'motion-and-forces';
 const TOUCH_MOVE_COUNT = 20;

@@ -2,10 +2,10 @@ import { EXPERIMENT_IDS } from '@tawny/domain/experiments';
 import sharp from 'sharp';
 
 import { expectAccessibleWorld } from './support/accessibility';
-import { readBuiltPack } from './support/builtContent';
 import { expect, openApp, test } from './support/fixtures';
 import { findControl } from './support/lessonDriver';
 import { pinchOpen } from './support/pinch';
+import { readBuiltPack } from '../dev/testing/builtContent';
 
 const findCell = (page, row, column) =>
   page.getByRole('button', { name: `Row ${row}, column ${column},` });

@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { buildWorld } from '@tawny/domain/testing';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -17,15 +15,4 @@ export function renderWorld(kind, { packs = {}, ...options } = {}) {
   const worlds = [buildWorld({ id: kind, kind })];
   const services = createTestServices({ packs: { worlds: { worlds }, ...packs }, ...options });
   return renderApp({ services, path: `worlds/${kind}` });
-}
-
-/** Returns the packs of `content:build` whose ids start with `idPrefix`, by id. */
-export function readBuiltPacks(idPrefix) {
-  const fileNames = readdirSync('content/dist').filter((name) => name.startsWith(idPrefix));
-  return Object.fromEntries(
-    fileNames.map((name) => [
-      name.replace('.pack', ''),
-      JSON.parse(readFileSync(`content/dist/${name}`, 'utf8')),
-    ]),
-  );
 }

@@ -15,7 +15,7 @@ export const EXPERIMENT_COLORS = {
 
 export const CLUE_NOTE_COLOR = '#FBEBCB';
 
-export const BOARD_COLORS = {
+export const PUZZLE_COLORS = {
   ink: '#10131F',
   cell: 'rgba(255, 255, 255, 0.14)',
   conflict: '#B91C1C',

@@ -1,7 +1,7 @@
 import { createLessonProgram, listLevels, meetsExpectation } from '@tawny/domain/studio';
 import { describe, expect, it } from 'vitest';
 
-import { readBuiltPack } from '../../e2e/support/builtContent';
+import { readBuiltPack } from '../../dev/testing/builtContent';
 import { setUpBrowser, setUpSharedRunner } from '../testing/setUpRunner';
 
 const { tracks, database } = readBuiltPack('studio');

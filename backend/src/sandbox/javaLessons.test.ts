@@ -1,7 +1,7 @@
 import { convertServerRun, createLessonProgram, meetsExpectation } from '@tawny/domain/studio';
 import { describe, expect, it } from 'vitest';
 
-import { readBuiltPack } from '../../../e2e/support/builtContent';
+import { readBuiltPack } from '../../../dev/testing/builtContent';
 import { setUpCodeRunner } from '../testing/sandboxFixtures';
 
 const { tracks, database } = readBuiltPack('studio');

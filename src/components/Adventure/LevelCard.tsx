@@ -19,20 +19,22 @@ const MAP_HEIGHT = 76;
 
 interface LevelCardProps {
   level: AdventureLevel;
-  number: number;
+  levelNumber: number;
   state: ExerciseState;
 }
 
 export function LevelCard({
   level: { id, title, grid },
-  number,
+  levelNumber,
   state,
 }: LevelCardProps): ReactNode {
   const navigation = useNavigation();
   const { grass } = BOARD_COLORS[useTheme().scheme];
   return (
     <Card
-      aria-label={[`Level ${number}`, title, CAPTION_BY_STATE[state]].filter(Boolean).join(', ')}
+      aria-label={[`Level ${levelNumber}`, title, CAPTION_BY_STATE[state]]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('AdventureLevel', { levelId: id })}
       style={styles.card}
     >
@@ -40,7 +42,7 @@ export function LevelCard({
         <BoardTerrain grid={grid} cellSize={fitCellSize(grid, MAP_WIDTH, MAP_HEIGHT)} />
       </View>
       <View style={styles.footer}>
-        <ExerciseBadge number={number} state={state} />
+        <ExerciseBadge exerciseNumber={levelNumber} state={state} />
         <AppText variant="smallLabel" style={styles.title}>
           {title}
         </AppText>

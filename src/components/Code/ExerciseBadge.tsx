@@ -10,11 +10,11 @@ import { Glyph } from '../Glyph';
 const TINT_BY_STATE = { done: 'green', next: 'orange', open: 'slate' } as const;
 
 interface ExerciseBadgeProps {
-  number: number;
+  exerciseNumber: number;
   state: ExerciseState;
 }
 
-export function ExerciseBadge({ number, state }: ExerciseBadgeProps): ReactNode {
+export function ExerciseBadge({ exerciseNumber, state }: ExerciseBadgeProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = colors.tints[TINT_BY_STATE[state]];
   const borderColor = state === 'next' ? colors.brand : backgroundColor;
@@ -24,7 +24,7 @@ export function ExerciseBadge({ number, state }: ExerciseBadgeProps): ReactNode 
         <Glyph name="checkmark" size={20} color={colors.correct} />
       ) : (
         <AppText variant="smallLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {number}
+          {exerciseNumber}
         </AppText>
       )}
     </View>

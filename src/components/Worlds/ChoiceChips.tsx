@@ -1,10 +1,7 @@
-import { use } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { SidePanelContext } from '../../context/SidePanelContext';
-import { SPACE } from '../../theme';
 import { Chip } from '../Chip';
+import { RadioRow } from './RadioRow';
 
 interface ChoiceChipsProps<Option> {
   /** The accessible name of the group. */
@@ -15,7 +12,6 @@ interface ChoiceChipsProps<Option> {
   renderIcon?: (option: Option) => ReactNode;
 }
 
-/** Exclusive choices. They wrap in a side panel, or scroll through the parent's `SPACE.lg` padding. */
 export function ChoiceChips<Option extends string>({
   label,
   options,
@@ -23,18 +19,8 @@ export function ChoiceChips<Option extends string>({
   onSelect,
   renderIcon,
 }: ChoiceChipsProps<Option>): ReactNode {
-  const isWrapped = use(SidePanelContext);
   return (
-    <ScrollView
-      horizontal={!isWrapped}
-      scrollEnabled={!isWrapped}
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={[styles.row, isWrapped && styles.wrapped]}
-    >
+    <RadioRow label={label}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -46,12 +32,6 @@ export function ChoiceChips<Option extends string>({
           onPress={() => onSelect(option)}
         />
       ))}
-    </ScrollView>
+    </RadioRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
-  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
-});

@@ -36,7 +36,7 @@ export function GlSurface<State>({
   const [presentFrame, setPresentFrame] = useState<(maxPixelCount: number) => void>();
   const { changing = Infinity, idle = Infinity } = pixelLimits ?? {};
 
-  async function initialiseContext(gl: ExpoWebGLRenderingContext): Promise<void> {
+  async function initializeContext(gl: ExpoWebGLRenderingContext): Promise<void> {
     setPresentFrame(undefined);
     const drawUpscaled = createUpscaler(gl);
     const drawFrame = await createRenderer(gl, stage);
@@ -76,7 +76,7 @@ export function GlSurface<State>({
   return (
     <GLView
       msaaSamples={0}
-      onContextCreate={(gl) => void initialiseContext(gl).catch(showBoundary)}
+      onContextCreate={(gl) => void initializeContext(gl).catch(showBoundary)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -5,13 +5,13 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useSuccessHaptics } from '../../hooks/useSuccessHaptics';
 import { WORLD_COLORS } from '../../theme';
-import { BOARD_COLORS } from '../../theme/labColors';
+import { PUZZLE_COLORS } from '../../theme/labColors';
 import { AppText } from '../AppText';
 import { OptionCard } from '../Task/OptionCard';
 
 const OPTION_COLORS = {
   backgroundColor: WORLD_COLORS.detailCard,
-  borderColor: BOARD_COLORS.cell,
+  borderColor: PUZZLE_COLORS.cell,
   color: WORLD_COLORS.onCover,
 };
 

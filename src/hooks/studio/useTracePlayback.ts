@@ -1,3 +1,4 @@
+import { clampValue } from '@tawny/domain/math';
 import type { Trace, TraceStep } from '@tawny/domain/studio';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -22,9 +23,10 @@ export function useTracePlayback(trace: Trace | undefined, onEnd: () => void): T
   const maxStepCount = trace?.ending === 'stepLimit' ? ENDLESS_TRACE_STEP_COUNT : undefined;
   const steps = trace?.steps.slice(0, maxStepCount) ?? [];
   const isPlaying = stepIndex < steps.length;
-  const stepDurationMs = Math.max(
+  const stepDurationMs = clampValue(
+    TARGET_DURATION_MS / steps.length,
     MIN_STEP_DURATION_MS,
-    Math.min(MAX_STEP_DURATION_MS, TARGET_DURATION_MS / steps.length),
+    MAX_STEP_DURATION_MS,
   );
 
   useEffect(() => {

@@ -27,7 +27,7 @@ export function AdventureScreen(): ReactNode {
                 <LevelCard
                   key={level.id}
                   level={level}
-                  number={allLevels.indexOf(level) + 1}
+                  levelNumber={allLevels.indexOf(level) + 1}
                   state={getExerciseState(progress, allLevels, level.id)}
                 />
               ))}

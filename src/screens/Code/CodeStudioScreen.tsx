@@ -16,11 +16,11 @@ import { Section } from '../../components/Section';
 import { usePack } from '../../hooks/content/usePack';
 
 /** At the default text size. A narrower header has no room for the button's label. */
-const LABELLED_BUTTON_MIN_WIDTH = 380;
+const LABELED_BUTTON_MIN_WIDTH = 380;
 
 export function CodeStudioScreen(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= LABELLED_BUTTON_MIN_WIDTH * fontScale;
+  const isWide = width >= LABELED_BUTTON_MIN_WIDTH * fontScale;
   const packQuery = usePack(STUDIO_PACK);
   return (
     <Screen>

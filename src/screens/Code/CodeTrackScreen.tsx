@@ -42,7 +42,7 @@ export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>)
                 return (
                   <ListCard
                     key={id}
-                    leading={<ExerciseBadge number={index + 1} state={state} />}
+                    leading={<ExerciseBadge exerciseNumber={index + 1} state={state} />}
                     title={title}
                     caption={CAPTION_BY_STATE[state]}
                     onPress={() => navigation.navigate('CodeLesson', { lessonId: id })}

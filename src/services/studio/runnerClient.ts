@@ -10,7 +10,7 @@ import type {
 } from '@tawny/domain/studio';
 
 const PING_INTERVAL_MS = 1000;
-/** Pings are counted instead of time, so a suspended app does not take the page for frozen. */
+/** Pings are counted instead of time, so that suspending the app causes no timeout. */
 const MAX_MISSED_PING_COUNT = 8;
 const MAX_MISSED_PING_COUNT_AT_START = 60;
 

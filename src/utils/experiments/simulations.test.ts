@@ -1,7 +1,7 @@
 import { tracePath } from './coulombScattering';
 import { createDrawList } from './drawList';
 import { SIMULATIONS } from './simulations';
-import { readBuiltPacks } from '../../testing/worldActions';
+import { readBuiltPack } from '../../../dev/testing/builtContent';
 
 const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 const DEGREES_PER_RADIAN = 180 / Math.PI;
@@ -132,7 +132,7 @@ describe('Rutherford’s gold foil', () => {
 
 describe.each(Object.keys(SIMULATIONS))('the published settings of %s', (id) => {
   it.each(['min', 'max'])('draw finite vertices with each slider at its %s', (limit) => {
-    const [{ sliders }] = Object.values(readBuiltPacks(`scene-experiment-${id}`));
+    const { sliders } = readBuiltPack(`scene-experiment-${id}`);
     const settings = Object.fromEntries(sliders.map((slider) => [slider.name, slider[limit]]));
     const drawList = createDrawList();
 

@@ -1,11 +1,5 @@
-import {
-  findAdjacentObject,
-  findObjectAt,
-  formatLength,
-  getFramingExponent,
-  MAX_EXPONENT,
-} from './journeyScale';
-import { readBuiltPack } from '../../../e2e/support/builtContent';
+import { findAdjacentObject, findObjectAt, getFramingExponent, MAX_EXPONENT } from './journeyScale';
+import { readBuiltPack } from '../../../dev/testing/builtContent';
 
 const { objects } = readBuiltPack('scene-journey');
 const STAGE = { width: 390, height: 700 };
@@ -57,16 +51,5 @@ describe('findAdjacentObject', () => {
     expect(
       findAdjacentObject(objects, { selection: objects.at(-1), exponent: MAX_EXPONENT }, 1),
     ).toBe(objects.at(-1));
-  });
-});
-
-describe('formatLength', () => {
-  it.each([
-    [0.58, '0.58 m'],
-    [12_742_000, '13,000 km'],
-    [1.392e9, '1.4 million km'],
-    [8.8e26, '93 billion light-years'],
-  ])('formats %d meters as "%s"', (meters, expected) => {
-    expect(formatLength(meters)).toBe(expected);
   });
 });

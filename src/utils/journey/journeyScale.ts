@@ -2,36 +2,17 @@ import { clampValue } from '@tawny/domain/math';
 import type { JourneyObject } from '@tawny/domain/space';
 import { interpolate } from 'react-native-reanimated';
 
-import { formatRounded } from '../worlds/formatRounded';
 import type { Stage, StagePoint } from '../worlds/stage';
 
 /** At an exponent e, the stage's shorter side spans 10^e meters. */
 export const MAX_EXPONENT = 27;
 
 const MIN_TAP_RADIUS = 22;
-const LIGHT_YEAR_METERS = 9.4607e15;
-
-const LENGTH_UNITS = [
-  { meters: 1e9 * LIGHT_YEAR_METERS, name: 'billion light-years' },
-  { meters: 1e6 * LIGHT_YEAR_METERS, name: 'million light-years' },
-  { meters: LIGHT_YEAR_METERS, name: 'light-years' },
-  { meters: 1e12, name: 'billion km' },
-  { meters: 1e9, name: 'million km' },
-  { meters: 1e3, name: 'km' },
-];
 
 /** The camera is at each position when the stage has the span of the same index. Both are in meters. */
 export interface CameraPath {
   spans: number[];
   positions: number[];
-}
-
-export function formatLength(meters: number): string {
-  const unit = LENGTH_UNITS.find((candidate) => meters >= candidate.meters) ?? {
-    meters: 1,
-    name: 'm',
-  };
-  return `${formatRounded(Number((meters / unit.meters).toPrecision(2)))} ${unit.name}`;
 }
 
 function clampExponent(exponent: number): number {

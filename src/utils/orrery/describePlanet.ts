@@ -6,7 +6,7 @@ import {
 import { daysInYear } from 'date-fns/constants';
 import * as vec3 from 'gl-matrix/vec3';
 
-import { formatLength } from '../journey/journeyScale';
+import { formatLength } from '../worlds/formatLength';
 import { formatRounded } from '../worlds/formatRounded';
 
 const ASTRONOMICAL_UNIT_METERS = 149_597_870_700;

@@ -24,11 +24,11 @@ export function createNameSearch<Item extends NamedItem>(items: Item[]): (query:
       const nameKey = createSearchKey(item.name);
       return { item, nameKey, fullKey: nameKey + createSearchKey(item.summary) };
     });
-    const words = queryKey.split(/(?= )/);
+    const wordKeys = queryKey.trim().split(' ').map(createSearchKey);
     const getRank = (nameKey: string): number =>
       Number(nameKey === queryKey) + Number(nameKey.startsWith(queryKey));
     return entries
-      .filter(({ fullKey }) => words.every((word) => fullKey.includes(word)))
+      .filter(({ fullKey }) => wordKeys.every((wordKey) => fullKey.includes(wordKey)))
       .sort((left, right) => getRank(right.nameKey) - getRank(left.nameKey))
       .slice(0, MAX_RESULT_COUNT)
       .map(({ item }) => item);

@@ -6,7 +6,7 @@ import {
   findTappedObject,
   locateObject,
 } from './skySnapshot';
-import { readBuiltPack } from '../../../e2e/support/builtContent';
+import { readBuiltPack } from '../../../dev/testing/builtContent';
 
 const SKY = readBuiltPack('scene-sky');
 const LONDON = { latitude: 51.51, longitude: -0.13 };
@@ -18,8 +18,11 @@ function findObject(name) {
 }
 
 describe('the built sky', () => {
-  it('has at least 5,000 stars and all 88 constellations', () => {
+  it('has at least 5,000 stars', () => {
     expect(SKY.stars.length).toBeGreaterThanOrEqual(5000);
+  });
+
+  it('has all 88 constellations', () => {
     expect(SKY.constellations).toHaveLength(88);
   });
 

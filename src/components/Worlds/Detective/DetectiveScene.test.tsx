@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('scene-case');
 const { title, clues, verdict, proof } = packs['scene-case-scorched-table'];

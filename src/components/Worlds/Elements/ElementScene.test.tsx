@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { moveSlider } from '../../../testing/moveSlider';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 describe('the periodic table', () => {
   it('colours by phase when the temperature changes', async () => {

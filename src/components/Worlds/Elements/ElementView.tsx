@@ -14,7 +14,7 @@ import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
 import { LabeledSlider } from '../../LabeledSlider';
 import { ChoiceChips } from '../ChoiceChips';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 import { SceneLayout } from '../SceneLayout';
 
 const ZERO_CELSIUS_KELVINS = 273.15;
@@ -35,7 +35,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
   const element = elements[selectedIndex];
   // On a phone the facts scroll with the stage, so that the panel does not cover the summary.
   const { isTablet } = useLayout();
-  const facts = element && <ReadOuts values={element.facts} />;
+  const facts = element && <Readouts values={element.facts} />;
 
   function setTemperature(sliderPosition: number): void {
     setKelvins(Math.round(MAX_KELVINS * (sliderPosition / SLIDER_STEP_COUNT) ** 2));

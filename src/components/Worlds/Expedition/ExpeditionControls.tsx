@@ -11,7 +11,7 @@ import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { ChoiceChips } from '../ChoiceChips';
 import { ControlRow } from '../ControlRow';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 
 interface ExpeditionControlsProps {
   expedition: Expedition;
@@ -61,7 +61,7 @@ export function ExpeditionControls({
           {positionText}
         </AppText>
       </ControlRow>
-      <ReadOuts values={calculateReadouts(axis, position)} />
+      <Readouts values={calculateReadouts(axis, position)} />
       <ChoiceChips
         label="Zone"
         options={zones.map(({ name }) => name)}

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 async function openExpedition(id) {
-  const [pack] = Object.values(readBuiltPacks(`expedition-${id}`));
+  const pack = readBuiltPack(`expedition-${id}`);
   await renderWorld('expedition', { packs: { 'expedition-expedition': pack } });
   await screen.findByRole('button', { name: 'Next discovery' });
   await layOutStage();

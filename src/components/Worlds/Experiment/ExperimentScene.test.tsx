@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { renderWorld } from '../../../testing/worldActions';
 
 async function openRamp() {
-  const [experiment] = Object.values(readBuiltPacks('scene-experiment-galileo-ramp'));
+  const experiment = readBuiltPack('scene-experiment-galileo-ramp');
   await renderWorld('experiment', { packs: { 'scene-experiment-experiment': experiment } });
   await pressControl('Twice as far');
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 async function openFormulaArt() {
   const services = await renderWorld('formula-art', { packs: readBuiltPacks('scene-formula-art') });

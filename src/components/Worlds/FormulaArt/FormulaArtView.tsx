@@ -27,7 +27,7 @@ export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode 
   const sliderState = useSliderValues(family.sliders);
   const posterRef = useRef<View>(null);
   const anchorRef = useRef<View>(null);
-  const share = useMutation({
+  const shareMutation = useMutation({
     mutationFn: async () => {
       if (posterRef.current && anchorRef.current) {
         await sharing.shareView(posterRef.current, anchorRef.current);
@@ -74,14 +74,14 @@ export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode 
           <GlyphButton
             glyph="share-outline"
             label="Share image"
-            isDisabled={share.isPending}
-            onPress={() => share.mutate()}
+            isDisabled={shareMutation.isPending}
+            onPress={() => shareMutation.mutate()}
           />
         </View>
       }
       controls={
         <>
-          {share.isError && (
+          {shareMutation.isError && (
             <FormMessage kind="error" message="The image couldn’t be shared. Try again." />
           )}
           <ChoiceChips

@@ -8,7 +8,7 @@ import type { FractalView } from '../../../utils/fractal/fractalView';
 import { formatRounded } from '../../../utils/worlds/formatRounded';
 import { ChoiceChips } from '../ChoiceChips';
 import { ControlRow } from '../ControlRow';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 import { ZoomButtons } from '../ZoomButtons';
 
 interface FractalControlsProps {
@@ -39,7 +39,7 @@ export function FractalControls({ store, landmarks }: FractalControlsProps): Rea
 
   return (
     <>
-      <ReadOuts
+      <Readouts
         values={{
           [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(
             view.juliaConstant ?? view.center,

@@ -9,10 +9,10 @@ import { ScaleSlider } from './ScaleSlider';
 import {
   findAdjacentObject,
   findObjectAt,
-  formatLength,
   getFramingExponent,
   MAX_EXPONENT,
 } from '../../../utils/journey/journeyScale';
+import { formatLength } from '../../../utils/worlds/formatLength';
 import { shiftSharedValue } from '../../../utils/worlds/shiftSharedValue';
 import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';

@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
-import { formatLength } from '../../../utils/journey/journeyScale';
+import { formatLength } from '../../../utils/worlds/formatLength';
 import { AppText } from '../../AppText';
 
 const BAR_WIDTH = 96;

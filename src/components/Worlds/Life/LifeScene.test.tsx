@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { pressControl } from '../../../testing/renderApp';
-import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { renderWorld } from '../../../testing/worldActions';
 
 async function readGeneration() {
   await advanceTime(500);

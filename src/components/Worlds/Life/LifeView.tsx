@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
-import { LifeReadOuts } from './LifeReadOuts';
+import { LifeReadouts } from './LifeReadouts';
 import { LIFE_TOOLS, LifeStage } from './LifeStage';
 import type { LifeTool } from './LifeStage';
 import { useServices } from '../../../context/ServicesContext';
@@ -95,7 +95,7 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
           </>
         }
       >
-        <LifeReadOuts store={store} />
+        <LifeReadouts store={store} />
       </ControlRow>
       <ChoiceChips
         label="Pattern library"

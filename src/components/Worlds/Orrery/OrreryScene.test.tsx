@@ -1,12 +1,13 @@
 import { buildCourse } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { renderWorld } from '../../../testing/worldActions';
 
-const { 'scene-orrery': pack } = readBuiltPacks('scene-orrery');
+const pack = readBuiltPack('scene-orrery');
 
 async function openOrrery() {
   const planets = pack.planets.map((planet) => ({

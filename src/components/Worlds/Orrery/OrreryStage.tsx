@@ -91,7 +91,9 @@ export function OrreryStage({
     const distances = model
       .locatePlanets(store.getState())
       .map(({ x, y }) => Math.hypot(width / 2 + x - point.x, height / 2 + y - point.y));
-    onSelect(pack.planets[distances.indexOf(Math.min(...distances, MIN_TOUCH_SIZE))]);
+    const minDistance = Math.min(...distances);
+    const nearestPlanet = pack.planets[distances.indexOf(minDistance)];
+    onSelect(minDistance <= MIN_TOUCH_SIZE ? nearestPlanet : undefined);
   }
 
   return (

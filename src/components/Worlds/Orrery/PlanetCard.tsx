@@ -6,7 +6,7 @@ import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { describePlanet } from '../../../utils/orrery/describePlanet';
 import type { OrreryState } from '../../../utils/orrery/orreryModel';
 import { DetailCard } from '../DetailCard';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 
 interface PlanetCardProps {
   planet: Planet;
@@ -25,7 +25,7 @@ export function PlanetCard({ planet, store, onClose }: PlanetCardProps): ReactNo
       lessonId={planet.lessonId}
       onClose={onClose}
     >
-      <ReadOuts values={distances} />
+      <Readouts values={distances} />
     </DetailCard>
   );
 }

@@ -45,7 +45,8 @@ export function CellGrid({
 
   const { gesture, pressCell } = useCellDrag({
     findCellIndex,
-    onDragCell: dragMark && ((...indices) => onPaintCells(indices, dragMark)),
+    onDragCell:
+      dragMark && ((index, previousIndex) => onPaintCells([previousIndex, index], dragMark)),
     onPressCell,
   });
 

@@ -6,7 +6,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { CellGrid } from './CellGrid';
 import type { BoardProps } from './CellGrid';
 import { SPACE } from '../../../theme';
-import { BOARD_COLORS } from '../../../theme/labColors';
+import { PUZZLE_COLORS } from '../../../theme/labColors';
 import { listSelectedIndices } from '../../../utils/puzzles/cellMarks';
 import { AppText } from '../../AppText';
 import { Glyph } from '../../Glyph';
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: '16%',
-    backgroundColor: BOARD_COLORS.cell,
+    backgroundColor: PUZZLE_COLORS.cell,
   },
 });

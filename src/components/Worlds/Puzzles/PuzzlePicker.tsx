@@ -1,13 +1,12 @@
 import type { Puzzle } from '@tawny/domain/puzzles';
-import { use } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SidePanelContext } from '../../../context/SidePanelContext';
 import { BRAND, RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 import { StatusMark } from '../../Task/StatusMark';
 import { Touchable } from '../../Touchable';
+import { RadioRow } from '../RadioRow';
 
 interface PuzzlePickerProps {
   puzzles: Puzzle[];
@@ -22,17 +21,8 @@ export function PuzzlePicker({
   solvedIds,
   onSelect,
 }: PuzzlePickerProps): ReactNode {
-  const isWrapped = use(SidePanelContext);
   return (
-    <ScrollView
-      horizontal={!isWrapped}
-      scrollEnabled={!isWrapped}
-      role="radiogroup"
-      aria-label="Puzzles"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={[styles.row, isWrapped && styles.wrapped]}
-    >
+    <RadioRow label="Puzzles" rowGap={SPACE.sm}>
       {puzzles.map((puzzle, index) => {
         const isSolved = solvedIds.includes(puzzle.id);
         return (
@@ -52,14 +42,11 @@ export function PuzzlePicker({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </RadioRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  wrapped: { flexWrap: 'wrap' },
   tile: {
     width: 58,
     alignItems: 'center',

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 /** Opens the first queens puzzle and selects one cell in each row from the top. */
 async function selectColumns(columns) {

@@ -10,6 +10,7 @@ import { QueensBoard } from './QueensBoard';
 import { usePuzzleMarks } from './usePuzzleMarks';
 import { SPACE } from '../../../theme';
 import { applyHint, cycleMark, setMarks } from '../../../utils/puzzles/cellMarks';
+import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import { fitSquare } from '../../../utils/worlds/fitSquare';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
@@ -40,6 +41,13 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
     setPuzzle(findUnsolved(selectedSet) ?? selectedSet.puzzles[0]);
   }
 
+  function paintCells(indices: number[], mark: CellMark): void {
+    updateMarks((currentMarks) => {
+      const emptyIndices = indices.filter((index) => currentMarks[index] === 'empty');
+      return setMarks(currentMarks, emptyIndices, mark);
+    });
+  }
+
   function renderStage(stage: Stage): ReactNode {
     const frame = fitSquare(
       stage,
@@ -60,15 +68,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
             width={frame.width}
             isSolved={isSolved}
             onPressCell={(index) => updateMarks((current) => cycleMark(puzzle, current, index))}
-            onPaintCells={(indices, mark) =>
-              updateMarks((current) =>
-                setMarks(
-                  current,
-                  indices.filter((index) => current[index] === 'empty'),
-                  mark,
-                ),
-              )
-            }
+            onPaintCells={paintCells}
           />
         </View>
       </>

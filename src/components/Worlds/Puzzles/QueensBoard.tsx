@@ -6,7 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { CellGrid } from './CellGrid';
 import type { BoardProps } from './CellGrid';
 import { RADIUS } from '../../../theme';
-import { BOARD_COLORS } from '../../../theme/labColors';
+import { PUZZLE_COLORS } from '../../../theme/labColors';
 import { listSelectedIndices } from '../../../utils/puzzles/cellMarks';
 import { Glyph } from '../../Glyph';
 
@@ -29,8 +29,8 @@ export function QueensBoard(boardProps: BoardProps): ReactNode {
           return {
             label: `garden ${region + 1}, ${MARK_LABELS[mark]}${hasConflict ? ', clashes with another owl' : ''}`,
             style: {
-              backgroundColor: BOARD_COLORS.regions[region],
-              borderColor: BOARD_COLORS.ink,
+              backgroundColor: PUZZLE_COLORS.regions[region],
+              borderColor: PUZZLE_COLORS.ink,
               borderLeftWidth: index % puzzle.size === 0 ? 2 : getBorderWidth(-1),
               borderRightWidth: (index + 1) % puzzle.size === 0 ? 2 : getBorderWidth(1),
               borderTopWidth: getBorderWidth(-puzzle.size),
@@ -39,7 +39,7 @@ export function QueensBoard(boardProps: BoardProps): ReactNode {
             content: (
               <>
                 <View style={[StyleSheet.absoluteFill, styles.gridLines]} />
-                {mark === 'crossed' && <Glyph name="close" size={18} color={BOARD_COLORS.ink} />}
+                {mark === 'crossed' && <Glyph name="close" size={18} color={PUZZLE_COLORS.ink} />}
                 {mark === 'selected' && (
                   <Animated.View
                     entering={ZoomIn}
@@ -63,9 +63,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     outlineWidth: 3,
     outlineStyle: 'solid',
-    outlineColor: BOARD_COLORS.ink,
+    outlineColor: PUZZLE_COLORS.ink,
   },
-  gridLines: { borderWidth: 0.5, borderColor: BOARD_COLORS.ink, opacity: 0.16 },
+  gridLines: { borderWidth: 0.5, borderColor: PUZZLE_COLORS.ink, opacity: 0.16 },
   owl: { width: '88%', aspectRatio: 1, borderRadius: RADIUS.pill },
-  conflict: { borderWidth: 3, borderColor: BOARD_COLORS.conflict },
+  conflict: { borderWidth: 3, borderColor: PUZZLE_COLORS.conflict },
 });

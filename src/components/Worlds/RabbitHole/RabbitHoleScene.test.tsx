@@ -2,8 +2,9 @@ import { buildLibraryPacks } from '@tawny/domain/testing';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeApiTransport } from '../../../../dev/apiTransport.fake';
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 const QUESTION = 'Why is the sky so blue?';
 const { catalogue, 'lesson-index': lessonIndex } = buildLibraryPacks();

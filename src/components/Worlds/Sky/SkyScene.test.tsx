@@ -2,11 +2,12 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { createFakeLocationSensor } from '../../../../dev/sensors.fake';
+import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { sendQuestion } from '../../../testing/owlActions';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, readBuiltPacks, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('scene-sky');
 const POSITION = { latitude: 48.8566, longitude: 2.3522 };

@@ -33,7 +33,7 @@ import { ControlRow } from '../ControlRow';
 import { DetailCard } from '../DetailCard';
 import { GestureArea } from '../GestureArea';
 import { GlCanvas } from '../GlCanvas';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 import { SceneBoundary } from '../SceneBoundary';
 import { SceneLayout } from '../SceneLayout';
 import { ZoomButtons } from '../ZoomButtons';
@@ -129,7 +129,7 @@ export function WeatherScene(): ReactNode {
                 title={formatCoordinates(marker)}
                 onClose={() => store.setState({ marker: undefined })}
               >
-                <ReadOuts values={describeWeatherAt(weather, marker)} />
+                <Readouts values={describeWeatherAt(weather, marker)} />
               </DetailCard>
             )
           }

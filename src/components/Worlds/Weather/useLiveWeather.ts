@@ -22,13 +22,13 @@ export function useLiveWeather(): LiveWeatherResult {
   const api = useGuestApi();
   const { keyValueStore } = useServices();
   // A missing or corrupt cache fails this query, which then has no data.
-  const cache = useQuery({
+  const cacheQuery = useQuery({
     queryKey: ['weather', 'cache'],
     queryFn: async () =>
       liveWeatherSchema.parse(JSON.parse((await keyValueStore.getItem(CACHE_KEY)) ?? 'null')),
     gcTime: 0,
   });
-  const live = useQuery({
+  const liveQuery = useQuery({
     queryKey: ['weather', 'live'],
     queryFn: async ({ signal }) => {
       const weather = await api.requestJson(
@@ -44,9 +44,9 @@ export function useLiveWeather(): LiveWeatherResult {
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   return {
-    weather: live.data ?? cache.data,
-    isOffline: live.isError,
-    isFetching: live.isFetching,
-    refetchWeather: () => void live.refetch(),
+    weather: liveQuery.data ?? cacheQuery.data,
+    isOffline: liveQuery.isError,
+    isFetching: liveQuery.isFetching,
+    refetchWeather: () => void liveQuery.refetch(),
   };
 }

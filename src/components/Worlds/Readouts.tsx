@@ -8,12 +8,12 @@ import { AppText } from '../AppText';
 /** At the default text size. Three cells fit across a 360-point phone. */
 const MIN_CELL_WIDTH = 103;
 
-interface ReadOutsProps {
+interface ReadoutsProps {
   /** Formatted values by label. */
   values: Record<string, string>;
 }
 
-export function ReadOuts({ values }: ReadOutsProps): ReactNode {
+export function Readouts({ values }: ReadoutsProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   return (

@@ -4,15 +4,15 @@ import type { StoreApi } from 'zustand';
 
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import type { LifeState } from '../../../utils/life/lifeState';
-import { ReadOuts } from '../ReadOuts';
+import { Readouts } from '../Readouts';
 
-interface LifeReadOutsProps {
+interface LifeReadoutsProps {
   store: StoreApi<LifeState>;
 }
 
-export function LifeReadOuts({ store }: LifeReadOutsProps): ReactNode {
+export function LifeReadouts({ store }: LifeReadoutsProps): ReactNode {
   const { grid, generation } = useSampledValue(store.getState);
   return (
-    <ReadOuts values={{ Generation: String(generation), Alive: String(countLiveCells(grid)) }} />
+    <Readouts values={{ Generation: String(generation), Alive: String(countLiveCells(grid)) }} />
   );
 }
