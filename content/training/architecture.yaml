@@ -22,6 +22,58 @@ tables:
       The Eiffel Tower, of factory-made iron | 1889 | a wrought-iron lattice
       The Empire State Building, a skyscraper | 1931 | 102 storeys on a steel frame
       The modern Sydney Opera House | 1973 | shells of precast concrete
+  drawings:
+    columns: need | drawing
+    rows: |
+      which way each door swings | A floor plan
+      the route from the kitchen to the dining room next to it | A floor plan
+      both the length and the width of a bedroom | A floor plan
+      whether a courtyard is square or oblong | A floor plan
+      how many rooms open off a corridor | A floor plan
+      where twelve tables could stand in a café | A floor plan
+      the whole grid of columns in a prayer hall | A floor plan
+      the pattern of windows facing the street | An elevation
+      whether the front of a palace is symmetrical | An elevation
+      where brick gives way to timber on the garden side | An elevation
+      how a sign will look above a shop window | An elevation
+      the carving around a temple’s front door | An elevation
+      the bands of tiles on the outside of a tower | An elevation
+      the headroom above a staircase | A section
+      how thick each floor is | A section
+      the gap between an inner and an outer dome | A section
+      how far a cellar lies below the hall | A section
+      how steeply the seats rise inside a theatre | A section
+      whether you could stand upright in the attic | A section
+      how light falls from a skylight through three storeys | A section
+    notes:
+      A floor plan: A floor plan looks down on one sliced storey, so it shows layout but no heights.
+      An elevation: An elevation shows one face straight on, but nothing behind it.
+      A section: A section cuts from roof to ground, so it shows heights and thicknesses inside.
+  building-parts:
+    columns: term | meaning
+    rows: |
+      Lintel | A beam across an opening
+      Post | An upright that carries a beam
+      Span | The distance between two supports
+      Cantilever | A beam held at one end only
+      Pile | A long leg down to firm ground
+      Stretcher | A brick laid along the wall
+      Header | A brick laid across the wall
+      Bond | The pattern in which bricks overlap
+      Thrust | The outward push of an arch
+      Abutment | A mass that stops an arch spreading
+      Gable | A triangle of wall under a roof
+      Hip roof | A covering that slopes on all sides
+      Pitch | The steepness of a roof
+      Eaves | The overhanging edges of a roof
+      Facade | The face of a building
+      Bay | One repeated unit of a front
+      Riser | The upright part of a step
+      Tread | The level part of a step
+      Compression | The squeezing of a material
+      Tension | The stretching of a material
+    similar:
+      - Post | Pile
 templates:
   measure-a-plan:
     lesson: reading-floor-plans
@@ -119,3 +171,25 @@ templates:
     unit: W/(m²K)
     hint: Resistances add up. The U-value is the reciprocal of their total.
     why: The insulation adds {thickness / 1000} ÷ 0.04 = {added} m²K/W. Then U = 1 ÷ {base + added}, or about {answer}.
+  choose-a-drawing:
+    lesson: sections-and-elevations
+    table: drawings
+    tap: You want to check {need}. Which drawing shows it best?
+    answer: drawing
+    hint: Decide where you would have to stand, and whether anything must be sliced open.
+    why: '{note}'
+  parts-of-a-building:
+    lesson: facade-symmetry-and-rhythm
+    table: building-parts
+    match: A builder uses these words on site. Match each to its meaning.
+    item: term
+    answer: meaning
+    hint: Picture a house from the ground up, and start with the word that you know best.
+    why: '**{term}.** {meaning}.'
+  label-the-drawing:
+    lesson: facade-symmetry-and-rhythm
+    table: building-parts
+    gap: 'Complete the note on an architect’s sketch. {meaning}: ___.'
+    answer: term
+    hint: Ask where in a building you would point for each word.
+    why: '**{term}.** {meaning}.'

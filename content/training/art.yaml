@@ -148,6 +148,31 @@ tables:
       Action painting: Action painters let the marks record their own movement.
       Pop art: Pop artists borrowed the images and repetition of mass production.
       Muralism: Mexico’s muralists painted public history on public walls.
+  techniques:
+    columns: term | meaning
+    rows: |
+      Pigment | The coloured powder in paint
+      Binder | The glue in paint
+      Buon fresco | Painting into wet plaster
+      Giornata | One day’s patch of a wall painting
+      A secco | Painting on dry plaster
+      Glaze | A thin, see-through layer of paint
+      Impasto | Paint heaped up in ridges
+      Relief printing | Taking ink from a raised surface
+      Intaglio | Taking ink from cut grooves
+      Etching | Biting lines into metal with acid
+      Lost-wax casting | Replacing a melted model with metal
+      Core | The filling that keeps a bronze hollow
+      Batik | Patterning cloth with wax and dye
+      Canting | A spouted tool for drawing in wax
+      Vanishing point | The spot where receding edges meet
+      Horizon | The line at your eye level
+      Aperture | The opening in a lens
+      Shutter time | How long light enters a camera
+      Depth of field | The range of distances that look sharp
+      Tempera | Paint made with egg yolk
+    similar:
+      - Intaglio | Etching
 templates:
   main-line:
     lesson: line-direction-and-mood
@@ -243,3 +268,18 @@ templates:
     answer: '{weeks * lux / 50}'
     hint: Dose is brightness multiplied by time.
     why: The light is {lux / 50} times as strong, so each week counts as {lux / 50}. {weeks} × {lux / 50} = {answer}.
+  studio-words:
+    lesson: photographic-aperture-and-shutter
+    table: techniques
+    match: You overhear these words in an art school. Match each to its meaning.
+    item: term
+    answer: meaning
+    hint: First decide which kind of artist would use each word.
+    why: '**{term}.** {meaning}.'
+  finish-the-glossary:
+    lesson: photographic-aperture-and-shutter
+    table: techniques
+    gap: 'Complete this line in a gallery guide. {meaning}: ___.'
+    answer: term
+    hint: Picture the tools and materials that go with each word.
+    why: '**{term}.** {meaning}.'

@@ -1,3 +1,50 @@
+tables:
+  predictions:
+    columns: features | label
+    rows: |
+      Beak depth and flipper length | Penguin species
+      Floor area and neighbourhood | Monthly rent
+      Sender and number of links | Spam or not
+      Air pressure and cloud cover | Rain tomorrow
+      Peel colour and softness | Ripeness of a mango
+      Tempo and instruments | Style of music
+      Route length and traffic | Arrival time of a bus
+      Income and existing debts | Loan repaid or not
+      Petal length and width | Kind of iris
+      Pixels of a pen stroke | Digit that was written
+      Fever and coughing | Flu or not
+      Mileage and engine size | Price of a used car
+      Goals scored in recent games | Winner of a match
+      Counts of letters and accents | Language of a text
+      Trunk width and height | Age of a tree
+      Fertiliser used and field size | Tonnes of rice harvested
+      Tremors and gas at a crater | Eruption or not
+      Charge left and screen brightness | Hours until a phone dies
+      Size and place of a purchase | Stolen card or not
+      Homework marks and attendance | Exam grade
+  growth-lines:
+    columns: line | date | working
+    rows: |
+      3 × day + 24 | Day 2 | 6 ÷ 3 = 2
+      4 × day + 18 | Day 3 | 12 ÷ 4 = 3
+      2 × day + 22 | Day 4 | 8 ÷ 2 = 4
+      5 × day + 5 | Day 5 | 25 ÷ 5 = 5
+      3 × day + 12 | Day 6 | 18 ÷ 3 = 6
+      4 × day + 2 | Day 7 | 28 ÷ 4 = 7
+      2 × day + 14 | Day 8 | 16 ÷ 2 = 8
+      3 × day + 3 | Day 9 | 27 ÷ 3 = 9
+      2 × day + 10 | Day 10 | 20 ÷ 2 = 10
+      1 × day + 19 | Day 11 | 11 ÷ 1 = 11
+      2 × day + 6 | Day 12 | 24 ÷ 2 = 12
+      2 × day + 4 | Day 13 | 26 ÷ 2 = 13
+      0.5 × day + 23 | Day 14 | 7 ÷ 0.5 = 14
+      1 × day + 15 | Day 15 | 15 ÷ 1 = 15
+      1.5 × day + 6 | Day 16 | 24 ÷ 1.5 = 16
+      1 × day + 12 | Day 18 | 18 ÷ 1 = 18
+      0.5 × day + 20 | Day 20 | 10 ÷ 0.5 = 20
+      1 × day + 8 | Day 22 | 22 ÷ 1 = 22
+      1 × day + 5 | Day 25 | 25 ÷ 1 = 25
+      0.5 × day + 15 | Day 30 | 15 ÷ 0.5 = 30
 templates:
   tune-the-dial:
     lesson: rules-versus-learning-from-examples
@@ -114,3 +161,46 @@ templates:
     answer: '{a / total}'
     hint: Differentiate with respect to p and find where the slope vanishes.
     why: The slope vanishes where {a}/p = {total - a}/(1 − p). So p = {a}/{total} = {answer}, the observed share of heads.
+  features-for-a-label:
+    lesson: features-and-labels
+    table: predictions
+    match: Match each set of features to the label that it could help to predict.
+    item: features
+    answer: label
+    hint: A useful measurement changes when the answer changes.
+    why: '**{label}.** {features} would be the model’s clues.'
+  rank-test-scores:
+    lesson: training-and-test-sets
+    values: { a: 5 to 9, b: 10 to 19, c: 13 to 24, d: 26 to 48 by 2 }
+    sort: Four models label photos that were kept out of training. Order them by the share that they get right, lowest first.
+    items:
+      '{a} right out of 10': a * 10
+      '{b} right out of 20': b * 5
+      '{25 - c} wrong out of 25': c * 4
+      '{50 - d} wrong out of 50': d * 2
+    separation: 4
+    ends: [Lowest, Highest]
+    hint: Turn every result into correct answers per hundred.
+    why: '{a} right out of 10 is {a * 10}%, {b} of 20 is {b * 5}%, {c} of 25 is {c * 4}% and {d} of 50 is {d * 2}%.'
+  predicted-days:
+    lesson: linear-regression-line-fitting
+    table: growth-lines
+    timeline: Each fitted line predicts one plant’s height in centimetres. In what order should the plants reach 30 cm?
+    item: line
+    answer: date
+    separation: 10%
+    hint: Find how much each still has to grow, then divide by its daily growth.
+    why: '**{line}** needs {working} days.'
+  rank-by-loss:
+    lesson: squared-error-loss
+    values: { a: 2 to 6, b: 3 to 9, c: 2 to 8, d: 3 to 7 }
+    sort: Four models each make two predictions. Order them by squared-error loss, lowest first.
+    items:
+      Misses by {a} both times: 2 * a * a
+      Misses by 0 and {b}: b * b
+      Misses by 1 and {c}: 1 + c * c
+      Misses by 2 and {d}: 4 + d * d
+    separation: 2
+    ends: [Lowest loss, Highest loss]
+    hint: Multiply each miss by itself before you add.
+    why: The squares add up to {a}² + {a}² = {2 * a * a}, 0² + {b}² = {b * b}, 1² + {c}² = {1 + c * c} and 2² + {d}² = {4 + d * d}.

@@ -22,6 +22,61 @@ tables:
       The distant Virgo Cluster of galaxies | 1.7e15 | about 54 million years
       The distant Coma Cluster of galaxies | 1e16 | about 320 million years
       The afterglow of the Big Bang | 4.35e17 | about 13.8 billion years
+  sky-sights:
+    columns: sight | cause
+    rows: |
+      The Sun rises in the east | Earth’s spin
+      Stars wheel round during one night | Earth’s spin
+      A shadow swings round in a day | Earth’s spin
+      Noon in Dhaka comes before noon in Cairo | Earth’s spin
+      Sydney has summer in January | Earth’s tilt
+      Oslo’s days are long in June | Earth’s tilt
+      The noon Sun is low in winter | Earth’s tilt
+      The South Pole is dark for months | Earth’s tilt
+      The Sun is blotted out at midday | The Moon’s shadow
+      A narrow track sees a solar eclipse | The Moon’s shadow
+      The full Moon dims to copper | Earth’s shadow
+      A curved bite crosses the full Moon | Earth’s shadow
+      A harbour drains twice a day | The Moon’s pull
+      The sea creeps up a beach for six hours | The Moon’s pull
+      Shooting stars return each August | A comet’s dust
+      Dozens of meteors fan out from one spot | A comet’s dust
+      Mars drifts backwards for weeks | Earth overtaking
+      Jupiter loops among the stars | Earth overtaking
+      We see the Sun as it was 8 minutes ago | Light’s travel time
+      A star’s flare is seen years late | Light’s travel time
+    notes:
+      Earth’s spin: Earth turns eastwards once a day, so the whole sky seems to turn westwards.
+      Earth’s tilt: Each half of Earth leans towards the Sun for part of the year and away for the rest.
+      The Moon’s shadow: In a solar eclipse, the Moon hides the Sun from a small part of Earth.
+      Earth’s shadow: In a lunar eclipse, Earth blocks the sunlight on its way to the Moon.
+      The Moon’s pull: The Moon stretches the oceans both ways, giving most coasts two tides a day.
+      A comet’s dust: A meteor shower comes when Earth crosses a trail of grit.
+      Earth overtaking: An outer planet seems to reverse while we pass it on our faster orbit.
+      Light’s travel time: You see each thing as it was when its light set out.
+  flares:
+    columns: flare | date
+    rows: |
+      In 1900, 12 light-years away | 1912
+      In 1880, 40 light-years away | 1920
+      In 1920, 6 light-years away | 1926
+      In 1830, 100 light-years away | 1930
+      In 1910, 25 light-years away | 1935
+      In 1930, 11 light-years away | 1941
+      In 1750, 200 light-years away | 1950
+      In 1950, 4 light-years away | 1954
+      In 1900, 60 light-years away | 1960
+      In 1940, 25 light-years away | 1965
+      In 1820, 150 light-years away | 1970
+      In 1965, 9 light-years away | 1974
+      In 1890, 90 light-years away | 1980
+      In 1970, 16 light-years away | 1986
+      In 1690, 300 light-years away | 1990
+      In 1960, 35 light-years away | 1995
+      In 1500, 500 light-years away | 2000
+      In 1995, 10 light-years away | 2005
+      In 1930, 80 light-years away | 2010
+      In 1985, 30 light-years away | 2015
 templates:
   turning-sky:
     lesson: earth-rotation-day-and-night
@@ -135,3 +190,20 @@ templates:
     unit: Mpc
     hint: Recession speed is proportional to distance.
     why: d = v ÷ H₀ = {70 * d} ÷ 70 = {answer} Mpc.
+  explain-the-sky:
+    lesson: light-years-and-lookback-time
+    table: sky-sights
+    match: Match each observation to its main cause.
+    item: sight
+    answer: cause
+    hint: Ask how long each one takes and how often it repeats.
+    why: '{note}'
+  flashes-arrive:
+    lesson: light-years-and-lookback-time
+    table: flares
+    timeline: Four imaginary stars flare in the years given. In what order are the flashes seen on Earth?
+    item: flare
+    answer: date
+    separation: 4
+    hint: The distance tells you how many years each flash spends on its way.
+    why: '**{flare}**: the light arrives in {date}.'

@@ -52,6 +52,29 @@ tables:
       Triceps | Straightens the elbow
     similar:
       - Small intestine | Large intestine
+  life-history:
+    columns: event | date | context
+    rows: |
+      The Earth forms | 4500 million years ago | Everything else had to wait for a planet.
+      Microbes leave their first good fossils | 3500 million years ago | Life began early and stayed tiny.
+      Oxygen first builds up in the air | 2400 million years ago | Bacteria gave it off as waste.
+      Complex cells appear | 1800 million years ago | They came after oxygen and long before animals.
+      Animals become common in the seas | 540 million years ago | Active bodies needed plenty of oxygen.
+      Plants spread onto land | 470 million years ago | They made food and shelter for later animals.
+      The first four-legged animals appear | 370 million years ago | Our limbs still follow their plan.
+      The first dinosaurs appear | 230 million years ago | About 95% of Earth’s history had already passed.
+      An asteroid ends the age of dinosaurs | 66 million years ago | Mammals then branched out.
+      The earliest whales still walk on land | 50 million years ago | They were among the mammals that followed the dinosaurs.
+      Sea-going whales still have tiny hind legs | 38 million years ago | Their hips no longer bore weight.
+      Our line parts from the chimpanzees’ | 7 million years ago | Both descend from an African ape.
+      Lucy walks upright in Ethiopia | 3.2 million years ago | Walking came before large brains.
+      Toolmakers with mid-sized brains live in Asia | 1.8 million years ago | Brains were still growing.
+      Our species arises in Africa | 300,000 years ago | It shared the planet with other humans.
+      People leaving Africa meet Neanderthals | 50,000 years ago | They had children together.
+      The last Neanderthals die out | 40,000 years ago | Some of their DNA lives on in us.
+      The first farmers sow wheat | 10,000 years ago | Farming is far younger than our species.
+      Black moths take over in sooty Manchester | 1895 | Factory smoke had darkened the trees.
+      Germs that resist penicillin spread in hospitals | 1940s | The new drug selected for them.
 templates:
   level-of-organisation:
     lesson: cells-tissues-and-organs
@@ -140,3 +163,25 @@ templates:
     unit: µmol/min
     hint: The share of enzyme that is busy is S ÷ (Kₘ + S).
     why: v = {top} × {km * k} ÷ ({km} + {km * k}) = {answer} µmol/min.
+  rank-heart-outputs:
+    lesson: heart-and-double-circulation
+    values: { a: 70 to 110 by 10, b: 50 to 100 by 10, c: 50 to 100 by 10, d: 40 to 100 by 10 }
+    sort: Order these hearts by the blood that they send round the body in a minute, least first.
+    items:
+      50 beats a minute, {a} mL each: 50 * a
+      70 beats a minute, {b} mL each: 70 * b
+      80 beats a minute, {c} mL each: 80 * c
+      100 beats a minute, {d} mL each: 100 * d
+    separation: 300
+    ends: [Least, Most]
+    hint: A slow heart can keep up if each beat moves more blood.
+    why: Multiply the beats by the volume. 50 × {a} = {50 * a} mL, 70 × {b} = {70 * b} mL, 80 × {c} = {80 * c} mL and 100 × {d} = {100 * d} mL.
+  life-in-order:
+    lesson: hominin-evolution
+    table: life-history
+    timeline: Put these moments in the story of life in order.
+    item: event
+    answer: date
+    separation: 30%
+    hint: Ask what had to exist already for each to happen.
+    why: '**{event}.** {context}'

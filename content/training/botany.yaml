@@ -83,6 +83,62 @@ tables:
       Root: A storage root has no regular buds or leaf scars along it.
       Stem: A storage stem gives itself away by its buds, or eyes, and its leaf scars.
       Leaves: Fleshy layers or scales packed round a short stem are leaves or their bases.
+  plant-parts:
+    columns: part | job
+    rows: |
+      Seed coat | Protects a plant before it sprouts
+      Embryo | Grows into the seedling
+      Endosperm | Stores food inside a grain
+      Root hair | Takes in water from the soil
+      Root tip | Grows onwards through the soil
+      Xylem | Carries water up the stem
+      Phloem | Carries sugar around the plant
+      Green leaf | Makes sugar using light
+      Air channel | Takes oxygen to flooded roots
+      Sepal | Protects a flower bud
+      Petal | Catches a pollinator’s eye
+      Stamen | Makes pollen
+      Stigma | Receives pollen
+      Ovule | Becomes a seed
+      Ovary | Ripens into a fruit
+      Nectar | Rewards a flower’s visitors
+      Wing on a fruit | Slows a fall through the air
+      Hook on a fruit | Clings to passing fur
+      Sweet flesh | Tempts animals to swallow seeds
+      Coconut husk | Keeps a seed afloat
+  pumpkin-diary:
+    columns: event | date
+    rows: |
+      The dry seed starts to soak up water | Day 1
+      The seed coat begins to soften | Day 1
+      The sown seed starts to swell | Day 1
+      A root pushes out of the seed | Day 4
+      The first root turns downwards | Day 4
+      The first root hairs grow | Day 4
+      The shoot breaks the surface | Day 8
+      The seed leaves open in the light | Day 8
+      The first true leaf spreads out | Day 15
+      The first true leaf starts making sugar | Day 15
+      Sepals shield the very first flower bud | Day 40
+      The first petals form inside a bud | Day 40
+      A bee brings pollen to the stigma | Day 55
+      The flower that will bear the fruit opens | Day 55
+      The pollinated flower’s petals drop | Day 60
+      The fertilised ovules start to become seeds | Day 60
+      The green fruit is half grown | Day 75
+      Soft, unripe seeds lie in a big green fruit | Day 75
+      The fruit is fully ripe | Day 110
+      An animal carries off the ripe seeds | Day 110
+    notes:
+      Day 1: Water wakes the seed before anything can grow.
+      Day 4: The root comes out first and secures a water supply.
+      Day 8: The shoot follows the root, living on the seed’s food.
+      Day 15: True leaves take over from the seed leaves.
+      Day 40: A leafy plant has the sugar to build buds.
+      Day 55: A flower opens so that it can be pollinated.
+      Day 60: After pollination the petals have done their job, and seeds begin to form.
+      Day 75: The ovary swells around the growing seeds.
+      Day 110: The fruit ripens once its seeds are ready to travel.
 templates:
   part-of-a-seed:
     lesson: seed-anatomy
@@ -192,3 +248,27 @@ templates:
     answer: '{n * each}'
     hint: Every exported carbon atom has to be fixed first.
     why: The sugars hold {3 * n} carbon atoms, and each atom takes {each / 3} {input}. That makes {answer}.
+  parts-and-jobs:
+    lesson: seed-dispersal
+    table: plant-parts
+    match: Match each part of a plant to what it does.
+    item: part
+    answer: job
+    hint: Picture where each one sits on the plant, and what reaches it there.
+    why: '**{part}.** {job}.'
+  label-a-specimen:
+    lesson: seed-dispersal
+    table: plant-parts
+    tap: A label in a botanic garden has lost its heading. The rest reads “{job}”. What was the heading?
+    answer: part
+    hint: Decide first whether the job is about feeding, protecting, breeding or travelling.
+    why: '**{part}.** {job}.'
+  seed-to-seed:
+    lesson: seed-dispersal
+    table: pumpkin-diary
+    timeline: A gardener follows one pumpkin plant from sowing to its first ripe fruit. Put her notes in order.
+    item: event
+    answer: date
+    separation: 5%
+    hint: Ask what the plant must already have for each thing to happen.
+    why: '{note}'

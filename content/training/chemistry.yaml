@@ -26,6 +26,52 @@ tables:
       An element: An element holds only one kind of atom.
       A compound: A compound has different kinds of atom bonded in a fixed ratio.
       A mixture: A mixture holds several substances, in amounts that can vary.
+  molecules:
+    columns: molecule | atoms | parts
+    rows: |
+      Oxygen, O₂ | 2 atoms | both of oxygen
+      Carbon monoxide, CO | 2 atoms | 1 of carbon and 1 of oxygen
+      Water, H₂O | 3 atoms | 2 of hydrogen and 1 of oxygen
+      Carbon dioxide, CO₂ | 3 atoms | 1 of carbon and 2 of oxygen
+      Laughing gas, N₂O | 3 atoms | 2 of nitrogen and 1 of oxygen
+      Ammonia, NH₃ | 4 atoms | 1 of nitrogen and 3 of hydrogen
+      Hydrogen peroxide, H₂O₂ | 4 atoms | 2 of hydrogen and 2 of oxygen
+      Methane, CH₄ | 5 atoms | 1 of carbon and 4 of hydrogen
+      Nitric acid, HNO₃ | 5 atoms | 1 of hydrogen, 1 of nitrogen and 3 of oxygen
+      Ethene, C₂H₄ | 6 atoms | 2 of carbon and 4 of hydrogen
+      Carbonic acid, H₂CO₃ | 6 atoms | 2 of hydrogen, 1 of carbon and 3 of oxygen
+      Vinegar’s acid, C₂H₄O₂ | 8 atoms | 2 of carbon, 4 of hydrogen and 2 of oxygen
+      Urea, CH₄N₂O | 8 atoms | 1 of carbon, 4 of hydrogen, 2 of nitrogen and 1 of oxygen
+      Ethanol, C₂H₆O | 9 atoms | 2 of carbon, 6 of hydrogen and 1 of oxygen
+      Acetone, C₃H₆O | 10 atoms | 3 of carbon, 6 of hydrogen and 1 of oxygen
+      Propane, C₃H₈ | 11 atoms | 3 of carbon and 8 of hydrogen
+      Benzene, C₆H₆ | 12 atoms | 6 of carbon and 6 of hydrogen
+      Butane, C₄H₁₀ | 14 atoms | 4 of carbon and 10 of hydrogen
+      Vitamin C, C₆H₈O₆ | 20 atoms | 6 of carbon, 8 of hydrogen and 6 of oxygen
+      Glucose, C₆H₁₂O₆ | 24 atoms | 6 of carbon, 12 of hydrogen and 6 of oxygen
+  decays:
+    columns: sample | halvings | date
+    rows: |
+      Half-life 1 day, down to 1/4 | two halvings | 2 days
+      Half-life 3 days, down to 1/2 | one halving | 3 days
+      Half-life 1 day, down to 1/16 | four halvings | 4 days
+      Half-life 5 days, down to 1/2 | one halving | 5 days
+      Half-life 2 days, down to 1/8 | three halvings | 6 days
+      Half-life 7 days, down to 1/2 | one halving | 7 days
+      Half-life 4 days, down to 1/4 | two halvings | 8 days
+      Half-life 3 days, down to 1/8 | three halvings | 9 days
+      Half-life 2 days, down to 1/32 | five halvings | 10 days
+      Half-life 3 days, down to 1/16 | four halvings | 12 days
+      Half-life 13 days, down to 1/2 | one halving | 13 days
+      Half-life 7 days, down to 1/4 | two halvings | 14 days
+      Half-life 5 days, down to 1/8 | three halvings | 15 days
+      Half-life 4 days, down to 1/16 | four halvings | 16 days
+      Half-life 9 days, down to 1/4 | two halvings | 18 days
+      Half-life 20 days, down to 1/2 | one halving | 20 days
+      Half-life 8 days, down to 1/8 | three halvings | 24 days
+      Half-life 5 days, down to 1/32 | five halvings | 25 days
+      Half-life 14 days, down to 1/4 | two halvings | 28 days
+      Half-life 8 days, down to 1/16 | four halvings | 32 days
 templates:
   state-at-a-temperature:
     lesson: particle-model-of-states
@@ -137,3 +183,20 @@ templates:
     unit: K
     hint: Set ΔH − TΔS to nothing, and put both terms in joules.
     why: ΔG changes sign at T = ΔH ÷ ΔS = {s * t} ÷ {s} = {answer} K.
+  count-the-atoms:
+    lesson: elements-compounds-and-mixtures
+    table: molecules
+    match: Match each formula to the number of atoms in one molecule.
+    item: molecule
+    answer: atoms
+    hint: A small number counts the letter just before it, and a letter with no number counts once.
+    why: '**{molecule}.** {atoms}: {parts}.'
+  samples-fade:
+    lesson: radioactive-half-life
+    table: decays
+    timeline: Four radioactive samples are made together. In what order do they fall to the shares given?
+    item: sample
+    answer: date
+    separation: 5%
+    hint: Count the halvings needed to reach each share.
+    why: '**{sample}**: {halvings}, so {date}.'

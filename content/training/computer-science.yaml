@@ -1,3 +1,73 @@
+tables:
+  bit-patterns:
+    columns: bits | number | working
+    rows: |
+      `00011` | 3 | 2 + 1
+      `00101` | 5 | 4 + 1
+      `00110` | 6 | 4 + 2
+      `00111` | 7 | 4 + 2 + 1
+      `01001` | 9 | 8 + 1
+      `01010` | 10 | 8 + 2
+      `01011` | 11 | 8 + 2 + 1
+      `01100` | 12 | 8 + 4
+      `01101` | 13 | 8 + 4 + 1
+      `01110` | 14 | 8 + 4 + 2
+      `01111` | 15 | 8 + 4 + 2 + 1
+      `10001` | 17 | 16 + 1
+      `10010` | 18 | 16 + 2
+      `10011` | 19 | 16 + 2 + 1
+      `10100` | 20 | 16 + 4
+      `10101` | 21 | 16 + 4 + 1
+      `10110` | 22 | 16 + 4 + 2
+      `11000` | 24 | 16 + 8
+      `11010` | 26 | 16 + 8 + 2
+      `11100` | 28 | 16 + 8 + 4
+  downloads:
+    columns: download | date | working
+    rows: |
+      1 MB at 500 kB a second | 2 s | 1000 kB ÷ 500 kB
+      900 kB at 300 kB a second | 3 s | 900 kB ÷ 300 kB
+      1 GB at 250 MB a second | 4 s | 1000 MB ÷ 250 MB
+      50 MB at 10 MB a second | 5 s | 50 MB ÷ 10 MB
+      3 MB at 500 kB a second | 6 s | 3000 kB ÷ 500 kB
+      700 MB at 100 MB a second | 7 s | 700 MB ÷ 100 MB
+      2 MB at 250 kB a second | 8 s | 2000 kB ÷ 250 kB
+      1 GB at 100 MB a second | 10 s | 1000 MB ÷ 100 MB
+      60 MB at 5 MB a second | 12 s | 60 MB ÷ 5 MB
+      3 MB at 200 kB a second | 15 s | 3000 kB ÷ 200 kB
+      800 kB at 50 kB a second | 16 s | 800 kB ÷ 50 kB
+      4 GB at 200 MB a second | 20 s | 4000 MB ÷ 200 MB
+      100 MB at 4 MB a second | 25 s | 100 MB ÷ 4 MB
+      3 GB at 100 MB a second | 30 s | 3000 MB ÷ 100 MB
+      4 MB at 100 kB a second | 40 s | 4000 kB ÷ 100 kB
+      90 MB at 2 MB a second | 45 s | 90 MB ÷ 2 MB
+      1 GB at 20 MB a second | 50 s | 1000 MB ÷ 20 MB
+      600 kB at 10 kB a second | 60 s | 600 kB ÷ 10 kB
+      2 GB at 25 MB a second | 80 s | 2000 MB ÷ 25 MB
+      5 MB at 50 kB a second | 100 s | 5000 kB ÷ 50 kB
+  expressions:
+    columns: code | result | reason
+    rows: |
+      `2 + 3 * 4` | 14 | multiplying comes before adding
+      `(2 + 3) * 4` | 20 | the brackets make 5 first
+      `10 - 2 * 3` | 4 | multiplying comes before subtracting
+      `(10 - 2) * 3` | 24 | the brackets make 8 first
+      `17 // 5` | 3 | three whole fives fit
+      `17 % 5` | 2 | that is left after taking away 15
+      `18 % 6` | 0 | six divides it exactly
+      `19 // 2` | 9 | nine whole twos fit
+      `19 % 2` | 1 | that is left after taking away 18
+      `23 // 4` | 5 | five whole fours fit
+      `23 % 4` | 3 | that is left after taking away 20
+      `47 % 10` | 7 | that is left after taking away 40
+      `47 // 10` | 4 | four whole tens fit
+      `75 % 60` | 15 | that is left after taking away 60
+      `75 // 60` | 1 | only one whole sixty fits
+      `3 * 3 - 1` | 8 | multiplying comes before subtracting
+      `3 * (3 - 1)` | 6 | the brackets make 2 first
+      `1 + 5 * 2` | 11 | multiplying comes before adding
+      `(1 + 5) * 2` | 12 | the brackets make 6 first
+      `5 // 8` | 0 | no whole eight fits
 templates:
   read-binary:
     lesson: binary-numbers
@@ -99,3 +169,28 @@ templates:
     answer: '{ones % n}'
     hint: Whole laps of the ring change nothing.
     why: Only `a` moves it. {ones} = {floor(ones / n)} × {n} + {ones % n}, so it ends in state {answer}.
+  pair-the-bits:
+    lesson: binary-numbers
+    table: bit-patterns
+    match: Match each row of bits to the number that it holds.
+    item: bits
+    answer: number
+    hint: Start at the right, and double the worth of each switch as you move left.
+    why: '{bits} is {working} = {number}.'
+  downloads-finish:
+    lesson: bytes-and-file-sizes
+    table: downloads
+    timeline: Four phones start these downloads together. In what order do they finish?
+    item: download
+    answer: date
+    separation: 15%
+    hint: Put the size and the speed in the same unit before you divide.
+    why: '**{download}**: {working} gives {date}.'
+  evaluate-expressions:
+    lesson: python-print-and-expressions
+    table: expressions
+    match: Match each Python expression to its value.
+    item: code
+    answer: result
+    hint: Brackets go first. A double slash counts full boxes, and a percent sign gives what is left over.
+    why: '{code} is {result}, because {reason}.'

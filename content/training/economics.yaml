@@ -26,6 +26,55 @@ tables:
       Medium of exchange: As a medium of exchange, money changes hands so that nobody has to barter.
       Unit of account: As a unit of account, money measures worth without changing hands.
       Store of value: As a store of value, money carries buying power into the future.
+  money-words:
+    columns: term | meaning
+    rows: |
+      Barter | Swapping goods without money
+      Medium of exchange | Money’s job when you pay
+      Unit of account | Money’s job when you compare prices
+      Store of value | Money’s job when you save
+      Opportunity cost | The best thing that you give up
+      Budget line | The edge of what you can afford
+      Marginal benefit | The gain from one more unit
+      Compound interest | Earnings on earlier earnings
+      Rule of 72 | A shortcut to the doubling time
+      Inflation | A general rise in prices
+      Purchasing power | How much a sum of money buys
+      Real pay | Wages adjusted for rising prices
+      Debt | Money that is still owed
+      Tax band | A slice of income with its own rate
+      Marginal tax rate | The share taken from extra income
+      Average tax rate | The share taken from all your income
+      Premium | The price of insurance
+      Risk pooling | Many people covering the losses of a few
+      Diversification | Spreading money over unlike investments
+      Fund | A ready-made basket of investments
+    similar:
+      - Diversification | Fund | Risk pooling
+      - Budget line | Purchasing power | Real pay
+  savings:
+    columns: goal | date | working
+    rows: |
+      $100 to $200 at 12% | about 6 years | one doubling of 72 ÷ 12 = 6
+      $500 to $1,000 at 9% | about 8 years | one doubling of 72 ÷ 9 = 8
+      $300 to $600 at 8% | about 9 years | one doubling of 72 ÷ 8 = 9
+      $50 to $100 at 6% | about 12 years | one doubling of 72 ÷ 6 = 12
+      $200 to $800 at 12% | about 12 years | two doublings of 72 ÷ 12 = 6
+      $100 to $400 at 9% | about 16 years | two doublings of 72 ÷ 9 = 8
+      $400 to $800 at 4% | about 18 years | one doubling of 72 ÷ 4 = 18
+      $50 to $200 at 8% | about 18 years | two doublings of 72 ÷ 8 = 9
+      $100 to $800 at 12% | about 18 years | three doublings of 72 ÷ 12 = 6
+      $200 to $400 at 3% | about 24 years | one doubling of 72 ÷ 3 = 24
+      $250 to $1,000 at 6% | about 24 years | two doublings of 72 ÷ 6 = 12
+      $50 to $400 at 9% | about 24 years | three doublings of 72 ÷ 9 = 8
+      $100 to $800 at 8% | about 27 years | three doublings of 72 ÷ 8 = 9
+      $100 to $1,600 at 9% | about 32 years | four doublings of 72 ÷ 9 = 8
+      $20 to $40 at 2% | about 36 years | one doubling of 72 ÷ 2 = 36
+      $100 to $400 at 4% | about 36 years | two doublings of 72 ÷ 4 = 18
+      $10 to $80 at 6% | about 36 years | three doublings of 72 ÷ 6 = 12
+      $150 to $600 at 3% | about 48 years | two doublings of 72 ÷ 3 = 24
+      $25 to $200 at 4% | about 54 years | three doublings of 72 ÷ 4 = 18
+      $10 to $40 at 2% | about 72 years | two doublings of 72 ÷ 2 = 36
 templates:
   job-of-money:
     lesson: functions-of-money
@@ -136,3 +185,27 @@ templates:
     answer: '{income * a / (a + b) / px}'
     hint: Set the marginal rate of substitution equal to the price ratio, then use the budget.
     why: Spending splits in the ratio of the exponents, so x gets {a}/{a + b} of the income. That is {income * a / (a + b)}, which buys {answer} units.
+  goals-reached:
+    lesson: compound-interest
+    table: savings
+    timeline: Four savers start today and leave their yearly interest to compound. In what order do they reach their goals?
+    item: goal
+    answer: date
+    separation: 20%
+    hint: Count the doublings, and divide 72 by the rate to time each one.
+    why: '**{goal}**: {working} years.'
+  money-pages:
+    lesson: investment-diversification
+    table: money-words
+    match: These terms turn up in a guide to money. Match each to its meaning.
+    item: term
+    answer: meaning
+    hint: Think of a moment when you would use each, such as shopping, saving or being paid.
+    why: '**{term}.** {meaning}.'
+  name-the-idea:
+    lesson: investment-diversification
+    table: money-words
+    gap: 'Give the economist’s term. {meaning}: ___.'
+    answer: term
+    hint: Put each choice into everyday words, and compare.
+    why: '**{term}.** {meaning}.'

@@ -1,3 +1,60 @@
+tables:
+  devices:
+    columns: device | machine
+    rows: |
+      A crowbar lifting a slab | Lever
+      A spoon prising off a lid | Lever
+      A seesaw raising an adult | Lever
+      An axe head splitting a log | Wedge
+      A chisel’s edge parting wood | Wedge
+      A knife’s edge entering a yam | Wedge
+      A zigzag road up the Andes | Ramp
+      A sloping plank up to a lorry | Ramp
+      A jar lid drawn down as it turns | Screw
+      A nut creeping along a bolt | Screw
+      A round doorknob on its spindle | Wheel and axle
+      A fat handle turning a thin shaft | Wheel and axle
+      A flag rising as you pull down | Pulley
+      A crane hook hung on six strands | Pulley
+      Brake fluid pressing a pad | Hydraulics
+      Oil driving a digger’s ram | Hydraulics
+      Meshed teeth slowing a clock hand | Gears
+      Meshed teeth speeding up a whisk | Gears
+      A spinning lobe nudging a valve | Cam
+      An egg-shaped disc making a toy nod | Cam
+    notes:
+      Lever: A lever turns about a pivot, trading distance for force.
+      Wedge: A wedge is a moving ramp that pushes things apart.
+      Ramp: A ramp spreads a lift over a longer distance.
+      Screw: A thread turns a long twist into a short, strong push.
+      Wheel and axle: A wide part fixed to a narrow one multiplies your force.
+      Pulley: A rope over wheels redirects a pull or shares out a load.
+      Hydraulics: Trapped liquid passes pressure on to a piston.
+      Gears: Gears pass tooth for tooth, so different sizes turn at different speeds.
+      Cam: A cam’s outline sets a pattern of rises and drops.
+  hoists:
+    columns: hoist | date | working
+    rows: |
+      2 strands, 2 m lift | 4 s | 2 × 2 = 4
+      5 strands, 1 m lift | 5 s | 5 × 1 = 5
+      3 strands, 2 m lift | 6 s | 3 × 2 = 6
+      1 strand, 7 m lift | 7 s | 1 × 7 = 7
+      4 strands, 2 m lift | 8 s | 4 × 2 = 8
+      3 strands, 3 m lift | 9 s | 3 × 3 = 9
+      2 strands, 5 m lift | 10 s | 2 × 5 = 10
+      1 strand, 11 m lift | 11 s | 1 × 11 = 11
+      6 strands, 2 m lift | 12 s | 6 × 2 = 12
+      2 strands, 7 m lift | 14 s | 2 × 7 = 14
+      5 strands, 3 m lift | 15 s | 5 × 3 = 15
+      4 strands, 4 m lift | 16 s | 4 × 4 = 16
+      2 strands, 9 m lift | 18 s | 2 × 9 = 18
+      4 strands, 5 m lift | 20 s | 4 × 5 = 20
+      3 strands, 7 m lift | 21 s | 3 × 7 = 21
+      6 strands, 4 m lift | 24 s | 6 × 4 = 24
+      5 strands, 5 m lift | 25 s | 5 × 5 = 25
+      3 strands, 9 m lift | 27 s | 3 × 9 = 27
+      2 strands, 15 m lift | 30 s | 2 × 15 = 30
+      4 strands, 8 m lift | 32 s | 4 × 8 = 32
 templates:
   lever-effort:
     lesson: levers
@@ -102,3 +159,20 @@ templates:
     unit: N s/m
     hint: Find the critical damping first.
     why: Critical damping is 2√({m * w ^ 2} × {m}) = {2 * m * w} N s/m. Multiplying by {zeta} gives {answer} N s/m.
+  loads-arrive:
+    lesson: pulley-systems
+    table: hoists
+    timeline: Four loads hang from pulleys on the strands given. Their ropes are all hauled in at 1 m a second, starting together. In what order do the lifts finish?
+    item: hoist
+    answer: date
+    separation: 5%
+    hint: Every strand that holds the load must shorten by the whole height.
+    why: '**{hoist}**: {working} m of rope to pull.'
+  spot-the-machine:
+    lesson: hydraulic-force-multiplication
+    table: devices
+    match: Match each example to the kind of machine at work.
+    item: device
+    answer: machine
+    hint: Follow the movement from where the effort goes in to where the load moves.
+    why: '{note}'

@@ -54,6 +54,55 @@ tables:
       Europe | 10
       Australia | 8
       Egypt | 1
+  new-year:
+    columns: place | date | lag
+    rows: |
+      Auckland, UTC+13 | Hour 1 | 1
+      Sydney, UTC+11 | Hour 3 | 3
+      Port Moresby, UTC+10 | Hour 4 | 4
+      Tokyo, UTC+9 | Hour 5 | 5
+      Beijing, UTC+8 | Hour 6 | 6
+      Bangkok, UTC+7 | Hour 7 | 7
+      Dhaka, UTC+6 | Hour 8 | 8
+      Karachi, UTC+5 | Hour 9 | 9
+      Dubai, UTC+4 | Hour 10 | 10
+      Nairobi, UTC+3 | Hour 11 | 11
+      Johannesburg, UTC+2 | Hour 12 | 12
+      Paris, UTC+1 | Hour 13 | 13
+      Accra, UTC+0 | Hour 14 | 14
+      Praia, UTC−1 | Hour 15 | 15
+      Buenos Aires, UTC−3 | Hour 17 | 17
+      La Paz, UTC−4 | Hour 18 | 18
+      Lima, UTC−5 | Hour 19 | 19
+      Mexico City, UTC−6 | Hour 20 | 20
+      Phoenix, UTC−7 | Hour 21 | 21
+      Honolulu, UTC−10 | Hour 24 | 24
+  map-words:
+    columns: term | meaning
+    rows: |
+      Bearing | An angle clockwise from north
+      Latitude | Degrees north or south
+      Longitude | Degrees east or west
+      Equator | The line midway between the poles
+      Greenwich meridian | The line where longitude is zero
+      Time zone | A region whose clocks agree
+      UTC | The world’s reference time
+      Date line | Where travellers skip or repeat a day
+      Scale bar | A printed ruler for real distances
+      Scale of 1:50,000 | 1 cm stands for 500 m
+      Scale of 1:100,000 | 1 cm stands for 1 km
+      Contour | A line joining equal heights
+      Crowded contours | A steep slope
+      Widely spaced contours | A gentle slope
+      Contour V pointing uphill | A valley
+      Projection | Any way of flattening the globe
+      Mercator map | A view that swells polar lands
+      Equal-area map | A view that keeps sizes in proportion
+      Great-circle route | The shortest way across the globe
+      Choropleth | A map with regions shaded by value
+    similar:
+      - Projection | Mercator map
+      - Projection | Equal-area map
 templates:
   which-continent:
     lesson: continents-and-oceans
@@ -160,3 +209,20 @@ templates:
       '{fixed(infrared / red, 2)}': That is the simple ratio. NDVI never exceeds 1.
     hint: Healthy leaves absorb red light and score high.
     why: NDVI = {infrared - red} ÷ {infrared + red}, or about {answer}.
+  midnight-travels:
+    lesson: time-zones
+    table: new-year
+    timeline: These are four cities’ time zones on 31 December. In what order do they greet the New Year?
+    item: place
+    answer: date
+    separation: 1%
+    hint: The clock that is farthest ahead reaches midnight first.
+    why: '**{place}**: {lag} [hour/hours] after the world’s earliest zone, UTC+14.'
+  map-reader:
+    lesson: reading-choropleth-maps
+    table: map-words
+    match: You meet these in an atlas. Match each to what it means.
+    item: term
+    answer: meaning
+    hint: Ask whether each is about position, time, distance, height or the way a map is drawn.
+    why: '**{term}.** {meaning}.'

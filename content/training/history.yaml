@@ -239,3 +239,15 @@ templates:
       '{first + a} CE': One of the sealed coins had not been minted by then.
     hint: Everything under the floor already existed when it was sealed.
     why: The floor cannot be older than the newest thing sealed beneath it, the coin of {answer}. It may be much younger.
+  rank-spans:
+    lesson: bce-ce-and-centuries
+    values: { start: 900 to 2500 by 100, a: 100 to 700 by 50, before: 50 to 400 by 50, after: 50 to 400 by 50, late: 200 to 900 by 100, c: 100 to 700 by 50 }
+    sort: Three imaginary towns were lived in between these dates. Order them by how long they lasted, shortest first.
+    items:
+      '{start} BCE to {start - a} BCE': a
+      '{before} BCE to {after} CE': before + after
+      '{late} CE to {late + c} CE': c
+    separation: 50
+    ends: [Shortest, Longest]
+    hint: Check whether both dates lie on the same side of the change of era.
+    why: On the same side, subtract. {start} − {start - a} = {a} years, and {late + c} − {late} = {c} years. Across the eras, add. {before} + {after} gives about {before + after} years.

@@ -151,6 +151,29 @@ tables:
       granum | corn | g became k
       genus | kin | g became k
     similar: [p became f, t became th, k became h, d became t, g became k]
+  numbers:
+    columns: word | number | caption | age
+    rows: |
+      dos | 2 | A los dos años | Age 2
+      cuatro | 4 | A los cuatro años | Age 4
+      cinco | 5 | A los cinco años | Age 5
+      siete | 7 | A los siete años | Age 7
+      nueve | 9 | A los nueve años | Age 9
+      diez | 10 | A los diez años | Age 10
+      doce | 12 | A los doce años | Age 12
+      trece | 13 | A los trece años | Age 13
+      quince | 15 | A los quince años | Age 15
+      dieciséis | 16 | A los dieciséis años | Age 16
+      veinte | 20 | A los veinte años | Age 20
+      veinticinco | 25 | A los veinticinco años | Age 25
+      treinta | 30 | A los treinta años | Age 30
+      treinta y ocho | 38 | A los treinta y ocho años | Age 38
+      cuarenta y dos | 42 | A los cuarenta y dos años | Age 42
+      cincuenta | 50 | A los cincuenta años | Age 50
+      sesenta y siete | 67 | A los sesenta y siete años | Age 67
+      setenta y seis | 76 | A los setenta y seis años | Age 76
+      ochenta y tres | 83 | A los ochenta y tres años | Age 83
+      noventa | 90 | A los noventa años | Age 90
 templates:
   say-the-vowels:
     lesson: spanish-vowels-and-greetings
@@ -249,3 +272,30 @@ templates:
     unit: Hz
     hint: Put the length in metres, and skip the even multiples.
     why: The {which} formant is {k} × {c} ÷ {4 * cm / 100}, or about {answer} Hz.
+  pair-the-articles:
+    lesson: spanish-gender-and-articles
+    table: nouns
+    match: Match each Spanish noun to its word for “the”.
+    item: noun
+    answer: article
+    hint: The ending shows both the gender and whether there is more than one.
+    why: '*{article} {noun}*, “the {meaning}”, is {note}.'
+  rank-the-prices:
+    lesson: spanish-numbers-and-prices
+    table: numbers
+    sort: Four stallholders in Oaxaca call out prices in pesos. Order them, cheapest first.
+    item: word
+    answer: number
+    separation: 1
+    ends: [Cheapest, Dearest]
+    hint: The ending -enta marks a multiple of ten, and -ce marks eleven to fifteen.
+    why: '*{word}* is {number}.'
+  photo-album:
+    lesson: spanish-numbers-and-prices
+    table: numbers
+    timeline: Rosa labels her photos *a los … años*, meaning “at the age of …”. Put them in the order in which they were taken.
+    item: caption
+    answer: age
+    separation: 1
+    hint: Find the number in the middle of each label, and read its tens before its units.
+    why: '*{word}* is {number}.'

@@ -346,3 +346,19 @@ templates:
       Lindqvist: Lindqvist would be expected to use it about {b * size} times.
     hint: Compare rates, not raw counts.
     why: The essay’s rate is {rate} in every 1000 words, closer to {author}’s. A real study would combine many such words.
+  syllables-in-a-poem:
+    lesson: iambs-and-trochees-in-blake
+    values: { foot | pattern: [iambs | a light syllable and then a stressed one, trochees | a stressed syllable and then a light one], feet: 3 to 5, lines: 4 to 24 by 2 }
+    estimate: A poem has {lines} lines, each made of {feet} complete {foot}. How many syllables is that in all?
+    answer: lines * feet * 2
+    unit: syllables
+    hint: Say a single foot aloud and count its syllables, then build up to a line.
+    why: Each foot is {pattern}, so a line has {feet * 2} syllables, and {lines} × {feet * 2} = {answer}.
+  time-a-ballad:
+    lesson: ballad-stanza-in-the-ancient-mariner
+    values: { stanzas: 3 to 15, tempo: [60, 80, 120] }
+    estimate: You recite {stanzas} ballad stanzas at {tempo} beats a minute, keeping the silent beat after each short line. How many seconds does it take?
+    answer: stanzas * 16 * 60 / tempo
+    unit: s
+    hint: Count the beats in a stanza’s long and short lines, and add its silences.
+    why: A stanza has 4 + 3 + 4 + 3 spoken beats and two silent ones, making 16. That is {stanzas * 16} beats of {60 / tempo} s each, or {answer} s.

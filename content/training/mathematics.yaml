@@ -1,3 +1,50 @@
+tables:
+  decimals:
+    columns: fraction | decimal | working
+    rows: |
+      1/2 | 0.5 | 5 tenths
+      1/4 | 0.25 | 25 hundredths
+      3/4 | 0.75 | 75 hundredths
+      1/5 | 0.2 | 2 tenths
+      2/5 | 0.4 | 4 tenths
+      3/5 | 0.6 | 6 tenths
+      4/5 | 0.8 | 8 tenths
+      1/8 | 0.125 | 125 thousandths
+      3/8 | 0.375 | 375 thousandths
+      5/8 | 0.625 | 625 thousandths
+      7/8 | 0.875 | 875 thousandths
+      3/10 | 0.3 | 3 tenths
+      7/10 | 0.7 | 7 tenths
+      1/20 | 0.05 | 5 hundredths
+      3/20 | 0.15 | 15 hundredths
+      9/20 | 0.45 | 45 hundredths
+      1/25 | 0.04 | 4 hundredths
+      1/50 | 0.02 | 2 hundredths
+      5/4 | 1.25 | 125 hundredths
+      3/2 | 1.5 | 15 tenths
+  flashing-lights:
+    columns: pair | date | primes
+    rows: |
+      Every 2 s and every 3 s | 6 s | 2 × 3
+      Every 4 s and every 8 s | 8 s | 2 × 2 × 2
+      Every 3 s and every 9 s | 9 s | 3 × 3
+      Every 2 s and every 5 s | 10 s | 2 × 5
+      Every 4 s and every 6 s | 12 s | 2 × 2 × 3
+      Every 7 s and every 14 s | 14 s | 2 × 7
+      Every 3 s and every 5 s | 15 s | 3 × 5
+      Every 8 s and every 16 s | 16 s | 2 × 2 × 2 × 2
+      Every 6 s and every 9 s | 18 s | 2 × 3 × 3
+      Every 4 s and every 10 s | 20 s | 2 × 2 × 5
+      Every 3 s and every 7 s | 21 s | 3 × 7
+      Every 6 s and every 8 s | 24 s | 2 × 2 × 2 × 3
+      Every 4 s and every 7 s | 28 s | 2 × 2 × 7
+      Every 10 s and every 15 s | 30 s | 2 × 3 × 5
+      Every 5 s and every 7 s | 35 s | 5 × 7
+      Every 12 s and every 18 s | 36 s | 2 × 2 × 3 × 3
+      Every 8 s and every 10 s | 40 s | 2 × 2 × 2 × 5
+      Every 6 s and every 14 s | 42 s | 2 × 3 × 7
+      Every 9 s and every 15 s | 45 s | 3 × 3 × 5
+      Every 12 s and every 20 s | 60 s | 2 × 2 × 3 × 5
 templates:
   build-a-number:
     lesson: place-value-and-zero
@@ -114,3 +161,37 @@ templates:
     answer: '{a * d - b * e + c * f}'
     hint: Multiply matching components and add the products, keeping their signs.
     why: The products of matching components give {a * d} − {b * e} + {c * f} = {answer}.
+  lights-coincide:
+    lesson: prime-factorisation
+    table: flashing-lights
+    timeline: Four pairs of harbour lights all flash at the same moment. In what order do the pairs next flash together?
+    item: pair
+    answer: date
+    separation: 5%
+    hint: For each pair, build the smallest number that contains both prime recipes.
+    why: '**{pair}**: both first fit into {primes} = {date}.'
+  fractions-and-decimals:
+    lesson: fractions-as-decimals
+    table: decimals
+    match: Match each fraction to the decimal of the same size.
+    item: fraction
+    answer: decimal
+    hint: Divide the top by the bottom, or scale the bottom to ten, a hundred or a thousand.
+    why: '{fraction} is {working}, or {decimal}.'
+  rice-for-a-city:
+    lesson: fermi-estimation
+    values: { people: 2 to 9, grams: [100, 200, 300, 400] }
+    estimate: A city has {people} million people, and each eats about {grams} g of rice a day. A tonne is a million grams. Roughly how many tonnes does the city eat in a month?
+    answer: people * grams * 30
+    unit: tonnes
+    tolerance: 0.2
+    hint: Find the amount for a single day first. The millions cancel.
+    why: A day takes {people} × {grams} = {people * grams} tonnes, so 30 days take about {answer} tonnes.
+  round-the-edge:
+    lesson: pi-and-circumference
+    values: { place: [pond, courtyard, dance floor], width: 4 to 30 by 2 }
+    estimate: A circular {place} is {width} m across. How far is it round the edge?
+    answer: width * 3.14
+    unit: m
+    hint: Every circle has the same ratio of distance round to distance across.
+    why: The distance round is π times the distance across, and 3.14 × {width} is about {answer} m.

@@ -50,6 +50,29 @@ tables:
       Minor: A minor triad stacks three semitones, then four.
       Diminished: A diminished triad stacks three semitones twice.
       Augmented: An augmented triad stacks four semitones twice.
+  entries:
+    columns: rests | date | working
+    rows: |
+      Flute: a quaver rest | 0.5 s | half a beat
+      Oboe: a crotchet rest | 1 s | one beat
+      Sitar: two quaver rests | 1 s | ½ + ½ = 1 beat
+      Kora: a crotchet rest and a quaver rest | 1.5 s | 1 + ½ = 1½ beats
+      Harp: three quaver rests | 1.5 s | 3 × ½ = 1½ beats
+      Violin: a minim rest | 2 s | two beats
+      Oud: two crotchet rests | 2 s | 1 + 1 = 2 beats
+      Cello: a minim rest and a quaver rest | 2.5 s | 2 + ½ = 2½ beats
+      Koto: a minim rest and a crotchet rest | 3 s | 2 + 1 = 3 beats
+      Banjo: three crotchet rests | 3 s | 3 × 1 = 3 beats
+      Trumpet: a semibreve rest | 4 s | four beats
+      Marimba: two minim rests | 4 s | 2 + 2 = 4 beats
+      Panpipes: a semibreve rest and a quaver rest | 4.5 s | 4 + ½ = 4½ beats
+      Guitar: a semibreve rest and a crotchet rest | 5 s | 4 + 1 = 5 beats
+      Horn: a semibreve rest and a minim rest | 6 s | 4 + 2 = 6 beats
+      Erhu: three minim rests | 6 s | 3 × 2 = 6 beats
+      Tuba: two semibreve rests | 8 s | 4 + 4 = 8 beats
+      Steelpan: two semibreve rests and a crotchet rest | 9 s | 4 + 4 + 1 = 9 beats
+      Piano: two semibreve rests and a minim rest | 10 s | 4 + 4 + 2 = 10 beats
+      Gong: three semibreve rests | 12 s | 3 × 4 = 12 beats
 templates:
   take-the-pulse:
     lesson: pulse-and-tempo
@@ -169,3 +192,12 @@ templates:
       A dissonance: Those include seconds, sevenths and fourths above the lower voice.
     hint: Count the letter names from the lower note, including both ends.
     why: '{keys[low]} up to {keys[(low + steps) % 7]} is a {interval}. First species allows only thirds, sixths, perfect fifths, octaves and unisons.'
+  players-come-in:
+    lesson: note-values-and-rests
+    table: entries
+    timeline: Each player’s part begins with the rests given. A bar has four crotchet beats, each lasting a second. In what order do they come in?
+    item: rests
+    answer: date
+    separation: 10%
+    hint: Turn each silence into beats. Several short rests can be over before one long one.
+    why: '{rests}, so **{working}**.'

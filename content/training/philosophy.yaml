@@ -133,6 +133,57 @@ tables:
     notes:
       Falsifiable: A falsifiable claim rules out something that we could observe. It may be true or false.
       Unfalsifiable: An unfalsifiable claim fits every possible observation, so no test could count against it.
+  life-ideas:
+    columns: term | meaning
+    rows: |
+      Aporia | Being stuck once your beliefs clash
+      The mean | Neither too much nor too little
+      Practical wisdom | A trained eye for what a case needs
+      Rashness | Too little fear
+      Cowardice | Too much fear
+      Empty desire | A want with no natural limit
+      Necessary desire | A want for food or shelter
+      Up to us | Our own judgements and choices
+      Not up to us | Outcomes and reputation
+      Craving | Demanding that a feeling stay or go
+      Mindfulness | Noticing a feeling without obeying it
+      Ren | Confucian care for other people
+      Ritual | Set forms that express and train care
+      Wu wei | Acting without forcing
+      Dao | The way that things naturally go
+      Ubuntu | Being a person through other people
+      Neltiliztli | Being rooted on slippery ground
+      Facticity | The given facts of your life
+      Bad faith | Pretending that you have no choice
+      Socratic examination | Testing a belief with questions
+    similar:
+      - Empty desire | Craving
+      - Ren | Ubuntu | Ritual
+      - Facticity | Not up to us
+      - Wu wei | Dao
+  teachers:
+    columns: event | date | setting
+    rows: |
+      Confucius explains how to be a good son | c. 500 BCE | China, about a century before Socrates
+      Confucius teaches that ritual trains care | c. 500 BCE | China, about a century before Socrates
+      Socrates questions the experts of Athens | c. 420 BCE | Greece, two generations before Aristotle
+      Socrates defends the examined life at his trial | 399 BCE | Greece, two generations before Aristotle
+      The Buddha traces suffering to craving | 5th century BCE | ancient northern India
+      The Buddha teaches the four noble truths | 5th century BCE | ancient northern India
+      Aristotle places courage between two faults | c. 330 BCE | Athens, after Socrates
+      Aristotle argues that virtue grows by habit | c. 330 BCE | Athens, after Socrates
+      Epicurus gathers friends in his garden | c. 300 BCE | Athens, after Aristotle
+      Epicurus sorts desires into three kinds | c. 300 BCE | Athens, after Aristotle
+      The Zhuangzi praises action without force | c. 300 BCE | China, two centuries after Confucius
+      Seneca, a Stoic, advises a Roman emperor | c. 55 CE | the Roman Empire, which inherited Greek ideas
+      Epictetus, once enslaved in imperial Rome, teaches Stoicism | c. 100 CE | the Roman Empire, which inherited Greek ideas
+      A Roman emperor keeps a Stoic notebook | c. 175 CE | the reign of Marcus Aurelius
+      Aztec elders warn that the earth is slippery | c. 1500 CE | Mexico, shortly before the Spanish conquest
+      Spanish friars record Nahua sayings | c. 1550 CE | Mexico, shortly after the conquest
+      Sartre describes a Paris waiter’s bad faith | 1943 CE | France, during the Second World War
+      Sartre lectures in Paris on existentialism | 1945 CE | France, just after the Second World War
+      Beauvoir publishes an existentialist ethics | 1947 CE | France, just after the Second World War
+      Desmond Tutu appeals to ubuntu after apartheid | c. 1996 CE | newly democratic South Africa
 templates:
   find-the-conclusion:
     lesson: premises-and-conclusions
@@ -252,3 +303,28 @@ templates:
     answer: '{p * high + (4 - p) * low}'
     hint: Settle the bracket first, then try each value of R.
     why: The bracket is true for {p} of the four pairs of P and Q. Each such pair gives {high} [true row/true rows], and each other pair gives {low}. That makes {answer}.
+  ideas-to-live-by:
+    lesson: existentialist-freedom-and-bad-faith
+    table: life-ideas
+    match: Match each idea about how to live to its meaning.
+    item: term
+    answer: meaning
+    hint: Recall which tradition uses each term, and what problem it was facing.
+    why: '**{term}.** {meaning}.'
+  teachers-in-order:
+    lesson: existentialist-freedom-and-bad-faith
+    table: teachers
+    timeline: Put these moments in the search for a good life in order.
+    item: event
+    answer: date
+    separation: 190
+    hint: Use the places and rulers as clues to the age in which each thinker lived.
+    why: '**{event}**: {setting}.'
+  expected-lives:
+    lesson: utilitarianism
+    values: { chance: 10 to 90 by 10, saved: 40 to 200 by 20, fallback: [10, 20] }
+    estimate: A flood rescue will save {saved} people if it works, and only {fallback} if it fails. Its chance of working is {chance}%. For a utilitarian, what is its expected value in lives saved?
+    answer: (chance * saved + (100 - chance) * fallback) / 100
+    unit: lives
+    hint: Weigh each possible result by its chance, then add.
+    why: '{chance}% of {saved} is {chance * saved / 100}, and {100 - chance}% of {fallback} is {(100 - chance) * fallback / 100}. Together they make {answer}.'

@@ -1,3 +1,59 @@
+tables:
+  journeys:
+    columns: journey | date | working
+    rows: |
+      Cheetah, 100 m at 25 m/s | 4 s | 100 ÷ 25
+      Hen, 15 m at 3 m/s | 5 s | 15 ÷ 3
+      Ostrich, 90 m at 15 m/s | 6 s | 90 ÷ 15
+      Penguin, 14 m at 2 m/s | 7 s | 14 ÷ 2
+      Train, 400 m at 50 m/s | 8 s | 400 ÷ 50
+      Kangaroo, 90 m at 10 m/s | 9 s | 90 ÷ 10
+      Llama, 60 m at 6 m/s | 10 s | 60 ÷ 6
+      Pigeon, 240 m at 20 m/s | 12 s | 240 ÷ 20
+      Canoe, 30 m at 2 m/s | 15 s | 30 ÷ 2
+      Rickshaw, 80 m at 5 m/s | 16 s | 80 ÷ 5
+      Bison, 180 m at 10 m/s | 18 s | 180 ÷ 10
+      Airliner, 5,000 m at 250 m/s | 20 s | 5,000 ÷ 250
+      Runner, 100 m at 4 m/s | 25 s | 100 ÷ 4
+      Horse, 360 m at 12 m/s | 30 s | 360 ÷ 12
+      Swimmer, 35 m at 1 m/s | 35 s | 35 ÷ 1
+      Tram, 320 m at 8 m/s | 40 s | 320 ÷ 8
+      Camel, 90 m at 2 m/s | 45 s | 90 ÷ 2
+      Cyclist, 300 m at 6 m/s | 50 s | 300 ÷ 6
+      Ferry, 420 m at 7 m/s | 60 s | 420 ÷ 7
+      Tortoise, 8 m at 0.1 m/s | 80 s | 8 ÷ 0.1
+  wave-effects:
+    columns: observation | effect
+    rows: |
+      A cliff returns your shout | Reflection
+      A still lake shows the mountains | Reflection
+      A bat hears its own click return | Reflection
+      A periscope sees over a wall | Reflection
+      A straw looks bent in water | Refraction
+      A pool looks shallower than it is | Refraction
+      A lens gathers sunlight to a spot | Refraction
+      A fish seen from the bank is not where it seems | Refraction
+      A siren drops in pitch as it passes | Doppler effect
+      An approaching horn sounds higher | Doppler effect
+      A departing whistle sounds lower | Doppler effect
+      Headphones cancel a hum with sound | Interference
+      Two crests meet and make a taller one | Interference
+      Two speakers leave a quiet spot | Interference
+      The midday sky is blue | Scattering
+      The setting Sun looks red | Scattering
+      Clear air gives far hills a blue tint | Scattering
+      A prism fans white light into colours | Dispersion
+      A rainbow’s red lies outside its violet | Dispersion
+      A diamond flashes separate colours | Dispersion
+    notes:
+      Reflection: Waves bounce back from a surface.
+      Refraction: Light bends where its speed changes.
+      Doppler effect: A moving source crowds its waves in front and spreads them behind.
+      Interference: Overlapping waves add up or cancel.
+      Scattering: Air throws blue light sideways far more than red.
+      Dispersion: Each colour bends by a slightly different amount.
+    similar:
+      - Refraction | Dispersion
 templates:
   distance-covered:
     lesson: speed-and-distance
@@ -102,3 +158,34 @@ templates:
     unit: eV
     hint: Find the energy of a photon, then pay the cost of escaping.
     why: Each photon carries 1240 ÷ {wavelength} = {photon} eV. Escaping takes {work} eV, leaving {answer} eV.
+  order-of-arrival:
+    lesson: speed-and-distance
+    table: journeys
+    timeline: These four set off together at steady speeds. In what order do they finish their journeys?
+    item: journey
+    answer: date
+    separation: 10%
+    hint: Ask how many seconds of travel fit into each distance.
+    why: '**{journey}**: {working} = {date}.'
+  falling-speed:
+    lesson: free-fall
+    values: { mass: [2, 3, 5, 8], u: 5 to 20 by 5, t: 1 to 4 }
+    gap: A rock of {mass} kg is falling down a cliff at {u} m/s. Ignore air, and take its acceleration as 10 m/s². After {t} [second/seconds] more, it falls at ___ m/s.
+    answer: '{u + 10 * t}'
+    hint: Everything in free fall gains the same speed each second, whatever it weighs.
+    why: It gains 10 m/s each second, so {u} + 10 × {t} = {u + 10 * t} m/s. Its mass makes no difference.
+  braking-farther:
+    lesson: stopping-distance
+    values: { vehicle: [car, van, bus], v | d: [20 | 2, 20 | 3, 25 | 4, 30 | 5, 30 | 6, 35 | 7, 35 | 8], k: [2, 3] }
+    gap: Once its brakes bite, a {vehicle} needs {d} m to stop from {v} km/h. From {v * k} km/h on the same road, it needs ___ m.
+    answer: '{d * k * k}'
+    hint: A faster vehicle brakes for longer, and also covers more ground in each of those seconds.
+    why: It brakes for {k} times as long at {k} times the average speed, so {d} × {k} × {k} = {d * k * k} m.
+  name-the-wave-effect:
+    lesson: rayleigh-scattering
+    table: wave-effects
+    match: Match each observation to the behaviour of waves that explains it.
+    item: observation
+    answer: effect
+    hint: Follow the wave from its source, and ask what it meets on the way to you.
+    why: '**{effect}.** {note}'

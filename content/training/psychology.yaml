@@ -106,6 +106,59 @@ tables:
     notes:
       The person: A personal attribution points to a trait that someone would carry into other settings.
       The situation: A situational attribution points to circumstances that would affect almost anyone.
+  flashcards:
+    columns: card | date | move
+    rows: |
+      Day 1, box 2, wrong | Day 2 | back to box 1, so 1 + 1 = 2
+      Day 2, box 3, wrong | Day 3 | back to box 1, so 2 + 1 = 3
+      Day 1, box 1, right | Day 4 | up to box 2, so 1 + 3 = 4
+      Day 2, box 1, right | Day 5 | up to box 2, so 2 + 3 = 5
+      Day 5, box 3, wrong | Day 6 | back to box 1, so 5 + 1 = 6
+      Day 4, box 1, right | Day 7 | up to box 2, so 4 + 3 = 7
+      Day 1, box 2, right | Day 8 | up to box 3, so 1 + 7 = 8
+      Day 7, box 2, wrong | Day 8 | back to box 1, so 7 + 1 = 8
+      Day 2, box 2, right | Day 9 | up to box 3, so 2 + 7 = 9
+      Day 6, box 1, right | Day 9 | up to box 2, so 6 + 3 = 9
+      Day 9, box 3, wrong | Day 10 | back to box 1, so 9 + 1 = 10
+      Day 4, box 2, right | Day 11 | up to box 3, so 4 + 7 = 11
+      Day 8, box 1, right | Day 11 | up to box 2, so 8 + 3 = 11
+      Day 11, box 2, wrong | Day 12 | back to box 1, so 11 + 1 = 12
+      Day 6, box 2, right | Day 13 | up to box 3, so 6 + 7 = 13
+      Day 11, box 1, right | Day 14 | up to box 2, so 11 + 3 = 14
+      Day 8, box 2, right | Day 15 | up to box 3, so 8 + 7 = 15
+      Day 15, box 3, wrong | Day 16 | back to box 1, so 15 + 1 = 16
+      Day 10, box 2, right | Day 17 | up to box 3, so 10 + 7 = 17
+      Day 15, box 1, right | Day 18 | up to box 2, so 15 + 3 = 18
+  misjudgements:
+    columns: scene | bias
+    rows: |
+      A high opening price lifts Ama’s offer | Anchoring
+      A random number sways Li’s guess | Anchoring
+      Omar’s estimate hugs the first one he heard | Anchoring
+      A suggested sum pulls Eva’s donation up | Anchoring
+      A shark film makes Tane think attacks common | Availability
+      One vivid crash makes Ines overrate the risk | Availability
+      Winners on the news make jackpots seem likely | Availability
+      Ravi reads only reviews that agree with him | Confirmation bias
+      Mei runs only tests that her idea will pass | Confirmation bias
+      A detective seeks only clues that fit his hunch | Confirmation bias
+      “90% lean” outsells “10% fat” | Framing
+      “95% survive” calms more than “5% die” | Framing
+      “Half full” pleases more than “half empty” | Framing
+      Kofi endures a dull film because he paid | Sunk cost
+      Past spending keeps a doomed dam going | Sunk cost
+      Ana wears painful shoes because they cost so much | Sunk cost
+      Yuki queues on so as not to waste her wait | Sunk cost
+      Counting passes, Sam misses a clown | Inattentional blindness
+      Watching for cars, Zara fails to see a cyclist | Inattentional blindness
+      Hunting for a seat, Luis misses a waving friend | Inattentional blindness
+    notes:
+      Anchoring: In anchoring, the first number that you meet pulls your own figure towards it.
+      Availability: With availability, whatever comes easily to mind seems common.
+      Confirmation bias: Confirmation bias is looking only for evidence that fits your idea.
+      Framing: In framing, the same facts feel different when worded as a gain or a loss.
+      Sunk cost: A sunk cost is gone whatever you do next, yet it keeps people going.
+      Inattentional blindness: In inattentional blindness, busy attention misses something in plain view.
 templates:
   switching-bill:
     lesson: attention-and-task-switching
@@ -193,3 +246,40 @@ templates:
     unit: g
     hint: The smallest noticeable change is a fixed share of the starting amount.
     why: They notice a change of {percent}%, and {percent}% of {base * k} g is {answer} g.
+  rank-what-survived:
+    lesson: forgetting-curve
+    values: { a: 2 to 9, b: 3 to 17, c: 6 to 27 by 3, d: 10 to 45 by 5 }
+    sort: You learn four word lists and later relearn them. Order them by the share of time saved, which shows how much survived, least first.
+    items:
+      10 minutes at first, {a} to relearn: 100 - a * 10
+      20 minutes at first, {b} to relearn: 100 - b * 5
+      30 minutes at first, {c} to relearn: 100 - c / 3 * 10
+      50 minutes at first, {d} to relearn: 100 - d * 2
+    separation: 10
+    ends: [Least survived, Most survived]
+    hint: Compare the minutes saved with the minutes that the list first took.
+    why: The savings are {10 - a} in 10 ({100 - a * 10}%), {20 - b} in 20 ({100 - b * 5}%), {30 - c} in 30 ({100 - c / 3 * 10}%) and {50 - d} in 50 ({100 - d * 2}%).
+  cards-come-back:
+    lesson: spacing-effect
+    table: flashcards
+    timeline: A right answer moves a flashcard up a box, and a wrong one sends it to the first. The three boxes then wait one, three and seven days. After these tests, in what order do the cards return?
+    item: card
+    answer: date
+    separation: 1%
+    hint: Move each card to its new box before you add the wait.
+    why: '**{card}**: {move}.'
+  pair-the-biases:
+    lesson: sunk-cost-fallacy
+    table: misjudgements
+    match: Match each slip to the habit of mind behind it.
+    item: scene
+    answer: bias
+    hint: Ask what swayed each person, or what they failed to look at.
+    why: '{note}'
+  name-the-bias:
+    lesson: sunk-cost-fallacy
+    table: misjudgements
+    tap: '{scene}. Which habit of mind is at work?'
+    answer: bias
+    hint: Ask what would have to change for the slip to disappear.
+    why: '{note}'
