@@ -16,6 +16,8 @@ import { PanelScroll } from '../PanelScroll';
 
 const SIDE_PANEL_WIDTH = 360;
 const PAGED_PANEL_HEIGHT = 394;
+/** On a shorter stage `detail` would hide its own subject, so it covers the panel instead. */
+const MIN_OVERLAID_STAGE_HEIGHT = 420;
 
 interface SceneLayoutProps {
   /** Called once the stage has been measured. */
@@ -24,7 +26,9 @@ interface SceneLayoutProps {
   controls?: ReactNode;
   /** For a panel with several pages: it keeps a fixed height, and scrolls to the top for a new key. */
   pageKey?: string;
-  /** A card that appears without resizing the stage: over its bottom edge, or in the side panel. */
+  /** Scrolls a panel below the stage to its end whenever it grows. */
+  isPanelAnchoredToEnd?: boolean;
+  /** A card that appears without resizing the stage: over its bottom edge, or in the panel's area. */
   detail?: ReactNode;
   /** Header buttons. */
   actions?: ReactNode;
@@ -38,6 +42,7 @@ export function SceneLayout({
   renderStage,
   controls,
   pageKey,
+  isPanelAnchoredToEnd = false,
   detail,
   actions,
   hasTextInput = false,
@@ -50,6 +55,9 @@ export function SceneLayout({
   const hasPanel = Boolean(controls);
   const hasSidePanel = hasPanel && contentWidth > windowHeight;
   const topInset = insets.top + SCENE_HEADER_HEIGHT;
+  const hasOverlay = !hasSidePanel && Boolean(detail);
+  const isStageShort = hasPanel && size !== undefined && size.height < MIN_OVERLAID_STAGE_HEIGHT;
+  const detailScroll = <PanelScroll style={styles.detail}>{detail}</PanelScroll>;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -63,16 +71,16 @@ export function SceneLayout({
       >
         <SceneHeader actions={actions} />
         {size && renderStage({ width: size.width, height: size.height, topInset })}
-        {!hasSidePanel && Boolean(detail) && (
+        {hasOverlay && !isStageShort && (
           <View style={[styles.overlay, !hasPanel && { bottom: insets.bottom }]}>
-            <PanelScroll style={styles.detail}>{detail}</PanelScroll>
+            {detailScroll}
           </View>
         )}
       </View>
       {hasPanel && (
         <PanelScroll
           key={pageKey}
-
+          isAnchoredToEnd={isPanelAnchoredToEnd && !hasSidePanel}
           keyboardShouldPersistTaps="handled"
           style={[
             styles.panel,
@@ -94,6 +102,11 @@ export function SceneLayout({
           )}
         </PanelScroll>
       )}
+      {hasOverlay && isStageShort && (
+        <View style={[styles.panelOverlay, { top: size.height, paddingBottom: insets.bottom }]}>
+          {detailScroll}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -112,6 +125,14 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: SPACE.md,
     pointerEvents: 'box-none',
+  },
+  panelOverlay: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    backgroundColor: WORLD_COLORS.detailCard,
   },
   detail: { flexGrow: 0, width: '100%', maxWidth: MAX_READING_WIDTH },
   panel: { flexGrow: 0, backgroundColor: WORLD_COLORS.panel },

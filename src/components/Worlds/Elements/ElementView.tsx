@@ -3,7 +3,7 @@ import type { ElementPack } from '@tawny/domain/elements';
 import { formatFixed } from '@tawny/domain/expressions';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ElementSummary } from './ElementSummary';
 import { ElementTable } from './ElementTable';
@@ -13,6 +13,7 @@ import { createPhaseColoring } from '../../../utils/elements/createPhaseColoring
 import type { Stage } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
 import { LabeledSlider } from '../../LabeledSlider';
+import { PanelScroll } from '../../PanelScroll';
 import { ChoiceChips } from '../ChoiceChips';
 import { Readouts } from '../Readouts';
 import { SceneLayout } from '../SceneLayout';
@@ -44,11 +45,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
 
   function renderStage({ width, topInset }: Stage): ReactNode {
     return (
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ marginTop: topInset }}
-        contentContainerStyle={styles.stage}
-      >
+      <PanelScroll style={{ marginTop: topInset }} contentContainerStyle={styles.stage}>
         <ElementTable
           elements={elements}
           coloring={colorings.find(({ name }) => name === coloringName) ?? phaseColoring}
@@ -66,7 +63,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
           />
         )}
         {!isTablet && <View style={styles.facts}>{facts}</View>}
-      </ScrollView>
+      </PanelScroll>
     );
   }
 

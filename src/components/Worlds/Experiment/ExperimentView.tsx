@@ -43,6 +43,8 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
   const [page, setPage] = useState<Page>('prediction');
   const [prediction, setPrediction] = useState<QuestionOption>();
   const valueCount = new Set(measurements.map(({ settings }) => Object.values(settings)[0])).size;
+  // Scrolling to the end of a longer table would hide the sliders.
+  const hasShortTable = measurements.length > 0 && measurements.length <= REQUIRED_VALUE_COUNT;
   const canConclude = valueCount >= REQUIRED_VALUE_COUNT;
 
   function submitPrediction(option: QuestionOption): void {
@@ -131,6 +133,7 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
     <SceneLayout
       renderStage={renderStage}
       pageKey={page}
+      isPanelAnchoredToEnd={page === 'trials' && hasShortTable}
       hasAboutCard={page === 'trials'}
       controls={
         <>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Measurement } from './useTrials';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { FONT_FAMILY, RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 import type { TextTone } from '../../AppText';
@@ -26,26 +27,33 @@ function renderCells(cells: string[], tone: TextTone): ReactNode {
   ));
 }
 
+/** With large text the columns do not fit, so each run is one paragraph. */
 export function ResultsTable({ labels, measurements }: ResultsTableProps): ReactNode {
+  const isLargeText = useIsLargeText();
   if (measurements.length === 0) {
     return null;
   }
   return (
     <View aria-live="polite" style={styles.table}>
-      <View aria-hidden style={styles.row}>
-        {renderCells(labels, 'textSecondary')}
-      </View>
-      {measurements.slice(0, MAX_ROW_COUNT).map(({ trialNumber, cells }, rowIndex) => (
-        <View
-          key={trialNumber}
-          accessible
-          role="group"
-          aria-label={`Run ${trialNumber}: ${cells.map((text, index) => `${labels[index]} ${text}`).join(', ')}`}
-          style={styles.row}
-        >
-          {renderCells(cells, rowIndex === 0 ? 'brand' : 'text')}
+      {!isLargeText && (
+        <View aria-hidden style={styles.row}>
+          {renderCells(labels, 'textSecondary')}
         </View>
-      ))}
+      )}
+      {measurements.slice(0, MAX_ROW_COUNT).map(({ trialNumber, cells }, rowIndex) => {
+        const description = `Run ${trialNumber}: ${cells.map((text, index) => `${labels[index]} ${text}`).join(', ')}`;
+        return (
+          <View
+            key={trialNumber}
+            accessible
+            role="group"
+            aria-label={description}
+            style={styles.row}
+          >
+            {renderCells(isLargeText ? [description] : cells, rowIndex === 0 ? 'brand' : 'text')}
+          </View>
+        );
+      })}
     </View>
   );
 }
