@@ -1,15 +1,15 @@
 import { buildProgress, buildTapTask, buildTaskStep, buildTextStep } from '@tawny/domain/testing';
 
 import { expectAccessible } from './support/accessibility';
-import { connectApi, expect, openApp, test } from './support/fixtures';
-import { completeSteps, enterAnswer, findControl } from './support/lessonDriver';
+import { findControl } from './support/findControl';
+import { connectApi, expect, FIXED_TIME, openApp, test } from './support/fixtures';
+import { completeSteps, enterAnswer } from './support/lessonDriver';
 import { signIn } from './support/signIn';
 import { readBuiltPack, readLessons } from '../dev/testing/builtContent';
 
 const LESSONS = readLessons('motion-and-forces');
 const TASK_TYPES = ['tap', 'sort', 'match', 'estimate', 'timeline', 'gap'];
 
-test.describe.configure({ timeout: 300_000 });
 test.use({ contextOptions: { reducedMotion: 'reduce' }, viewport: { width: 360, height: 640 } });
 
 /** Presses a control, waits for `expectedText` of the next screen and scans that screen. */
@@ -21,6 +21,15 @@ async function pressAndScan(page, name, expectedText, role = 'button') {
 
 function pressBack(page) {
   return findControl(page, 'Back').click();
+}
+
+async function skipRemainingQuestions(page) {
+  const skipButton = findControl(page, 'I don’t know');
+  const resultButton = findControl(page, 'Start learning');
+  do {
+    await skipButton.click();
+    await skipButton.or(resultButton).waitFor();
+  } while (await resultButton.isHidden());
 }
 
 /** Replaces the steps of the first lesson, and opens it. */
@@ -44,10 +53,7 @@ test('onboarding and placement pass axe', async ({ page }) => {
   await findControl(page, 'I don’t know').click();
   await pressAndScan(page, 'Leave the test', 'Keep going');
   await findControl(page, 'Keep going').click();
-  while (await page.getByText(/^Question \d+$/).isVisible()) {
-    await findControl(page, 'I don’t know').click();
-  }
-  await findControl(page, 'Start learning').waitFor();
+  await skipRemainingQuestions(page);
   await expectAccessible(page, 'Placement result');
 });
 
@@ -122,6 +128,7 @@ test('training passes axe', async ({ page }) => {
 });
 
 test('the hub passes axe', async ({ page }) => {
+  await page.clock.setFixedTime(FIXED_TIME);
   await openApp(page, '/hub');
   const title = await page.getByRole('article').getByRole('heading').innerText();
   await pressAndScan(page, 'Save', title);

@@ -1,7 +1,8 @@
 import { buildProgress } from '@tawny/domain/testing';
 
-import { connectApi, expect, isApiUrl, openApp, test } from './support/fixtures';
-import { completeSteps, findControl } from './support/lessonDriver';
+import { findControl } from './support/findControl';
+import { connectApi, expect, isApiUrl, openApp, test, waitForStoredText } from './support/fixtures';
+import { completeSteps } from './support/lessonDriver';
 import { signIn } from './support/signIn';
 import { readLessons } from '../dev/testing/builtContent';
 
@@ -11,6 +12,7 @@ const GUEST_PATH_PATTERN = /^\/(auth\/.+|content\/.+|weather\/live|owl)$/;
 async function passFirstLesson(page) {
   await completeSteps(page, FIRST_LESSON.steps);
   await findControl(page, 'Back to the trail').click();
+  await waitForStoredText(page, 'progress', FIRST_LESSON.id);
 }
 
 test('acceptance check 11: device B shows the XP and owl items of device A', async ({
@@ -53,6 +55,7 @@ test('a guest calls only the public routes, without credentials', async ({
   await page.goto('/');
   await findControl(page, 'Continue without account').click();
   await findControl(page, 'Choose later').click();
+  await waitForStoredText(page, 'settings', '"isOnboarded":true');
   await page.goto(`/lessons/${FIRST_LESSON.id}`);
   await passFirstLesson(page);
   await page.goto('/code/lessons/java-main');
@@ -64,8 +67,8 @@ test('a guest calls only the public routes, without credentials', async ({
   for (const label of ['Like', 'Save', 'Request a topic', 'Back']) {
     await findControl(page, label).click();
   }
-  for (const label of await page.getByRole('tab').allInnerTexts()) {
-    await findControl(page, label.match(/\w+/)[0], 'tab').click();
+  for (const label of ['Home', 'Learn', 'Hub', 'Worlds', 'Profile']) {
+    await findControl(page, label, 'tab').click();
   }
   await findControl(page, 'Snowy feathers', 'radio').click();
   await findControl(page, 'Settings').click();

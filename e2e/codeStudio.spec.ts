@@ -1,15 +1,21 @@
 import { expectAccessible } from './support/accessibility';
-import { expect, openApp, test } from './support/fixtures';
-import { findControl } from './support/lessonDriver';
+import { findControl } from './support/findControl';
+import { expect, openApp, test, waitForStoredText } from './support/fixtures';
 
 function findEditor(page) {
   return page.frameLocator('iframe[title="Code editor"]').getByRole('textbox', { name: 'Code' });
 }
 
+/** The editor reports focus and edits by message, so a flow waits until the app has received them. */
+async function focusEditor(page) {
+  await findEditor(page).click();
+  await findControl(page, 'Finish typing').waitFor();
+}
+
 async function openProject(page, language, source = '') {
   const project = { id: 'test', name: 'Test', language, source, stdin: '', updatedAt: 1 };
   await openApp(page, '/code/projects/test', { codeProjects: { projects: [project] } });
-  await findEditor(page).click();
+  await focusEditor(page);
 }
 
 test('acceptance check 10: an endless Python loop stops with a message for an offline guest', async ({
@@ -17,10 +23,11 @@ test('acceptance check 10: an endless Python loop stops with a message for an of
 }) => {
   await openProject(page, 'python');
   await page.keyboard.type('while True: pass');
+  await waitForStoredText(page, 'codeProjects', 'while True: pass');
 
   await findControl(page, 'Run').click();
 
-  await expect(page.getByText('Stopped after 5 seconds')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('Stopped after 5 seconds')).toBeVisible();
 });
 
 test('the editor inserts ASCII quotes for the curly quotes of a keyboard', async ({ page }) => {
@@ -68,12 +75,13 @@ test('a preview runs again after an endless loop in its click handler', async ({
 
 test('Python that reaches the nest solves the first level', async ({ page }) => {
   await openApp(page, '/adventure/adventure-first-steps');
-  await findEditor(page).click();
+  await focusEditor(page);
   await page.keyboard.type('for step in range(2):\nmove()');
+  await waitForStoredText(page, 'codeDrafts', 'move()');
 
   await findControl(page, 'Run').click();
 
-  await expect(page.getByText('Home safe!')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('Home safe!')).toBeVisible();
   await expectAccessible(page, 'solved level');
 });
 
@@ -84,9 +92,11 @@ test('the lists and a failed lesson have no serious accessibility violation', as
   await expectAccessible(page, 'level list');
 
   await findControl(page, 'Back').click();
+  await page.getByText('Learn a language').waitFor();
   await expectAccessible(page, 'studio');
 
   await page.getByRole('button', { name: /^SQL/ }).click();
+  await page.getByText('Start a project').waitFor();
   await expectAccessible(page, 'lesson list');
 
   await page.getByRole('button', { name: 'The top three' }).click();

@@ -1,16 +1,27 @@
-import { connectApi, expect, openApp, test } from './support/fixtures';
-import { findControl } from './support/lessonDriver';
+import { findControl } from './support/findControl';
+import { connectApi, expect, FIXED_TIME, openApp, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
 function findPostTitle(page) {
   return page.getByRole('article').getByRole('heading');
 }
 
-test('the visible post survives a visit to the Collection and a rotation', async ({ page }) => {
+async function openFeed(page) {
+  await page.clock.setFixedTime(FIXED_TIME);
   await openApp(page, '/hub');
+}
+
+async function requestTopic(page, topic) {
+  await findControl(page, 'Topic', 'textbox').fill(topic);
+  await findControl(page, 'Create posts').click();
+}
+
+test('the visible post survives a visit to the Collection and a rotation', async ({ page }) => {
+  await openFeed(page);
   const firstTitle = await findPostTitle(page).innerText();
   await findControl(page, 'Next post').click();
   await expect(findPostTitle(page)).not.toHaveText(firstTitle);
+  await expect(page.getByRole('article')).toBeInViewport({ ratio: 0.99 });
   const title = await findPostTitle(page).innerText();
 
   await findControl(page, 'Collection').click();
@@ -23,7 +34,7 @@ test('the visible post survives a visit to the Collection and a rotation', async
 
 test('a post that does not fit its page opens in full', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 420 });
-  await openApp(page, '/hub');
+  await openFeed(page);
   const title = await findPostTitle(page).innerText();
 
   await findControl(page, 'Show the whole post').click();
@@ -32,7 +43,7 @@ test('a post that does not fit its page opens in full', async ({ page }) => {
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 });
 
-test('acceptance check 8: five topics give labelled posts and the sixth is refused', async ({
+test('acceptance check 8: five topics give labeled posts and the sixth is refused', async ({
   page,
   context,
   api,
@@ -41,15 +52,17 @@ test('acceptance check 8: five topics give labelled posts and the sixth is refus
   await openApp(page, '/hub');
   await findControl(page, 'Request a topic').click();
   await signIn(page, api, 'curious@example.com');
-
-  for (const topic of ['volcanoes', 'glaciers', 'deserts', 'rivers', 'islands', 'caves']) {
-    await findControl(page, 'Topic', 'textbox').fill(topic);
-    await Promise.all([
-      page.waitForResponse(/\/topics$/),
-      findControl(page, 'Create posts').click(),
-    ]);
+  for (const topic of ['volcanoes', 'glaciers', 'deserts', 'rivers', 'islands']) {
+    await requestTopic(page, topic);
+    await findControl(page, `Read: ${topic}`).waitFor();
   }
 
+  const [response] = await Promise.all([
+    page.waitForResponse(/\/topics$/),
+    requestTopic(page, 'caves'),
+  ]);
+
+  expect(response.status()).toBe(429);
   await expect(page.getByText('You can ask again tomorrow.')).toBeVisible();
   await findControl(page, 'Read: volcanoes').click();
   await expect(findPostTitle(page)).toContainText('volcanoes');

@@ -1,5 +1,6 @@
-import { expect, openApp, test } from './support/fixtures';
-import { completeSteps, findControl } from './support/lessonDriver';
+import { findControl } from './support/findControl';
+import { expect, openApp, test, waitForStoredText } from './support/fixtures';
+import { completeSteps } from './support/lessonDriver';
 import { readLessons } from '../dev/testing/builtContent';
 
 const [FIRST_LESSON, SECOND_LESSON] = readLessons('motion-and-forces');
@@ -22,6 +23,7 @@ test('an offline guest unlocks the second lesson by passing the first', async ({
 
 test('a passed lesson and its feathers survive a reload', async ({ page }) => {
   await completeFirstLessonFromOnboarding(page);
+  await waitForStoredText(page, 'progress', FIRST_LESSON.id);
 
   await page.goto('/');
 
@@ -32,6 +34,7 @@ test('a passed lesson and its feathers survive a reload', async ({ page }) => {
 test('an unfinished lesson resumes at the same step after a reload', async ({ page }) => {
   await openApp(page, `/lessons/${FIRST_LESSON.id}`);
   await completeSteps(page, FIRST_LESSON.steps.slice(0, 4));
+  await waitForStoredText(page, 'lessonSessions', `"${FIRST_LESSON.steps[3].id}"`);
 
   await page.reload();
 

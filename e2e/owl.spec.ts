@@ -1,5 +1,5 @@
+import { findControl } from './support/findControl';
 import { connectApi, expect, openApp, test } from './support/fixtures';
-import { findControl } from './support/lessonDriver';
 import { readLessons } from '../dev/testing/builtContent';
 
 const LESSON = readLessons('motion-and-forces').find(({ id }) => id === 'free-fall');

@@ -14,8 +14,9 @@ import {
 } from '@tawny/domain/training';
 
 import { expectAccessible } from './support/accessibility';
+import { findControl } from './support/findControl';
 import { expect, openApp, test } from './support/fixtures';
-import { completeSteps, enterAnswer, findControl } from './support/lessonDriver';
+import { completeSteps, enterAnswer } from './support/lessonDriver';
 import { readBuiltPack, readLessons } from '../dev/testing/builtContent';
 
 /** The clock seeds the choice of tasks, so a fixed time lets a flow predict them. */

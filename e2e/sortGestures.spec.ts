@@ -1,10 +1,10 @@
 import { buildCoursePack, buildSortTask, buildTaskStep } from '@tawny/domain/testing';
 
 import { expect, openApp, test } from './support/fixtures';
+import { getCenter, swipeVertically } from './support/gestures';
 import { readLessons } from '../dev/testing/builtContent';
 
 const COURSE_ID = 'motion-and-forces';
-const TOUCH_MOVE_COUNT = 20;
 const TASK = buildSortTask({
   answer: [
     'Snail',
@@ -18,25 +18,6 @@ const TASK = buildSortTask({
 
 function findRow(page, position) {
   return page.getByRole('button', { name: `, ${position} of 6` });
-}
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Playwright's touchscreen can only tap. */
-async function swipeVertically(page, { x, y: startY }, endY) {
-  const session = await page.context().newCDPSession(page);
-  for (let index = 0; index <= TOUCH_MOVE_COUNT; index += 1) {
-    const y = startY + ((endY - startY) * index) / TOUCH_MOVE_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x, y }],
-    });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test.use({ viewport: { width: 360, height: 640 }, hasTouch: true });

@@ -1,5 +1,6 @@
 import { expectAccessibleWorld } from './support/accessibility';
 import { connectApi, expect, openApp, test } from './support/fixtures';
+import { dragWithin } from './support/gestures';
 
 const EXPEDITIONS = [
   { id: 'deep-sea', firstDiscovery: 'Clownfish', middleZone: 'Midnight zone' },
@@ -9,6 +10,8 @@ const EXPEDITIONS = [
   { id: 'atmosphere', firstDiscovery: 'Tallest tree', middleZone: 'Mesosphere' },
   { id: 'hand-to-quarks', firstDiscovery: 'Your hand', middleZone: 'Molecules' },
 ];
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
   test(`the ${id} expedition opens a discovery and jumps by its gauge`, async ({ page }) => {
@@ -24,8 +27,6 @@ for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
 }
 
 test('the time machine travels by typing and by dragging', async ({ page }) => {
-  // Without the travel animation, the drag starts from exactly the typed year.
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, '/worlds/time-machine');
 
   await page.getByRole('searchbox').fill('44 BC');
@@ -34,11 +35,7 @@ test('the time machine travels by typing and by dragging', async ({ page }) => {
   await expectAccessibleWorld(page);
 
   const timeline = page.getByRole('img', { name: 'Landmarks along a timeline' });
-  await timeline.dragTo(timeline, {
-    sourcePosition: { x: 340, y: 200 },
-    targetPosition: { x: 40, y: 200 },
-    steps: 12,
-  });
+  await dragWithin(timeline, [0.9, 0.5], [0.1, 0.5]);
   await expect(page.getByRole('heading', { name: /^\d{3} CE$/ })).toBeVisible();
 });
 

@@ -1,26 +1,24 @@
 import { EXPERIMENT_IDS } from '@tawny/domain/experiments';
+import { CASE_PICTURE_SIZE } from '@tawny/domain/puzzles';
 import sharp from 'sharp';
 
 import { expectAccessibleWorld } from './support/accessibility';
+import { findControl } from './support/findControl';
 import { expect, openApp, test } from './support/fixtures';
-import { findControl } from './support/lessonDriver';
-import { pinchOpen } from './support/pinch';
+import { clickWithin, dispatchZoomInPinch, dragWithin } from './support/gestures';
 import { readBuiltPack } from '../dev/testing/builtContent';
+
+/** Each drag gives the first slider a different value. */
+const TRIAL_DRAGS = [
+  { startX: 0.95, endX: 0.05 },
+  { startX: 0.3, endX: 0.7 },
+  { startX: 0.3, endX: 0.7 },
+];
 
 const findCell = (page, row, column) =>
   page.getByRole('button', { name: `Row ${row}, column ${column},` });
 
-/** `start` and `end` are fractions of the locator's width and height. */
-async function dragWithin(locator, start, end) {
-  const { width, height } = await locator.boundingBox();
-  const [sourcePosition, targetPosition] = [start, end].map(([x, y]) => ({
-    x: x * width,
-    y: y * height,
-  }));
-  await locator.dragTo(locator, { sourcePosition, targetPosition, steps: 12 });
-}
-
-test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const id of EXPERIMENT_IDS) {
   test(`${id} leads from a prediction through three trials to a conclusion`, async ({ page }) => {
@@ -29,11 +27,7 @@ for (const id of EXPERIMENT_IDS) {
     await openApp(page, `/worlds/${id}`);
     await findControl(page, prediction.answer).click();
 
-    for (const [index, [startX, endX]] of [
-      [0.95, 0.05],
-      [0.3, 0.7],
-      [0.3, 0.7],
-    ].entries()) {
+    for (const [index, { startX, endX }] of TRIAL_DRAGS.entries()) {
       await dragWithin(stage, [startX, 0.5], [endX, 0.5]);
       await stage.click();
       await expect(page.getByRole('group', { name: `Run ${index + 1}:` })).toBeAttached();
@@ -52,10 +46,9 @@ test('a case is solved from clues tapped in its picture', async ({ page }) => {
   const picture = findControl(page, alt, 'img');
   await openApp(page, '/worlds/knowledge-detective');
   await findControl(page, title).click();
-  const scale = (await picture.boundingBox()).width / 360;
 
   for (const { x, y } of clues) {
-    await picture.click({ position: { x: x * scale, y: y * scale } });
+    await clickWithin(picture, [x / CASE_PICTURE_SIZE, y / CASE_PICTURE_SIZE]);
   }
   await findControl(page, 'Solve the case').click();
   await expectAccessibleWorld(page);
@@ -136,7 +129,7 @@ test('a pinch enlarges the Game of Life without drawing', async ({ page }) => {
   await openApp(page, '/worlds/game-of-life');
   await findControl(page, 'Clear').click();
 
-  await pinchOpen(grid);
+  await dispatchZoomInPinch(grid);
 
   // At the initial zoom this stroke covers more than 10 cells.
   await dragWithin(grid, [0.3, 0.4], [0.6, 0.4]);

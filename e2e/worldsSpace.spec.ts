@@ -1,50 +1,16 @@
-import sharp from 'sharp';
-
 import { expectAccessibleWorld } from './support/accessibility';
-import { connectApi, expect, openApp, test } from './support/fixtures';
-import { pinchOpen } from './support/pinch';
+import { countPixels } from './support/countPixels';
+import { findControl } from './support/findControl';
+import { connectApi, expect, FIXED_TIME, openApp, test } from './support/fixtures';
+import { clickWithin, dispatchZoomInPinch, dragWithin } from './support/gestures';
 import { CAMERA_DISTANCE, RELATIVE_FOCAL_LENGTH } from '../src/utils/journey/blackHoleShader';
 
-const NAIROBI_NIGHT = '2027-01-08T19:00Z';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
-
-async function dragStage(page, deltaX, deltaY = 0) {
-  await page.mouse.move(200, 300);
-  await page.mouse.down();
-  await page.mouse.move(200 + deltaX, 300 + deltaY, { steps: 6 });
-  await page.mouse.up();
-}
-
-/** Counts the matching pixels in each half of the largest square at the centre of the canvas. */
-async function countPixels(page, isMatch) {
-  const box = await page.locator('canvas').last().boundingBox();
-  const size = Math.min(box.width, box.height);
-  const clip = {
-    x: box.x + (box.width - size) / 2,
-    y: box.y + (box.height - size) / 2,
-    width: size,
-    height: size,
-  };
-  const { data, info } = await sharp(await page.screenshot({ clip, scale: 'css' }))
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const counts = { left: 0, right: 0, size };
-  for (let index = 0; index < info.width * info.height; index += 1) {
-    const [red, green, blue] = data.subarray(index * info.channels);
-    counts[index % info.width < info.width / 2 ? 'left' : 'right'] += Number(
-      isMatch({ red, green, blue }),
-    );
-  }
-  return counts;
-}
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.beforeEach(({ page }) => page.clock.setFixedTime(FIXED_TIME));
 
 async function openBlackHole(page) {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, '/worlds/space-journey');
-  await getRadio(page, 'Black hole').click();
+  await findControl(page, 'Black hole', 'radio').click();
 }
 
 /** In Schwarzschild radii, from the area of the rendered shadow. */
@@ -64,28 +30,25 @@ test('the space journey zooms from Earth to the observable universe', async ({ p
   await page.getByRole('button', { name: 'Space journey' }).last().click();
   const stage = page.getByRole('img', { name: 'true relative sizes' });
   await stage.click();
-  await expect(getHeading(page, 'Earth')).toBeVisible();
+  await expect(findControl(page, 'Earth', 'heading')).toBeVisible();
   await expectAccessibleWorld(page);
 
   const slider = page.getByRole('slider', { name: 'Scale' });
-  await dragStage(page, 0, 400);
+  await dragWithin(stage, [0.5, 0.2], [0.5, 0.8]);
   await expect(slider).toHaveAttribute('aria-valuetext', /10⁸ m/);
-  const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: width - 1, y: height - 18 } });
+  await clickWithin(slider.getByTestId('native-slider'), [0.997, 0.5]);
   await expect(slider).toHaveAttribute('aria-valuetext', /10²[⁶⁷] m/);
 
-  await expect(async () => {
-    await stage.click();
-    await expect(getHeading(page, 'Observable universe')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await stage.click();
+  await expect(findControl(page, 'Observable universe', 'heading')).toBeVisible();
 });
 
 test('a pinch zooms the space journey in', async ({ page }) => {
   await openApp(page, '/worlds/space-journey');
   const stage = page.getByRole('img', { name: 'true relative sizes' });
 
-  await pinchOpen(stage);
-  await pinchOpen(stage);
+  await dispatchZoomInPinch(stage);
+  await dispatchZoomInPinch(stage);
 
   await expect(page.getByRole('slider', { name: 'Scale' })).toHaveAttribute(
     'aria-valuetext',
@@ -116,32 +79,30 @@ test('the approaching side of the black hole’s disc is brighter', async ({ pag
 });
 
 test('the live sky finds a star from a chosen city, and turns red', async ({ page }) => {
-  await page.clock.setFixedTime(NAIROBI_NIGHT);
   await openApp(page, '/worlds/live-sky');
   await page.getByRole('searchbox').fill('nairobi');
-  await getButton(page, 'Nairobi, Kenya').click();
-  await getButton(page, 'Search the sky').click();
+  await findControl(page, 'Nairobi, Kenya').click();
+  await findControl(page, 'Search the sky').click();
   await page.getByRole('searchbox').fill('sirius');
   await page.getByRole('button', { name: /^Sirius/ }).click();
-  await getButton(page, 'Turn to Sirius').click();
-  await getButton(page, 'Close details').click();
+  await findControl(page, 'Turn to Sirius').click();
+  await findControl(page, 'Close details').click();
 
   const starMap = page.getByRole('img', { name: 'Star map' });
   await starMap.click();
-  await expect(getHeading(page, 'Sirius')).toBeVisible();
+  await expect(findControl(page, 'Sirius', 'heading')).toBeVisible();
   await expectAccessibleWorld(page);
-  await dragStage(page, 150);
+  await dragWithin(starMap, [0.3, 0.35], [0.7, 0.35]);
   await starMap.click();
-  await expect(getHeading(page, 'Sirius')).toBeHidden();
+  await expect(findControl(page, 'Sirius', 'heading')).toBeHidden();
 
   const countWhitePixels = async () => (await countPixels(page, ({ green }) => green > 200)).left;
   await expect.poll(countWhitePixels).toBeGreaterThan(20);
-  await getButton(page, 'Turn red light on').click();
+  await findControl(page, 'Turn red light on').click();
   await expect.poll(countWhitePixels).toBe(0);
 });
 
 test('panning the sky causes no React commit', async ({ page }) => {
-  await page.clock.setFixedTime(NAIROBI_NIGHT);
   await page.addInitScript(() => {
     window.commitCount = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
@@ -154,12 +115,13 @@ test('panning the sky causes no React commit', async ({ page }) => {
   await openApp(page, '/worlds/live-sky', {
     sky: { city: { name: 'Nairobi', latitude: -1.28, longitude: 36.82 } },
   });
-  await page.getByRole('img', { name: 'Star map' }).waitFor();
+  const starMap = page.getByRole('img', { name: 'Star map' });
+  await starMap.waitFor();
 
   // Repeats until the commits of start-up have ended.
   await expect(async () => {
     const initialCount = await page.evaluate(() => window.commitCount);
-    await dragStage(page, 150);
+    await dragWithin(starMap, [0.3, 0.35], [0.7, 0.35]);
     expect(initialCount).toBeGreaterThan(0);
     expect(await page.evaluate(() => window.commitCount)).toBe(initialCount);
   }).toPass();
@@ -170,12 +132,13 @@ test('the weather globe spins and reads out the API’s data', async ({ page, co
   await openApp(page, '/worlds/earth-weather');
   await expect(page.getByText(/^Updated/)).toBeVisible();
 
-  await getRadio(page, 'Temperature').click();
+  await findControl(page, 'Temperature', 'radio').click();
   await expect
     .poll(async () => (await countPixels(page, ({ red, blue }) => red > blue + 60)).left)
     .toBeGreaterThan(20_000);
-  await dragStage(page, 0, -200);
-  await page.getByRole('img', { name: 'Drag to spin' }).click();
+  const globe = page.getByRole('img', { name: 'Drag to spin' });
+  await dragWithin(globe, [0.5, 0.6], [0.5, 0.3]);
+  await globe.click();
 
   await expect(page.getByRole('heading', { name: /° S, / })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Temperature: .+ °C$/ })).toBeVisible();
@@ -184,13 +147,13 @@ test('the weather globe spins and reads out the API’s data', async ({ page, co
 
 test('the orrery moves its planets while it plays', async ({ page }) => {
   await openApp(page, '/worlds/orrery');
-  await getButton(page, 'Next planet').click();
+  await findControl(page, 'Next planet').click();
   await expect(page.getByText('One orbit takes 88 days')).toBeVisible();
   await expectAccessibleWorld(page);
   const marsLabel = page.getByText('Mars', { exact: true });
   const initialBox = await marsLabel.boundingBox();
 
-  await getRadio(page, 'Fast').click();
+  await findControl(page, 'Fast', 'radio').click();
 
   await expect.poll(() => marsLabel.boundingBox()).not.toEqual(initialBox);
 });
@@ -205,8 +168,8 @@ test('the fractal explorer zooms and draws the Julia set of a landmark', async (
   await expectAccessibleWorld(page);
   await expect.poll(countInteriorPixels).toBeGreaterThan(40_000);
 
-  await getRadio(page, 'Elephant valley').click();
-  await getRadio(page, 'Julia').click();
+  await findControl(page, 'Elephant valley', 'radio').click();
+  await findControl(page, 'Julia', 'radio').click();
   await expect(page.getByRole('group', { name: /^Constant: 0\.28/ })).toBeVisible();
   await expect.poll(countInteriorPixels).toBeLessThan(25_000);
 });

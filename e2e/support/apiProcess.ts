@@ -11,7 +11,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/backend/devDatabase';
 
-const START_TIMEOUT_MS = 60_000;
+const OUTPUT_TIMEOUT_MS = 60_000;
 
 /** Runs dev/server.ts on a free port with a database of its own. */
 export async function startApiProcess() {
@@ -30,10 +30,16 @@ export async function startApiProcess() {
   const outputLines = [];
   createInterface(child.stdout).on('line', (line) => outputLines.push(line));
 
-  async function waitForOutputLine(pattern) {
-    const findLine = () => outputLines.findLast((line) => pattern.test(line));
-    await expect.poll(findLine, { timeout: START_TIMEOUT_MS }).toBeDefined();
-    return findLine();
+  /** Returns a function that waits for a line that the server prints after this call. */
+  function recordOutput() {
+    const startIndex = outputLines.length;
+    return async function waitForLine(pattern) {
+      const findLine = () => outputLines.slice(startIndex).find((line) => pattern.test(line));
+      await expect
+        .poll(findLine, { message: `API output matching ${pattern}`, timeout: OUTPUT_TIMEOUT_MS })
+        .toBeDefined();
+      return findLine();
+    };
   }
 
   async function stopProcess() {
@@ -42,6 +48,12 @@ export async function startApiProcess() {
     await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${databaseName}`);
   }
 
-  const { address } = JSON.parse(await waitForOutputLine(/"API listening"/));
-  return { port: address.port, waitForOutputLine, stopProcess };
+  try {
+    const waitForLine = recordOutput();
+    const { address } = JSON.parse(await waitForLine(/"API listening"/));
+    return { port: address.port, recordOutput, stopProcess };
+  } catch (error) {
+    await stopProcess();
+    throw error;
+  }
 }

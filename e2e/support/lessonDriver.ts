@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 import { stripInlineMarkup } from '@tawny/domain/text';
 
-export function findControl(page, name, role = 'button') {
-  return page.getByRole(role, { name: stripInlineMarkup(name), exact: true });
-}
+import { findControl } from './findControl';
 
 async function enterOrder(page, expectedOrder) {
   const findRow = (index) =>
