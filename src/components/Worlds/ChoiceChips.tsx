@@ -20,7 +20,10 @@ export function ChoiceChips<Option extends string>({
   renderIcon,
 }: ChoiceChipsProps<Option>): ReactNode {
   return (
-    <RadioRow label={label}>
+    <RadioRow
+      label={label}
+      selectedIndex={options.findIndex((option) => option === selectedOption)}
+    >
       {options.map((option) => (
         <Chip
           key={option}

@@ -22,7 +22,11 @@ export function PuzzlePicker({
   onSelect,
 }: PuzzlePickerProps): ReactNode {
   return (
-    <RadioRow label="Puzzles" rowGap={SPACE.sm}>
+    <RadioRow
+      label="Puzzles"
+      selectedIndex={puzzles.findIndex(({ id }) => id === selectedId)}
+      rowGap={SPACE.sm}
+    >
       {puzzles.map((puzzle, index) => {
         const isSolved = solvedIds.includes(puzzle.id);
         return (
