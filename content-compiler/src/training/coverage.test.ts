@@ -28,8 +28,8 @@ describe('the training templates in content/', () => {
     expect(templates.length).toBeGreaterThanOrEqual(2);
   });
 
-  it('cover all six task types', () => {
-    const keys = SUBJECT_IDS.flatMap(readTemplates).flatMap(Object.keys);
+  it.each(SUBJECT_IDS)('cover all six task types in %s', (subjectId) => {
+    const keys = readTemplates(subjectId).flatMap(Object.keys);
 
     expect(keys).toEqual(expect.arrayContaining([...TASK_TYPES]));
   });
