@@ -1,4 +1,4 @@
-import { createLessonIndexPack, LESSON_INDEX_PACK } from '@tawny/domain/search';
+import { createLessonIndex, LESSON_INDEX_PACK } from '@tawny/domain/search';
 
 import { CURRICULUM_DIRECTORY, loadCurriculum } from '../catalogue/loadCurriculum';
 import { LESSONS_DIRECTORY, loadCourses } from '../lessons/loadCourses';
@@ -13,7 +13,7 @@ export const lessonIndexBuilder: PackBuilder = {
       const subjectName = subjects.find(({ id }) => id === course.subjectId)?.name ?? '';
       return course.lessons.map((lesson) => ({ ...lesson, topics: [subjectName, course.title] }));
     });
-    const index = createLessonIndexPack(lessons);
+    const index = createLessonIndex(lessons);
     return {
       packs: [createPack(LESSON_INDEX_PACK, index, LESSONS_DIRECTORY)],
       summaryLines: [`Search terms: ${Object.keys(index.postings).length}`],

@@ -6,7 +6,7 @@ import {
   type Lesson,
   type PackDescriptor,
 } from '../content';
-import { LESSON_INDEX_PACK, type LessonIndex, loadLessonIndex } from '../search';
+import { LESSON_INDEX_PACK, type LessonIndex } from '../search';
 
 /** One version of the content: the app's packs, or those published on the server. */
 export interface LessonLibrary {
@@ -20,7 +20,7 @@ export async function loadLessonLibrary(
 ): Promise<LessonLibrary> {
   return {
     catalogue: createCatalogue(await readPack(CATALOGUE_PACK)),
-    index: loadLessonIndex(await readPack(LESSON_INDEX_PACK)),
+    index: await readPack(LESSON_INDEX_PACK),
     readPack,
   };
 }

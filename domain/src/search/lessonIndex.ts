@@ -8,7 +8,7 @@ import type { Lesson, PackDescriptor } from '../content';
 /** As in BM25, repetition saturates: this many occurrences give half of the highest text weight. */
 const HALF_WEIGHT_OCCURRENCE_COUNT = 2;
 
-const lessonIndexPackSchema = z.object({
+const lessonIndexSchema = z.object({
   lessonIds: z.array(z.string()),
   /** Concatenated `encodePosting` results, by word stem. */
   postings: z.record(z.string(), z.string()),
@@ -16,16 +16,13 @@ const lessonIndexPackSchema = z.object({
   headingWords: z.record(z.string(), z.array(z.string())),
 });
 
-type LessonIndexPack = z.infer<typeof lessonIndexPackSchema>;
+/** Searched as it is parsed: converting `postings` to a Map would delay the first search. */
+export type LessonIndex = z.infer<typeof lessonIndexSchema>;
 
-export const LESSON_INDEX_PACK: PackDescriptor<LessonIndexPack> = {
+export const LESSON_INDEX_PACK: PackDescriptor<LessonIndex> = {
   id: 'lesson-index',
-  schema: lessonIndexPackSchema,
+  schema: lessonIndexSchema,
 };
-
-export interface LessonIndex extends Omit<LessonIndexPack, 'postings'> {
-  postings: Map<string, string>;
-}
 
 interface SearchableLesson extends Omit<Lesson, 'courseId' | 'featherReward'> {
   /** The names of the lesson's subject and course. */
@@ -66,7 +63,7 @@ function calculateStemWeights(lesson: SearchableLesson): [string, number][] {
   });
 }
 
-export function createLessonIndexPack(lessons: SearchableLesson[]): LessonIndexPack {
+export function createLessonIndex(lessons: SearchableLesson[]): LessonIndex {
   const postings = new Map<string, string>();
   lessons.forEach((lesson, lessonIndex) => {
     for (const [stem, weight] of calculateStemWeights(lesson)) {
@@ -83,12 +80,4 @@ export function createLessonIndexPack(lessons: SearchableLesson[]): LessonIndexP
     postings: Object.fromEntries(postings),
     headingWords,
   };
-}
-
-export function loadLessonIndex(pack: LessonIndexPack): LessonIndex {
-  return { ...pack, postings: new Map(Object.entries(pack.postings)) };
-}
-
-export function createLessonIndex(lessons: SearchableLesson[]): LessonIndex {
-  return loadLessonIndex(createLessonIndexPack(lessons));
 }

@@ -43,8 +43,9 @@ function findCorrections(word: string, candidates: string[]): string[] {
   return candidates.filter((candidate) => isWithinEditDistance(word, candidate, 2));
 }
 
-function readPostings(index: LessonIndex, word: string): Posting[] {
-  return decodePostings(index.postings.get(stemmer(word)) ?? '');
+function readPostings({ postings }: LessonIndex, word: string): Posting[] {
+  const stem = stemmer(word);
+  return Object.hasOwn(postings, stem) ? decodePostings(postings[stem] ?? '') : [];
 }
 
 /** Keeps the posting with the highest weight for each lesson. */

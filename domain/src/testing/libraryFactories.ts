@@ -7,7 +7,7 @@ import {
   buildTaskStep,
   buildTextStep,
 } from './contentFactories';
-import { createLessonIndexPack } from '../search';
+import { createLessonIndex } from '../search';
 
 export const SEARCHABLE_LESSONS = [
   buildLesson({
@@ -36,6 +36,6 @@ export function buildLibraryPacks(lessons = SEARCHABLE_LESSONS) {
   return {
     catalogue: buildCataloguePack({ courses: [course] }),
     'course-motion': buildCoursePack({ lessons }),
-    'lesson-index': createLessonIndexPack(lessons),
+    'lesson-index': createLessonIndex(lessons),
   };
 }

@@ -1,11 +1,11 @@
-import { searchLessons } from '@tawny/domain/search';
+import { LESSON_INDEX_PACK, searchLessons } from '@tawny/domain/search';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LessonResultRow } from './LessonResultRow';
 import { useCatalogue } from '../../context/ContentContext';
-import { useLessonIndex } from '../../hooks/content/useLessonIndex';
+import { usePack } from '../../hooks/content/usePack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { SPACE } from '../../theme';
 import { QueryBoundary } from '../QueryBoundary';
@@ -26,7 +26,7 @@ export function LessonResults({
   emptyState,
 }: LessonResultsProps): ReactNode {
   const catalogue = useCatalogue();
-  const indexQuery = useLessonIndex();
+  const indexQuery = usePack(LESSON_INDEX_PACK);
   const index = indexQuery.data;
   const debouncedQuery = useDebouncedValue(query.trim());
   const lessons = useMemo(

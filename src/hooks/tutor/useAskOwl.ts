@@ -1,8 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { owlReplySchema } from '@tawny/domain/api';
 import type { OwlMessage, OwlReply } from '@tawny/domain/api';
 import { filterReply } from '@tawny/domain/owl';
 import type { LessonLibrary } from '@tawny/domain/owl';
+import { LESSON_INDEX_PACK } from '@tawny/domain/search';
 
 import { useApi } from '../../context/AccountContext';
 import { useContent } from '../../context/ContentContext';
@@ -11,7 +11,6 @@ import { askOnDevice } from '../../services/owl/askOnDevice';
 import type { ReplySource } from '../../utils/tutor/owlChats';
 import { createOwlRequest, getFocus } from '../../utils/tutor/owlTarget';
 import type { OwlTarget } from '../../utils/tutor/owlTarget';
-import { createLessonIndexQuery } from '../content/useLessonIndex';
 import { usePackSource } from '../content/usePackSource';
 
 /** Longer than the server's own deadline for the model. */
@@ -39,12 +38,11 @@ export function useAskOwl(): (options: AskOwlOptions) => Promise<OwlAnswer> {
   const api = useApi();
   const content = useContent();
   const { readPack } = usePackSource();
-  const queryClient = useQueryClient();
 
   async function loadLibrary(): Promise<LessonLibrary> {
     return {
       catalogue: content.catalogue,
-      index: await queryClient.fetchQuery(createLessonIndexQuery(content)),
+      index: await readPack(LESSON_INDEX_PACK),
       readPack,
     };
   }
