@@ -41,6 +41,22 @@ describe('loadReplica', () => {
     expect(stores.owlProfile.getState().owlSlots.hat).toEqual(record.value);
   });
 
+  it.each([
+    ['a known type', buildLessonRecord('speed')],
+    ['an unknown type', UNKNOWN_RECORD],
+  ])('finds only the requested record of %s', async (_, record) => {
+    const { replica } = await launchReplica();
+    await replica.putRecords([record, { ...record, key: 'other' }]);
+
+    expect(replica.findRecords([{ ...record, value: { updatedAt: 2 } }])).toEqual([record]);
+  });
+
+  it('finds no record for a key that every object inherits', async () => {
+    const { replica } = await launchReplica();
+
+    expect(replica.findRecords([buildLessonRecord('constructor')])).toEqual([]);
+  });
+
   it('rejects records that cannot be written', async () => {
     const { services, replica } = await launchReplica();
     services.keyValueStore.isFull = true;

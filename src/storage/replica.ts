@@ -67,6 +67,19 @@ function readRecords({ store, recordTypes }: SyncedStore): SyncRecord[] {
   );
 }
 
+function findStoredRecords(
+  { store, recordTypes }: SyncedStore,
+  records: SyncRecord[],
+): SyncRecord[] {
+  return records
+    .filter(({ type }) => recordTypes.includes(type))
+    .flatMap(({ type, key }) => {
+      const table = store.getState()[type] ?? {};
+      const value = Object.hasOwn(table, key) && table[key];
+      return value ? { type, key, value } : [];
+    });
+}
+
 /** Returns `tables` itself when there are no records, so that nothing is written or rendered. */
 function addRecords(tables: RecordTables, records: SyncRecord[]): RecordTables {
   const changedTables: RecordTables = {};
@@ -86,12 +99,21 @@ export async function loadReplica(
   const checkpointStore = await loadStore(CHECKPOINT_STORE, dependencies);
   const unknownStore = await loadStore(UNKNOWN_RECORDS_STORE, dependencies);
 
-  function listRecords(): SyncRecord[] {
-    const recordById = indexRecords(syncedStores.flatMap(readRecords));
+  function mergeUnknownRecords(records: SyncRecord[]): SyncRecord[] {
+    if (unknownStore.getState().length === 0) {
+      return records;
+    }
+    const recordById = indexRecords(records);
     for (const [id, record] of indexRecords(unknownStore.getState())) {
       recordById.set(id, mergeRecord(recordById.get(id), record));
     }
     return [...recordById.values()];
+  }
+
+  function findRecords(records: SyncRecord[]): SyncRecord[] {
+    const ids = new Set(records.map(getRecordId));
+    const storedRecords = syncedStores.flatMap((store) => findStoredRecords(store, records));
+    return mergeUnknownRecords(storedRecords).filter((record) => ids.has(getRecordId(record)));
   }
 
   async function putRecords(records: SyncRecord[]): Promise<void> {
@@ -120,11 +142,11 @@ export async function loadReplica(
   }
 
   // After an app update, a store may accept records that were unknown.
-  const unknownById = indexRecords(unknownStore.getState());
-  await putRecords(listRecords().filter((record) => unknownById.has(getRecordId(record))));
+  await putRecords(findRecords(unknownStore.getState()));
 
   return {
-    listRecords,
+    listRecords: () => mergeUnknownRecords(syncedStores.flatMap(readRecords)),
+    findRecords,
     putRecords,
     replaceRecords,
     getCheckpoint: checkpointStore.getState,

@@ -28,6 +28,8 @@ export type Checkpoint = z.infer<typeof checkpointSchema>;
 /** One device's records. */
 export interface Replica {
   listRecords(): SyncRecord[];
+  /** Returns the local version of each of `records` that has one. */
+  findRecords(records: SyncRecord[]): SyncRecord[];
   /** Changes the records in memory before it returns, and resolves once they are durable. */
   putRecords(records: SyncRecord[]): Promise<void>;
   getCheckpoint(): Checkpoint;
@@ -102,7 +104,7 @@ async function pullChanges(run: SyncRun): Promise<void> {
   let page: RecordPage;
   do {
     page = await server.pullPage(replica.getCheckpoint().cursor);
-    const localById = indexRecords(replica.listRecords());
+    const localById = indexRecords(replica.findRecords(page.records));
     const reconciliations = page.records.map((remote) => {
       const local = localById.get(getRecordId(remote));
       return { remote, local, result: mergeRecord(local, remote) };
@@ -126,10 +128,10 @@ function isUploadable(record: SyncRecord): boolean {
   );
 }
 
-function createNextBatch(replica: Replica): SyncRecord[] {
+function createNextBatch(unsyncedRecords: SyncRecord[]): SyncRecord[] {
   const batch: SyncRecord[] = [];
   let batchLength = 0;
-  for (const record of listUnsyncedRecords(replica)) {
+  for (const record of unsyncedRecords) {
     if (batch.length === MAX_BATCH_RECORD_COUNT || batchLength >= MAX_BATCH_LENGTH) {
       break;
     }
@@ -144,7 +146,7 @@ function createNextBatch(replica: Replica): SyncRecord[] {
 async function pushBatch(run: SyncRun, batch: SyncRecord[]): Promise<void> {
   const { replica, server } = run;
   const remoteById = indexRecords(await server.pushBatch(batch));
-  const localById = indexRecords(replica.listRecords());
+  const localById = indexRecords(replica.findRecords(batch));
   const reconciliations = batch.map((uploaded) => {
     const id = getRecordId(uploaded);
     const remote = remoteById.get(id);
@@ -167,12 +169,14 @@ export async function syncReplica(run: SyncRun): Promise<{ skippedCount: number 
   throwIfCanceled(run);
   resetObsoleteCheckpoint(run);
   await pullChanges(run);
-  let batch = createNextBatch(run.replica);
-  while (batch.length > 0) {
+  while (true) {
+    const unsyncedRecords = listUnsyncedRecords(run.replica);
+    const batch = createNextBatch(unsyncedRecords);
+    if (batch.length === 0) {
+      return { skippedCount: unsyncedRecords.length };
+    }
     await pushBatch(run, batch);
-    batch = createNextBatch(run.replica);
   }
-  return { skippedCount: listUnsyncedRecords(run.replica).length };
 }
 
 /** Reads a whole account without changing a replica. */

@@ -6,6 +6,8 @@ export function createMemoryReplica(initialRecords: SyncRecord[] = []): Replica 
   let savedCheckpoint: Checkpoint = { syncedVersions: {} };
   return {
     listRecords: () => [...recordById.values()],
+    findRecords: (records) =>
+      records.flatMap((record) => recordById.get(getRecordId(record)) ?? []),
     putRecords: async (records) => {
       records.forEach((record) => recordById.set(getRecordId(record), record));
     },
