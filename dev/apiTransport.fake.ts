@@ -2,7 +2,7 @@ import type { ErrorCode } from '@tawny/domain/api';
 
 import type { ApiTransport } from '../src/services/AppServices';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and the path without its query, such as "GET /sync". */
   route: string;
   query: URLSearchParams;
@@ -11,9 +11,9 @@ export interface FakeRequest {
 }
 
 /** Returns a `Response`, or a value to send as JSON with status 200. */
-export type FakeHandler = (request: FakeRequest) => unknown;
+type FakeHandler = (request: FakeRequest) => unknown;
 
-export interface FakeApiTransport extends ApiTransport {
+interface FakeApiTransport extends ApiTransport {
   /** By route. A request to any other route fails as it does without a connection. */
   handlers: Record<string, FakeHandler>;
   requests: FakeRequest[];

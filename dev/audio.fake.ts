@@ -1,6 +1,6 @@
 import type { AudioOutput, Sound, Utterance } from '../src/services/AppServices';
 
-export interface FakeAudio extends AudioOutput {
+interface FakeAudio extends AudioOutput {
   /** What is audible now. A source plays until it is aborted or `finishPlayback` is called. */
   listActiveSources(): (Sound | Utterance)[];
   finishPlayback(): void;

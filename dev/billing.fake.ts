@@ -4,7 +4,7 @@ import type { Billing } from '../src/services/Billing';
 
 const PURCHASE_KEY = 'tawny.fakePurchase';
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** "cancellation" applies to `purchase`, and "error" to every method. */
   outcome: 'success' | 'cancellation' | 'error';
 }

@@ -5,7 +5,7 @@ import type { BundledContent } from '../src/services/AppServices';
 
 const FAKE_HASH = '0'.repeat(64);
 
-export interface FakeBundledContent extends BundledContent {
+interface FakeBundledContent extends BundledContent {
   manifest: Manifest;
   /** The id of every pack that was read, in order. */
   readPackIds: string[];

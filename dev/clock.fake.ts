@@ -1,6 +1,6 @@
 import type { Clock } from '../src/services/AppServices';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setNow(now: Date): void;
 }
 

@@ -1,6 +1,6 @@
 import type { Haptics } from '../src/services/AppServices';
 
-export interface FakeHaptics extends Haptics {
+interface FakeHaptics extends Haptics {
   successCount: number;
 }
 

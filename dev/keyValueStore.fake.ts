@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../src/services/AppServices';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   items: Map<string, string>;
   /** While true, `setItem` rejects as it does on a full device. */
   isFull: boolean;

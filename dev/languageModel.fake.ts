@@ -1,6 +1,6 @@
 import type { LanguageModel, ModelRequest } from '@tawny/domain/owl';
 
-export interface FakeLanguageModel extends LanguageModel {
+interface FakeLanguageModel extends LanguageModel {
   requests: ModelRequest[];
 }
 

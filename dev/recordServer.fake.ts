@@ -7,7 +7,7 @@ interface FakeRecordServerOptions {
   pageSize?: number;
 }
 
-export interface FakeRecordServer extends RecordServer {
+interface FakeRecordServer extends RecordServer {
   listRecords(): SyncRecord[];
 }
 

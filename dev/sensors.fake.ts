@@ -3,7 +3,7 @@ import type { Coordinates } from '@tawny/domain/sky';
 import type { LocationSensor, MotionSensor } from '../src/services/Sensors';
 import type { MotionSample } from '../src/utils/sky/motionSample';
 
-export interface FakeMotionSensor extends MotionSensor {
+interface FakeMotionSensor extends MotionSensor {
   listeners: Set<(sample: MotionSample) => void>;
 }
 

@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 
 import type { Sharing } from '../src/services/AppServices';
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   sharedViews: View[];
 }
 

@@ -15,7 +15,7 @@ import type { WebViewHost, WebViewProps } from '../src/services/WebViewHost';
 
 const NONCE = 'fake-nonce';
 
-export interface FakeWebViewHost extends WebViewHost {
+interface FakeWebViewHost extends WebViewHost {
   /** What the runner sends after "started". Without a "finished" event the run stays active. */
   runEvents: RunEvent[];
   programs: DeviceProgram[];

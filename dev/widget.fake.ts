@@ -1,7 +1,7 @@
 import type { HomeWidget } from '../src/services/AppServices';
 import type { WidgetTimeline } from '../src/utils/widget/widgetTimeline';
 
-export interface FakeWidget extends HomeWidget {
+interface FakeWidget extends HomeWidget {
   timelines: WidgetTimeline[];
 }
 

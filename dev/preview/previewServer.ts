@@ -7,7 +7,7 @@ import sirv from 'sirv';
 
 const PREVIEW_BUILD_DIRECTORY = path.join(__dirname, '../dist');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): void;
 }

@@ -12,7 +12,7 @@ export interface RuntimeFiles {
 export type WorkerCommand =
   { type: 'boot'; files: RuntimeFiles } | { type: 'run'; program: DeviceProgram };
 
-export type ExecuteProgram = (
+type ExecuteProgram = (
   program: DeviceProgram,
   reporter: RunReporter,
 ) => RunResult | Promise<RunResult>;

@@ -1,7 +1,7 @@
 import type { GrowthStage } from '../progress';
 import type { OwlItem, OwlItemId, OwlSlot } from './owlItems';
 
-export type OwlItemSelection = { [Slot in OwlSlot]: OwlItemId<Slot> };
+type OwlItemSelection = { [Slot in OwlSlot]: OwlItemId<Slot> };
 
 export interface OwlAppearance extends OwlItemSelection {
   growthStage: GrowthStage;

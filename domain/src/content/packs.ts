@@ -34,7 +34,7 @@ const audioPackSchema = z.object({
 
 export type CataloguePack = z.infer<typeof cataloguePackSchema>;
 export type CoursePack = z.infer<typeof coursePackSchema>;
-export type AudioPack = z.infer<typeof audioPackSchema>;
+type AudioPack = z.infer<typeof audioPackSchema>;
 
 export const CATALOGUE_PACK: PackDescriptor<CataloguePack> = {
   id: 'catalogue',

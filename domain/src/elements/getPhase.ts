@@ -1,6 +1,6 @@
 import type { ChemicalElement } from './elementPack';
 
-export type Phase = 'solid' | 'liquid' | 'gas';
+type Phase = 'solid' | 'liquid' | 'gas';
 
 /** At atmospheric pressure. Undefined where a transition temperature that decides it is unknown. */
 export function getPhase(

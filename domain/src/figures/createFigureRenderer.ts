@@ -6,7 +6,7 @@ import { expandTemplate } from './template/expandTemplate';
 import { convertApostrophes, DEFAULT_FONT_SIZE, type TextStyle } from './text';
 import { ExpressionError, interpolateText, type Scope } from '../expressions';
 
-export interface FigureFrame {
+interface FigureFrame {
   /** A complete SVG document in palette tokens, drawn over `figure.svg`. */
   overlaySvg: string;
   readouts: { label: string; text: string }[];

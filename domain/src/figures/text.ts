@@ -31,7 +31,7 @@ export interface TextStyle {
 export type MeasureText = (text: string, style?: TextStyle) => number;
 
 /** `y` is the vertical centre of the whole block of lines. */
-export interface TextOptions extends TextStyle, Point {
+interface TextOptions extends TextStyle, Point {
   anchor?: string;
   fill?: string;
   /** Outlines the text in the card colour, so that it stays legible over lines. */

@@ -5,7 +5,7 @@ import { normalizeText, NUMBER_WORDS_SOURCE, parseNumberWords, SCALE_FACTORS } f
 /** The locale in which answers and hints are authored. */
 export const CONTENT_LOCALE = 'en-GB';
 
-export type ParsedNumber = { value: number } | { reason: InvalidReason };
+type ParsedNumber = { value: number } | { reason: InvalidReason };
 
 interface Notation {
   pattern: RegExp;

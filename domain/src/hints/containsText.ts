@@ -4,7 +4,7 @@ import { findKeywords, findPhrase, hasStem, listKeywords, type Mention } from '.
 import { joinTokens, type Token } from './tokenizeText';
 import { STOP_WORDS } from './vocabulary';
 
-export interface TextAnswer {
+interface TextAnswer {
   answer: Token[];
   prompt: Token[];
   distractors: Token[][];

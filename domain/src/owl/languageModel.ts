@@ -16,7 +16,7 @@ export interface LanguageModel {
   generateText(request: ModelRequest): Promise<string>;
 }
 
-export type ModelFailureReason = 'refused' | 'timeout' | 'unavailable' | 'invalid_reply';
+type ModelFailureReason = 'refused' | 'timeout' | 'unavailable' | 'invalid_reply';
 
 /** `message` never quotes the prompt or the reply, because it is logged. */
 export class LanguageModelError extends Error {

@@ -10,7 +10,7 @@ import { type Course, type Lesson, listTaskSteps } from '../content';
 
 const XP_PER_COURSE_LEVEL = 10;
 
-export interface LessonAttempt {
+interface LessonAttempt {
   lesson: Lesson;
   course: Course;
   /** The number of tasks whose first checked answer was correct. */

@@ -11,7 +11,7 @@ const FIRST_LEVEL_BY_GROWTH_STAGE: Record<GrowthStage, number> = {
   wise: 20,
 };
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   xpIntoLevel: number;
   xpToNextLevel: number;

@@ -4,12 +4,12 @@ import { type Progress, TOTALS_KEY } from './progressSchema';
 import { getStreak, type Streak } from './streak';
 import { putRecord } from '../records';
 
-export interface Reward {
+interface Reward {
   xp: number;
   feathers: number;
 }
 
-export interface Stats extends Reward, Streak {
+interface Stats extends Reward, Streak {
   level: number;
   growthStage: GrowthStage;
   badges: BadgeId[];

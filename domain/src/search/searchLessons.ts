@@ -18,7 +18,7 @@ const MIN_FRACTION_OF_BEST_SCORE = 0.35;
 /** Topics by themselves, but beside other words they only frame the question: "How do X work?" */
 const FRAMING_WORD_PATTERN = /^(?:work|mean|cause)s?$/;
 
-export interface LessonMatch {
+interface LessonMatch {
   lessonId: string;
 }
 

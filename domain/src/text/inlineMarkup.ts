@@ -1,4 +1,4 @@
-export interface InlineSpan {
+interface InlineSpan {
   text: string;
   style: 'plain' | 'bold' | 'italic' | 'code';
 }

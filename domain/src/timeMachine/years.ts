@@ -2,7 +2,7 @@
 export const MIN_YEAR = -3000;
 
 export type YearProblem = 'malformed' | 'ambiguous' | 'zero' | 'tooEarly' | 'future';
-export type ParsedYear =
+type ParsedYear =
   { year: number; problem?: undefined } | { year?: undefined; problem: YearProblem };
 
 const YEAR_PATTERN = /^(bce?|ad|ce)?([+-]?)(\d{1,2}[,.]\d{3}|\d+)(bce?|ad|ce)?$/;

@@ -19,7 +19,7 @@ const REPEAT_WINDOW_SIZES = [MAX_HISTORY_LENGTH, 30, 3, 0];
 const TEMPLATE_COOLDOWN_TASK_COUNT = 3;
 const MAX_SEEDS_PER_TEMPLATE = 4;
 
-export interface TrainingPool {
+interface TrainingPool {
   /** The done lessons of the selected subjects. */
   lessonIds: string[];
   /** The templates of those subjects. Only those tied to one of `lessonIds` are used. */

@@ -104,7 +104,7 @@ export type FactRow = z.infer<typeof factRowSchema>;
 export type NumericTemplate = z.infer<typeof numericTemplateSchema>;
 export type TableTemplate = z.infer<typeof tableTemplateSchema>;
 export type TrainingTemplate = NumericTemplate | TableTemplate;
-export type TrainingPack = z.infer<typeof trainingPackSchema>;
+type TrainingPack = z.infer<typeof trainingPackSchema>;
 
 export function describeTrainingPack(subjectId: string): PackDescriptor<TrainingPack> {
   return { id: `training-${subjectId}`, schema: trainingPackSchema };

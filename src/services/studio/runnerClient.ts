@@ -14,7 +14,7 @@ const PING_INTERVAL_MS = 1000;
 const MAX_MISSED_PING_COUNT = 8;
 const MAX_MISSED_PING_COUNT_AT_START = 60;
 
-export interface RunnerPage {
+interface RunnerPage {
   /** The runtime to load as soon as the page is ready. */
   language: DeviceLanguage;
   sendCommand(command: RunnerCommand): void;

@@ -19,7 +19,7 @@ export interface Prism {
   sideLength: number;
 }
 
-export interface TracedRay {
+interface TracedRay {
   exit: Point;
   heading: number;
 }

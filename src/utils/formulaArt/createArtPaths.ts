@@ -6,7 +6,7 @@ export const ART_VIEW_BOX = '-500 -500 1000 1000';
 const MAX_COORDINATE = 460;
 const COLOR_BAND_COUNT = 36;
 
-export interface ArtPath {
+interface ArtPath {
   pathData: string;
   color: string;
 }

@@ -3,7 +3,7 @@ export type Gl = WebGL2RenderingContext;
 /** A number is a `float`; a list of 2, 3, 4 or 9 numbers is a `vec2`, `vec3`, `vec4` or `mat3`. */
 export type Uniforms = Record<string, number | ArrayLike<number>>;
 
-export interface ProgramOptions {
+interface ProgramOptions {
   /** GLSL ES 3.00 without the version and precision lines. */
   vertexSource: string;
   /** As `vertexSource`. It writes to `outputColor`. */
@@ -17,7 +17,7 @@ export interface ProgramOptions {
   textures?: Record<string, WebGLTexture>;
 }
 
-export interface Program {
+interface Program {
   setVertices(vertices: number[]): void;
   drawVertices(uniforms: Uniforms): void;
 }

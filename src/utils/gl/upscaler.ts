@@ -4,7 +4,7 @@ import { createTexture, uploadBitmap } from './texture';
 const COPY_SHADER =
   'uniform sampler2D image; void main() { outputColor = texture(image, clipPosition * .5 + .5); }';
 
-export type DrawUpscaled = (maxPixelCount: number, drawFrame: () => void) => void;
+type DrawUpscaled = (maxPixelCount: number, drawFrame: () => void) => void;
 
 /** The result draws into a framebuffer of at most `maxPixelCount` and stretches it over the view. */
 export function createUpscaler(gl: Gl): DrawUpscaled {

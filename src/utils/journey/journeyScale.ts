@@ -10,7 +10,7 @@ export const MAX_EXPONENT = 27;
 const MIN_TAP_RADIUS = 22;
 
 /** The camera is at each position when the stage has the span of the same index. Both are in meters. */
-export interface CameraPath {
+interface CameraPath {
   spans: number[];
   positions: number[];
 }

@@ -8,7 +8,7 @@ import type { Stage, StagePoint } from '../worlds/stage';
 const RANDOM_CELL_COUNT = 3000;
 const MAX_ZOOM = 8;
 
-export interface LifeCamera {
+interface LifeCamera {
   /** At 1 the grid spans the stage's longer side. */
   zoom: number;
   /** The position at the stage's centre, in cells from the grid's centre. */

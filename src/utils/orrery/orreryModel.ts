@@ -24,7 +24,7 @@ export interface OrreryState {
 }
 
 /** Positions are in points from the Sun. */
-export interface OrreryModel {
+interface OrreryModel {
   locatePlanets(state: OrreryState): StagePoint[];
   formatOrbits(view: OrreryView): string;
 }

@@ -1,6 +1,6 @@
 import type { Stage } from './stage';
 
-export interface SquareFrame {
+interface SquareFrame {
   position: 'absolute';
   left: number;
   top: number;

@@ -21,7 +21,7 @@ interface Effect extends Partial<Pick<TraceStep, 'pose' | 'clearedCell' | 'retur
   failure?: TraceEnding;
 }
 
-export interface World {
+interface World {
   trace: Trace;
   /** Returns the command's value as a Python literal, or undefined when the program must end. */
   performCommand(commandName: CommandName, line: number): string | undefined;

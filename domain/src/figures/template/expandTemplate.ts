@@ -19,7 +19,7 @@ import {
 } from '../svgElement';
 import type { MeasureText } from '../text';
 
-export interface Expansion {
+interface Expansion {
   /** Plain SVG. It omits each element that failed to expand. */
   elements: SvgElement[];
   problems: string[];

@@ -24,7 +24,7 @@ import {
   LINE_HEIGHT_EM,
 } from '../text';
 
-export interface TextBlock {
+interface TextBlock {
   width: number;
   height: number;
   /** Returns no element for empty text. */
