@@ -74,6 +74,7 @@ tables:
       Tension | The stretching of a material
     similar:
       - Post | Pile
+      - Span | Bay
 templates:
   measure-a-plan:
     lesson: reading-floor-plans

@@ -181,7 +181,7 @@ templates:
     separation: 4
     ends: [Lowest, Highest]
     hint: Turn every result into correct answers per hundred.
-    why: '{a} right out of 10 is {a * 10}%, {b} of 20 is {b * 5}%, {c} of 25 is {c * 4}% and {d} of 50 is {d * 2}%.'
+    why: '{a} right out of 10 is {a * 10}%, and {b} of 20 is {b * 5}%. Taking away the wrong answers leaves {c} of 25, which is {c * 4}%, and {d} of 50, which is {d * 2}%.'
   predicted-days:
     lesson: linear-regression-line-fitting
     table: growth-lines
@@ -203,4 +203,4 @@ templates:
     separation: 2
     ends: [Lowest loss, Highest loss]
     hint: Multiply each miss by itself before you add.
-    why: The squares add up to {a}² + {a}² = {2 * a * a}, 0² + {b}² = {b * b}, 1² + {c}² = {1 + c * c} and 2² + {d}² = {4 + d * d}.
+    why: The squares add up to {a}² + {a}² = {2 * a * a}, 0² + {b}² = {b * b}, 1² + {c}² = {1 + c * c} and 2² + {d}² = {4 + d * d}. Each loss is the average, half of its sum, so the order is the same.

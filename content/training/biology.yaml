@@ -68,7 +68,7 @@ tables:
       Sea-going whales still have tiny hind legs | 38 million years ago | Their hips no longer bore weight.
       Our line parts from the chimpanzees’ | 7 million years ago | Both descend from an African ape.
       Lucy walks upright in Ethiopia | 3.2 million years ago | Walking came before large brains.
-      Toolmakers with mid-sized brains live in Asia | 1.8 million years ago | Brains were still growing.
+      Toolmakers with mid-sized brains spread into Asia | 1.8 million years ago | Brains were still growing.
       Our species arises in Africa | 300,000 years ago | It shared the planet with other humans.
       People leaving Africa meet Neanderthals | 50,000 years ago | They had children together.
       The last Neanderthals die out | 40,000 years ago | Some of their DNA lives on in us.

@@ -106,6 +106,9 @@ tables:
       Hook on a fruit | Clings to passing fur
       Sweet flesh | Tempts animals to swallow seeds
       Coconut husk | Keeps a seed afloat
+    similar:
+      - Root hair | Root tip
+      - Seed coat | Coconut husk
   pumpkin-diary:
     columns: event | date
     rows: |

@@ -193,7 +193,7 @@ templates:
     answer: date
     separation: 20%
     hint: Count the doublings, and divide 72 by the rate to time each one.
-    why: '**{goal}**: {working} years.'
+    why: '**{goal}** takes {date}: {working} years.'
   money-pages:
     lesson: investment-diversification
     table: money-words

@@ -314,7 +314,7 @@ templates:
   teachers-in-order:
     lesson: existentialist-freedom-and-bad-faith
     table: teachers
-    timeline: Put these moments in the search for a good life in order.
+    timeline: Put these moments in the search for a good life in order. As a landmark, Rome’s first emperor took his title in 27 BCE.
     item: event
     answer: date
     separation: 190

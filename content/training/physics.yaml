@@ -170,7 +170,7 @@ templates:
   falling-speed:
     lesson: free-fall
     values: { mass: [2, 3, 5, 8], u: 5 to 20 by 5, t: 1 to 4 }
-    gap: A rock of {mass} kg is falling down a cliff at {u} m/s. Ignore air, and take its acceleration as 10 m/s². After {t} [second/seconds] more, it falls at ___ m/s.
+    gap: A rock of {mass} kg is falling freely from a high cliff at {u} m/s. Ignore air, and take its acceleration as 10 m/s². After {t} [second/seconds] more, it falls at ___ m/s.
     answer: '{u + 10 * t}'
     hint: Everything in free fall gains the same speed each second, whatever it weighs.
     why: It gains 10 m/s each second, so {u} + 10 × {t} = {u + 10 * t} m/s. Its mass makes no difference.

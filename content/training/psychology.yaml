@@ -262,7 +262,7 @@ templates:
   cards-come-back:
     lesson: spacing-effect
     table: flashcards
-    timeline: A right answer moves a flashcard up a box, and a wrong one sends it to the first. The three boxes then wait one, three and seven days. After these tests, in what order do the cards return?
+    timeline: A right answer moves a flashcard up a box, and a wrong one sends it to the first. It then waits one day in box 1, three in box 2 or seven in box 3. These cards were tested on the days and from the boxes given. In what order do they return?
     item: card
     answer: date
     separation: 1%
