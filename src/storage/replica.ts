@@ -31,7 +31,7 @@ interface SyncedStore {
 
 const CHECKPOINT_STORE: StoreDefinition<Checkpoint> = {
   key: 'tawny.syncCheckpoint',
-  schema: checkpointSchema,
+  schema: z.compile(checkpointSchema),
   initialState: { syncedVersions: {} },
   migrations: [],
 };

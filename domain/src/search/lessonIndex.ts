@@ -21,7 +21,7 @@ export type LessonIndex = z.infer<typeof lessonIndexSchema>;
 
 export const LESSON_INDEX_PACK: PackDescriptor<LessonIndex> = {
   id: 'lesson-index',
-  schema: lessonIndexSchema,
+  schema: z.compile(lessonIndexSchema),
 };
 
 interface SearchableLesson extends Omit<Lesson, 'courseId' | 'featherReward'> {

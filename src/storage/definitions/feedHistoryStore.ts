@@ -10,7 +10,7 @@ const feedHistorySchema = z.object({
 
 export const FEED_HISTORY_STORE: StoreDefinition<z.infer<typeof feedHistorySchema>> = {
   key: 'tawny.feedHistory',
-  schema: feedHistorySchema,
+  schema: z.compile(feedHistorySchema),
   initialState: { seenPostIds: [], quizAnswers: {} },
   migrations: [],
 };
