@@ -1,9 +1,13 @@
 import type { LessonSummary } from '@tawny/domain/content';
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 
 import { SuggestedLessonCard } from './SuggestedLessonCard';
 import { Grid } from '../Grid';
 import { Section } from '../Section';
+
+/** One row of the widest grid. The other cards are off screen, so they render after the first frame. */
+const INITIAL_CARD_COUNT = 4;
 
 interface SuggestedLessonsProps {
   title: string;
@@ -11,13 +15,14 @@ interface SuggestedLessonsProps {
 }
 
 export function SuggestedLessons({ title, lessons }: SuggestedLessonsProps): ReactNode {
+  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   if (lessons.length === 0) {
     return null;
   }
   return (
     <Section title={title}>
       <Grid minColumnWidth={150} maxColumnCount={4}>
-        {lessons.map((lesson) => (
+        {lessons.slice(0, cardCount).map((lesson) => (
           <SuggestedLessonCard key={lesson.id} lesson={lesson} />
         ))}
       </Grid>
