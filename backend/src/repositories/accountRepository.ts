@@ -1,11 +1,5 @@
 import type { Queryable } from '../database';
 
-export interface AccountUsage {
-  recordCount: number;
-  /** The total length of the records' JSON values. */
-  recordLength: number;
-}
-
 /** Returns the uid of the account of `email`, which is created if there is none. */
 export async function upsertAccount(database: Queryable, email: string): Promise<string> {
   const { rows } = await database.query<{ uid: string }>(
@@ -20,17 +14,13 @@ export async function upsertAccount(database: Queryable, email: string): Promise
   return account.uid;
 }
 
-/** Blocks the account's other writers until `transaction` ends. */
-export async function lockAccount(
-  transaction: Queryable,
-  uid: string,
-): Promise<AccountUsage | undefined> {
-  const { rows } = await transaction.query<AccountUsage>(
-    `SELECT record_count AS "recordCount", record_length AS "recordLength"
-     FROM accounts WHERE uid = $1 FOR NO KEY UPDATE`,
+/** Blocks the account's other writers until `transaction` ends. False if there is no account. */
+export async function lockAccount(transaction: Queryable, uid: string): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    'SELECT FROM accounts WHERE uid = $1 FOR NO KEY UPDATE',
     [uid],
   );
-  return rows[0];
+  return rowCount === 1;
 }
 
 /** Every table with a uid column references `accounts` with ON DELETE CASCADE. */

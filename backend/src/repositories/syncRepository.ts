@@ -1,12 +1,23 @@
 import type { SyncRecord } from '@tawny/domain/sync';
 
 import type { Queryable } from '../database';
-import type { AccountUsage } from './accountRepository';
 
 export interface RecordRow {
   id: string;
   /** JSON. */
   value: string;
+}
+
+export interface AccountUsage {
+  recordCount: number;
+  /** The total length of the records' JSON values. */
+  recordLength: number;
+}
+
+/** An account and some of its records, read by one statement. */
+interface AccountSnapshot extends AccountUsage {
+  revision: string;
+  recordRows: RecordRow[];
 }
 
 export function parseRecordRow({ id, value }: RecordRow): SyncRecord {
@@ -18,36 +29,44 @@ export function parseRecordRow({ id, value }: RecordRow): SyncRecord {
   };
 }
 
-export async function findRecordRows(
+export async function findAccountSnapshot(
   database: Queryable,
   uid: string,
-  ids: string[],
-): Promise<RecordRow[]> {
-  const { rows } = await database.query<RecordRow>(
-    'SELECT id, value FROM sync_records WHERE uid = $1 AND id = ANY($2)',
-    [uid, ids],
+  recordIds: string[],
+): Promise<AccountSnapshot | undefined> {
+  const { rows } = await database.query<AccountSnapshot>(
+    `SELECT revision, record_count AS "recordCount", record_length AS "recordLength", (
+       SELECT coalesce(json_agg(record), '[]')
+       FROM (SELECT id, value FROM sync_records WHERE uid = $1 AND id = ANY($2)) AS record
+     ) AS "recordRows"
+     FROM accounts WHERE uid = $1`,
+    [uid, recordIds],
   );
-  return rows;
+  return rows[0];
 }
 
-/** Assigns each row the next revision. Only the account's lock keeps revisions in commit order. */
+/**
+ * Assigns each row the next revision. The update locks the account, which keeps revisions in commit
+ * order. Saves nothing and resolves to false unless the account is still at `expectedRevision`.
+ */
 export async function saveRecordRows(
-  transaction: Queryable,
-  uid: string,
+  database: Queryable,
+  { uid, expectedRevision }: { uid: string; expectedRevision: string },
   rows: RecordRow[],
   usage: AccountUsage,
-): Promise<void> {
-  await transaction.query(
+): Promise<boolean> {
+  const { rowCount } = await database.query(
     `WITH account AS (
-       UPDATE accounts SET revision = revision + $2, record_count = $3, record_length = $4
-       WHERE uid = $1 RETURNING uid, revision - $2 AS previous_revision
+       UPDATE accounts SET revision = revision + $3, record_count = $4, record_length = $5
+       WHERE uid = $1 AND revision = $2 RETURNING uid, revision - $3 AS previous_revision
      )
      INSERT INTO sync_records (uid, id, revision, value)
      SELECT uid, id, previous_revision + ordinality, value
-     FROM account, unnest($5::text[], $6::text[]) WITH ORDINALITY AS batch (id, value)
+     FROM account, unnest($6::text[], $7::text[]) WITH ORDINALITY AS batch (id, value)
      ON CONFLICT (uid, id) DO UPDATE SET revision = excluded.revision, value = excluded.value`,
     [
       uid,
+      expectedRevision,
       rows.length,
       usage.recordCount,
       usage.recordLength,
@@ -55,6 +74,7 @@ export async function saveRecordRows(
       rows.map(({ value }) => value),
     ],
   );
+  return rowCount === rows.length;
 }
 
 export async function listRecordRowsAfter(

@@ -101,14 +101,14 @@ describe('PUT /sync', () => {
     await pushRecords([buildStatsRecord(20, 20, 2)]).expect(200);
   });
 
-  it.each([1, 50, MAX_BATCH_RECORD_COUNT])('runs 7 queries for %i records', async (recordCount) => {
+  it.each([1, 50, MAX_BATCH_RECORD_COUNT])('runs 4 queries for %i records', async (recordCount) => {
     const { pushRecords } = await createSyncClient();
     const querySpy = vi.spyOn(Client.prototype, 'query');
     onTestFinished(() => querySpy.mockRestore());
 
     await pushRecords(buildLessonRecords(recordCount)).expect(200);
 
-    expect(querySpy).toHaveBeenCalledTimes(7);
+    expect(querySpy).toHaveBeenCalledTimes(4);
   });
 });
 

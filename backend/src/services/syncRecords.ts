@@ -1,11 +1,13 @@
+import assert from 'node:assert/strict';
+
 import { getRecordId, mergeUpload, type RecordPage, type SyncRecord } from '@tawny/domain/sync';
 
 import { ApiError } from '../apiError';
 import type { Database, Queryable } from '../database';
 import { acquireAccountLock } from './acquireAccountLock';
-import type { AccountUsage } from '../repositories/accountRepository';
 import {
-  findRecordRows,
+  type AccountUsage,
+  findAccountSnapshot,
   listRecordRowsAfter,
   parseRecordRow,
   type RecordRow,
@@ -68,18 +70,45 @@ function assertWithinQuota(usage: AccountUsage): void {
   }
 }
 
-/** Stores all of `uploads`, whose ids must differ, or none. Resolves to the stored versions. */
-export function storeRecords(
+/** Stores nothing and resolves to undefined if the account changes between the read and the write. */
+async function tryStoreRecords(
+  database: Queryable,
+  uid: string,
+  uploads: SyncRecord[],
+): Promise<SyncRecord[] | undefined> {
+  const snapshot = await findAccountSnapshot(database, uid, uploads.map(getRecordId));
+  if (!snapshot) {
+    return undefined;
+  }
+  const { revision: expectedRevision, recordRows, ...previousUsage } = snapshot;
+  const { records, changedRows, usage } = mergeBatch(uploads, recordRows, previousUsage);
+  assertWithinQuota(usage);
+  const isSaved = await saveRecordRows(database, { uid, expectedRevision }, changedRows, usage);
+  return isSaved ? records : undefined;
+}
+
+function storeRecordsWithLock(
   database: Database,
   uid: string,
   uploads: SyncRecord[],
 ): Promise<SyncRecord[]> {
   return database.runTransaction(async (transaction) => {
-    const previousUsage = await acquireAccountLock(transaction, uid);
-    const storedRows = await findRecordRows(transaction, uid, uploads.map(getRecordId));
-    const { records, changedRows, usage } = mergeBatch(uploads, storedRows, previousUsage);
-    assertWithinQuota(usage);
-    await saveRecordRows(transaction, uid, changedRows, usage);
+    await acquireAccountLock(transaction, uid);
+    const records = await tryStoreRecords(transaction, uid, uploads);
+    assert(records, `the account of uid "${uid}" changed while it was locked`);
     return records;
   });
+}
+
+/**
+ * Stores all of `uploads`, whose ids must differ, or none. Resolves to the stored versions. The
+ * lock costs three round trips, so it is taken only after a conflict.
+ */
+export async function storeRecords(
+  database: Database,
+  uid: string,
+  uploads: SyncRecord[],
+): Promise<SyncRecord[]> {
+  const records = await tryStoreRecords(database, uid, uploads);
+  return records ?? storeRecordsWithLock(database, uid, uploads);
 }
