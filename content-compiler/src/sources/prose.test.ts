@@ -11,6 +11,8 @@ describe('convertQuotes', () => {
     ['`print("a")` says "a"', '`print("a")` says “a”'],
     [`"1984" and "42"`, '“1984” and “42”'],
     [`'a' isn't 'b'`, '‘a’ isn’t ‘b’'],
+    [`"'Stop' is a verb"`, '“‘Stop’ is a verb”'],
+    [`She said "'¡no!'" twice`, 'She said “‘¡no!’” twice'],
   ])('converts %s', (text, expected) => {
     expect(convertQuotes(text)).toBe(expected);
   });

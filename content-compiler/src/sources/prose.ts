@@ -7,9 +7,11 @@ const MASKED_TEXT_PATTERNS = {
   codeSpan: CODE_SPAN_PATTERN,
   repeatedPrime: /''+/g,
   letter: /[\p{L}\p{M}]/gu,
-  firstQuotedCharacter: /(?<=(?:^|[\s(])\**["'])[^\s"']/g,
+  firstQuotedCharacter: /(?<=(?:^|[\s(])\**["']+)[^\s"']/g,
   lastQuotedDigit: /\d(?=")(?<=(?:^|[\s(])\**"[^"]*)/g,
 };
+/** smartquotes treats a double quote that no letter follows as a closing one. */
+const NESTED_OPENING_PATTERN = /(?<=(?:^|[\s(])\**)"(?=')/g;
 const SENTENCE_BOUNDARY_PATTERN = /(?<=[.!?])(?<!\b(?:\p{L}|St|Dr|Mrs?|Mt|vs)\.)\s+(?=\p{Lu})/u;
 
 /** Converts straight quotes outside code spans to typographic ones. */
@@ -18,7 +20,7 @@ export function convertQuotes(text: string): string {
     (result, pattern) => result.replace(pattern, (match) => 'x'.repeat(match.length)),
     text,
   );
-  const convertedText = smartquotes(maskedText);
+  const convertedText = smartquotes(maskedText.replace(NESTED_OPENING_PATTERN, '“'));
   return text.replace(/["']/g, (quote, index: number) =>
     maskedText[index] === quote ? convertedText.charAt(index) : quote,
   );
