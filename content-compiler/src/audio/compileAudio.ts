@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { parseNotes } from './parseNotes';
 import { INSTRUMENT_NAMES, type Sound } from './sound';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import type { SourceNode } from '../sources/SourceNode';
 import { limitCharacters, limitWords, numberSchema, textSchema } from '../sources/sourceSchemas';
 
@@ -47,7 +47,7 @@ const speechSchema = z.strictObject({
   }),
 });
 
-export interface CompiledAudio {
+interface CompiledAudio {
   /** Until the packs are built, the `clipId` of a sound clip is its key in `sounds`. */
   audioClips: AudioClip[];
   sounds: Record<string, Sound>;

@@ -4,7 +4,7 @@ import type { InstrumentName } from './sound';
 export type SinePartial = [ratio: number, amplitude: number, decayRate: number];
 
 export interface NoiseBurst {
-  centreHz: number;
+  centerHz: number;
   amplitude: number;
   decayRate: number;
 }
@@ -49,7 +49,7 @@ export const INSTRUMENTS = {
     ].map(stretchPartial),
     attackSeconds: 0.004,
     releaseSeconds: 0.14,
-    noise: { centreHz: 700, amplitude: 0.3, decayRate: 90 },
+    noise: { centerHz: 700, amplitude: 0.3, decayRate: 90 },
   },
   pluck: {
     partials: createHarmonics(
@@ -59,14 +59,14 @@ export const INSTRUMENTS = {
     ),
     attackSeconds: 0.002,
     releaseSeconds: 0.12,
-    noise: { centreHz: 2500, amplitude: 0.2, decayRate: 180 },
+    noise: { centerHz: 2500, amplitude: 0.2, decayRate: 180 },
   },
   flute: {
     partials: createHarmonics([0.65, 0.2, 0.1, 0.03, 0.01]),
     attackSeconds: 0.06,
     releaseSeconds: 0.05,
     vibratoDepth: 0.003,
-    noise: { centreHz: 2000, amplitude: 0.04, decayRate: 3 },
+    noise: { centerHz: 2000, amplitude: 0.04, decayRate: 3 },
   },
   strings: {
     partials: createHarmonics([
@@ -75,7 +75,7 @@ export const INSTRUMENTS = {
     attackSeconds: 0.09,
     releaseSeconds: 0.12,
     vibratoDepth: 0.005,
-    noise: { centreHz: 3000, amplitude: 0.02, decayRate: 2 },
+    noise: { centerHz: 3000, amplitude: 0.02, decayRate: 2 },
   },
   organ: { ...SUSTAINED, partials: createHarmonics([0.45, 0.33, 0.18, 0.2, 0, 0.09, 0, 0.1]) },
   bell: {
@@ -112,14 +112,14 @@ export const INSTRUMENTS = {
     limiterGain: 3.2,
     attackSeconds: 0.001,
     releaseSeconds: 0.2,
-    noise: { centreHz: 900, amplitude: 0.9, decayRate: 55 },
+    noise: { centerHz: 900, amplitude: 0.9, decayRate: 55 },
   },
   clap: {
     partials: [],
     limiterGain: 5,
     attackSeconds: 0.002,
     releaseSeconds: 0.1,
-    noise: { centreHz: 1400, amplitude: 2, decayRate: 32 },
+    noise: { centerHz: 1400, amplitude: 2, decayRate: 32 },
   },
   click: {
     partials: [

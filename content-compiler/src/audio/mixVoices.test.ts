@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { INSTRUMENTS } from './instruments';
 import { mixVoices } from './mixVoices';
 import { parseNotes } from './parseNotes';
-import { SAMPLE_RATE_HZ } from './synthesiseNote';
+import { SAMPLE_RATE_HZ } from './synthesizeNote';
 
 function buildVoice(notes, instrumentName = 'sine') {
   return { ...parseNotes(notes), instrument: INSTRUMENTS[instrumentName], volume: 1 };

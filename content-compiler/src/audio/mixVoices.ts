@@ -1,8 +1,8 @@
 import type { Instrument } from './instruments';
 import type { NoteSequence } from './parseNotes';
-import { SAMPLE_RATE_HZ, synthesiseNote } from './synthesiseNote';
+import { SAMPLE_RATE_HZ, synthesizeNote } from './synthesizeNote';
 
-export interface Voice extends NoteSequence {
+interface Voice extends NoteSequence {
   instrument: Instrument;
   volume: number;
 }
@@ -44,7 +44,7 @@ export function mixVoices(voices: Voice[], tempo: number): Float32Array {
     for (const { startBeat, gain, ...note } of events) {
       const key = JSON.stringify(note);
       const samples =
-        samplesByNote.get(key) ?? synthesiseNote(note, note.beatCount * beatSeconds, instrument);
+        samplesByNote.get(key) ?? synthesizeNote(note, note.beatCount * beatSeconds, instrument);
       samplesByNote.set(key, samples);
       const offset = Math.floor(startBeat * beatSeconds * SAMPLE_RATE_HZ);
       addSamples(mix, samples, offset, gain * volume * MASTER_GAIN);

@@ -1,6 +1,6 @@
 import { freq as getNoteFrequency } from '@tonaljs/note';
 
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 
 export interface Glide {
   startHz: number;
@@ -8,7 +8,7 @@ export interface Glide {
   endHz: number;
 }
 
-export interface NoteEvent extends Glide {
+interface NoteEvent extends Glide {
   startBeat: number;
   beatCount: number;
   gain: number;

@@ -27,4 +27,4 @@ export async function renderSound({ voices, tempo }: Sound): Promise<RenderedSou
   };
 }
 
-export const SOUND_JOB = { moduleUrl: import.meta.url, run: renderSound };
+export const SOUND_JOB = { moduleUrl: import.meta.url, processInput: renderSound };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { writeOutputFile } from '../sources/files';
 
-export interface CacheEntry<Output> {
+interface CacheEntry<Output> {
   /** Returns undefined unless the stored output is for the same code and input. */
   readOutput(): Output | undefined;
   writeOutput(output: Output): void;

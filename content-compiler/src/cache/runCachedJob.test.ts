@@ -32,6 +32,15 @@ describe('runCachedJob', () => {
     expect(processId).not.toBe(process.pid);
   });
 
+  it("runs few inputs in worker processes from the job's own minimum", async () => {
+    const job = { ...ECHO_JOB, minParallelInputCount: 1 };
+    const { cacheDirectory } = createContentFixture();
+
+    const outputs = await runCachedJob(job, new Map([['entry', 'slow']]), cacheDirectory);
+
+    expect(outputs.get('entry').processId).not.toBe(process.pid);
+  });
+
   it('keeps the order of many inputs', async () => {
     const outputs = await runEchoJob(MANY_INPUTS);
 

@@ -1,40 +1,51 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { Tinypool } from 'tinypool';
 
+import { bundleModule } from './bundleModule';
 import { openCacheEntry } from './cacheEntries';
-import { hashModule } from './hashModule';
+import { REPOSITORY_DIRECTORY } from './lockfile';
+import { writeOutputFile } from '../sources/files';
 
 /** Below this count, loading the libraries in each worker takes longer than the workers save. */
 export const MIN_PARALLEL_INPUT_COUNT = 40;
+/** Inside the workspace, so that a bundle resolves the same packages as its sources. */
+const BUNDLE_DIRECTORY = join(REPOSITORY_DIRECTORY, 'content-compiler/node_modules/.cache/jobs');
 
 /** A pure function from JSON data to JSON data. */
 export interface Job<Input, Output> {
-  /** The module that exports `run` under the function's own name. Its code is in the cache key. */
+  /** The module that exports `processInput` under its own name. Its code is in the cache key. */
   moduleUrl: string;
-  run(input: Input): Promise<Output>;
+  processInput(input: Input): Promise<Output>;
+  /** Replaces `MIN_PARALLEL_INPUT_COUNT` for a job whose inputs each take long. */
+  minParallelInputCount?: number;
 }
 
-/** The workers are processes, because tsx does not load TypeScript in Node 20's worker threads. */
-function createPool(moduleUrl: string, exportName: string): Tinypool {
+/** The workers run a bundle, which is much faster than loading the sources through tsx. */
+function createPool(moduleUrl: string, exportName: string, taskCount: number): Tinypool {
+  const bundlePath = join(BUNDLE_DIRECTORY, `${exportName}.mjs`);
+  writeOutputFile(bundlePath, bundleModule(moduleUrl).code);
+  const workerCount = Math.min(availableParallelism(), taskCount);
   return new Tinypool({
-    filename: moduleUrl,
+    filename: pathToFileURL(bundlePath).href,
     name: exportName,
     runtime: 'child_process',
-    execArgv: ['--import', 'tsx'],
-    minThreads: availableParallelism(),
-    maxThreads: availableParallelism(),
+    minThreads: workerCount,
+    maxThreads: workerCount,
   });
 }
 
 /** Returns the output for each input, by cache entry name. Many cache misses run on all cores. */
 export async function runCachedJob<Input, Output>(
-  { moduleUrl, run }: Job<Input, Output>,
+  { moduleUrl, processInput, minParallelInputCount = MIN_PARALLEL_INPUT_COUNT }: Job<Input, Output>,
   inputByName: Map<string, Input>,
   cacheDirectory: string,
 ): Promise<Map<string, Output>> {
   const tasks = [...inputByName].map(([name, input]) => {
-    const entry = openCacheEntry<Output>(cacheDirectory, name, hashModule(moduleUrl), input);
+    const { codeHash } = bundleModule(moduleUrl);
+    const entry = openCacheEntry<Output>(cacheDirectory, name, codeHash, input);
     return { name, input, entry, output: entry.readOutput() };
   });
   const uncachedTasks = tasks.filter(({ output }) => output === undefined);
@@ -47,12 +58,12 @@ export async function runCachedJob<Input, Output>(
     task.entry.writeOutput(task.output);
   }
 
-  if (uncachedTasks.length < MIN_PARALLEL_INPUT_COUNT) {
+  if (uncachedTasks.length < minParallelInputCount) {
     for (const task of uncachedTasks) {
-      await completeTask(task, run(task.input));
+      await completeTask(task, processInput(task.input));
     }
   } else {
-    const pool = createPool(moduleUrl, run.name);
+    const pool = createPool(moduleUrl, processInput.name, uncachedTasks.length);
     try {
       await Promise.all(uncachedTasks.map((task) => completeTask(task, pool.run(task.input))));
     } finally {

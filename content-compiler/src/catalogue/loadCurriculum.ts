@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import {
   courseSchema,
   type IconTable,
@@ -9,11 +7,11 @@ import {
 } from '@tawny/domain/content';
 import { z } from 'zod';
 
-import { type BuildContext, memoiseLoader } from '../sources/buildContext';
+import { type BuildContext, memoizeLoader } from '../sources/buildContext';
 import { compileIcons } from '../sources/compileIcons';
 import { compileSource } from '../sources/compileSource';
 import type { Diagnostic, SourceLocation } from '../sources/diagnostics';
-import { listDirectory } from '../sources/files';
+import { listSourceNames } from '../sources/sourcePaths';
 import {
   createEntriesSchema,
   numberSchema,
@@ -53,6 +51,7 @@ interface Curriculum {
   subjects: ListEntry<Subject>[];
   /** By subject, easiest first. */
   courses: PlannedCourse[];
+  lessonIds: Set<string>;
 }
 
 /** Returns the valid entries of a file that holds a list. */
@@ -87,11 +86,9 @@ function findDuplicateIds(entries: { id: string; location: SourceLocation }[]): 
   });
 }
 
-export const loadCurriculum = memoiseLoader(async (context): Promise<Curriculum> => {
+export const loadCurriculum = memoizeLoader(async (context): Promise<Curriculum> => {
   const subjects = await loadList(context, SUBJECTS_FILE, subjectSourceSchema);
-  const unlistedNames = new Set(
-    listDirectory(join(context.contentDirectory, CURRICULUM_DIRECTORY)),
-  );
+  const unlistedNames = new Set(listSourceNames(context, CURRICULUM_DIRECTORY));
   const courses: PlannedCourse[] = [];
   for (const { id: subjectId } of subjects) {
     const name = `${subjectId}.yaml`;
@@ -117,5 +114,6 @@ export const loadCurriculum = memoiseLoader(async (context): Promise<Curriculum>
   return {
     subjects: subjects.map((subject, index) => ({ ...subject, order: index + 1 })),
     courses,
+    lessonIds: new Set(lessons.map(({ id }) => id)),
   };
 });

@@ -2,12 +2,13 @@ import { existsSync } from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
 
 import { UsageError } from './runCommand';
-import { hashModule } from '../cache/hashModule';
+import { bundleModule } from '../cache/bundleModule';
 import { REPOSITORY_DIRECTORY } from '../cache/lockfile';
 import { LESSONS_DIRECTORY } from '../lessons/loadCourses';
 import type { BuildOptions } from '../sources/buildContext';
 
 export const CONTENT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'content');
+const COMPILER_URL = new URL('../packs/compileContent.ts', import.meta.url).href;
 
 /** Resolves a course id or a path to a path relative to the content directory. */
 function resolveTarget(target: string): string {
@@ -27,7 +28,7 @@ export function createBuildOptions(targets: string[]): BuildOptions {
   return {
     contentDirectory: CONTENT_DIRECTORY,
     cacheDirectory: join(REPOSITORY_DIRECTORY, '.cache/content'),
-    compilerHash: hashModule(new URL('../packs/compileContent.ts', import.meta.url).href),
+    compilerHash: bundleModule(COMPILER_URL).codeHash,
     selectedPaths: targets.map(resolveTarget),
   };
 }

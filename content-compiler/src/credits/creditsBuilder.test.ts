@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { creditsBuilder } from './creditsBuilder';
 import { REPOSITORY_DIRECTORY } from '../cache/lockfile';
-import { buildPublishedScene } from '../worlds/testing/buildScene';
+import { buildPublishedScene } from '../testing/runBuilder';
 
 const { packs } = await buildPublishedScene(creditsBuilder);
 const credits = packs[0].sections.flatMap((section) => section.credits);

@@ -17,14 +17,14 @@ import { lintMarkup } from './lint/lintMarkup';
 import { lintCollisions, lintTextBox } from './lint/lintText';
 import { listTextBoxes } from './lint/textBoxes';
 import { minifyElements } from './minifyElements';
-import { FigureError } from './toolkit';
+import { SourceError } from '../sources/SourceError';
 
 const EMPTY_MODEL: FigureModel = { sliders: [], variables: [], readouts: [] };
 const ID_HASH_LENGTH = 6;
 
-/** Throws one `FigureError` that lists every problem of the figure. */
-export async function compileFigure({ alt, caption, render }: FigureSource): Promise<Figure> {
-  const layout = await render();
+/** Throws one `SourceError` that lists every problem of the figure. */
+export async function compileFigure({ alt, caption, renderLayout }: FigureSource): Promise<Figure> {
+  const layout = await renderLayout();
   const { template = [], model = EMPTY_MODEL } = layout;
   const height = Math.ceil(layout.height);
   const { background, constantElements, dynamicTemplate, overlayTemplate } = splitTemplate(
@@ -62,7 +62,7 @@ export async function compileFigure({ alt, caption, render }: FigureSource): Pro
     problems.push('expected an element or a readout that depends on a slider');
   }
   if (problems.length > 0) {
-    throw new FigureError(problems);
+    throw new SourceError(problems);
   }
 
   const layoutHash = hash('sha256', JSON.stringify([alt, layout])).slice(0, ID_HASH_LENGTH);

@@ -8,8 +8,9 @@ import {
   type SvgElement,
 } from '@tawny/domain/figures';
 
-import { resolveIcon, UnknownIconError } from '../icons';
-import { FigureError, isColor, parseSvg } from './toolkit';
+import { resolveIcon } from '../icons';
+import { isColor, parseSvg } from './toolkit';
+import { SourceError } from '../sources/SourceError';
 
 /** A few icons soften a highlight with a filter, which figures do not use. */
 const FILTER_PATTERN = /<filter.*?<\/filter>| filter="[^"]*"/g;
@@ -30,10 +31,10 @@ export function indexElementsById(
 function defineIcon(id: string): SvgElement {
   const reference = parseIconId(id);
   if (!reference) {
-    throw new FigureError(`reference to the undefined id "${id}"`);
+    throw new SourceError(`reference to the undefined id "${id}"`);
   }
   if (!isColor(reference.color)) {
-    throw new FigureError(
+    throw new SourceError(
       `<icon>: color="${reference.color}": expected a palette token or #RRGGBB`,
     );
   }
@@ -61,7 +62,7 @@ export function resolveDefinitions(
       definitions[id] = markup;
       listExternalIds(markup).forEach((nestedId) => requiredIds.add(nestedId));
     } catch (error) {
-      if (!(error instanceof UnknownIconError || error instanceof FigureError)) {
+      if (!(error instanceof SourceError)) {
         throw error;
       }
       problems.push(error.message);

@@ -19,7 +19,7 @@ export interface FigureSource {
   kind: string;
   alt: string;
   caption?: string;
-  render: RenderFigure;
+  renderLayout: RenderFigure;
 }
 
 const ALT_MESSAGE = 'expected alt text that describes the figure';
@@ -43,6 +43,6 @@ export const figureSourceSchema: z.ZodType<FigureSource> = z
       context.addIssue(`expected exactly one kind key (${kinds}), received ${entries.length}`);
       return z.NEVER;
     }
-    const [kind, render] = entry;
-    return { kind, alt, caption, render };
+    const [kind, renderLayout] = entry;
+    return { kind, alt, caption, renderLayout };
   });

@@ -2,8 +2,9 @@ import { type FigureSlider, type SliderValues, snapSliderValue } from '@tawny/do
 import { z } from 'zod';
 
 import type { FigureSource } from './figureSourceSchema';
-import { FigureError, type FigureLayout, numberSchema, textSchema } from './toolkit';
+import { type FigureLayout, numberSchema, textSchema } from './toolkit';
 import { convertQuotes } from '../sources/prose';
+import { SourceError } from '../sources/SourceError';
 
 /** Reuses the figure of the step `from` with other texts or initial slider values. */
 export const figureVariantSchema = z.strictObject({
@@ -16,7 +17,7 @@ export const figureVariantSchema = z.strictObject({
 function setInitialValue(slider: FigureSlider, value = slider.initialValue): FigureSlider {
   const { name, min, max } = slider;
   if (value < min || value > max) {
-    throw new FigureError(`values.${name}: expected ${min} to ${max}, received ${value}`);
+    throw new SourceError(`values.${name}: expected ${min} to ${max}, received ${value}`);
   }
   return { ...slider, initialValue: snapSliderValue(slider, value) };
 }
@@ -26,7 +27,7 @@ function setInitialValues({ model, ...layout }: FigureLayout, values: SliderValu
     model?.sliders.map((slider) => setInitialValue(slider, values[slider.name])) ?? [];
   const unknownName = Object.keys(values).find((key) => !sliders.some(({ name }) => name === key));
   if (unknownName) {
-    throw new FigureError(`values: expected the name of a slider, received "${unknownName}"`);
+    throw new SourceError(`values: expected the name of a slider, received "${unknownName}"`);
   }
   return { ...layout, model: model && { ...model, sliders } };
 }
@@ -39,6 +40,6 @@ export function applyFigureVariant(
     ...source,
     alt,
     caption,
-    render: async () => setInitialValues(await source.render(), values),
+    renderLayout: async () => setInitialValues(await source.renderLayout(), values),
   };
 }

@@ -1,4 +1,3 @@
 export { compileFigure } from './compileFigure';
 export { type FigureSource, figureSourceSchema } from './figureSourceSchema';
 export { applyFigureVariant, figureVariantSchema } from './figureVariant';
-export { FigureError } from './toolkit';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { getGlyphId, type GlyphTable, simplifyElement } from './simplifyElement';
 import { parseSvg } from '../figures/toolkit/parseSvg';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import {
   createEntriesSchema,
   createListSchema,

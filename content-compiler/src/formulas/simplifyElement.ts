@@ -7,7 +7,7 @@ import {
   type SvgElement,
 } from '@tawny/domain/figures';
 
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 
 /** SVG path data by glyph id. */
 export type GlyphTable = Record<string, string>;

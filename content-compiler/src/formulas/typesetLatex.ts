@@ -12,9 +12,9 @@ import '@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js';
 import { TeX } from '@mathjax/src/js/input/tex.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
-import '@mathjax/src/js/util/asyncLoad/esm.js';
 
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
+import '@mathjax/src/js/util/asyncLoad/esm.js';
 
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);

@@ -5,7 +5,7 @@ import { createRandom, hashText } from '@tawny/domain/random';
 import { type BackdropName, BACKDROPS, getIconColor, isBackdropName } from './backdrops';
 import { resolveIcon } from '../icons';
 import { drawSpaceSubject } from './space/drawSpaceSubject';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import { textSchema } from '../sources/sourceSchemas';
 
 /** Entries share a backdrop's variants, which bounds the bytes that backdrops add to the packs. */
@@ -31,7 +31,7 @@ function compileBackdrop(name: BackdropName, entryId: string): CompiledScene {
   };
 }
 
-/** `words` is a backdrop, then its icons. Throws a `SourceError` or an `UnknownIconError`. */
+/** `words` is a backdrop, then its icons. Throws a `SourceError`. */
 export function compileIconScene([name = '', ...icons]: string[], entryId: string): CompiledScene {
   if (!isBackdropName(name)) {
     throw new SourceError(

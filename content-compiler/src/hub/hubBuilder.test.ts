@@ -8,8 +8,9 @@ import { hubBuilder } from './hubBuilder';
 import { loadQuizSections } from './loadQuizSections';
 import { renderHubSheets } from './previewHub';
 import { SPACE_SUBJECTS } from './space/drawSpaceSubject';
-import { createBuildContext, listSelectedDiagnostics } from '../sources/buildContext';
+import { createBuildContext } from '../sources/buildContext';
 import { createContentFixture } from '../testing/contentFixture';
+import { runBuilder } from '../testing/runBuilder';
 import { formatWorksheet } from '../worksheet/formatWorksheet';
 
 const POSTS_FILE = 'posts/physics.yaml';
@@ -35,14 +36,8 @@ function createContext({ posts = {}, moments = {}, selectedPaths = [] }) {
   return createBuildContext({ ...options, selectedPaths });
 }
 
-async function compileHub(sources) {
-  const context = createContext(sources);
-  const { packs, summaryLines } = await hubBuilder.buildPacks(context);
-  return {
-    summaryLines,
-    messages: listSelectedDiagnostics(context).map(({ message }) => message),
-    readPack: (packId) => JSON.parse(packs.find(({ id }) => id === packId).bytes),
-  };
+function compileHub(sources) {
+  return runBuilder(hubBuilder, createContext(sources));
 }
 
 function buildSeries(dates) {
@@ -56,23 +51,23 @@ function buildSeries(dates) {
 
 describe('hubBuilder', () => {
   it('numbers the parts of a series across month packs', async () => {
-    const { readPack } = await compileHub({
+    const { packById } = await compileHub({
       posts: buildSeries(['2027-01-30', '2027-01-31', '2027-02-01']),
     });
 
-    expect(readPack('posts-2027-02')).toMatchObject([
+    expect(packById['posts-2027-02']).toMatchObject([
       { id: 'part-2', series: { partNumber: 3, partCount: 3 } },
     ]);
   });
 
   it("stores a scene's artwork in the packs where the app looks for it", async () => {
-    const { readPack } = await compileHub({
+    const { packById } = await compileHub({
       posts: { hearts: { ...FACT, scene: 'Sea, octopus  blue-heart' } },
     });
 
-    const artworkIds = listArtworkIds(readPack('posts-2027-01')[0].scene);
+    const artworkIds = listArtworkIds(packById['posts-2027-01'][0].scene);
 
-    expect(artworkIds.map((id) => readPack(describeArtworkPack(id).id)[id].width)).toEqual([
+    expect(artworkIds.map((id) => packById[describeArtworkPack(id).id][id].width)).toEqual([
       900, 32, 32,
     ]);
   });
@@ -83,9 +78,9 @@ describe('hubBuilder', () => {
       drawing: { height: 100, svg: '<circle cx="160" cy="50" r="40" fill="blue"/>' },
     };
 
-    const { readPack } = await compileHub({ posts: { ball: { ...FACT, figure } } });
+    const { packById } = await compileHub({ posts: { ball: { ...FACT, figure } } });
 
-    expect(readPack('posts-2027-01')[0].figure).toMatchObject({ kind: 'static', alt: figure.alt });
+    expect(packById['posts-2027-01'][0].figure).toMatchObject({ kind: 'static', alt: figure.alt });
   });
 
   it('prints the last scheduled dates', async () => {
@@ -170,13 +165,13 @@ describe('hubBuilder', () => {
 });
 
 describe('editing tools', () => {
-  it('omits the explanation from the worksheet', async () => {
+  it('omits the post id and the explanation from the worksheet', async () => {
     const worksheet = formatWorksheet(
       await loadQuizSections(createContext({ posts: { hearts: QUIZ } })),
     );
 
     expect(worksheet).toMatch(
-      /^# physics: Quizzes\n\? hearts \(tap\): How many\?\n {2}a\) \w+ {2}b\) \w+$/,
+      /^# physics: Quizzes\n\? 1 \(tap\): How many\?\n {2}a\) \w+ {2}b\) \w+$/,
     );
   });
 

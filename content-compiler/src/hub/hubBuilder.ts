@@ -8,14 +8,14 @@ import {
   groupItems,
 } from '@tawny/domain/hub';
 
-import type { HubEntry } from './hubEntry';
+import { filterSelected, type HubEntry } from './hubEntry';
 import { lintEntries, lintMomentDates, lintMomentPictures, lintPosts } from './lintEntries';
 import { loadMoments, MOMENTS_DIRECTORY } from './loadMoments';
 import { loadPosts, POSTS_DIRECTORY } from './loadPosts';
-import { summariseMoments, summarisePosts } from './summariseHub';
+import { summarizeMoments, summarizePosts } from './summarizeHub';
 import { loadCurriculum } from '../catalogue/loadCurriculum';
 import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
-import { lintTotalSize, summarisePacks } from '../packs/packSizes';
+import { lintTotalSize, summarizePacks } from '../packs/packSizes';
 import { type BuildContext, isSelected } from '../sources/buildContext';
 
 const MAX_HUB_BYTE_COUNT = 3_500_000;
@@ -47,13 +47,6 @@ function createArtworkPacks(entries: HubEntry[]): Pack[] {
   );
 }
 
-export function filterSelected<Entry extends HubEntry>(
-  context: BuildContext,
-  entries: Entry[],
-): Entry[] {
-  return entries.filter(({ location }) => isSelected(context, location.file));
-}
-
 /** A duplicate is reported at the later entry, which must be the selected one to be printed. */
 function moveSelectedLast<Entry extends HubEntry>(
   context: BuildContext,
@@ -68,7 +61,7 @@ function moveSelectedLast<Entry extends HubEntry>(
 export const hubBuilder: PackBuilder = {
   sourcePaths: [POSTS_DIRECTORY, MOMENTS_DIRECTORY],
   async buildPacks(context) {
-    const { subjects, courses } = await loadCurriculum(context);
+    const { subjects, lessonIds } = await loadCurriculum(context);
     const posts = await loadPosts(context);
     const moments = await loadMoments(context);
     const entries = [...posts, ...moments];
@@ -77,7 +70,6 @@ export const hubBuilder: PackBuilder = {
       ...createMonthPacks(MOMENT_SCHEDULE, moments, MOMENTS_DIRECTORY),
       ...createArtworkPacks(entries),
     ];
-    const lessonIds = new Set(courses.flatMap(({ lessons }) => lessons.map(([id]) => id)));
     context.diagnostics.push(
       ...lintEntries(moveSelectedLast(context, entries), lessonIds),
       ...lintPosts(filterSelected(context, posts), new Set(subjects.map(({ id }) => id))),
@@ -88,9 +80,9 @@ export const hubBuilder: PackBuilder = {
     return {
       packs,
       summaryLines: [
-        ...summarisePosts(filterSelected(context, posts)),
-        summariseMoments(filterSelected(context, moments)),
-        `Packs of all posts, moments and artwork: ${summarisePacks(packs)}`,
+        ...summarizePosts(filterSelected(context, posts)),
+        summarizeMoments(filterSelected(context, moments)),
+        `Packs of all posts, moments and artwork: ${summarizePacks(packs)}`,
       ],
     };
   },

@@ -1,15 +1,13 @@
-import { join } from 'node:path';
-
 import type { IconTable } from '@tawny/domain/content';
 import type { Scene } from '@tawny/domain/hub';
 import { z } from 'zod';
 
 import { type CompiledScene, compileIconScene, compileSpaceScene } from './compileScene';
-import type { BuildContext } from '../sources/buildContext';
+import { type BuildContext, isSelected } from '../sources/buildContext';
 import { compileSource } from '../sources/compileSource';
 import type { SourceLocation } from '../sources/diagnostics';
-import { listDirectory } from '../sources/files';
 import type { SourceNode } from '../sources/SourceNode';
+import { listSourceFiles } from '../sources/sourcePaths';
 import { limitWords } from '../sources/sourceSchemas';
 
 export const dateSchema = z.iso.date({
@@ -27,6 +25,13 @@ export interface HubEntry {
   scene: Scene;
   artwork: IconTable;
   location: SourceLocation;
+}
+
+export function filterSelected<Entry extends HubEntry>(
+  context: BuildContext,
+  entries: Entry[],
+): Entry[] {
+  return entries.filter(({ location }) => isSelected(context, location.file));
 }
 
 export async function compileEntryScene(
@@ -59,8 +64,8 @@ export async function loadEntries<Entry extends HubEntry>(
   }
 
   const entries: Entry[] = [];
-  for (const name of listDirectory(join(context.contentDirectory, directory))) {
-    entries.push(...((await compileSource(context, `${directory}/${name}`, compileFile)) ?? []));
+  for (const file of listSourceFiles(context, directory)) {
+    entries.push(...((await compileSource(context, file, compileFile)) ?? []));
   }
   return entries;
 }

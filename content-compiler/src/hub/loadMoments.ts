@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { wordsSchema } from './compileScene';
 import { bodySchema, compileEntryScene, dateSchema, type HubEntry, loadEntries } from './hubEntry';
-import { memoiseLoader } from '../sources/buildContext';
+import { memoizeLoader } from '../sources/buildContext';
 import type { SourceNode } from '../sources/SourceNode';
 import { limitCharacters } from '../sources/sourceSchemas';
 
@@ -52,6 +52,6 @@ async function compileMoment(node: SourceNode, date: string): Promise<CompiledMo
   };
 }
 
-export const loadMoments = memoiseLoader((context) =>
+export const loadMoments = memoizeLoader((context) =>
   loadEntries(context, MOMENTS_DIRECTORY, compileMoment),
 );

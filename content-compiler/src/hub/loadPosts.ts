@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { wordsSchema } from './compileScene';
 import { bodySchema, compileEntryScene, dateSchema, type HubEntry, loadEntries } from './hubEntry';
-import { memoiseLoader } from '../sources/buildContext';
+import { memoizeLoader } from '../sources/buildContext';
 import type { SourceNode } from '../sources/SourceNode';
 import { createListSchema, limitCharacters } from '../sources/sourceSchemas';
 
@@ -112,7 +112,7 @@ function numberSeriesPart(post: CompiledPost, posts: CompiledPost[]): CompiledPo
 }
 
 /** Loads every post, selected or not, because duplicates are found across files. */
-export const loadPosts = memoiseLoader(async (context): Promise<CompiledPost[]> => {
+export const loadPosts = memoizeLoader(async (context): Promise<CompiledPost[]> => {
   const posts = await loadEntries(context, POSTS_DIRECTORY, compilePost);
   return posts.map((post) => numberSeriesPart(post, posts));
 });

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { createQuizTask, groupItems } from '@tawny/domain/hub';
 
-import { filterSelected } from './hubBuilder';
+import { filterSelected } from './hubEntry';
 import { loadPosts } from './loadPosts';
 import type { BuildContext } from '../sources/buildContext';
 import type { WorksheetSection } from '../worksheet/formatWorksheet';

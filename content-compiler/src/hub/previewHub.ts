@@ -9,11 +9,10 @@ import {
 } from '@tawny/domain/figures';
 import { composeScene, groupItems } from '@tawny/domain/hub';
 
-import { filterSelected } from './hubBuilder';
-import type { HubEntry } from './hubEntry';
+import { filterSelected, type HubEntry } from './hubEntry';
 import { loadMoments } from './loadMoments';
 import { loadPosts } from './loadPosts';
-import { rasteriseSvg } from '../figures/rasterise';
+import { rasterizeSvg } from '../figures/rasterize';
 import type { BuildContext } from '../sources/buildContext';
 
 const COLUMN_COUNT = 7;
@@ -29,7 +28,7 @@ async function drawCell(
   const svg = figure
     ? applyFigurePalette(figure.svg, 'light')
     : composeScene(scene, artwork, 'scene');
-  const png = await rasteriseSvg(svg, 1);
+  const png = await rasterizeSvg(svg, 1);
   const x = (index % COLUMN_COUNT) * CELL_WIDTH;
   const y = Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT;
   const image = createElement('image', {
@@ -52,7 +51,7 @@ async function renderContactSheet(entries: HubEntry[]): Promise<Buffer> {
   const cells = await Promise.all(entries.map(drawCell));
   const width = COLUMN_COUNT * CELL_WIDTH;
   const height = Math.ceil(entries.length / COLUMN_COUNT) * CELL_HEIGHT;
-  return rasteriseSvg(
+  return rasterizeSvg(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"><rect width="${width}" height="${height}" fill="#fff"/>${cells.join('')}</svg>`,
     1,
   );

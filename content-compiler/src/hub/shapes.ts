@@ -2,7 +2,7 @@ import { SCENE_HEIGHT, SCENE_WIDTH } from '@tawny/domain/hub';
 import type { Random } from '@tawny/domain/random';
 
 export type Coordinates = [x: number, y: number];
-export type GradientStop = [offset: number, color: string, opacity: number];
+type GradientStop = [offset: number, color: string, opacity: number];
 
 export function repeatShape(count: number, drawShape: (index: number) => string): string {
   return Array.from({ length: count }, (_value, index) => drawShape(index)).join('');

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { resolveIcon, UnknownIconError } from './resolveIcon';
+import { resolveIcon } from './resolveIcon';
+import { SourceError } from '../sources/SourceError';
 
 describe('resolveIcon', () => {
   it.each([
@@ -24,6 +25,6 @@ describe('resolveIcon', () => {
   });
 
   it('rejects the name of an Object property', () => {
-    expect(() => resolveIcon('constructor')).toThrow(UnknownIconError);
+    expect(() => resolveIcon('constructor')).toThrow(SourceError);
   });
 });

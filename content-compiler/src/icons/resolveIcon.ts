@@ -4,6 +4,7 @@ import type { IconifyJSON } from '@iconify-json/fluent-emoji-flat';
 import type { Icon } from '@tawny/domain/content';
 
 import { findCloseMatches } from './findCloseMatches';
+import { SourceError } from '../sources/SourceError';
 
 const require = createRequire(import.meta.url);
 
@@ -15,13 +16,6 @@ const ICON_SETS = [
 ];
 const ICONIFY_DEFAULT_SIZE = 16;
 const MATCH_COUNT_PER_SET = 4;
-
-export class UnknownIconError extends Error {
-  constructor(iconName: string, closeMatches: string[]) {
-    super(`unknown icon "${iconName}"; close matches: ${closeMatches.join(', ')}`);
-    this.name = 'UnknownIconError';
-  }
-}
 
 /** A set is megabytes of JSON, so it is loaded on first use. `require` caches it. */
 function loadIconSet(packageName: string): IconifyJSON {
@@ -43,7 +37,8 @@ export function resolveIcon(name: string): Icon {
   const { icons, aliases, width, height } = loadIconSet(packageName);
   const icon = icons[aliases?.[localName]?.parent ?? localName];
   if (!icon?.body) {
-    throw new UnknownIconError(name, findCloseIconNames(localName));
+    const closeMatches = findCloseIconNames(localName).join(', ');
+    throw new SourceError(`unknown icon "${name}"; close matches: ${closeMatches}`);
   }
   return {
     body: icon.body,

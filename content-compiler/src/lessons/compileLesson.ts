@@ -56,4 +56,4 @@ export function compileLessonFile(source: SourceText): Promise<CompiledText<Comp
   return compileText(source, (root) => compileLesson(root, basename(source.file, '.yaml')));
 }
 
-export const LESSON_JOB = { moduleUrl: import.meta.url, run: compileLessonFile };
+export const LESSON_JOB = { moduleUrl: import.meta.url, processInput: compileLessonFile };

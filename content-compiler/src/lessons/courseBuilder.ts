@@ -13,14 +13,14 @@ import {
 import type { CompiledStep } from './compileLesson';
 import { listTasks } from './listTasks';
 import { type CompiledCourse, LESSONS_DIRECTORY, loadCourses } from './loadCourses';
-import { summariseCourses } from './summariseCourses';
+import { summarizeCourses } from './summarizeCourses';
 import { getAudioPackId } from '../audio/compileAudio';
 import { type RenderedSound, SOUND_JOB } from '../audio/renderSound';
 import { runCachedJob } from '../cache/runCachedJob';
 import { lintRepetition } from '../lint/lintRepetition';
 import { lintOptionLengths } from '../lint/optionLengths';
 import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
-import { summarisePacks } from '../packs/packSizes';
+import { summarizePacks } from '../packs/packSizes';
 
 const MEDIA_REF_LENGTH = 12;
 
@@ -108,7 +108,7 @@ export const courseBuilder: PackBuilder = {
     const audioPacks = courses.flatMap((course) => createAudioPacks(course, renderedSounds));
     return {
       packs: [...courses.map((course) => createCoursePack(course, renderedSounds)), ...audioPacks],
-      summaryLines: [...summariseCourses(courses), `Audio packs: ${summarisePacks(audioPacks)}`],
+      summaryLines: [...summarizeCourses(courses), `Audio packs: ${summarizePacks(audioPacks)}`],
     };
   },
 };

@@ -1,15 +1,13 @@
-import { join } from 'node:path';
-
 import { type CompiledLesson, LESSON_JOB } from './compileLesson';
 import { loadCurriculum, type PlannedCourse } from '../catalogue/loadCurriculum';
 import {
   type BuildContext,
   isFullySelected,
   isSelected,
-  memoiseLoader,
+  memoizeLoader,
 } from '../sources/buildContext';
 import { compileSources } from '../sources/compileSource';
-import { listDirectory } from '../sources/files';
+import { listSourceNames } from '../sources/sourcePaths';
 
 export const LESSONS_DIRECTORY = 'lessons';
 
@@ -26,7 +24,7 @@ export interface CompiledCourse extends Omit<PlannedCourse, 'lessons'> {
 /** Returns the selected lesson files of `course`, and reports missing and unlisted ones. */
 function listLessonFiles(context: BuildContext, course: PlannedCourse): string[] {
   const directory = `${LESSONS_DIRECTORY}/${course.id}`;
-  const unlistedNames = new Set(listDirectory(join(context.contentDirectory, directory)));
+  const unlistedNames = new Set(listSourceNames(context, directory));
   const missingNames: string[] = [];
   const files: string[] = [];
 
@@ -64,10 +62,10 @@ function assembleCourse(
 }
 
 /** Compiles the selected lessons, in curriculum order. Omits a course that has none. */
-export const loadCourses = memoiseLoader(async (context): Promise<CompiledCourse[]> => {
+export const loadCourses = memoizeLoader(async (context): Promise<CompiledCourse[]> => {
   const curriculum = await loadCurriculum(context);
   const unlistedIds = new Set(
-    listDirectory(join(context.contentDirectory, LESSONS_DIRECTORY)).filter((name) =>
+    listSourceNames(context, LESSONS_DIRECTORY).filter((name) =>
       isSelected(context, `${LESSONS_DIRECTORY}/${name}`),
     ),
   );

@@ -14,7 +14,12 @@ import {
 
 const MAX_TOLERANCE = 0.5;
 
-const helpShape = { hint: limitWords(35), why: limitWords(60) };
+export const toleranceSchema = numberSchema.pipe(z.number().min(0).max(MAX_TOLERANCE));
+export const unitSchema = limitCharacters(24);
+export const endLabelsSchema = z.tuple([limitCharacters(32), limitCharacters(32)]);
+export const hintSchema = limitWords(35);
+
+const helpShape = { hint: hintSchema, why: limitWords(60) };
 /** One icon for each option, in the order in which the options are written. */
 const iconsSchema = z.array(textSchema).optional();
 const itemSchema = limitCharacters(70);
@@ -50,7 +55,7 @@ const sortSchema = z
     ...helpShape,
     sort: proseSchema,
     answer: z.array(itemSchema),
-    ends: z.tuple([limitCharacters(32), limitCharacters(32)]).optional(),
+    ends: endLabelsSchema.optional(),
     icons: iconsSchema,
   })
   .transform(({ sort, answer, ends, ...fields }): Task => ({
@@ -77,8 +82,8 @@ const estimateSchema = z
     ...helpShape,
     estimate: proseSchema,
     answer: numberSchema,
-    unit: limitCharacters(24),
-    tolerance: numberSchema.pipe(z.number().min(0).max(MAX_TOLERANCE)).optional(),
+    unit: unitSchema,
+    tolerance: toleranceSchema.optional(),
   })
   .transform(({ estimate, answer, unit, tolerance, ...fields }): Task => ({
     ...createBaseTask(estimate, [], fields),

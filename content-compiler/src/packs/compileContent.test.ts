@@ -85,6 +85,7 @@ describe('compileContent', () => {
     ['missing lesson files: lesson-2.yaml', { [SECOND_LESSON_FILE]: undefined }],
     ['expected <lessonId>.yaml', { 'lessons/motion/stray.yaml': '' }],
     ['no valid course has the id "stray"', { 'lessons/stray/lesson.yaml': '' }],
+    ['expected an existing file', { 'posts/drafts/physics.yaml': '' }],
     ['at most 20 s, received 21.0 s', { [LESSON_FILE]: AUDIO_LESSON.replace('C4', 'C4:35') }],
     ['invalid UTF-8', { [LESSON_FILE]: Buffer.from(buildLessonSource(), 'latin1') }],
     [`repeats content/${LESSON_FILE}:6`, { [SECOND_LESSON_FILE]: buildLessonSource() }],

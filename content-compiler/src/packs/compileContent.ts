@@ -4,7 +4,7 @@ import { type Manifest, PACK_FORMAT_VERSION } from '@tawny/domain/content';
 import { z } from 'zod';
 
 import type { BuilderOutput, Pack, PackBuilder } from './packBuilder';
-import { lintPackSizes, summarisePacks } from './packSizes';
+import { lintPackSizes, summarizePacks } from './packSizes';
 import { catalogueBuilder } from '../catalogue/catalogueBuilder';
 import { creditsBuilder } from '../credits/creditsBuilder';
 import { hubBuilder } from '../hub/hubBuilder';
@@ -62,18 +62,16 @@ async function createManifest(context: BuildContext, packs: Pack[]): Promise<Man
 /** Runs the pack builders that own the selected paths. Writes nothing but the cache. */
 export async function compileContent(options: BuildOptions): Promise<CompiledContent> {
   const context = createBuildContext(options);
-  const packs: Pack[] = [];
-  const summaryLines: string[] = [];
-  for (const builder of PACK_BUILDERS) {
-    if (builder.sourcePaths.some((sourcePath) => isSelected(context, sourcePath))) {
-      const output = await builder.buildPacks(context);
-      packs.push(...output.packs);
-      summaryLines.push(...output.summaryLines);
-    }
-  }
+  const builders = PACK_BUILDERS.filter(({ sourcePaths }) =>
+    sourcePaths.some((sourcePath) => isSelected(context, sourcePath)),
+  );
+  // The builders mostly wait for worker processes and sharp's threads, so they run concurrently.
+  const outputs = await Promise.all(builders.map((builder) => builder.buildPacks(context)));
+  const packs = outputs.flatMap((output) => output.packs);
+  const summaryLines = outputs.flatMap((output) => output.summaryLines);
 
   context.diagnostics.push(...lintPackSizes(packs));
-  summaryLines.push(`All packs: ${summarisePacks(packs)}`);
+  summaryLines.push(`All packs: ${summarizePacks(packs)}`);
   const manifest = await createManifest(context, packs);
   return { packs, summaryLines, manifest, diagnostics: listSelectedDiagnostics(context) };
 }

@@ -33,6 +33,6 @@ export function lintPackSizes(packs: Pack[]): Diagnostic[] {
   ];
 }
 
-export function summarisePacks(packs: Pack[]): string {
+export function summarizePacks(packs: Pack[]): string {
   return `${packs.length} (${(countBytes(packs) / 1e6).toFixed(2)} MB)`;
 }

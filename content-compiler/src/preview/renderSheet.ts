@@ -7,7 +7,7 @@ import {
   serializeNode,
 } from '@tawny/domain/figures';
 
-import { rasteriseSvg } from '../figures/rasterise';
+import { rasterizeSvg } from '../figures/rasterize';
 
 export interface Panel {
   /** Lines above the picture; the first is its title. */
@@ -41,7 +41,7 @@ function sumHeights(panels: Panel[]): number {
 /** Each layer is rasterised alone, because its ids recur in the other colour scheme. */
 async function drawCard({ layers, height }: Panel, scheme: ColorScheme): Promise<string> {
   const images = layers.map(async (layer) => {
-    const png = await rasteriseSvg(applyFigurePalette(layer, scheme), MAX_SCALE);
+    const png = await rasterizeSvg(applyFigurePalette(layer, scheme), MAX_SCALE);
     return `<image x="${PADDING}" y="${PADDING}" width="${FIGURE_WIDTH}" height="${height}" href="data:image/png;base64,${png.toString('base64')}"/>`;
   });
   const background = `<rect width="${CARD_WIDTH}" height="${height + 2 * PADDING}" fill="card"/>`;
@@ -99,7 +99,7 @@ export async function renderSheet(panels: Panel[]): Promise<Buffer> {
   const width = PADDING + columnCount * COLUMN_WIDTH;
   const height = Math.max(...columnHeights);
   const scale = Math.min(MAX_SCALE, Math.max(1, TARGET_SIZE_PIXELS / Math.max(width, height)));
-  return rasteriseSvg(
+  return rasterizeSvg(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">` +
       `<rect width="${width}" height="${height}" fill="${SHEET_COLOR}"/>${groups.join('')}</svg>`,
     scale,

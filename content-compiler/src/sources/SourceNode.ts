@@ -2,11 +2,10 @@ import { isMap, isNode, isSeq, LineCounter, parseDocument } from 'yaml';
 import type { z } from 'zod';
 
 import { describeIssue } from './describeIssue';
-import { type Diagnostic, SourceError, type SourceLocation } from './diagnostics';
-import { lintYaml, listPasteArtefacts, listSyntaxErrors, maskUnquotedColons } from './lintYaml';
+import type { Diagnostic, SourceLocation } from './diagnostics';
+import { lintYaml, listPasteArtifacts, listSyntaxErrors, maskUnquotedColons } from './lintYaml';
+import { SourceError } from './SourceError';
 import { convertNode } from './yamlValue';
-import { FigureError } from '../figures/toolkit/FigureError';
-import { UnknownIconError } from '../icons';
 
 const YAML_OPTIONS = { schema: 'failsafe', prettyErrors: false };
 
@@ -75,18 +74,15 @@ export class SourceNode {
   }
 
   /** Returns the result of `compile`, or reports its authoring errors and returns undefined. */
-  async captureProblems<Result>(compile: () => Result): Promise<Awaited<Result> | undefined> {
+  async captureProblems<Result>(compileValue: () => Result): Promise<Awaited<Result> | undefined> {
     try {
-      return await compile();
+      return await compileValue();
     } catch (error) {
-      if (error instanceof SourceError || error instanceof FigureError) {
-        error.problems.forEach((problem) => this.reportProblem(problem));
-      } else if (error instanceof UnknownIconError) {
-        this.reportProblem(error.message);
-      } else {
+      if (!(error instanceof SourceError)) {
         const { file, line } = this.location;
         throw new Error(`compiler failure at ${file}:${line}: ${error}`, { cause: error });
       }
+      error.problems.forEach((problem) => this.reportProblem(problem));
       return undefined;
     }
   }
@@ -100,7 +96,7 @@ export function parseSource(file: string, text: string, diagnostics: Diagnostic[
   const document = maskedText === text ? original : parseDocument(maskedText, YAML_OPTIONS);
   const malformedLines = new Set<number>();
   const problems = [
-    ...listPasteArtefacts(text),
+    ...listPasteArtifacts(text),
     ...listSyntaxErrors(original),
     ...lintYaml(document, text),
   ];

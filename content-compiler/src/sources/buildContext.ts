@@ -38,13 +38,13 @@ export function listSelectedDiagnostics(context: BuildContext): Diagnostic[] {
   return context.diagnostics.filter(({ file }) => isSelected(context, file));
 }
 
-/** Wraps `load` to run once per context, so that several pack builders can share its result. */
-export function memoiseLoader<Result>(
-  load: (context: BuildContext) => Promise<Result>,
+/** Wraps `loadResult` to run once per context, so that several pack builders can share its result. */
+export function memoizeLoader<Result>(
+  loadResult: (context: BuildContext) => Promise<Result>,
 ): (context: BuildContext) => Promise<Result> {
   const resultByContext = new WeakMap<BuildContext, Promise<Result>>();
   return (context) => {
-    const result = resultByContext.get(context) ?? load(context);
+    const result = resultByContext.get(context) ?? loadResult(context);
     resultByContext.set(context, result);
     return result;
   };

@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { BuildContext } from './buildContext';
@@ -9,13 +9,10 @@ import { type Job, runCachedJob } from '../cache/runCachedJob';
 
 const MAX_SOURCE_BYTE_COUNT = 500_000;
 
-export function hasSource(context: BuildContext, sourcePath: string): boolean {
-  return existsSync(join(context.contentDirectory, sourcePath));
-}
-
 function readSource(context: BuildContext, file: string): SourceText | undefined {
   const path = join(context.contentDirectory, file);
-  if (!existsSync(path) || statSync(path).size > MAX_SOURCE_BYTE_COUNT) {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats?.isFile() || stats.size > MAX_SOURCE_BYTE_COUNT) {
     const message = `expected an existing file of at most ${MAX_SOURCE_BYTE_COUNT} bytes`;
     context.diagnostics.push({ file, line: 1, message });
     return undefined;
@@ -30,7 +27,7 @@ function readSource(context: BuildContext, file: string): SourceText | undefined
 export async function compileSource<Result>(
   context: BuildContext,
   file: string,
-  compile: CompileRoot<Result>,
+  compileRoot: CompileRoot<Result>,
 ): Promise<Result | undefined> {
   const source = readSource(context, file);
   if (!source) {
@@ -40,7 +37,7 @@ export async function compileSource<Result>(
   const entry = openCacheEntry<CompiledText<Result>>(cacheDirectory, file, compilerHash, source);
   let output = entry.readOutput();
   if (!output) {
-    output = await compileText(source, compile);
+    output = await compileText(source, compileRoot);
     entry.writeOutput(output);
   }
   context.diagnostics.push(...output.diagnostics);

@@ -22,8 +22,8 @@ function findEncodingProblems(file: string, text: string): Diagnostic[] {
 
 export async function compileText<Result>(
   { file, text }: SourceText,
-  compile: CompileRoot<Result>,
+  compileRoot: CompileRoot<Result>,
 ): Promise<CompiledText<Result>> {
   const diagnostics = findEncodingProblems(file, text);
-  return { result: await compile(parseSource(file, text, diagnostics)), diagnostics };
+  return { result: await compileRoot(parseSource(file, text, diagnostics)), diagnostics };
 }

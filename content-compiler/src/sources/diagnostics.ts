@@ -8,17 +8,6 @@ export interface Diagnostic extends SourceLocation {
   message: string;
 }
 
-/** An authoring error, as opposed to a defect in the compiler. */
-export class SourceError extends Error {
-  readonly problems: string[];
-
-  constructor(...problems: string[]) {
-    super(problems.join('\n'));
-    this.name = 'SourceError';
-    this.problems = problems;
-  }
-}
-
 /** Returns one `file:line: cause` line for each distinct diagnostic, by file and line. */
 export function formatDiagnostics(diagnostics: Diagnostic[]): string[] {
   const lines = diagnostics

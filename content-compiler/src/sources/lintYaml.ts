@@ -1,6 +1,6 @@
 import { type Document, isScalar, type Pair, type Scalar, visit, type YAMLSeq, isPair } from 'yaml';
 
-export interface YamlProblem {
+interface YamlProblem {
   offset: number;
   message: string;
 }
@@ -13,7 +13,7 @@ const QUOTE_ADVICE = 'put the whole text in double quotes';
 const LATEX_ESCAPE_PATTERN = /\\([abefrtvLNP_]|n(?=(u|e|eq|ot|abla)\b))/;
 
 /** The parser misnames these faults of pasted text or, for a no-break space, accepts them. */
-const PASTE_ARTEFACTS: [RegExp, string][] = [
+const PASTE_ARTIFACTS: [RegExp, string][] = [
   [/^\t+ *\S/gm, 'a tab indents this line; use spaces'],
   [
     /^ *(-|[\w-]+:)?\u00a0|(\u00a0\p{L}+){3}/gmu,
@@ -22,8 +22,8 @@ const PASTE_ARTEFACTS: [RegExp, string][] = [
   [/^```/gm, 'remove this Markdown code fence'],
 ];
 
-export function listPasteArtefacts(text: string): YamlProblem[] {
-  return PASTE_ARTEFACTS.flatMap(([pattern, message]) =>
+export function listPasteArtifacts(text: string): YamlProblem[] {
+  return PASTE_ARTIFACTS.flatMap(([pattern, message]) =>
     [...text.matchAll(pattern)].map(({ index }) => ({ offset: index, message })),
   );
 }

@@ -1,6 +1,6 @@
 import { isMap, isScalar, isSeq } from 'yaml';
 
-export type YamlMap = Record<string, unknown>;
+type YamlMap = Record<string, unknown>;
 
 /** An object enumerates integer-like keys in numeric order, so the source order is kept here. */
 const entriesByMap = new WeakMap<YamlMap, [string, unknown][]>();

@@ -3,7 +3,8 @@ import { ADVENTURE_ICON_NAMES, ADVENTURE_PACK } from '@tawny/domain/studio';
 import { adventureSourceSchema } from './adventureSource';
 import { createPack, type PackBuilder } from '../packs/packBuilder';
 import { compileIcons } from '../sources/compileIcons';
-import { compileSource, hasSource } from '../sources/compileSource';
+import { compileSource } from '../sources/compileSource';
+import { hasSource } from '../sources/sourcePaths';
 
 const ADVENTURE_FILE = 'adventure.yaml';
 

@@ -5,7 +5,8 @@ import { databaseSourceSchema } from './databaseSource';
 import { createTrackSchema } from './trackSource';
 import { createPack, type PackBuilder } from '../packs/packBuilder';
 import { compileIcons } from '../sources/compileIcons';
-import { compileSource, hasSource } from '../sources/compileSource';
+import { compileSource } from '../sources/compileSource';
+import { hasSource } from '../sources/sourcePaths';
 
 const STUDIO_DIRECTORY = 'studio';
 

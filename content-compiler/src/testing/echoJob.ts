@@ -7,4 +7,4 @@ export async function echoInput(input) {
   return { input, processId: process.pid, runId: randomUUID() };
 }
 
-export const ECHO_JOB = { moduleUrl: import.meta.url, run: echoInput };
+export const ECHO_JOB = { moduleUrl: import.meta.url, processInput: echoInput };

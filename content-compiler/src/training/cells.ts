@@ -1,7 +1,7 @@
 import { isReservedName } from '@tawny/domain/expressions';
 
-import { SourceError } from '../sources/diagnostics';
 import { convertQuotes } from '../sources/prose';
+import { SourceError } from '../sources/SourceError';
 import { numberSchema } from '../sources/sourceSchemas';
 
 export type Row = Record<string, string | number>;

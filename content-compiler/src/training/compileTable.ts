@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseNames, parseRow, type Row, splitCells } from './cells';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import { proseSchema, textSchema } from '../sources/sourceSchemas';
 
 const MIN_ROW_COUNT = 20;

@@ -1,8 +1,7 @@
 import { basename } from 'node:path';
 
 import { idSchema } from '@tawny/domain/content';
-import { ExpressionError } from '@tawny/domain/expressions';
-import { TrainingTemplateError, type TrainingTemplate } from '@tawny/domain/training';
+import type { TrainingTemplate } from '@tawny/domain/training';
 import { z } from 'zod';
 
 import { compileTable, type FactTable, tableSourceSchema } from './compileTable';
@@ -19,7 +18,9 @@ import {
 } from './tableTemplate';
 import type { TemplateIdentity } from './templateFields';
 import { type CompiledText, compileText, type SourceText } from '../sources/compileText';
-import { SourceError, type SourceLocation } from '../sources/diagnostics';
+import { convertEvaluationErrors } from '../sources/convertEvaluationErrors';
+import type { SourceLocation } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import type { SourceNode } from '../sources/SourceNode';
 
 /** Leaves room for the subject's id in front. */
@@ -65,15 +66,11 @@ function compileValidTemplate(
   identity: TemplateIdentity,
   tables: Map<string, FactTable>,
 ): TrainingTemplate | undefined {
-  try {
+  return convertEvaluationErrors(() => {
     const template = compileTemplate(node, identity, tables);
     if (template) lintInstances(template);
     return template;
-  } catch (error) {
-    const isAuthoringError =
-      error instanceof ExpressionError || error instanceof TrainingTemplateError;
-    throw isAuthoringError ? new SourceError(error.message) : error;
-  }
+  });
 }
 
 async function compileTables(tablesNode: SourceNode): Promise<Map<string, FactTable>> {
@@ -107,4 +104,8 @@ export function compileTrainingFile(source: SourceText): Promise<CompiledText<Co
   return compileText(source, (root) => compileTemplates(root, basename(source.file, '.yaml')));
 }
 
-export const TRAINING_JOB = { moduleUrl: import.meta.url, run: compileTrainingFile };
+export const TRAINING_JOB = {
+  moduleUrl: import.meta.url,
+  processInput: compileTrainingFile,
+  minParallelInputCount: 4,
+};

@@ -2,7 +2,8 @@ import type { Task } from '@tawny/domain/content';
 import { generateTask, getFingerprint, type TrainingTemplate } from '@tawny/domain/training';
 
 import { lintTask } from '../lint/lintTask';
-import { type Diagnostic, SourceError } from '../sources/diagnostics';
+import type { Diagnostic } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import { parseSource } from '../sources/SourceNode';
 
 export const INSTANCE_COUNT = 500;
@@ -36,16 +37,16 @@ export function lintInstances(template: TrainingTemplate): void {
 
   for (let seed = 0; seed < INSTANCE_COUNT; seed += 1) {
     const task = generateTask(template, seed);
-    const serialisedTask = JSON.stringify([task.prompt, task.answer, task.options.toSorted()]);
-    if (lintedTasks.has(serialisedTask)) continue;
-    lintedTasks.add(serialisedTask);
+    const serializedTask = JSON.stringify([task.prompt, task.answer, task.options.toSorted()]);
+    if (lintedTasks.has(serializedTask)) continue;
+    lintedTasks.add(serializedTask);
     fingerprints.add(getFingerprint(task));
 
     lintTask(node, task);
     const problems = [...diagnostics.map(({ message }) => message), ...listTextProblems(task)];
     if (problems.length > 0) {
       const instance = `seed ${seed}: "${task.prompt}" with the answer "${task.answer}"`;
-      throw new SourceError(...problems.map((problem) => `${problem} (${instance})`));
+      throw new SourceError(problems.map((problem) => `${problem} (${instance})`));
     }
   }
 

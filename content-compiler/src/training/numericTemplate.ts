@@ -3,12 +3,11 @@ import { z } from 'zod';
 
 import { parseNames, parseRow } from './cells';
 import { commonShape, sortShape, type TemplateIdentity } from './templateFields';
-import { SourceError } from '../sources/diagnostics';
+import { toleranceSchema, unitSchema } from '../lessons/taskSourceSchemas';
+import { SourceError } from '../sources/SourceError';
 import {
   createEntriesSchema,
   createListSchema,
-  limitCharacters,
-  numberSchema,
   proseSchema,
   textSchema,
 } from '../sources/sourceSchemas';
@@ -29,8 +28,8 @@ export const NUMERIC_SOURCE_SCHEMAS = {
   estimate: baseSchema.extend({
     estimate: proseSchema,
     answer: textSchema,
-    unit: limitCharacters(24),
-    tolerance: numberSchema.pipe(z.number().min(0).max(0.5)).default(DEFAULT_TOLERANCE),
+    unit: unitSchema,
+    tolerance: toleranceSchema.default(DEFAULT_TOLERANCE),
   }),
   gap: baseSchema.extend({ gap: proseSchema, answer: proseSchema }),
   tap: baseSchema.extend({ tap: proseSchema, answer: proseSchema, options: optionsSchema }),

@@ -5,7 +5,7 @@ import type { Row } from './cells';
 import type { FactTable } from './compileTable';
 import { commonShape, separationSchema, sortShape, type TemplateIdentity } from './templateFields';
 import { parseDate } from '../figures/diagrams/timeline/parseDate';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import { proseSchema, textSchema } from '../sources/sourceSchemas';
 
 /** `answer` and `item` name columns. */

@@ -1,12 +1,12 @@
 import { idSchema } from '@tawny/domain/content';
 import type { Separation, TrainingTemplate } from '@tawny/domain/training';
-import { z } from 'zod';
 
-import { limitCharacters, limitWords, proseSchema, textSchema } from '../sources/sourceSchemas';
+import { endLabelsSchema, hintSchema } from '../lessons/taskSourceSchemas';
+import { proseSchema, textSchema } from '../sources/sourceSchemas';
 
 export type TemplateIdentity = Pick<TrainingTemplate, 'id' | 'subjectId'>;
 
-export const commonShape = { lesson: idSchema, hint: limitWords(35), why: proseSchema };
+export const commonShape = { lesson: idSchema, hint: hintSchema, why: proseSchema };
 
 export const separationSchema = textSchema
   .regex(/^\d*\.?\d+ ?%?$/, 'expected a difference such as "50" or "20%"')
@@ -19,5 +19,5 @@ export const separationSchema = textSchema
 export const sortShape = {
   sort: proseSchema,
   separation: separationSchema,
-  ends: z.tuple([limitCharacters(32), limitCharacters(32)]).optional(),
+  ends: endLabelsSchema.optional(),
 };

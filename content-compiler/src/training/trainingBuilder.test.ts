@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { stringify } from 'yaml';
 
 import { trainingBuilder } from './trainingBuilder';
-import { createBuildContext } from '../sources/buildContext';
 import { createContentFixture } from '../testing/contentFixture';
+import { runBuilder } from '../testing/runBuilder';
 
 const ROWS = Array.from({ length: 20 }, (_value, index) => `Event ${index} | ${index + 1}00 BCE`);
 const HELP = { lesson: 'lesson-1', hint: 'Think.', why: 'It follows.' };
@@ -22,12 +22,9 @@ const TIMELINE = {
 async function compileSample(template, tableOverrides = {}) {
   const table = { columns: 'event | date', rows: ROWS.join('\n'), ...tableOverrides };
   const source = stringify({ tables: { events: table }, templates: { sample: template } });
-  const context = createBuildContext(createContentFixture({ 'training/physics.yaml': source }));
-  const { packs } = await trainingBuilder.buildPacks(context);
-  return {
-    template: JSON.parse(packs[0].bytes).templates[0],
-    messages: context.diagnostics.map(({ message }) => message),
-  };
+  const options = createContentFixture({ 'training/physics.yaml': source });
+  const { packs, messages } = await runBuilder(trainingBuilder, options);
+  return { template: packs[0].templates[0], messages };
 }
 
 describe('trainingBuilder', () => {

@@ -1,4 +1,4 @@
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
 import { TASK_TYPES } from '@tawny/domain/content';
 import { describeTrainingPack } from '@tawny/domain/training';
@@ -7,10 +7,9 @@ import { type CompiledTemplate, TRAINING_JOB } from './compileTemplates';
 import { INSTANCE_COUNT } from './lintInstances';
 import { loadCurriculum, type PlannedCourse } from '../catalogue/loadCurriculum';
 import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
-import { isSelected } from '../sources/buildContext';
 import { compileSources } from '../sources/compileSource';
 import type { Diagnostic } from '../sources/diagnostics';
-import { listDirectory } from '../sources/files';
+import { listSelectedFiles } from '../sources/sourcePaths';
 
 const TRAINING_DIRECTORY = 'training';
 
@@ -25,7 +24,7 @@ function lintLessonId(
   return isPlanned ? [] : [{ ...location, message }];
 }
 
-function summariseTemplates(entries: CompiledTemplate[]): string {
+function summarizeTemplates(entries: CompiledTemplate[]): string {
   const counts = TASK_TYPES.map(
     (type) => `${entries.filter(({ template }) => template.taskType === type).length} ${type}`,
   );
@@ -36,9 +35,7 @@ export const trainingBuilder: PackBuilder = {
   sourcePaths: [TRAINING_DIRECTORY],
   async buildPacks(context) {
     const { subjects, courses } = await loadCurriculum(context);
-    const files = listDirectory(join(context.contentDirectory, TRAINING_DIRECTORY))
-      .map((name) => `${TRAINING_DIRECTORY}/${name}`)
-      .filter((file) => isSelected(context, file));
+    const files = listSelectedFiles(context, TRAINING_DIRECTORY);
     const entriesByFile = await compileSources(context, files, TRAINING_JOB);
 
     const packs: Pack[] = [];
@@ -54,6 +51,6 @@ export const trainingBuilder: PackBuilder = {
       }
     }
     const allEntries = [...entriesByFile.values()].flat();
-    return { packs, summaryLines: files.length > 0 ? [summariseTemplates(allEntries)] : [] };
+    return { packs, summaryLines: files.length > 0 ? [summarizeTemplates(allEntries)] : [] };
   },
 };

@@ -1,5 +1,6 @@
 import type { StepMedia, Task } from '@tawny/domain/content';
 
+import { getTaskNumber } from './getTaskNumber';
 import { assignLetters } from './optionLetters';
 import type { CompiledStep } from '../lessons/compileLesson';
 import type { TitledLesson } from '../lessons/loadCourses';
@@ -37,9 +38,9 @@ function formatInstruction(task: Task): string | undefined {
   }
 }
 
-function formatStep(step: CompiledStep, lessonId: string): string {
+function formatStep(step: CompiledStep, section: WorksheetSection): string {
   const { id, title, body, reveal, media = {}, task } = step;
-  const options = task ? [...assignLetters(task, lessonId, id)] : [];
+  const options = task ? [...assignLetters(task, section.id, id)] : [];
   const lines = [
     title,
     task?.prompt,
@@ -49,14 +50,18 @@ function formatStep(step: CompiledStep, lessonId: string): string {
     task && formatInstruction(task),
     options.map(([letter, option]) => `${letter}) ${option}`).join('  '),
   ];
-  return `${task ? `? ${id} (${task.type})` : `- ${id}`}: ${lines.filter(Boolean).join('\n  ')}`;
+  const prefix = task ? `? ${getTaskNumber(section.steps, id)} (${task.type}):` : '-';
+  return `${prefix} ${lines.filter(Boolean).join('\n  ')}`;
 }
 
-/** Formats lessons as a learner meets them, without answers, hints, feedback or explanations. */
+/** Formats lessons without step ids, answers, hints, feedback or explanations. */
 export function formatWorksheet(lessons: WorksheetSection[]): string {
   return lessons
-    .map(({ id, title, steps }) =>
-      [`# ${id}: ${title}`, ...steps.map((step) => formatStep(step, id))].join('\n'),
+    .map((section) =>
+      [
+        `# ${section.id}: ${section.title}`,
+        ...section.steps.map((step) => formatStep(step, section)),
+      ].join('\n'),
     )
     .join('\n\n');
 }

@@ -3,10 +3,11 @@ import { CONTENT_LOCALE, gradeAnswer } from '@tawny/domain/grading';
 import { z } from 'zod';
 
 import type { WorksheetSection } from './formatWorksheet';
+import { getTaskNumber } from './getTaskNumber';
 import { assignLetters } from './optionLetters';
 import type { Diagnostic } from '../sources/diagnostics';
 
-/** Answer by step id by lesson id. */
+/** Answer by task number by lesson id. */
 export const worksheetAnswersSchema = z.record(z.string(), z.record(z.string(), z.string()));
 
 export type WorksheetAnswers = z.infer<typeof worksheetAnswersSchema>;
@@ -53,16 +54,17 @@ export function gradeWorksheet(
   answers: WorksheetAnswers,
 ): Diagnostic[] {
   return lessons.flatMap((lesson) => {
-    const answerByStepId = new Map(Object.entries(answers[lesson.id] ?? {}));
+    const answerByTaskNumber = new Map(Object.entries(answers[lesson.id] ?? {}));
     return lesson.steps.flatMap(({ id, task, location }) => {
       if (!task) {
         return [];
       }
-      const answer = answerByStepId.get(id);
+      const taskNumber = getTaskNumber(lesson.steps, id);
+      const answer = answerByTaskNumber.get(String(taskNumber));
       const cause = answer
         ? findDisagreement(task, answer, assignLetters(task, lesson.id, id))
         : 'unanswered';
-      return cause ? { ...location, message: `steps.${id}: ${cause}` } : [];
+      return cause ? { ...location, message: `steps.${id} (task ${taskNumber}): ${cause}` } : [];
     });
   });
 }

@@ -12,11 +12,11 @@ async function createWorksheet() {
   const findLetters = (...options) =>
     options.map((option) => worksheet.match(`(\\w)\\) ${option}`)[1]).join('');
   const answers = {
-    choice: findLetters('Equal'),
-    amount: '1.5',
-    order: findLetters('Ant', 'Cat', 'Whale'),
-    blank: '60',
-    extra: findLetters('Lima', 'Bamako', 'Vientiane'),
+    1: findLetters('Equal'),
+    2: '1.5',
+    3: findLetters('Ant', 'Cat', 'Whale'),
+    4: '60',
+    5: findLetters('Lima', 'Bamako', 'Vientiane'),
   };
   return { lesson, worksheet, answers };
 }
@@ -26,6 +26,12 @@ describe('formatWorksheet', () => {
     const { worksheet } = await createWorksheet();
 
     expect(worksheet).not.toMatch(/1\.5|60|Look closely|Too low|It follows/);
+  });
+
+  it('omits step ids', async () => {
+    const { worksheet } = await createWorksheet();
+
+    expect(worksheet).not.toMatch(/opening|choice|amount|blank|extra/);
   });
 });
 
@@ -37,9 +43,9 @@ describe('gradeWorksheet', () => {
   });
 
   it.each([
-    [{ amount: '3' }, 'steps.amount: "3" is incorrect; the key is 1.5'],
-    [{ blank: undefined }, 'steps.blank: unanswered'],
-    [{ order: 'az' }, 'steps.order: expected the option letters'],
+    [{ 2: '3' }, 'steps.amount (task 2): "3" is incorrect; the key is 1.5'],
+    [{ 4: undefined }, 'steps.blank (task 4): unanswered'],
+    [{ 3: 'az' }, 'steps.order (task 3): expected the option letters'],
   ])('reports the answer %o', async (overrides, cause) => {
     const { lesson, answers } = await createWorksheet();
 

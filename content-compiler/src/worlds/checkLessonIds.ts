@@ -8,9 +8,8 @@ export async function checkLessonIds(
   lessonIds: string[],
   location: SourceLocation,
 ): Promise<void> {
-  const { courses } = await loadCurriculum(context);
-  const knownIds = new Set(courses.flatMap(({ lessons }) => lessons.map(([id]) => id)));
-  for (const lessonId of lessonIds.filter((id) => !knownIds.has(id))) {
+  const curriculum = await loadCurriculum(context);
+  for (const lessonId of lessonIds.filter((id) => !curriculum.lessonIds.has(id))) {
     context.diagnostics.push({ ...location, message: `no lesson has the id "${lessonId}"` });
   }
 }

@@ -1,12 +1,10 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-
 import type { PackDescriptor } from '@tawny/domain/content';
 
 import { checkLessonIds } from './checkLessonIds';
 import { createPack, type Pack, type PackBuilder } from '../packs/packBuilder';
 import { compileSource } from '../sources/compileSource';
 import type { CompileRoot } from '../sources/compileText';
+import { hasSource } from '../sources/sourcePaths';
 
 interface SceneDefinition<Data, Compiled> {
   file: string;
@@ -29,8 +27,9 @@ export function createSceneBuilder<Data, Compiled extends Data = Data>({
   return {
     sourcePaths: [file],
     async buildPacks(context) {
-      const hasSource = existsSync(join(context.contentDirectory, file));
-      const data = hasSource ? await compileSource(context, file, compileScene) : undefined;
+      const data = hasSource(context, file)
+        ? await compileSource(context, file, compileScene)
+        : undefined;
       if (data === undefined) {
         return { packs: [], summaryLines: [] };
       }

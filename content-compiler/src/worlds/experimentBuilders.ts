@@ -11,7 +11,7 @@ import { questionSourceSchema } from './questionSource';
 import { createModel, modelSchema } from '../figures/interactive/modelSchema';
 import { lintMarkup } from '../figures/lint/lintMarkup';
 import { parseSvg } from '../figures/toolkit/parseSvg';
-import { SourceError } from '../sources/diagnostics';
+import { SourceError } from '../sources/SourceError';
 import type { SourceNode } from '../sources/SourceNode';
 import { limitCharacters, limitWords, textSchema } from '../sources/sourceSchemas';
 
@@ -29,7 +29,7 @@ function compileOverlay(markup: string): string {
   const nodes = parseSvg(markup);
   const problems = nodes.flatMap(lintMarkup);
   if (problems.length > 0) {
-    throw new SourceError(...problems);
+    throw new SourceError(problems);
   }
   return `<svg viewBox="0 0 ${EXPERIMENT_VIEW_SIZE} ${EXPERIMENT_VIEW_SIZE}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serializeNode).join('')}</svg>`;
 }

@@ -1,8 +1,8 @@
 import { OFFERED_TOPIC_COUNT, RABBIT_HOLE_PACK } from '@tawny/domain/rabbitHole';
 import { z } from 'zod';
 
+import { hexColorSchema } from './artwork/pictureSchema';
 import { createSceneBuilder } from './createSceneBuilder';
-import { colorSchema } from './pictureSchema';
 import { renderScenery } from './scenery/renderScenery';
 import { limitCharacters, textSchema } from '../sources/sourceSchemas';
 
@@ -14,7 +14,7 @@ const sourceSchema = z.strictObject({
       (topics) => new Set(topics).size >= OFFERED_TOPIC_COUNT,
       `expected at least ${OFFERED_TOPIC_COUNT} different topics`,
     ),
-  soilColor: colorSchema,
+  soilColor: hexColorSchema,
   panorama: textSchema,
   backdrop: textSchema,
   rabbit: textSchema,

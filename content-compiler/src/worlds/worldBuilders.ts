@@ -1,8 +1,8 @@
 import { elementBuilder } from './elements/elementBuilder';
 import { expeditionBuilder } from './expeditions/expeditionBuilder';
 import { experimentBuilders } from './experimentBuilders';
-import { fractalBuilder } from './fractalBuilder';
 import { formulaArtBuilder } from './patterns/formulaArtBuilder';
+import { fractalBuilder } from './patterns/fractalBuilder';
 import { lifeBuilder } from './patterns/lifeBuilder';
 import { caseBuilder } from './puzzles/caseBuilder';
 import { puzzleBuilder } from './puzzles/puzzleBuilder';

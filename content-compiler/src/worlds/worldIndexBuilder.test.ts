@@ -2,8 +2,8 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { worldIndexBuilder } from './worldIndexBuilder';
-import { createBuildContext } from '../sources/buildContext';
 import { createContentFixture } from '../testing/contentFixture';
+import { runBuilder } from '../testing/runBuilder';
 
 function buildWorldSource({
   order = 1,
@@ -18,31 +18,26 @@ function buildWorldSource({
   ].join('\n');
 }
 
-async function buildWorlds(files) {
-  const context = createBuildContext(createContentFixture(files));
-  const { packs } = await worldIndexBuilder.buildPacks(context);
-  return {
-    packs: Object.fromEntries(packs.map(({ id, bytes }) => [id, JSON.parse(bytes)])),
-    diagnostics: context.diagnostics,
-  };
+function buildWorlds(files) {
+  return runBuilder(worldIndexBuilder, createContentFixture(files));
 }
 
 describe('worldIndexBuilder', () => {
   it('lists the worlds by their order', async () => {
-    const { packs } = await buildWorlds({
+    const { packById } = await buildWorlds({
       'worlds/alpha.yaml': buildWorldSource({ order: 10 }),
       'worlds/beta.yaml': buildWorldSource({ order: 2 }),
     });
 
-    expect(packs.worlds.worlds.map(({ id }) => id)).toEqual(['beta', 'alpha']);
+    expect(packById.worlds.worlds.map(({ id }) => id)).toEqual(['beta', 'alpha']);
   });
 
   it('rasterises the cover into a pack of its own', async () => {
     const svg = '<glow x="160" y="120" r="160" color="#FF0000"/>';
 
-    const { packs } = await buildWorlds({ 'worlds/alpha.yaml': buildWorldSource({ svg }) });
+    const { packById } = await buildWorlds({ 'worlds/alpha.yaml': buildWorldSource({ svg }) });
 
-    const bytes = Buffer.from(packs['world-cover-alpha'].imageUri.split(',')[1], 'base64');
+    const bytes = Buffer.from(packById['world-cover-alpha'].imageUri.split(',')[1], 'base64');
     const [red, green] = (await sharp(bytes).stats()).channels;
     expect(red.max - green.max).toBeGreaterThan(200);
   });

@@ -1,18 +1,17 @@
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
 import { idSchema } from '@tawny/domain/content';
 import { describeCoverPack, type World, WORLD_INDEX_PACK } from '@tawny/domain/worlds';
 import { z } from 'zod';
 
+import { pictureSchema } from './artwork/pictureSchema';
+import { renderArtwork } from './artwork/renderArtwork';
 import { checkLessonIds } from './checkLessonIds';
-import { pictureSchema } from './pictureSchema';
-import { renderArtwork } from './renderArtwork';
 import { createPack, type PackBuilder } from '../packs/packBuilder';
-import { isSelected } from '../sources/buildContext';
 import { compileSource } from '../sources/compileSource';
 import type { SourceLocation } from '../sources/diagnostics';
-import { listDirectory } from '../sources/files';
 import type { SourceNode } from '../sources/SourceNode';
+import { listSelectedFiles } from '../sources/sourcePaths';
 import {
   booleanSchema,
   limitCharacters,
@@ -67,9 +66,7 @@ async function compileWorld(root: SourceNode): Promise<CompiledWorld | undefined
 export const worldIndexBuilder: PackBuilder = {
   sourcePaths: [WORLDS_DIRECTORY],
   async buildPacks(context) {
-    const files = listDirectory(join(context.contentDirectory, WORLDS_DIRECTORY))
-      .map((name) => `${WORLDS_DIRECTORY}/${name}`)
-      .filter((file) => isSelected(context, file));
+    const files = listSelectedFiles(context, WORLDS_DIRECTORY);
     if (files.length === 0) {
       return { packs: [], summaryLines: [] };
     }

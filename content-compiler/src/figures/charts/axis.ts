@@ -3,14 +3,15 @@ import { MIN_FONT_SIZE } from '@tawny/domain/figures';
 import { scaleLinear, scaleLog } from 'd3-scale';
 
 import type { AxisSource } from './chartSchemas';
-import { FigureError, measureLines } from '../toolkit';
+import { SourceError } from '../../sources/SourceError';
+import { measureLines } from '../toolkit';
 
 export interface Axis extends AxisSource {
   min: number;
   max: number;
 }
 
-export interface Tick {
+interface Tick {
   value: number;
   label: string;
 }
@@ -47,12 +48,12 @@ export function resolveAxis(name: string, source: AxisSource, values: number[]):
   const [roundedMin = NaN, roundedMax = NaN] = scale.domain();
   const { min = roundedMin, max = roundedMax } = source;
   if (!(Number.isFinite(max - min) && max > min) || (source.log && min <= 0)) {
-    throw new FigureError(
+    throw new SourceError(
       `${name}: expected ${source.log ? '0 < ' : ''}min < max, received min ${source.min} and max ${source.max}`,
     );
   }
   if (source.step && (max - min) / source.step > MAX_STEP_COUNT) {
-    throw new FigureError(`${name}: step ${source.step} gives more than ${MAX_STEP_COUNT} ticks`);
+    throw new SourceError(`${name}: step ${source.step} gives more than ${MAX_STEP_COUNT} ticks`);
   }
   return { ...source, min, max };
 }

@@ -51,7 +51,7 @@ export const barChartSchema = z
 
 export type BarChart = z.infer<typeof barChartSchema>;
 
-export interface Segment {
+interface Segment {
   start: number;
   end: number;
   fill: string;
@@ -60,7 +60,7 @@ export interface Segment {
 }
 
 /** One bar, or one stack of segments. */
-export interface Bar {
+interface Bar {
   segments: Segment[];
   /** The value at the end of the bar where `text` goes. */
   end: number;

@@ -11,9 +11,9 @@ export const barKind = defineFigureKind(barChartSchema, (chart) => {
   const categories = createCategories(chart);
   const prefersColumns =
     chart.xTitle !== undefined || categories.length > MAX_ROW_COUNT || canFitColumns(categories);
-  const layOut = (chart.horizontal ?? !prefersColumns) ? layOutRows : layOutColumns;
+  const layOutBars = (chart.horizontal ?? !prefersColumns) ? layOutRows : layOutColumns;
   return appendLegend(
-    layOut(chart, categories),
+    layOutBars(chart, categories),
     chart.series.map((label, index) => ({
       label,
       color: getSeriesFill(chart, index),

@@ -37,7 +37,7 @@ export interface LabelRequest {
   isCentered?: boolean;
 }
 
-export interface Placement {
+interface Placement {
   element: SvgElement;
   /** True if the label touches no line, dot or other label. */
   isClear: boolean;

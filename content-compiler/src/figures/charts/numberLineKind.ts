@@ -17,14 +17,8 @@ import { createScale, fitHorizontalTicks, getTickMargin, resolveAxis, TICK_STYLE
 import { acceptList, axisMapSchema, constantSchema } from './chartSchemas';
 import { createLines, type Rectangle, TITLE_HEIGHT, TITLE_STYLE } from './frame';
 import { stackLabels } from './numberLineLabels';
-import {
-  booleanSchema,
-  colorSchema,
-  defineFigureKind,
-  FigureError,
-  getSeriesHue,
-  textSchema,
-} from '../toolkit';
+import { SourceError } from '../../sources/SourceError';
+import { booleanSchema, colorSchema, defineFigureKind, getSeriesHue, textSchema } from '../toolkit';
 
 const MAX_MARK_COUNT = 20;
 const MIN_MARGIN = 22;
@@ -96,7 +90,7 @@ export const numberLineKind = defineFigureKind(numberLineSchema, (source) => {
   const axis = resolveAxis('numberline', source, values);
   const outliers = values.filter((value) => value < axis.min || value > axis.max);
   if (outliers.length > 0) {
-    throw new FigureError(
+    throw new SourceError(
       `expected values from ${axis.min} to ${axis.max}, received ${outliers.join(', ')}`,
     );
   }

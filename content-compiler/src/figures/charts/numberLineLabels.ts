@@ -5,7 +5,7 @@ import { createLines, type Rectangle, TICK_LINE_HEIGHT } from './frame';
 import { countOverlaps, createRectangle, LABEL_STYLE } from './labelPlacement';
 import { measureLines, wrapText } from '../toolkit';
 
-export interface Callout extends Point {
+interface Callout extends Point {
   label?: string;
   color: string;
 }
@@ -22,14 +22,19 @@ export function stackLabels(
   callouts: Callout[],
   obstacles: Rectangle[],
 ): { elements: SvgElement[]; top: number } {
-  const labelled = callouts.filter(({ label }) => label);
+  const labeledCallouts = callouts.filter(({ label }) => label);
   const boxes = [...obstacles];
   const leaders: SvgElement[] = [];
   const texts: SvgElement[] = [];
   // Until its label is placed, a leader may need the whole column above its point.
-  const columns = labelled.map(({ x, y }) => ({ left: x, right: x, top: -Infinity, bottom: y }));
+  const columns = labeledCallouts.map(({ x, y }) => ({
+    left: x,
+    right: x,
+    top: -Infinity,
+    bottom: y,
+  }));
 
-  labelled.forEach(({ x, y, label = '', color }, index) => {
+  labeledCallouts.forEach(({ x, y, label = '', color }, index) => {
     const lines = wrapText(label, MAX_LABEL_WIDTH, LABEL_STYLE);
     const width = measureLines(lines, LABEL_STYLE) + 2 * LABEL_PADDING;
     const height = lines.length * TICK_LINE_HEIGHT;

@@ -2,7 +2,7 @@ import { evaluateExpression, evaluateNumber, type Scope } from '@tawny/domain/ex
 
 import { type Axis, createScale, resolveAxis } from './axis';
 import type { Plot, Series } from './plotSchema';
-import { FigureError } from '../toolkit';
+import { SourceError } from '../../sources/SourceError';
 
 type AxisName = 'x' | 'y';
 
@@ -46,13 +46,13 @@ function listValues(plot: Plot, name: AxisName, scope: Scope, xAxis?: Axis): num
 
 /** A slider may move a point out of range, but a point that is never in range is a mistake. */
 function lintRange(plot: Plot, name: AxisName, axis: Axis, scopes: Scope[]): string[] {
-  const { toPixel: normaliseValue } = createScale(axis, -1, 1);
+  const { toPixel: normalizeValue } = createScale(axis, -1, 1);
   return [...plot.points, ...plot.guides]
     .flatMap((position) => position[name] ?? [])
     .filter((expression) =>
       scopes.every(
         (scope) =>
-          Math.abs(normaliseValue(Number(evaluateExpression(expression, scope)))) > RANGE_TOLERANCE,
+          Math.abs(normalizeValue(Number(evaluateExpression(expression, scope)))) > RANGE_TOLERANCE,
       ),
     )
     .map(
@@ -76,7 +76,7 @@ export function resolvePlotAxes(plot: Plot, scopes: Scope[]): Record<AxisName, A
   const y = resolvePlotAxis('y', x);
   const problems = [...lintRange(plot, 'x', x, scopes), ...lintRange(plot, 'y', y, scopes)];
   if (problems.length > 0) {
-    throw new FigureError(problems);
+    throw new SourceError(problems);
   }
   return { x, y };
 }

@@ -37,7 +37,7 @@ export function createSnapshot(
   ].map((point) => evaluatePoint(toPixelPoint(point, frame), scope));
   return {
     scope,
-    lines: [...marks.map((mark) => mark.trace(scope)), ...dashedLines].map((polylines) =>
+    lines: [...marks.map((mark) => mark.tracePolylines(scope)), ...dashedLines].map((polylines) =>
       polylines.flatMap((polyline) => resamplePolyline(polyline, frame.area)),
     ),
     dots: dots.map((dot) => createRectangle(dot, DOT_BOX_SIZE, DOT_BOX_SIZE)),

@@ -1,5 +1,4 @@
-import { ExpressionError } from '@tawny/domain/expressions';
-import { createElement, createScope, type SvgElement, TemplateError } from '@tawny/domain/figures';
+import { createElement, createScope, type SvgElement } from '@tawny/domain/figures';
 
 import {
   createDashedLine,
@@ -20,10 +19,12 @@ import {
 } from './plotLabels';
 import type { Plot, Series } from './plotSchema';
 import { createSeriesMarks, toPixelPoint } from './seriesMarks';
+import { convertEvaluationErrors } from '../../sources/convertEvaluationErrors';
+import { SourceError } from '../../sources/SourceError';
 import { createModel } from '../interactive/modelSchema';
 import { describeState, listExtremeStates, listKeyStates } from '../interactive/sliderStates';
 import { createConstantScope } from '../interactive/splitTemplate';
-import { FigureError, type FigureLayout } from '../toolkit';
+import type { FigureLayout } from '../toolkit';
 
 const CLIP_ID = 'area';
 const MAX_HEIGHT = 480;
@@ -52,21 +53,11 @@ function createSeriesDots({ points = [], dots, color }: Series, frame: Frame): S
     : [];
 }
 
-/** The layout evaluates the author's expressions before the lint does, so it reports their errors. */
-function convertErrors<Result>(layOut: () => Result, suffix = ''): Result {
-  try {
-    return layOut();
-  } catch (error) {
-    const isAuthoringError = error instanceof ExpressionError || error instanceof TemplateError;
-    throw isAuthoringError ? new FigureError(error.message + suffix) : error;
-  }
-}
-
 function layOutPlot(plot: Plot): FigureLayout {
   const model = createModel(plot);
   const problems = lintPlotExpressions(plot, createScope(model, {}));
   if (problems.length > 0) {
-    throw new FigureError(problems);
+    throw new SourceError(problems);
   }
   const axes = resolvePlotAxes(
     plot,
@@ -74,7 +65,7 @@ function layOutPlot(plot: Plot): FigureLayout {
   );
   const frame = createFrame(axes.x, axes.y, { height: plot.height, hasEqualScales: plot.equal });
   if (frame.height > MAX_HEIGHT) {
-    throw new FigureError(
+    throw new SourceError(
       `equal: expected a height of at most ${MAX_HEIGHT} px, received ${Math.ceil(frame.height)}; widen the x axis`,
     );
   }
@@ -84,7 +75,7 @@ function layOutPlot(plot: Plot): FigureLayout {
   );
 
   const snapshots = listKeyStates(model.sliders).map((state) =>
-    convertErrors(
+    convertEvaluationErrors(
       () => createSnapshot(plot, marks, frame, createScope(model, state)),
       describeState(state),
     ),
@@ -118,6 +109,7 @@ function layOutPlot(plot: Plot): FigureLayout {
   return appendLegend(layout, seriesLabels ? [] : plot.series.flatMap(createLegendEntries));
 }
 
+/** The layout evaluates the author's expressions before the lint does, so it reports their errors. */
 export function renderPlot(plot: Plot): FigureLayout {
-  return convertErrors(() => layOutPlot(plot));
+  return convertEvaluationErrors(() => layOutPlot(plot));
 }

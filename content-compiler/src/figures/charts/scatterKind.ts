@@ -5,11 +5,11 @@ import { acceptList, axisSchema, chartHeightSchema } from './chartSchemas';
 import { MAX_POINT_COUNT, type Series } from './plotSchema';
 import { renderPlot } from './renderPlot';
 import type { PointExpression } from './seriesMarks';
+import { SourceError } from '../../sources/SourceError';
 import {
   booleanSchema,
   colorSchema,
   defineFigureKind,
-  FigureError,
   getSeriesHue,
   numberSchema,
   textSchema,
@@ -55,15 +55,15 @@ function createTrendSeries(
     x: xAxis.log ? Math.log(x) : x,
     y: yAxis.log ? Math.log(y) : y,
   }));
-  const calculateMean = (select: (point: Point) => number): number =>
-    points.reduce((sum, point) => sum + select(point), 0) / points.length;
+  const calculateMean = (getValue: (point: Point) => number): number =>
+    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
   const meanX = calculateMean(({ x }) => x);
   const meanY = calculateMean(({ y }) => y);
   const slope =
     calculateMean(({ x, y }) => (x - meanX) * (y - meanY)) /
     calculateMean(({ x }) => (x - meanX) ** 2);
   if (!Number.isFinite(slope)) {
-    throw new FigureError('trend: expected points with at least two distinct x values');
+    throw new SourceError('trend: expected points with at least two distinct x values');
   }
   const fit = `${meanY}+${slope}*(${xAxis.log ? 'ln(x)' : 'x'}-${meanX})`;
   return { y: yAxis.log ? `exp(${fit})` : fit, color: 'muted', line: true, dashed: true };
@@ -89,7 +89,7 @@ export const scatterKind = defineFigureKind(scatterSchema, (scatter) => {
         ),
       ]
     : [];
-  const labelledPoints = groups.flatMap(({ points, color }) =>
+  const labeledPoints = groups.flatMap(({ points, color }) =>
     points
       .filter(({ label }) => label)
       .map((point) => ({ ...toPointExpression(point), label: point.label, color, dot: true })),
@@ -97,7 +97,7 @@ export const scatterKind = defineFigureKind(scatterSchema, (scatter) => {
   return renderPlot({
     ...scatter,
     series: [...series, ...trend],
-    points: labelledPoints,
+    points: labeledPoints,
     guides: [],
     sliders: {},
     let: {},

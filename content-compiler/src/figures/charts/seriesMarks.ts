@@ -24,7 +24,7 @@ export interface SeriesMarks {
   fills: SvgElement[];
   strokes: SvgElement[];
   /** Returns the polylines that the series occupies, in px. */
-  trace(scope: Scope): Point[][];
+  tracePolylines(scope: Scope): Point[][];
 }
 
 const FILL_OPACITY = 0.18;
@@ -100,7 +100,7 @@ function createCurveMarks(series: Series, xAxis: Axis, frame: Frame): SeriesMark
     strokes: series.line
       ? [createElement('curve', { ...attributes, ...getStrokeStyle(series) })]
       : [],
-    trace: (scope) => sampleCurve(attributes, scope),
+    tracePolylines: (scope) => sampleCurve(attributes, scope),
   };
 }
 
@@ -135,6 +135,6 @@ export function createSeriesMarks(
     strokes: series.line
       ? [createElement(strokeName, { d: pathData, ...getStrokeStyle(series) })]
       : [],
-    trace: (scope) => (series.line ? [evaluatePoints(scope)] : []),
+    tracePolylines: (scope) => (series.line ? [evaluatePoints(scope)] : []),
   };
 }

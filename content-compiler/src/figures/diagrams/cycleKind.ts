@@ -2,7 +2,7 @@ import { getDistance, type Point, type SvgElement } from '@tawny/domain/figures'
 import { curveCatmullRom } from 'd3-shape';
 import { z } from 'zod';
 
-import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../toolkit';
+import { defineFigureKind, type FigureLayout, textSchema } from '../toolkit';
 import {
   allowShorthand,
   type Box,
@@ -27,6 +27,7 @@ import {
   splitEntry,
   translateElements,
 } from './shared';
+import { SourceError } from '../../sources/SourceError';
 
 const SAMPLE_COUNT = 360;
 const SAMPLES_PER_CURVE_POINT = 8;
@@ -178,7 +179,7 @@ function renderCycle(source: z.infer<typeof cycleSchema>): FigureLayout {
       if (layout) return layout;
     }
   }
-  throw new FigureError(
+  throw new SourceError(
     `cycle of ${source.steps.length} steps does not fit: shorten the labels, or remove icons, details or center`,
   );
 }

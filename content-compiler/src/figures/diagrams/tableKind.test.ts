@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from './testing/inspectDiagram';
+import { inspectDiagram } from '../testing/inspectDiagram';
 
 describe('table', () => {
   it('keeps an unspaced bar inside a cell', async () => {

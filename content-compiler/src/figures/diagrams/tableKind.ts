@@ -1,7 +1,7 @@
 import { getShade, type SvgElement } from '@tawny/domain/figures';
 import { z } from 'zod';
 
-import { booleanSchema, defineFigureKind, FigureError, type FigureLayout } from '../toolkit';
+import { booleanSchema, defineFigureKind, type FigureLayout } from '../toolkit';
 import {
   allowShorthand,
   type BlockOptions,
@@ -20,6 +20,7 @@ import {
   splitLines,
   sumValues,
 } from './shared';
+import { SourceError } from '../../sources/SourceError';
 
 const MAX_COLUMN_COUNT = 12;
 const PADDING_Y = 7;
@@ -98,7 +99,7 @@ function fitColumns(columns: Cell[][]): { size: number; paddingX: number; widths
       return { ...style, widths: ranges.map(({ min, max }) => min + (max - min) * ratio) };
     }
   }
-  throw new FigureError(
+  throw new SourceError(
     `table needs a width of ${requiredWidth} px, expected at most ${CONTENT_WIDTH}: remove a column or shorten the longest words`,
   );
 }

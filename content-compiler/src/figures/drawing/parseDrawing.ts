@@ -49,7 +49,7 @@ function replaceBraces(expression: string): string {
   return expression.replaceAll('{', '(').replaceAll('}', ')');
 }
 
-function normaliseAttribute(elementName: string, name: string, value: string): [string, string] {
+function normalizeAttribute(elementName: string, name: string, value: string): [string, string] {
   if (name === 'font-weight') {
     return ['bold', String(value === 'bold' || Number(value) >= 500)];
   }
@@ -62,26 +62,26 @@ function normaliseAttribute(elementName: string, name: string, value: string): [
   return [ATTRIBUTE_ALIASES[name] ?? name, value];
 }
 
-function normaliseNode(node: SvgNode): SvgNode {
+function normalizeNode(node: SvgNode): SvgNode {
   return isElement(node)
-    ? normaliseElement(node)
+    ? normalizeElement(node)
     : node.replace(/[ \t\r\n]+/g, ' ').replaceAll(String.raw`\n`, '\n');
 }
 
-function normaliseElement({ name, attributes, children }: SvgElement): SvgElement {
+function normalizeElement({ name, attributes, children }: SvgElement): SvgElement {
   const isContainer = ['g', 'repeat', ...DEFINITION_NAMES].includes(name);
   return {
     name,
     attributes: Object.fromEntries(
-      Object.entries(attributes).map(([key, value]) => normaliseAttribute(name, key, value)),
+      Object.entries(attributes).map(([key, value]) => normalizeAttribute(name, key, value)),
     ),
-    children: (isContainer ? children.filter(isElement) : children).map(normaliseNode),
+    children: (isContainer ? children.filter(isElement) : children).map(normalizeNode),
   };
 }
 
 /** Definitions come first, so that whatever uses a slider-dependent one is in the overlay too. */
 export function parseDrawing(source: string): SvgElement[] {
-  const elements = parseSvg(convertToXml(source)).map(normaliseElement);
+  const elements = parseSvg(convertToXml(source)).map(normalizeElement);
   return [
     ...elements.filter(({ name }) => DEFINITION_NAMES.includes(name)),
     ...elements.filter(({ name }) => !DEFINITION_NAMES.includes(name)),

@@ -14,25 +14,31 @@ function listCriticalValues(slider: FigureSlider): number[] {
   return [slider.min, slider.max, slider.initialValue, snapSliderValue(slider, 0)];
 }
 
-type ListValues = (slider: FigureSlider) => number[];
+type SelectValues = (slider: FigureSlider) => number[];
 
-function combineSliders(sliders: FigureSlider[], list: ListValues): SliderValues[] {
+/** Returns every combination of the sliders' selected values. */
+export function combineSliders(
+  sliders: FigureSlider[],
+  selectValues: SelectValues,
+): SliderValues[] {
   return sliders.reduce<SliderValues[]>(
     (states, slider) =>
-      states.flatMap((state) => list(slider).map((value) => ({ ...state, [slider.name]: value }))),
+      states.flatMap((state) =>
+        selectValues(slider).map((value) => ({ ...state, [slider.name]: value })),
+      ),
     [{}],
   );
 }
 
 /** Returns the initial state, then varies one slider at a time. */
-function sweepSliders(sliders: FigureSlider[], list: ListValues): SliderValues[] {
+function sweepSliders(sliders: FigureSlider[], selectValues: SelectValues): SliderValues[] {
   const initialState = Object.fromEntries(
     sliders.map(({ name, initialValue }) => [name, initialValue]),
   );
   return [
     initialState,
     ...sliders.flatMap((slider) =>
-      list(slider).map((value) => ({ ...initialState, [slider.name]: value })),
+      selectValues(slider).map((value) => ({ ...initialState, [slider.name]: value })),
     ),
   ];
 }

@@ -1,9 +1,9 @@
 import { ExpressionError } from '@tawny/domain/expressions';
 
-/** Returns the problems that `lint` returns, or the message of the `ExpressionError` that it throws. */
-export function catchExpressionError(lint: () => string[]): string[] {
+/** Returns the problems that `listProblems` returns, or the message of the `ExpressionError` that it throws. */
+export function catchExpressionError(listProblems: () => string[]): string[] {
   try {
-    return lint();
+    return listProblems();
   } catch (error) {
     if (error instanceof ExpressionError) {
       return [error.message];

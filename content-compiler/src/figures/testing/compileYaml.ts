@@ -1,7 +1,8 @@
 import { getTextContent, isElement } from '@tawny/domain/figures';
 import { parse } from 'yaml';
 
-import { compileFigure, FigureError, figureSourceSchema } from '..';
+import { compileFigure, figureSourceSchema } from '..';
+import { SourceError } from '../../sources/SourceError';
 import { parseSvg } from '../toolkit';
 
 export async function compileYaml(yaml) {
@@ -16,7 +17,7 @@ export function compileDrawing(svg, otherKeys = '') {
 export function listProblems(compilation) {
   return compilation.then(
     () => [],
-    (error) => (error instanceof FigureError ? error.problems : Promise.reject(error)),
+    (error) => (error instanceof SourceError ? error.problems : Promise.reject(error)),
   );
 }
 

@@ -15,10 +15,10 @@ export type RenderFigure = () => FigureLayout | Promise<FigureLayout>;
 /** Parses the value of a kind key into the function that renders it. */
 export type FigureKind = z.ZodType<RenderFigure>;
 
-/** `render` throws `FigureError` for data that passes `schema` but cannot be drawn. */
+/** `renderLayout` throws `SourceError` for data that passes `schema` but cannot be drawn. */
 export function defineFigureKind<Data>(
   schema: z.ZodType<Data>,
-  render: (data: Data) => ReturnType<RenderFigure>,
+  renderLayout: (data: Data) => ReturnType<RenderFigure>,
 ): FigureKind {
-  return schema.transform((data) => () => render(data));
+  return schema.transform((data) => () => renderLayout(data));
 }

@@ -1,4 +1,3 @@
-export * from './FigureError';
 export * from './figureKind';
 export * from './parseSvg';
 export * from './scalarSchemas';

@@ -1,7 +1,7 @@
 import { createElement, isElement, type SvgElement } from '@tawny/domain/figures';
 import { SaxesParser } from 'saxes';
 
-import { FigureError } from './FigureError';
+import { SourceError } from '../../sources/SourceError';
 
 const MAX_NESTING_DEPTH = 32;
 
@@ -24,7 +24,7 @@ export function parseSvg(markup: string): SvgElement[] {
   parser.on('cdata', appendText);
   parser.on('error', ({ message }) => {
     const line = markup.split('\n')[parser.line - 1]?.trim().slice(0, 120);
-    throw new FigureError(`invalid XML in svg line ${parser.line}: ${message} ${line}`.trim());
+    throw new SourceError(`invalid XML in svg line ${parser.line}: ${message} ${line}`.trim());
   });
   parser.write(markup).close();
   return root.children.filter(isElement);

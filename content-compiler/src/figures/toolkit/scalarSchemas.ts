@@ -1,4 +1,4 @@
-import { FIGURE_PALETTES, type Hue, isHue } from '@tawny/domain/figures';
+import { FIGURE_PALETTES, type Hue } from '@tawny/domain/figures';
 import { z } from 'zod';
 
 const NUMBER_PATTERN = /^[-+−]?((\d+|[1-9]\d{0,2}([, _]\d{3})+)(\.\d*)?|\.\d+)(e[-+]?\d{1,2})?$/i;
@@ -35,11 +35,6 @@ export const numberSchema = z
   .transform((text) => Number(text.replace('−', '-').replace(/[, _]/g, '')));
 
 export const booleanSchema = z.stringbool({ error: 'expected true or false' });
-
-/** A hue has a strong token, a `-mid` token and a `-soft` token. */
-export const hueSchema = z.custom<Hue>((value) => typeof value === 'string' && isHue(value), {
-  error: ({ input }) => `expected one of ${SERIES_HUES.join(', ')}, received "${input}"`,
-});
 
 export const colorSchema = z.string().refine(isColor, {
   error: ({ input }) => `expected a palette token such as "blue" or #RRGGBB, received "${input}"`,

@@ -163,12 +163,12 @@ function drawDeepField({ random, color, accentColor }: SpaceOptions): string {
 }
 
 export const DEEP_SKY_SUBJECTS: Record<string, SpaceSubject> = {
-  nebula: { defaultColors: ['pink', 'cyan'], features: ['ring', 'lobes'], draw: drawNebula },
+  nebula: { defaultColors: ['pink', 'cyan'], features: ['ring', 'lobes'], drawSubject: drawNebula },
   galaxy: {
     defaultColors: ['blue', 'gold'],
     features: ['barred', 'edge-on', 'elliptical'],
-    draw: drawGalaxy,
+    drawSubject: drawGalaxy,
   },
-  cluster: { defaultColors: ['gold', 'blue'], features: ['open'], draw: drawCluster },
-  'deep-field': { defaultColors: ['orange', 'blue'], features: [], draw: drawDeepField },
+  cluster: { defaultColors: ['gold', 'blue'], features: ['open'], drawSubject: drawCluster },
+  'deep-field': { defaultColors: ['orange', 'blue'], features: [], drawSubject: drawDeepField },
 };

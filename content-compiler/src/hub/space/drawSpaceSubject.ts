@@ -5,7 +5,7 @@ import { DEEP_SKY_SUBJECTS } from './deepSky';
 import { PLANET_SUBJECTS } from './planets';
 import { SKY_EVENT_SUBJECTS } from './skyEvents';
 import { STAR_SUBJECTS } from './stars';
-import { SourceError } from '../../sources/diagnostics';
+import { SourceError } from '../../sources/SourceError';
 
 export const SPACE_SUBJECTS = new Map(
   Object.entries({
@@ -62,6 +62,6 @@ export function drawSpaceSubject([name = '', ...modifiers]: string[], random: Ra
     color = getColor(subject.defaultColors[0]),
     accentColor = getColor(subject.defaultColors[1]),
   ] = colors;
-  const markup = subject.draw({ random, color, accentColor, features: new Set(modifiers) });
+  const markup = subject.drawSubject({ random, color, accentColor, features: new Set(modifiers) });
   return `<g transform="translate(${SCENE_WIDTH / 2} ${SCENE_HEIGHT / 2})">${markup}</g>`;
 }

@@ -29,7 +29,7 @@ const PHASE_SHADOWS = {
 /** Returns a smooth closed outline whose radius varies between `minRadius` and `maxRadius`. */
 function traceBlob(
   { random }: SpaceOptions,
-  [centreX, centreY]: Coordinates,
+  [centerX, centerY]: Coordinates,
   minRadius: number,
   maxRadius: number,
 ): string {
@@ -39,8 +39,8 @@ function traceBlob(
   const segments = corners.map(([x, y], index) => {
     const [nextX, nextY] = corners[(index + 1) % corners.length] ?? [x, y];
     return {
-      control: `${centreX + x} ${centreY + y}`,
-      end: `${centreX + Math.round((x + nextX) / 2)} ${centreY + Math.round((y + nextY) / 2)}`,
+      control: `${centerX + x} ${centerY + y}`,
+      end: `${centerX + Math.round((x + nextX) / 2)} ${centerY + Math.round((y + nextY) / 2)}`,
     };
   });
   return `M${segments.at(-1)?.end}${segments.map(({ control, end }) => `Q${control} ${end}`).join('')}`;
@@ -101,8 +101,8 @@ const SURFACE_FEATURES: Record<string, (options: SpaceOptions) => string> = {
 
 function drawSurface(options: SpaceOptions, outline: string): string {
   const { features, color } = options;
-  const details = Object.entries(SURFACE_FEATURES).map(([name, draw]) =>
-    features.has(name) ? draw(options) : '',
+  const details = Object.entries(SURFACE_FEATURES).map(([name, drawFeature]) =>
+    features.has(name) ? drawFeature(options) : '',
   );
   const phaseShadow = Object.entries(PHASE_SHADOWS).find(([name]) => features.has(name))?.[1];
   const shading =
@@ -160,7 +160,7 @@ function createPlanet(defaultColors: [string, string], impliedFeatures: string[]
   return {
     defaultColors,
     features: PLANET_FEATURES,
-    draw: (options) =>
+    drawSubject: (options) =>
       drawPlanet({ ...options, features: new Set([...options.features, ...impliedFeatures]) }),
   };
 }
@@ -171,7 +171,7 @@ export const PLANET_SUBJECTS: Record<string, SpaceSubject> = {
   asteroid: {
     defaultColors: ['grey', 'brown'],
     features: [],
-    draw: (options) => {
+    drawSubject: (options) => {
       const surface = drawSurface(
         { ...options, features: new Set(['craters']) },
         traceBlob(options, [0, 0], 78, 124),

@@ -85,7 +85,7 @@ function drawMeteors(options: SpaceOptions): string {
 }
 
 export const SKY_EVENT_SUBJECTS: Record<string, SpaceSubject> = {
-  comet: { defaultColors: ['cream', 'cyan'], features: [], draw: drawComet },
-  aurora: { defaultColors: ['green', 'purple'], features: [], draw: drawAurora },
-  meteors: { defaultColors: ['cyan', 'white'], features: [], draw: drawMeteors },
+  comet: { defaultColors: ['cream', 'cyan'], features: [], drawSubject: drawComet },
+  aurora: { defaultColors: ['green', 'purple'], features: [], drawSubject: drawAurora },
+  meteors: { defaultColors: ['cyan', 'white'], features: [], drawSubject: drawMeteors },
 };

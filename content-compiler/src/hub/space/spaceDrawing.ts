@@ -23,7 +23,7 @@ export interface SpaceSubject {
   /** Colour names for `color` and `accentColor`. */
   defaultColors: [string, string];
   features: string[];
-  draw(options: SpaceOptions): string;
+  drawSubject(options: SpaceOptions): string;
 }
 
 export function convertPolar(radius: number, angleDegrees: number): Coordinates {

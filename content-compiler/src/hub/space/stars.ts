@@ -142,15 +142,19 @@ export const STAR_SUBJECTS: Record<string, SpaceSubject> = {
   star: {
     defaultColors: ['orange', 'blue'],
     features: ['spots', 'flares', 'transit', 'pair', 'dwarf'],
-    draw: drawStar,
+    drawSubject: drawStar,
   },
-  eclipse: { defaultColors: ['white', 'white'], features: ['annular'], draw: drawEclipse },
-  'black-hole': { defaultColors: ['orange', 'cyan'], features: ['jets'], draw: drawBlackHole },
-  pulsar: { defaultColors: ['cyan', 'purple'], features: [], draw: drawPulsar },
+  eclipse: { defaultColors: ['white', 'white'], features: ['annular'], drawSubject: drawEclipse },
+  'black-hole': {
+    defaultColors: ['orange', 'cyan'],
+    features: ['jets'],
+    drawSubject: drawBlackHole,
+  },
+  pulsar: { defaultColors: ['cyan', 'purple'], features: [], drawSubject: drawPulsar },
   supernova: {
     defaultColors: ['orange', 'purple'],
     features: [],
-    draw: (options) =>
+    drawSubject: (options) =>
       drawHalo('shell', options.accentColor, 0.9, 220, 180) +
       drawRays(options, options.color, 8, 190) +
       strokePath(traceStarsInDisc(options.random, 50, 140), '#FFF3DC', 2, 0.8) +

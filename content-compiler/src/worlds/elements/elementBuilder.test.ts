@@ -2,7 +2,7 @@ import { getPhase } from '@tawny/domain/elements';
 import { describe, expect, it } from 'vitest';
 
 import { elementBuilder } from './elementBuilder';
-import { buildPublishedScene } from '../testing/buildScene';
+import { buildPublishedScene } from '../../testing/runBuilder';
 
 const { packs } = await buildPublishedScene(elementBuilder);
 const [{ elements }] = packs;

@@ -11,8 +11,8 @@ import {
 } from './elementData';
 import type { SourceNode } from '../../sources/SourceNode';
 import { limitCharacters, limitWords, numberSchema, textSchema } from '../../sources/sourceSchemas';
+import { hexColorSchema } from '../artwork/pictureSchema';
 import { createSceneBuilder } from '../createSceneBuilder';
-import { colorSchema } from '../pictureSchema';
 
 const SIGNIFICANT_DIGIT_COUNT = 4;
 const LEGEND_TICK_COUNT = 5;
@@ -32,8 +32,8 @@ const propertySchema = z.strictObject({
 });
 
 const sourceSchema = z.strictObject({
-  families: z.record(z.string(), colorSchema),
-  gradient: z.array(colorSchema).min(2),
+  families: z.record(z.string(), hexColorSchema),
+  gradient: z.array(hexColorSchema).min(2),
   properties: z.array(propertySchema),
   corrections: z.record(
     z.string(),

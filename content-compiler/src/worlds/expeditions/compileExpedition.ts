@@ -11,9 +11,10 @@ import {
 import { expeditionSourceSchema, type ZoneSource } from './expeditionSource';
 import { type ExpeditionLayout, layOutExpedition } from './layOutExpedition';
 import { type CompiledText, compileText, type SourceText } from '../../sources/compileText';
+import { convertEvaluationErrors } from '../../sources/convertEvaluationErrors';
 import type { SourceNode } from '../../sources/SourceNode';
 import { compileItems } from '../compileItems';
-import { renderScenery, reportExpressionErrors } from '../scenery/renderScenery';
+import { renderScenery } from '../scenery/renderScenery';
 
 const CHECK_STEP_POINTS = 10;
 
@@ -21,7 +22,7 @@ const CHECK_STEP_POINTS = 10;
 function checkAxis(axis: ExpeditionAxis, maxOffset: number): ExpeditionAxis {
   for (let offset = 0; offset < maxOffset + CHECK_STEP_POINTS; offset += CHECK_STEP_POINTS) {
     const position = getAxisPosition(axis, offset);
-    reportExpressionErrors(() => [
+    convertEvaluationErrors(() => [
       formatAxisPosition(axis, position),
       calculateReadouts(axis, position),
     ]);
@@ -102,4 +103,4 @@ export function compileExpeditionFile(
   return compileText(source, compileExpedition);
 }
 
-export const EXPEDITION_JOB = { moduleUrl: import.meta.url, run: compileExpeditionFile };
+export const EXPEDITION_JOB = { moduleUrl: import.meta.url, processInput: compileExpeditionFile };

@@ -1,12 +1,12 @@
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
 import { describeExpeditionPack, type Expedition } from '@tawny/domain/expeditions';
 
 import { EXPEDITION_JOB } from './compileExpedition';
 import { createPack, type Pack, type PackBuilder } from '../../packs/packBuilder';
-import { type BuildContext, isSelected } from '../../sources/buildContext';
-import { compileSources, hasSource } from '../../sources/compileSource';
-import { listDirectory } from '../../sources/files';
+import type { BuildContext } from '../../sources/buildContext';
+import { compileSources } from '../../sources/compileSource';
+import { hasSource, listSelectedFiles } from '../../sources/sourcePaths';
 import { checkLessonIds } from '../checkLessonIds';
 
 const EXPEDITIONS_DIRECTORY = 'scenes/expedition';
@@ -38,9 +38,7 @@ async function lintExpedition(
 export const expeditionBuilder: PackBuilder = {
   sourcePaths: [EXPEDITIONS_DIRECTORY],
   async buildPacks(context) {
-    const files = listDirectory(join(context.contentDirectory, EXPEDITIONS_DIRECTORY))
-      .map((name) => `${EXPEDITIONS_DIRECTORY}/${name}`)
-      .filter((file) => isSelected(context, file));
+    const files = listSelectedFiles(context, EXPEDITIONS_DIRECTORY);
     const packs: Pack[] = [];
     for (const [file, expedition] of await compileSources(context, files, EXPEDITION_JOB)) {
       if (expedition) {

@@ -10,7 +10,7 @@ import {
   numberSchema,
   textSchema,
 } from '../../sources/sourceSchemas';
-import { colorSchema } from '../pictureSchema';
+import { hexColorSchema } from '../artwork/pictureSchema';
 import { requireUnique } from '../requireUnique';
 
 const profileSchema = createEntriesSchema(
@@ -35,7 +35,7 @@ const discoverySchema = z.strictObject({
 const zoneSchema = z.strictObject({
   name: limitCharacters(24),
   from: numberSchema,
-  color: colorSchema,
+  color: hexColorSchema,
   panorama: textSchema.optional(),
   backdrop: textSchema.optional(),
   wall: textSchema.optional(),

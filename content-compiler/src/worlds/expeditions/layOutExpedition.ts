@@ -1,7 +1,7 @@
 import type { TableRow } from '@tawny/domain/expeditions';
 
 import type { DiscoverySource, ExpeditionSource, ZoneSource } from './expeditionSource';
-import { SourceError } from '../../sources/diagnostics';
+import { SourceError } from '../../sources/SourceError';
 
 /** In points: the length of a zone whose markers are all further apart than `MIN_MARKER_GAP`. */
 const ZONE_LENGTH = 900;

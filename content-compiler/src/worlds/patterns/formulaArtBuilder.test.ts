@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { formulaArtBuilder } from './formulaArtBuilder';
-import { buildSceneSource } from '../testing/buildScene';
+import { buildSceneSource } from '../../testing/runBuilder';
 
 function buildFamily(points) {
   return buildSceneSource(formulaArtBuilder, [

@@ -1,5 +1,3 @@
-import { ExpressionError } from '@tawny/domain/expressions';
-import type { FigureSlider, SliderValues } from '@tawny/domain/figures';
 import {
   FORMULA_ART_PACK,
   type FormulaFamily,
@@ -9,12 +7,14 @@ import {
 import { z } from 'zod';
 
 import { createModel, expressionSchema, modelSchema } from '../../figures/interactive/modelSchema';
+import { combineSliders } from '../../figures/interactive/sliderStates';
 import {
   type CompiledFormula,
   compileFormula,
   formulaSourceSchema,
 } from '../../formulas/compileFormula';
-import { SourceError } from '../../sources/diagnostics';
+import { convertEvaluationErrors } from '../../sources/convertEvaluationErrors';
+import { SourceError } from '../../sources/SourceError';
 import { limitCharacters, limitWords, numberSchema } from '../../sources/sourceSchemas';
 import { compileItems } from '../compileItems';
 import { createSceneBuilder } from '../createSceneBuilder';
@@ -42,32 +42,16 @@ const familySchema = formulaSourceSchema
 
 const sourceSchema = z.array(familySchema).min(1).superRefine(requireUnique('name'));
 
-/** Returns every combination of the sliders' minimum, initial and maximum values. */
-function listValueCombinations([slider, ...otherSliders]: FigureSlider[]): SliderValues[] {
-  if (!slider) {
-    return [{}];
-  }
-  return listValueCombinations(otherSliders).flatMap((values) =>
-    [slider.min, slider.initialValue, slider.max].map((value) => ({
-      [slider.name]: value,
-      ...values,
-    })),
-  );
-}
-
 async function compileFamily(
   source: z.infer<typeof familySchema>,
 ): Promise<FormulaFamily & CompiledFormula> {
   const { sliders } = createModel({ sliders: source.sliders, let: {}, readouts: {} });
-  for (const values of listValueCombinations(sliders)) {
-    try {
-      if (sampleFamily(source.points, values).some(({ x, y }) => !Number.isFinite(x + y))) {
-        throw new SourceError(`expected finite coordinates at ${JSON.stringify(values)}`);
-      }
-    } catch (error) {
-      throw error instanceof ExpressionError
-        ? new SourceError(`${error.message} at ${JSON.stringify(values)}`)
-        : error;
+  const states = combineSliders(sliders, ({ min, initialValue, max }) => [min, initialValue, max]);
+  for (const state of states) {
+    const messageSuffix = ` at ${JSON.stringify(state)}`;
+    const points = convertEvaluationErrors(() => sampleFamily(source.points, state), messageSuffix);
+    if (points.some(({ x, y }) => !Number.isFinite(x + y))) {
+      throw new SourceError(`expected finite coordinates${messageSuffix}`);
     }
   }
   return { ...source, sliders, ...(await compileFormula({ ...source, symbols: [] })) };

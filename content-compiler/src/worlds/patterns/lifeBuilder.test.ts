@@ -2,7 +2,7 @@ import { countLiveCells, createLifeGrid, stepLifeGrid } from '@tawny/domain/patt
 import { describe, expect, it } from 'vitest';
 
 import { lifeBuilder } from './lifeBuilder';
-import { buildPublishedScene } from '../testing/buildScene';
+import { buildPublishedScene } from '../../testing/runBuilder';
 
 const { packs } = await buildPublishedScene(lifeBuilder);
 

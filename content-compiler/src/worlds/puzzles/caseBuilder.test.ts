@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { caseBuilder } from './caseBuilder';
-import { buildSceneSource } from '../testing/buildScene';
+import { buildSceneSource } from '../../testing/runBuilder';
 
 const buildClue = (name, x) => ({ name, x, y: 100, text: 'A clue.' });
 

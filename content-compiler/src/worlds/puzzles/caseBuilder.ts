@@ -1,4 +1,4 @@
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
 import { idSchema } from '@tawny/domain/content';
 import {
@@ -10,13 +10,12 @@ import {
 
 import { caseSourceSchema } from './caseSource';
 import { createPack, type Pack, type PackBuilder } from '../../packs/packBuilder';
-import { isSelected } from '../../sources/buildContext';
 import { compileSource } from '../../sources/compileSource';
 import type { SourceLocation } from '../../sources/diagnostics';
-import { listDirectory } from '../../sources/files';
 import type { SourceNode } from '../../sources/SourceNode';
+import { listSelectedFiles } from '../../sources/sourcePaths';
+import { renderArtwork } from '../artwork/renderArtwork';
 import { checkLessonIds } from '../checkLessonIds';
-import { renderArtwork } from '../renderArtwork';
 
 const CASES_DIRECTORY = 'scenes/detective';
 const PICTURE_FORMAT = {
@@ -51,10 +50,8 @@ export const caseBuilder: PackBuilder = {
   async buildPacks(context) {
     const cases: CompiledCase[] = [];
     const packs: Pack[] = [];
-    for (const name of listDirectory(join(context.contentDirectory, CASES_DIRECTORY))) {
-      const file = `${CASES_DIRECTORY}/${name}`;
-      const compiledCase =
-        isSelected(context, file) && (await compileSource(context, file, compileCase));
+    for (const file of listSelectedFiles(context, CASES_DIRECTORY)) {
+      const compiledCase = await compileSource(context, file, compileCase);
       if (compiledCase) {
         await checkLessonIds(context, [compiledCase.lessonId], compiledCase.lessonLocation);
         cases.push(compiledCase);

@@ -9,7 +9,7 @@ import {
   numberSchema,
   proseSchema,
 } from '../../sources/sourceSchemas';
-import { pictureSchema } from '../pictureSchema';
+import { pictureSchema } from '../artwork/pictureSchema';
 import { questionSourceSchema } from '../questionSource';
 import { requireUnique } from '../requireUnique';
 
@@ -26,14 +26,14 @@ const clueSchema = z.strictObject({
 
 function checkClueSpacing(clues: Clue[], context: z.RefinementCtx): void {
   clues.forEach((clue, index) => {
-    const neighbour = clues
+    const neighbor = clues
       .slice(0, index)
       .find((other) => getDistance(clue, other) < MIN_CLUE_DISTANCE);
-    if (neighbour) {
+    if (neighbor) {
       context.addIssue({
         code: 'custom',
         path: [index],
-        message: `expected a distance of at least ${MIN_CLUE_DISTANCE} from "${neighbour.name}"`,
+        message: `expected a distance of at least ${MIN_CLUE_DISTANCE} from "${neighbor.name}"`,
       });
     }
   });

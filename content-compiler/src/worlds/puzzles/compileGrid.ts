@@ -1,7 +1,7 @@
 import type { Puzzle, PuzzleGrid, PuzzleKind } from '@tawny/domain/puzzles';
 
 import { SOLVERS } from './solvers';
-import { SourceError } from '../../sources/diagnostics';
+import { SourceError } from '../../sources/SourceError';
 
 const MIN_GRID_SIZE = 3;
 /** More columns would make the cells too small for a thumb on a phone. */

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { compileGrid } from './compileGrid';
 import { puzzleBuilder } from './puzzleBuilder';
 import { SOLVERS } from './solvers';
-import { buildPublishedScene } from '../testing/buildScene';
+import { buildPublishedScene } from '../../testing/runBuilder';
 
 const { packs } = await buildPublishedScene(puzzleBuilder);
 const puzzles = packs[0].sets.flatMap((set) => set.puzzles);

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { compileGrid } from './compileGrid';
 import type { SourceNode } from '../../sources/SourceNode';
 import { limitCharacters, limitWords, textSchema } from '../../sources/sourceSchemas';
+import { pictureSchema } from '../artwork/pictureSchema';
+import { renderArtwork } from '../artwork/renderArtwork';
 import { compileItems } from '../compileItems';
 import { createSceneBuilder } from '../createSceneBuilder';
-import { pictureSchema } from '../pictureSchema';
-import { renderArtwork } from '../renderArtwork';
 import { requireUnique } from '../requireUnique';
 
 const BACKGROUND_FORMAT = { viewBox: '0 0 360 360', scale: 2 };

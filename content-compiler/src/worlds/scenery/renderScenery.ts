@@ -1,10 +1,9 @@
 import { SCENERY_SIZE, WALL_THICKNESS } from '@tawny/domain/expeditions';
-import { ExpressionError } from '@tawny/domain/expressions';
 import { STRIP_HEIGHT } from '@tawny/domain/timeMachine';
 
 import { expandScenery } from './expandScenery';
-import { SourceError } from '../../sources/diagnostics';
-import { renderArtwork } from '../renderArtwork';
+import { convertEvaluationErrors } from '../../sources/convertEvaluationErrors';
+import { renderArtwork } from '../artwork/renderArtwork';
 
 const WEBP_QUALITY = 40;
 const PANORAMA_TOP = -SCENERY_SIZE / 2;
@@ -62,15 +61,6 @@ const FORMATS = {
 
 type SceneryFormat = keyof typeof FORMATS;
 
-/** Returns the result of `evaluate`, and rethrows its `ExpressionError` as an authoring error. */
-export function reportExpressionErrors<Result>(evaluate: () => Result): Result {
-  try {
-    return evaluate();
-  } catch (error) {
-    throw error instanceof ExpressionError ? new SourceError(error.message) : error;
-  }
-}
-
 /** Rasterises a scenery drawing to a WebP data URI. An opaque `background` makes it far smaller. */
 export async function renderScenery(
   source: string,
@@ -78,7 +68,7 @@ export async function renderScenery(
   background = 'none',
 ): Promise<string> {
   const { wrapMarkup, ...encoding } = FORMATS[format];
-  const markup = reportExpressionErrors(() => expandScenery(source));
+  const markup = convertEvaluationErrors(() => expandScenery(source));
   return renderArtwork(
     `<rect width="100%" height="100%" fill="${background}"/>${wrapMarkup(markup)}`,
     { ...encoding, quality: WEBP_QUALITY },

@@ -4,7 +4,7 @@ import { createFractionSource } from '@tawny/domain/random';
 import { area, curveBumpX, curveLinear } from 'd3-shape';
 import { z } from 'zod';
 
-import { SourceError } from '../../sources/diagnostics';
+import { parseAttributes } from '../artwork/parseAttributes';
 
 type Attributes = Record<string, string>;
 
@@ -24,22 +24,20 @@ const shapeSchema = z.object({
   fill: z.string().default('#000'),
 });
 
-function parseShape(name: string, attributes: Attributes): z.infer<typeof shapeSchema> {
-  const { data, error } = shapeSchema.safeParse(attributes);
-  if (error) {
-    throw new SourceError(
-      ...error.issues.map(({ path, message }) => `<${name} ${path.join('.')}>: ${message}`),
-    );
-  }
-  return data;
-}
-
 /** Returns the attributes of the group around each copy. */
 export function listCopyAttributes(
   name: 'repeat' | 'scatter',
   attributes: Attributes,
 ): Attributes[] {
-  const { n: count, x, y, width, height, seed, spin } = parseShape(name, attributes);
+  const {
+    n: count,
+    x,
+    y,
+    width,
+    height,
+    seed,
+    spin,
+  } = parseAttributes(shapeSchema, name, attributes);
   if (name === 'repeat') {
     return Array.from({ length: count }, () => ({}));
   }
@@ -58,7 +56,14 @@ export function listCopyAttributes(
 
 /** A skyline of `n` segments up to `height` above `y`, filled downwards. Its ends match, so it tiles. */
 export function createRidge(attributes: Attributes): SvgElement {
-  const { n: count, y, height, seed, smooth, fill } = parseShape('ridge', attributes);
+  const {
+    n: count,
+    y,
+    height,
+    seed,
+    smooth,
+    fill,
+  } = parseAttributes(shapeSchema, 'ridge', attributes);
   const drawFraction = createFractionSource(seed + count);
   const elevations = Array.from(
     { length: count },

@@ -11,7 +11,7 @@ import type { MultiPolygon } from 'geojson';
 import sharp, { type Sharp } from 'sharp';
 
 import { readFeatures } from './celestialData';
-import { encodeTexture } from '../encodeTexture';
+import { encodeTexture } from '../artwork/encodeTexture';
 
 /** At 3 pixels a point the atlas is under 2,048 pixels wide, which every OpenGL ES 3 device accepts. */
 const ATLAS_WIDTH = 680;
@@ -19,7 +19,7 @@ const ATLAS_SCALE = 3;
 const LABEL_HEIGHT = 20;
 /** Two labels can overlap when they are nearer than this fraction of their summed widths. */
 const OVERLAP_FRACTION = 0.4;
-const MAX_LABELLED_MAGNITUDE = 2.5;
+const MAX_LABELED_MAGNITUDE = 2.5;
 
 const LABEL_STYLES = {
   compass: {
@@ -67,7 +67,7 @@ function listLabels({ stars, constellations, bodies }: SkyPack): StyledLabel[] {
   const applyStyle = (objects: Omit<StyledLabel, 'style'>[], style: LabelStyle): StyledLabel[] =>
     objects.map(({ name, direction }) => ({ name, direction, style }));
   const minorStars = stars.filter(
-    ({ fact, magnitude }) => !fact && magnitude <= MAX_LABELLED_MAGNITUDE,
+    ({ fact, magnitude }) => !fact && magnitude <= MAX_LABELED_MAGNITUDE,
   );
   return [
     ...applyStyle(
@@ -136,9 +136,9 @@ async function renderOnBlack(
   [width, height]: [number, number],
   scale: number,
 ): Promise<Sharp> {
-  const { rasteriseSvg } = await import('../../figures/rasterise');
+  const { rasterizeSvg } = await import('../../figures/rasterize');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"><rect width="100%" height="100%"/>${markup}</svg>`;
-  return sharp(await rasteriseSvg(svg, scale));
+  return sharp(await rasterizeSvg(svg, scale));
 }
 
 async function renderMilkyWay(): Promise<Sharp> {
@@ -148,7 +148,7 @@ async function renderMilkyWay(): Promise<Sharp> {
     ({ geometry }) =>
       `<path d="${formatPath(geometry)}" fill="#fff" fill-rule="evenodd" opacity=".22"/>`,
   );
-  return (await renderOnBlack(contours.join(''), size, 1)).blur(5).greyscale();
+  return (await renderOnBlack(contours.join(''), size, 1)).blur(5).grayscale();
 }
 
 export async function renderSkyImages(sky: SkyPack): Promise<SkyImagesPack> {

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { openEarthMap } from './earthMaps';
 import { numberSchema } from '../../sources/sourceSchemas';
+import { encodeTexture } from '../artwork/encodeTexture';
 import { createSceneBuilder } from '../createSceneBuilder';
-import { encodeTexture } from '../encodeTexture';
 
 const sourceSchema = z.strictObject({ mapWidth: numberSchema.pipe(z.int().min(256).max(2048)) });
 

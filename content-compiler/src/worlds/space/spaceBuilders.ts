@@ -13,8 +13,9 @@ import { z } from 'zod';
 import { createPack, type Pack } from '../../packs/packBuilder';
 import type { SourceNode } from '../../sources/SourceNode';
 import { limitCharacters, limitWords, numberSchema, textSchema } from '../../sources/sourceSchemas';
+import { renderArtwork } from '../artwork/renderArtwork';
 import { createSceneBuilder } from '../createSceneBuilder';
-import { renderArtwork } from '../renderArtwork';
+import { requireUnique } from '../requireUnique';
 
 /** A subject is 100 units across and centred on the origin. */
 const PICTURE_SIZE = 100 * PICTURE_TO_SUBJECT_RATIO;
@@ -44,10 +45,7 @@ const journeySchema = z
     }),
   )
   .min(2)
-  .refine(
-    (objects) => new Set(objects.map(({ name }) => name)).size === objects.length,
-    'expected unique names',
-  );
+  .superRefine(requireUnique('name'));
 
 const orrerySchema = z.strictObject({
   sun: textSchema,

@@ -1,19 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { timeEventsBuilder } from './timeEventsBuilder';
-import { createBuildContext } from '../../sources/buildContext';
 import { createContentFixture } from '../../testing/contentFixture';
+import { runBuilder } from '../../testing/runBuilder';
 
 const FILE = 'scenes/time-events/events.yaml';
 
 async function buildEvents(secondLine, selectedPaths = [FILE]) {
   const source = `- 1687 | physics | Europe | Principia | Three laws.\n- ${secondLine}`;
-  const context = createBuildContext({
-    ...createContentFixture({ [FILE]: source }),
-    selectedPaths,
-  });
-  const { packs } = await timeEventsBuilder.buildPacks(context);
-  return { ...JSON.parse(packs[0].bytes), diagnostics: context.diagnostics };
+  const options = { ...createContentFixture({ [FILE]: source }), selectedPaths };
+  const { packs, diagnostics } = await runBuilder(timeEventsBuilder, options);
+  return { ...packs[0], diagnostics };
 }
 
 describe('timeEventsBuilder', () => {

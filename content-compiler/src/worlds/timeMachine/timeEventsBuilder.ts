@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { TIME_EVENTS_PACK, type TimeEvent } from '@tawny/domain/timeMachine';
 import { z } from 'zod';
 
@@ -10,8 +8,8 @@ import { createPack, type PackBuilder } from '../../packs/packBuilder';
 import { isFullySelected } from '../../sources/buildContext';
 import { compileSource } from '../../sources/compileSource';
 import type { Diagnostic, SourceLocation } from '../../sources/diagnostics';
-import { listDirectory } from '../../sources/files';
 import type { SourceNode } from '../../sources/SourceNode';
+import { listSourceFiles } from '../../sources/sourcePaths';
 
 const EVENTS_DIRECTORY = 'scenes/time-events';
 
@@ -46,10 +44,8 @@ export const timeEventsBuilder: PackBuilder = {
   sourcePaths: [EVENTS_DIRECTORY],
   async buildPacks(context) {
     const events: LocatedEvent[] = [];
-    for (const fileName of listDirectory(join(context.contentDirectory, EVENTS_DIRECTORY))) {
-      events.push(
-        ...((await compileSource(context, `${EVENTS_DIRECTORY}/${fileName}`, compileEvents)) ?? []),
-      );
+    for (const file of listSourceFiles(context, EVENTS_DIRECTORY)) {
+      events.push(...((await compileSource(context, file, compileEvents)) ?? []));
     }
     if (events.length === 0) {
       return { packs: [], summaryLines: [] };

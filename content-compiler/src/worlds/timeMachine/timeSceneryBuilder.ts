@@ -3,16 +3,16 @@ import { z } from 'zod';
 
 import { dateSchema } from './eventSource';
 import { limitCharacters, numberSchema, textSchema } from '../../sources/sourceSchemas';
+import { hexColorSchema } from '../artwork/pictureSchema';
 import { compileItems } from '../compileItems';
 import { createSceneBuilder } from '../createSceneBuilder';
-import { colorSchema } from '../pictureSchema';
 import { renderScenery } from '../scenery/renderScenery';
 
 const yearSchema = dateSchema.transform(({ year }) => year);
 
 const eraSchema = z.strictObject({
   year: yearSchema,
-  color: colorSchema,
+  color: hexColorSchema,
   pointsPerYear: numberSchema.pipe(z.number().min(1)),
   yearsPerTick: numberSchema.pipe(z.int().positive()),
 });

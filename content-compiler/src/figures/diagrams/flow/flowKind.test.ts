@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from '../testing/inspectDiagram';
+import { inspectDiagram } from '../../testing/inspectDiagram';
 
 describe('flow', () => {
   it('runs a short chain from left to right', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../../toolkit';
+import { defineFigureKind, type FigureLayout, textSchema } from '../../toolkit';
 import {
   allowShorthand,
   CENTER_X,
@@ -11,6 +11,7 @@ import {
 } from '../shared';
 import type { FlowOptions } from './layOutFlow';
 import { parseFlow } from './parseFlow';
+import { SourceError } from '../../../sources/SourceError';
 
 const REGULAR_STYLES = [220, 130, 100, 80].map((maxWidth) => ({
   maxWidth,
@@ -51,7 +52,7 @@ async function renderFlow(source: z.infer<typeof flowSchema>): Promise<FigureLay
     }
     minWidth = Math.min(minWidth, bounds.width);
   }
-  throw new FigureError(
+  throw new SourceError(
     `flow needs a width of ${Math.ceil(minWidth)} px, expected at most ${CONTENT_WIDTH}: use fewer parallel branches or shorter words`,
   );
 }

@@ -100,12 +100,12 @@ export function layOutFlow(
       ? [{ ...edge, source, target, waypoints, labelBox: createBox(labelBox) }]
       : [];
   });
-  const labelledRoutes = routes.filter(({ block }) => block.width > 0);
+  const labeledRoutes = routes.filter(({ block }) => block.width > 0);
 
   const boxes = [
     ...positionedNodes.map(({ box }) => box),
     ...routes.flatMap(({ waypoints }) => waypoints),
-    ...labelledRoutes.map(({ labelBox }) => labelBox),
+    ...labeledRoutes.map(({ labelBox }) => labelBox),
   ];
   const curve = isHorizontal ? curveBumpX : curveBumpY;
   const elements = [
@@ -115,7 +115,7 @@ export function layOutFlow(
         color: route.label.hue ?? 'muted',
       }),
     ),
-    ...labelledRoutes.flatMap(({ block, labelBox }) => drawEdgeLabel(block, labelBox)),
+    ...labeledRoutes.flatMap(({ block, labelBox }) => drawEdgeLabel(block, labelBox)),
     ...positionedNodes.flatMap(({ block, box }) =>
       drawNode(block, box, block.label.title.endsWith('?') ? 'yellow' : 'blue'),
     ),

@@ -1,4 +1,4 @@
-import { FigureError } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
 import {
   createSyntaxError,
   type EdgeStyle,
@@ -60,7 +60,7 @@ export function parseFlow(lines: string[], labelSources: Record<string, string>)
     mergeNode(id, parseLabel(source));
   }
   if (nodes.size > MAX_NODE_COUNT) {
-    throw new FigureError(`expected at most ${MAX_NODE_COUNT} flow nodes, received ${nodes.size}`);
+    throw new SourceError(`expected at most ${MAX_NODE_COUNT} flow nodes, received ${nodes.size}`);
   }
   return { nodes, edges };
 }

@@ -16,7 +16,7 @@ export const FLOW_AXES = {
 
 type FlowAxes = (typeof FLOW_AXES)[keyof typeof FLOW_AXES];
 
-export interface EdgeRoute {
+interface EdgeRoute {
   source: Box;
   /** The edge runs straight through each: its label, or a rank that it passes. */
   waypoints: Box[];

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from '../testing/inspectDiagram';
+import { inspectDiagram } from '../../testing/inspectDiagram';
 
 describe('layers', () => {
   it.each(['stack', 'pyramid', 'concentric'])('labels a %s from the top down', async (shape) => {

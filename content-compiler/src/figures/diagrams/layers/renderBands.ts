@@ -1,6 +1,7 @@
 import { createArrow, createElement, formatPolyline, type SvgElement } from '@tawny/domain/figures';
 
-import { FigureError, type FigureLayout, getSeriesHue } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
+import { type FigureLayout, getSeriesHue } from '../../toolkit';
 import {
   CENTER_X,
   CONTENT_WIDTH,
@@ -111,7 +112,7 @@ export function renderPyramid(labels: Label[]): FigureLayout {
       if (layout) return layout;
     }
   }
-  throw new FigureError(
+  throw new SourceError(
     'pyramid labels do not fit in 3 lines each: shorten them or use "shape: stack"',
   );
 }

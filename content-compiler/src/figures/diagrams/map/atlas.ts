@@ -6,7 +6,7 @@ import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { findCloseMatches } from '../../../icons';
-import { FigureError } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
 
 const require = createRequire(import.meta.url);
 
@@ -99,7 +99,7 @@ export function findCountry(name: string, resolution: Resolution): Polygon[] {
   const polygons = loadAtlas(resolution).countries.get(key) ?? loadAtlas('50m').countries.get(key);
   if (!polygons) {
     const keys = [...loadAtlas('50m').countries.keys(), ...COUNTRY_ALIASES.keys()];
-    throw new FigureError(
+    throw new SourceError(
       `unknown country "${name}"; close matches: ${findCloseMatches(key, keys, 3).join(', ')}`,
     );
   }

@@ -52,9 +52,9 @@ export function sampleGreatCircles(waypoints: Coordinates[]): Coordinates[] {
   return waypoints.flatMap((start, index) => {
     const end = waypoints[index + 1];
     if (!end) return [start];
-    const interpolate = geoInterpolate(start, end);
+    const interpolatePoint = geoInterpolate(start, end);
     const length = Math.ceil(geoDistance(start, end) / SAMPLE_SPACING_RADIANS);
-    return Array.from({ length }, (_, sampleIndex) => interpolate(sampleIndex / length));
+    return Array.from({ length }, (_, sampleIndex) => interpolatePoint(sampleIndex / length));
   });
 }
 

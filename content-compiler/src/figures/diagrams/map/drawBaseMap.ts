@@ -1,12 +1,12 @@
 import { createElement, getShade, type SvgElement } from '@tawny/domain/figures';
 import { curveCardinalClosed, line } from 'd3-shape';
 
-import { FigureError } from '../../toolkit';
 import { drawBox } from '../shared';
 import { findCountry, loadAtlas } from './atlas';
 import type { Area, MapFeatures } from './mapSource';
 import { formatPaths, projectPaths } from './projectPaths';
 import { projectPoint, type Viewport } from './viewport';
+import { SourceError } from '../../../sources/SourceError';
 
 export const FILL_OPACITY = 0.62;
 
@@ -20,7 +20,7 @@ const formatOutline = line().curve(curveCardinalClosed.tension(0.3)).digits(1);
 function drawArea(viewport: Viewport, { points, hue, title }: Area): SvgElement {
   const vertices = points.map((point) => projectPoint(viewport, point));
   if (vertices.some(({ x }) => Number.isNaN(x)))
-    throw new FigureError(`area "${title}" has a point on the far side of the globe`);
+    throw new SourceError(`area "${title}" has a point on the far side of the globe`);
   const outline = formatOutline(vertices.map(({ x, y }) => [x, y]));
   return createElement('path', {
     d: outline ?? '',

@@ -4,13 +4,14 @@ import {
   type Point,
   type SvgElement,
 } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 
-import { FigureError } from '../../toolkit';
-import { clampValue, parseLabel, splitEntry } from '../shared';
+import { parseLabel, splitEntry } from '../shared';
 import { type Coordinates, parseCoordinates } from './coordinates';
 import type { MapLabel } from './drawMapLabels';
 import { formatPaths, projectPaths } from './projectPaths';
 import type { Viewport } from './viewport';
+import { SourceError } from '../../../sources/SourceError';
 
 const LABEL_OFFSET = 9;
 const TOLERANCE = 0.2;
@@ -41,7 +42,7 @@ function drawGridLine(
   const [title, degreesText] = splitEntry(entry);
   const coordinates = listCoordinates(degreesText);
   const paths = projectPaths(viewport, [{ type: 'LineString', coordinates }]);
-  if (paths.flat().length === 0) throw new FigureError(`line "${line}" is outside the map region`);
+  if (paths.flat().length === 0) throw new SourceError(`line "${line}" is outside the map region`);
   const { x, y } = chooseLabelPoint(paths.flat());
   return {
     label: { title, hue },
@@ -81,7 +82,7 @@ export function drawGraticule(viewport: Viewport, stepDegrees: number): SvgEleme
   ];
   const paths = projectPaths(viewport, [{ type: 'MultiLineString', coordinates }]);
   const pathData = formatPaths(paths, TOLERANCE, false);
-  if (!pathData) throw new FigureError(`graticule ${stepDegrees} has no line in the map region`);
+  if (!pathData) throw new SourceError(`graticule ${stepDegrees} has no line in the map region`);
   return createElement('path', {
     d: pathData,
     fill: 'none',

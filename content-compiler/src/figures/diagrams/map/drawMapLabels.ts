@@ -1,10 +1,10 @@
 import { createIcon, type Point, type SvgElement } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 
-import { FigureError } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
 import {
   type Box,
   clampCenterX,
-  clampValue,
   containsPoint,
   drawBlock,
   drawDot,
@@ -58,7 +58,7 @@ export function drawMapLabels(
 ): SvgElement[] {
   const outliers = [...places, ...names].filter(({ point }) => !containsPoint(frame, point));
   if (outliers.length > 0) {
-    throw new FigureError(
+    throw new SourceError(
       outliers.map(
         ({ label }) =>
           `"${label.title}" is outside the map region: check its coordinates or widen region`,
@@ -84,7 +84,7 @@ export function drawMapLabels(
       .filter(({ box }) => !occupiedBoxes.some((other) => hasOverlap(box, other, 0.5)))
       .sort((first, second) => first.cost - second.cost);
     if (!best)
-      throw new FigureError(
+      throw new SourceError(
         `map label "${title}" has no free position: use a smaller region or fewer labels`,
       );
     occupiedBoxes.push({ ...best.box, width: best.box.width + DOT_SIZE });

@@ -1,4 +1,5 @@
 import { FIGURE_WIDTH, type Point } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 import {
   geoAzimuthalEqualArea,
   geoDistance,
@@ -10,7 +11,7 @@ import {
 } from 'd3-geo';
 import type { MultiPoint } from 'geojson';
 
-import { type Box, CENTER_X, clampValue, MARGIN } from '../shared';
+import { type Box, CENTER_X, MARGIN } from '../shared';
 import type { Resolution } from './atlas';
 import type { Coordinates, Region } from './coordinates';
 

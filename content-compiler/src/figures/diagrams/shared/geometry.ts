@@ -25,10 +25,6 @@ export function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
-
 export function getCentroid(points: Point[]): Point {
   return {
     x: sumValues(points.map(({ x }) => x)) / points.length,

@@ -1,6 +1,7 @@
 import { FIGURE_WIDTH, type Point } from '@tawny/domain/figures';
+import { clampValue } from '@tawny/domain/math';
 
-import { type Box, clampValue, MARGIN, type Size } from './geometry';
+import { type Box, MARGIN, type Size } from './geometry';
 
 /** In order of preference: beside, above or below, then diagonal. */
 const DIRECTIONS = [

@@ -1,7 +1,9 @@
 import { type Hue, isHue } from '@tawny/domain/figures';
 import { z } from 'zod';
 
-import { FigureError, textSchema } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
+import { isYamlMap } from '../../../sources/yamlValue';
+import { textSchema } from '../../toolkit';
 
 const MAX_LINE_LENGTH = 1000;
 const TAG_PATTERN = /(?:^|\s)@((?:[a-z]+:)?[a-z\d-]+)(?=\s|$)/gi;
@@ -37,8 +39,7 @@ export function splitEntry(line: string): [key: string, value: string] {
 
 /** YAML reads the unquoted list item `key: value` as a map with one entry. */
 function restoreLine(value: unknown): unknown {
-  const isMap = typeof value === 'object' && value !== null && !Array.isArray(value);
-  const [entry, ...otherEntries] = isMap ? Object.entries(value) : [];
+  const [entry, ...otherEntries] = isYamlMap(value) ? Object.entries(value) : [];
   return typeof entry?.[1] === 'string' && otherEntries.length === 0 ? entry.join(': ') : value;
 }
 
@@ -62,6 +63,6 @@ export function allowShorthand<Data>(primaryKey: string, schema: z.ZodType<Data>
   );
 }
 
-export function createSyntaxError(expected: string, received: string): FigureError {
-  return new FigureError(`expected ${expected}, received "${received}"`);
+export function createSyntaxError(expected: string, received: string): SourceError {
+  return new SourceError(`expected ${expected}, received "${received}"`);
 }

@@ -23,7 +23,7 @@ import type { TreeNode } from './parseTree';
 const LEVEL_GAPS = { down: 26, right: 20 };
 const JUNCTION_SIZE = { width: 6, height: 6 };
 
-export interface TreeOptions {
+interface TreeOptions {
   direction: 'down' | 'right';
   maxWidth: number;
   size: number;

@@ -1,6 +1,7 @@
 import type { Hue } from '@tawny/domain/figures';
 
-import { FigureError, getSeriesHue } from '../../toolkit';
+import { SourceError } from '../../../sources/SourceError';
+import { getSeriesHue } from '../../toolkit';
 import { createSyntaxError, type Label, parseLabel, splitEntry } from '../shared';
 
 const MAX_NODE_COUNT = 31;
@@ -33,7 +34,7 @@ function parseNode(line: string, inheritedHue: Hue): TreeNode {
 export function parseTree(outline: string): TreeNode {
   const [rootLine = '', ...lines] = outline.split('\n').filter((line) => line.trim());
   if (lines.length === 0 || lines.length >= MAX_NODE_COUNT) {
-    throw new FigureError(
+    throw new SourceError(
       `expected a "|" block of 2 to ${MAX_NODE_COUNT} tree lines, received ${lines.length + 1}`,
     );
   }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from '../testing/inspectDiagram';
+import { inspectDiagram } from '../../testing/inspectDiagram';
 
 describe('tree', () => {
   it('centres a parent over its children', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from '../testing/inspectDiagram';
+import { inspectDiagram } from '../../testing/inspectDiagram';
 
 describe('venn', () => {
   it('puts a shared item between the items of each set', async () => {

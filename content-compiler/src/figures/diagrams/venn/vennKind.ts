@@ -1,7 +1,7 @@
 import { createElement, getShade, type SvgElement } from '@tawny/domain/figures';
 import { z } from 'zod';
 
-import { defineFigureKind, FigureError, type FigureLayout, getSeriesHue } from '../../toolkit';
+import { defineFigureKind, type FigureLayout, getSeriesHue } from '../../toolkit';
 import {
   type Box,
   CENTER_X,
@@ -15,6 +15,7 @@ import {
   parseLabel,
 } from '../shared';
 import { fitRegion } from './fitRegion';
+import { SourceError } from '../../../sources/SourceError';
 
 const SET_KEYS = ['a', 'b', 'c'];
 const REGION_KEYS = ['a', 'b', 'c', 'ab', 'ac', 'bc', 'abc'] as const;
@@ -72,7 +73,7 @@ function fitItems(source: VennSource, top: number): { ellipses: Box[]; items: Sv
     if (overflowingKeys.length === 0)
       return { ellipses, items: regions.flatMap((elements) => elements ?? []) };
   }
-  throw new FigureError(
+  throw new SourceError(
     overflowingKeys.map(
       (key) => `items of venn region "${key}" do not fit: use fewer items or shorter words`,
     ),

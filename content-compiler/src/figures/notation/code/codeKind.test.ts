@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { inspectDiagram } from '../../diagrams/testing/inspectDiagram';
+import { inspectDiagram } from '../../testing/inspectDiagram';
 
 describe('code', () => {
   it('colours keywords', async () => {

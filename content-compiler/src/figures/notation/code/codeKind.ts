@@ -6,6 +6,7 @@ import {
 } from '@tawny/domain/figures';
 import { z } from 'zod';
 
+import { SourceError } from '../../../sources/SourceError';
 import {
   CENTER_X,
   CONTENT_WIDTH,
@@ -18,7 +19,6 @@ import {
 import {
   booleanSchema,
   defineFigureKind,
-  FigureError,
   type FigureLayout,
   measureText,
   textSchema,
@@ -88,7 +88,7 @@ function chooseFontSize(lines: string[], gutter: string): number {
       );
     if (problems.length === 0) return size;
   }
-  throw new FigureError(problems);
+  throw new SourceError(problems);
 }
 
 async function renderCode({

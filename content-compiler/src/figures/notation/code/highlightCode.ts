@@ -23,7 +23,7 @@ const COLOR_BY_CLASS = new Map(
   ),
 );
 
-export interface CodeToken {
+interface CodeToken {
   text: string;
   color: string;
 }

@@ -106,12 +106,12 @@ function layOutAtom(
   bonds: Bond[],
   style: TextStyle,
 ): { text: string; offsetX: number } {
-  const neighbours = bonds
+  const neighbors = bonds
     .filter(({ from, to }) => from === atom || to === atom)
     .map(({ from, to }) => (from === atom ? to : from));
-  const hasBondsOnRight = sumValues(neighbours.map(({ x }) => x - atom.x)) > 0.1;
+  const hasBondsOnRight = sumValues(neighbors.map(({ x }) => x - atom.x)) > 0.1;
   const hasLeadingHydrogens =
-    neighbours.length > 0 ? hasBondsOnRight : /^(O|S|F|Cl|Br|I)$/.test(atom.symbol);
+    neighbors.length > 0 ? hasBondsOnRight : /^(O|S|F|Cl|Br|I)$/.test(atom.symbol);
   const hydrogens =
     atom.hydrogenCount > 0 ? `H${formatCount(atom.hydrogenCount, SUBSCRIPT_DIGITS)}` : '';
   const sign = atom.charge > 0 ? '⁺' : '⁻';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { drawStructure, type StructureScale } from './drawStructure';
 import type { Structure } from './parseSmiles';
+import { SourceError } from '../../../sources/SourceError';
 import {
   allowShorthand,
   CENTER_X,
@@ -17,7 +18,7 @@ import {
   splitEntry,
   translateElements,
 } from '../../diagrams/shared';
-import { defineFigureKind, FigureError, type FigureLayout } from '../../toolkit';
+import { defineFigureKind, type FigureLayout } from '../../toolkit';
 
 const COLUMN_GAP = 12;
 const ROW_GAP = 20;
@@ -92,7 +93,7 @@ async function renderMolecules({
       if (layout) return layout;
     }
   }
-  throw new FigureError(
+  throw new SourceError(
     `a molecule in "${lines.join(', ')}" is wider than ${CONTENT_WIDTH} px: draw a smaller fragment`,
   );
 }

@@ -1,15 +1,15 @@
 import type { Point } from '@tawny/domain/figures';
 import { Molecule } from 'openchemlib';
 
+import { SourceError } from '../../../sources/SourceError';
 import { getBounds, getCentroid } from '../../diagrams/shared';
-import { FigureError } from '../../toolkit';
 
 /** Above this, showing every hydrogen hides the shape of the molecule. */
 const MAX_DISPLAYED_HEAVY_ATOM_COUNT = 3;
 /** A structure keeps its conventional orientation unless turning it reduces its height this far. */
 const MAX_HEIGHT_RATIO = 0.7;
 
-export type MoleculeStyle = 'displayed' | 'skeletal';
+type MoleculeStyle = 'displayed' | 'skeletal';
 
 /** Coordinates are in bond lengths. */
 export interface Atom extends Point {
@@ -41,7 +41,7 @@ function readMolecule(smiles: string): Molecule {
   try {
     return Molecule.fromSmiles(smiles);
   } catch (error) {
-    throw new FigureError(
+    throw new SourceError(
       `invalid SMILES "${smiles}": ${String(error).replace(/^.*(Exception|SmilesParser): /, '')}`,
     );
   }

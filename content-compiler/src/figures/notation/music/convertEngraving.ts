@@ -12,7 +12,7 @@ import type { AnchoredLabel } from './drawLabelRows';
 import type { Engraving } from './engraveTunes';
 import { type Label, MARGIN } from '../../diagrams/shared';
 
-const LABELLED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
+const LABELED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
 /** After a note name, as in "Eb/Bb", or before a degree, as in "C7b9" and "bVII". */
 const FLAT_PATTERN = /(?<=\b[A-G])b|b(?=[\dIV])/g;
 const MIDDLE_LINE_INDEX = 2;
@@ -52,7 +52,7 @@ export function convertEngraving(
   isRhythm: boolean,
 ): { elements: SvgElement[]; anchors: AnchoredLabel[] } {
   const events = findElements(page, ({ attributes }) =>
-    LABELLED_CLASSES.includes(attributes.class ?? ''),
+    LABELED_CLASSES.includes(attributes.class ?? ''),
   );
 
   function flattenElement(element: SvgElement, inheritedHue?: string): SvgElement[] {

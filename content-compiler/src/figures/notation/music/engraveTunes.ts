@@ -3,8 +3,9 @@ import type { VerovioOptions } from 'verovio';
 import { VerovioToolkit } from 'verovio/esm';
 import createVerovioModule from 'verovio/wasm';
 
+import { SourceError } from '../../../sources/SourceError';
 import { CONTENT_WIDTH } from '../../diagrams/shared';
-import { FigureError, parseSvg } from '../../toolkit';
+import { parseSvg } from '../../toolkit';
 
 /** In px per Verovio unit. Staff lines are 180 units apart, so 9 px at most and 5.8 px at least. */
 const MAX_SCALE = 0.05;
@@ -49,7 +50,7 @@ function renderPage(
   const page = children.find(({ name }) => name === 'svg');
   const glyphs = children.find(({ name }) => name === 'defs')?.children.filter(isElement);
   if (!page || !glyphs?.length)
-    throw new FigureError(`expected at least one note in ABC "${tune}"`);
+    throw new SourceError(`expected at least one note in ABC "${tune}"`);
   const [, , width = 0, height = 0] = (page.attributes.viewBox ?? '').split(' ').map(Number);
   return { page, glyphs, width, height };
 }
@@ -58,7 +59,7 @@ function getFittingScale(tune: string): number {
   const scale = CONTENT_WIDTH / renderPage(tune, { breaks: 'none' }).width;
   if (scale < MIN_SCALE) {
     const notes = tune.trim().split('\n').at(-1);
-    throw new FigureError(`staff line "${notes}" is too long: split notes into several lines`);
+    throw new SourceError(`staff line "${notes}" is too long: split notes into several lines`);
   }
   return scale;
 }

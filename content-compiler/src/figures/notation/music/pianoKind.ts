@@ -2,6 +2,7 @@ import { getShade } from '@tawny/domain/figures';
 import { z } from 'zod';
 
 import { drawLabelRows } from './drawLabelRows';
+import { SourceError } from '../../../sources/SourceError';
 import {
   allowShorthand,
   type Box,
@@ -15,7 +16,7 @@ import {
   splitEntry,
   translateElements,
 } from '../../diagrams/shared';
-import { defineFigureKind, FigureError, type FigureLayout, textSchema } from '../../toolkit';
+import { defineFigureKind, type FigureLayout, textSchema } from '../../toolkit';
 
 /** The letter of each semitone of an octave; a space is a black key. */
 const OCTAVE_LETTERS = 'C D EF G A B';
@@ -76,12 +77,12 @@ function listPitches(markedPitches: number[], range?: string): number[] {
   const end = isBlackKey(high) ? high + 1 : high;
   const keyCount = end - start + 1;
   if (keyCount < 5 || keyCount > MAX_KEY_COUNT) {
-    throw new FigureError(
+    throw new SourceError(
       `expected a piano range of 5 to ${MAX_KEY_COUNT} keys, such as "C4 to C6", received ${keyCount}`,
     );
   }
   if (markedPitches.some((pitch) => pitch < start || pitch > end)) {
-    throw new FigureError(`expected every piano key within range "${range}"`);
+    throw new SourceError(`expected every piano key within range "${range}"`);
   }
   return Array.from({ length: keyCount }, (_, index) => start + index);
 }

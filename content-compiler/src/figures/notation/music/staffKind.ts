@@ -3,8 +3,9 @@ import type { SvgElement } from '@tawny/domain/figures';
 import { convertEngraving } from './convertEngraving';
 import { drawLabelRows } from './drawLabelRows';
 import { createAbcTunes, staffSchema, type StaffSource } from './staffSource';
+import { SourceError } from '../../../sources/SourceError';
 import { allowShorthand, MARGIN, parseLabel, translateElements } from '../../diagrams/shared';
-import { defineFigureKind, FigureError, type FigureLayout } from '../../toolkit';
+import { defineFigureKind, type FigureLayout } from '../../toolkit';
 
 const SYSTEM_GAP = 6;
 
@@ -26,7 +27,7 @@ async function renderStaff(source: StaffSource): Promise<FigureLayout> {
     bottom = top + engraving.height + labelRows.height;
   }
   if (labels.length > 0 && labels.length !== eventCount) {
-    throw new FigureError(
+    throw new SourceError(
       `expected ${eventCount} staff labels, one for each note, chord and rest ("_" for none), received ${labels.length}`,
     );
   }

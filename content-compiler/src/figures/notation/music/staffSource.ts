@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { SourceError } from '../../../sources/SourceError';
 import { createLinesSchema, lineSchema } from '../../diagrams/shared';
-import { FigureError, textSchema } from '../../toolkit';
+import { textSchema } from '../../toolkit';
 
 /** Verovio skips what it cannot parse, so the notes are checked against the supported tokens. */
 const ABC_TOKEN_PATTERN = new RegExp(
@@ -60,7 +61,7 @@ export function createAbcTunes({ notes, clef, key, time, unit }: StaffSource): s
   return notes.map((line, index) => {
     const unsupported = line.replace(ABC_TOKEN_PATTERN, '');
     if (unsupported) {
-      throw new FigureError(
+      throw new SourceError(
         `unsupported ABC "${unsupported}" in notes "${line}"; a sharp is ^F, a flat _B and a rest z`,
       );
     }

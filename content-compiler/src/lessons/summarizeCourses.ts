@@ -24,7 +24,7 @@ function hasMedia({ steps }: CompiledLesson, predicate: (media: StepMedia) => un
   return steps.some(({ media }) => media && predicate(media));
 }
 
-export function summariseCourses(courses: CompiledCourse[]): string[] {
+export function summarizeCourses(courses: CompiledCourse[]): string[] {
   if (courses.length === 0) {
     return [];
   }

@@ -2,7 +2,7 @@ import type { TextureImage } from '@tawny/domain/worlds';
 import type { Sharp } from 'sharp';
 
 const ENCODER_OPTIONS = {
-  png: { palette: true, colours: 64, dither: 0 },
+  png: { palette: true, colors: 64, dither: 0 },
   jpeg: { quality: 82 },
 };
 

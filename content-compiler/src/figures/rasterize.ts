@@ -35,6 +35,6 @@ export function openSvg(svg: string, scale: number): Sharp {
 }
 
 /** Returns PNG bytes. */
-export function rasteriseSvg(svg: string, scale: number): Promise<Buffer> {
+export function rasterizeSvg(svg: string, scale: number): Promise<Buffer> {
   return openSvg(svg, scale).png().toBuffer();
 }

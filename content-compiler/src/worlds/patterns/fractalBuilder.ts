@@ -1,8 +1,8 @@
 import { FRACTAL_PACK } from '@tawny/domain/worlds';
 import { z } from 'zod';
 
-import { createSceneBuilder } from './createSceneBuilder';
-import { limitCharacters, numberSchema } from '../sources/sourceSchemas';
+import { limitCharacters, numberSchema } from '../../sources/sourceSchemas';
+import { createSceneBuilder } from '../createSceneBuilder';
 
 const complexSchema = z.tuple([numberSchema, numberSchema]);
 

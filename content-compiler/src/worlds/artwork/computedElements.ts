@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import sharp from 'sharp';
 
 import type { DrawElement } from './artworkAttributes';
-import { openEarthMap } from './space/earthMaps';
+import { openEarthMap } from '../space/earthMaps';
 
 const SPIRAL_TURN_RADIANS = 3.1;
 const FILAMENTS_PER_POINT = 4;
@@ -55,7 +55,7 @@ export const drawSpiral: DrawElement = ({ r: radius, color, count, seed }, id) =
   return `<filter id="${id}"><feGaussianBlur stdDeviation="${radius / 25}"/></filter><g fill="${color}"><g filter="url(#${id})" stroke="${color}" stroke-width="${radius / 70}">${stars}</g>${stars}</g>`;
 };
 
-/** `count` points, each joined to its nearest neighbours. */
+/** `count` points, each joined to its nearest neighbors. */
 export const drawFilaments: DrawElement = ({ r: radius, color, count, seed }, id) => {
   const drawFraction = createFractionSource(seed);
   const spacing = radius / Math.sqrt(count);
@@ -70,7 +70,7 @@ export const drawFilaments: DrawElement = ({ r: radius, color, count, seed }, id
         (left, right) => Math.hypot(left.x - x, left.y - y) - Math.hypot(right.x - x, right.y - y),
       )
       .slice(1, FILAMENTS_PER_POINT + 1)
-      .map((neighbour) => `M${x} ${y}L${neighbour.x} ${neighbour.y}`),
+      .map((neighbor) => `M${x} ${y}L${neighbor.x} ${neighbor.y}`),
   );
   const path = `<path d="${edges.join('')}" stroke="${color}"`;
   const nodes = points.map(

@@ -2,7 +2,7 @@ import { createFractionSource } from '@tawny/domain/random';
 
 import type { DrawElement } from './artworkAttributes';
 import { drawEarth, drawFilaments, drawJuliaSet, drawNoise, drawSpiral } from './computedElements';
-import { resolveIcon } from '../icons';
+import { resolveIcon } from '../../icons';
 
 const drawIcon: DrawElement = ({ name, r: radius, color }) => {
   const { body, width, height } = resolveIcon(name);

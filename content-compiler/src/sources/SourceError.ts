@@ -1,11 +1,11 @@
-/** An authoring error in a figure. `problems` holds one message for each cause. */
-export class FigureError extends Error {
+/** An authoring error, as opposed to a defect in the compiler. It has one problem for each cause. */
+export class SourceError extends Error {
   readonly problems: string[];
 
   constructor(problems: string | string[]) {
     const distinctProblems = [...new Set([problems].flat())];
     super(distinctProblems.join('\n'));
-    this.name = 'FigureError';
+    this.name = 'SourceError';
     this.problems = distinctProblems;
   }
 }

@@ -1,7 +1,7 @@
 import { getTextContent } from '@tawny/domain/figures';
 
-import { compileFigure, figureSourceSchema } from '../..';
-import { listElements } from '../../testing/compileYaml';
+import { compileFigure, figureSourceSchema } from '..';
+import { listElements } from './compileYaml';
 
 /** Compiles and lints a figure. Text positions are relative to the enclosing group. */
 export async function inspectDiagram(source) {

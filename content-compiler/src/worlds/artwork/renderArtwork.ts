@@ -2,8 +2,8 @@ import { isElement, serializeNode, type SvgNode } from '@tawny/domain/figures';
 
 import { artworkAttributesSchema } from './artworkAttributes';
 import { ARTWORK_ELEMENTS } from './artworkElements';
-import { parseSvg } from '../figures/toolkit/parseSvg';
-import { SourceError } from '../sources/diagnostics';
+import { parseAttributes } from './parseAttributes';
+import { parseSvg } from '../../figures/toolkit/parseSvg';
 
 /** From 0 to 6. The default of 4 encodes much more slowly for slightly smaller files. */
 const WEBP_EFFORT = 2;
@@ -35,15 +35,11 @@ async function expandNode(node: SvgNode, id: string): Promise<SvgNode[]> {
   if (!drawElement) {
     return [{ ...node, children }];
   }
-  const { data, error } = artworkAttributesSchema.safeParse(node.attributes);
-  if (error) {
-    throw new SourceError(
-      ...error.issues.map(({ path, message }) => `<${[node.name, ...path].join(' ')}>: ${message}`),
-    );
-  }
-  const transform = `translate(${data.x} ${data.y}) rotate(${data.rotate}) scale(1 ${data.flatten})`;
-  const markup = await drawElement(data, id, children.map(serializeNode).join(''));
-  return parseSvg(`<g transform="${transform}" opacity="${data.opacity}">${markup}</g>`);
+  const attributes = parseAttributes(artworkAttributesSchema, node.name, node.attributes);
+  const { x, y, rotate, flatten, opacity } = attributes;
+  const transform = `translate(${x} ${y}) rotate(${rotate}) scale(1 ${flatten})`;
+  const markup = await drawElement(attributes, id, children.map(serializeNode).join(''));
+  return parseSvg(`<g transform="${transform}" opacity="${opacity}">${markup}</g>`);
 }
 
 /**
@@ -55,7 +51,7 @@ export async function renderArtwork(
   { viewBox, scale, quality = 82, alphaQuality = 100 }: ArtworkFormat,
 ): Promise<string> {
   // The rasteriser registers fonts on import, which a build with a warm cache does not need.
-  const { openSvg } = await import('../figures/rasterise');
+  const { openSvg } = await import('../../figures/rasterize');
   const nodes = await expandNodes(parseSvg(markup), 'element');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">${nodes.map(serializeNode).join('')}</svg>`;
   const bytes = await openSvg(svg, scale)

@@ -44,9 +44,9 @@ function calculatePhases(
 }
 
 /** Fills `samples` with decaying white noise passed through a state-variable band-pass filter. */
-function writeNoise(samples: Float32Array, { centreHz, amplitude, decayRate }: NoiseBurst): void {
+function writeNoise(samples: Float32Array, { centerHz, amplitude, decayRate }: NoiseBurst): void {
   const random = createRandom(NOISE_SEED);
-  const coefficient = 2 * Math.sin((Math.PI * centreHz) / SAMPLE_RATE_HZ);
+  const coefficient = 2 * Math.sin((Math.PI * centerHz) / SAMPLE_RATE_HZ);
   const decayFactor = Math.exp(-decayRate / SAMPLE_RATE_HZ);
   let [lowPass, bandPass, level] = [0, 0, amplitude];
   for (let index = 0; index < samples.length && level > SILENCE_LEVEL; index++) {
@@ -72,7 +72,7 @@ function addPartial(
 }
 
 /** Returns the samples of one note, including its release, by additive synthesis. */
-export function synthesiseNote(
+export function synthesizeNote(
   glide: Glide,
   durationSeconds: number,
   { partials, attackSeconds, releaseSeconds, vibratoDepth = 0, noise, limiterGain }: Instrument,

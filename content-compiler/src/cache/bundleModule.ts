@@ -8,9 +8,16 @@ import { readLockfile, REPOSITORY_DIRECTORY } from './lockfile';
 
 const PACKAGE_NAME_PATTERN = /^(?:@[^/]+\/)?[^/]+/;
 
-const hashByModuleUrl = new Map<string, string>();
+interface ModuleBundle {
+  /** JavaScript that imports only installed packages. */
+  code: string;
+  /** Covers `code` and the versions of those packages. */
+  codeHash: string;
+}
 
-function calculateHash(moduleUrl: string): string {
+const bundleByModuleUrl = new Map<string, ModuleBundle>();
+
+function createBundle(moduleUrl: string): ModuleBundle {
   const { outputFiles, metafile } = buildSync({
     absWorkingDir: REPOSITORY_DIRECTORY,
     entryPoints: [fileURLToPath(moduleUrl)],
@@ -27,12 +34,12 @@ function calculateHash(moduleUrl: string): string {
     .flatMap(({ imports }) => imports)
     .flatMap(({ path }) => path.match(PACKAGE_NAME_PATTERN) ?? []);
   const versions = listLockedVersions(readLockfile(), 'content-compiler', packageNames);
-  return hash('sha256', [...outputFiles.map(({ text }) => text), ...versions].join('\n'));
+  const code = outputFiles.map(({ text }) => text).join('');
+  return { code, codeHash: hash('sha256', [code, ...versions].join('\n')) };
 }
 
-/** Hashes a bundle of the module and the versions of the packages that it imports. */
-export function hashModule(moduleUrl: string): string {
-  const moduleHash = hashByModuleUrl.get(moduleUrl) ?? calculateHash(moduleUrl);
-  hashByModuleUrl.set(moduleUrl, moduleHash);
-  return moduleHash;
+export function bundleModule(moduleUrl: string): ModuleBundle {
+  const bundle = bundleByModuleUrl.get(moduleUrl) ?? createBundle(moduleUrl);
+  bundleByModuleUrl.set(moduleUrl, bundle);
+  return bundle;
 }

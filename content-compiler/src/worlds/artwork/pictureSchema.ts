@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { textSchema } from '../sources/sourceSchemas';
+import { textSchema } from '../../sources/sourceSchemas';
 
-export const colorSchema = z
+export const hexColorSchema = z
   .string()
   .regex(/^#[\da-f]{6}$/i, "expected a colour such as '#0B1026'");
 
@@ -12,5 +12,5 @@ function drawBackground([topColor, bottomColor]: [string, string]): string {
 
 /** Parses artwork on a gradient into markup for `renderArtwork`. */
 export const pictureSchema = z
-  .strictObject({ background: z.tuple([colorSchema, colorSchema]), svg: textSchema })
+  .strictObject({ background: z.tuple([hexColorSchema, hexColorSchema]), svg: textSchema })
   .transform(({ background, svg }) => drawBackground(background) + svg);

@@ -4,7 +4,7 @@ function findLastDate(dates: string[]): string {
   return dates.toSorted().at(-1) ?? 'none';
 }
 
-function summariseYear(year: string, posts: HubPost[]): string {
+function summarizeYear(year: string, posts: HubPost[]): string {
   const dayCount = new Set(posts.map(({ publishedAt }) => publishedAt)).size;
   const subjectCount = new Set(posts.map(({ topics }) => topics[0])).size;
   const seriesCount = new Set(posts.flatMap(({ seriesId }) => seriesId ?? [])).size;
@@ -12,15 +12,15 @@ function summariseYear(year: string, posts: HubPost[]): string {
   return `  ${year}: ${posts.length} on ${dayCount} days; subjects: ${subjectCount}; series: ${seriesCount}; quizzes: ${quizCount}`;
 }
 
-export function summarisePosts(posts: HubPost[]): string[] {
+export function summarizePosts(posts: HubPost[]): string[] {
   const postsByYear = groupItems(posts, ({ publishedAt }) => publishedAt.slice(0, 'yyyy'.length));
   return [
     `Posts: ${posts.length}; last scheduled date: ${findLastDate(posts.map(({ publishedAt }) => publishedAt))}`,
-    ...[...postsByYear].map(([year, group]) => summariseYear(year, group)).sort(),
+    ...[...postsByYear].map(([year, group]) => summarizeYear(year, group)).sort(),
   ];
 }
 
-export function summariseMoments(moments: DailyMoment[]): string {
+export function summarizeMoments(moments: DailyMoment[]): string {
   const imageCount = moments.filter(({ kind }) => kind === 'image').length;
   return `Moments: ${moments.length} (images: ${imageCount}; numbers: ${moments.length - imageCount}); last scheduled date: ${findLastDate(moments.map(({ date }) => date))}`;
 }
