@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   CATALOGUE_PACK,
   describeAudioPack,
@@ -28,8 +30,9 @@ import { EARTH_PACK } from '@tawny/domain/weather';
 import { describeCoverPack, FRACTAL_PACK, WORLD_INDEX_PACK } from '@tawny/domain/worlds';
 import { describe, expect, it } from 'vitest';
 
-import builtManifest from '../../../content/dist/manifest.json';
 import { manifest, packs } from '../testing/fixtures/packs-format-1.json';
+
+const BUILT_MANIFEST_URL = new URL('../../../content/dist/manifest.json', import.meta.url);
 
 const DESCRIPTORS = [
   ADVENTURE_PACK,
@@ -87,6 +90,8 @@ describe('the frozen packs of format 1', () => {
   });
 
   it('cover every kind of pack that is built', () => {
+    const builtManifest = JSON.parse(readFileSync(BUILT_MANIFEST_URL, 'utf8'));
+
     expect(listPackKinds(DESCRIPTORS.map(({ id }) => id))).toEqual(
       listPackKinds(builtManifest.packs.map(({ id }) => id)),
     );
