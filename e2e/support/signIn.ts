@@ -1,6 +1,6 @@
 import { findControl } from './findControl';
 
-/** Presses a "Sign in" button and enters the code that the API's SMTP receiver got. */
+/** Presses a "Sign in" button and enters the code that the API's SMTP receiver printed. */
 export async function signIn(page, api, email) {
   await page.getByRole('button', { name: /^Sign in/ }).click();
   await findControl(page, 'Email', 'textbox').fill(email);

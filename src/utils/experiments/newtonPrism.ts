@@ -90,11 +90,11 @@ export const newtonPrism: Simulation = {
   runTrial({ incidence = 0, wavelength = 0 }) {
     const [first, second] = arrangePrisms(incidence, wavelength);
     const { exit, heading } = tracePrism(second, wavelength);
-    const spot = movePoint(exit, heading, SCREEN_DISTANCE);
+    const screenPoint = movePoint(exit, heading, SCREEN_DISTANCE);
     const segments = [
       [movePoint(second.entry, second.heading, -SLIT_TO_PRISM_DISTANCE), second.entry],
       [second.entry, exit],
-      [exit, spot],
+      [exit, screenPoint],
     ] as const;
     const color = getSpectralColor(wavelength);
     return {
@@ -109,11 +109,15 @@ export const newtonPrism: Simulation = {
       },
       durationSeconds: 1.2,
       drawFrame(drawList, progress) {
-        drawList.drawLine(movePoint(spot, heading + 90, -26), movePoint(spot, heading + 90, 26), {
-          color: white,
-          radius: 2.5,
-          opacity: 0.85,
-        });
+        drawList.drawLine(
+          movePoint(screenPoint, heading + 90, -26),
+          movePoint(screenPoint, heading + 90, 26),
+          {
+            color: white,
+            radius: 2.5,
+            opacity: 0.85,
+          },
+        );
         segments.slice(0, Math.ceil(progress * segments.length)).forEach(([start, end], index) => {
           drawBeam(
             drawList,
@@ -122,7 +126,7 @@ export const newtonPrism: Simulation = {
             color,
           );
         });
-        drawList.drawLine(spot, spot, {
+        drawList.drawLine(screenPoint, screenPoint, {
           color,
           radius: 10,
           opacity: Math.floor(progress),

@@ -17,7 +17,7 @@ export const CORRECT_HEADLINES = [
 ] as const;
 const INCORRECT_HEADLINE = 'Not quite.';
 
-/** What is said about one answer, beside the task's explanation. */
+/** The feedback for one answer, beside the task's explanation. */
 interface Feedback {
   headline: string;
   misconception?: string;

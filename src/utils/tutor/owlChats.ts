@@ -32,7 +32,7 @@ export function getChatId(target: OwlTarget | undefined): string {
   return target ? JSON.stringify([target.reference ?? target.body]) : FREE_CHAT_ID;
 }
 
-/** What was said after a check can hold the answer, so it is hidden when the task is asked again. */
+/** Messages after a check can contain the answer, so they are hidden when the task is asked again. */
 export function listMessages(chats: OwlChat[], target: OwlTarget | undefined): ChatMessage[] {
   const messages = chats.find(({ id }) => id === getChatId(target))?.messages ?? [];
   return target?.isChecked ? messages : messages.filter(({ isAfterCheck }) => !isAfterCheck);

@@ -123,7 +123,7 @@ function calculateCost(
  * Chooses the one anchor and direction with the least overlap over all `snapshots`, so that a
  * label does not jump while a slider moves. Adds the label's box to each snapshot.
  */
-export function placeLabel(
+export function positionLabel(
   request: LabelRequest,
   snapshots: Snapshot[],
   area: Rectangle,

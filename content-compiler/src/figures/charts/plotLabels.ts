@@ -6,7 +6,7 @@ import type { Frame } from './frame';
 import {
   createRectangle,
   type LabelRequest,
-  placeLabel,
+  positionLabel,
   resamplePolyline,
   type Snapshot,
 } from './labelPlacement';
@@ -45,7 +45,7 @@ export function createSnapshot(
   };
 }
 
-export function placeAnnotationLabels(
+export function positionAnnotationLabels(
   plot: Plot,
   snapshots: Snapshot[],
   frame: Frame,
@@ -66,11 +66,11 @@ export function placeAnnotationLabels(
   ];
   return requests
     .filter(({ text }) => text)
-    .map((request) => placeLabel(request, snapshots, frame.area).element);
+    .map((request) => positionLabel(request, snapshots, frame.area).element);
 }
 
 /** Returns undefined unless every labelled series is constant and has a clear position for its label. */
-export function placeSeriesLabels(
+export function positionSeriesLabels(
   plot: Plot,
   snapshots: Snapshot[],
   frame: Frame,
@@ -88,7 +88,7 @@ export function placeSeriesLabels(
     const anchors = ANCHOR_FRACTIONS.flatMap(
       (fraction) => points[Math.round((points.length - 1) * (1 - fraction))] ?? [],
     ).map(({ x, y }) => ({ x: formatCoordinate(x), y: formatCoordinate(y) }));
-    const { element, isClear } = placeLabel(
+    const { element, isClear } = positionLabel(
       { text: label, color, anchors, lineIndex },
       snapshots,
       frame.area,

@@ -14,8 +14,8 @@ import { resolvePlotAxes } from './plotAxes';
 import {
   createLegendEntries,
   createSnapshot,
-  placeAnnotationLabels,
-  placeSeriesLabels,
+  positionAnnotationLabels,
+  positionSeriesLabels,
 } from './plotLabels';
 import type { Plot, Series } from './plotSchema';
 import { createSeriesMarks, toPixelPoint } from './seriesMarks';
@@ -80,8 +80,8 @@ function layOutPlot(plot: Plot): FigureLayout {
       describeState(state),
     ),
   );
-  const annotationLabels = placeAnnotationLabels(plot, snapshots, frame);
-  const seriesLabels = placeSeriesLabels(plot, snapshots, frame);
+  const annotationLabels = positionAnnotationLabels(plot, snapshots, frame);
+  const seriesLabels = positionSeriesLabels(plot, snapshots, frame);
 
   const clippedMarks = [
     ...marks.flatMap(({ fills }) => fills),

@@ -26,7 +26,7 @@ import {
   type Size,
   splitEntry,
   translateElements,
-} from './shared';
+} from './primitives';
 import { SourceError } from '../../sources/SourceError';
 
 const SAMPLE_COUNT = 360;

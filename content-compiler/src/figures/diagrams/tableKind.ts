@@ -19,7 +19,7 @@ import {
   parseLabel,
   splitLines,
   sumValues,
-} from './shared';
+} from './primitives';
 import { SourceError } from '../../sources/SourceError';
 
 const MAX_COLUMN_COUNT = 12;

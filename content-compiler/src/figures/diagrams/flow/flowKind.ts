@@ -8,7 +8,7 @@ import {
   createLinesSchema,
   MARGIN,
   translateElements,
-} from '../shared';
+} from '../primitives';
 import type { FlowOptions } from './layOutFlow';
 import { parseFlow } from './parseFlow';
 import { SourceError } from '../../../sources/SourceError';

@@ -12,7 +12,7 @@ import {
   getNodeSize,
   measureBlock,
   measureNote,
-} from '../shared';
+} from '../primitives';
 import type { Flow } from './parseFlow';
 import { FLOW_AXES, routeEdge } from './routeEdge';
 

@@ -6,7 +6,7 @@ import {
   parseChain,
   parseLabel,
   splitEntry,
-} from '../shared';
+} from '../primitives';
 
 const MAX_NODE_COUNT = 16;
 

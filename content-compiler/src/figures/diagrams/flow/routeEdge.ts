@@ -1,6 +1,6 @@
 import type { Point } from '@tawny/domain/figures';
 
-import type { Box } from '../shared';
+import type { Box } from '../primitives';
 
 const PORT_GAP = 1.5;
 /** The straight length beside a node that holds an arrowhead. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineFigureKind, textSchema } from '../../toolkit';
-import { allowShorthand, createLinesSchema, parseLabel } from '../shared';
+import { allowShorthand, createLinesSchema, parseLabel } from '../primitives';
 import { renderPyramid, renderStack } from './renderBands';
 import { renderConcentric } from './renderConcentric';
 

@@ -12,7 +12,7 @@ import {
   MARGIN,
   measureBlock,
   measureNote,
-} from '../shared';
+} from '../primitives';
 
 const BAND_GAP = 4;
 const PADDING = 9;

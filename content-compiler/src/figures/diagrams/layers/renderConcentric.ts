@@ -11,7 +11,7 @@ import {
   measureBlock,
   spreadIntervals,
   sumValues,
-} from '../shared';
+} from '../primitives';
 
 const OUTER_RADIUS = 86;
 const LABEL_X = MARGIN + 2 * OUTER_RADIUS + 18;

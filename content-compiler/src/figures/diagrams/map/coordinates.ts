@@ -1,6 +1,6 @@
 import { geoDistance, geoInterpolate } from 'd3-geo';
 
-import { createSyntaxError } from '../shared';
+import { createSyntaxError } from '../primitives';
 
 export type Coordinates = [longitude: number, latitude: number];
 

@@ -1,7 +1,7 @@
 import { createElement, getShade, type SvgElement } from '@tawny/domain/figures';
 import { curveCardinalClosed, line } from 'd3-shape';
 
-import { drawBox } from '../shared';
+import { drawBox } from '../primitives';
 import { findCountry, loadAtlas } from './atlas';
 import type { Area, MapFeatures } from './mapSource';
 import { formatPaths, projectPaths } from './projectPaths';

@@ -6,7 +6,7 @@ import {
 } from '@tawny/domain/figures';
 import { clampValue } from '@tawny/domain/math';
 
-import { parseLabel, splitEntry } from '../shared';
+import { parseLabel, splitEntry } from '../primitives';
 import { type Coordinates, parseCoordinates } from './coordinates';
 import type { MapLabel } from './drawMapLabels';
 import { formatPaths, projectPaths } from './projectPaths';

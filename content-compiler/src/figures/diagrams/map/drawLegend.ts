@@ -1,7 +1,7 @@
 import { createArrowShaft, FIGURE_WIDTH, getShade, type SvgElement } from '@tawny/domain/figures';
 
 import type { FigureLayout } from '../../toolkit';
-import { CONTENT_WIDTH, drawBlock, drawBox, MARGIN, measureNote } from '../shared';
+import { CONTENT_WIDTH, drawBlock, drawBox, MARGIN, measureNote } from '../primitives';
 import { FILL_OPACITY } from './drawBaseMap';
 import type { LegendEntry, MapFeatures, Route } from './mapSource';
 

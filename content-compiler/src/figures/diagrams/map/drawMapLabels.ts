@@ -15,7 +15,7 @@ import {
   MARGIN,
   measureBlock,
   measureNote,
-} from '../shared';
+} from '../primitives';
 
 const MAX_LABEL_WIDTH = 104;
 const DOT_SIZE = 8;

@@ -10,7 +10,7 @@ import {
   parseChain,
   parseLabel,
   splitEntry,
-} from '../shared';
+} from '../primitives';
 import { type Coordinates, parseCoordinates, sampleGreatCircles } from './coordinates';
 
 /** Blue is left to the sea, and routes start with hues that fills take last. */

@@ -3,7 +3,7 @@ import { geoStream } from 'd3-geo';
 import type { Geometry } from 'geojson';
 import simplify from 'simplify-js';
 
-import { getBounds } from '../shared';
+import { getBounds } from '../primitives';
 import type { Viewport } from './viewport';
 
 /** Returns the rings and lines of `geometries` in px, clipped to the frame. */

@@ -9,7 +9,7 @@ import { geoCentroid, geoDistance, geoPath } from 'd3-geo';
 import { curveCatmullRom } from 'd3-shape';
 
 import type { FigureLayout } from '../../toolkit';
-import { containsPoint, drawDot, drawEdge } from '../shared';
+import { containsPoint, drawDot, drawEdge } from '../primitives';
 import { findCountry, findMainland } from './atlas';
 import { type Coordinates, getBoundingRegion, parseCoordinates, parseRegion } from './coordinates';
 import { drawBaseMap, drawFrameMask } from './drawBaseMap';

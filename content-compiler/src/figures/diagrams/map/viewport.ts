@@ -11,7 +11,7 @@ import {
 } from 'd3-geo';
 import type { MultiPoint } from 'geojson';
 
-import { type Box, CENTER_X, MARGIN } from '../shared';
+import { type Box, CENTER_X, MARGIN } from '../primitives';
 import type { Resolution } from './atlas';
 import type { Coordinates, Region } from './coordinates';
 

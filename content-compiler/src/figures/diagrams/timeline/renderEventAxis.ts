@@ -16,7 +16,7 @@ import {
   spreadIntervals,
   sumValues,
   translateElements,
-} from '../shared';
+} from '../primitives';
 import { getTimeDomain, type TimelineEntry } from './timelineEntry';
 
 const SIDE_COLUMN_WIDTH = 100;

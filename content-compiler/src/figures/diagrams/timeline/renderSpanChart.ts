@@ -11,7 +11,7 @@ import {
   MARGIN,
   measureBlock,
   measureNote,
-} from '../shared';
+} from '../primitives';
 import { getTimeDomain, type TimelineEntry } from './timelineEntry';
 
 const BAR_HEIGHT = 12;

@@ -1,7 +1,7 @@
 import type { Hue } from '@tawny/domain/figures';
 
 import { getSeriesHue } from '../../toolkit';
-import { createSyntaxError, type Label, parseLabel, splitEntry } from '../shared';
+import { createSyntaxError, type Label, parseLabel, splitEntry } from '../primitives';
 import { parseDateRange } from './parseDate';
 
 export interface TimelineEntry {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineFigureKind } from '../../toolkit';
-import { allowShorthand, createLinesSchema } from '../shared';
+import { allowShorthand, createLinesSchema } from '../primitives';
 import { renderEventAxis } from './renderEventAxis';
 import { renderSpanChart } from './renderSpanChart';
 import { hasKnownDate, parseEvents, parseSpans } from './timelineEntry';

@@ -10,7 +10,7 @@ import {
   MARGIN,
   measureBlock,
   measureNote,
-} from '../shared';
+} from '../primitives';
 import type { TreeNode } from './parseTree';
 
 const STEM_INSET = 12;

@@ -17,7 +17,7 @@ import {
   measureNote,
   type Size,
   sumValues,
-} from '../shared';
+} from '../primitives';
 import type { TreeNode } from './parseTree';
 
 const LEVEL_GAPS = { down: 26, right: 20 };

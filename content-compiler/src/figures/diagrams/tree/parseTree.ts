@@ -2,7 +2,7 @@ import type { Hue } from '@tawny/domain/figures';
 
 import { SourceError } from '../../../sources/SourceError';
 import { getSeriesHue } from '../../toolkit';
-import { createSyntaxError, type Label, parseLabel, splitEntry } from '../shared';
+import { createSyntaxError, type Label, parseLabel, splitEntry } from '../primitives';
 
 const MAX_NODE_COUNT = 31;
 const JUNCTION_TITLE = '.';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineFigureKind, type FigureLayout } from '../../toolkit';
-import { allowShorthand } from '../shared';
+import { allowShorthand } from '../primitives';
 import { layOutOutline } from './layOutOutline';
 import { layOutTree } from './layOutTree';
 import { parseTree } from './parseTree';

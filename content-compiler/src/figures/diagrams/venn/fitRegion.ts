@@ -1,6 +1,13 @@
 import { FIGURE_WIDTH, getDistance, type Point, type SvgElement } from '@tawny/domain/figures';
 
-import { type Box, drawBlock, getCentroid, type Label, measureNote, sumValues } from '../shared';
+import {
+  type Box,
+  drawBlock,
+  getCentroid,
+  type Label,
+  measureNote,
+  sumValues,
+} from '../primitives';
 
 const GRID_STEP = 3;
 const ITEM_GAP = 5;

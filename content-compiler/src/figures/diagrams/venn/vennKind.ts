@@ -13,7 +13,7 @@ import {
   measureBlock,
   measureNote,
   parseLabel,
-} from '../shared';
+} from '../primitives';
 import { fitRegion } from './fitRegion';
 import { SourceError } from '../../../sources/SourceError';
 

@@ -15,7 +15,7 @@ import {
   drawBox,
   MARGIN,
   parseLabel,
-} from '../../diagrams/shared';
+} from '../../diagrams/primitives';
 import {
   booleanSchema,
   defineFigureKind,

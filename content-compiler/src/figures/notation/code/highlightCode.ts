@@ -1,6 +1,6 @@
 import { common, createLowlight } from 'lowlight';
 
-import { createSyntaxError } from '../../diagrams/shared';
+import { createSyntaxError } from '../../diagrams/primitives';
 
 const lowlight = createLowlight(common);
 

@@ -10,7 +10,7 @@ import {
 } from '@tawny/domain/figures';
 
 import type { Atom, Bond, Structure } from './parseSmiles';
-import { type Box, drawPolyline, getBounds, sumValues } from '../../diagrams/shared';
+import { type Box, drawPolyline, getBounds, sumValues } from '../../diagrams/primitives';
 import { measureText } from '../../toolkit';
 
 const ELEMENT_COLORS: Record<string, string> = {

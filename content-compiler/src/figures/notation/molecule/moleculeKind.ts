@@ -17,7 +17,7 @@ import {
   parseLabel,
   splitEntry,
   translateElements,
-} from '../../diagrams/shared';
+} from '../../diagrams/primitives';
 import { defineFigureKind, type FigureLayout } from '../../toolkit';
 
 const COLUMN_GAP = 12;

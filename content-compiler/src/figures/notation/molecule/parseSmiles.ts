@@ -2,7 +2,7 @@ import type { Point } from '@tawny/domain/figures';
 import { Molecule } from 'openchemlib';
 
 import { SourceError } from '../../../sources/SourceError';
-import { getBounds, getCentroid } from '../../diagrams/shared';
+import { getBounds, getCentroid } from '../../diagrams/primitives';
 
 /** Above this, showing every hydrogen hides the shape of the molecule. */
 const MAX_DISPLAYED_HEAVY_ATOM_COUNT = 3;

@@ -10,7 +10,7 @@ import {
 
 import type { AnchoredLabel } from './drawLabelRows';
 import type { Engraving } from './engraveTunes';
-import { type Label, MARGIN } from '../../diagrams/shared';
+import { type Label, MARGIN } from '../../diagrams/primitives';
 
 const LABELED_CLASSES = ['note', 'chord', 'rest', 'mRest'];
 /** After a note name, as in "Eb/Bb", or before a degree, as in "C7b9" and "bVII". */

@@ -7,7 +7,7 @@ import {
   getMaxSize,
   type Label,
   measureBlock,
-} from '../../diagrams/shared';
+} from '../../diagrams/primitives';
 import type { FigureLayout } from '../../toolkit';
 
 const MAX_LABEL_WIDTH = 90;

@@ -4,7 +4,7 @@ import { VerovioToolkit } from 'verovio/esm';
 import createVerovioModule from 'verovio/wasm';
 
 import { SourceError } from '../../../sources/SourceError';
-import { CONTENT_WIDTH } from '../../diagrams/shared';
+import { CONTENT_WIDTH } from '../../diagrams/primitives';
 import { parseSvg } from '../../toolkit';
 
 /** In px per Verovio unit. Staff lines are 180 units apart, so 9 px at most and 5.8 px at least. */

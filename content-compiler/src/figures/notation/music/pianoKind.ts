@@ -15,7 +15,7 @@ import {
   parseLabel,
   splitEntry,
   translateElements,
-} from '../../diagrams/shared';
+} from '../../diagrams/primitives';
 import { defineFigureKind, type FigureLayout, textSchema } from '../../toolkit';
 
 /** The letter of each semitone of an octave; a space is a black key. */

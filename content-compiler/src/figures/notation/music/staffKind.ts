@@ -4,7 +4,7 @@ import { convertEngraving } from './convertEngraving';
 import { drawLabelRows } from './drawLabelRows';
 import { createAbcTunes, staffSchema, type StaffSource } from './staffSource';
 import { SourceError } from '../../../sources/SourceError';
-import { allowShorthand, MARGIN, parseLabel, translateElements } from '../../diagrams/shared';
+import { allowShorthand, MARGIN, parseLabel, translateElements } from '../../diagrams/primitives';
 import { defineFigureKind, type FigureLayout } from '../../toolkit';
 
 const SYSTEM_GAP = 6;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { SourceError } from '../../../sources/SourceError';
-import { createLinesSchema, lineSchema } from '../../diagrams/shared';
+import { createLinesSchema, lineSchema } from '../../diagrams/primitives';
 import { textSchema } from '../../toolkit';
 
 /** Verovio skips what it cannot parse, so the notes are checked against the supported tokens. */
