@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from './Chip';
 import { Glyph } from './Glyph';
-import { Illustration } from './Illustration';
+import { IconTile } from './IconTile';
 import { useCatalogue } from '../context/ContentContext';
 import { useOpenLesson } from '../hooks/lesson/useOpenLesson';
 import { SPACE } from '../theme';
@@ -22,12 +22,14 @@ export function LessonChips({ lessonIds }: LessonChipsProps): ReactNode {
   }
   return (
     <View style={styles.chips}>
-      {lessons.map(({ id, title, course }) => (
+      {lessons.map(({ id, title, course, subject }) => (
         <Chip
           key={id}
           label={title}
           aria-label={`Lesson: ${title}`}
-          leading={<Illustration icon={catalogue.icons[course.icon]} size={20} />}
+          leading={
+            <IconTile icon={catalogue.icons[course.icon]} tint={subject.tint} size={28} isRound />
+          }
           trailing={<Glyph name="chevron-forward" size={16} />}
           onPress={() => openLesson(id)}
         />
