@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { lintPackSizes } from './packSizes';
 
-function buildPacks(packCount, byteCount) {
+function buildPacks(packCount, byteCount, id = 'motion') {
   return Array(packCount).fill({
-    id: 'motion',
+    id,
     bytes: Buffer.alloc(byteCount),
     sourcePath: 'lessons',
   });
@@ -19,6 +19,10 @@ describe('lintPackSizes', () => {
     expect(lintPackSizes(buildPacks(41, 1_000_000))).toMatchObject([
       { message: 'expected at most 40000000 bytes in all packs, received 41000000' },
     ]);
+  });
+
+  it.each(['catalogue', 'lesson-index'])('accepts a %s pack above 1 MB', (id) => {
+    expect(lintPackSizes(buildPacks(1, 8_000_000, id))).toEqual([]);
   });
 
   it('reports a pack above 1 MB', () => {

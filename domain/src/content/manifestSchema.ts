@@ -5,14 +5,11 @@ import { idSchema } from './idSchema';
 /** Increases only when an installed app could no longer read the packs. */
 export const PACK_FORMAT_VERSION = 1;
 
-/** A downloaded pack is one AsyncStorage row, and Android cannot read a row over about 2 MB. */
-export const MAX_PACK_BYTE_COUNT = 1_000_000;
-
 const packEntrySchema = z.object({
   id: idSchema,
   /** The hexadecimal SHA-256 digest of the pack's UTF-8 bytes. */
   hash: z.hash('sha256'),
-  byteCount: z.int().positive().max(MAX_PACK_BYTE_COUNT),
+  byteCount: z.int().positive(),
 });
 
 export const manifestSchema = z.object({

@@ -1,7 +1,7 @@
 import { stemmer } from 'stemmer';
 import { z } from 'zod';
 
-import { encodePosting, HEADING_WEIGHT } from './postings';
+import { calculatePostingLength, encodePosting, HEADING_WEIGHT } from './postings';
 import { splitSearchWords } from './splitSearchWords';
 import type { Lesson, PackDescriptor } from '../content';
 
@@ -64,10 +64,12 @@ function calculateStemWeights(lesson: SearchableLesson): [string, number][] {
 }
 
 export function createLessonIndex(lessons: SearchableLesson[]): LessonIndex {
+  const postingLength = calculatePostingLength(lessons.length);
   const postings = new Map<string, string>();
   lessons.forEach((lesson, lessonIndex) => {
     for (const [stem, weight] of calculateStemWeights(lesson)) {
-      postings.set(stem, (postings.get(stem) ?? '') + encodePosting({ lessonIndex, weight }));
+      const postingText = encodePosting({ lessonIndex, weight }, postingLength);
+      postings.set(stem, (postings.get(stem) ?? '') + postingText);
     }
   });
 

@@ -1,7 +1,7 @@
 import { stemmer } from 'stemmer';
 
 import type { LessonIndex } from './lessonIndex';
-import { decodePostings, type Posting } from './postings';
+import { calculatePostingLength, decodePostings, type Posting } from './postings';
 
 const MIN_PREFIX_LENGTH = 3;
 const MIN_ONE_TYPO_LENGTH = 4;
@@ -43,9 +43,10 @@ function findCorrections(word: string, candidates: string[]): string[] {
   return candidates.filter((candidate) => isWithinEditDistance(word, candidate, 2));
 }
 
-function readPostings({ postings }: LessonIndex, word: string): Posting[] {
+function readPostings({ lessonIds, postings }: LessonIndex, word: string): Posting[] {
   const stem = stemmer(word);
-  return Object.hasOwn(postings, stem) ? decodePostings(postings[stem] ?? '') : [];
+  const text = Object.hasOwn(postings, stem) && postings[stem];
+  return text ? decodePostings(text, calculatePostingLength(lessonIds.length)) : [];
 }
 
 /** Keeps the posting with the highest weight for each lesson. */

@@ -1,18 +1,24 @@
 import { describe, expect, it } from 'vitest';
 
-import { decodePostings, encodePosting } from './postings';
+import { calculatePostingLength, decodePostings, encodePosting } from './postings';
 
 describe('postings', () => {
-  it('decode to what was encoded, at both ends of the range', () => {
+  it.each([1, 2916, 2917, 104_977])('decode to what was encoded for %i lessons', (lessonCount) => {
+    const postingLength = calculatePostingLength(lessonCount);
     const postings = [
       { lessonIndex: 0, weight: 1 },
-      { lessonIndex: 2915, weight: 15 },
+      { lessonIndex: lessonCount - 1, weight: 15 },
     ];
 
-    expect(decodePostings(postings.map(encodePosting).join(''))).toEqual(postings);
+    const text = postings.map((posting) => encodePosting(posting, postingLength)).join('');
+
+    expect(decodePostings(text, postingLength)).toEqual(postings);
   });
 
-  it('refuse a lessonIndex that does not fit', () => {
-    expect(() => encodePosting({ lessonIndex: 2916, weight: 1 })).toThrow(RangeError);
+  it('keep the encoding of pack format 1', () => {
+    expect(decodePostings('00ae2n', calculatePostingLength(1140))).toEqual([
+      { lessonIndex: 0, weight: 10 },
+      { lessonIndex: 1139, weight: 15 },
+    ]);
   });
 });

@@ -1,10 +1,8 @@
 const RADIX = 36;
-const POSTING_LENGTH = 3;
 
 /** Weights below this are for text. A term of the title or the keywords adds this to its weight. */
 export const HEADING_WEIGHT = 8;
 const WEIGHT_COUNT = 2 * HEADING_WEIGHT;
-const MAX_LESSON_COUNT = RADIX ** POSTING_LENGTH / WEIGHT_COUNT;
 
 /** One occurrence of a term in the index. */
 export interface Posting {
@@ -13,18 +11,20 @@ export interface Posting {
   weight: number;
 }
 
-/** Fixed-width text keeps a full-text index within one pack, and is decoded only when queried. */
-export function encodePosting({ lessonIndex, weight }: Posting): string {
-  if (lessonIndex >= MAX_LESSON_COUNT) {
-    throw new RangeError(`expected lessonIndex below ${MAX_LESSON_COUNT}, received ${lessonIndex}`);
-  }
-  return (lessonIndex * WEIGHT_COUNT + weight).toString(RADIX).padStart(POSTING_LENGTH, '0');
+/** The digit count of the highest posting: 3 up to 2,916 lessons, and 4 up to 104,976. */
+export function calculatePostingLength(lessonCount: number): number {
+  return (lessonCount * WEIGHT_COUNT - 1).toString(RADIX).length;
 }
 
-export function decodePostings(text: string): Posting[] {
+/** Fixed-width text is smaller than a JSON array, and is decoded only when queried. */
+export function encodePosting({ lessonIndex, weight }: Posting, postingLength: number): string {
+  return (lessonIndex * WEIGHT_COUNT + weight).toString(RADIX).padStart(postingLength, '0');
+}
+
+export function decodePostings(text: string, postingLength: number): Posting[] {
   const postings: Posting[] = [];
-  for (let offset = 0; offset < text.length; offset += POSTING_LENGTH) {
-    const value = Number.parseInt(text.slice(offset, offset + POSTING_LENGTH), RADIX);
+  for (let offset = 0; offset < text.length; offset += postingLength) {
+    const value = Number.parseInt(text.slice(offset, offset + postingLength), RADIX);
     postings.push({ lessonIndex: Math.floor(value / WEIGHT_COUNT), weight: value % WEIGHT_COUNT });
   }
   return postings;

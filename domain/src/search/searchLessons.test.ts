@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createLessonIndex } from './lessonIndex';
 import { searchLessons } from './searchLessons';
-import { SEARCHABLE_LESSONS } from '../testing';
+import { buildLesson, SEARCHABLE_LESSONS } from '../testing';
 
 const INDEX = createLessonIndex(SEARCHABLE_LESSONS);
 
@@ -40,6 +40,13 @@ describe('searchLessons', () => {
 
   it('does not list a lesson for one doubtful correction in an unrelated query', () => {
     expect(searchLessonIds('counting a subset of integers')).toEqual([]);
+  });
+
+  it('finds a lesson that follows 11,400 others', () => {
+    const otherLessons = Array(11_400).fill(buildLesson({ steps: [] }));
+    const index = createLessonIndex([...otherLessons, ...SEARCHABLE_LESSONS]);
+
+    expect(searchLessons(index, 'sunset')).toEqual([{ lessonId: 'scattering' }]);
   });
 
   it('ignores a word that is too long to be one', () => {

@@ -1,6 +1,7 @@
 import { manifestSchema } from '@tawny/domain/content';
 import type { Manifest, PackEntry } from '@tawny/domain/content';
 
+import { openChunkedItem } from '../../storage/chunkedItem';
 import type { AppServices, KeyValueStore } from '../AppServices';
 
 const MANIFEST_KEY = 'tawny.content.manifest';
@@ -41,13 +42,13 @@ export async function readCachedPackText(
   services: ContentServices,
   entry: PackEntry,
 ): Promise<string> {
-  const key = PACK_KEY_PREFIX + entry.hash;
+  const item = openChunkedItem(services.keyValueStore, PACK_KEY_PREFIX + entry.hash);
   try {
-    const text = (await services.keyValueStore.getItem(key)) ?? '';
+    const text = (await item.readText()) ?? '';
     await verifyPackText(services, entry, text);
     return text;
   } catch (error) {
-    await services.keyValueStore.removeItem(key);
+    await item.removeText();
     throw error;
   }
 }
@@ -57,13 +58,21 @@ export function savePackText(
   hash: string,
   text: string,
 ): Promise<void> {
-  return keyValueStore.setItem(PACK_KEY_PREFIX + hash, text);
+  return openChunkedItem(keyValueStore, PACK_KEY_PREFIX + hash).writeText(text);
 }
 
-export async function listCachedHashes(keyValueStore: KeyValueStore): Promise<string[]> {
-  return (await keyValueStore.getAllKeys())
-    .filter((key) => key.startsWith(PACK_KEY_PREFIX))
-    .map((key) => key.slice(PACK_KEY_PREFIX.length));
+export async function listUncachedPacks(
+  keyValueStore: KeyValueStore,
+  entries: PackEntry[],
+): Promise<PackEntry[]> {
+  const keys = new Set(await keyValueStore.getAllKeys());
+  return entries.filter(({ hash }) => !keys.has(PACK_KEY_PREFIX + hash));
+}
+
+/** The key of a chunk is its pack's key, a dot and a suffix. */
+function parsePackHash(key: string): string {
+  const [hash = ''] = key.slice(PACK_KEY_PREFIX.length).split('.');
+  return hash;
 }
 
 export async function deleteUnusedPacks(
@@ -71,10 +80,10 @@ export async function deleteUnusedPacks(
   manifestsInUse: Manifest[],
 ): Promise<void> {
   const usedHashes = new Set(manifestsInUse.flatMap(({ packs }) => packs.map(({ hash }) => hash)));
-  const unusedHashes = (await listCachedHashes(keyValueStore)).filter(
-    (hash) => !usedHashes.has(hash),
+  const unusedKeys = (await keyValueStore.getAllKeys()).filter(
+    (key) => key.startsWith(PACK_KEY_PREFIX) && !usedHashes.has(parsePackHash(key)),
   );
-  await Promise.all(unusedHashes.map((hash) => keyValueStore.removeItem(PACK_KEY_PREFIX + hash)));
+  await Promise.all(unusedKeys.map((key) => keyValueStore.removeItem(key)));
 }
 
 export async function clearCache(keyValueStore: KeyValueStore): Promise<void> {

@@ -5,7 +5,7 @@ import { isUpgrade, listChangedPacks } from './compareManifests';
 import {
   clearCache,
   deleteUnusedPacks,
-  listCachedHashes,
+  listUncachedPacks,
   readCachedManifest,
   saveManifest,
   savePackText,
@@ -14,8 +14,8 @@ import {
 import type { ContentServices } from './contentCache';
 import type { ApiClient } from '../api/apiClient';
 
-/** The largest pack takes about this long on a slow mobile connection. */
-const PACK_TIMEOUT_MS = 60_000;
+/** A megabyte takes about this long on a slow mobile connection. */
+const TIMEOUT_MS_PER_MEGABYTE = 60_000;
 /** Its id is the prefix of every course pack's id. */
 const ANY_COURSE_PACK = describeCoursePack('');
 
@@ -51,7 +51,7 @@ async function downloadPacks(
     const text = await api.requestText({
       method: 'GET',
       path: `/content/packs/${entry.id}`,
-      timeoutMs: PACK_TIMEOUT_MS,
+      timeoutMs: Math.ceil(entry.byteCount / 1e6) * TIMEOUT_MS_PER_MEGABYTE,
     });
     await verifyPackText(services, entry, text);
     assertReadable(entry.id, text);
@@ -95,10 +95,8 @@ export async function downloadContent(download: Download): Promise<boolean> {
   }
 
   await deleteUnusedPacks(keyValueStore, [activeManifest, installedManifest, manifest]);
-  const cachedHashes = await listCachedHashes(keyValueStore);
-  const missingEntries = listChangedPacks(manifest, bundledManifest).filter(
-    ({ hash }) => !cachedHashes.includes(hash),
-  );
+  const changedEntries = listChangedPacks(manifest, bundledManifest);
+  const missingEntries = await listUncachedPacks(keyValueStore, changedEntries);
   await downloadPacks(download, missingEntries);
   await saveManifest(keyValueStore, manifest);
   return missingEntries.length > 0 || isUpgrade(manifest, activeManifest);
