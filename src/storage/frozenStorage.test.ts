@@ -2,17 +2,15 @@ import { loadReplica } from './replica';
 import { createStorageHealth } from './storageHealth';
 import { loadStores, STORE_DEFINITIONS } from './stores';
 import FROZEN_STORAGE from './testing/fixtures/storage-1.0.0.json';
+import { FROZEN_STORE_ITEMS } from './testing/frozenItems';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
 
-const FROZEN_ITEMS = Object.fromEntries(
-  Object.entries(FROZEN_STORAGE).map(([key, value]) => [key, JSON.stringify(value)]),
-);
 const STORE_KEYS = Object.entries(STORE_DEFINITIONS).map(([name, { key }]) => [name, key]);
 
 async function openStorage(changedItems = {}) {
   const dependencies = {
-    keyValueStore: createFakeKeyValueStore({ ...FROZEN_ITEMS, ...changedItems }),
+    keyValueStore: createFakeKeyValueStore({ ...FROZEN_STORE_ITEMS, ...changedItems }),
     clock: createFakeClock(new Date(0)),
     health: createStorageHealth(),
   };
@@ -51,10 +49,10 @@ describe('the storage of release 1.0.0', () => {
 });
 
 describe('a truncated store', () => {
-  it.each(Object.keys(FROZEN_ITEMS))(
+  it.each(Object.keys(FROZEN_STORE_ITEMS))(
     'is backed up from %s, and no other store changes',
     async (key) => {
-      const { [key]: text, ...otherItems } = FROZEN_ITEMS;
+      const { [key]: text, ...otherItems } = FROZEN_STORE_ITEMS;
       const truncatedText = text.slice(0, -2);
 
       const { keyValueStore } = await openStorage({ [key]: truncatedText });

@@ -3,6 +3,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { WIDGET_NAME } from './widgetName';
 import { createFakeClock } from '../../dev/clock.fake';
 import { createFakeKeyValueStore } from '../../dev/keyValueStore.fake';
+import { FROZEN_CACHE_ITEMS } from '../storage/testing/frozenItems';
 
 const WIDGET_INFO = { widgetName: WIDGET_NAME, widgetId: 1, width: 260, height: 130 };
 const TIMELINE = {
@@ -53,6 +54,12 @@ describe('the Android widget', () => {
     await startProcess('2027-03-10', keyValueStore).runHeadlessTask();
 
     expect(listPropValues('text')).toEqual(['Start a streak', 'Wednesday']);
+  });
+
+  it('draws the timeline that release 1.0.0 stored', async () => {
+    await startProcess('2027-03-10', createFakeKeyValueStore(FROZEN_CACHE_ITEMS)).runHeadlessTask();
+
+    expect(listPropValues('text')).toEqual(['4-day streak', 'The rings of Saturn']);
   });
 
   it('opens Home', async () => {

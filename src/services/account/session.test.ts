@@ -1,13 +1,16 @@
 import { loadSession } from './session';
 import { createErrorResponse, createFakeApiTransport } from '../../../dev/apiTransport.fake';
+import { createFakeKeyValueStore } from '../../../dev/keyValueStore.fake';
 import { ACCOUNT_STORE } from '../../storage/definitions/accountStore';
 import { loadStore } from '../../storage/persistentStore';
 import { createStorageHealth } from '../../storage/storageHealth';
+import { FROZEN_STORE_ITEMS, FROZEN_TOKENS_TEXT } from '../../storage/testing/frozenItems';
 import {
   createSignedInServices,
   TEST_EMAIL,
   TEST_TOKENS,
 } from '../../testing/createSignedInServices';
+import { createTestServices } from '../../testing/createTestServices';
 
 const REQUEST = { method: 'GET', path: '/sync' };
 const NEXT_TOKENS = { ...TEST_TOKENS, accessToken: 'access-2', refreshToken: 'refresh-2' };
@@ -124,5 +127,24 @@ describe('loading', () => {
     });
 
     expect(accountStore.getState()).toEqual({ email: TEST_EMAIL });
+  });
+});
+
+describe('the tokens that release 1.0.0 stored', () => {
+  it('still authorise a request', async () => {
+    const services = createTestServices({
+      apiTransport: createFakeApiTransport({ 'GET /sync': () => 'ok' }),
+      keyValueStore: createFakeKeyValueStore(FROZEN_STORE_ITEMS),
+    });
+    await services.tokenStore.writeText(FROZEN_TOKENS_TEXT);
+    const health = createStorageHealth();
+    const accountStore = await loadStore(ACCOUNT_STORE, { ...services, health });
+
+    const session = await loadSession(services, accountStore);
+    await session.api.requestText(REQUEST);
+
+    expect(services.apiTransport.requests).toMatchObject([
+      { authorization: 'Bearer frozen-access' },
+    ]);
   });
 });

@@ -2,9 +2,11 @@ import { buildLiveWeather } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeApiTransport } from '../../../../dev/apiTransport.fake';
+import { FROZEN_CACHE_ITEMS } from '../../../storage/testing/frozenItems';
 import { pressControl, restartApp } from '../../../testing/renderApp';
 import { renderWorld } from '../../../testing/worldActions';
 
+const CACHE_KEY = 'tawny.weatherCache';
 const MAP = { format: 'jpeg', base64: '' };
 const packs = { 'scene-earth': { dayMap: MAP, nightMap: MAP } };
 const ONLINE_HANDLERS = {
@@ -25,9 +27,18 @@ describe('Live Earth weather', () => {
     expect(await screen.findByText('Offline · 9 Mar 2027, 08:15')).toBeOnTheScreen();
   });
 
+  it('opens the cache that release 1.0.0 stored', async () => {
+    const services = await renderWorld('weather', { packs });
+    services.keyValueStore.items.set(CACHE_KEY, FROZEN_CACHE_ITEMS[CACHE_KEY]);
+
+    await restartApp({ services, path: 'worlds/weather' });
+
+    expect(await screen.findByText(/Cached source/)).toBeOnTheScreen();
+  });
+
   it('treats a corrupt cache as absent', async () => {
     const services = await renderWorld('weather', { packs });
-    services.keyValueStore.items.set('tawny.weatherCache', '{"fetchedAt":');
+    services.keyValueStore.items.set(CACHE_KEY, '{"fetchedAt":');
 
     await restartApp({ services, path: 'worlds/weather' });
 
