@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import type { StoreDefinition } from '../storeFormat';
 
-/** An older request is dropped with its posts. Saved and liked posts remain in the collection. */
+/** Older requests and posts are dropped. Saved and liked posts remain in the collection. */
 const MAX_REQUEST_COUNT = 50;
+const MAX_POST_COUNT_PER_REQUEST = 30;
 
 const storedRequestSchema = z.object({
   /** The text in lower case, so that a repeated topic is one request. */
@@ -36,9 +37,10 @@ export function removeTopicRequest({ requests }: TopicRequests, requestId: strin
   return { requests: requests.filter(({ id }) => id !== requestId) };
 }
 
-/** Adds or replaces `request`. The list is latest first. */
+/** Adds or replaces `request`. The requests, and the posts of each, are latest first. */
 export function putTopicRequest(state: TopicRequests, request: TopicRequest): TopicRequests {
-  const requests = [request, ...removeTopicRequest(state, request.id).requests];
+  const posts = request.posts.slice(0, MAX_POST_COUNT_PER_REQUEST);
+  const requests = [{ ...request, posts }, ...removeTopicRequest(state, request.id).requests];
   return {
     requests: requests
       .slice(0, MAX_REQUEST_COUNT)
