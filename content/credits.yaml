@@ -73,7 +73,7 @@ sections:
       note: |
         Copyright (c) 2001-2024 Python Software Foundation. Copyright (c) 2000 BeOpen.com. Copyright (c) 1995-2001 Corporation for National Research Initiatives. Copyright (c) 1991-1995 Stichting Mathematisch Centrum, Amsterdam. All Rights Reserved.
 
-        Pyodide compiles Python to WebAssembly and leaves out parts of its standard library. The notices of the software inside Python are at https://docs.python.org/3.13/license.html.
+        Pyodide compiles Python to WebAssembly and leaves out parts of its standard library. The larger libraries inside it are credited here, and the notices of its smaller parts are at https://docs.python.org/3.13/license.html.
       licence: Python-2.0.1
     - name: Pyodide
       summary: Python on your device, Mozilla Public License 2.0
@@ -87,6 +87,33 @@ sections:
       summary: Part of Pyodide and SQLite, MIT licence
       holder: Emscripten authors
       licence: MIT
+    - name: musl
+      summary: Part of Pyodide and SQLite, MIT licence
+      holder: Rich Felker and contributors
+      licence: MIT
+    - name: Expat
+      summary: Part of Pyodide, MIT licence
+      holder: Thai Open Source Software Center Ltd, Clark Cooper and the Expat maintainers
+      licence: MIT
+    - name: libffi
+      summary: Part of Pyodide, MIT licence
+      holder: Anthony Green, Red Hat, Inc and others
+      licence: MIT
+    - name: HACL*
+      summary: Part of Pyodide, MIT licence
+      holder: INRIA, CMU, Microsoft Corporation and the HACL* contributors
+      licence: MIT
+    - name: libmpdec
+      summary: Part of Pyodide, BSD 2-Clause licence
+      holder: Stefan Krah. All rights reserved.
+      licence: BSD-2-Clause
+    - name: zlib
+      summary: Part of Pyodide, zlib licence
+      note: Copyright (c) Jean-loup Gailly and Mark Adler.
+      licence: Zlib
+    - name: bzip2
+      summary: Part of Pyodide, bzip2 licence
+      licence: bzip2-1.0.6
 # The dependencies of the app and of domain/ are credited automatically, with their own dependencies.
 software:
   # The development dependencies that webview/ bundles.
