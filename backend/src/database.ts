@@ -11,6 +11,7 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
 /** The pool or an open transaction. Repository functions accept either. */
 export interface Queryable {
+  /** With `values`, `sql` must be constant: each connection prepares it once and keeps it. */
   query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<QueryResult<Row>>;
 }
 
@@ -51,6 +52,13 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     client.on('error', (error) => logger.warn({ err: error }, 'PostgreSQL connection lost'));
   });
 
+  const statementNameBySql = new Map<string, string>();
+  function getStatementName(sql: string): string {
+    const name = statementNameBySql.get(sql) ?? `statement_${statementNameBySql.size}`;
+    statementNameBySql.set(sql, name);
+    return name;
+  }
+
   async function runWithConnection<Result>(
     operation: (connection: Queryable) => Promise<Result>,
   ): Promise<Result> {
@@ -71,7 +79,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
         query: (sql, values) =>
           connectionError
             ? Promise.reject(connectionError)
-            : client.query(sql, values).catch(rethrowQueryError),
+            : client
+                .query({ name: values && getStatementName(sql), text: sql, values })
+                .catch(rethrowQueryError),
       });
     } finally {
       // With an error the pool closes the connection, which rolls back its transaction.
