@@ -9,7 +9,7 @@ steps:
   staircase:
     text: Draw 1 + 2 + … + n as a staircase. An upside-down copy fits on top, because one rises exactly as fast as the other falls. Together they make a rectangle n wide and n + 1 high. Your sum is **half of it**.
     formula: 1 + 2 + \dots + n = \frac{n(n + 1)}{2}
-    spoken: the sum from one to n equals n times n plus one, over two
+    spoken: the sum from one to n equals half of n, times the sum of n and one
     figure:
       alt: A blue staircase of blocks and an inverted orange copy form a rectangle that is n blocks wide and n plus 1 high.
       drawing:
@@ -40,7 +40,7 @@ steps:
     text: The trick needs only **equal steps**. Such a sum is an **arithmetic series**. In 4 + 7 + 10 + 13 + 16, whatever the tall columns have above the middle is just what the short ones lack. So it equals five columns of 10, the average of the two ends.
     formula: S = n \times \frac{\text{first} + \text{last}}{2}
     symbols: { S: the sum, n: the number of terms }
-    spoken: S equals n times first plus last, over two
+    spoken: S equals n times half the sum of the first and last terms
     figure:
       alt: Columns of 4, 7, 10, 13 and 16. The parts of the last two above a height of 10 exactly fill the gaps above the first two.
       drawing:

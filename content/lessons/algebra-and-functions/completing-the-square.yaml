@@ -61,7 +61,7 @@ steps:
     formula:
       - \left(x + \frac{b}{2a}\right)^2 = \frac{b^2 - 4ac}{4a^2}
       - x = \frac{-b \pm \sqrt{b^2 - 4ac}}{2a}
-    spoken: x plus b over two a, all squared, equals b squared minus four a c over four a squared. So x equals minus b, plus or minus the root of b squared minus four a c, all over two a
+    spoken: x plus b over two a, all squared, equals b squared minus four a c, all over four a squared. So x equals minus b, plus or minus the root of b squared minus four a c, all over two a
   lowest:
     text: The completed square also shows a graph's vertex. Since x² − 4x + 4 is (x − 2)², the curve y = x² − 4x + 7 is (x − 2)² + 3. A square is never negative, so y never drops below 3. This curve has no real roots.
     figure:

@@ -36,7 +36,7 @@ steps:
       - rS &= \phantom{a + {}} ar + ar^2 + \dots
       - S &= \frac{a}{1 - r}
     symbols: { S: the sum, a: first term, r: ratio }
-    spoken: S minus r S leaves only a, so S equals a over one minus r
+    spoken: S minus r S leaves only a, so S equals a over the difference one minus r
   post:
     estimate: A hammer's first blow drives a post 10 cm into the ground. Each later blow drives it 80% as far as the one before. What depth does the post approach?
     answer: 50

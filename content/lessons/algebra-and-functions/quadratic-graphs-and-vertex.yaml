@@ -43,7 +43,7 @@ steps:
     formula:
       - x(40 - 2x) = 0
       - x = 0 \quad\text{or}\quad x = 20
-    spoken: x times 40 minus two x is zero when x is zero or x is twenty
+    spoken: x times the difference 40 minus two x is zero when x is zero or x is twenty
   locate:
     sort: Order these parabolas by the x value of their vertex.
     answer: [y = (x + 6)(x − 2), y = (x − 3)(x + 3), y = x(8 − 2x), y = (x − 1)(x − 5)]

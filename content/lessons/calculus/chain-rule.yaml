@@ -37,7 +37,7 @@ steps:
     formula:
       - \frac{dy}{dx} &= 3u^2 \times 2x
       - '&= 6x\,(x^2 + 1)^2'
-    spoken: d y by d x equals three u squared times two x, which is six x times the square of x squared plus one
+    spoken: d y by d x equals three u squared times two x, which is six x times the square of the sum x squared plus one
   bracket:
     tap: What is the derivative of (5x + 2)⁴?
     answer: 20(5x + 2)³

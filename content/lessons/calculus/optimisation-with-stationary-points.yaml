@@ -30,7 +30,7 @@ steps:
       - V &= 4x^3 - 120x^2 + 900x
       - V' &= 12x^2 - 240x + 900
       - '&= 12(x - 5)(x - 15)'
-    spoken: V prime equals twelve x squared minus 240 x plus 900, which is twelve times x minus five times x minus fifteen
+    spoken: V prime equals twelve x squared minus 240 x plus 900, whose factors are twelve, x minus five, and x minus fifteen
     figure:
       alt: Volume rises to 2,000 cubic centimetres at a cut of 5 centimetres, where the tangent is level, and falls to zero at 15.
       plot:

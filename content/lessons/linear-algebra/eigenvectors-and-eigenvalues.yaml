@@ -48,7 +48,7 @@ steps:
     formula:
       - \det \begin{pmatrix} 2 - \lambda & 1 \\ 1 & 2 - \lambda \end{pmatrix} = 0
       - (2 - \lambda)^2 - 1 = (\lambda - 3)(\lambda - 1) = 0
-    spoken: two minus lambda, squared, minus one equals lambda minus three times lambda minus one, which is zero
+    spoken: two minus lambda, all squared, minus one equals zero. Its factors are lambda minus three and lambda minus one
   solve:
     gap: The larger eigenvalue of this matrix is ___.
     formula: \begin{pmatrix} 4 & 1 \\ 2 & 3 \end{pmatrix}

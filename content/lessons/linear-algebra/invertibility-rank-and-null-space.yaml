@@ -9,7 +9,7 @@ steps:
   inverse:
     text: The **inverse** A⁻¹ is the map that undoes A, so Av = w has the single solution v = A⁻¹w. For a 2 × 2 matrix, swap a and d, negate b and c, and divide by the determinant. That last step fails exactly when A flattens the plane.
     formula: \begin{pmatrix} a & b \\ c & d \end{pmatrix}^{-1} = \frac{1}{ad - bc} \begin{pmatrix} d & -b \\ -c & a \end{pmatrix}
-    spoken: the inverse of the matrix with rows a, b and c, d is one over a d minus b c, times the matrix with rows d, minus b and minus c, a
+    spoken: the inverse of the matrix with rows a, b and c, d is one over the difference a d minus b c, times the matrix with rows d, minus b and minus c, a
   decode:
     tap: This matrix sent a secret vector to (7, 10). What was the vector?
     formula: A = \begin{pmatrix} 3 & 1 \\ 4 & 2 \end{pmatrix}
