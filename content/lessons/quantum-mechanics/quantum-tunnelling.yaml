@@ -33,7 +33,7 @@ steps:
       - \kappa = \frac{\sqrt{2m\,(V - E)}}{\hbar}
       - T \approx e^{-2\kappa L}
     symbols: { T: probability of crossing, L: width of the barrier, V − E: energy shortfall, m: mass }
-    spoken: kappa is the root of two m times V minus E, over h bar, and T is roughly e to the minus two kappa L
+    spoken: kappa is one over h bar, times the root of the product of two m and the difference V minus E, and T is roughly e to the minus two kappa L
   thicker:
     gap: One electron in 100 tunnels through a thin insulating layer. If the layer is made three times as thick, about one in ___ gets through.
     formula: transmission

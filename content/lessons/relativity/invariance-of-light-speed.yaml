@@ -40,7 +40,7 @@ steps:
     text: So adding velocities cannot be quite right. The correct rule divides the sum by a factor that is almost exactly 1 for trains and aircraft, which is why nobody had noticed. Put in w = c, and the answer is c for any v.
     formula: u = \frac{v + w}{1 + v\,w / c^2}
     symbols: { v: speed of a ship past you, w: speed of a probe fired forwards from it, u: speed of the probe past you }
-    spoken: u equals v plus w, over one plus v w over c squared
+    spoken: u equals the sum of v and w, divided by the sum of one and v w over c squared
   half-and-half:
     estimate: A ship passes you at 0.5c and fires a probe forwards at 0.5c in its own frame. How fast does the probe pass you, as a fraction of c?
     formula: addition

@@ -23,7 +23,7 @@ steps:
     formula:
       - (ct)^2 = (c\tau)^2 + (vt)^2
       - t = \gamma\,\tau, \quad \gamma = \frac{1}{\sqrt{1 - v^2/c^2}}
-    spoken: c t squared equals c tau squared plus v t squared. So t equals gamma tau, where gamma is one over the square root of one minus v squared over c squared
+    spoken: the square of c t equals the square of c tau plus the square of v t. So t equals gamma tau, where gamma is one over the square root of the difference one minus v squared over c squared
   egg:
     estimate: A ship passes you at 0.6c. Its cook boils an egg for 4 minutes by the ship's clock. How long does that take in your frame?
     formula: derive
