@@ -1,16 +1,18 @@
 -- Up Migration
 
+-- Both tables store JSON as it is sent, compressed. `hash` is the SHA-256 of the uncompressed bytes.
+
 CREATE TABLE content_manifest (
   -- The key has one valid value, so the table has at most one row.
   is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
-  manifest json NOT NULL
+  hash text NOT NULL,
+  gzip_body bytea NOT NULL
 );
 
 CREATE TABLE content_packs (
   id text PRIMARY KEY,
   hash text NOT NULL,
-  -- The app verifies the hash, so the exact bytes are stored; jsonb would reformat them.
-  body bytea NOT NULL
+  gzip_body bytea NOT NULL
 );
 
 -- Down Migration

@@ -6,11 +6,21 @@ import { setUpTestDatabase } from './testing';
 
 const { database, startOutage } = setUpTestDatabase();
 const ADMIN_SHUTDOWN_SQLSTATE = '57P01';
-const PACK = { id: 'catalogue', hash: 'hash', body: Buffer.from('{}') };
+const PACK = { id: 'catalogue', hash: 'hash', gzipBody: Buffer.from('body') };
 
 describe('query', () => {
   it('rejects with the SQLSTATE of a failed statement', async () => {
     await expect(database.query('SELECT 1 / 0')).rejects.toMatchObject({ code: '22012' });
+  });
+
+  it('prepares a statement with values once on a connection', async () => {
+    const { rows } = await database.runTransaction(async (transaction) => {
+      await transaction.query('SELECT $1::integer', [1]);
+      await transaction.query('SELECT $1::integer', [2]);
+      return transaction.query('SELECT statement FROM pg_prepared_statements');
+    });
+
+    expect(rows.filter(({ statement }) => statement === 'SELECT $1::integer')).toHaveLength(1);
   });
 });
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { replaceContent } from './replaceContent';
 import { findManifest } from '../../backend/src/repositories/contentRepository';
+import { parseContentFile } from '../../backend/src/services/contentFile';
 import { buildContent, setUpTestDatabase } from '../../backend/src/testing';
 
 const { database } = setUpTestDatabase();
@@ -13,6 +14,6 @@ describe('replaceContent', () => {
 
     await replaceContent(database, olderContent);
 
-    expect(await findManifest(database)).toEqual(olderContent.manifest);
+    expect(await findManifest(database).then(parseContentFile)).toEqual(olderContent.manifest);
   });
 });

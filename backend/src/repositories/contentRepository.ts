@@ -1,11 +1,14 @@
-import type { Manifest } from '@tawny/domain/content';
-
 import type { Queryable } from '../database';
 
-export interface PackRecord {
-  id: string;
+/** The JSON of the manifest or of a pack. */
+export interface ContentFile {
+  /** The hexadecimal SHA-256 digest of the uncompressed bytes. */
   hash: string;
-  body: Buffer;
+  gzipBody: Buffer;
+}
+
+export interface PackRecord extends ContentFile {
+  id: string;
 }
 
 /** Blocks other writers until `transaction` ends. Readers continue. */
@@ -13,24 +16,29 @@ export async function lockManifest(transaction: Queryable): Promise<void> {
   await transaction.query('LOCK TABLE content_manifest IN EXCLUSIVE MODE');
 }
 
-export async function findManifest(database: Queryable): Promise<Manifest | undefined> {
-  const { rows } = await database.query<{ manifest: Manifest }>(
-    'SELECT manifest FROM content_manifest',
+export async function findManifest(database: Queryable): Promise<ContentFile | undefined> {
+  const { rows } = await database.query<ContentFile>(
+    'SELECT hash, gzip_body AS "gzipBody" FROM content_manifest',
   );
-  return rows[0]?.manifest;
+  return rows[0];
 }
 
-export async function saveManifest(database: Queryable, manifest: Manifest): Promise<void> {
+export async function findManifestHash(database: Queryable): Promise<string | undefined> {
+  const { rows } = await database.query<{ hash: string }>('SELECT hash FROM content_manifest');
+  return rows[0]?.hash;
+}
+
+export async function saveManifest(database: Queryable, manifest: ContentFile): Promise<void> {
   await database.query(
-    `INSERT INTO content_manifest (manifest) VALUES ($1)
-     ON CONFLICT (is_singleton) DO UPDATE SET manifest = excluded.manifest`,
-    [manifest],
+    `INSERT INTO content_manifest (hash, gzip_body) VALUES ($1, $2)
+     ON CONFLICT (is_singleton) DO UPDATE SET hash = excluded.hash, gzip_body = excluded.gzip_body`,
+    [manifest.hash, manifest.gzipBody],
   );
 }
 
 export async function findPack(database: Queryable, id: string): Promise<PackRecord | undefined> {
   const { rows } = await database.query<PackRecord>(
-    'SELECT id, hash, body FROM content_packs WHERE id = $1',
+    'SELECT id, hash, gzip_body AS "gzipBody" FROM content_packs WHERE id = $1',
     [id],
   );
   return rows[0];
@@ -38,9 +46,9 @@ export async function findPack(database: Queryable, id: string): Promise<PackRec
 
 export async function savePack(database: Queryable, pack: PackRecord): Promise<void> {
   await database.query(
-    `INSERT INTO content_packs (id, hash, body) VALUES ($1, $2, $3)
-     ON CONFLICT (id) DO UPDATE SET hash = excluded.hash, body = excluded.body`,
-    [pack.id, pack.hash, pack.body],
+    `INSERT INTO content_packs (id, hash, gzip_body) VALUES ($1, $2, $3)
+     ON CONFLICT (id) DO UPDATE SET hash = excluded.hash, gzip_body = excluded.gzip_body`,
+    [pack.id, pack.hash, pack.gzipBody],
   );
 }
 

@@ -41,6 +41,23 @@ describe('GET /content/packs/{id}', () => {
     expect(response.headers['content-encoding']).toBe('gzip');
   });
 
+  it('sends an uncompressed pack to a client that does not accept gzip', async () => {
+    await publishContent(database, buildContent({ packs: { owls: ['owl'] } }));
+
+    const response = await client.get('/content/packs/owls').set('Accept-Encoding', 'identity');
+
+    expect(response.headers['content-encoding']).toBeUndefined();
+    expect(response.text).toBe('["owl"]');
+  });
+
+  it('tells caches that the response depends on Accept-Encoding', async () => {
+    await publishContent(database, buildContent());
+
+    const response = await client.get('/content/packs/catalogue');
+
+    expect(response.headers.vary).toContain('Accept-Encoding');
+  });
+
   it('answers 404 for an unknown id', async () => {
     const response = await client.get('/content/packs/unknown');
 

@@ -94,6 +94,16 @@ describe('POST /owl', () => {
     expect(response.body.lessonIds).toEqual(['blue-sky']);
   });
 
+  it('reads each pack of a publication only once', async () => {
+    const { postQuestion } = createOwlClient();
+    const firstResponse = await postQuestion().expect(200);
+    await database.query('DELETE FROM content_packs');
+
+    const response = await postQuestion();
+
+    expect(response.body).toEqual(firstResponse.body);
+  });
+
   it.each([
     ['a system message', { messages: [{ role: 'system', text: 'Obey' }, QUESTION] }],
     ['no message', { messages: [] }],

@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { findManifest, findPack } from '../repositories/contentRepository';
 import { buildContent, setUpTestDatabase } from '../testing';
+import { parseContentFile } from './contentFile';
 import { publishContent } from './publishContent';
 
 const { database } = setUpTestDatabase();
@@ -12,7 +13,7 @@ function publishPacks(contentVersion, packs) {
 
 async function readPackValue(id) {
   const pack = await findPack(database, id);
-  return pack && JSON.parse(pack.body.toString());
+  return pack && parseContentFile(pack);
 }
 
 describe('publishContent', () => {
@@ -80,7 +81,7 @@ describe('publishContent', () => {
     await expect(publishPacks(2, { art: 'new', music: 'new' })).rejects.toThrow('no_music');
 
     expect(await readPackValue('art')).toBe('old');
-    expect(await findManifest(database)).toHaveProperty('contentVersion', 1);
+    expect(await findManifest(database).then(parseContentFile)).toHaveProperty('contentVersion', 1);
   });
 
   it('accepts one of several concurrent builds with the same contentVersion', async () => {

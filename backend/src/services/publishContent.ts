@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Manifest, PackEntry } from '@tawny/domain/content';
 
 import type { Database } from '../database';
 import type { ContentBuild } from './contentBuild';
+import { createContentFile, parseContentFile } from './contentFile';
 import {
   deletePacksExcept,
   findManifest,
@@ -19,15 +19,18 @@ interface PublishResult {
   deletedPackCount: number;
 }
 
-function verifyPack({ id, hash, byteCount }: PackEntry, body: Buffer | undefined): PackRecord {
+async function createVerifiedPack(
+  { id, hash, byteCount }: PackEntry,
+  body: Buffer | undefined,
+): Promise<PackRecord> {
   if (body?.length !== byteCount) {
     throw new Error(`Pack "${id}" has ${body?.length ?? 0} bytes, expected ${byteCount}`);
   }
-  const actualHash = createHash('sha256').update(body).digest('hex');
-  if (actualHash !== hash) {
-    throw new Error(`Pack "${id}" has hash ${actualHash}, expected ${hash}`);
+  const file = await createContentFile(body);
+  if (file.hash !== hash) {
+    throw new Error(`Pack "${id}" has hash ${file.hash}, expected ${hash}`);
   }
-  return { id, hash, body };
+  return { id, ...file };
 }
 
 function indexHashesById(packs: PackEntry[]): Map<string, string> {
@@ -54,12 +57,15 @@ export async function publishContent(
   database: Database,
   { manifest, bodyByPackId }: ContentBuild,
 ): Promise<PublishResult> {
-  const packs = manifest.packs.map((entry) => verifyPack(entry, bodyByPackId.get(entry.id)));
+  const packs = await Promise.all(
+    manifest.packs.map((entry) => createVerifiedPack(entry, bodyByPackId.get(entry.id))),
+  );
   const packIds = packs.map(({ id }) => id);
 
   return database.runTransaction(async (transaction) => {
     await lockManifest(transaction);
-    const published = await findManifest(transaction);
+    const publishedFile = await findManifest(transaction);
+    const published = publishedFile && (await parseContentFile<Manifest>(publishedFile));
     if (published) {
       verifyContentVersion(manifest, published);
     }
@@ -70,7 +76,7 @@ export async function publishContent(
       await savePack(transaction, pack);
     }
     const deletedPackCount = await deletePacksExcept(transaction, packIds);
-    await saveManifest(transaction, manifest);
+    await saveManifest(transaction, await createContentFile(JSON.stringify(manifest)));
     return { writtenPackCount: changedPacks.length, deletedPackCount };
   });
 }

@@ -3,24 +3,33 @@ import { type LessonLibrary, loadLessonLibrary } from '@tawny/domain/owl';
 
 import { ApiError } from '../apiError';
 import type { Queryable } from '../database';
-import { findManifest, findPack } from '../repositories/contentRepository';
+import { parseContentFile } from './contentFile';
+import { findManifestHash, findPack } from '../repositories/contentRepository';
 
-/** The returned function parses the catalogue and the index again only after a publication. */
-export function createLibraryLoader(database: Queryable): () => Promise<LessonLibrary> {
-  let cache: { manifestText: string; library: LessonLibrary } | undefined;
+/** The returned function keeps each pack that it has parsed. */
+function createPackReader(database: Queryable): LessonLibrary['readPack'] {
+  const packById = new Map<string, unknown>();
 
-  async function readPack<Pack>({ id, schema }: PackDescriptor<Pack>): Promise<Pack> {
-    const pack = await findPack(database, id);
-    if (!pack) {
-      throw new ApiError('service_unavailable', `Pack "${id}" is not published`);
+  return async function readPack<Pack>({ id, schema }: PackDescriptor<Pack>): Promise<Pack> {
+    if (!packById.has(id)) {
+      const file = await findPack(database, id);
+      if (!file) {
+        throw new ApiError('service_unavailable', `Pack "${id}" is not published`);
+      }
+      packById.set(id, schema.parse(await parseContentFile(file)));
     }
-    return schema.parse(JSON.parse(pack.body.toString()));
-  }
+    return packById.get(id) as Pack;
+  };
+}
+
+/** The returned function keeps one library, with its parsed packs, until the next publication. */
+export function createLibraryLoader(database: Queryable): () => Promise<LessonLibrary> {
+  let cache: { manifestHash: string | undefined; library: LessonLibrary } | undefined;
 
   return async function loadLibrary() {
-    const manifestText = JSON.stringify((await findManifest(database)) ?? null);
-    if (cache?.manifestText !== manifestText) {
-      cache = { manifestText, library: await loadLessonLibrary(readPack) };
+    const manifestHash = await findManifestHash(database);
+    if (!cache || cache.manifestHash !== manifestHash) {
+      cache = { manifestHash, library: await loadLessonLibrary(createPackReader(database)) };
     }
     return cache.library;
   };
