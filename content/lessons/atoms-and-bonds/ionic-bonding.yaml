@@ -53,7 +53,7 @@ steps:
     hint: Total the positive charge, then see how many oxide ions cancel it.
     why: 200 × 3 = 600 positive charges need 300 ions of charge 2−. The formula Al₂O₃ states this ratio of 2 to 3.
   furnace:
-    tap: Sodium fluoride (Na⁺, F⁻) melts at about 1,000 °C. Magnesium oxide (Mg²⁺, O²⁻) has the same lattice, with ions of similar size. When does it melt?
+    tap: Sodium fluoride (Na⁺, F⁻) melts at about 1,000 °C. Magnesium oxide (Mg²⁺, O²⁻) has the same lattice, with ions of similar size. At what temperature does it melt?
     answer: At about 2,800 °C
     wrong:
       At about 1,000 °C too: The pattern is the same, but doubled charges attract much more strongly.

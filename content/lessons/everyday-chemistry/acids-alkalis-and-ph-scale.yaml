@@ -8,7 +8,7 @@ steps:
   ph-scale:
     text: On one side are **acids**, which make foods sour. On the other are their opposites, **alkalis**, such as baking soda and soap. The score is called **pH**. Pure water is neutral, at 7. Lower is more acidic, and higher is more alkaline.
     figure:
-      alt: A glass of cabbage juice over a pH scale. It is red with lemon juice at 2, pink with tomato at 4, purple with water at 7, blue with baking soda at 8, blue-green with soap at 10 and yellow with oven cleaner at 13.
+      alt: A glass of cabbage juice over a pH scale. It is red with lemon juice at 2, pink with tomato at 4, purple with water at 7, blue with baking soda at 8, blue-green with soap at 10, green with ammonia cleaner at 11 and yellow with oven cleaner at 13.
       caption: Typical values. Never taste or mix cleaning products.
       drawing:
         height: 180
@@ -58,7 +58,7 @@ steps:
     hint: Each step up the scale needs the particles to be ten times less crowded.
     why: Two steps need 100 times the volume. Watering an acid down is a very slow way to get rid of it.
   neutralise:
-    text: An alkali does the job properly. It **reacts** with the acid particles and turns them into water, leaving a dissolved compound called a salt. This is **neutralisation**. Baking soda also releases carbon dioxide as it works, which is the froth that lifts a cake.
+    text: Water only spreads acid particles out. An alkali **reacts** with them and turns them into water, leaving a dissolved compound called a salt. This is **neutralisation**. Baking soda also releases carbon dioxide as it works, which is the froth that lifts a cake.
     formula: \text{acid} + \text{alkali} \to \text{a salt} + \text{water}
     spoken: Acid plus alkali gives a salt plus water
   fizz-stops:

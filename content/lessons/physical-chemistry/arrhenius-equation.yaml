@@ -35,7 +35,7 @@ steps:
     formula:
       - k &= A\,e^{-E_a/RT}
       - \ln\frac{k_2}{k_1} &= \frac{E_a}{R}\left(\frac{1}{T_1} - \frac{1}{T_2}\right)
-    spoken: k equals A e to the minus E a over R T. The log of k 2 over k 1 is E a over R times one over T 1 minus one over T 2
+    spoken: k equals A e to the minus E a over R T. The log of k 2 over k 1 is E a over R, times the difference one over T 1 minus one over T 2
   higher-barrier:
     tap: Warming by 10 K doubles the rate of one reaction. What does the same warming do to a reaction whose barrier is three times as high?
     answer: Multiplies it by 8
