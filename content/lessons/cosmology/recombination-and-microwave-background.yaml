@@ -42,7 +42,7 @@ steps:
   spectrum:
     text: Expansion stretches every wavelength equally, which turns a thermal spectrum into a colder thermal spectrum. In 1990 the COBE satellite found an almost perfect one, at 2.7 K. Starlight and dust cannot produce that shape. It needs a universe that was once opaque and evenly hot.
     formula: T = 2.725\ \text{K} \times (1 + z)
-    spoken: the temperature at redshift z is two point seven two five kelvins times one plus z
+    spoken: the temperature at redshift z is two point seven two five kelvins times the sum of one and z
     figure:
       alt: The intensity of the background rises to a smooth peak at 160 gigahertz and then tails away.
       caption: The measurements fit this curve to within the width of the line.

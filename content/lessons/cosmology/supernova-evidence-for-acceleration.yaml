@@ -55,7 +55,7 @@ steps:
   pressure:
     text: How can gravity push? In general relativity, **pressure** gravitates as well as density. Energy that keeps a constant density as space grows has a negative pressure, p = −ρc². That turns the bracket below negative, and the acceleration positive.
     formula: \frac{\ddot a}{a} = -\frac{4\pi G}{3}\left(\rho + \frac{3p}{c^2}\right)
-    spoken: a double dot over a equals minus four pi G over three, times rho plus three p over c squared
+    spoken: a double dot over a equals minus four pi G over three, times the sum of rho and three p over c squared
   switch-over:
     tap: Matter has no pressure, and Λ has p = −ρc². When did the expansion change from slowing to speeding up?
     formula: pressure

@@ -35,7 +35,7 @@ steps:
     text: A star's position also gives its **size**. To be cool yet luminous, it must be huge. To be hot yet dim, it must be tiny. Set a temperature and a luminosity, and compare the result with the Sun.
     formula: R = \frac{\sqrt{L}}{T^2}
     symbols: { R: radius, L: luminosity, T: "temperature, all relative to the Sun's" }
-    spoken: R equals the square root of L over T squared
+    spoken: R equals the square root of L, with that root then divided by T squared
     figure:
       alt: A star is drawn to scale beside the Sun. Sliders set its temperature and luminosity, and a read-out gives its radius.
       drawing:

@@ -24,7 +24,7 @@ steps:
     unit: billion years
     tolerance: 0.05
     hint: A lifetime is the fuel divided by the rate of use.
-    why: 10 × 2 ÷ 25 = 0.8 billion years. Sirius was born long after the Sun, and will die long before it.
+    why: 10 × 2 ÷ 25 = 0.8 billion years. Sirius was born long after the Sun, and will die long before it. The rule linking mass to luminosity is only rough, and Sirius is about twice as luminous as it predicts.
   lifetime:
     text: Divide the fuel by the rate of burning, and you have a rough rule for any star. It runs the other way too. The smallest red dwarfs should last for trillions of years. The universe is 13.8 billion years old, so not one has yet died of old age.
     formula: t \approx \frac{10\ \text{billion years}}{M^{2.5}}

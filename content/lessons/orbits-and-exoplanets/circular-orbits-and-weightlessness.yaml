@@ -18,6 +18,7 @@ steps:
         let:
           k: (speed/7.9)^2
           end: 'k > 0.93 ? 2*pi : acos((1 - 88*k/75)/(1 - k))'
+        readouts: { Ball: "{k > 0.93 ? 'never lands' : 'lands'}" }
         svg: |
           <rect width=320 height=230 rx=12 fill="#101833"/><path d="M148 30L160 14L172 30Z" fill="#C9A27A"/><icon name=globe-showing-asia-australia x=160 y=102 size=171/>
           <curve x="160 + 88*k/(1 - (1 - k)*cos(t))*sin(t)" y="102 - 88*k/(1 - (1 - k)*cos(t))*cos(t)" to={end} color="#FFC53D" sw=2.5/>

@@ -28,7 +28,7 @@ steps:
   sweep:
     text: Kepler also found the rule for speed. The line from the Sun to the orbiting body sweeps out **equal areas in equal times**. This comet takes 12 years to go round. Each wedge is one year's travel, and all of the wedges have the same area.
     figure:
-      alt: A comet on an ellipse, with a shaded wedge for one year of its motion. A slider picks the year. Near the Sun the wedge is short and wide, and far away it is long and thin.
+      alt: A comet on an ellipse, with a shaded wedge for one year of its motion. A slider picks one of its 12 years. The comet is closest to the Sun in the middle of year 1. Near the Sun the wedge is short and wide, and far away it is long and thin.
       drawing:
         height: 220
         sliders:

@@ -47,7 +47,7 @@ steps:
     hint: When do two arrows add up to the most?
     why: With the planet moving at 13 km/s, the results are 3, 16, 21 and 23 km/s. A fly-by can brake as well as boost.
   which-side:
-    tap: Gravity always pulls a probe towards the planet. A probe bound for Mercury needs to lose speed at Venus. Where should it pass?
+    tap: Gravity always pulls a probe towards the planet. A probe bound for Mercury needs Venus's gravity to slow it down. Where should it pass?
     answer: Just ahead of Venus in its orbit
     wrong:
       Just behind Venus in its orbit: Venus would then tow it forwards, and speed it up.

@@ -70,4 +70,4 @@ steps:
     hint: Whose mass appears in the law?
     why: The Sun is 333,000 times as massive as Earth, so the planet's own mass barely counts. A pebble at 1 AU also takes a year.
   geostationary:
-    text: The law works around the Earth too. The Moon takes 27 days. An orbit a ninth as large takes 27 times less, which is one day. A satellite there, above the equator, keeps pace with the turning ground. That is why a television dish never has to move.
+    text: The law works around the Earth too. The Moon takes 27 days. An orbit a ninth as large takes 1/27 as long, which is one day. A satellite there, above the equator, keeps pace with the turning ground. That is why a television dish never has to move.
