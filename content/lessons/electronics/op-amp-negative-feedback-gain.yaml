@@ -6,7 +6,7 @@ steps:
     text: An **op-amp** multiplies the difference between its two inputs by about 100,000. That figure may be double in the next chip, and it drifts with temperature. A thousandth of a volt slams the output against its supply. Yet precise instruments are built from this wild part.
     formula: V_{\text{out}} = A\,(V_+ - V_-)
     symbols: { A: the huge raw gain }
-    spoken: V out equals A times V plus minus V minus
+    spoken: V out equals A times the difference between V plus and V minus
   feedback:
     text: The trick is to feed a fraction of the output back to the minus input. If the output is too low, minus is below plus, and the output is driven up. If too high, it is driven down. This **negative feedback** can rest only where the **two inputs almost match**.
     figure:
@@ -31,7 +31,7 @@ steps:
     formula:
       - \text{gain} &= \frac{A}{1 + A\beta}
       - '&\approx \frac{1}{\beta} = 1 + \frac{R_1}{R_2}'
-    spoken: the gain is A over one plus A beta, which is about one over beta, or one plus R one over R two
+    spoken: the gain is A over the sum of one and A beta, which is about one over beta, or one plus R one over R two
   design:
     gap: A microphone gives 20 mV, and you need 1 V. With R₂ = 1 kΩ in the feedback divider, R₁ must be ___ kΩ.
     formula: algebra

@@ -43,7 +43,7 @@ steps:
     formula:
       - f_c &= \frac{1}{2\pi R C}
       - \frac{V_{\text{out}}}{V_{\text{in}}} &= \frac{1}{\sqrt{1 + (f/f_c)^2}}
-    spoken: the cut-off is one over two pi R C, and the gain is one over the square root of one plus f over f c squared
+    spoken: the cut-off is one over two pi R C, and the gain is one over the square root of the sum of one and the square of the ratio f over f c
   compute:
     estimate: A filter uses 8 kΩ and 10 nF. What is its cut-off frequency?
     text: A nanofarad is 10⁻⁹ F.

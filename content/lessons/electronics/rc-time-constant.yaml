@@ -29,7 +29,7 @@ steps:
       - \tau &= R\,C
       - V &= V_0\,(1 - e^{-t/\tau})
     symbols: { τ: seconds, R: ohms, C: farads, V₀: supply voltage }
-    spoken: tau equals R C, and V equals V nought times one minus e to the minus t over tau
+    spoken: tau equals R C, and V equals V nought times the difference one minus e to the minus t over tau
     figure:
       alt: The capacitor's voltage rises quickly and then levels off towards 10 volts. It passes 6.3 volts after one time constant. Sliders set the resistance and capacitance.
       plot:

@@ -10,7 +10,7 @@ steps:
     text: Put two resistors in series. The same current flows through both, so by V = IR each takes a share of the supply in proportion to its resistance. Tap the point between them, and you have a **voltage divider**. Its output is the lower resistor's share.
     formula: V_{\text{out}} = V_{\text{in}}\,\frac{R_2}{R_1 + R_2}
     symbols: { R₁: upper resistor, R₂: lower resistor }
-    spoken: V out equals V in times R two over R one plus R two
+    spoken: V out equals V in times R two, over the sum of R one and R two
     figure:
       alt: Resistors of 1 and 2 kilohms stand in series between 9 volts and 0 volts. They take 3 and 6 volts, so the point between them is at 6 volts.
       drawing:

@@ -44,7 +44,7 @@ steps:
     hint: A gigawatt is one gigajoule each second. Find the fall per second first.
     why: 50 × 1 ÷ 200 = 0.25 Hz each second, so 1 Hz takes 4 seconds. That is too quick for a person, so the first response has to be automatic.
   trace:
-    text: Here a large station fails. Batteries and turbine valves sense the fall and add power within seconds, which stops it. Slower reserves, such as hydro and gas, then supply a little extra to spin everything back up.
+    text: Here a large station fails. Batteries add power within a second, and turbine valves open wider over the next few, which stops the fall. Slower reserves, such as hydro and gas, then supply a little extra to spin everything back up.
     figure:
       alt: Frequency is level at 50 hertz at point A, falling steeply at B, at the bottom of its dip at C, and climbing slowly at D.
       caption: A sketch of a typical event.

@@ -33,7 +33,7 @@ steps:
     text: The engine throws air backwards, so the air pushes the engine forwards. The force equals the momentum given to the air each second. Only the **added** speed counts, because in flight the air already arrives at the speed of the plane.
     formula: F = \dot m\,(v_{\text{out}} - v_{\text{in}})
     symbols: { F: thrust, ṁ: kilograms of air each second, v: speed of the air past the engine }
-    spoken: thrust equals mass flow times speed out minus speed in
+    spoken: thrust equals mass flow times the difference between speed out and speed in
   cruise:
     estimate: A plane cruises at 250 m/s. Each second its engine swallows 400 kg of air and sends it out at 350 m/s. What is the thrust?
     answer: 40

@@ -32,7 +32,7 @@ steps:
   transfer:
     text: That ratio is the **transfer function**, G(s). You can read it without solving anything. Once all has settled, derivatives vanish, so setting s = 0 gives the steady gain, K. With the constant below scaled to 1, the coefficient of s is the time constant, τ.
     formula: G(s) = \frac{K}{\tau s + 1}
-    spoken: G of s equals K over tau s plus one
+    spoken: G of s equals K over the sum of tau s and one
     figure:
       alt: Measured dots rise after a one-unit step, passing 1.9 at 1.5 seconds and levelling at 3. A model curve can be fitted to them with sliders for K and tau.
       caption: The dots are example measurements after a step input of 1.
@@ -55,7 +55,7 @@ steps:
   multiply:
     text: Since each block's output is its G times its input, blocks in a chain **multiply**, provided that one does not load the one before. The robot arm's angle is the integral of its speed, so that last block is just 1/s.
     formula: G = 4 \cdot \frac{5}{2s + 1} \cdot \frac{1}{s} = \frac{20}{s\,(2s + 1)}
-    spoken: four, times five over two s plus one, times one over s, equals twenty over s times two s plus one
+    spoken: four, times five over the sum two s plus one, times one over s, equals twenty over the product of s and that sum
   oven:
     estimate: A heater turns volts into watts as 200/(s + 2). It feeds an oven that turns watts into degrees of warming as 0.3/(50s + 1). What is the final warming from a steady 5 V?
     answer: 150

@@ -27,7 +27,7 @@ steps:
       - m\dot v = K(r - v) - bv - d
       - r - v = \frac{br + d}{b + K}
     symbols: { r: target speed, v: actual speed, m: mass }
-    spoken: m v dot equals K times r minus v, minus b v, minus d, so the steady error is b r plus d, over b plus K
+    spoken: m v dot equals K times the difference r minus v, minus b v, minus d, so the steady error is the sum of b r and d, over the sum of b and K
     figure:
       alt: A car's speed runs below its target of 30 metres per second, and sinks to a lower level when a hill starts at 5 seconds. More gain brings both levels closer to the target.
       caption: "m = 1,000 kg, b = 50 N s/m, and the hill adds d = 1,000 N."
@@ -51,7 +51,7 @@ steps:
     text: Every loop works this way. Let L be the **loop gain**, the product of all the blocks around it. The output is L times the error, and the error is the target minus the output. Solving gives a central formula of control.
     formula: \frac{Y}{R} = \frac{L}{1 + L} \qquad \frac{E}{R} = \frac{1}{1 + L}
     symbols: { Y: output, R: target, E: error }
-    spoken: output over target is L over one plus L, and error over target is one over one plus L
+    spoken: output over target is L over the sum of one and L, and error over target is one over that same sum
   errors:
     match: Match each loop gain L(s) to its steady error for a constant target.
     formula: general

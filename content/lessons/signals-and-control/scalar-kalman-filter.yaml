@@ -39,7 +39,7 @@ steps:
       - x_{\text{new}} &= x + K\,(z - x)
       - P_{\text{new}} &= (1 - K)\,P
     symbols: { x: prediction, z: measurement, P: variance of x, R: variance of z }
-    spoken: K is P over P plus R, the new x is x plus K times z minus x, and the new P is one minus K times P
+    spoken: K is P over the sum of P and R, the new x is x plus K times the difference z minus x, and the new P is P times the difference one minus K
   altitude:
     estimate: A drone predicts its height as 50 m, with variance 1 m². Its barometer reads 54 m, with variance 3 m². What is the updated estimate?
     formula: gain
