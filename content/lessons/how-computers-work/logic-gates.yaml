@@ -79,7 +79,7 @@ steps:
     hint: The last gate needs a 1 on both of its wires.
     why: The open door is enough to make the OR gate give 1. The car is moving too, so the AND gate gives 1.
   not-and:
-    gap: An AND gate's output is fed into a NOT gate. The pair gives 0 only when ___ of the two inputs are 1.
+    gap: An AND gate's output is fed into a NOT gate. The pair gives 0 when ___ of the two inputs are 1. Otherwise it gives 1.
     answer: both
     wrong: [neither, one or more]
     hint: For NOT to give 0, what must it be receiving?

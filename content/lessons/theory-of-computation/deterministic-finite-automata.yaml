@@ -10,7 +10,7 @@ steps:
   machine:
     text: Three remainders make three **states**, and the rule becomes arrows. This is a **deterministic finite automaton**, or DFA. It begins at the marked state and follows one arrow for each symbol. It **accepts** if it finishes in a double circle. Feed it 10010, which is 18.
     figure:
-      alt: States 0, 1 and 2. State 0 is the start and accepts. On a 1, states 0 and 1 lead to each other and state 2 stays. On a 0, states 1 and 2 lead to each other and state 0 stays. A slider feeds in 10010.
+      alt: States r₀, r₁ and r₂. State r₀ is the start and accepts. On a 1, r₀ and r₁ lead to each other and r₂ stays. On a 0, r₁ and r₂ lead to each other and r₀ stays. A slider feeds in 10010.
       drawing:
         height: 176
         sliders:

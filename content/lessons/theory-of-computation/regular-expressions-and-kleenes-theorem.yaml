@@ -17,7 +17,7 @@ steps:
   build:
     text: Each operation has a matching piece of machinery. Suppose that R and S already have NFAs, with one entrance and one exit each. Wire them with **ε-arrows**, which may be followed without reading anything. A single letter needs just one arrow, so by induction every expression has an NFA.
     figure:
-      alt: For RS, an epsilon arrow joins machine R to machine S. For R or S, epsilon arrows fork to both and rejoin. For R star, epsilon arrows allow R to be skipped or repeated.
+      alt: For RS, an epsilon arrow joins machine R to machine S. For R or S, epsilon arrows fork from a new entrance state to both, and rejoin at a new exit state. For R star, a new entrance state and a new exit state let R be skipped or repeated.
       caption: Every dashed arrow is an ε-arrow.
       drawing:
         height: 150
