@@ -22,4 +22,11 @@ describe('searchPosts', () => {
   ])('finds the posts for %j, title matches first', (query, expectedIds) => {
     expect(searchPosts(POSTS, query).map(({ id }) => id)).toEqual(expectedIds);
   });
+
+  it.each([
+    ['after punctuation', 'X-rays pass through skin.'],
+    ['after an occurrence inside another word', 'Spray scatters rays.'],
+  ])('finds a word %s', (_, body) => {
+    expect(searchPosts([buildPost({ body })], 'ray')).toHaveLength(1);
+  });
 });

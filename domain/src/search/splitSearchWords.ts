@@ -17,9 +17,17 @@ const STOP_WORDS = new Set(
   ),
 );
 
-/** Returns the topic words of `text` in lower case, without diacritics. */
+/** Returns `text` in lower case, without diacritics. */
+export function foldSearchText(text: string): string {
+  return removeDiacritics(text.normalize('NFKC').toLowerCase());
+}
+
+/** Returns every word of the folded `text`. */
+export function splitWords(text: string): string[] {
+  return foldSearchText(text).match(/[\p{L}\d]+/gu) ?? [];
+}
+
+/** Returns the topic words of the folded `text`. */
 export function splitSearchWords(text: string): string[] {
-  return removeDiacritics(text.normalize('NFKC').toLowerCase())
-    .split(/[^\p{L}\d]+/u)
-    .filter((word) => word.length > 1 && !STOP_WORDS.has(word));
+  return splitWords(text).filter((word) => word.length > 1 && !STOP_WORDS.has(word));
 }
