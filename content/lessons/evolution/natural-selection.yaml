@@ -33,7 +33,7 @@ steps:
   generations:
     text: Repeat that every year and a rarity takes over. This is **natural selection**. It needs just three things. Individuals **vary**, the differences are **inherited**, and some kinds **leave more young**. See how long the takeover needs with a smaller advantage.
     figure:
-      alt: The share of dark moths starts at 1 per cent and is followed for 100 generations. A slider sets how many more young the dark moths leave.
+      alt: The share of dark moths starts at 1 per cent and is followed for 100 generations. A slider sets how many more young the dark moths leave. With 10 per cent more, their share is 6 per cent after 20 generations, 31 after 40 and 75 after 60.
       caption: A simple model in which young match their parents.
       plot:
         sliders:

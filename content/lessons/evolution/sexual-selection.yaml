@@ -34,7 +34,7 @@ steps:
   trade-off:
     text: Selection through winning mates is **sexual selection**. It can pull against survival. In this model a longer tail attracts more mates, but makes a male less likely to live until the breeding season. What counts is the two multiplied together.
     figure:
-      alt: A bird whose tail length is set by a slider. A survival bar shrinks and a mates bar grows as the tail lengthens. A third bar shows their product, the average number of broods.
+      alt: A bird whose tail length is set by a slider. At 10 cm, two bars show 90 per cent survival and one mate. Each extra 10 cm costs 10 points of survival and adds one mate. A third bar shows their product, the average number of broods.
       caption: Example numbers.
       drawing:
         height: 190

@@ -27,8 +27,8 @@ steps:
     answer:
       She feels well while parasites multiply in her liver: Day 4
       Bursting red cells bring her first fever: Day 12
-      A mosquito drinks her parasite's sexual forms: Day 24
-      That mosquito infects someone else: Day 36
+      A second mosquito drinks sexual forms from her blood: Day 24
+      The second mosquito infects someone else: Day 36
     hint: Follow the parasite from organ to organ, and then to its other host.
     why: The liver stage causes no symptoms, so fever can begin well after a trip. The second mosquito is not infectious until the parasite has matured inside it. The days are only an example.
   blood-growth:

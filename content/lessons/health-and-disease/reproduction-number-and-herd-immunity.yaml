@@ -49,7 +49,7 @@ steps:
   wave:
     text: Without a vaccine, an epidemic builds immunity by infecting people. Cases peak as the threshold is crossed. But at that moment the most people are infectious, and they go on infecting others as the wave subsides. The epidemic **overshoots**.
     figure:
-      alt: The share of people infectious, plotted against the share ever infected. The curve rises, peaks at the herd immunity threshold and returns to zero well beyond it. A slider sets R nought.
+      alt: The share of people infectious, plotted against the share ever infected. The curve rises, peaks at the herd immunity threshold and returns to zero well beyond it, before everyone has been infected. A slider sets R nought.
       caption: The standard simple model, with no change in behaviour.
       plot:
         sliders:

@@ -60,7 +60,7 @@ steps:
       109 bases: Removing 218 in all still leaves a remainder of two.
       118 bases: Removing 227 in all still leaves a remainder of two.
     hint: Add the two lengths together.
-    why: 109 + 233 = 342, which is exactly 114 codons. Drugs for Duchenne muscular dystrophy use this idea to obtain a little shortened dystrophin.
+    why: 109 + 233 = 342, which is exactly 114 codons. Drugs for Duchenne muscular dystrophy use this idea to obtain small amounts of a shortened dystrophin.
   faults:
     match: Match each mutation to its likely effect on the message.
     answer:
