@@ -36,7 +36,7 @@ steps:
   crossover:
     text: A C₄ leaf pays a flat fee. A C₃ leaf pays through photorespiration, a tax that rises with heat and falls with CO₂. Compare their **quantum yields**, the carbon fixed per photon absorbed in dim light. Where the lines cross, the pump starts to pay.
     figure:
-      alt: Quantum yield against temperature. The C4 line is flat, and the C3 curve falls through it. Lowering carbon dioxide moves the crossing to a cooler temperature.
+      alt: Quantum yield against temperature. The C4 line is flat, and the C3 curve falls through it. They cross at about 24 °C with 420 ppm of carbon dioxide, 18 °C with 300 ppm and 10 °C with 200 ppm.
       caption: A simplified model.
       plot:
         sliders:

@@ -30,7 +30,7 @@ steps:
   wick:
     text: Water creeps up the *outside* of most mosses, through the narrow gaps between their leaves, as it does in a paper towel. This is **capillary action**. A narrower gap lifts water higher, but carries far less of it. High up, evaporation outruns the trickle.
     figure:
-      alt: Water rises between two close surfaces. At a gap of 1 mm it climbs 1.5 cm, and the height grows as the gap narrows.
+      alt: Water rises between two close surfaces. It climbs 1.5 cm in a gap of 1 mm, 3 cm in 0.5 mm and 7.5 cm in 0.2 mm.
       caption: Two ideal wettable surfaces. The gap is exaggerated.
       drawing:
         height: 200

@@ -55,7 +55,7 @@ steps:
       "Gladiolus: stalkless flowers up a tall stem": Spike
       "Thistle: stalkless flowers on one base": Head
     hint: Ask whether the main stem is stretched out, and whether each flower has a stalk.
-    why: Those two yes-or-no questions give the four types.
+    why: A long main stem makes a raceme if the flowers have stalks, and a spike if they do not. A short one makes an umbel with stalks, and a head without.
   opening-order:
     text: A head keeps a trace of the stem that it came from. In a raceme, the lowest flowers are the oldest and open first, while the tip is still making buds. Squash that stem flat, and its base becomes the rim and its tip the centre.
   rings:

@@ -64,4 +64,4 @@ steps:
     answer: ["Five petals, netted veins, ring of pipes", "Four petals, parallel veins, ring of pipes", "Six petals, netted veins, scattered pipes", "Three petals, parallel veins, scattered pipes"]
     ends: [Weakest, Strongest]
     hint: Give one point for each monocot feature.
-    why: They score 0, 1, 2 and 3. The second could be ribwort plantain, a eudicot with misleading leaves, and the third a yam.
+    why: They have 0, 1, 2 and 3 monocot features. The second could be ribwort plantain, a eudicot with misleading leaves, and the third a yam.

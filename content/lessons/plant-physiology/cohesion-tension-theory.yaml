@@ -31,7 +31,7 @@ steps:
   climb:
     text: Holding water up against gravity takes 0.01 MPa for every metre. Dragging it through narrow pipes takes more, so tension peaks when the leaves are losing water fastest. Climbers who sampled redwood twigs before dawn found just the gradient that gravity predicts.
     figure:
-      alt: A gauge moves up a 110 m redwood. The pressure in the xylem grows more negative with height, and faster at midday than before dawn.
+      alt: A gauge moves up a 110 m redwood. Before dawn, the pressure in the xylem is −0.1 MPa at the ground and falls by 0.1 for every 10 m. At midday it is −0.4 MPa at the ground and falls by 0.13 for every 10 m.
       caption: Rounded values for a tree in moist soil.
       drawing:
         height: 220

@@ -9,7 +9,7 @@ steps:
   night-length:
     text: "**Short-day plants**, such as chrysanthemum, rice and soya, flower as days shorten. **Long-day plants**, such as spinach and wheat, flower as they lengthen. Each variety has its own threshold. Change the night, and then try interrupting it with a spell of light."
     figure:
-      alt: A 24-hour bar of light and dark above a short-day plant and a long-day plant. Sliders set the length of the night and add a break of light in its middle. Each plant is shown flowering or leafy.
+      alt: A 24-hour bar of light and dark above a short-day plant and a long-day plant. Sliders set the length of the night and add a break of light in its middle. With no break, the short-day plant flowers in nights of 11 hours or more, and the long-day plant in nights of 12 hours or less.
       caption: Two example varieties.
       drawing:
         height: 190

@@ -29,7 +29,7 @@ steps:
   ratio:
     text: In daylight both conversions run constantly, so the share of Pfr settles at a level set by the **ratio** of red to far-red, whatever the brightness. Open daylight is about 1.2, and deep leaf shade about 0.1. As Pfr falls, stems lengthen, leaves tilt up and branching stops.
     figure:
-      alt: A seedling beside a bar for the share of phytochrome in its active form. As the ratio of red to far-red falls, the bar shrinks and the plant grows tall and thin with raised leaves.
+      alt: A seedling beside a bar for the share of phytochrome in its active form. As the ratio of red to far-red falls, the bar shrinks and the plant grows tall and thin with raised leaves. The share is 60% at a ratio of 1.2, 44% at 0.5, 34% at 0.3 and 16% at 0.1.
       caption: Approximate values. The light for photosynthesis stays the same.
       drawing:
         height: 206
