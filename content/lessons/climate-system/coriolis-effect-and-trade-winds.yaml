@@ -31,7 +31,7 @@ steps:
     gap: This roundabout turns anticlockwise. Seen from above the South Pole, Earth turns clockwise. So winds in the southern hemisphere curve to their ___.
     figure: turntable
     answer: left
-    accept: []
+    accept: [left side, left hand, left-hand side]
     hint: Picture the whole figure in a mirror.
     why: Reversing the spin reverses the swerve. In each hemisphere the rule holds whichever way the air sets out.
   trades:

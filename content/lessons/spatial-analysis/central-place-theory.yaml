@@ -28,7 +28,7 @@ steps:
     unit: km
     tolerance: 0.04
     hint: The worst-placed customer is at the centre of a triangle of sellers.
-    why: That customer is d/√3 from each, so d = 10√3 = 17.3 km. Splitting the overlaps gives hexagons, the tiling that keeps average journeys shortest.
+    why: With a spacing of d, a customer at the centre of a triangle of sellers is d/√3 from each, so d = 10√3 = 17.3 km. Splitting the overlaps gives hexagons, the tiling that keeps average journeys shortest.
   spacing:
     text: A hexagon whose centre is a distance d from its neighbours has an area of (√3/2)d². Set the population inside it equal to the threshold, and the spacing of sellers follows.
     formula: \rho\,\frac{\sqrt3}{2}\,d^2 = N \quad\Rightarrow\quad d = \sqrt{\frac{2N}{\sqrt3\,\rho}}

@@ -22,7 +22,7 @@ steps:
     answer: [The open ocean, A shallow pond, Dry sand]
     ends: [Least, Most]
     hint: How much material shares the day's heat?
-    why: The ocean spreads it through metres of water and changes by less than a degree. Sand keeps it in a thin skin, scorching at noon and cold by dawn.
+    why: The ocean spreads the day's heat through metres of water and changes by less than a degree. Sand keeps it in a thin skin, scorching at noon and cold by dawn.
   loop:
     text: Air over warm ground expands, and high up some of it spills away. That leaves less air pressing down, so the **pressure is lower** there. At the surface, air is pushed from higher pressure to lower, as it is out of a balloon. That is **wind**.
     figure:
