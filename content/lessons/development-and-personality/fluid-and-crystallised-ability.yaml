@@ -33,7 +33,7 @@ steps:
     match: Move the marker along the curves. Match each age to what is happening then.
     figure: curves
     answer:
-      Age 16: All three are rising
+      Age 15: All three are rising
       Age 45: Only knowledge is rising
       Age 80: All three are falling
     hint: Look at the slope of each curve, and ignore its height.

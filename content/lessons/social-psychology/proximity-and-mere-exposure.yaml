@@ -51,7 +51,7 @@ steps:
   limits:
     text: The effect has limits. The first few meetings count most, and after very many, boredom can pull liking down again. It also works best on things that start out neutral. More of someone whom you already dislike can make matters worse.
     figure:
-      alt: Liking rises steeply over the first exposures, levels off, and then slowly declines.
+      alt: Liking rises steeply over the first exposures, levels off at about 20, and then slowly declines.
       caption: A sketch. Where the peak falls depends on the thing.
       plot:
         sliders:
