@@ -64,7 +64,7 @@ steps:
     why: 3n = 40 − n gives n = 10. Even an app that is three times as good is useless to the first person who tries it.
   adoption:
     timeline: Order the stages by which a better app could displace an established one.
-    answer: { Nobody gains by switching alone: Month 0, Gifts lure a first group across: Month 2, The tipping point is passed: Month 6, Even those who liked the old app move: Month 12 }
+    answer: { Nobody wants to be first on the new app: Month 0, Gifts lure a first group across: Month 2, The tipping point is passed: Month 6, Even those who liked the old app move: Month 12 }
     hint: Outside help is needed only until switching becomes a best reply.
     why: A temporary push can make a permanent change, because the new equilibrium enforces itself.
   which-game:

@@ -63,7 +63,7 @@ steps:
       Everyone receives an extra 1,000: It falls
       Everyone pays the same fixed fee: It rises
     hint: Try incomes of 1,000 and 9,000, and watch the poorer person's share.
-    why: Doubling leaves her with 10%. An extra 1,000 each lifts her to 17%. A fee of 500 each drops her to under 6%.
+    why: With incomes of 1,000 and 9,000, the poorer person has 10% of the total, and doubling leaves her there. An extra 1,000 each lifts her to 17%. A fee of 500 each drops her to under 6%.
   growth:
     tap: Over 30 years, a country's poorest half go from 30% to 20% of total income. Real income per person rises sixfold. What has happened to their average income?
     answer: It has quadrupled
