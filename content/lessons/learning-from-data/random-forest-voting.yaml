@@ -22,7 +22,7 @@ steps:
   crowd:
     text: Suppose that each tree is right 70% of the time on a yes-or-no question, and that their mistakes are **independent**, like separate dice rolls. One tree is often unlucky. It is much rarer for most of a crowd to be unlucky at once.
     figure:
-      alt: A slider adds trees to a forest, and a bar shows the accuracy of their vote rising from 70% towards 100%.
+      alt: A slider adds trees to a forest, and a bar shows the accuracy of their vote rising from 70% towards 100%. It is 78.4% with 3 trees, 83.7% with 5, 87.4% with 7, 90.1% with 9 and 92.2% with 11.
       drawing:
         height: 176
         sliders:

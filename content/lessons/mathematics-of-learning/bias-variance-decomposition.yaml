@@ -34,7 +34,7 @@ steps:
   shrink:
     text: The two can be traded. Suppose that the truth is 3, and an unbiased estimate has variance 6. Multiply the estimate by a factor c below 1. It now averages too low, but its variance is multiplied by c². Near c = 1, the variance falls much faster than the squared bias grows.
     formula: \text{error} = 9\,(1-c)^2 + 6\,c^2
-    spoken: the error is nine times one minus c squared, plus six c squared
+    spoken: the error is nine times the square of one minus c, plus six c squared
     figure:
       alt: As c goes from 0 to 1, squared bias falls from 9 to 0 and variance rises from 0 to 6. Their total dips in between. A slider moves a point along the total.
       plot:

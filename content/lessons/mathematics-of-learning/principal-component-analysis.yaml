@@ -23,7 +23,7 @@ steps:
     answer: 120
     accept: [-60, 300]
     hint: Find the best direction first. How must the worst be related to it?
-    why: It is at right angles to the best, 30°. By Pythagoras, kept and lost always add to the same total, so maximising the spread also minimises the gaps.
+    why: It is at right angles to the best direction, and 30° + 90° = 120°. By Pythagoras, kept and lost always add to the same total, so maximising the spread also minimises the gaps.
   eigen:
     text: For a unit vector u, the shadows have variance uᵀΣu. Maximise that with a Lagrange multiplier for the constraint, and the condition that drops out is the definition of an **eigenvector**. Its variance is its eigenvalue, λ. The one with the largest λ is the **first principal component**.
     formula:
