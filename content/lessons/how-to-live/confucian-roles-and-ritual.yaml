@@ -47,7 +47,7 @@ steps:
     icon: seedling
     text: Ritual also works from the outside in. A child who is made to say "thank you" feels nothing at first. But she is being made to notice, many times a day, that someone has done something for her. Confucius said that only at seventy could he follow his heart without overstepping.
   grow:
-    timeline: On this view, order the stages by which a new doctor learns to care.
+    timeline: On the Confucian view of ritual, order the stages by which a new doctor learns to care.
     answer:
       She greets patients by name because it is the rule: First week
       The greeting makes her notice each as a person: After some months

@@ -39,7 +39,7 @@ steps:
         svg: |
           <rect x=4 y=4 w=312 h=152 rx=20 fill=none stroke=muted/><text x=266 y=24 bold>All facts</text><ellipse cx=112 cy=80 rx=98 ry=66 color=grey/><text x=112 y=42 bold>Physical facts</text><text x=112 y=90>wavelengths<br/>nerve signals<br/>behaviour</text><circle cx=262 cy=76 r=16 fill=#E3261C/><text x=262 y=116>what red<br/>is like</text>
   parallel:
-    sort: Build the same argument about a bat, whose sonar Thomas Nagel made famous. Start with the supposition.
+    sort: Build a knowledge argument about a bat, whose sonar Thomas Nagel made famous. Start with the supposition.
     answer: [Suppose that we knew every physical fact about bats, We still would not know what sonar feels like to them, So that is not one of the physical facts, So physicalism leaves something out]
     hint: Each line should depend on those above it.
     why: The argument moves from a gap in knowledge to a gap in the world. Most replies attack that move.
