@@ -60,7 +60,7 @@ steps:
     icon: bow-and-arrow
     text: He returns with his hosts' soldiers and defeats Sumanguru at Kirina, in about 1235. The allied kings accept him as their overlord, and the Mali Empire begins. Sunjata was a real ruler, though the epic mixes history with marvels. Its pattern is called **exile and return**.
   new-exile:
-    timeline: Here is a new story on the same pattern. Put its events in order.
+    timeline: Here is a new story of exile and return. Put its events in order.
     answer:
       A jealous chef sacks a young cook: Year 1
       She learns new dishes in ships' kitchens: Years 2 to 8
