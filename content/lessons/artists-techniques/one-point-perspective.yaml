@@ -41,7 +41,7 @@ steps:
     figure: vanishing
     answer: 1.6
     unit: m
-    tolerance: 0.08
+    tolerance: 0.1
     hint: Slide until the heads sit on the blue line.
     why: At 1.6 m your eyes are level with theirs. To draw a crowd seen by someone standing, hang all the heads on the horizon and let the feet fall where they may.
   where-painter:

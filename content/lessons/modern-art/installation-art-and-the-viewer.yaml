@@ -68,7 +68,7 @@ steps:
   questions:
     text: Sceptics say that installations have become funfairs for selfies. A fair test is whether the experience leaves you noticing or thinking anything new. The same approach works for all modern art. Ask which old rule the artist has dropped, and what dropping it makes possible.
   century:
-    timeline: Order these rules by when the movements in this course gave them up.
+    timeline: Order these rules by when the movements of modern art gave them up.
     answer:
       Colours must match the subject: "1905"
       A picture has one viewpoint: about 1909

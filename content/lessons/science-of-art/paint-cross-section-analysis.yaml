@@ -63,7 +63,7 @@ steps:
   sampling:
     text: A section has one great weakness. It is destructive, so few are taken, and each describes a single point. Samples come from the edges of old damage, which are just the places most likely to have been repaired.
   one-point:
-    gap: One sample from beside a tear shows later overpaint. Before stripping the whole cloak, you most need to know ___.
+    gap: One sample, from a damaged spot on a painted cloak, shows later overpaint. Before stripping it from the whole cloak, you most need to know ___.
     answer: what survives beneath
     wrong: [the ground's exact thickness, the resin's brand, the frame's age]
     hint: Why might someone have covered it in the first place?
