@@ -27,7 +27,7 @@ steps:
           </g></repeat>
           <repeat n=3><circle cx={16+17*levels[degree-1+2*i]} cy=66 r=8 fill=blue/></repeat>
   odd-one:
-    gap: A diminished triad has two thirds of three semitones each. In a major scale it is found only on note ___.
+    gap: In a diminished triad, both thirds span three semitones. In a major scale it is found only on note number ___.
     figure: slide
     answer: 7
     accept: [seven]
