@@ -7,6 +7,7 @@ import { findControl } from './support/findControl';
 import { expect, openApp, test } from './support/fixtures';
 import { clickWithin, dispatchZoomInPinch, dragWithin } from './support/gestures';
 import { readBuiltPack } from '../dev/testing/builtContent';
+import { MIN_TOUCH_SIZE } from '../src/theme/spacing';
 
 /** Each drag gives the first slider a different value. */
 const TRIAL_DRAGS = [
@@ -101,11 +102,14 @@ test('formula art is reshaped by a drag and shared as an image', async ({ page }
 test('a drag across the periodic table selects the element under the finger', async ({ page }) => {
   await openApp(page, '/worlds/periodic-table');
 
-  await findControl(page, '26, Iron', 'radio').dragTo(findControl(page, '80, Mercury', 'radio'), {
-    steps: 12,
-  });
+  await dragWithin(
+    page.getByRole('img', { name: 'The whole periodic table' }),
+    [0.2, 0.4],
+    [11.5 / 18, 5.5 / 9.4],
+  );
 
   await expect(page.getByText('80 · Transition metal · liquid')).toBeVisible();
+  await expect(findControl(page, '80, Mercury', 'radio')).toBeInViewport();
   await expectAccessibleWorld(page);
 });
 
@@ -134,4 +138,35 @@ test('a pinch enlarges the Game of Life without drawing', async ({ page }) => {
   // At the initial zoom this stroke covers more than 10 cells.
   await dragWithin(grid, [0.3, 0.4], [0.6, 0.4]);
   await expect(page.getByRole('group', { name: /^Alive: [1-9]$/ })).toBeVisible();
+});
+
+test.describe('on the smallest phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  async function expectTouchSize(locator) {
+    await expect(locator).toBeInViewport({ ratio: 1 });
+    await expect(async () => {
+      const { width, height } = await locator.boundingBox();
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(MIN_TOUCH_SIZE);
+    }).toPass();
+  }
+
+  for (const { title, puzzles } of readBuiltPack('scene-puzzles').sets) {
+    test(`the largest board of ${title} has cells of touch size`, async ({ page }) => {
+      const sizes = puzzles.map(({ size }) => size);
+      const maxSize = Math.max(...sizes);
+      await openApp(page, '/worlds/logic-puzzles');
+
+      await findControl(page, title, 'radio').click();
+      await findControl(page, `Puzzle ${sizes.indexOf(maxSize) + 1}`, 'radio').click();
+
+      await expectTouchSize(findCell(page, maxSize, maxSize));
+    });
+  }
+
+  test('the periodic table opens with tiles of touch size', async ({ page }) => {
+    await openApp(page, '/worlds/periodic-table');
+
+    await expectTouchSize(findControl(page, '7, Nitrogen', 'radio'));
+  });
 });

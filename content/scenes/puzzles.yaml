@@ -188,25 +188,23 @@
     - id: rocket
       title: Going up
       grid: |
-        ...xx...
-        ..xxxx..
-        ..x..x..
-        ..xxxx..
-        ..xxxx..
-        .xxxxxx.
-        xxxxxxxx
-        xx.xx.xx
+        ...x...
+        ..xxx..
+        ..x.x..
+        ..xxx..
+        .xxxxx.
+        xxxxxxx
+        x..x..x
     - id: toadstool
       title: Not a plant
       grid: |
-        ..xxxx..
-        .xx.xxx.
-        xxxxxx.x
-        x.xxxxxx
-        xxxxxxxx
-        ...xx...
-        ...xx...
-        ..xxxx..
+        ..xxx..
+        .xx.xx.
+        x.xxx.x
+        xxxxxxx
+        ...x...
+        ...x...
+        ..xxx..
 
 - kind: lights
   title: Lanterns

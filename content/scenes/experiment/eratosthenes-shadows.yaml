@@ -26,6 +26,6 @@ explanation: >-
   their distance by 50 to get 250,000 stadia. Nobody is sure how long his stadion was, but his method
   was sound.
 overlay: |
-  <rect x="262" y="16" width="92" height="106" rx="12" fill="none" stroke="#808CAD"/>
+  <rect x="254" y="16" width="104" height="106" rx="12" fill="none" stroke="#808CAD"/>
   <path d="M30 30v44m-4-6 4 6 4-6M66 30v30m-4-6 4 6 4-6M102 30v22m-4-6 4 6 4-6" fill="none" stroke="#FFCC47" stroke-width="1.5" opacity=".8"/>
-  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="24" y="20" fill="#FFDD8A">Sunlight</text><text x="142" y="84" text-anchor="end" fill="#fff">Syene</text><text x="308" y="112" text-anchor="middle">Close-up</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="24" y="20" fill="#FFDD8A">Sunlight</text><text x="142" y="84" text-anchor="end" fill="#fff">Syene</text><text x="306" y="114" text-anchor="middle">Close-up</text></g>

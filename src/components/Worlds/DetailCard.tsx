@@ -29,7 +29,7 @@ export function DetailCard({
 }: DetailCardProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-live="polite" style={styles.card}>
+    <View style={styles.card}>
       <View style={styles.header}>
         {leading}
         <View style={styles.titles}>

@@ -37,7 +37,7 @@ export function SceneHeader({ actions }: SceneHeaderProps): ReactNode {
         <AppText
           role="heading"
           variant="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.sm,
   },
-  title: { flex: 1, marginLeft: SPACE.xs },
+  // Two lines fit `SCENE_HEADER_HEIGHT` at `MAX_BAR_FONT_SCALE`.
+  title: { flex: 1, marginLeft: SPACE.xs, lineHeight: 23 },
 });

@@ -22,6 +22,8 @@ const MIN_OVERLAID_STAGE_HEIGHT = 420;
 interface SceneLayoutProps {
   /** Called once the stage has been measured. */
   renderStage: (stage: Stage) => ReactNode;
+  /** The stage's least height below the header. A panel below the stage scrolls to leave it. */
+  minStageHeight?: number;
   /** The panel's content: below the stage, or beside it in landscape. */
   controls?: ReactNode;
   /** For a panel with several pages: it keeps a fixed height, and scrolls to the top for a new key. */
@@ -40,6 +42,7 @@ interface SceneLayoutProps {
 
 export function SceneLayout({
   renderStage,
+  minStageHeight = 0,
   controls,
   pageKey,
   isPanelAnchoredToEnd = false,
@@ -67,7 +70,7 @@ export function SceneLayout({
       <View
         // A covered screen can report a width of zero, which must not reset the stage.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-        style={styles.stage}
+        style={[styles.stage, { minHeight: topInset + minStageHeight }]}
       >
         <SceneHeader actions={actions} />
         {size && renderStage({ width: size.width, height: size.height, topInset })}

@@ -23,7 +23,10 @@ interface SkyResources {
   loadTextureSource: LoadTextureSource;
 }
 
-function getUniforms({ camera, snapshot, selection }: SkyState, stage: Stage): Uniforms {
+function getUniforms(
+  { camera, snapshot, selection, labelScale }: SkyState,
+  stage: Stage,
+): Uniforms {
   const { bodies, equatorialToLocal } = snapshot;
   const findDirection = (name: string): Vector =>
     bodies.find((body) => body.name === name)?.direction ?? NO_DIRECTION;
@@ -33,6 +36,7 @@ function getUniforms({ camera, snapshot, selection }: SkyState, stage: Stage): U
     ),
     halfSize: [stage.width / 2, stage.height / 2],
     focalLength: camera.focalLength,
+    labelScale,
     zenith: convertToEquatorial([0, 0, 1], equatorialToLocal),
     sun: findDirection('Sun'),
     moon: findDirection('Moon'),

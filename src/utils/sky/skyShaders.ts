@@ -125,6 +125,7 @@ void main() {
 export const LABEL_SHADERS = {
   attributes: { direction: 3, offset: 2, atlasPosition: 2, minFocalLength: 1 },
   vertexSource: `${PROJECTION}
+uniform float labelScale;
 in vec3 direction;
 in vec2 offset;
 in vec2 atlasPosition;
@@ -134,8 +135,9 @@ out float opacity;
 
 void main() {
   texturePosition = atlasPosition;
-  opacity = clamp((focalLength - minFocalLength) / 20., 0., 1.) * (dot(direction, zenith) < -.01 ? .25 : 1.);
-  gl_Position = getClipPosition(direction, offset);
+  // A larger label clears its neighbours only at a proportionally higher zoom.
+  opacity = clamp((focalLength / labelScale - minFocalLength) / 20., 0., 1.) * (dot(direction, zenith) < -.01 ? .25 : 1.);
+  gl_Position = getClipPosition(direction, labelScale * offset);
 }`,
   fragmentSource: `
 uniform sampler2D labelAtlas;

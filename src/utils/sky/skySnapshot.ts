@@ -36,6 +36,7 @@ export interface SkyState {
   snapshot: SkySnapshot;
   selection?: SkyObject;
   isNightMode: boolean;
+  labelScale: number;
 }
 
 export function convertToEquatorial(localDirection: Vector, equatorialToLocal: Rotation): Vector {

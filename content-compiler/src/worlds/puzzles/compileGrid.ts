@@ -4,17 +4,18 @@ import { SOLVERS } from './solvers';
 import { SourceError } from '../../sources/SourceError';
 
 const MIN_GRID_SIZE = 3;
-/** More columns would make the cells too small for a thumb on a phone. */
-const MAX_GRID_SIZE = 8;
+/** Eight 44-point cells fit across a 360-point phone. A nonogram's clues take the width of one. */
+const MAX_GRID_SIZES: Record<PuzzleKind, number> = { queens: 8, lights: 8, nonogram: 7 };
 const REGION_SYMBOLS = 'abcdefgh';
 const BINARY_SYMBOLS = '.x';
 
 function parseGrid(kind: PuzzleKind, text: string): PuzzleGrid {
   const rows = text.trim().toLowerCase().split(/\s+/);
   const size = rows.length;
-  if (size < MIN_GRID_SIZE || size > MAX_GRID_SIZE || rows.some((row) => row.length !== size)) {
+  const maxSize = MAX_GRID_SIZES[kind];
+  if (size < MIN_GRID_SIZE || size > maxSize || rows.some((row) => row.length !== size)) {
     throw new SourceError(
-      `expected a square of ${MIN_GRID_SIZE} to ${MAX_GRID_SIZE} rows, received row lengths ${rows.map((row) => row.length).join(', ')}`,
+      `expected a square of ${MIN_GRID_SIZE} to ${maxSize} rows, received row lengths ${rows.map((row) => row.length).join(', ')}`,
     );
   }
   const symbols = kind === 'queens' ? REGION_SYMBOLS.slice(0, size) : BINARY_SYMBOLS;

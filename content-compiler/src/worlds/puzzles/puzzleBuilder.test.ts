@@ -34,6 +34,7 @@ describe('compileGrid', () => {
     ['lights', '.xxx xxxx xxxx xxxx', 'no solution'],
     ['lights', 'xxx xxx xxx', 'solved before the first move'],
     ['lights', 'xxx xx xxx', 'row lengths 3, 2, 3'],
+    ['nonogram', 'xxxxxxxx '.repeat(8), '3 to 7 rows'],
     ['nonogram', 'xxx x0x xxx', 'received "0"'],
   ])('rejects the %s grid "%s"', (kind, grid, expectedMessage) => {
     expect(() => compileGrid(kind, grid)).toThrow(expectedMessage);

@@ -9,6 +9,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { CasePicture } from './CasePicture';
 import { useCaseProgress } from './useCaseProgress';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { CLUE_NOTE_COLOR } from '../../../theme/labColors';
 import { AppText } from '../../AppText';
@@ -38,6 +39,14 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
   const latestLensPosition = useRef(INITIAL_LENS_POSITION);
   const [selectedClue, setSelectedClue] = useState(foundClues[0]);
   const [rejectedClue, setRejectedClue] = useState<Clue>();
+  const announcementByStep = {
+    Examine: detectiveCase.brief,
+    Decide: verdict.prompt,
+    Prove: `Yes: ${verdict.answer}. ${proof.prompt}`,
+    Solved: `Case closed. ${detectiveCase.explanation}`,
+  };
+  useChangeAnnouncement(announcementByStep[step]);
+  useChangeAnnouncement(selectedClue && `${selectedClue.name}. ${selectedClue.text}`);
 
   function moveLens({ x, y }: Point): void {
     latestLensPosition.current = { x, y };
@@ -74,7 +83,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
         selectedOption={selectedClue?.name}
         onSelect={(name) => showClue((clue) => clue.name === name)}
       />
-      <AppText aria-live="polite" variant="smallProse" style={styles.clueText}>
+      <AppText variant="smallProse" style={styles.clueText}>
         {selectedClue?.text ??
           'Drag the magnifying glass over the scene, or tap anything that catches your eye.'}
       </AppText>

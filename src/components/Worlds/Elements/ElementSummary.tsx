@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Text } from 'react-native-svg';
 
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { FONT_FAMILY, MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 
@@ -23,6 +24,7 @@ export function ElementSummary({
   atomSize,
 }: ElementSummaryProps): ReactNode {
   const { shells } = element;
+  useChangeAnnouncement(`${element.name}, ${element.family}, ${phaseText}. ${element.note}`);
   return (
     <View style={styles.row}>
       <View accessible role="img" aria-label={`Electrons in each shell: ${shells.join(', ')}`}>
@@ -57,7 +59,7 @@ export function ElementSummary({
           </Text>
         </Svg>
       </View>
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText role="heading" variant="title">
           {element.name}
         </AppText>

@@ -1,112 +1,123 @@
 import type { ChemicalElement, ElementColoring } from '@tawny/domain/elements';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
+import { ElementStrip } from './ElementStrip';
 import { ElementTile } from './ElementTile';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../theme';
-import { ELEMENT_COLORS } from '../../../theme/labColors';
 import type { StagePoint } from '../../../utils/worlds/stage';
-import { AppText } from '../../AppText';
-import { useCellDrag } from '../useCellDrag';
+import { GestureArea } from '../GestureArea';
 
 const COLUMN_COUNT = 18;
 const PERIOD_COUNT = 7;
 const ROW_COUNT = 9;
-const TILE_ASPECT_RATIO = 1.15;
-const TILE_FRACTION = 0.93;
+const FITTED_ASPECT_RATIO = 1.15;
+const MIN_ENLARGEMENT = 1.5;
 
 interface ElementTableProps {
   elements: ChemicalElement[];
   coloring: ElementColoring;
   width: number;
-  /** Shows thumb-sized tiles that scroll sideways. Otherwise the table fits, and a drag selects. */
+  /** Shows large tiles that scroll sideways. Otherwise the table fits `width`. */
   isEnlarged: boolean;
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
+/**
+ * Where its tiles would be too small to press or to read, the table is an overview: one target
+ * that selects by tap or drag, above a strip of full-size tiles.
+ */
 export function ElementTable({
-  elements,
-  coloring,
   width,
   isEnlarged,
-  selectedIndex,
-  onSelect,
+  ...selectionProps
 }: ElementTableProps): ReactNode {
+  const { elements, coloring, selectedIndex, onSelect } = selectionProps;
+  const scrollRef = useRef<ScrollView>(null);
+  const minColumnWidth = MIN_TOUCH_SIZE * useLabelScale();
   const fittedWidth = (width - 2 * SPACE.sm) / COLUMN_COUNT;
   const columnWidth = isEnlarged
-    ? Math.max(MIN_TOUCH_SIZE / TILE_FRACTION, 1.5 * fittedWidth)
+    ? Math.max(minColumnWidth, MIN_ENLARGEMENT * fittedWidth)
     : fittedWidth;
-  const rowHeight = isEnlarged ? columnWidth : columnWidth * TILE_ASPECT_RATIO;
+  const rowHeight = isEnlarged ? columnWidth : columnWidth * FITTED_ASPECT_RATIO;
+  const isOverview = columnWidth < minColumnWidth;
   const getRowTop = (row: number): number => row * rowHeight + (row >= PERIOD_COUNT ? SPACE.sm : 0);
-  const legend = coloring.colors.includes(null)
-    ? [...coloring.legend, { label: 'no data', color: ELEMENT_COLORS.unknown }]
-    : coloring.legend;
 
-  function findElementIndex({ x, y }: StagePoint): number {
-    return elements.findIndex(
+  function selectElementAt({ x, y }: StagePoint): void {
+    const index = elements.findIndex(
       ({ row, column }) =>
         column === Math.floor(x / columnWidth) && y >= getRowTop(row) && y < getRowTop(row + 1),
     );
+    if (index >= 0) {
+      onSelect(index);
+    }
   }
 
-  const { gesture, pressCell } = useCellDrag({
-    findCellIndex: findElementIndex,
-    onDragCell: isEnlarged ? undefined : (index) => onSelect(index),
-    onPressCell: onSelect,
-  });
+  function scrollToSelection(contentWidth: number): void {
+    const column = elements[selectedIndex]?.column ?? 0;
+    scrollRef.current?.scrollTo({
+      x: ((contentWidth - width) * column) / (COLUMN_COUNT - 1),
+      animated: false,
+    });
+  }
 
   return (
     <View>
-      <ScrollView horizontal scrollEnabled={isEnlarged} contentContainerStyle={styles.table}>
-        <GestureDetector gesture={gesture}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        scrollEnabled={isEnlarged}
+        onContentSizeChange={scrollToSelection}
+        contentContainerStyle={styles.table}
+      >
+        <View>
           <View
-            collapsable={false}
+            aria-hidden={isOverview}
             role="radiogroup"
             aria-label="Elements"
             style={{ width: columnWidth * COLUMN_COUNT, height: getRowTop(ROW_COUNT) }}
           >
             {elements.map((element, index) => (
-              <ElementTile
+              <View
                 key={element.symbol}
-                element={element}
-                color={coloring.colors[index]}
-                left={element.column * columnWidth}
-                top={getRowTop(element.row)}
-                width={columnWidth * TILE_FRACTION}
-                height={rowHeight * TILE_FRACTION}
-                isSelected={index === selectedIndex}
-                onSelect={pressCell}
-              />
+                style={[
+                  styles.cell,
+                  { left: element.column * columnWidth, top: getRowTop(element.row) },
+                  index === selectedIndex &&
+                    (isOverview ? styles.magnifiedCell : styles.raisedCell),
+                ]}
+              >
+                <ElementTile
+                  element={element}
+                  color={coloring.colors[index]}
+                  width={columnWidth}
+                  height={rowHeight}
+                  isSelected={index === selectedIndex}
+                  onSelect={isOverview ? undefined : onSelect}
+                />
+              </View>
             ))}
           </View>
-        </GestureDetector>
+          {isOverview && (
+            <GestureArea
+              label="The whole periodic table. Tap or drag to choose an element."
+              onDrag={(_, position) => selectElementAt(position)}
+              onTap={selectElementAt}
+            />
+          )}
+        </View>
       </ScrollView>
-      <View style={styles.legend}>
-        {legend.map(({ label, color }) => (
-          <View key={label} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText variant="caption" tone="textSecondary" style={styles.legendLabel}>
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {isOverview && <ElementStrip {...selectionProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   table: { padding: SPACE.sm },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACE.md,
-    paddingHorizontal: SPACE.sm,
-  },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  legendLabel: { fontSize: 12 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  cell: { position: 'absolute' },
+  raisedCell: { zIndex: 1, transform: [{ scale: 1.15 }] },
+  magnifiedCell: { zIndex: 1, transform: [{ scale: 1.4 }] },
 });

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ElementLegend } from './ElementLegend';
 import { ElementSummary } from './ElementSummary';
 import { ElementTable } from './ElementTable';
 import { useLayout } from '../../../context/LayoutContext';
@@ -32,6 +33,7 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
   const [kelvins, setKelvins] = useState(ROOM_KELVINS);
   const [isEnlarged, setIsEnlarged] = useState(false);
   const phaseColoring = createPhaseColoring(elements, kelvins);
+  const coloring = colorings.find(({ name }) => name === coloringName) ?? phaseColoring;
   const coloringNames = colorings.map(({ name }) => name);
   const element = elements[selectedIndex];
   // On a phone the facts scroll with the stage, so that the panel does not cover the summary.
@@ -48,12 +50,13 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
       <PanelScroll style={{ marginTop: topInset }} contentContainerStyle={styles.stage}>
         <ElementTable
           elements={elements}
-          coloring={colorings.find(({ name }) => name === coloringName) ?? phaseColoring}
+          coloring={coloring}
           width={width}
           isEnlarged={isEnlarged}
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
+        <ElementLegend coloring={coloring} />
         {element && (
           <ElementSummary
             element={element}

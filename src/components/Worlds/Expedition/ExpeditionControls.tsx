@@ -1,12 +1,14 @@
 import { calculateReadouts, formatAxisPosition, getAxisPosition } from '@tawny/domain/expeditions';
-import type { Expedition } from '@tawny/domain/expeditions';
+import type { Discovery, Expedition } from '@tawny/domain/expeditions';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { findZoneIndex } from '../../../utils/expeditions/expeditionTravel';
+import { describeReadouts } from '../../../utils/worlds/describeReadouts';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { ChoiceChips } from '../ChoiceChips';
@@ -16,6 +18,7 @@ import { Readouts } from '../Readouts';
 interface ExpeditionControlsProps {
   expedition: Expedition;
   offset: SharedValue<number>;
+  selection: Discovery | undefined;
   onTravel: (offset: number) => void;
   onStep: (step: 1 | -1) => void;
 }
@@ -23,6 +26,7 @@ interface ExpeditionControlsProps {
 export function ExpeditionControls({
   expedition,
   offset,
+  selection,
   onTravel,
   onStep,
 }: ExpeditionControlsProps): ReactNode {
@@ -30,6 +34,12 @@ export function ExpeditionControls({
   const sampledOffset = useSampledValue(() => Math.round(offset.get()));
   const position = getAxisPosition(axis, sampledOffset);
   const positionText = formatAxisPosition(axis, position);
+  const readouts = calculateReadouts(axis, position);
+  useChangeAnnouncement(
+    selection
+      ? `${selection.name}, ${selection.positionText}. ${selection.fact}`
+      : `${positionText}. ${describeReadouts(readouts)}`,
+  );
   return (
     <>
       <ControlRow
@@ -61,7 +71,7 @@ export function ExpeditionControls({
           {positionText}
         </AppText>
       </ControlRow>
-      <Readouts values={calculateReadouts(axis, position)} />
+      <Readouts values={readouts} />
       <ChoiceChips
         label="Zone"
         options={zones.map(({ name }) => name)}

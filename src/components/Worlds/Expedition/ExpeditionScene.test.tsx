@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
 
 async function openExpedition(id) {
   const pack = readBuiltPack(`expedition-${id}`);
@@ -24,5 +24,13 @@ describe('Expedition', () => {
     await openExpedition('atmosphere');
 
     expect(screen.getByLabelText('Pressure: 1013 hPa')).toBeOnTheScreen();
+  });
+
+  it('announces the next discovery', async () => {
+    await openExpedition('deep-sea');
+
+    const announcements = await recordAnnouncements(() => pressControl('Next discovery'));
+
+    expect(announcements).toEqual([expect.stringMatching(/^Clownfish, 5 m deep\. .*anemone/)]);
   });
 });

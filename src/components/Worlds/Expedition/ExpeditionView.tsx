@@ -87,6 +87,7 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
         <ExpeditionControls
           expedition={expedition}
           offset={offset}
+          selection={selection}
           onTravel={travelToOffset}
           onStep={(step) =>
             selectDiscovery(

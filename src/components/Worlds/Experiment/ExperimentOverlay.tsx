@@ -1,15 +1,13 @@
 import { EXPERIMENT_VIEW_SIZE } from '@tawny/domain/experiments';
-import { clampValue } from '@tawny/domain/math';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, parse } from 'react-native-svg';
 
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
+import { getLabelFontSize } from '../../../utils/experiments/getLabelFontSize';
 import { fitSquare } from '../../../utils/worlds/fitSquare';
 import type { Stage } from '../../../utils/worlds/stage';
-
-/** In points. `base` applies at a scale of 1. */
-const LABEL_FONT_SIZE = { min: 12, base: 13, max: 18 };
 
 interface ExperimentOverlayProps {
   svg: string;
@@ -20,8 +18,7 @@ interface ExperimentOverlayProps {
 export function ExperimentOverlay({ svg, stage }: ExperimentOverlayProps): ReactNode {
   const elements = useMemo(() => parse(svg)?.children, [svg]);
   const frame = fitSquare(stage);
-  const scale = frame.width / EXPERIMENT_VIEW_SIZE;
-  const { min, base, max } = LABEL_FONT_SIZE;
+  const fontSize = getLabelFontSize(frame.width / EXPERIMENT_VIEW_SIZE, useLabelScale());
   return (
     <View aria-hidden style={frame}>
       <Svg
@@ -29,11 +26,7 @@ export function ExperimentOverlay({ svg, stage }: ExperimentOverlayProps): React
         width="100%"
         height="100%"
       >
-        <G
-          fontSize={clampValue(base * scale, min, max) / scale}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
+        <G fontSize={fontSize} strokeLinecap="round" strokeLinejoin="round">
           {elements}
         </G>
       </Svg>

@@ -4,7 +4,7 @@ import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { renderWorld } from '../../../testing/worldActions';
+import { recordAnnouncements, renderWorld } from '../../../testing/worldActions';
 
 async function openRamp() {
   const experiment = readBuiltPack('scene-experiment-galileo-ramp');
@@ -57,5 +57,13 @@ describe('an experiment', () => {
     await pressControl('Distance grows with time squared');
 
     expect(screen.getByText(/You predicted “Twice as far”. That would need/)).toBeOnTheScreen();
+  });
+
+  it('announces the measurement of a trial once', async () => {
+    await openRamp();
+
+    const announcements = await recordAnnouncements(() => runTrials([1]));
+
+    expect(announcements).toEqual([expect.stringMatching(/^Run 1: .*Distance 1.48 m/)]);
   });
 });

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExperimentOverlay } from './ExperimentOverlay';
 import { ResultsTable } from './ResultsTable';
-import { useTrials } from './useTrials';
+import { describeMeasurement, useTrials } from './useTrials';
 import { useWorld } from '../../../context/WorldContext';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { createExperimentRenderer } from '../../../utils/experiments/createExperimentRenderer';
 import { SIMULATIONS } from '../../../utils/experiments/simulations';
@@ -46,6 +47,13 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
   // Scrolling to the end of a longer table would hide the sliders.
   const hasShortTable = measurements.length > 0 && measurements.length <= REQUIRED_VALUE_COUNT;
   const canConclude = valueCount >= REQUIRED_VALUE_COUNT;
+  const announcementByPage = {
+    prediction: experiment.prediction.prompt,
+    trials: measurements[0] ? describeMeasurement(measurements[0]) : experiment.method,
+    conclusion: experiment.conclusion.prompt,
+    summary: `Correct. ${experiment.explanation}`,
+  };
+  useChangeAnnouncement(announcementByPage[page]);
 
   function submitPrediction(option: QuestionOption): void {
     setPrediction(option);
@@ -70,12 +78,7 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
     );
   }
 
-  const table = (
-    <ResultsTable
-      labels={experiment.readouts.map(({ label }) => label)}
-      measurements={measurements}
-    />
-  );
+  const table = <ResultsTable measurements={measurements} />;
   const returnButton = <TextButton label="Keep experimenting" onPress={() => setPage('trials')} />;
   const stepByPage = {
     prediction: 'Predict',

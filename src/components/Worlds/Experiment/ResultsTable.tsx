@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeMeasurement } from './useTrials';
 import type { Measurement } from './useTrials';
 import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { FONT_FAMILY, RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
@@ -10,7 +11,6 @@ import type { TextTone } from '../../AppText';
 const MAX_ROW_COUNT = 8;
 
 interface ResultsTableProps {
-  labels: string[];
   measurements: Measurement[];
 }
 
@@ -28,29 +28,31 @@ function renderCells(cells: string[], tone: TextTone): ReactNode {
 }
 
 /** With large text the columns do not fit, so each run is one paragraph. */
-export function ResultsTable({ labels, measurements }: ResultsTableProps): ReactNode {
+export function ResultsTable({ measurements }: ResultsTableProps): ReactNode {
   const isLargeText = useIsLargeText();
-  if (measurements.length === 0) {
+  const [latestMeasurement] = measurements;
+  if (!latestMeasurement) {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.table}>
+    <View style={styles.table}>
       {!isLargeText && (
         <View aria-hidden style={styles.row}>
-          {renderCells(labels, 'textSecondary')}
+          {renderCells(Object.keys(latestMeasurement.readouts), 'textSecondary')}
         </View>
       )}
-      {measurements.slice(0, MAX_ROW_COUNT).map(({ trialNumber, cells }, rowIndex) => {
-        const description = `Run ${trialNumber}: ${cells.map((text, index) => `${labels[index]} ${text}`).join(', ')}`;
+      {measurements.slice(0, MAX_ROW_COUNT).map((measurement) => {
+        const description = describeMeasurement(measurement);
+        const cells = isLargeText ? [description] : Object.values(measurement.readouts);
         return (
           <View
-            key={trialNumber}
+            key={measurement.trialNumber}
             accessible
             role="group"
             aria-label={description}
             style={styles.row}
           >
-            {renderCells(isLargeText ? [description] : cells, rowIndex === 0 ? 'brand' : 'text')}
+            {renderCells(cells, measurement === latestMeasurement ? 'brand' : 'text')}
           </View>
         );
       })}

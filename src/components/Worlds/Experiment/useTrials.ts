@@ -12,12 +12,13 @@ import { useServices } from '../../../context/ServicesContext';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import type { ExperimentFrame } from '../../../utils/experiments/simulation';
 import { SIMULATIONS } from '../../../utils/experiments/simulations';
+import { describeReadouts } from '../../../utils/worlds/describeReadouts';
 
 export interface Measurement {
   trialNumber: number;
   settings: SliderValues;
-  /** One formatted value for each of the experiment's `readouts`. */
-  cells: string[];
+  /** The formatted values of the experiment's `readouts`, by label. */
+  readouts: Record<string, string>;
 }
 
 interface Trials {
@@ -26,6 +27,10 @@ interface Trials {
   measurements: Measurement[];
   isRunning: boolean;
   startTrial: () => void;
+}
+
+export function describeMeasurement({ trialNumber, readouts }: Measurement): string {
+  return `Run ${trialNumber}: ${describeReadouts(readouts)}`;
 }
 
 /** A change of `settings` cancels the trial in progress. */
@@ -49,9 +54,11 @@ export function useTrials(experiment: Experiment, settings: SliderValues): Trial
     store.setState({ progress: nextProgress });
     if (nextProgress === 1) {
       const scope = { ...createScope(experiment, settings), ...trial.results };
-      const cells = experiment.readouts.map(({ template }) => interpolateText(template, scope));
+      const readouts = Object.fromEntries(
+        experiment.readouts.map(({ label, template }) => [label, interpolateText(template, scope)]),
+      );
       setMeasurements((previous) => [
-        { trialNumber: previous.length + 1, settings, cells },
+        { trialNumber: previous.length + 1, settings, readouts },
         ...previous,
       ]);
     }

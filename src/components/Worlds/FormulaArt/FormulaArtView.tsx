@@ -8,6 +8,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { ArtPicture } from './ArtPicture';
 import { useServices } from '../../../context/ServicesContext';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { FONT_FAMILY, SPACE, TABLET_MIN_WIDTH, WORLD_COLORS } from '../../../theme';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
@@ -25,6 +26,7 @@ export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode 
   const { sharing } = useServices();
   const [family, setFamily] = useState(families[0]);
   const sliderState = useSliderValues(family.sliders);
+  const labelScale = useLabelScale();
   const posterRef = useRef<View>(null);
   const anchorRef = useRef<View>(null);
   const shareMutation = useMutation({
@@ -40,7 +42,7 @@ export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode 
   );
 
   function renderStage({ width, topInset }: Stage): ReactNode {
-    const fontSize = FORMULA_FONT_SIZES[width < TABLET_MIN_WIDTH ? 'phone' : 'tablet'];
+    const fontSize = labelScale * FORMULA_FONT_SIZES[width < TABLET_MIN_WIDTH ? 'phone' : 'tablet'];
     return (
       <View ref={posterRef} collapsable={false} style={[styles.poster, { marginTop: topInset }]}>
         <View style={styles.picture}>

@@ -2,9 +2,11 @@ import type { FractalLandmark } from '@tawny/domain/worlds';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { formatComplex, toggleJuliaSet, zoomView } from '../../../utils/fractal/fractalView';
 import type { FractalView } from '../../../utils/fractal/fractalView';
+import { describeReadouts } from '../../../utils/worlds/describeReadouts';
 import { formatRounded } from '../../../utils/worlds/formatRounded';
 import { ChoiceChips } from '../ChoiceChips';
 import { ControlRow } from '../ControlRow';
@@ -22,6 +24,11 @@ function getSetName({ juliaConstant }: FractalView): string {
 
 export function FractalControls({ store, landmarks }: FractalControlsProps): ReactNode {
   const view = useSampledValue(store.getState);
+  const readouts = {
+    [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(view.juliaConstant ?? view.center),
+    Zoom: `${formatRounded(view.magnification)}×`,
+  };
+  useChangeAnnouncement(describeReadouts(readouts));
 
   function selectSet(name: string): void {
     store.setState(
@@ -39,14 +46,7 @@ export function FractalControls({ store, landmarks }: FractalControlsProps): Rea
 
   return (
     <>
-      <Readouts
-        values={{
-          [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(
-            view.juliaConstant ?? view.center,
-          ),
-          Zoom: `${formatRounded(view.magnification)}×`,
-        }}
-      />
+      <Readouts values={readouts} />
       <ControlRow
         buttons={
           <ZoomButtons

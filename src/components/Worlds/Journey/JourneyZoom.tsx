@@ -6,6 +6,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { JourneyStage } from './JourneyStage';
 import { ScaleSlider } from './ScaleSlider';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import {
   findAdjacentObject,
   findObjectAt,
@@ -34,6 +35,7 @@ export function JourneyZoom({ pack, exponent, viewChips }: JourneyZoomProps): Re
   const [selection, setSelection] = useState<JourneyObject>();
   const shiftExponent = (change: number): void => shiftSharedValue(exponent, change, MAX_EXPONENT);
   const animateExponent = (target: number): void => exponent.set(withTiming(target, ZOOM_TIMING));
+  useChangeAnnouncement(selection && `${selection.name}. ${selection.fact}`);
 
   function selectAdjacentObject(step: 1 | -1): void {
     const object = findAdjacentObject(pack.objects, { selection, exponent: exponent.get() }, step);

@@ -95,7 +95,7 @@ export function LifeView({ patterns }: LifeViewProps): ReactNode {
           </>
         }
       >
-        <LifeReadouts store={store} />
+        <LifeReadouts store={store} isPlaying={isPlaying} />
       </ControlRow>
       <ChoiceChips
         label="Pattern library"

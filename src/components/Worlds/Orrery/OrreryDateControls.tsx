@@ -9,6 +9,7 @@ import type { StoreApi } from 'zustand';
 
 import { SteppedSlider } from './SteppedSlider';
 import { useServices } from '../../../context/ServicesContext';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_YEAR, MIN_YEAR } from '../../../utils/orrery/orreryModel';
@@ -30,6 +31,7 @@ export function OrreryDateControls({ store }: OrreryDateControlsProps): ReactNod
   const { clock } = useServices();
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]>();
   const date = new Date(useSampledValue(() => store.getState().timeMs));
+  useChangeAnnouncement(speed ? undefined : `${DAY_FORMAT.format(date)} ${date.getFullYear()}`);
 
   useFrameLoop((elapsedSeconds) => {
     const timeMs =

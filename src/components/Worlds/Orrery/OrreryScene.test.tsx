@@ -5,7 +5,7 @@ import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { pressControl } from '../../../testing/renderApp';
-import { renderWorld } from '../../../testing/worldActions';
+import { recordAnnouncements, renderWorld } from '../../../testing/worldActions';
 
 const pack = readBuiltPack('scene-orrery');
 
@@ -41,5 +41,25 @@ describe('Orrery', () => {
     await advanceTime(200);
 
     expect(screen.getByLabelText('Year')).toHaveAccessibilityValue({ text: '2027' });
+  });
+
+  it('announces a planet once while its distances keep changing', async () => {
+    await openOrrery();
+    await pressControl('Fast', 'radio');
+
+    const announcements = await recordAnnouncements(() => pressControl('Next planet'));
+
+    expect(announcements).toEqual([`Mercury. ${pack.planets[0].fact}`]);
+  });
+
+  it('announces nothing once a lesson covers it', async () => {
+    await openOrrery();
+
+    const announcements = await recordAnnouncements(async () => {
+      await pressControl('Next planet');
+      await pressControl(/^Lesson:/);
+    });
+
+    expect(announcements).not.toContainEqual(expect.stringContaining('Mercury'));
   });
 });

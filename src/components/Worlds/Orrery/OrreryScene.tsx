@@ -8,6 +8,7 @@ import { OrreryDateControls } from './OrreryDateControls';
 import { OrreryStage } from './OrreryStage';
 import { PlanetCard } from './PlanetCard';
 import { useServices } from '../../../context/ServicesContext';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
 import type { OrreryState, OrreryView } from '../../../utils/orrery/orreryModel';
 import { zoomOrbit } from '../../../utils/worlds/orbitCamera';
@@ -27,6 +28,7 @@ export function OrreryScene(): ReactNode {
   );
   const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);
   const [selection, setSelection] = useState<Planet>();
+  useChangeAnnouncement(selection && `${selection.name}. ${selection.fact}`);
 
   function selectSpacing(spacing: string): void {
     store.setState(({ view }) => ({

@@ -5,20 +5,21 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { CellGrid } from './CellGrid';
 import type { BoardProps } from './CellGrid';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { SPACE } from '../../../theme';
 import { PUZZLE_COLORS } from '../../../theme/labColors';
+import { getClueSize } from '../../../utils/puzzles/boardLayout';
 import { listSelectedIndices } from '../../../utils/puzzles/cellMarks';
 import { AppText } from '../../AppText';
 import { Glyph } from '../../Glyph';
 
 const MARK_LABELS = { empty: 'empty', selected: 'filled', crossed: 'crossed out' };
-const CLUE_FRACTION = 0.15;
 
 export function NonogramBoard(boardProps: BoardProps): ReactNode {
   const { puzzle, marks, spriteUri, width, isSolved } = boardProps;
   const clues = getNonogramClues(puzzle);
   const currentClues = getSelectionClues(puzzle, listSelectedIndices(marks));
-  const clueSize = width * CLUE_FRACTION;
+  const clueSize = getClueSize(puzzle, width, useLabelScale());
   const digitStyle = {
     fontSize: clueSize * 0.3,
     lineHeight: clueSize * 0.33,

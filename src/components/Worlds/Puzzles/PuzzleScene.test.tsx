@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
 
 /** Opens the first queens puzzle and selects one cell in each row from the top. */
 async function selectColumns(columns) {
@@ -49,5 +49,13 @@ describe('logic puzzles', () => {
     await restartApp({ services, path: 'worlds/puzzles' });
 
     expect(await screen.findByRole('radio', { name: 'Puzzle 1, solved' })).toBeOnTheScreen();
+  });
+
+  it('announces a solution', async () => {
+    await selectColumns([2, 4, 1]);
+
+    const announcements = await recordAnnouncements(() => pressControl(/^Row 4, column 3,/));
+
+    expect(announcements).toEqual(['Solved: First roost']);
   });
 });

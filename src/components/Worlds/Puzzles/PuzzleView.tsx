@@ -8,7 +8,9 @@ import { NonogramBoard } from './NonogramBoard';
 import { PuzzlePicker } from './PuzzlePicker';
 import { QueensBoard } from './QueensBoard';
 import { usePuzzleMarks } from './usePuzzleMarks';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
+import { getBoardMargin, getMinBoardWidth } from '../../../utils/puzzles/boardLayout';
 import { applyHint, cycleMark, setMarks } from '../../../utils/puzzles/cellMarks';
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import { fitSquare } from '../../../utils/worlds/fitSquare';
@@ -22,7 +24,6 @@ import { SceneLayout } from '../SceneLayout';
 import { useSolvedIds } from '../useSolvedIds';
 
 const BOARDS = { queens: QueensBoard, nonogram: NonogramBoard, lights: LightsBoard };
-const MAX_BOARD_WIDTH = 640;
 
 export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   const [solvedIds, markSolved] = useSolvedIds('solvedPuzzle');
@@ -35,6 +36,8 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   const puzzleSet = sets.find(({ puzzles }) => puzzles[0].kind === puzzle.kind) ?? sets[0];
   const nextPuzzle = [puzzleSet, ...sets].map(findUnsolved).find(Boolean);
   const Board = BOARDS[puzzle.kind];
+  const heading = isSolved ? `Solved: ${puzzle.title}` : puzzle.title;
+  useChangeAnnouncement(heading);
 
   function selectSet(title: string): void {
     const selectedSet = sets.find((candidate) => candidate.title === title) ?? puzzleSet;
@@ -49,10 +52,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   }
 
   function renderStage(stage: Stage): ReactNode {
-    const frame = fitSquare(
-      stage,
-      Math.max(SPACE.md, (fitSquare(stage).width - MAX_BOARD_WIDTH) / 2),
-    );
+    const frame = fitSquare(stage, getBoardMargin(puzzle, fitSquare(stage).width));
     return (
       <>
         <Image
@@ -90,13 +90,8 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
           </>
         }
       >
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="heading"
-          tone={isSolved ? 'correct' : 'text'}
-        >
-          {isSolved ? `Solved: ${puzzle.title}` : puzzle.title}
+        <AppText role="heading" variant="heading" tone={isSolved ? 'correct' : 'text'}>
+          {heading}
         </AppText>
       </ControlRow>
       <View style={styles.rules}>
@@ -121,7 +116,14 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
     </>
   );
 
-  return <SceneLayout renderStage={renderStage} hasAboutCard controls={controls} />;
+  return (
+    <SceneLayout
+      renderStage={renderStage}
+      minStageHeight={getMinBoardWidth(puzzle) + SPACE.sm}
+      hasAboutCard
+      controls={controls}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ rules: { minHeight: 60 } });

@@ -1,4 +1,5 @@
 import type { RabbitHolePack } from '@tawny/domain/rabbitHole';
+import { stripInlineMarkup } from '@tawny/domain/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { QuestionForm } from './QuestionForm';
 import { SavedTrails } from './SavedTrails';
 import { TopicAnswer } from './TopicAnswer';
 import { useTopicTrail } from './useTopicTrail';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { GlyphButton } from '../../GlyphButton';
 import { SceneLayout } from '../SceneLayout';
@@ -17,10 +19,12 @@ interface RabbitHoleViewProps {
 
 export function RabbitHoleView({ pack }: RabbitHoleViewProps): ReactNode {
   const controller = useTopicTrail(pack.fallbackTopics);
-  const { trail, request, requestTopic, openTrail } = controller;
+  const { trail, stepIndex, request, requestTopic, openTrail } = controller;
   const hasStarted = trail.length > 0 || request !== undefined;
   // Filling the panel keeps the stage's size independent of the answer's length.
   const minHeight = useWindowDimensions().height / 2;
+  const step = request ? undefined : trail[stepIndex];
+  useChangeAnnouncement(step && stripInlineMarkup(step.answer));
   return (
     <SceneLayout
       hasTextInput
@@ -37,7 +41,7 @@ export function RabbitHoleView({ pack }: RabbitHoleViewProps): ReactNode {
       renderStage={(stage) => <BurrowStage pack={pack} controller={controller} stage={stage} />}
       controls={
         hasStarted ? (
-          <View aria-live="polite" style={[styles.answer, { minHeight }]}>
+          <View style={[styles.answer, { minHeight }]}>
             <TopicAnswer controller={controller} />
           </View>
         ) : (

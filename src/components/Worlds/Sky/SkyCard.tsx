@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { DevicePointing } from './useDevicePointing';
 import type { SkyView } from './useSkyView';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { describeObject, locateObject } from '../../../utils/sky/skySnapshot';
 import { GlyphButton } from '../../GlyphButton';
 import { PrimaryButton } from '../../PrimaryButton';
 import { TextButton } from '../../TextButton';
 import { DetailCard } from '../DetailCard';
+
+const SENSOR_TIMEOUT_MESSAGE = 'The motion sensors aren’t responding, so drag to look around.';
 
 interface SkyCardProps {
   view: SkyView;
@@ -16,6 +19,7 @@ interface SkyCardProps {
 /** The selected object's details, or the state of the motion sensor. */
 export function SkyCard({ view, pointing }: SkyCardProps): ReactNode {
   const { selection, snapshot } = view;
+  useChangeAnnouncement(pointing.mode === 'timeout' ? SENSOR_TIMEOUT_MESSAGE : undefined);
   if (pointing.mode === 'consent') {
     return (
       <DetailCard
@@ -53,7 +57,7 @@ export function SkyCard({ view, pointing }: SkyCardProps): ReactNode {
     pointing.mode === 'timeout' && (
       <DetailCard
         title="Manual mode"
-        body="The motion sensors aren’t responding, so drag to look around."
+        body={SENSOR_TIMEOUT_MESSAGE}
         onClose={() => pointing.setMode('manual')}
       />
     )

@@ -10,10 +10,15 @@ import { useDevicePointing } from './useDevicePointing';
 import type { Observer } from './useObserver';
 import { useSkyView } from './useSkyView';
 import { useServices } from '../../../context/ServicesContext';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { BRAND, WORLD_COLORS } from '../../../theme';
 import { createSkyRenderer } from '../../../utils/sky/createSkyRenderer';
 import { dragCamera, unprojectPoint, zoomCamera } from '../../../utils/sky/skyCamera';
-import { convertToEquatorial, findTappedObject } from '../../../utils/sky/skySnapshot';
+import {
+  convertToEquatorial,
+  describeObject,
+  findTappedObject,
+} from '../../../utils/sky/skySnapshot';
 import type { Stage, StagePoint } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
 import { GestureArea } from '../GestureArea';
@@ -37,6 +42,9 @@ export function SkyMap({ sky, images, observer, onSelectCity }: SkyMapProps): Re
   const [picker, setPicker] = useState<'city' | 'object'>();
   const isPointing = pointing.mode === 'sensor';
   const closePicker = (): void => setPicker(undefined);
+  useChangeAnnouncement(
+    view.selection && `${view.selection.name}. ${describeObject(view.selection, view.snapshot)}`,
+  );
 
   function selectObjectAt(stage: Stage, point: StagePoint): void {
     const { camera, snapshot } = view.store.getState();

@@ -7,6 +7,7 @@ import type { StoreApi } from 'zustand';
 
 import { useLayout } from '../../../context/LayoutContext';
 import { useServices } from '../../../context/ServicesContext';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { createCamera } from '../../../utils/sky/skyCamera';
 import type { SkyCamera } from '../../../utils/sky/skyCamera';
@@ -24,7 +25,7 @@ export interface SkySettings {
   selection?: SkyObject;
 }
 
-export interface SkyView extends SkySettings, Omit<SkyState, 'camera'> {
+export interface SkyView extends SkySettings, Omit<SkyState, 'camera' | 'labelScale'> {
   store: StoreApi<SkyState>;
   date: Date;
   /** Bodies, then constellations, then stars. */
@@ -36,7 +37,10 @@ export interface SkyView extends SkySettings, Omit<SkyState, 'camera'> {
 /** The camera is only in `store`, so that moving it causes no React render. */
 export function useSkyView(sky: SkyPack, observer: Coordinates): SkyView {
   const { clock } = useServices();
-  const focalLength = INITIAL_FOCAL_LENGTH[useLayout().isTablet ? 'tablet' : 'phone'];
+  const labelScale = useLabelScale();
+  // Larger labels need a higher initial zoom, or the constellations' names would be hidden.
+  const focalLength =
+    Math.sqrt(labelScale) * INITIAL_FOCAL_LENGTH[useLayout().isTablet ? 'tablet' : 'phone'];
   const [settings, setSettings] = useState<SkySettings>({
     offsetHours: 0,
     offsetDays: 0,
@@ -59,11 +63,12 @@ export function useSkyView(sky: SkyPack, observer: Coordinates): SkyView {
       camera: createCamera(observer.latitude, focalLength),
       snapshot,
       isNightMode,
+      labelScale,
     })),
   );
   useEffect(
-    () => store.setState({ snapshot, selection, isNightMode }),
-    [store, snapshot, selection, isNightMode],
+    () => store.setState({ snapshot, selection, isNightMode, labelScale }),
+    [store, snapshot, selection, isNightMode, labelScale],
   );
 
   return {

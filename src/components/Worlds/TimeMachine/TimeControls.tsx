@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from './EventCard';
 import type { TimeTravel } from './useTimeTravel';
 import { YearField } from './YearField';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE } from '../../../theme';
 import { AppText } from '../../AppText';
@@ -26,6 +27,9 @@ export function TimeControls({
   const minHeight = useWindowDimensions().height / 2;
   const { earlierYear, laterYear } = findAdjacentYears(events, year);
   const visibleEvents = findEvents(events, year);
+  useChangeAnnouncement(
+    visibleEvents.map((event) => `${formatYear(event.year)}: ${event.title}`).join('. '),
+  );
   return (
     <View style={[styles.controls, { minHeight }]}>
       <YearField

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('time-');
 
@@ -51,5 +51,14 @@ describe('Time machine', () => {
     const landmarkYears = packs['time-scenery'].landmarks.map(({ year }) => year);
 
     expect(landmarkYears.filter((year) => !eventYears.includes(year))).toEqual([]);
+  });
+
+  it('announces the events at the destination, and none on the way', async () => {
+    await travelToYear('2000');
+    await fireEventAsync.changeText(screen.getByLabelText('Type a year'), '44 BC');
+
+    const announcements = await recordAnnouncements(() => pressControl('Travel'));
+
+    expect(announcements).toEqual([expect.stringMatching(/^44 BCE: .*Julius Caesar/)]);
   });
 });

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { TimeTravel } from './useTimeTravel';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
-import { SPACE, WORLD_COLORS } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
 import { AppText } from '../../AppText';
 
@@ -50,7 +50,11 @@ export function TimeTrack({
                 source={{ uri: imageUri }}
                 style={{ width: LANDMARK_SIZE * zoom, height: LANDMARK_SIZE * zoom }}
               />
-              <AppText variant="smallLabel" allowFontScaling={false} style={styles.name}>
+              <AppText
+                variant="smallLabel"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.name}
+              >
                 {name}
               </AppText>
             </View>
@@ -62,7 +66,11 @@ export function TimeTrack({
       {scale.tickYears.filter(isMounted).map((year) => (
         <View key={year} style={[styles.column, getPosition(year)]}>
           <View style={styles.tick} />
-          <AppText variant="overline" tone="textSecondary" allowFontScaling={false}>
+          <AppText
+            variant="overline"
+            tone="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {formatYear(year)}
           </AppText>
         </View>

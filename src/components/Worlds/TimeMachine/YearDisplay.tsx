@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TimeTravel } from './useTimeTravel';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
-import { WORLD_COLORS } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 
 const YEAR_FONT_SIZE = 52;
@@ -33,7 +33,7 @@ export function YearDisplay({ travel, top, height, zoom }: YearDisplayProps): Re
       >
         {formatYear(year)}
       </AppText>
-      <AppText variant="label" allowFontScaling={false} style={styles.text}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>
         {describeAge(countYearsBetween(year, travel.scale.maxYear))}
       </AppText>
     </View>

@@ -11,6 +11,7 @@ import { useLiveWeather } from './useLiveWeather';
 import { WeatherLegend } from './WeatherLegend';
 import { WeatherStatus } from './WeatherStatus';
 import { useServices } from '../../../context/ServicesContext';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { createGlobeRenderer } from '../../../utils/weather/createGlobeRenderer';
@@ -25,6 +26,7 @@ import {
   formatCoordinates,
   WEATHER_LAYERS,
 } from '../../../utils/weather/weatherLayers';
+import { describeReadouts } from '../../../utils/worlds/describeReadouts';
 import { dragOrbit, zoomOrbit } from '../../../utils/worlds/orbitCamera';
 import type { Stage, StagePoint } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
@@ -59,6 +61,9 @@ export function WeatherScene(): ReactNode {
   const zoomGlobe = (factor: number): void => store.setState((state) => zoomOrbit(state, factor));
   const spinGlobe = (): void =>
     store.setState(({ longitude }) => ({ longitude: longitude + SPIN_STEP_DEGREES }));
+  const reading = weather &&
+    marker && { title: formatCoordinates(marker), values: describeWeatherAt(weather, marker) };
+  useChangeAnnouncement(reading && `${reading.title}. ${describeReadouts(reading.values)}`);
 
   useEffect(() => {
     store.setState({ weather, sun: calculateSunVector(new Date(minute * millisecondsInMinute)) });
@@ -123,13 +128,12 @@ export function WeatherScene(): ReactNode {
             </>
           }
           detail={
-            weather &&
-            marker && (
+            reading && (
               <DetailCard
-                title={formatCoordinates(marker)}
+                title={reading.title}
                 onClose={() => store.setState({ marker: undefined })}
               >
-                <Readouts values={describeWeatherAt(weather, marker)} />
+                <Readouts values={reading.values} />
               </DetailCard>
             )
           }

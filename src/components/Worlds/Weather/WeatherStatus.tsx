@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { LiveWeatherResult } from './useLiveWeather';
+import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { formatDateTime } from '../../../utils/worlds/formatDateTime';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
@@ -20,6 +21,8 @@ function describeStatus({ weather, isOffline }: LiveWeatherResult): string {
 
 export function WeatherStatus({ result, buttons }: WeatherStatusProps): ReactNode {
   const { weather, isOffline, isFetching, refetchWeather } = result;
+  const status = describeStatus(result);
+  useChangeAnnouncement(status);
   return (
     <ControlRow
       buttons={
@@ -36,8 +39,8 @@ export function WeatherStatus({ result, buttons }: WeatherStatusProps): ReactNod
         </>
       }
     >
-      <AppText variant="smallLabel" tone={isOffline ? 'incorrect' : 'text'} aria-live="polite">
-        {describeStatus(result)}
+      <AppText variant="smallLabel" tone={isOffline ? 'incorrect' : 'text'}>
+        {status}
       </AppText>
       <AppText variant="caption" tone="textSecondary">
         {weather?.credit ?? 'Weather needs a connection.'}

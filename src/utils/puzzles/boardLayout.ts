@@ -1,0 +1,28 @@
+import { clampValue } from '@tawny/domain/math';
+import type { Puzzle } from '@tawny/domain/puzzles';
+
+import { MIN_TOUCH_SIZE, SPACE } from '../../theme/spacing';
+
+const MAX_BOARD_WIDTH = 640;
+/** A nonogram's clues take this fraction of the board at the default text size. */
+const CLUE_FRACTION = 0.15;
+const MIN_CLUE_SIZE = 44;
+
+type BoardShape = Pick<Puzzle, 'kind' | 'size'>;
+
+/** Returns the width at which every cell is `MIN_TOUCH_SIZE` wide. */
+export function getMinBoardWidth({ kind, size }: BoardShape): number {
+  return size * MIN_TOUCH_SIZE + (kind === 'nonogram' ? MIN_CLUE_SIZE : 0);
+}
+
+/** Returns the margin around a board, which gives way where the cells need the width. */
+export function getBoardMargin(shape: BoardShape, availableWidth: number): number {
+  const width = clampValue(availableWidth - 2 * SPACE.md, getMinBoardWidth(shape), MAX_BOARD_WIDTH);
+  return Math.max(availableWidth - width, 0) / 2;
+}
+
+/** Returns the depth of a nonogram's clues, which grows with the text while the cells have room. */
+export function getClueSize({ size }: BoardShape, boardWidth: number, labelScale: number): number {
+  const maxClueSize = Math.max(boardWidth - size * MIN_TOUCH_SIZE, MIN_CLUE_SIZE);
+  return clampValue(CLUE_FRACTION * boardWidth * labelScale, MIN_CLUE_SIZE, maxClueSize);
+}
