@@ -12,11 +12,15 @@ const TASK_TYPES = ['tap', 'sort', 'match', 'estimate', 'timeline', 'gap'];
 
 test.use({ contextOptions: { reducedMotion: 'reduce' }, viewport: { width: 360, height: 640 } });
 
+async function waitAndScan(page, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expectAccessible(page, String(expectedText));
+}
+
 /** Presses a control, waits for `expectedText` of the next screen and scans that screen. */
 async function pressAndScan(page, name, expectedText, role = 'button') {
   await page.getByRole(role, { name }).first().click();
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await expectAccessible(page, String(name));
+  await waitAndScan(page, expectedText);
 }
 
 function pressBack(page) {
@@ -30,6 +34,14 @@ async function skipRemainingQuestions(page) {
     await skipButton.click();
     await skipButton.or(resultButton).waitFor();
   } while (await resultButton.isHidden());
+}
+
+/** From Settings, uploads the device's progress to the account of `email` and signs out. */
+async function syncAndSignOut(page, api, email) {
+  await signIn(page, api, email);
+  await page.getByText(/^Last synced/).waitFor();
+  await findControl(page, 'Sign out').click();
+  await findControl(page, 'Yes, sign out').click();
 }
 
 /** Replaces the steps of the first lesson, and opens it. */
@@ -74,8 +86,7 @@ test('Home, search, the offline owl and Learn pass axe', async ({ page }) => {
   await pressAndScan(page, ', locked', 'Preview it now');
   await pressAndScan(page, 'Preview it now', 'Preview: your progress');
   await completeSteps(page, LESSONS[2].steps);
-  await page.getByText('Preview finished').waitFor();
-  await expectAccessible(page, 'Preview finished');
+  await waitAndScan(page, 'Preview finished');
 });
 
 test('every task type, its feedback and the end of a lesson pass axe', async ({ page }) => {
@@ -150,7 +161,9 @@ test('the profile, settings and account screens pass axe', async ({ page, contex
   await page.getByRole('button', { name: 'Close' }).click();
   await signIn(page, api, 'axe@example.com');
   await findControl(page, 'Topic', 'textbox').fill('volcanoes');
-  await pressAndScan(page, 'Create posts', 'posts ready');
+  await page.route(/\/topics$/, (route) => route.abort('connectionrefused'), { times: 1 });
+  await pressAndScan(page, 'Create posts', 'Tawny couldn’t connect');
+  await pressAndScan(page, 'Try again', 'posts ready');
   await pressBack(page);
   await pressAndScan(page, 'Profile', 'Badges', 'tab');
   await pressAndScan(page, 'Settings', 'Last synced');
@@ -164,4 +177,59 @@ test('the profile, settings and account screens pass axe', async ({ page, contex
   await pressBack(page);
   await pressAndScan(page, 'Delete account', 'Deleted for good');
   await pressAndScan(page, 'Delete my account', 'Delete this account?');
+  await pressAndScan(page, 'Delete for good', 'Your account is deleted');
+});
+
+test('the choice to merge or replace progress passes axe', async ({ page, context, api }) => {
+  await connectApi(context, api);
+  await openApp(page, '/settings', { progress: buildProgress({ xp: 40 }) });
+  await syncAndSignOut(page, api, 'axe-first@example.com');
+  await syncAndSignOut(page, api, 'axe-second@example.com');
+  await pressBack(page);
+  await findControl(page, 'Hub', 'tab').click();
+  await findControl(page, 'Save').click();
+  await findControl(page, 'Request a topic').click();
+  await signIn(page, api, 'axe-first@example.com');
+  await waitAndScan(page, 'Two sets of progress');
+  await pressAndScan(page, 'Replace this device’s progress', 'Removed from this device');
+});
+
+test('an unknown deep link and the empty states pass axe', async ({ page }) => {
+  await openApp(page, '/lessons/unknown-lesson');
+  await waitAndScan(page, 'This isn’t here any more');
+  await findControl(page, 'Go back').click();
+  await pressAndScan(page, 'Training', 'Finish a lesson to start training');
+  await pressBack(page);
+  await findControl(page, 'Search lessons').click();
+  await findControl(page, 'Search lessons', 'searchbox').fill('qzxqzx');
+  await waitAndScan(page, 'No lessons found');
+  await pressBack(page);
+  await findControl(page, 'Hub', 'tab').click();
+  await pressAndScan(page, 'Collection', 'Save posts to find them here');
+});
+
+test('the unreadable-data and failed-save notices pass axe', async ({ page }) => {
+  await openApp(page, '/settings', { progress: 'invalid state' });
+  await waitAndScan(page, 'Some saved data couldn’t be read');
+  await findControl(page, 'OK').click();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage quota exceeded', 'QuotaExceededError');
+    };
+  });
+  await pressAndScan(page, 'Haptics', 'Your latest changes aren’t saved yet', 'switch');
+});
+
+test('an unreadable pack and the error boundary pass axe', async ({ page }) => {
+  await page.route(/credits[^/]*\.pack/, (route) => route.abort());
+  // The daily moment formats its date while it renders.
+  await page.addInitScript(() => {
+    Date.prototype.toLocaleDateString = () => {
+      throw new RangeError('injected render error');
+    };
+  });
+  await openApp(page, '/about/credits');
+  await waitAndScan(page, 'This didn’t open');
+  await pressBack(page);
+  await pressAndScan(page, 'moment', 'Something went wrong');
 });
