@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { DeviceLanguage } from '@tawny/domain/studio';
 import { buildSync } from 'esbuild';
+import { loadPyodide } from 'pyodide';
 
 import { NONCE_PLACEHOLDER } from '../src/services/studio/pageProtocol';
 
@@ -21,16 +22,33 @@ const CONTENT_SECURITY_POLICY = [
   "base-uri 'none'",
 ].join('; ');
 
-const BINARIES_BY_LANGUAGE: Record<DeviceLanguage, { wasm?: string; library?: string }> = {
-  python: { wasm: 'pyodide/pyodide.asm.wasm', library: 'pyodide/python_stdlib.zip' },
-  sql: { wasm: '@sqlite.org/sqlite-wasm/sqlite3.wasm' },
-  javascript: {},
-  html: {},
-  react: {},
-};
+interface RuntimeBinaries {
+  wasmBase64?: string;
+  libraryBase64?: string;
+}
 
 function readPackageFile(specifier: string, encoding: BufferEncoding): string {
   return readFileSync(require.resolve(specifier), encoding);
+}
+
+/** The npm package has only source files, and compiling them is three quarters of a worker's boot. */
+async function compilePythonLibrary(): Promise<string> {
+  const pyodide = await loadPyodide();
+  pyodide.runPython(readFileSync(path.join(__dirname, 'compile_python_library.py'), 'utf8'));
+  return pyodide.runPython('compile_library()');
+}
+
+async function buildBinaries(): Promise<Record<DeviceLanguage, RuntimeBinaries>> {
+  return {
+    python: {
+      wasmBase64: readPackageFile('pyodide/pyodide.asm.wasm', 'base64'),
+      libraryBase64: await compilePythonLibrary(),
+    },
+    sql: { wasmBase64: readPackageFile('@sqlite.org/sqlite-wasm/sqlite3.wasm', 'base64') },
+    javascript: {},
+    html: {},
+    react: {},
+  };
 }
 
 function bundleEntryPoint(
@@ -60,13 +78,12 @@ function bundleEntryPoint(
   return { script: getText('.js'), style: getText('.css') };
 }
 
-function buildRuntimeChunks(language: string, wasm?: string, library?: string): string[] {
+function buildRuntimeChunks(language: string, binaries: RuntimeBinaries): string[] {
   // loadPyodide downloads this script unless it has run already.
   const prelude = language === 'python' ? readPackageFile('pyodide/pyodide.asm.js', 'utf8') : '';
   const archive = JSON.stringify({
     script: prelude + bundleEntryPoint(`runtimes/${language}`).script,
-    wasmBase64: wasm && readPackageFile(wasm, 'base64'),
-    libraryBase64: library && readPackageFile(library, 'base64'),
+    ...binaries,
   });
   return Array.from({ length: Math.ceil(archive.length / CHUNK_LENGTH) }, (_value, index) =>
     archive.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
@@ -86,11 +103,11 @@ function buildPage(directoryName: string, define?: Record<string, string>): stri
 </html>`;
 }
 
-function main(): void {
+async function main(): Promise<void> {
   const textByFileName = new Map<string, string>();
   const chunkCounts: Record<string, number> = {};
-  for (const [language, { wasm, library }] of Object.entries(BINARIES_BY_LANGUAGE)) {
-    const chunks = buildRuntimeChunks(language, wasm, library);
+  for (const [language, binaries] of Object.entries(await buildBinaries())) {
+    const chunks = buildRuntimeChunks(language, binaries);
     chunks.forEach((chunk, index) => textByFileName.set(`${language}-${index}.pack`, chunk));
     chunkCounts[language] = chunks.length;
   }
@@ -108,4 +125,4 @@ function main(): void {
   }
 }
 
-main();
+void main();
