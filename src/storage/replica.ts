@@ -1,12 +1,15 @@
-import type { RecordTable, RecordValue } from '@tawny/domain/records';
 import {
   checkpointSchema,
+  findTableRecord,
   getRecordId,
+  getTable,
   indexRecords,
+  listTableRecords,
   mergeRecord,
+  putTableEntries,
   syncRecordSchema,
 } from '@tawny/domain/sync';
-import type { Checkpoint, Replica, SyncRecord } from '@tawny/domain/sync';
+import type { Checkpoint, Replica, SyncRecord, Tables } from '@tawny/domain/sync';
 import { z } from 'zod';
 
 import { loadStore } from './persistentStore';
@@ -16,15 +19,14 @@ import { STORE_DEFINITIONS } from './stores';
 import type { Stores } from './stores';
 import { SYNCED_STORE_NAMES } from './syncedStores';
 
-type RecordTables = Record<string, RecordTable<RecordValue>>;
-
 export interface DeviceReplica extends Replica {
+  listRecords(): SyncRecord[];
   /** Removes every record that is not in `records`. */
   replaceRecords(records: SyncRecord[]): Promise<void>;
 }
 
 interface SyncedStore {
-  store: PersistentStore<RecordTables>;
+  store: PersistentStore<Tables>;
   recordTypes: string[];
   acceptsRecord(record: SyncRecord): boolean;
 }
@@ -51,7 +53,7 @@ function listSyncedStores(stores: Stores): SyncedStore[] {
     const recordTypes = Object.keys(initialState);
     return {
       // Only `recordTypes` are read, and a loose schema types the other keys as unknown.
-      store: store as PersistentStore<RecordTables>,
+      store: store as PersistentStore<Tables>,
       recordTypes,
       // One invalid record would make the whole store unreadable at the next launch.
       acceptsRecord: ({ type, key, value }) =>
@@ -61,36 +63,15 @@ function listSyncedStores(stores: Stores): SyncedStore[] {
   });
 }
 
-function readRecords({ store, recordTypes }: SyncedStore): SyncRecord[] {
-  return recordTypes.flatMap((type) =>
-    Object.entries(store.getState()[type] ?? {}).map(([key, value]) => ({ type, key, value })),
+function readStoredTables(syncedStores: SyncedStore[]): Tables {
+  return Object.fromEntries(
+    syncedStores.flatMap(({ store, recordTypes }) =>
+      recordTypes.map((type) => [type, getTable(store.getState(), type)]),
+    ),
   );
 }
 
-function findStoredRecords(
-  { store, recordTypes }: SyncedStore,
-  records: SyncRecord[],
-): SyncRecord[] {
-  return records
-    .filter(({ type }) => recordTypes.includes(type))
-    .flatMap(({ type, key }) => {
-      const table = store.getState()[type] ?? {};
-      const value = Object.hasOwn(table, key) && table[key];
-      return value ? { type, key, value } : [];
-    });
-}
-
-/** Returns `tables` itself when there are no records, so that nothing is written or rendered. */
-function addRecords(tables: RecordTables, records: SyncRecord[]): RecordTables {
-  const changedTables: RecordTables = {};
-  for (const { type, key, value } of records) {
-    changedTables[type] ??= { ...tables[type] };
-    changedTables[type][key] = value;
-  }
-  return records.length > 0 ? { ...tables, ...changedTables } : tables;
-}
-
-/** Presents the synced stores as one list of records. */
+/** Presents the synced stores as one set of record tables. */
 export async function loadReplica(
   stores: Stores,
   dependencies: StoreDependencies,
@@ -99,28 +80,23 @@ export async function loadReplica(
   const checkpointStore = await loadStore(CHECKPOINT_STORE, dependencies);
   const unknownStore = await loadStore(UNKNOWN_RECORDS_STORE, dependencies);
 
-  function mergeUnknownRecords(records: SyncRecord[]): SyncRecord[] {
-    if (unknownStore.getState().length === 0) {
-      return records;
-    }
-    const recordById = indexRecords(records);
-    for (const [id, record] of indexRecords(unknownStore.getState())) {
-      recordById.set(id, mergeRecord(recordById.get(id), record));
-    }
-    return [...recordById.values()];
+  /** Returns the unknown records, each merged with the version that a store holds. */
+  function mergeUnknownRecords(): SyncRecord[] {
+    const tables = readStoredTables(syncedStores);
+    return unknownStore
+      .getState()
+      .map((record) => mergeRecord(findTableRecord(tables, record), record));
   }
 
-  function findRecords(records: SyncRecord[]): SyncRecord[] {
-    const ids = new Set(records.map(getRecordId));
-    const storedRecords = syncedStores.flatMap((store) => findStoredRecords(store, records));
-    return mergeUnknownRecords(storedRecords).filter((record) => ids.has(getRecordId(record)));
+  function getTables(): Tables {
+    return putTableEntries(readStoredTables(syncedStores), mergeUnknownRecords());
   }
 
   async function putRecords(records: SyncRecord[]): Promise<void> {
     const unknownById = indexRecords([...unknownStore.getState(), ...records]);
     for (const { store, acceptsRecord } of syncedStores) {
       const acceptedRecords = records.filter(acceptsRecord);
-      store.updateState((tables) => addRecords(tables, acceptedRecords));
+      store.updateState((tables) => putTableEntries(tables, acceptedRecords));
       acceptedRecords.forEach((record) => unknownById.delete(getRecordId(record)));
     }
     unknownStore.updateState(() => [...unknownById.values()]);
@@ -142,11 +118,11 @@ export async function loadReplica(
   }
 
   // After an app update, a store may accept records that were unknown.
-  await putRecords(findRecords(unknownStore.getState()));
+  await putRecords(mergeUnknownRecords());
 
   return {
-    listRecords: () => mergeUnknownRecords(syncedStores.flatMap(readRecords)),
-    findRecords,
+    getTables,
+    listRecords: () => listTableRecords(getTables()),
     putRecords,
     replaceRecords,
     getCheckpoint: checkpointStore.getState,

@@ -1,3 +1,4 @@
 export * from './mergeRecord';
+export * from './recordTables';
 export * from './syncRecord';
 export * from './syncReplica';

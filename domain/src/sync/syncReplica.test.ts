@@ -118,6 +118,20 @@ describe('syncReplica', () => {
     expect(emptiedReplica.listRecords()).toEqual(buildLessonRecords(3));
   });
 
+  it.each(['type', 'key'])(
+    'syncs a record whose %s is an inherited property name',
+    async (field) => {
+      const record = { ...buildHatRecord('hat-bow'), [field]: 'constructor' };
+      const server = createServer();
+      await runSync(createMemoryReplica([record]), server);
+      const replica = createMemoryReplica();
+
+      await runSync(replica, server);
+
+      expect(replica.listRecords()).toEqual([record]);
+    },
+  );
+
   it('skips an oversized record and uploads the others', async () => {
     const oversized = buildHatRecord('x'.repeat(MAX_VALUE_LENGTH));
     const server = createServer();

@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 
 import { mergeRecord } from './mergeRecord';
+import { findTableRecord, getTable, putTableEntries, type Tables } from './recordTables';
 import {
   getRecordId,
   indexRecords,
@@ -19,17 +20,15 @@ export const checkpointSchema = z.object({
   /** The account that the other fields describe. */
   uid: z.string().optional(),
   cursor: z.string().optional(),
-  /** By record id, the `updatedAt` of a local version that the server is known to have. */
-  syncedVersions: z.record(z.string(), z.int()),
+  /** By type and key, the `updatedAt` of a local version that the server is known to have. */
+  syncedVersions: z.record(z.string(), z.record(z.string(), z.int().optional())),
 });
 
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /** One device's records. */
 export interface Replica {
-  listRecords(): SyncRecord[];
-  /** Returns the local version of each of `records` that has one. */
-  findRecords(records: SyncRecord[]): SyncRecord[];
+  getTables(): Tables;
   /** Changes the records in memory before it returns, and resolves once they are durable. */
   putRecords(records: SyncRecord[]): Promise<void>;
   getCheckpoint(): Checkpoint;
@@ -64,11 +63,16 @@ function throwIfCanceled({ uid, isCanceled }: SyncRun): void {
 }
 
 /** Records are never deleted, so a missing one means that local data was lost or replaced. */
+function isSyncedRecordMissing(replica: Replica): boolean {
+  const tables = replica.getTables();
+  return Object.entries(replica.getCheckpoint().syncedVersions).some(([type, versions]) => {
+    const table = getTable(tables, type);
+    return Object.keys(versions).some((key) => !Object.hasOwn(table, key));
+  });
+}
+
 function resetObsoleteCheckpoint({ uid, replica }: SyncRun): void {
-  const checkpoint = replica.getCheckpoint();
-  const localById = indexRecords(replica.listRecords());
-  const isRecordMissing = Object.keys(checkpoint.syncedVersions).some((id) => !localById.has(id));
-  if (checkpoint.uid !== uid || isRecordMissing) {
+  if (replica.getCheckpoint().uid !== uid || isSyncedRecordMissing(replica)) {
     replica.saveCheckpoint({ uid, syncedVersions: {} });
   }
 }
@@ -88,14 +92,11 @@ async function saveReconciliations(
   await replica.putRecords(changes.map(({ result }) => result));
   throwIfCanceled(run);
 
-  const syncedVersions = { ...replica.getCheckpoint().syncedVersions };
-  for (const { remote, result } of reconciliations) {
-    if (dequal(result, remote)) {
-      syncedVersions[getRecordId(remote)] = remote.value.updatedAt;
-    } else {
-      delete syncedVersions[getRecordId(remote)];
-    }
-  }
+  const versions = reconciliations.map(({ remote, result }) => ({
+    ...remote,
+    value: dequal(result, remote) ? remote.value.updatedAt : undefined,
+  }));
+  const syncedVersions = putTableEntries(replica.getCheckpoint().syncedVersions, versions);
   replica.saveCheckpoint({ uid, cursor, syncedVersions });
 }
 
@@ -104,9 +105,9 @@ async function pullChanges(run: SyncRun): Promise<void> {
   let page: RecordPage;
   do {
     page = await server.pullPage(replica.getCheckpoint().cursor);
-    const localById = indexRecords(replica.findRecords(page.records));
+    const tables = replica.getTables();
     const reconciliations = page.records.map((remote) => {
-      const local = localById.get(getRecordId(remote));
+      const local = findTableRecord(tables, remote);
       return { remote, local, result: mergeRecord(local, remote) };
     });
     await saveReconciliations(run, reconciliations, page.cursor);
@@ -115,9 +116,13 @@ async function pullChanges(run: SyncRun): Promise<void> {
 
 function listUnsyncedRecords(replica: Replica): SyncRecord[] {
   const { syncedVersions } = replica.getCheckpoint();
-  return replica
-    .listRecords()
-    .filter((record) => syncedVersions[getRecordId(record)] !== record.value.updatedAt);
+  const tables = replica.getTables();
+  return Object.entries(tables).flatMap(([type, table]) => {
+    const versions = getTable(syncedVersions, type);
+    return Object.keys(table)
+      .filter((key) => table[key]?.updatedAt !== versions[key])
+      .flatMap((key) => findTableRecord(tables, { type, key }) ?? []);
+  });
 }
 
 /** The server refuses a whole batch for one invalid record, which would block all the others. */
@@ -146,14 +151,14 @@ function createNextBatch(unsyncedRecords: SyncRecord[]): SyncRecord[] {
 async function pushBatch(run: SyncRun, batch: SyncRecord[]): Promise<void> {
   const { replica, server } = run;
   const remoteById = indexRecords(await server.pushBatch(batch));
-  const localById = indexRecords(replica.findRecords(batch));
+  const tables = replica.getTables();
   const reconciliations = batch.map((uploaded) => {
     const id = getRecordId(uploaded);
     const remote = remoteById.get(id);
     if (!remote) {
       throw new Error(`the reply to an upload omits record "${id}"`);
     }
-    const local = localById.get(id);
+    const local = findTableRecord(tables, uploaded);
     const isEdited = local && local.value.updatedAt !== uploaded.value.updatedAt;
     // The reply is adopted, not merged, because a clamped `updatedAt` would lose a merge.
     return { remote, local, result: isEdited ? local : remote };

@@ -1,5 +1,6 @@
-import type { RecordTable, RecordValue } from '../records';
 import type { SyncRecord } from '../sync';
+
+export { listTableRecords } from '../sync';
 
 export function buildLessonRecord(key: string, fields: object = {}): SyncRecord {
   return { type: 'lesson', key, value: { state: 'done', bestScore: 1, updatedAt: 1, ...fields } };
@@ -17,10 +18,4 @@ export function buildHatRecord(itemId: string, updatedAt = 1): SyncRecord {
 
 export function buildStatsRecord(xp: number, feathers: number, updatedAt = 1): SyncRecord {
   return { type: 'stats', key: 'totals', value: { xp, feathers, updatedAt } };
-}
-
-export function listTableRecords(tables: Record<string, RecordTable<RecordValue>>): SyncRecord[] {
-  return Object.entries(tables).flatMap(([type, table]) =>
-    Object.entries(table).map(([key, value]) => ({ type, key, value })),
-  );
 }

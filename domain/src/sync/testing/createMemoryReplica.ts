@@ -1,15 +1,19 @@
-import { getRecordId, indexRecords, type SyncRecord } from '../syncRecord';
+import { listTableRecords, putTableEntries, type Tables } from '../recordTables';
+import type { SyncRecord } from '../syncRecord';
 import type { Checkpoint, Replica } from '../syncReplica';
 
-export function createMemoryReplica(initialRecords: SyncRecord[] = []): Replica {
-  const recordById = indexRecords(initialRecords);
+interface MemoryReplica extends Replica {
+  listRecords(): SyncRecord[];
+}
+
+export function createMemoryReplica(initialRecords: SyncRecord[] = []): MemoryReplica {
+  let tables: Tables = putTableEntries({}, initialRecords);
   let savedCheckpoint: Checkpoint = { syncedVersions: {} };
   return {
-    listRecords: () => [...recordById.values()],
-    findRecords: (records) =>
-      records.flatMap((record) => recordById.get(getRecordId(record)) ?? []),
+    getTables: () => tables,
+    listRecords: () => listTableRecords(tables),
     putRecords: async (records) => {
-      records.forEach((record) => recordById.set(getRecordId(record), record));
+      tables = putTableEntries(tables, records);
     },
     getCheckpoint: () => savedCheckpoint,
     saveCheckpoint: (checkpoint) => {
