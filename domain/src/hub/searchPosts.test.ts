@@ -29,4 +29,14 @@ describe('searchPosts', () => {
   ])('finds a word %s', (_, body) => {
     expect(searchPosts([buildPost({ body })], 'ray')).toHaveLength(1);
   });
+
+  it.each([
+    ['3/4', 'A waltz is in 3/4 time.', 'Count 4 beats, then 3.'],
+    ["it's", 'It’s cold.', 'Salt melts it.'],
+    ['one way', 'A one-way valve.', 'The way to one shore.'],
+  ])('matches %j as a phrase', (query, matchingBody, otherBody) => {
+    const posts = [buildPost({ body: matchingBody }), buildPost({ body: otherBody })];
+
+    expect(searchPosts(posts, query)).toEqual([posts[0]]);
+  });
 });

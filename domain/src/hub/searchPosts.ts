@@ -4,6 +4,7 @@ import type { HubPost } from './postSchema';
 import { foldSearchText, splitSearchWords, splitWords } from '../search';
 
 const WORD_CHARACTER_PATTERN = /[\p{L}\d]/u;
+const PHRASE_SEPARATORS = [' ', '-', "'", '’'];
 
 const searchTextByPost = new WeakMap<HubPost, string>();
 
@@ -31,12 +32,17 @@ function listWordForms(word: string): string[] {
   return [...new Set([word, stem, stem.replace(/i$/, 'y')])];
 }
 
+function listPhraseForms(query: string): string[] {
+  const words = splitWords(query);
+  const joinedForms = PHRASE_SEPARATORS.map((separator) => words.join(separator));
+  return [...new Set([foldSearchText(query).trim(), ...joinedForms])];
+}
+
 /** Returns the posts that match every word of `query`, title matches first. A blank query matches all. */
 export function searchPosts(posts: HubPost[], query: string): HubPost[] {
-  const topicWords = splitSearchWords(query);
-  // Stop words, such as "why", count only in a query that has no other word.
-  const formsByWord =
-    topicWords.length > 0 ? topicWords.map(listWordForms) : splitWords(query).map((word) => [word]);
+  const words = splitSearchWords(query);
+  // A query of stop words alone, such as "why", is matched as a phrase.
+  const formsByWord = words.length > 0 ? words.map(listWordForms) : [listPhraseForms(query)];
   const isMatch = (text: string): boolean =>
     formsByWord.every((forms) => forms.some((form) => hasWordPrefix(text, form)));
   const matches = posts.filter((post) => isMatch(getSearchText(post)));
