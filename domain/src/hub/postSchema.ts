@@ -6,6 +6,9 @@ import { figureSchema } from '../figures';
 
 const quizSchema = z.object({ options: z.array(z.string()), answer: z.string() });
 
+/** `z.compile` leaves any schema uncompiled that directly contains the recursive `figureSchema`. */
+const postFigureSchema = z.transform((figure) => figureSchema.parse(figure));
+
 export const hubPostSchema = z.object({
   id: z.string(),
   /** Subject ids. The first is the one that the post's label names. */
@@ -24,7 +27,7 @@ export const hubPostSchema = z.object({
   lessonId: z.string().optional(),
   scene: sceneSchema.optional(),
   /** Shown in the feed instead of `scene`, which remains the thumbnail. */
-  figure: figureSchema.optional(),
+  figure: postFigureSchema.optional(),
 });
 
 /** The topic that every generated post has, after its subject. */

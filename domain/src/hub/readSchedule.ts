@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { describeMonthPack, MOMENT_SCHEDULE, type Schedule } from './hubPacks';
 import type { DailyMoment } from './postSchema';
 import type { Manifest, PackDescriptor } from '../content';
@@ -36,8 +38,10 @@ export async function readPublishedEntries<Entry>(
   schedule: Schedule<Entry>,
   today: string,
 ): Promise<Entry[]> {
+  // Compiling costs as much as parsing several months, so `readLatestEntries` does without it.
+  const compiledSchedule = { ...schedule, schema: z.compile(schedule.schema) };
   const months = listPackIds(source, schedule, today).map((packId) =>
-    readMonth(source, schedule, packId, today),
+    readMonth(source, compiledSchedule, packId, today),
   );
   return (await Promise.all(months)).flat();
 }
