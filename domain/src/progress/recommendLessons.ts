@@ -6,8 +6,25 @@ import type { Catalogue, Course, LessonSummary } from '../content';
 /** How many subjects are offered when neither progress nor the selection yields a lesson. */
 const DEFAULT_SUBJECT_COUNT = 3;
 
-function findIncompleteCourse(progress: Progress, courses: Course[]): Course | undefined {
-  return courses.find((course) => !getCourseProgress(progress, course).isComplete);
+type CoursesBySubjectId = Map<string, Course[]>;
+
+function listIncompleteCourses(
+  catalogue: Catalogue,
+  progress: Progress,
+  subjectId: string,
+): Course[] {
+  return catalogue
+    .listCourses(subjectId)
+    .filter((course) => !getCourseProgress(progress, course).isComplete);
+}
+
+/** The first of `candidates` at or after `startIndex` in `courses`, or else the first of all. */
+function findCourseFromIndex(
+  { courses }: Catalogue,
+  candidates: Course[],
+  startIndex: number,
+): Course | undefined {
+  return candidates.find((course) => courses.includes(course, startIndex)) ?? candidates[0];
 }
 
 /** The subject's first incomplete course after `course`, or else its first one before it. */
@@ -16,34 +33,31 @@ export function findNextCourse(
   progress: Progress,
   course: Course,
 ): Course | undefined {
-  const courses = catalogue.listCourses(course.subjectId);
-  const courseIndex = courses.findIndex(({ id }) => id === course.id);
-  return findIncompleteCourse(progress, [
-    ...courses.slice(courseIndex + 1),
-    ...courses.slice(0, courseIndex),
-  ]);
+  const candidates = listIncompleteCourses(catalogue, progress, course.subjectId).filter(
+    ({ id }) => id !== course.id,
+  );
+  const courseIndex = catalogue.courses.findIndex(({ id }) => id === course.id);
+  return findCourseFromIndex(catalogue, candidates, courseIndex);
 }
 
 /** Started courses, most recently worked first, each complete one replaced by its next course. */
-function listCurrentCourses(catalogue: Catalogue, progress: Progress): Course[] {
+function listCurrentCourses(
+  catalogue: Catalogue,
+  progress: Progress,
+  incompleteCourses: CoursesBySubjectId,
+): Course[] {
   return catalogue.courses
-    .flatMap((course) => {
+    .flatMap((course, index) => {
       const timestamps = course.lessonIds.flatMap((id) => progress.lesson[id]?.updatedAt ?? []);
-      return timestamps.length > 0 ? [{ course, updatedAt: Math.max(...timestamps) }] : [];
+      return timestamps.length > 0 ? [{ course, index, updatedAt: Math.max(...timestamps) }] : [];
     })
     .sort((left, right) => right.updatedAt - left.updatedAt)
-    .flatMap(({ course }) =>
-      getCourseProgress(progress, course).isComplete
-        ? (findNextCourse(catalogue, progress, course) ?? [])
-        : course,
-    );
-}
-
-/** The first incomplete course of every subject. */
-function listEntryCourses(catalogue: Catalogue, progress: Progress): Course[] {
-  return catalogue.subjects.flatMap(
-    ({ id }) => findIncompleteCourse(progress, catalogue.listCourses(id)) ?? [],
-  );
+    .flatMap(({ course, index }) => {
+      const candidates = incompleteCourses.get(course.subjectId) ?? [];
+      return candidates.includes(course)
+        ? course
+        : (findCourseFromIndex(catalogue, candidates, index) ?? []);
+    });
 }
 
 /**
@@ -55,9 +69,12 @@ export function recommendLessons(
   progress: Progress,
   selectedSubjectIds: readonly string[],
 ): LessonSummary[] {
-  const currentCourses = listCurrentCourses(catalogue, progress);
+  const incompleteCourses: CoursesBySubjectId = new Map(
+    catalogue.subjects.map(({ id }) => [id, listIncompleteCourses(catalogue, progress, id)]),
+  );
+  const currentCourses = listCurrentCourses(catalogue, progress, incompleteCourses);
   const currentSubjectIds = new Set(currentCourses.map(({ subjectId }) => subjectId));
-  const entryCourses = listEntryCourses(catalogue, progress);
+  const entryCourses = [...incompleteCourses.values()].flatMap(([course]) => course ?? []);
   const selectedCourses = entryCourses.filter(
     ({ subjectId }) => selectedSubjectIds.includes(subjectId) && !currentSubjectIds.has(subjectId),
   );

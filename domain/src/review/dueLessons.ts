@@ -3,6 +3,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ReviewCard, Reviews } from './reviewSchema';
 
+interface DueLesson {
+  lessonId: string;
+  dueAt: number;
+}
+
 export function isCardDue(card: ReviewCard, now: Date): boolean {
   return card.dueAt <= now.getTime();
 }
@@ -17,14 +22,20 @@ export function hasReviewedToday({ reviewCard }: Reviews, now: Date): boolean {
   );
 }
 
+function listIdsByDueTime(lessons: DueLesson[]): string[] {
+  return lessons.sort((left, right) => left.dueAt - right.dueAt).map(({ lessonId }) => lessonId);
+}
+
 /** Lessons with missed tasks come first. Within each group the longest overdue comes first. */
 export function listDueLessonIds({ reviewCard }: Reviews, now: Date): string[] {
-  const dueEntries = Object.entries(reviewCard)
-    .map(([lessonId, card]) => ({ lessonId, card }))
-    .filter(({ card }) => isCardDue(card, now))
-    .sort((left, right) => left.card.dueAt - right.card.dueAt);
-  return [
-    ...dueEntries.filter(({ card }) => card.missedStepIds.length > 0),
-    ...dueEntries.filter(({ card }) => card.missedStepIds.length === 0),
-  ].map(({ lessonId }) => lessonId);
+  const missedLessons: DueLesson[] = [];
+  const otherLessons: DueLesson[] = [];
+  for (const lessonId of Object.keys(reviewCard)) {
+    const card = reviewCard[lessonId];
+    if (card && isCardDue(card, now)) {
+      const group = card.missedStepIds.length > 0 ? missedLessons : otherLessons;
+      group.push({ lessonId, dueAt: card.dueAt });
+    }
+  }
+  return [...listIdsByDueTime(missedLessons), ...listIdsByDueTime(otherLessons)];
 }
