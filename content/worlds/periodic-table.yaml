@@ -4,8 +4,8 @@ kind: elements
 group: Experiments
 blurb: Melt and boil all 118 elements
 about: >-
-  Everything you can touch is made of these. Tap an element or slide your finger over the table, and
-  enlarge it for bigger tiles. Colour it by a property to see the pattern repeat, or change the
+  Everything you can touch is made of these. Tap an element to see its atom, and enlarge the
+  table for bigger tiles. Colour it by a property to see the pattern repeat, or change the
   temperature to melt and boil the elements at normal pressure. Ionisation is the energy that removes
   one electron. Bond pull is electronegativity, on Pauling's scale. The rings count electrons in
   shells and are not real orbits. For the heaviest elements, shells and families are predictions. For

@@ -30,4 +30,4 @@ overlay: |
   <ellipse cx="52" cy="14" rx="24" ry="4" fill="#66C2FF" stroke="#E8B27C" stroke-width="2"/><path d="M52 46v5" stroke="#E8B27C" stroke-width="5"/>
   <path d="M43 64v39a9 9 0 0 0 18 0V64" fill="#fff" fill-opacity=".08" stroke="#D5E6FF" stroke-width="1.5"/><path d="M56 75h5m-5 7h5m-5 7h5m-5 7h5" stroke="#D5E6FF"/>
   <path d="M205 24v116h138M270 140v4M335 140v4" fill="none" stroke="#808CAD"/>
-  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="74" y="84">Water</text><text x="74" y="84" dy="1.2em">clock</text><text x="212" y="32">Distance</text><text x="343" y="160" text-anchor="end">Time</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="66" y="90">Water clock</text><text x="212" y="32">Distance</text><text x="343" y="160" text-anchor="end">Time</text></g>

@@ -28,4 +28,4 @@ overlay: |
   <rect x="4" y="124" width="36" height="28" rx="5" fill="#59648A"/><circle cx="22" cy="138" r="10" fill="#FFCC47"/><path d="M22 138h-8l4-7zM22 138h8l-4-7zM22 138l4 7h-8z" fill="#10131F"/>
   <path d="M157 112l6-5v57l-6 5z" fill="#FFD666" stroke="#FFF0BF"/>
   <circle cx="286" cy="288" r="65" fill="#66C2FF" fill-opacity=".05" stroke="#808CAD" stroke-width="1.5"/>
-  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="148" y="190" text-anchor="end">Gold foil</text><text x="268" y="40">Screen</text><text x="214" y="316" text-anchor="end">Close-up of the</text><text x="214" y="316" dy="1.2em" text-anchor="end">centre of one atom</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="148" y="190" text-anchor="end">Gold foil</text><text x="268" y="40">Screen</text><text x="218" y="326" text-anchor="end">Centre of one atom</text></g>

@@ -37,4 +37,4 @@ overlay: |
     <path d="M27 166h146" stroke="#BFE3FF" stroke-width="5" opacity=".5"/><path d="M42 182v120" stroke="#fff" stroke-width="6" opacity=".16"/>
   </g>
   <use href="#side" transform="matrix(-1 0 0 1 360 0)"/>
-  <g font-family="Inter_600SemiBold" fill="#C3CAE0" text-anchor="middle"><text x="50" y="136">Parent</text><text x="310" y="136">Parent</text><text x="100" y="346">Yellow</text><text x="260" y="346">Green</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0" text-anchor="middle"><text x="50" y="136">Parent</text><text x="310" y="136">Parent</text><text x="100" y="349">Yellow</text><text x="260" y="349">Green</text></g>

@@ -26,4 +26,4 @@ explanation: >-
   so a prism sorts what was there all along. A colour that has been singled out cannot be split again.
   Newton called this his crucial experiment. The dense glass used here spreads colours more than his did.
 overlay: |
-  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="8" y="150">Sunlight</text><text x="28" y="254">What falls on the board</text><text x="28" y="324">400 nm</text><text x="212" y="324" text-anchor="end">700 nm</text></g>
+  <g font-family="Inter_600SemiBold" fill="#C3CAE0"><text x="8" y="150">Sunlight</text><text x="28" y="254">What falls on the board</text><text x="28" y="328">400 nm</text><text x="212" y="328" text-anchor="end">700 nm</text></g>
