@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { replaceContent } from './replaceContent';
+import { parseCompressedJson } from '../../backend/src/compressedJson';
 import { findManifest } from '../../backend/src/repositories/contentRepository';
-import { parseContentFile } from '../../backend/src/services/contentFile';
 import { buildContent, setUpTestDatabase } from '../../backend/src/testing';
 
 const { database } = setUpTestDatabase();
@@ -14,6 +14,6 @@ describe('replaceContent', () => {
 
     await replaceContent(database, olderContent);
 
-    expect(await findManifest(database).then(parseContentFile)).toEqual(olderContent.manifest);
+    expect(await findManifest(database).then(parseCompressedJson)).toEqual(olderContent.manifest);
   });
 });

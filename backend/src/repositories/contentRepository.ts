@@ -1,13 +1,7 @@
+import type { CompressedJson } from '../compressedJson';
 import type { Queryable } from '../database';
 
-/** The JSON of the manifest or of a pack. */
-export interface ContentFile {
-  /** The hexadecimal SHA-256 digest of the uncompressed bytes. */
-  hash: string;
-  gzipBody: Buffer;
-}
-
-export interface PackRecord extends ContentFile {
+export interface PackRecord extends CompressedJson {
   id: string;
 }
 
@@ -16,8 +10,8 @@ export async function lockManifest(transaction: Queryable): Promise<void> {
   await transaction.query('LOCK TABLE content_manifest IN EXCLUSIVE MODE');
 }
 
-export async function findManifest(database: Queryable): Promise<ContentFile | undefined> {
-  const { rows } = await database.query<ContentFile>(
+export async function findManifest(database: Queryable): Promise<CompressedJson | undefined> {
+  const { rows } = await database.query<CompressedJson>(
     'SELECT hash, gzip_body AS "gzipBody" FROM content_manifest',
   );
   return rows[0];
@@ -28,7 +22,7 @@ export async function findManifestHash(database: Queryable): Promise<string | un
   return rows[0]?.hash;
 }
 
-export async function saveManifest(database: Queryable, manifest: ContentFile): Promise<void> {
+export async function saveManifest(database: Queryable, manifest: CompressedJson): Promise<void> {
   await database.query(
     `INSERT INTO content_manifest (hash, gzip_body) VALUES ($1, $2)
      ON CONFLICT (is_singleton) DO UPDATE SET hash = excluded.hash, gzip_body = excluded.gzip_body`,

@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { parseCompressedJson } from '../compressedJson';
 import { findManifest, findPack } from '../repositories/contentRepository';
 import { buildContent, setUpTestDatabase } from '../testing';
-import { parseContentFile } from './contentFile';
 import { publishContent } from './publishContent';
 
 const { database } = setUpTestDatabase();
@@ -13,7 +13,7 @@ function publishPacks(contentVersion, packs) {
 
 async function readPackValue(id) {
   const pack = await findPack(database, id);
-  return pack && parseContentFile(pack);
+  return pack && parseCompressedJson(pack);
 }
 
 describe('publishContent', () => {
@@ -81,7 +81,10 @@ describe('publishContent', () => {
     await expect(publishPacks(2, { art: 'new', music: 'new' })).rejects.toThrow('no_music');
 
     expect(await readPackValue('art')).toBe('old');
-    expect(await findManifest(database).then(parseContentFile)).toHaveProperty('contentVersion', 1);
+    expect(await findManifest(database).then(parseCompressedJson)).toHaveProperty(
+      'contentVersion',
+      1,
+    );
   });
 
   it('accepts one of several concurrent builds with the same contentVersion', async () => {

@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Manifest, PackEntry } from '@tawny/domain/content';
 
+import { compressJson, parseCompressedJson } from '../compressedJson';
 import type { Database } from '../database';
 import type { ContentBuild } from './contentBuild';
-import { createContentFile, parseContentFile } from './contentFile';
 import {
   deletePacksExcept,
   findManifest,
@@ -26,11 +26,11 @@ async function createVerifiedPack(
   if (body?.length !== byteCount) {
     throw new Error(`Pack "${id}" has ${body?.length ?? 0} bytes, expected ${byteCount}`);
   }
-  const file = await createContentFile(body);
-  if (file.hash !== hash) {
-    throw new Error(`Pack "${id}" has hash ${file.hash}, expected ${hash}`);
+  const json = await compressJson(body);
+  if (json.hash !== hash) {
+    throw new Error(`Pack "${id}" has hash ${json.hash}, expected ${hash}`);
   }
-  return { id, ...file };
+  return { id, ...json };
 }
 
 function indexHashesById(packs: PackEntry[]): Map<string, string> {
@@ -64,8 +64,8 @@ export async function publishContent(
 
   return database.runTransaction(async (transaction) => {
     await lockManifest(transaction);
-    const publishedFile = await findManifest(transaction);
-    const published = publishedFile && (await parseContentFile<Manifest>(publishedFile));
+    const publishedJson = await findManifest(transaction);
+    const published = publishedJson && (await parseCompressedJson<Manifest>(publishedJson));
     if (published) {
       verifyContentVersion(manifest, published);
     }
@@ -76,7 +76,7 @@ export async function publishContent(
       await savePack(transaction, pack);
     }
     const deletedPackCount = await deletePacksExcept(transaction, packIds);
-    await saveManifest(transaction, await createContentFile(JSON.stringify(manifest)));
+    await saveManifest(transaction, await compressJson(JSON.stringify(manifest)));
     return { writtenPackCount: changedPacks.length, deletedPackCount };
   });
 }

@@ -2,8 +2,8 @@ import type { PackDescriptor } from '@tawny/domain/content';
 import { type LessonLibrary, loadLessonLibrary } from '@tawny/domain/owl';
 
 import { ApiError } from '../apiError';
+import { parseCompressedJson } from '../compressedJson';
 import type { Queryable } from '../database';
-import { parseContentFile } from './contentFile';
 import { findManifestHash, findPack } from '../repositories/contentRepository';
 
 /** The returned function keeps each pack that it has parsed. */
@@ -12,11 +12,11 @@ function createPackReader(database: Queryable): LessonLibrary['readPack'] {
 
   return async function readPack<Pack>({ id, schema }: PackDescriptor<Pack>): Promise<Pack> {
     if (!packById.has(id)) {
-      const file = await findPack(database, id);
-      if (!file) {
+      const record = await findPack(database, id);
+      if (!record) {
         throw new ApiError('service_unavailable', `Pack "${id}" is not published`);
       }
-      packById.set(id, schema.parse(await parseContentFile(file)));
+      packById.set(id, schema.parse(await parseCompressedJson(record)));
     }
     return packById.get(id) as Pack;
   };
