@@ -1,8 +1,10 @@
 import { describeCoursePack } from '@tawny/domain/content';
+import { LESSON_INDEX_PACK } from '@tawny/domain/search';
 
 import { downloadContent } from './downloadContent';
 import { loadLatestContent } from './loadLatestContent';
 import { buildContent } from '../../../backend/src/testing/contentFactories';
+import { MAX_CHUNK_LENGTH } from '../../storage/chunkedItem';
 import { buildCoursePacks, publishPacks } from '../../testing/contentApi';
 import { createTestServices } from '../../testing/createTestServices';
 import { createApiClient, sendApiRequest } from '../api/apiClient';
@@ -147,6 +149,48 @@ describe('downloadContent', () => {
     await expect(runDownload(services)).rejects.toThrow('unreachable');
 
     await runDownload({ ...services, bundledContent: bundlePacks(NEWEST_PACKS, 2) });
+
+    expect(listCacheKeys(services)).toEqual([]);
+  });
+});
+
+describe('a pack above the row limit of Android', () => {
+  const LARGE_INDEX = { lessonIds: [], postings: { owl: '1'.repeat(3_000_000) }, headingWords: {} };
+
+  async function createServicesWithLargePack() {
+    const services = createServices();
+    publishPacks(services, { ...BUNDLED_PACKS, 'lesson-index': LARGE_INDEX });
+    await runDownload(services);
+    return services;
+  }
+
+  it('is stored in chunks', async () => {
+    const { keyValueStore } = await createServicesWithLargePack();
+
+    const rowLengths = [...keyValueStore.items.values()].map(({ length }) => length);
+
+    expect(Math.max(...rowLengths)).toBe(MAX_CHUNK_LENGTH);
+  });
+
+  it('is read back whole', async () => {
+    const { readPack } = await loadLatestContent(await createServicesWithLargePack());
+
+    expect(await readPack(LESSON_INDEX_PACK)).toEqual(LARGE_INDEX);
+  });
+
+  it('keeps its chunks through a later update check', async () => {
+    const services = await createServicesWithLargePack();
+    const keys = listCacheKeys(services);
+
+    await runDownload(services);
+
+    expect(listCacheKeys(services)).toEqual(keys);
+  });
+
+  it('leaves no chunk when the cache is dropped', async () => {
+    const services = await createServicesWithLargePack();
+
+    await runDownload({ ...services, bundledContent: bundlePacks(NEWEST_PACKS, 3) });
 
     expect(listCacheKeys(services)).toEqual([]);
   });
