@@ -44,7 +44,7 @@ steps:
     text: For a whole room, balance the light coming in against the light absorbed. Pale surfaces let each ray bounce several times, which gives the factor 1 − R². As a guide, an average under 2% looks gloomy, and over 5% rarely needs lamps by day.
     formula: \overline{DF} = \frac{T\, W\, \theta}{A\,(1 - R^2)}\ \%
     symbols: { T: transmittance of the glass, W: glass area, θ: angle of visible sky in degrees, A: area of all room surfaces, R: their mean reflectance }
-    spoken: the average daylight factor, in per cent, is T W theta over A times one minus R squared
+    spoken: the average daylight factor, in per cent, is T W theta over the product of A and the difference one minus R squared
   room:
     estimate: A room has 100 m² of surfaces with a mean reflectance of 0.5. Its 4 m² of glass transmits 0.75, and sees 70° of sky. Find the average daylight factor.
     formula: average

@@ -28,7 +28,7 @@ steps:
     formula:
       - T_b = T_{\text{in}} - G/H
       - E = 0.024\, H D \ \ \text{kWh}
-    spoken: the balance temperature is the indoor temperature minus G over H, and the yearly energy is nought point nought two four H D kilowatt-hours
+    spoken: the balance temperature is the indoor temperature minus the ratio of G to H, and the yearly energy is nought point nought two four H D kilowatt-hours
     figure:
       alt: Outdoor temperature dips from 19 degrees in July to 1 in January. The area between it and the balance temperature is shaded. Lowering H lowers that line and shrinks the area.
       caption: An idealised cool climate, with 20 °C indoors and 600 W of gains.

@@ -58,7 +58,7 @@ steps:
   mould:
     text: A bridge also chills the surface indoors. Its **temperature factor**, f, says where that surface lies between outdoors, at 0, and indoors, at 1. Air beside a cold surface is more humid, so homes usually need f of at least 0.7 to 0.75 to keep mould away.
     formula: f = \frac{T_{\text{surface}} - T_{\text{out}}}{T_{\text{in}} - T_{\text{out}}}
-    spoken: f equals surface minus outdoor temperature, over indoor minus outdoor temperature
+    spoken: f equals the difference between the surface and outdoor temperatures, over the difference between the indoor and outdoor temperatures
   ceiling:
     estimate: The ceiling beside a balcony has a temperature factor of 0.6. It is 20 °C indoors and −5 °C outdoors. How warm is that strip of ceiling?
     answer: 10

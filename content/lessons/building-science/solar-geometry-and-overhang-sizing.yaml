@@ -18,7 +18,7 @@ steps:
     text: Take a wall that faces the equator. At noon, an overhang of depth D casts a shadow D tan α down it. In summer you want that shadow to reach the sill. In winter it should stop at the top of the glass, which is why a strip of wall is left there.
     formula: \frac{g + h}{\tan\alpha_{\text{summer}}} \le D \le \frac{g}{\tan\alpha_{\text{winter}}}
     symbols: { h: height of the window, g: gap between window and overhang }
-    spoken: D is at least g plus h over the tangent of the summer angle, and at most g over the tangent of the winter angle
+    spoken: D is at least the sum of g and h, over the tangent of the summer angle, and at most g over the tangent of the winter angle
     figure:
       alt: A slice through a south-facing window at 40 degrees north. Sliders set the month and the depth of an overhang, and a beam shows how much noon sun enters.
       caption: Beijing, 40° N, on the 21st. The window is 2 m tall, with a 0.5 m gap.

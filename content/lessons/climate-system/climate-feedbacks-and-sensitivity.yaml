@@ -35,7 +35,7 @@ steps:
     text: Does a positive feedback run away? Suppose that each degree of warming causes a further fraction f of a degree. That extra causes f times as much again, and so on. As long as f is below 1, the steps shrink and the total is finite.
     formula: \Delta T = \Delta T_0\,(1 + f + f^2 + \cdots) = \frac{\Delta T_0}{1-f}
     symbols: { ΔT₀: "direct warming, 1.2 °C", f: feedback fraction }
-    spoken: Delta T equals delta T nought times one plus f plus f squared and so on, which is delta T nought over one minus f
+    spoken: Delta T equals delta T nought times the series one plus f plus f squared and so on, which is delta T nought over the difference one minus f
     figure:
       alt: A staircase of ever smaller steps of warming climbs towards a limit. The larger the feedback fraction, the higher the limit.
       drawing:

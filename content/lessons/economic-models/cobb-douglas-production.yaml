@@ -6,7 +6,7 @@ steps:
     text: Build an exact copy of a workshop, workers included, and output should double. Double only the machines, and it should rise by less. In 1928 Charles Cobb and Paul Douglas fitted a formula with both properties to American manufacturing. Economists now often take α to be about a third.
     formula: Y = A\,K^{\alpha}L^{1-\alpha}
     symbols: { Y: output, A: productivity, K: capital, L: labour }
-    spoken: Y equals A times K to the alpha times L to the one minus alpha
+    spoken: Y equals A times K to the alpha times L to the power of the difference one minus alpha
   explore:
     text: Here A = 10 and α = ⅓. Add machines alone, and each adds less than the one before. That is **diminishing returns**. Scale up both inputs together, and output keeps pace, because the exponents sum to one. That is **constant returns to scale**.
     figure:
@@ -31,7 +31,7 @@ steps:
   wages:
     text: A competitive firm hires until the wage equals what one more worker adds, the **marginal product**. Differentiating shows that this is a fixed fraction of output per worker. So wages in total take 1 − α of output, and capital gets α. Real labour shares were long fairly steady, though many have fallen since 1980.
     formula: ['w = \frac{\partial Y}{\partial L} = (1-\alpha)\frac{Y}{L}', '\frac{\partial Y}{\partial K} = \alpha\,\frac{Y}{K}']
-    spoken: The wage is one minus alpha times Y over L. The marginal product of capital is alpha times Y over K
+    spoken: The wage is the difference one minus alpha, times Y over L. The marginal product of capital is alpha times Y over K
   find-wage:
     estimate: A competitive Cobb–Douglas economy with α = ⅓ produces 900 with 20 workers. What is the wage?
     formula: wages
@@ -52,7 +52,7 @@ steps:
     text: Take logarithms and differentiate over time, and growth splits into three parts. Output, capital and labour can be measured. A, called **total factor productivity**, is found as whatever is left over, so it includes technology, organisation and every error of measurement.
     formula: g_Y = g_A + \alpha\,g_K + (1-\alpha)\,g_L
     symbols: { g: growth rate }
-    spoken: Output growth equals productivity growth plus alpha times capital growth plus one minus alpha times labour growth
+    spoken: Output growth equals productivity growth plus alpha times capital growth, plus labour growth times the difference one minus alpha
   residuals:
     sort: Take α = ⅓. Order these economies by their growth in total factor productivity.
     formula: accounting

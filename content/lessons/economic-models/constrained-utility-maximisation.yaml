@@ -53,7 +53,7 @@ steps:
   shares:
     text: Now let tastes be unequal, with exponents a and b. Setting the marginal rate of substitution, ay/bx, equal to the price ratio and using the budget gives a **demand function**. This consumer always spends a fixed share of income on each good.
     formula: U = x^a y^b \;\Rightarrow\; x = \frac{a}{a+b}\cdot\frac{m}{p_x}
-    spoken: If U is x to the a times y to the b, then x equals a over a plus b, times income over the price of x
+    spoken: If U is x to the a times y to the b, then x equals a over the sum of a and b, times income over the price of x
   demand:
     estimate: A student has utility U = x·y³ and 200 coins. Good x costs 5 and good y costs 10. How many units of x does she buy?
     formula: shares

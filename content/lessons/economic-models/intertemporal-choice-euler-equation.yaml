@@ -18,11 +18,11 @@ steps:
   euler:
     text: She maximises u(c₁) + βu(c₂), where a **discount factor** β below 1 means impatience. Saving one more coin costs u′(c₁) today. It returns 1 + r coins, each worth βu′(c₂). At the best plan, this small change gains nothing. That is the **Euler equation**.
     formula: u'(c_1) = \beta\,(1+r)\,u'(c_2)
-    spoken: Marginal utility now equals beta times one plus r times marginal utility later
+    spoken: Marginal utility now equals beta times the sum of one and r, times marginal utility later
   logs:
     text: With u = ln c, marginal utility is 1/c, so the equation fixes the *growth* of consumption. Interest pulls spending towards the future, and impatience pulls it towards the present. Here is the farmer's plan for her 100.
     formula: c_2 / c_1 = \beta\,(1+r)
-    spoken: c two over c one equals beta times one plus r
+    spoken: c two over c one equals beta times the sum of one and r
     figure:
       alt: A bar of 100 is divided into consumption now and saving. The saving grows with interest into consumption later.
       drawing:

@@ -18,7 +18,7 @@ steps:
   diagram:
     text: Investment follows output, so it bends over. Wear is proportional to capital, so it does not. Sooner or later they meet, and all investment goes on replacing what wears out. That is the **steady state**.
     formula: s\sqrt{k} = \delta k \;\Rightarrow\; k^* = (s/\delta)^2
-    spoken: Investment equals depreciation when k star is s over delta, squared
+    spoken: Investment equals depreciation when k star is s over delta, all squared
     figure:
       alt: A curved investment line starts above a straight depreciation line and then crosses it. A higher saving rate moves the crossing to the right.
       caption: Depreciation is 5% a year.

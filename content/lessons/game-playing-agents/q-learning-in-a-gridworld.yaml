@@ -54,7 +54,7 @@ steps:
   rate:
     text: In a world with luck in it, one experience should not wipe out all the others. So **Q-learning** moves only part of the way to the target, by a **learning rate**, α. The bracket measures the surprise. With no surprise, nothing changes.
     formula: Q \leftarrow Q + \alpha\,(\text{target} - Q)
-    spoken: Q becomes Q plus alpha times the target minus Q
+    spoken: Q becomes Q plus alpha times the difference target minus Q
   updates:
     match: With a learning rate of 0.25, match each experience to the new Q-value.
     formula: rate

@@ -48,7 +48,7 @@ steps:
   for-ever:
     text: Discounting also tames endless games. With γ below 1, a reward of 1 on every move for ever has a finite return. At γ = 0.9 it is 10, as if only the next ten moves counted. That number is a rough guide to how far ahead the agent cares.
     formula: 1 + \gamma + \gamma^2 + \dots = \frac{1}{1 - \gamma}
-    spoken: one plus gamma plus gamma squared and so on equals one over one minus gamma
+    spoken: one plus gamma plus gamma squared and so on equals one over the difference one minus gamma
   horizons:
     match: Match each discount factor to roughly how many moves ahead the agent cares about.
     formula: for-ever

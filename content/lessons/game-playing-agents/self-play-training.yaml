@@ -10,7 +10,7 @@ steps:
     text: Learning needs **contrast**, a win to set beside a loss. Take any two games. The chance that they end differently depends on how often you win. A copy of yourself keeps you near the top of this curve automatically, because it improves exactly as fast as you do.
     formula: \text{chance of contrast} = 2p\,(1-p)
     symbols: { p: "chance of winning a game, with no draws" }
-    spoken: the chance of contrast is two p times one minus p
+    spoken: the chance of contrast is two p times the difference one minus p
     figure:
       alt: An arch shows the chance that two games end differently. It is zero at win rates of 0% and 100%, and highest in the middle. A slider moves a point along it.
       plot:

@@ -10,7 +10,7 @@ steps:
     text: What you get with no deal is your **outside option**. Only the surplus above both outside options is really on the table. The **Nash bargaining solution** gives equally placed players their outside options plus half of that surplus each.
     formula: x_A = d_A + \tfrac12\,(V - d_A - d_B)
     symbols: { V: value of the deal, d: each player's outside option }
-    spoken: A's share is A's outside option plus half of the value minus both outside options
+    spoken: A's share is A's outside option plus half of what remains of the value after subtracting both outside options
     figure:
       alt: A bar of 100 has the singer's outside option at one end and the guitarist's at the other. The surplus between them is cut in half.
       drawing:

@@ -51,7 +51,7 @@ steps:
     text: So you choose your mix to make **your opponent indifferent**. She does the same to you, and together the two mixes form a Nash equilibrium. John Nash proved that every finite game has an equilibrium, once mixing is allowed.
     formula: 60p + 90(1-p) = 90p + 45(1-p)
     symbols: { p: probability of shooting left }
-    spoken: 60 p plus 90 times one minus p equals 90 p plus 45 times one minus p
+    spoken: 60 p plus 90 times the difference one minus p, equals 90 p plus 45 times the difference one minus p
   inspector:
     estimate: A tram ticket costs 3 coins. A passenger caught without one pays 60 in all. On what percentage of trips must tickets be checked to make a passenger indifferent between paying and dodging?
     answer: 5

@@ -29,7 +29,7 @@ steps:
     text: In general, if play continues with probability δ, you expect δ/(1 − δ) more rounds. Cooperation can last when the one-off gain from cheating is no more than the stream of losses that follows.
     formula: T - R \;\le\; \frac{\delta}{1-\delta}\,(R - P)
     symbols: { T: payoff from cheating alone, R: when both cooperate, P: when both cheat }
-    spoken: T minus R is at most delta over one minus delta, times R minus P
+    spoken: T minus R is at most delta over the difference one minus delta, times the difference R minus P
   supplier:
     estimate: A supplier earns 10 on each honest order. He could earn 50 once by sending fakes, and nothing ever after. What is the lowest chance of a further order that keeps him honest?
     formula: condition

@@ -44,7 +44,7 @@ steps:
       - \text{relative} &= (c - t)/c
       - \text{NNT} &= 1/(c - t)
     symbols: { c: risk in the comparison group, t: risk in the treated group }
-    spoken: the absolute reduction is c minus t, the relative reduction is that divided by c, and the number needed to treat is one over c minus t
+    spoken: the absolute reduction is c minus t, the relative reduction is that divided by c, and the number needed to treat is one over the absolute reduction
   read-a-trial:
     estimate: In a trial, 160 of 2,000 people on a placebo broke a hip, against 120 of 2,000 on the drug. What is the relative risk reduction?
     answer: 25

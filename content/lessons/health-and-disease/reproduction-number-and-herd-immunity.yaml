@@ -40,7 +40,7 @@ steps:
       - R &= R_0\,(1 - p)
       - H &= 1 - \frac{1}{R_0}
     symbols: { p: share who are immune, H: threshold share }
-    spoken: R equals R nought times one minus p, so the threshold is one minus one over R nought
+    spoken: R equals R nought times the difference one minus p, so the threshold is one minus the reciprocal of R nought
   measles:
     gap: Measles in a crowded city might have R₀ = 20. To stop it from spreading, more than ___% of people must be immune.
     answer: 95

@@ -32,7 +32,7 @@ steps:
     text: This is selection bias, and it can be modelled. Suppose that 10% of a town's households are rich, and 60% of those leave an inventory of their goods. The picture in the archive then depends on how often the other 90% leave one.
     formula: s = \frac{p\,r_1}{p\,r_1 + (1-p)\,r_2}
     symbols: { s: share of the files that are about the rich, p: their true share, "r₁, r₂": recording rates of the rich and the rest }
-    spoken: s equals p r one, over p r one plus one minus p times r two
+    spoken: s equals p r one over the sum of two terms, which are p r one, and r two times the difference one minus p
     figure:
       alt: Two bars. In the town, the rich are a tenth. In the archive, their share grows as the recording rate of other households falls.
       drawing:

@@ -10,7 +10,7 @@ steps:
     text: Railways carried most of the freight, but without them it would not have stood still. It would have gone by river, canal and wagon. A thing's importance is its margin over the **next best alternative**. Fogel called this the social saving.
     formula: S = \frac{(c_a - c_r)\,Q}{Y}
     symbols: { cₐ: unit cost by the alternative, cᵣ: unit cost by rail, Q: freight actually carried, Y: national income }
-    spoken: S equals c a minus c r, times Q, divided by Y
+    spoken: S equals the difference c a minus c r, times Q, divided by Y
   compute:
     estimate: A country's railways carry 50 billion tonne-km a year at 1 cent each. Boats and wagons would cost 1.8 cents. National income is 10 billion dollars. What is the social saving?
     answer: 4

@@ -52,7 +52,7 @@ steps:
     text: Valla also argued from silence. No coin, inscription or historian of the period records the gift. Such an argument is strong only if the sources were likely to mention the thing, and enough independent ones survive. A simple model makes that explicit.
     formula: P(\text{silence} \mid \text{it happened}) = (1-p)^n
     symbols: { p: chance that one source would mention it, n: number of independent surviving sources }
-    spoken: The probability of silence, given that it happened, is one minus p, to the power n
+    spoken: The probability of silence, given that it happened, is one minus p, all to the power n
   silent-chronicles:
     estimate: A village fire had a 5% chance of being noted by any one chronicler. Six independent chronicles survive. If the fire happened, what is the chance that all six are silent?
     answer: 73.5

@@ -48,7 +48,7 @@ steps:
   bayes:
     text: Probability makes this exact. Evidence multiplies the odds on a hypothesis by how much better it predicted that evidence than its rival did. "All black" says that a check is certain to pass. "One white" gives it a chance of (N − 1)/N, where N is the size of the group sampled.
     formula: \frac{P(\text{pass} \mid \text{all black})}{P(\text{pass} \mid \text{one white})} = \frac{N}{N-1}
-    spoken: The probability of a pass if all are black, divided by its probability if one is white, equals N over N minus one
+    spoken: The probability of a pass if all are black, divided by its probability if one is white, equals N over the difference N minus one
   boosts:
     sort: A passed check multiplies the odds by N/(N − 1). Order these results by their support for "all ravens are black".
     answer: [One of a million non-black things proves to be an apple, One of 100 ravens proves to be black, One of only 5 non-black things proves to be an apple]

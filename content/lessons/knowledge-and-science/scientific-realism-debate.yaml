@@ -44,7 +44,7 @@ steps:
   fresnel:
     estimate: Fresnel derived this formula from his false picture of the ether, and it still works. What percentage of light is reflected head-on by diamond, for which n = 2.4?
     formula: R = \left(\frac{n-1}{n+1}\right)^2
-    spoken: The reflected fraction R equals n minus one over n plus one, all squared
+    spoken: The reflected fraction R equals the difference n minus one, over the sum n plus one, all squared
     answer: 17
     unit: '%'
     tolerance: 0.05

@@ -17,7 +17,7 @@ steps:
         y: { min: 0, max: 100, title: At least one lookalike, unit: '%' }
         series: [{ y: 100*(1-(1-p/100)^x), fill: true }]
     formula: P = 1 - (1 - p)^n
-    spoken: The chance of at least one match in n words is one minus the quantity one minus p to the power n
+    spoken: The chance of at least one match in n words is one minus the nth power of the difference one minus p
   expected:
     estimate: An enthusiast compares 1,500 meanings in two unrelated languages. By his generous standards, each pair has a 2% chance of looking alike. How many "matches" should he expect?
     figure: chance

@@ -10,7 +10,7 @@ steps:
     text: The first remedy is more training, on example conversations with good replies. But writing those is slow, and **comparing** is easier. So the tuned model writes two replies, and a person picks the better. A second network, the **reward model**, learns scores that predict those picks.
     formula: P(A \text{ preferred}) = \frac{1}{1 + e^{-(r_A - r_B)}}
     symbols: { r: the reward model's score for a reply }
-    spoken: the chance that A is preferred is one over one plus e to the minus the difference between the scores of A and B
+    spoken: the chance that A is preferred is one over the sum of one and e to the minus the difference between the scores of A and B
     figure:
       alt: An S-shaped curve gives the chance that reply A is preferred, against its lead in score. A slider moves a point along it.
       plot:

@@ -6,7 +6,7 @@ steps:
     text: Making a picture is hard, but ruining one is easy. Fade it, and mix in Gaussian noise, until nothing of it is left. A **diffusion model** learns to run this backwards. Because independent Gaussians add up to a Gaussian, any level of damage can be reached in one jump.
     formula: x_t = \sqrt{\bar\alpha}\;x_0 + \sqrt{1 - \bar\alpha}\;\varepsilon
     symbols: { x₀: the clean picture, xₜ: the noisy one, ᾱ: "the signal's share, from 1 down to 0", ε: standard Gaussian noise }
-    spoken: x t equals root alpha bar times x nought, plus root one minus alpha bar times epsilon
+    spoken: x t equals root alpha bar times x nought, plus epsilon times the root of the difference one minus alpha bar
     figure:
       alt: A small pixel picture of a heart dissolves into random speckle as a slider lowers the signal's share. Read-outs give the multipliers of picture and noise.
       drawing:
@@ -40,7 +40,7 @@ steps:
   average:
     text: Squared error is minimised by the **mean** of all the clean pictures that could have led here. Take a world with just two equally common one-pixel pictures, −1 and +1. Bayes' rule gives the best guess below. In heavy noise it hedges, and in light noise it commits.
     formula: \hat x_0 = \tanh\!\left(\frac{\sqrt{\bar\alpha}\;x_t}{1 - \bar\alpha}\right)
-    spoken: the best guess is the hyperbolic tangent of root alpha bar times x t, over one minus alpha bar
+    spoken: the best guess is the hyperbolic tangent of a fraction, which is x t times root alpha bar, over the difference one minus alpha bar
     figure:
       alt: The best guess of the clean value against the noisy value is an S-shaped curve between minus 1 and 1. A slider sets the signal's share.
       plot:

@@ -7,7 +7,7 @@ steps:
     formula:
       - \ln\frac{p}{1-p} = z = wx + b
       - p = \sigma(z) = \frac{1}{1 + e^{-z}}
-    spoken: the log odds equal z, which is w x plus b, so p equals one over one plus e to the minus z
+    spoken: the log odds equal z, which is w x plus b, so p equals one over the sum of one and e to the minus z
   two-more-hours:
     estimate: In a logistic model, each hour of study doubles the odds of passing. A student's chance is now 20%. What is it after three more hours?
     answer: 66.7
@@ -21,7 +21,7 @@ steps:
       - L &= -y\ln p - (1-y)\ln(1-p)
       - \frac{\partial L}{\partial w} &= \frac{p-y}{\cancel{p(1-p)}} \cdot \cancel{p(1-p)} \cdot x
       - '&= (p-y)\,x'
-    spoken: L is minus y log p, minus one minus y times log of one minus p. Its derivative with respect to w simplifies to p minus y, times x
+    spoken: L is minus the sum of two terms. The first is y log p. The second is the difference one minus y, times the log of the difference one minus p. Its derivative with respect to w simplifies to x times the difference p minus y
   step:
     gap: A logistic model has w = 0 and b = 0. It takes one gradient step on the example x = 4, y = 1, with learning rate 0.1. The new w is ___.
     formula: derive

@@ -6,7 +6,7 @@ steps:
     text: A pin lands point up 7 times in 10. Its true chance, θ, is unknown, but for any candidate we can compute the probability of exactly that sequence. Read as a function of θ, with the data held fixed, this is the **likelihood**. Its peak is the **maximum likelihood estimate**.
     formula: L(\theta) = \theta^{k}\,(1-\theta)^{n-k}
     symbols: { n: independent throws, k: throws landing point up }
-    spoken: L of theta equals theta to the k, times one minus theta to the n minus k
+    spoken: L of theta is the product of two powers. The first is theta to the k. The second has base one minus theta and exponent n minus k
     figure:
       alt: The likelihood, scaled to a peak of 1, is a hump over theta with its top at 0.7. A slider raises the number of throws, keeping 70% point up.
       caption: In every case, 70% of the throws land point up.
@@ -31,7 +31,7 @@ steps:
       - \ell &= k \ln\theta + (n-k)\ln(1-\theta)
       - \ell' &= \frac{k}{\theta} - \frac{n-k}{1-\theta} = 0
       - \hat\theta &= k/n
-    spoken: the log likelihood is k log theta plus n minus k times log of one minus theta. Its derivative is zero when theta is k over n
+    spoken: the log likelihood is k log theta, plus the difference n minus k, times the log of the difference one minus theta. Its derivative is zero when theta is k over n
   buses:
     gap: Waiting times have density λ·exp(−λt). You observe independent waits of 1, 4 and 7 minutes. The maximum likelihood estimate of λ is ___ per minute.
     answer: 0.25

@@ -20,7 +20,7 @@ steps:
     formula:
       - w_{\text{ridge}} &= \frac{a}{1+\lambda}
       - w_{\text{lasso}} &= \max(0,\; a - \lambda)
-    spoken: the ridge weight is a over one plus lambda. The lasso weight is the larger of zero and a minus lambda
+    spoken: the ridge weight is a over the sum of one and lambda. The lasso weight is the larger of zero and a minus lambda
   results:
     match: The penalty strength is λ = 3. Match each case to the weight that results.
     formula: solve

@@ -35,7 +35,7 @@ steps:
     text: Take the noise to have a variance of 1 per second. A total of x is then exp(2vx) times likelier if the drift is +v than if it is −v. You stop at x = a, so those are your odds of being right. The mean decision time follows too.
     formula: ['P(\text{correct}) = \frac{1}{1 + e^{-2va}}', 'T = \frac{a}{v}\tanh(va)']
     symbols: { v: drift rate, a: boundary, T: mean decision time }
-    spoken: The probability of being correct is one over one plus e to the minus two v a. T is a over v times the hyperbolic tangent of v a
+    spoken: The probability of being correct is one over the sum of one and e to the minus two v a. T is a over v times the hyperbolic tangent of v a
   compute:
     estimate: An observer has drift rate v = 2 and boundary a = 0.5. How often is she correct?
     formula: accuracy

@@ -5,7 +5,7 @@ steps:
     title: Two scores, one person
     text: You score 118 on a test, and 109 on an equivalent one next week. You have not become duller. Classical test theory treats each score as a stable **true score** plus independent **error**, from luck, mood and the choice of questions. **Reliability** is the share of variance that is true.
     formula: ['X = T + E', '\rho = \frac{\sigma_T^2}{\sigma_T^2 + \sigma_E^2}']
-    spoken: X equals T plus E. Reliability rho is the true variance over the true variance plus the error variance
+    spoken: X equals T plus E. Reliability rho is the true variance over the sum of the true and error variances
   share:
     estimate: True scores on a test have a standard deviation of 12, and errors a standard deviation of 6. What is its reliability, as a percentage?
     answer: 80
@@ -38,7 +38,7 @@ steps:
   length:
     text: The cure is more questions. Make a test n times as long, and the true parts add in step, multiplying their variance by n². The errors partly cancel, so theirs is multiplied only by n. That gives the **Spearman–Brown formula**.
     formula: \rho_n = \frac{n\rho}{1 + (n-1)\rho}
-    spoken: The new reliability is n rho over one plus n minus one times rho
+    spoken: The new reliability is n rho over the sum of two terms, which are one, and rho times the difference n minus one
   longer-quiz:
     estimate: A 10-question quiz has a reliability of 0.5. How many similar questions are needed for a reliability of 0.9?
     formula: length

@@ -69,7 +69,7 @@ steps:
     text: Gustav Fechner took a bold further step. If every JND *feels* the same size, sensation can be measured by counting them. Each multiplies intensity by 1 + k, so the count is a logarithm. The assumption is disputed, and direct ratings often follow a power law instead.
     formula: ['I = I_0\,(1+k)^n', 'n = \frac{\ln(I/I_0)}{\ln(1+k)}']
     symbols: { n: number of JNDs above I₀ }
-    spoken: I equals I nought times one plus k to the n, so n is the log of I over I nought, divided by the log of one plus k
+    spoken: I equals I nought times the nth power of the sum one plus k, so n is the log of the ratio of I to I nought, divided by the log of that sum
   candles:
     gap: If sensation grows with the logarithm of intensity, the step from 10 candles to 30 looks as big as the step from 200 candles to ___.
     answer: 600

@@ -45,7 +45,7 @@ steps:
       - v_\text{comp} &= \frac{V_{\max}[\mathrm S]}{\alpha K_m + [\mathrm S]}
       - v_\text{non} &= \frac{(V_{\max}/\alpha)[\mathrm S]}{K_m + [\mathrm S]}
     symbols: { Kᵢ: dissociation constant of the inhibitor }
-    spoken: alpha is one plus I over K i. A competitive inhibitor multiplies K m by alpha, and a noncompetitive one divides V max by alpha
+    spoken: alpha is one plus the ratio of I to K i. A competitive inhibitor multiplies K m by alpha, and a noncompetitive one divides V max by alpha
     figure:
       alt: Rate against substrate on a logarithmic axis. A competitive inhibitor slides the curve to the right, and a noncompetitive one lowers its plateau. A slider sets the dose.
       caption: The dashed curve has no inhibitor.

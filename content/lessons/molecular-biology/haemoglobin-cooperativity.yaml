@@ -36,7 +36,7 @@ steps:
     text: The **Hill equation** describes the result. Independent sites give n = 1, and four perfectly coupled sites would give 4. Haemoglobin manages about 2.8. Raise n and watch the delivery, which is the drop in saturation from lungs to working muscle.
     formula: Y = \frac{p^{\,n}}{P_{50}^{\,n} + p^{\,n}}
     symbols: { Y: saturation, p: oxygen pressure, P₅₀: "pressure at half saturation, 3.5 kPa", n: Hill coefficient }
-    spoken: Y equals p to the n, over P fifty to the n plus p to the n
+    spoken: Y equals p to the n, over the sum of P fifty to the n and p to the n
     figure:
       alt: Saturation against oxygen pressure, with points at 2.5 kilopascals for muscle and 13 for the lungs. Sliders set the Hill coefficient and the half-saturation pressure.
       plot:

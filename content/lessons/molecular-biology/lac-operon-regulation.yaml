@@ -46,7 +46,7 @@ steps:
     text: Off is never quite off. The repressor binds and falls away like any other ligand, and the genes can be read whenever the operator is free. The trickle matters, because gene Y codes for the protein that lets lactose into the cell in the first place.
     formula: f_\text{free} = \frac{1}{1 + [\mathrm R]/K_d}
     symbols: { f: share of the time that the operator is free, R: active repressor, Kd: its dissociation constant }
-    spoken: the free fraction equals one over one plus R over K d
+    spoken: the free fraction equals one over the sum of one and the ratio of R to K d
   fold-change:
     estimate: In a cell, active repressor is at 999 times its dissociation constant for the operator. An inducer lowers that to 4 times. By what factor does transcription rise?
     formula: occupancy

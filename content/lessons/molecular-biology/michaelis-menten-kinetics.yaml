@@ -12,7 +12,7 @@ steps:
       - \mathrm{E + S} \underset{k_{-1}}{\overset{k_1}{\rightleftharpoons}} \mathrm{ES} \xrightarrow{k_\text{cat}} \mathrm{E + P}
       - k_1[\mathrm E][\mathrm S] = (k_{-1} + k_\text{cat})[\mathrm{ES}]
       - K_m = \frac{k_{-1} + k_\text{cat}}{k_1} = \frac{[\mathrm E][\mathrm S]}{[\mathrm{ES}]}
-    spoken: E and S bind reversibly to form E S, which yields product. In the steady state, K m equals k minus one plus k cat, over k one, which equals E times S over E S
+    spoken: E and S bind reversibly to form E S, which yields product. In the steady state, K m equals the sum of k sub minus one and k cat, over k one, which equals E times S over E S
   occupancy:
     estimate: In the steady state, [ES]/[E] = [S]/Kₘ, where E is free enzyme. What share of all the enzyme is occupied when [S] is three times Kₘ?
     answer: 75
@@ -23,7 +23,7 @@ steps:
   curve:
     text: The rate is the top speed times the occupied share. That is the **Michaelis–Menten equation**. Well below Kₘ, the rate is proportional to [S]. At Kₘ it is half of the maximum. Far above, it hardly responds at all.
     formula: v = \frac{V_{\max}[\mathrm S]}{K_m + [\mathrm S]}, \quad V_{\max} = k_\text{cat}[\mathrm E]_\text{total}
-    spoken: v equals V max times S over K m plus S, where V max is k cat times the total enzyme
+    spoken: v equals V max times S over the sum of K m and S, where V max is k cat times the total enzyme
     figure:
       alt: Rate against substrate concentration rises and bends towards a dashed maximum. Sliders set the amount of enzyme and Km, and a point marks half speed.
       plot:

@@ -41,7 +41,7 @@ steps:
     text: Each new strand includes the binding site for the other primer, so products become templates. That makes it a **chain reaction**. Thirty perfect cycles, at a few minutes each, multiply the target by a billion. In practice, growth levels off as the ingredients run low.
     formula: N = N_0\,(1 + E)^{\,n}
     symbols: { N₀: starting copies, E: "efficiency, 1 for perfect doubling", n: cycles }
-    spoken: N equals N nought times one plus E to the power n
+    spoken: N equals N nought times the nth power of the sum one plus E
   one-primer:
     estimate: By mistake, only one of the two primers is added to 100 double-stranded templates. How many new strands have been made after 30 perfect cycles?
     answer: 3000

@@ -41,7 +41,7 @@ steps:
     text: That gives two rules. A **weight's** blame is the blame after it, times the value going into it. A **hidden value's** blame is the blame after it, times the connecting weight. Applying these from the output back to the input is **backpropagation**. Gradient descent then moves each weight against its blame.
     formula: \frac{\partial L}{\partial w_1} = (y - t) \times w_2 \times x
     symbols: { ∂L/∂w₁: "the first weight's blame, or gradient", y − t: output minus target, x: the input }
-    spoken: the gradient of the loss with respect to w one is y minus t, times w two, times x
+    spoken: the gradient of the loss with respect to w one is the difference y minus t, times w two, times x
   new-network:
     match: An input of 5 is multiplied by a first weight of 2, then a second of 3. The output is 30, but should be 26. Match each part to its blame.
     answer:

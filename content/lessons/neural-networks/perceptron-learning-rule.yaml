@@ -10,7 +10,7 @@ steps:
     text: If it should have fired, **add** each input to its weight. If it fired wrongly, **subtract** each input. If it was right, leave everything alone. The bias can be treated as one more weight, with an input that is always 1. We will leave it out here.
     formula: w \leftarrow w + (t - y)\,x
     symbols: { w: a weight, x: its input, t: "the right answer, 1 or 0", y: "the answer given, 1 or 0" }
-    spoken: w becomes w plus t minus y, times x
+    spoken: w becomes w plus x times the difference t minus y
   updates:
     match: A perceptron with weights (2, −1) and no bias fires when its total is above zero. Starting afresh each time, match each example to the weights after learning from it.
     answer:

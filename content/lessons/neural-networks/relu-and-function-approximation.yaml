@@ -21,7 +21,7 @@ steps:
     formula:
       - y = {} &\operatorname{ReLU}(x) - 2\operatorname{ReLU}(x-2)
       - '&+ \operatorname{ReLU}(x-4)'
-    spoken: y equals ReLU of x, minus two ReLU of x minus two, plus ReLU of x minus four
+    spoken: y equals ReLU of x, minus two times ReLU of the difference x minus two, plus ReLU of the difference x minus four
     figure:
       alt: A slider adds three neurons in turn. One gives a ramp from 0. Two give a peak at 2 that falls away. Three give a tent that returns to zero at 4 and stays there.
       plot:

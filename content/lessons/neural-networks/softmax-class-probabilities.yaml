@@ -43,7 +43,7 @@ steps:
   gaps:
     text: So only the **gaps** between scores matter. Adding 100 to every score multiplies the top and bottom of the fraction by the same amount, and changes nothing. Equal scores give equal shares, whether they are all high or all low.
     formula: \frac{p_1}{p_2} = e^{\,z_1 - z_2}
-    spoken: p one over p two equals e to the power z one minus z two
+    spoken: p one over p two equals e to the power of the difference z one minus z two
   most-confident:
     sort: Each list gives the scores for cat, dog and owl. Order them by the probability that softmax gives the cat.
     answer: ["−1, −6, −6", "3, 2, 2", "50, 50, 50", "98, 100, 100"]

@@ -61,7 +61,7 @@ steps:
   measuring:
     text: You can measure the pull. Divide the gap between two groups' estimates by the gap between their anchors. For the wheel, that is 20 ÷ 55, or 36%. Anchoring by a higher-or-lower question has held up in large repeat studies, though plainly random anchors pull less reliably.
     formula: \text{pull} = \frac{45 - 25}{65 - 10} \approx 36\%
-    spoken: The pull is 45 minus 25, over 65 minus 10, which is about 36 per cent
+    spoken: The pull is the difference 45 minus 25, over the difference 65 minus 10, which is about 36 per cent
   rug:
     estimate: A trader opens at 200 dirhams with some customers and 1,000 with others, for the same rug. On average the two groups value it at 250 and 650. What is the gap in valuations as a percentage of the gap in anchors?
     answer: 50

@@ -12,7 +12,7 @@ steps:
     text: With plenty of RuBP, rubisco follows Michaelis–Menten kinetics, V·C/(C + K), where K is inflated by competition from oxygen. Photorespiration then takes back a share Γ*/C. Multiplying by the share that remains gives the first limit.
     formula: A_c = V_{c\max}\,\frac{C - \Gamma^*}{C + K}
     symbols: { Vcmax: rubisco capacity, C: CO₂ inside the leaf, Γ*: about 42 ppm, K: about 710 ppm at 25 °C }
-    spoken: A c equals V c max times C minus gamma star, over C plus K
+    spoken: A c equals V c max times the difference C minus gamma star, over the sum of C and K
   compute-rubisco:
     estimate: A leaf has Vcmax = 100 µmol/m²/s, C = 290 ppm, Γ* = 42 ppm and K = 710 ppm. What rate does its rubisco allow?
     formula: rubisco-limit
@@ -24,7 +24,7 @@ steps:
   electron-limit:
     text: Now let electrons be scarce. Each carboxylation needs four, and so does each oxygenation, of which there are 2Γ*/C per carboxylation. Divide the electron flow J by that total cost, and subtract photorespiration as before. The leaf follows whichever curve is lower.
     formula: A_j = \frac{J}{4}\cdot\frac{C - \Gamma^*}{C + 2\Gamma^*}
-    spoken: A j equals J over four, times C minus gamma star, over C plus two gamma star
+    spoken: A j equals J over four, times the difference C minus gamma star, over the sum of C and two gamma star
     figure:
       alt: Two curves of fixation against internal carbon dioxide. The rubisco curve is lower on the left, and the flatter electron curve is lower on the right. The area under the lower one is shaded, with a point at 290 ppm.
       caption: Rates in µmol/m²/s, before respiration.

@@ -10,7 +10,7 @@ steps:
     text: Three numbers describe a leaf's response. In darkness it releases CO₂ at its respiration rate, R. In dim light each photon adds a fixed gain, φ. In bright light the enzymes saturate at a capacity, P. One convenient curve joins these limits.
     formula: A = P\left(1 - e^{-\phi I/P}\right) - R
     symbols: { A: net CO₂ uptake in µmol/m²/s, I: photon flux in µmol/m²/s, φ: about 0.05 CO₂ per photon }
-    spoken: A equals P times one minus e to the minus phi I over P, minus R
+    spoken: A equals P times a bracket, minus R. The bracket is one minus the exponential of minus phi I over P
     figure:
       alt: Net uptake starts below zero in darkness, climbs in a straight line through zero and levels off in bright light.
       plot:

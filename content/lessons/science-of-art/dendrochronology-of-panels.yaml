@@ -32,7 +32,7 @@ steps:
   significance:
     text: Try a thousand positions, and some will correlate by luck. So the correlation r is converted into a t-value, which allows for the number of rings n. About 3.5 is suggestive, and analysts like to see 5 or more against several independent chronologies.
     formula: t = \frac{r\sqrt{n-2}}{\sqrt{1-r^2}}
-    spoken: t equals r times the root of n minus two, over the root of one minus r squared
+    spoken: t equals r times the root of the difference n minus two, over the root of the difference one minus r squared
   t-value:
     estimate: A plank with 146 rings matches the master with r = 0.6. What is its t-value?
     formula: significance

@@ -9,7 +9,7 @@ steps:
   fresnel:
     text: Light reflects and bends only where the **refractive index** changes. For light that meets a boundary head-on, Fresnel's formula gives the share reflected. Chalk, at about 1.57, reflects 4.9% per surface in air. In oil, at 1.48, it reflects 0.09%.
     formula: r = \left(\frac{n_1 - n_2}{n_1 + n_2}\right)^2
-    spoken: r equals the square of n one minus n two over n one plus n two
+    spoken: r equals the square of a fraction, which is the difference n one minus n two, over the sum n one plus n two
     figure:
       alt: Among grains in air, a ray zigzags and comes back out of the top. Among the same grains in oil, it runs almost straight down to the dark layer beneath.
       drawing:
@@ -30,7 +30,7 @@ steps:
   stack:
     text: A paint film holds many boundaries. Treat it as a stack of N clear surfaces, with light bouncing between them, and their reflections combine as below. Here two whites, each with 100 surfaces, cover a black drawing. Change what fills the gaps between the grains.
     formula: R = \frac{N r}{1 + (N-1)\,r}
-    spoken: R equals N r over one plus N minus one times r
+    spoken: R equals N r over the sum of two terms, which are one, and r times the difference N minus one
     figure:
       alt: Patches of chalk and of lead white over black stripes. A slider for the index of the medium changes how much the stripes show through each.
       caption: A simple model. Air is 1.0, water 1.33 and fresh oil 1.48.

@@ -11,7 +11,7 @@ steps:
     formula:
       - E &\approx 13.6\,\mathrm{eV}\,(Z-1)^2\left(1 - \tfrac{1}{4}\right)
       - '&= 10.2\,\mathrm{eV}\,(Z-1)^2'
-    spoken: E is about 13.6 electronvolts times Z minus one squared times three quarters, or 10.2 electronvolts times Z minus one squared
+    spoken: E is about 13.6 electronvolts times three quarters times the square of the difference Z minus one, or 10.2 electronvolts times that square
     figure:
       alt: An incoming X-ray ejects an electron from an atom's inner shell. An electron from the second shell drops into the gap, and a new X-ray leaves.
       drawing:

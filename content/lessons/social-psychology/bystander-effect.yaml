@@ -35,7 +35,7 @@ steps:
   victim-view:
     text: The victim's question is different. Will **anyone** help? If each of n people acts independently with probability p, help fails only when all of them hold back. Try a crowd in which each person is far less willing than a lone witness.
     formula: P(\text{someone helps}) = 1 - (1-p)^n
-    spoken: The probability that someone helps is one minus, one minus p to the power n
+    spoken: The probability that someone helps is one minus the nth power of the difference one minus p
     figure:
       alt: Up to ten bystanders stand behind a person on the ground. A bar shows that the chance of at least one helping grows with the crowd.
       drawing:

@@ -10,7 +10,7 @@ steps:
     text: Spin makes the Earth bulge, so its simplest good model is an ellipse rotated about its short axis. GPS uses one called WGS 84. Latitude, longitude and **ellipsoidal height** are pure geometry on this surface, and know nothing about which way water runs.
     formula: f = \frac{a-b}{a} \approx \frac{1}{298.26}
     symbols: { f: flattening, a: "equatorial radius, 6,378.1 km", b: polar radius }
-    spoken: The flattening, a minus b over a, is about one over 298.26
+    spoken: The flattening is the difference a minus b, all over a, which is about one over 298.26
   bulge:
     estimate: Earth's equatorial radius is 6,378 km and its flattening is 1/298. How much farther from the centre is sea level at the equator than at a pole?
     answer: 21.4

@@ -31,7 +31,7 @@ steps:
     text: The **size** of zones matters too. Suppose that income and health share a neighbourhood component, and each also has independent personal noise. Averaging m neighbours leaves the shared part intact and divides the noise variance by m. The correlation climbs, although nobody has changed.
     formula: r_m = \frac{\sigma_s^2}{\sigma_s^2 + \sigma_e^2/m}
     symbols: { σₛ²: shared variance, σₑ²: personal variance, m: people per zone }
-    spoken: r m equals the shared variance over the shared variance plus the personal variance divided by m
+    spoken: r m equals the shared variance over the sum of two terms, which are the shared variance, and the personal variance divided by m
     figure:
       alt: A shapeless cloud of points for individuals tightens towards a rising line as each point becomes the average of more people.
       caption: Simulated, with personal variance nine times the shared variance.

@@ -31,7 +31,7 @@ steps:
     text: The **Clark–Evans ratio** R divides the observed mean distance by the expected one. It is near 1 for randomness, falls towards 0 with clustering, and reaches 2.15 for a perfect triangular lattice. Chance alone moves it a little, so we standardise it. A z beyond ±1.96 is significant at the 5% level.
     formula: R = 2\bar d\sqrt{\lambda}, \qquad z = \frac{(R-1)\sqrt{n}}{0.523}
     symbols: { d̄: observed mean distance, n: number of points }
-    spoken: R equals two d bar root lambda, and z equals R minus one, times root n, over 0.523
+    spoken: R equals two d bar root lambda, and z equals the difference R minus one, times root n, over 0.523
   processes:
     match: Match each process to the nearest-neighbour ratio that it would tend to give.
     answer:

@@ -29,7 +29,7 @@ steps:
   index:
     text: Raw brightness also depends on slope and the height of the Sun. So analysts divide the difference between the two bands by their sum. This **normalised difference vegetation index** runs from −1 to 1. Multiplying both bands by the same factor leaves it unchanged.
     formula: \text{NDVI} = \frac{\text{NIR} - \text{Red}}{\text{NIR} + \text{Red}}
-    spoken: N D V I equals near-infrared minus red, over near-infrared plus red
+    spoken: N D V I equals the difference near-infrared minus red, over the sum of near-infrared and red
   shade:
     estimate: A sunlit forest returns 0.45 in the near-infrared and 0.05 in the red. On a dim slope, the same forest returns 40% as much in each band. What is its NDVI there?
     answer: 0.8

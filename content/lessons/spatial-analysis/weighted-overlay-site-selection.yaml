@@ -18,7 +18,7 @@ steps:
   rescale:
     text: People and kilometres cannot be added, so each **factor** is first rescaled from 0 for the worst value to 1 for the best. This also turns round any factor for which less is better.
     formula: s = \frac{x - x_{\text{worst}}}{x_{\text{best}} - x_{\text{worst}}}
-    spoken: The score is x minus the worst value, over the best value minus the worst
+    spoken: The score is the difference x minus worst, over the difference best minus worst
   road-score:
     gap: Candidate sites lie between 1 km (best) and 11 km (worst) from a road. On a linear scale from 0 to 1, a site 3 km away scores ___.
     answer: 0.8

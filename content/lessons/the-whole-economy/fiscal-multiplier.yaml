@@ -29,7 +29,7 @@ steps:
   formula:
     text: Call the share passed on c. The rounds form a geometric series with a finite sum, the **multiplier**. With c = 0.6 it is 2.5. It applies to any change in spending, by anyone, and in either direction.
     formula: 1 + c + c^2 + \dots = \frac{1}{1-c}
-    spoken: One plus c plus c squared and so on equals one over one minus c
+    spoken: One plus c plus c squared and so on equals one over the difference one minus c
   tourism:
     estimate: An island loses 30 million of income from tourists. Of each coin of income, islanders pay 20% in tax, save 10% and spend 30% on imports. The rest is spent locally. How far does total income fall?
     answer: 50

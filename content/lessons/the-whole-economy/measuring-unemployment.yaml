@@ -18,7 +18,7 @@ steps:
   town:
     text: The rate is the unemployed as a share of the **labour force**, which means the employed plus the unemployed. Here are the town's 30 adults. Let some jobseekers give up.
     formula: \text{rate} = \frac{\text{unemployed}}{\text{employed} + \text{unemployed}}
-    spoken: The rate is the unemployed divided by the employed plus the unemployed
+    spoken: The rate is the unemployed divided by the sum of the employed and the unemployed
     figure:
       alt: Of 30 adults, 18 are employed, 6 are looking for work and 6 are outside the labour force. A slider moves jobseekers outside it.
       drawing:

@@ -38,7 +38,7 @@ steps:
     text: A government can lean against this with a **primary surplus**, which is tax revenue minus all spending other than interest. The yearly change in the debt ratio is then approximately as follows.
     formula: \Delta d \approx (r - g)\,d - s
     symbols: { d: debt as a share of GDP, s: primary surplus as a share of GDP }
-    spoken: The change in d is roughly r minus g, times d, minus s
+    spoken: The change in d is roughly the difference r minus g, times d, minus s
   hold-steady:
     gap: Debt is 150% of GDP, the interest rate is 5% and growth is 3%. To hold the ratio steady, the primary surplus must be about ___% of GDP.
     formula: equation
