@@ -63,7 +63,7 @@ steps:
     hint: Sketch the grid. Every corner due east or due north of the start has a single route.
     why: The bottom row is 1, 1, 1, 1, 1. The next is 1, 2, 3, 4, and the one above is 1, 3, 6. Each entry reuses two stored answers.
   when-useful:
-    tap: Storing answers transforms the staircase count, yet does almost nothing for merge sort. Why?
+    tap: Storing answers hugely speeds up a recursive count of the ways to climb stairs one or two at a time, yet does almost nothing for merge sort. Why?
     answer: Merge sort never meets the same piece twice
     wrong:
       Merge sort does not use recursion: It does, calling itself on each half.

@@ -18,7 +18,7 @@ steps:
           - { label: Middle, color: blue, points: [[2, 9.2], [3, 13.9], [4, 19.2], [5, 26.9], [6, 33.5], [7, 40.6], [8, 51.4], [9, 58.4]] }
           - { label: Inner, color: purple, points: [[10, 285], [11, 321]] }
   find-jump:
-    gap: Removing another atom's electrons in turn takes 6, 19, 28, 120 and 154 units of energy. Its outer shell holds ___ electrons.
+    gap: Removing an atom's electrons in turn takes 6, 19, 28, 120 and 154 units of energy. Its outer shell holds ___ electrons.
     answer: 3
     accept: [three]
     hint: The biggest leap marks the break into a deeper shell.

@@ -57,7 +57,7 @@ steps:
       - \text{near light speed} &\propto M^{4/3}/R^4
     spoken: the pressure needed goes as M squared over R to the fourth. Slow electrons supply M to the five thirds over R to the fifth, and fast ones M to the four thirds over R to the fourth
   halving:
-    gap: A star's electrons, moving at almost light speed, supply 90% of the pressure needed. Both pressures vary as 1/R⁴. After the radius halves, they supply ___% of what is needed.
+    gap: A star's electrons, moving at almost light speed, supply 90% of the pressure needed to hold it up. Supply and need both vary with its radius as 1/R⁴. After the radius halves, they supply ___% of what is needed.
     answer: 90
     hint: By what factor does each pressure grow?
     why: Both grow 16-fold, so the shortfall remains and the collapse goes on. Slow electrons would have gained 32-fold, and stopped it.

@@ -54,7 +54,7 @@ steps:
     hint: Change the mass until the pitch has halved.
     why: Twice the mass means horizons twice as wide. They meet on a lap that is twice as long, at the same speed, so the pitch halves.
   sequence:
-    timeline: Order these moments from one merger.
+    timeline: Order these moments from the merger of two black holes.
     answer: { Weak waves at 35 Hz: 0 s, Stronger waves at 70 Hz: 0.15 s, The horizons join: 0.18 s, One hole rings and falls quiet: 0.2 s }
     hint: The orbit only ever shrinks.
     why: The pair may have circled for billions of years. Only the last few laps are fast and strong enough to detect. The times are rough.
@@ -67,7 +67,7 @@ steps:
     hint: Mass and energy are interchangeable.
     why: About three Suns' worth of mass was radiated in a fraction of a second. The Sun will convert less than a thousandth of its mass in its whole life.
   clues:
-    match: Match each feature of a signal to what it chiefly reveals.
+    match: Match each feature of a gravitational-wave signal to what it chiefly reveals.
     answer:
       The pitch, and how quickly it rises: The masses
       The strength, for a given pair: The distance

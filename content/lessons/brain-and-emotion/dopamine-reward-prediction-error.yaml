@@ -33,7 +33,7 @@ steps:
     symbols: { δ: prediction error, r: reward received, V: reward expected }
     spoken: Delta equals r minus V
   drops:
-    sort: Order these outcomes by the dopamine response at the moment the juice arrives.
+    sort: A monkey is rewarded with drops of juice. Order these outcomes by its dopamine response at the moment the juice arrives.
     answer: ["Expects 8 drops, gets 5", "Expects 6 drops, gets 6", "Expects 3 drops, gets 4", "Expects nothing, gets 2"]
     ends: [Deepest dip, Biggest burst]
     hint: Subtract the expectation from the reward.

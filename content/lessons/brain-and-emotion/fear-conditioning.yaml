@@ -68,7 +68,7 @@ steps:
         series:
           - { y: 100*exp(-((x - 1000)^2)/(2*spread^2)), fill: true, color: purple }
   best-probe:
-    gap: Two people learnt to fear a 1,000 Hz tone. One has a spread of 100 Hz and the other of 500 Hz. Their reactions will differ most to a tone of ___ Hz.
+    gap: Two people learnt to fear a 1,000 Hz tone. The fear extends to nearby pitches, with a spread of 100 Hz in one and 500 Hz in the other. Their reactions will differ most to a tone of ___ Hz.
     figure: spread
     answer: 1,300
     wrong: ["1,000", "1,050", "950"]

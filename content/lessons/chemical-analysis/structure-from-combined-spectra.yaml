@@ -55,7 +55,7 @@ steps:
     text: A good identification predicts something that you have not yet used. Esters tend to snap between the C=O and the oxygen. Ours should therefore give a tall CH₃CO⁺ peak at mass 43, where its rival would give 57. Back to the mass spectrum. Which is there?
     reveal: The tallest peak is at **43**. The case is closed.
   next-case:
-    match: Three more drums hold isomers of C₃H₈O. Match each set of clues to its structure.
+    match: Three unlabelled drums hold isomers of C₃H₈O. Match each set of clues to its structure.
     answer:
       No O–H dip, and a three-hydrogen singlet: CH₃–O–CH₂CH₃
       An O–H dip, and a six-hydrogen doublet: (CH₃)₂CH–OH

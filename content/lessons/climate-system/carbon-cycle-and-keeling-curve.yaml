@@ -41,7 +41,7 @@ steps:
     hint: If you pay in 11 and the balance rises by 5, what is everyone else doing?
     why: The air gains less than we add, so everything else put together is a sink. The ocean's share is making seawater measurably more acidic.
   fingerprints:
-    match: Other clues identify the extra carbon. Match each observation to what it shows.
+    match: Several clues show where the air's extra carbon dioxide comes from. Match each observation to what it shows.
     answer:
       Oxygen falls as carbon dioxide rises: Something is being burnt
       The added carbon has no radioactive carbon-14: It is very old

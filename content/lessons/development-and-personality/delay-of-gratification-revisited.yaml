@@ -67,7 +67,7 @@ steps:
   revisited:
     text: The real data lie in between. Mischel's best-known follow-up tracked fewer than 200 children from one university nursery. A 2018 study of about 900 more varied children found a link half as strong. Allowing for family background and early ability removed about two-thirds of that.
   what-is-left:
-    estimate: A new study finds a link half as strong as the original. Allowing for background then removes two-thirds of it. What percentage of the original link is left?
+    estimate: One study linked waiting for a treat to later marks. A new study finds a link half as strong. Allowing for background then removes two-thirds of it. What percentage of the original link is left?
     answer: 17
     unit: '%'
     tolerance: 0.06

@@ -55,7 +55,7 @@ steps:
     hint: Find the number of extra successes, as a share of all the children.
     why: 37 more out of 80 is 46 points, from 16% to about 62%. Some "failures" seem to be children trying to work out what the adult wants.
   sceptic:
-    tap: A critic suggests that children distracted by a teddy just repeat "the same" without looking at the counters. Which test would check this?
+    tap: When a teddy spreads out a row of counters by accident, many children say that the number is the same. A critic suggests that they are distracted, and answer without looking. Which test would check this?
     answer: Have the teddy really add a counter
     wrong:
       Repeat the study with many more children: More children would measure the effect better, without showing its cause.

@@ -32,7 +32,7 @@ steps:
           <repeat n=2><g transform="translate({18+i*164} 56)"><path d="M5 2Q24 -36 43 2" fill=none stroke=brown-mid sw=3/><path d="M0 0H48L42 30H6Z" fill=brown-mid/><rect x=68 y=0 w=42 h=30 fill=blue-mid/><rect x=65 y=-7 w=48 h=6 rx=2 fill=blue-mid/><circle cx={89-i*65} cy=15 r=7 fill=red-mid stroke=white sw=2/></g></repeat>
           <text x=74 y=132 bold>The world</text><text x=250 y=132 bold color=teal>Sally's belief</text>
   why-false:
-    tap: In another version, Sally stays and watches Anne move her marble from basket to box. A child says that Sally will look in the box. Why does this tell us little about the child's theory of mind?
+    tap: Sally puts her marble in a basket, then stays and watches Anne move it to a box. A child says that Sally will look in the box. Why does this tell us little about the child's theory of mind?
     answer: Just naming the real place gives the same answer
     wrong:
       The child is wrong, as Sally would try the basket first: Sally saw the move, so the box is correct.

@@ -57,7 +57,7 @@ steps:
     formula: \frac{8p+2}{2p} + \frac{2p+8}{2p} = 10 \;\Rightarrow\; p = 1
     spoken: Ana's demand plus Ben's demand equals ten, which gives p equals one
   scarce-fish:
-    estimate: Another island has 10 fish and 30 bowls of rice in total. Everyone spends half of the value of their goods on fish. What price clears the market?
+    estimate: An island has 10 fish and 30 bowls of rice in total. Everyone spends half of the value of their goods on fish. What price clears the market?
     answer: 3
     unit: rice per fish
     tolerance: 0

@@ -29,7 +29,7 @@ steps:
           </g>
           <text x=150 y=24 color=orange bold size=15>{round(push)} N for {length} m</text>
   planks:
-    match: A heavier barrel, weighing 1,200 N, must go up onto a platform 1 m high. Match each plank to the push needed, with no friction.
+    match: A barrel weighing 1,200 N must go up onto a platform 1 m high. Match each plank to the push needed, with no friction.
     answer: { 2 m plank: 600 N, 3 m plank: 400 N, 4 m plank: 300 N, 8 m plank: 150 N }
     hint: Push × distance must come to the same as lifting it straight up.
     why: A straight lift is 1,200 × 1. Every plank gives the same product, from 600 × 2 to 150 × 8.

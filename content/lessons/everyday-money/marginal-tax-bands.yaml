@@ -34,7 +34,7 @@ steps:
     hint: Slide past 40, and watch the first two jars.
     why: Full jars never change. The new rate touches only the extra 20,000, and you keep 60% of that.
   new-country:
-    estimate: Another country taxes the first $20,000 at 0%, the next $30,000 at 10%, and the rest at 30%. How much tax is due on $60,000?
+    estimate: A country taxes the first $20,000 at 0%, the next $30,000 at 10%, and the rest at 30%. How much tax is due on $60,000?
     answer: 6000
     unit: dollars
     tolerance: 0.02

@@ -60,7 +60,7 @@ steps:
     hint: Start with everyone insured, see who leaves, and repeat.
     why: At 500 the low risks leave. The average becomes 700, above the 600 that medium risks will pay. Only the high risks remain.
   remedies:
-    match: Match each remedy to the way in which it stops the unravelling.
+    match: A market can unravel when one side knows more than the other. Match each remedy to the way in which it stops that.
     answer:
       An independent mechanic's report: Gives both sides the same facts
       Compulsory health insurance: Stops the good risks from leaving

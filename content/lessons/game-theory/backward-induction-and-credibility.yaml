@@ -47,7 +47,7 @@ steps:
   commitment:
     text: The chain can make its threat real by changing its own future payoffs, publicly and irreversibly. It might sign a contract with a penalty for ever losing market share. This is **commitment**. Oddly, it can gain by making one of its own options worse.
   penalty:
-    estimate: After entry, a chain earns 2 by fighting and 5 by sharing. It signs a contract to pay a penalty if it shares. Above what penalty does its threat to fight become credible?
+    estimate: If a rival enters its market, a chain of shops earns 2 by fighting and 5 by sharing. It signs a contract to pay a penalty if it shares. Above what penalty does its threat to fight become credible?
     answer: 3
     unit: units of profit
     tolerance: 0.04

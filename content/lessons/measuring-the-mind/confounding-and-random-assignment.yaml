@@ -48,7 +48,7 @@ steps:
     wrong:
       It averages away the remaining confounding: Only random error averages away. A bias points the same way in every sample.
       It shows causation, provided that p is small enough: A small p counts against chance as the source of the gap. It says nothing about confounding.
-    hint: Is sample size anywhere in the formula for the bias?
+    hint: Would more children make the two groups' families any more alike?
     why: Within each income band, musical families still differ in wealth, ambition and much else. Well-controlled trials find little or no effect of music lessons on marks.
   coin:
     text: A coin toss is unrelated to everything about you, measured or not. So **random assignment** makes the expected bias zero. Any one trial still has chance imbalances, but their size is known, and they shrink as the groups grow.

@@ -55,7 +55,7 @@ steps:
     hint: How far does Jupiter travel while you are on the way?
     why: Jupiter covers 2.7 × 30° = 81°, so it needs a head start of 180° − 81° = 99°.
   inwards:
-    timeline: The same method works inwards, with the burns reversed. Order a transfer from Earth's orbit to that of Venus.
+    timeline: A Hohmann transfer also works inwards, with the burns reversed. Order a transfer from Earth's orbit to that of Venus.
     answer: { Brake to below Earth's speed: Day 0, Gain speed while falling sunwards: Day 70, Reach Venus's orbit moving too fast: Day 145, Brake to match Venus's speed: Day 146 }
     hint: Slowing down lowers the opposite side of an orbit.
     why: The first burn drops the far side of the orbit to Venus. The fall adds more speed than a circle there needs, so a second braking burn removes it.

@@ -54,7 +54,7 @@ steps:
     text: A neutron finds its nucleus in under a thousandth of a second, so even k = 1.001 ought to run away in moments. What saves us is that about 0.65% of the neutrons emerge **seconds late**, from the fragments. While k is below 1.0065, the chain cannot grow without waiting for them.
     icon: hourglass-not-done
   states:
-    match: In a reactor, 0.65% of neutrons arrive late. Match each value of k to what the power does.
+    match: In a reactor, each fission causes k more on average, and 0.65% of neutrons arrive late. Match each value of k to what the power does.
     answer:
       "0.990": Dies away
       "1.000": Holds steady

@@ -28,7 +28,7 @@ steps:
     hint: Imagine buying a hundred typical cards.
     why: 0.01 × $100 + 0.10 × $5 = $1.50. If the card sells for $2, the seller keeps 50 cents a card on average.
   single-number:
-    tap: A $1 bet on red loses 1/37 of a dollar on average. A $1 bet on one of the 37 numbers wins $35 if it comes up, and otherwise loses the dollar. How does its expected value compare?
+    tap: In roulette, a $1 bet on red loses 1/37 of a dollar on average. A $1 bet on one of the 37 numbers wins $35 if it comes up, and otherwise loses the dollar. How does its expected value compare?
     answer: It is the same, despite the prize
     wrong:
       It is better, as the prize is bigger: The prize is 35 times as big, but it is rare, and you lose far more often.
@@ -53,7 +53,7 @@ steps:
           <g anchor=end><text x=53 y=46 color=green bold>Ahead</text><text x=53 y=88>$0</text><text x=53 y=140 color=red bold>Behind</text></g>
           <text x=180 y=205 color=muted size=12>From the first bet to the last</text>
   hopeless:
-    gap: For $1 bets on red, the whole band of likely results first ends below zero at the slider's setting of ___ bets.
+    gap: For $1 bets on red in roulette, the whole band of likely results first ends below zero at the slider's setting of ___ bets.
     figure: { from: long-run, alt: 'A band of likely results surrounds a falling line. A slider sets the number of bets, and read-outs give the expected loss and the range of luck.' }
     answer: 10,000
     wrong: ['100', '1,000', '100,000']

@@ -33,7 +33,7 @@ steps:
           <repeat n=3><text x=20 y={34+46*i} bold size=15>{names[i]}</text></repeat>
           <repeat n=24><arrow from={58+34*(i%8)},{22+46*floor(i/8)+24*answers[i]} to={58+34*(i%8)},{46+46*floor(i/8)-24*answers[i]} color="{answers[i] == 1 ? 'blue' : 'purple'}" sw=2.5/></repeat>
   bound:
-    gap: In a set of fixed answer lists, 7% change between axes A and B, and 7% change between B and C. At most ___% can differ between A and C.
+    gap: Suppose that each particle carries a fixed list of answers, up or down, for three axes. Of these lists, 7% change between axes A and B, and 7% change between B and C. At most ___% can differ between A and C.
     answer: 14
     accept: [fourteen]
     hint: The most comes when no list changes twice.

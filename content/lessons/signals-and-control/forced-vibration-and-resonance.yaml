@@ -32,7 +32,7 @@ steps:
         series: [{ y: 1/sqrt((1 - x^2)^2 + (2*zeta*x)^2), color: purple, fill: true }]
         points: [{ x: ratio, y: gain, color: orange }]
   where-damping:
-    gap: Doubling the damping ratio from 0.1 to 0.2 halves the vibration only when r is near ___.
+    gap: Doubling the damping ratio from 0.1 to 0.2 halves the vibration only when the frequency ratio r is near ___.
     figure: magnification
     answer: "1"
     wrong: ["0.2", "2", "3"]

@@ -75,7 +75,7 @@ steps:
     text: Why not make K a million? The controller would multiply every flicker of the speed sensor into a lurch, and demand forces that no engine has. Real engines also respond late, and high gain with delay makes a loop oscillate.
     icon: warning
   jitter:
-    estimate: A speed sensor jitters by 0.1 m/s. With K = 20,000 N s/m, what jolt of acceleration does that command in a 1,000 kg car?
+    estimate: A cruise control's speed sensor jitters by 0.1 m/s. With a proportional gain of K = 20,000 N s/m, what jolt of acceleration does that command in a 1,000 kg car?
     answer: 2
     unit: m/s²
     tolerance: 0.03

@@ -59,7 +59,7 @@ steps:
         y: { min: 0, max: 12, step: 4, title: Variance P (m²) }
         series: [{ points: [[0, 10], [1, 12], [1, 3], [2, 5], [2, 2.22], [3, 4.22], [3, 2.05], [4, 4.05], [4, 2.01], [5, 4.01], [5, 2], [6, 4]], color: purple }]
   tunnel:
-    gap: A train enters a tunnel with P = 2 m², and P grows by 2 m² each second. After 17 s it gets a fix with R = 4 m². The Kalman gain is ___.
+    gap: A train enters a tunnel with a position variance of P = 2 m², which grows by 2 m² each second. After 17 s it gets a fix with variance R = 4 m². The Kalman gain is ___.
     answer: 0.9
     hint: Let the variance grow first, with no measurements to shrink it.
     why: P reaches 36 m², so K = 36 ÷ 40. After a long spell of guessing, the filter leans heavily on the first fix, which is why the dot on a map jumps.

@@ -60,7 +60,7 @@ steps:
     formula: \text{RMSE} = \sqrt{\tfrac{1}{n}\textstyle\sum_i (\hat z_{-i} - z_i)^2}
     spoken: The root mean square error is the square root of the mean squared difference between each left-out prediction and its reading
   rank-powers:
-    sort: Three powers give these leave-one-out errors at four gauges, in mm. Order them by root-mean-square error.
+    sort: In inverse distance weighting, three powers give these leave-one-out errors at four gauges, in mm. Order them by root-mean-square error.
     answer: ["Power 2: +2, +2, −2, +2", "Power 1: +3, −3, +3, −3", "Power 6: 0, 0, 0, +8"]
     ends: [Best, Worst]
     hint: Square before averaging, so that signs cannot cancel.

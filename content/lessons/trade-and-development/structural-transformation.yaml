@@ -55,7 +55,7 @@ steps:
     hint: Start with what can be made with little equipment or training.
     why: Each stage paid for the next and taught the skills for it. Rising wages then pushed the simpler industries on to poorer countries.
   cities-alone:
-    tap: In another country, millions leave farms for the cities, but output per worker hardly rises. What is the likeliest reason?
+    tap: In one country, millions leave farms for the cities, but output per worker hardly rises. What is the likeliest reason?
     answer: Their new jobs are barely more productive than farming
     wrong:
       Too few people are left to buy the food: The migrants still eat, wherever they live.
