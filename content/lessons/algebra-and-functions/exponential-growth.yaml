@@ -49,7 +49,7 @@ steps:
   race:
     text: Two towns start with 1,000 people. One gains 200 people a year. The other grows by a percentage. At 8% it gains only 80 in the first year, and trails for two decades. But **multiplying always wins in the end**. A smaller percentage only delays the moment.
     figure:
-      alt: A straight line rises by 200 people a year from 1,000. An exponential curve starts at the same point, lags behind and then overtakes it. A slider sets its growth rate.
+      alt: A straight line rises by 200 people a year from 1,000. An exponential curve starts at the same point, lags behind and then overtakes it. A slider sets its growth rate. At 5%, the curve is at about 2,700 after 20 years, 7,000 after 40 and 14,600 after 55.
       plot:
         sliders:
           rate: { label: Yearly growth, min: 5, max: 15, step: 1, value: 8, unit: '%' }

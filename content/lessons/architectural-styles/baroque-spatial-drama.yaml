@@ -21,7 +21,7 @@ steps:
           <curve x="70+180*t" y="228-bend*1.3*sin(3*pi*t)" sw=5/>
   shadows:
     tap: Sunlight comes from one side. Why does the bent wall look so much livelier than the flat one?
-    figure: { from: ripple, alt: A church front and its plan. A slider bends the flat wall into a wave., values: { bend: 0 } }
+    figure: { from: ripple, alt: A church front and its plan. A slider bends the flat wall into a wave. Bands of light and shadow appear across it as it bends., values: { bend: 0 } }
     answer: Each part meets the light at its own angle
     wrong:
       It catches much more sunlight in total: It blocks about the same patch of sunshine, and only shares it out unevenly.

@@ -57,7 +57,7 @@ steps:
   towers:
     text: The five towers stand like the dots on a dice, so they hide and reveal each other as you move. Cambodia's flag shows the temple with only three. Walk round it to find out why.
     figure:
-      alt: Five towers, four at the corners of a square and a taller one at its centre, seen from a direction set by a slider. A small plan shows the line of sight.
+      alt: Five towers, four at the corners of a square and a taller one at its centre, seen from a direction set by a slider. A small plan shows the line of sight. The causeway meets one side of the square at right angles.
       drawing:
         height: 160
         sliders:

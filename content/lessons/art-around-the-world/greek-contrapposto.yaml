@@ -9,7 +9,7 @@ steps:
   shift:
     text: Earlier Greek statues of young men, called **kouroi**, probably borrowed their pose from Egypt. One foot is forward, but both legs are locked and the hips are level. Shift this figure's weight, and watch the change travel up the body. The result is called **contrapposto**, Italian for "set against".
     figure:
-      alt: A standing figure with lines through its hips and shoulders. A slider moves its weight onto the leg on our left, and the lines tilt.
+      alt: A standing figure with lines through its hips and shoulders. A slider moves its weight onto the leg on our left, and the two level lines tilt in opposite directions, drawing closer together on that side.
       drawing:
         height: 270
         sliders:

@@ -27,7 +27,7 @@ steps:
   hidden-grid:
     text: Now put one star in each cell of a square grid, and let them grow until their points touch. Watch the gaps. The background turns into a second shape, as exact as the first. Potters in Kashan, in Iran, made tiles in both shapes 750 years ago.
     figure:
-      alt: Rows of eight-pointed stars on a dark ground. A slider enlarges them until their tips meet and enclose the spaces between.
+      alt: Rows of eight-pointed stars on a dark ground. A slider enlarges them until their tips meet and enclose the spaces between. Each space lies between four stars, and a point of each star pushes into it from a corner.
       drawing:
         height: 192
         sliders:

@@ -25,7 +25,7 @@ steps:
   day-work:
     text: So each morning, only as much fine plaster is laid as can be painted that day. The patch is a **giornata**, Italian for a day's work. Its edges follow outlines, to hide the seams. Painters usually start at the top, so that drips fall on bare wall.
     figure:
-      alt: A fresco of a haloed figure in a landscape is completed in five patches. First comes the sky, then the hills, the head, the robe and the ground.
+      alt: A fresco of a haloed figure in a landscape is completed in five patches. First come the sky and the hills, each as wide as the wall. The head is a fifth of that width, the robe is wider and twice as tall, and the ground spans the wall again.
       caption: An invented fresco, with its red underdrawing.
       drawing:
         height: 210

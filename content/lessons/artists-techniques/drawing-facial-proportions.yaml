@@ -6,7 +6,7 @@ steps:
     text: Beginners usually put the eyes too high on the head. We tend to overlook foreheads and hair, and give the features too much room. Slide until this face looks like a real adult's.
     reveal: The eyes belong about **halfway** between the chin and the top of the skull.
     figure:
-      alt: A face whose eyes, nose and mouth can be moved up or down within the same head.
+      alt: A face whose eyes, nose and mouth can be moved up or down within the same head. With the eyes low, the forehead is huge and the features crowd together above a tiny chin.
       drawing:
         height: 220
         sliders:

@@ -5,7 +5,7 @@ steps:
     title: One cut, two opposite pictures
     text: Cut a design into a flat plate. Roll ink across the top, and the cuts stay clean. That is **relief** printing, as in a woodcut. Or rub ink into the cuts, wipe the top and squeeze damp paper into the grooves. That is **intaglio**, as in an engraving.
     figure:
-      alt: Two identical grooved plates. In relief, ink lies on the top and prints a white fish on black. In intaglio, ink lies in the grooves and prints a black fish on white.
+      alt: Two identical grooved plates. In relief, ink lies on the top and prints a white fish on black. In intaglio, ink lies in the grooves and prints a black fish on white. The fish faces left on each plate and right on each print.
       drawing:
         height: 196
         sliders:

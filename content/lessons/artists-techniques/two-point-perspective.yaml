@@ -9,7 +9,7 @@ steps:
   turn-box:
     text: The level edges of each wall meet on the horizon, at the spot that you would see by looking parallel to that wall. Upright edges stay upright. Turn the building, and watch both vanishing points slide.
     figure:
-      alt: A building seen corner-on, with guide lines from its left wall to an orange point on the horizon and from its right wall to a blue point. A slider turns it.
+      alt: A building seen corner-on, with guide lines from its left wall to an orange point on the horizon and from its right wall to a blue point. A slider turns it. The more squarely a wall faces you, the more nearly parallel its guide lines become.
       drawing:
         height: 200
         sliders:

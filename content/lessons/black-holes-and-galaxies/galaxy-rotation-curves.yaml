@@ -21,7 +21,7 @@ steps:
   halo:
     text: Stars and gas alone predict the dashed curve. To reach the measurements, add a round **halo** of matter that neither shines nor blocks light. It is called **dark matter**.
     figure:
-      alt: Measured speeds stay near 200 kilometres per second out to 100,000 light-years, while the curve for visible matter falls to about 110. A slider adds dark matter and lifts the outer curve.
+      alt: Measured speeds stay near 200 kilometres per second out to 100,000 light-years, while the curve for visible matter falls to about 110. A slider adds dark matter and lifts the end of the curve, to 154 with as much dark matter as visible, 188 with twice as much and 217 with three times as much.
       caption: An example galaxy.
       plot:
         sliders:

@@ -20,7 +20,7 @@ steps:
   overlap:
     text: Why not just use 1.01? Because neither number is really known. Some bridges will meet a heavier load than expected, and some are built weaker than planned. Failure lives where the two spreads **overlap**, when an unusually heavy load finds an unusually weak part. Pull them apart.
     figure:
-      alt: Two bell-shaped spreads, one of loads centred on 100 tonnes and one of strengths. Raising the factor of safety moves the strengths to the right and shrinks the overlap.
+      alt: Two bell-shaped spreads, one of loads centred on 100 tonnes and one of strengths. Raising the factor of safety moves the strengths to the right and shrinks the overlap. The spreads coincide at a factor of 1, share about a tenth of their area at 1.5 and barely touch at 2.
       caption: An invented example.
       plot:
         sliders:

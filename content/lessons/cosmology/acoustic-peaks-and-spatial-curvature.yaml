@@ -29,7 +29,7 @@ steps:
   curved:
     text: Curved space would act like a lens. If Ω is above 1, space is curved like a sphere, and rays bow like lines of longitude. If it is below 1, they bow the other way. The ruler and its distance stay fixed here. Watch the angle at which its light arrives.
     figure:
-      alt: Two rays run from the ends of a distant ruler to an observer. A slider sets Omega, which bows the rays. A sample of sky shows how large the patches look.
+      alt: Two rays run from the ends of a distant ruler to an observer. A slider sets Omega, which bows the rays. A sample of sky shows patches that look larger as Omega rises.
       caption: A schematic, with the effect exaggerated.
       drawing:
         height: 240

@@ -26,7 +26,7 @@ steps:
   any-centre:
     text: Take a pattern of galaxies and enlarge all of it by 20%. The rings show where they were, and the dots where they are now. The two pictures are lined up on your home galaxy. Choose a different home.
     figure:
-      alt: A field of galaxies before and after a uniform expansion, with a line for each one's movement. A slider chooses which galaxy is held fixed.
+      alt: A field of galaxies before and after a uniform expansion, with a line for each one's movement. A slider chooses which galaxy is held fixed. Whichever is chosen, the lines point straight away from it, and are longer for more distant galaxies.
       drawing:
         height: 210
         sliders:

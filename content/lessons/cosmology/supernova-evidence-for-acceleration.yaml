@@ -28,7 +28,7 @@ steps:
     formula: d_L = (1+z)\,c\int_0^z \frac{dz'}{H(z')}
     spoken: the luminosity distance is one plus z, times c, times the integral of d z over H
     figure:
-      alt: Supernova distances exceed the matter-only prediction by about 10 per cent at redshift 0.2, 20 per cent at 0.5 and 32 per cent at 1. A slider sets the share of dark energy and lifts a model curve.
+      alt: Supernova distances exceed the matter-only prediction by about 10 per cent at redshift 0.2, 20 per cent at 0.5 and 32 per cent at 1. A slider sets the share of dark energy and lifts a model curve. At redshift 1, the curve reaches 6 per cent with a share of 20 per cent, 25 with a share of 60 and 41 with a share of 80.
       caption: Illustrative points that follow the measured trend.
       plot:
         sliders:

@@ -25,7 +25,7 @@ steps:
     icon: thumbs-up
   four-sides:
     match: A very large current flows straight down a lightning conductor. Seen from above, it is going away from you. Match each compass to the way that it points.
-    figure: { from: compasses, alt: "Eight compasses surround a wire seen end on, with north at the top. A slider sets the size and direction of the current." }
+    figure: { from: compasses, alt: "Eight compasses surround a wire seen end on, with north at the top. A slider sets the size and direction of the current. A strong current towards you lines them up anticlockwise round the wire." }
     answer: { North of the conductor: Points east, East of the conductor: Points south, South of the conductor: Points west, West of the conductor: Points north }
     hint: Push your right thumb into the screen, or set a large negative current.
     why: A current going away from you has a clockwise field. Clockwise means east at the top of the circle, south on the right, and so on round.

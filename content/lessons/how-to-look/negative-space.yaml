@@ -6,7 +6,7 @@ steps:
     text: You probably see a pale vase. Now look at the darkness on each side of it, and move the slider.
     reveal: Two faces, nose to nose. The outline never changed. **Every edge makes two shapes**, and your mind usually notices only one of them.
     figure:
-      alt: A pale vase on a dark ground. As the slider moves, the vase's decoration fades and eyes appear in the dark areas, which become two faces in profile. The edges stay fixed.
+      alt: A pale vase on a dark ground. As the slider moves, the vase's decoration fades and eyes appear in the dark areas, which become two faces in profile, nose to nose across the vase's stem. The edges stay fixed.
       caption: After the psychologist Edgar Rubin, 1915.
       drawing:
         height: 220

@@ -57,7 +57,7 @@ steps:
           <repeat n=3><path transform="translate({22 + i*26} {154 + i*5})" d="M0 -48 L9 -28 H5 L13 -10 H2 V0 H-2 V-10 H-13 L-5 -28 H-9Z" fill=#1C422C/></repeat>
   what-air-does:
     gap: Turn up the haze. The farther away a ridge is, the ___ it becomes.
-    figure: { from: haze, alt: "Four overlapping mountain ridges in dark green under a light blue sky. A slider adds haze." }
+    figure: { from: haze, alt: "Four overlapping mountain ridges in dark green under a light blue sky. As a slider adds haze, the nearest ridge stays as it was, and each one behind takes on more of the sky's colour." }
     answer: paler and bluer
     wrong: [darker and bluer, paler and yellower, darker and greener]
     hint: Compare each ridge with the sky.

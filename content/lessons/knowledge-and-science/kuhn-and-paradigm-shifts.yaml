@@ -27,7 +27,7 @@ steps:
           <rect w=320 h=250 rx=10 fill=#1B2240/><curve if="centre == 0" x="160 + 79*cosd(90 + t*15.95) - 52*cosd(90 + t*30)" y="130 - 79*sind(90 + t*15.95) + 52*sind(90 + t*30)" from=-8 to=8 stroke=#F08A6A sw=1.5/><g if="centre == 1" fill=none sw=1.5><circle cx=160 cy=130 r=52 stroke=#5BA7E8/><circle cx=160 cy=130 r=79 stroke=#F08A6A/></g><path d="M{originX + earthX} {originY + earthY} L{originX + marsX} {originY + marsY}" stroke=white dashed sw=1.2/><circle cx={originX} cy={originY} r=10 fill=#F2C14E/><circle cx={originX + earthX} cy={originY + earthY} r=6 fill=#5BA7E8/><circle cx={originX + marsX} cy={originY + marsY} r=5 fill=#F08A6A/><g size=12 bold><text x=36 y=234 color=#F2C14E>Sun</text><text x=84 y=234 color=#5BA7E8>Earth</text><text x=134 y=234 color=#F08A6A>Mars</text><text x=246 y=234 color=white>- - line of sight</text></g>
   same-sky:
     tap: Pick any month and switch between the two pictures. What happens to the direction in which we see Mars?
-    figure: { from: normal, alt: 'The Earth, the Sun and Mars, with either the Earth or the Sun held still. A dashed line joins the Earth to Mars.' }
+    figure: { from: normal, alt: "The Earth, the Sun and Mars, with either the Earth or the Sun held still. A dashed line joins the Earth to Mars. Switching shifts all three bodies across the picture by the same amount, without turning it." }
     answer: It stays the same
     wrong:
       It is reversed: Compare the slope of the dashed line, and which end Mars is on.

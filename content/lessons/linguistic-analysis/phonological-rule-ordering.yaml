@@ -22,7 +22,7 @@ steps:
   derivation:
     text: The last sound of *horse* or *bus* is both sibilant and voiceless, so both rules could apply. In a **derivation**, each rule acts on the output of the one before. Try each word with the rules in both orders.
     figure:
-      alt: A form passes through two rules in turn. Sliders choose the word cat, dog or bus, and whether insertion or devoicing comes first.
+      alt: A form passes through two rules in turn. Sliders choose the word cat, dog or bus, and whether insertion or devoicing comes first. Both orders give cats with an s sound and dogs with a z sound. Both add a vowel to bus, followed by z if insertion is first and by s if devoicing is first.
       drawing:
         height: 216
         sliders:

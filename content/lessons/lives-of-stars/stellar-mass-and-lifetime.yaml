@@ -41,7 +41,7 @@ steps:
   cluster:
     text: This gives astronomers a clock. The stars of a **cluster** are born together, with all sorts of masses. They then die in order, heaviest first, like a candle burning down. The heaviest star still on the main sequence tells you the cluster's age.
     figure:
-      alt: A row of stars from 16 solar masses, large and blue, down to half a solar mass, small and orange. A slider advances the cluster's age, and the heavier stars disappear first. Those of 16 Suns have gone by 30 million years, and those of 4 Suns by 1 billion.
+      alt: A row of stars from 16 solar masses, large and blue, down to half a solar mass, small and orange. A slider advances the cluster's age, and the heavier stars disappear first. Those of 16 Suns have gone by 30 million years, and each further step of the slider halves the greatest mass that is left.
       drawing:
         height: 170
         sliders:

@@ -9,7 +9,7 @@ steps:
   loops:
     text: In this ring, each card says only "The next card is false". No card mentions itself. Suppose that the top one is true, and follow the consequences clockwise. Whether they clash when you get back depends on the size of the ring.
     figure:
-      alt: A ring of two to seven cards, marked alternately true and false from the top. The last arrow returns to the top card, and either agrees with it or clashes.
+      alt: A ring of two to seven cards, marked alternately true and false from the top. The last arrow returns to the top card, and agrees with it in rings of two, four and six, but clashes in rings of three, five and seven.
       drawing:
         height: 210
         sliders:

@@ -9,7 +9,7 @@ steps:
   speed:
     text: Paint runs off the stick at a fairly steady rate. Move slowly, and a lot lands in each centimetre. Move fast, and the same amount is stretched thin. A critic named such work **action painting**, since you can read the act from the mark.
     figure:
-      alt: A looping line of poured black paint. A slider for the speed of the hand changes its thickness.
+      alt: A looping line of poured black paint. As a slider speeds up the hand, the line and its blobs shrink, and drops scatter around it.
       drawing:
         height: 140
         sliders:

@@ -9,7 +9,7 @@ steps:
   free-hue:
     text: Test it on this head. One slider changes the hues, while each patch stays about as light or dark as before. The other makes the values equal and leaves the hues different.
     figure:
-      alt: A head made of flat patches, lit from the left. One slider turns its skin colours to yellow, green and violet. Another makes all the patches equally light.
+      alt: A head made of flat patches, lit from the left. One slider turns its skin colours to pale yellow on the lit side, green in the middle and dark violet in the shadow. Another makes all the patches equally light.
       caption: An original study in a Fauve manner.
       drawing:
         height: 220

@@ -58,7 +58,7 @@ steps:
     tap: Which angle throws the ball farthest?
     text: Every throw leaves level ground at 20 m/s, with no air to slow it. Drag the slider and watch.
     figure:
-      alt: The arc of a ball thrown at 20 metres per second, with its landing distance marked. A slider sets the launch angle. A dashed arc shows a throw at 20 degrees for comparison.
+      alt: The arc of a ball thrown at 20 metres per second, with its landing distance marked. A slider sets the launch angle. The ball lands at 26 metres for 20 or 70 degrees, at 35 metres for 30 or 60, and at 40 metres for 40 or 50. A dashed arc shows a throw at 20 degrees for comparison.
       caption: The dashed arc is a throw at 20°.
       plot:
         sliders:

@@ -43,7 +43,7 @@ steps:
   half-lives:
     match: Three reactions each take 10 minutes to fall from 100% to 50%. Match each order to the time for the next halving, to 25%.
     figure:
-      alt: Concentration against time for a chosen order, with the points at 50% and 25% marked. Order zero is a straight line, order one a curve, and order two a curve with a longer tail.
+      alt: Concentration against time for a chosen order, with the points at 50% and 25% marked. Order zero is a straight line, order one a curve, and order two a curve with a longer tail. Twenty minutes from the start, they are at 0%, 25% and 33% respectively.
       plot:
         sliders:
           order: { label: Order, min: 0, max: 2, step: 1, value: 1 }

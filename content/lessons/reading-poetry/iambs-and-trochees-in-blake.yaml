@@ -40,7 +40,7 @@ steps:
   add-one:
     gap: Slide to put one light syllable in front of Blake's line, and watch the pairs regroup. The line is now made of four ___.
     figure:
-      alt: The syllables of "Tyger Tyger, burning bright" are bracketed in pairs from the left. Adding "The" at the front shifts every bracket by one syllable.
+      alt: The syllables of "Tyger Tyger, burning bright" are bracketed in pairs from the left. Tall bars mark the strong ones, Ty, Ty, burn and bright. Adding "The" at the front shifts every bracket by one syllable.
       drawing:
         height: 124
         sliders:

@@ -24,7 +24,7 @@ steps:
           <path d="M72 112V88" stroke=#f8f0d8 sw=5/><path d="M72 86Q64 78 72 66Q80 78 72 86Z" fill=#ffe07a/>
   what-dark-does:
     tap: Slide to full darkness. How does it change the way that you read the scene?
-    figure: { from: tent, alt: "Two women in a furnished tent with a candle, and a slider for darkness." }
+    figure: { from: tent, alt: "Two women in a furnished tent with a candle, and a slider for darkness. As it rises, the furniture disappears, while their faces, a raised hand and a sword stay lit." }
     answer: Only the gestures are left to look at
     wrong:
       The size of the tent becomes easier to judge: The walls vanish, so anything could be out there.

@@ -29,7 +29,7 @@ steps:
           <g if="time == 0"><circle cx=190 cy=44 r=19 fill=#9cc4d0 fill-opacity=0.15 stroke=#b9d4dc sw=1/><path d="M178 38q3 -7 10 -8" fill=none stroke=white/></g>
   clocks:
     sort: Let time run, and order these objects by how long they last.
-    figure: { from: table, alt: "A still life with a tulip, a candle, a bubble and an hourglass, and a slider for time." }
+    figure: { from: table, alt: "A still life with a tulip, a candle, a bubble and an hourglass, and a slider for time. The candle is a stub after a night, the bubble has gone after a minute, the tulip is bare after a fortnight and the sand has run out after an hour." }
     answer: [The bubble, The sand in the glass, The candle, The tulip]
     ends: [Briefest, Longest]
     hint: Move one step at a time, and see what has changed.

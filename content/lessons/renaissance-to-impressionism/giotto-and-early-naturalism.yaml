@@ -26,7 +26,7 @@ steps:
           </g>
   what-gives-weight:
     tap: Compare the two ends of the slider. Which change does most to make the robe look round?
-    figure: { from: two-saints, alt: "A standing saint, shown in two manners that differ in background, width and treatment of the robe." }
+    figure: { from: two-saints, alt: "A standing saint in two manners. The first is slender, on gold, in an evenly red robe with gold lines. The second is broader, under a blue sky, in a robe that shades from pale pink on the left to deep red on the right." }
     answer: It is light on one side and dark on the other
     wrong:
       The background has turned from gold to blue: That changes the setting, but a flat shape on blue would still be flat.

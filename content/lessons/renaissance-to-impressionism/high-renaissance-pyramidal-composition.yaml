@@ -22,7 +22,7 @@ steps:
           <g if="overlay == 2" color=#fff2a8 sw=2.5><arrow from=150,56 to=106,144/><arrow from=113,155 to=137,141 both/></g>
   foot:
     tap: Show the outline. What would be lost if Mary tucked her foot under her robe?
-    figure: { from: meadow, alt: "Mary sits with two infants. One kneels at the lower left, and her foot reaches to the lower right." }
+    figure: { from: meadow, alt: "Mary sits with two infants. One kneels at the lower left, and her foot reaches to the lower right. The outline is a triangle round the whole group, with her head at the top." }
     answer: The corner that balances the kneeling child
     wrong:
       The sense of depth in the distant landscape: Depth there comes from the pale blue hills.

@@ -25,7 +25,7 @@ steps:
             <ellipse cx=117 cy=100 rx=15 ry=10 transform="rotate(35 117 100)"/><ellipse cx=204 cy=98 rx=18 ry=11 transform="rotate(-40 204 98)"/><ellipse cx=214 cy=86 rx=32 ry=22 opacity=0.35/><ellipse cx=108 cy=88 rx=28 ry=20 opacity=0.25/></g></g>
   why-smile:
     tap: With full sfumato, this mouth seems about to smile, although the lips have not moved. Why?
-    figure: { from: soften, alt: "A nose and mouth, with a slider that changes outlines into soft shading." }
+    figure: { from: soften, alt: "A nose and mouth, with a slider that changes outlines into soft shading. The shading spreads up and outwards from the ends of the lips." }
     answer: Cheek shadows can be read as its corners
     wrong:
       The lips have a much brighter colour: If anything, they have faded.

@@ -20,7 +20,7 @@ steps:
           <path d="M109 104H211Q225 142 187 181H133Q95 142 109 104Z" fill="{wavelength < 750 ? '#2c5ca8' : '#3c3c3c'}" opacity={0.12+0.88*blueCover}/>
   choose-camera:
     tap: A silicon camera sees up to about 1,000 nm, and an InGaAs camera up to 1,700 nm. Use the slider. What does the silicon camera miss?
-    figure: { from: look-through, alt: "A red and blue jug at an adjustable wavelength. Red clears by 900 nm, and blue between 1,100 and 1,400 nm." }
+    figure: { from: look-through, alt: "A red and blue jug at an adjustable wavelength. The red and the background clear by 900 nm, showing drawn shading and a second handle. The blue clears between 1,100 and 1,400 nm, showing more shading." }
     answer: The shading beneath the blue
     wrong:
       The shading beneath the red: The red is already transparent by 900 nm.

@@ -10,7 +10,7 @@ steps:
   ends:
     text: Air swings freely in and out at an open end, but cannot move at a closed one. So a standing wave must be widest at an open end and zero at a closed end. The longest wave that fits is **half** a wavelength in an open pipe, but a **quarter** in a closed one.
     figure:
-      alt: Two equal pipes with curves showing how far the air swings. In the open pipe the swing is greatest at both ends. In the other it is zero at the closed end and greatest at the open end.
+      alt: Two equal pipes with curves showing how far the air swings. In the open pipe the swing is greatest at both ends. In the other it is zero at the closed end and greatest at the open end. The lowest resonance fits two quarter-waves into the open pipe and one into the closed pipe. Each higher resonance adds two more.
       caption: The curves show the size of the swing. The air itself moves along the pipe.
       drawing:
         height: 180

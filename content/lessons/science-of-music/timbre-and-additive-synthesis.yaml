@@ -10,7 +10,7 @@ steps:
   fourier:
     text: Joseph Fourier's insight was that a repeating shape can be built by adding sine waves at 1, 2, 3… times its frequency. Here harmonic n has 1/n of the fundamental's amplitude. Add them one by one, and watch smooth curves build a sharp edge.
     figure:
-      alt: A waveform above a bar chart of its harmonics. Sliders set how many harmonics are added, and whether the even ones are included.
+      alt: A waveform above a bar chart of its harmonics. Sliders set how many harmonics are added, and whether the even ones are included. With all of them, each cycle nears a sudden jump and a long ramp. With only the odd ones, it nears a flat top and a flat bottom joined by steep sides.
       drawing:
         height: 214
         sliders:

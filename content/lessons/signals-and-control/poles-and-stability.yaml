@@ -18,7 +18,7 @@ steps:
     formula: y(t) = e^{\sigma t}\cos\omega t
     spoken: y equals e to the sigma t times cos omega t
     figure:
-      alt: A pair of poles on the complex plane, beside the motion that they cause. Sliders move the poles sideways and apart, and the motion redraws.
+      alt: A pair of poles on the complex plane, beside the motion that they cause. The motion shrinks with time when the poles are left of the vertical axis, and grows when they are right of it. The farther they are from the horizontal axis, the faster it swings.
       drawing:
         height: 190
         sliders:

@@ -32,7 +32,7 @@ steps:
           <arrow from={positions[band]},112 to={positions[band]},134 sw=3/>
   devices:
     sort: Order these by wavelength.
-    figure: { from: spectrum, alt: "A scale of wavelengths. A slider picks a kind of wave, and shows its typical wavelength beside an object of about that size." }
+    figure: { from: spectrum, alt: "A scale of wavelengths. A slider picks a kind of wave, and shows its typical wavelength beside an object of about that size. Infrared is 0.01 mm, microwaves 12 cm, radio 3 m, visible light 500 nm and X-rays 0.1 nm." }
     answer: [A dentist's X-rays, A green traffic light, A remote control's infrared, Wi-Fi microwaves, An FM radio broadcast]
     ends: [Shortest, Longest]
     hint: Find each kind of wave with the slider.
