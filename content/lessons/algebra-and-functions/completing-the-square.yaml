@@ -34,7 +34,7 @@ steps:
       144: The rectangle is split in two first, so each strip is only half of 12 wide.
       24: The corner's area comes from multiplying its sides, not from adding all four.
     hint: Share the 12x between two sides of the square, and look at the gap between the strips.
-    why: The two strips are each 6 wide, so the corner is 6 × 6 = 36. Then x² + 12x + 36 = (x + 6)².
+    why: Split 12x into two strips, each 6 wide, along two sides of the x² square. The missing corner is 6 × 6 = 36. Then x² + 12x + 36 = (x + 6)².
   finish:
     text: Now x appears only once. A square of area 64 has side 8, so x + 5 = 8 and **x = 3**. Al-Khwarizmi stopped there, as he used only positive numbers. But −8 also squares to 64, which gives a second solution, x = −13.
     formula:
@@ -78,4 +78,4 @@ steps:
     answer: 5
     accept: [five]
     hint: How much of the 14 is needed to complete the square?
-    why: The square needs 9, so the expression is (x + 3)² + 5. Its lowest value comes at x = −3, when the square is zero and 5 remains.
+    why: Completing the square takes 9 of the 14, so the expression is (x + 3)² + 5. Its lowest value comes at x = −3, when the square is zero and 5 remains.

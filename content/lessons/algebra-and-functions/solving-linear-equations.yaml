@@ -87,4 +87,4 @@ steps:
     unit: °C
     tolerance: 0.02
     hint: Take x from both sides, then take 32 from both sides.
-    why: That leaves 0.8x = −32, and dividing by 0.8 gives x = −40. On a bitter Siberian night, it may not matter which thermometer you own.
+    why: Taking x and 32 from both sides leaves 0.8x = −32, and dividing by 0.8 gives x = −40. On a bitter Siberian night, it may not matter which thermometer you own.

@@ -19,7 +19,7 @@ steps:
     answer: raised ridge
     wrong: [sunken groove, smooth patch]
     hint: Where does the wet concrete go?
-    why: It squeezes into the gap and sets there. A cast is the reverse of its mould, so good raw concrete takes very careful carpentry.
+    why: Wet concrete squeezes into the gap and sets there. A cast is the reverse of its mould, so good raw concrete takes very careful carpentry.
   honest:
     text: From the 1950s to the 1970s, governments were building homes, universities and whole capitals, and concrete was cheap. Architects made a principle of it, which was to **hide nothing**. At Lina Bo Bardi's art museum in São Paulo, you can see from the street what holds the galleries up.
     figure:

@@ -70,4 +70,4 @@ steps:
     answer: "100,000"
     wrong: ["200,000", "400,000", "50,000"]
     hint: The missing piece is halved in all three directions.
-    why: ½ × ½ × ½ is an eighth. Seven eighths of the stone lies in the lower half, so few blocks had to be lifted far.
+    why: The missing top is half as long, wide and tall as the whole, and ½ × ½ × ½ is an eighth. Seven eighths of the stone lies in the lower half, so few blocks had to be lifted far.

@@ -63,7 +63,7 @@ steps:
     answer: more likely to snap
     wrong: [less likely to snap, exactly as safe]
     hint: Where did the quake's energy go before?
-    why: With nothing able to slip, the energy goes into bending the wood. Tokyo Skytree, 634 m tall, borrows the old idea, with a central column that moves separately from its frame.
+    why: With nothing able to slip, the quake's energy goes into bending the wood. Tokyo Skytree, 634 m tall, borrows the old idea, with a central column that moves separately from its frame.
   eaves:
     text: Great earthquakes are rare, but rain comes every week. Those enormous eaves throw it well clear of the walls and the foot of the tower, so the timber stays dry. Tree rings show that the central pillar at Hōryū-ji was felled in about 594, and it is still standing.
     icon: umbrella-with-rain-drops

@@ -73,4 +73,4 @@ steps:
       It completes the mirror symmetry: A balanced pair would lie on either side of the line, but hers is on it.
       It moves the centre line sideways: The line is fixed by the garden, the gate and the dome.
     hint: Reflect the room across the centre line. Does his memorial have a twin?
-    why: His has no partner on the other side. The most visible exception to the rule is the man who ordered it.
+    why: Shah Jahan's memorial has no partner on the other side of the line. The most visible exception to the rule is the man who ordered it.

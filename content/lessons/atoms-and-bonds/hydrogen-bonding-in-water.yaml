@@ -53,7 +53,7 @@ steps:
     answer: 54
     unit: mL
     hint: Find the growth of each 100 mL first.
-    why: 6 × 9 = 54 mL. The mass is unchanged, so each millilitre of ice is lighter than one of water, and ice floats.
+    why: 9% of 600 mL is 54 mL. The mass is unchanged, so each millilitre of ice is lighter than one of water, and ice floats.
   in-the-gaps:
     tap: Ice takes up more room than the water that made it. What fills the middle of each ring of molecules?
     figure: { from: freeze, alt: Water molecules form hexagonal rings in ice and crowd together in the liquid. }

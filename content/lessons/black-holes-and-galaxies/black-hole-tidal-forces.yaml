@@ -36,7 +36,7 @@ steps:
     unit: g
     tolerance: 0.05
     hint: Cube the factor by which the distance shrinks.
-    why: 4³ = 64 g. The horizon, at 30 km, is still far below you.
+    why: The stretch goes as one over the distance cubed, so a quarter of the distance gives 4³ = 64 g. The horizon, at 30 km, is still far below you.
   at-horizon:
     text: A heavier hole pulls harder, but its horizon is also farther from the centre, in proportion to its mass. At the horizon, then, the stretch goes as M/M³, or **1/M²**. Raise the mass and see.
     figure:

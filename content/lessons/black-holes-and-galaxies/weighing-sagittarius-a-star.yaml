@@ -42,7 +42,7 @@ steps:
     answer: 3.9
     unit: million Suns
     hint: Halve the length before you cube it.
-    why: 1,000³ ÷ 16² is about 3.9 million. Careful measurements give a little over 4 million.
+    why: Half of the orbit's length is 1,000 AU, and 1,000³ ÷ 16² is about 3.9 million. Careful measurements give a little over 4 million.
   compact:
     text: A large mass is not yet a black hole. But S2 comes within 120 AU of the centre, four times Neptune's distance from the Sun, and still moves as if pulled by a single point. Four million dead stars packed in there would soon collide or scatter.
   inside:

@@ -63,7 +63,7 @@ steps:
     unit: m²
     tolerance: 0.06
     hint: Work out the square root first, with T = 293 K.
-    why: The root comes to 1.0 m/s, so A = 0.3 ÷ 0.6. The pupils' own body heat, about 2.5 kW, can supply the warmth that drives it.
+    why: With T = 293 K, √(gH ΔT/T) comes to 1.0 m/s, so A = 0.3 ÷ 0.6. The pupils' own body heat, about 2.5 kW, can supply the warmth that drives it.
   cases:
     match: A tall hall has vents at the floor and in the roof, and there is no wind. Match each case to the flow.
     answer:

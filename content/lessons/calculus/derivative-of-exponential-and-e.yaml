@@ -62,7 +62,7 @@ steps:
     answer: 23
     wrong: [33, 67, 69]
     hint: The population is proportional to e raised to the power 0.03t.
-    why: It doubles when 0.03t = 0.69, so t = 23 years. This is the origin of the rule of thumb that divides 70 by a percentage growth rate.
+    why: After t years the population has been multiplied by e to the power 0.03t. It doubles when 0.03t = 0.69, so t = 23 years. This is the origin of the rule of thumb that divides 70 by a percentage growth rate.
   interest:
     text: Jacob Bernoulli met the same number in a question about money. At 100% a year, $1 becomes $2. Pay the interest in smaller, more frequent instalments, and it starts earning interest sooner. The steps approach growth whose rate always equals its size, and the final sum approaches **$e**.
     figure:

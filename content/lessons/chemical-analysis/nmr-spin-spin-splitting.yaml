@@ -55,7 +55,7 @@ steps:
     answer: [CH₃–O–CH₂–Cl, Cl₂CH–CH₂–Cl, CH₃–CH₂–Br, CH₃–CH₂–CH₃]
     ends: [Fewest lines, Most lines]
     hint: Add up the hydrogens on every carbon joined directly to the CH₂.
-    why: It has 0, 1, 3 and 6 neighbours, giving 1, 2, 4 and 7 lines. In the first, the oxygen keeps the CH₃ at a distance.
+    why: The CH₂ has 0, 1, 3 and 6 neighbouring hydrogens, giving 1, 2, 4 and 7 lines. In the first, the oxygen keeps the CH₃ at a distance.
   signatures:
     icon: puzzle-piece
     text: Splitting is mutual, so patterns come in pairs. A two-hydrogen quartet with a three-hydrogen triplet is the signature of an **ethyl group**, CH₃CH₂–, with no other neighbours. Shifts and areas list a molecule's pieces. Splitting shows which pieces touch.

@@ -17,7 +17,7 @@ steps:
     answer: 3
     accept: [three]
     hint: Integrate x to the power −⅔ from 0 to 1.
-    why: The antiderivative is 3 times the cube root of x, which gives 3. Including dark energy raises the factor to about 3.3.
+    why: With x = t/t₀, the horizon is ct₀ times the integral of x to the power −⅔ from 0 to 1. The antiderivative is 3 times the cube root of x, which gives 3. Including dark energy raises the factor to about 3.3.
   future:
     text: Now integrate from today to the infinite future. If a grows exponentially, the pieces shrink so fast that the total is **finite**. This is the **cosmic event horizon**. A signal sent today will never reach any galaxy that is now beyond it.
     formula: d_e = \int_{t_0}^{\infty} \frac{c\,dt}{e^{H(t - t_0)}} = \frac{c}{H}

@@ -36,7 +36,7 @@ steps:
     unit: nm
     tolerance: 0.02
     hint: The stretch factor is not z itself.
-    why: The factor is 1 + 9 = 10. Far ultraviolet arrives as infrared.
+    why: The wavelength is stretched by a factor of 1 + z = 10. Far ultraviolet arrives as infrared.
   slow-motion:
     text: The gap between wave crests is stretched, and so is the gap between **any** two signals. Distant events therefore appear in slow motion, by the same factor 1 + z. Supernovae of one standard type show exactly this.
     figure:

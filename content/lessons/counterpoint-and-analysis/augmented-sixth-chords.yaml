@@ -59,7 +59,7 @@ steps:
     unit: semitones
     tolerance: 0
     hint: It opens into an octave when each of its notes moves out by one.
-    why: It is 12 − 2 = 10 semitones. On a piano, an augmented sixth and a minor seventh are the same pair of keys.
+    why: Moving each of its notes out by a semitone gives an octave, so it spans 12 − 2 = 10 semitones. On a piano, an augmented sixth and a minor seventh are the same pair of keys.
   pun:
     title: A harmonic pun
     text: Respell the German sixth's F♯ as G♭, and it becomes A♭7, the dominant seventh of D♭ major. The ear cannot tell which it is until it resolves. A composer can enter by one meaning and leave by the other, reaching a remote key in a single move.

@@ -41,7 +41,7 @@ steps:
     unit: pairs
     tolerance: 0
     hint: The new voice pairs up with each of the old ones.
-    why: 6 + 4 = 10, or 5 × 4 ÷ 2. The checking grows much faster than the choir.
+    why: The fifth voice pairs with each of the other four, making 6 + 4 = 10, or 5 × 4 ÷ 2. The checking grows much faster than the choir.
   danger:
     title: The dangerous step
     text: IV and V share no notes, so everyone must move. If all four step up, the fifth and octave inside the first chord reappear between the same singers in the second. The cure is to send the upper voices **against** the bass.

@@ -78,7 +78,7 @@ steps:
       The sixth: It becomes a third, which is still consonant.
       The octave: It becomes a unison, which is still consonant.
     hint: Subtract each number from nine.
-    why: 9 − 5 = 4, so a stable fifth turns into a dissonance. That is why countersubjects run mostly in thirds and sixths.
+    why: Swapping turns an interval of n into one of 9 − n, so a stable fifth becomes a dissonant fourth. That is why countersubjects run mostly in thirds and sixths.
   afterwards:
     text: After the exposition there is no fixed form. **Episodes**, which play with fragments of the theme, travel to new keys, where the whole subject reappears. Near the end the tonic returns, and the entries may pile in before one another have finished, in a **stretto**.
   whole-fugue:

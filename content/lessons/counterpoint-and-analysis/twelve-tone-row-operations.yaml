@@ -48,7 +48,7 @@ steps:
       6, 4, 1, 0: Retrograde
       6, 8, 11, 0: Retrograde inversion
     hint: The original's steps are +1, +3, +2. Work out the steps of each version.
-    why: Transposition keeps the steps, and inversion makes them −1, −3, −2. The other two are the original and the inversion read from the end.
+    why: Transposition keeps the original's steps of +1, +3, +2, and inversion makes them −1, −3, −2. The other two are the original and the inversion read from the end.
   last-step:
     tap: This row's prime form begins by rising 3 semitones. What must its retrograde inversion do?
     figure: mirrors

@@ -40,7 +40,7 @@ steps:
     figure: fan-out
     answer: 64
     hint: A billion is just under 2³⁰. Share those 30 halvings among five pages.
-    why: Each page must do the work of six halvings, and 2⁶ = 64. With a fan-out of about 1,000, three pages are enough.
+    why: A billion keys take 30 halvings, so each of the five pages must do the work of six, and 2⁶ = 64. With a fan-out of about 1,000, three pages are enough.
   reach:
     estimate: Each page of an index holds 200 entries. About how many million keys can four full levels reach?
     answer: 1600

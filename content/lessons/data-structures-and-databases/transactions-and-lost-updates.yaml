@@ -35,7 +35,7 @@ steps:
     unit: dollars
     tolerance: 0
     hint: Which starting figure does the second program use?
-    why: It writes 100 + 20 over the 150. The $50 deposit has vanished, though both programs reported success.
+    why: The second program writes 100 + 20 over the 150. The $50 deposit has vanished, though both programs reported success.
   transaction:
     text: A **transaction** groups steps. Either it **commits** and they all count, or it **rolls back** and none do. At many databases' default settings, that alone will not stop this race. One cure is to **lock** the row as you read it, with `SELECT … FOR UPDATE`. Others wanting that lock wait until you finish.
   locked-order:

@@ -59,7 +59,7 @@ steps:
     unit: m² per m² of land
     tolerance: 0.04
     hint: One row and one gap make up the repeating strip of land.
-    why: Each strip is 12 + 108 = 120 m wide and carries 18 × 12 = 216 m of floor. Six times the height of a three-storey row gives only 50% more floor.
+    why: One row and its gap take 12 + 108 = 120 m of land and carry 18 × 12 = 216 m of floor. Six times the height of a three-storey row gives only 50% more floor.
   crowding:
     text: Floor is not yet people. The same building might hold a few wealthy couples or many large families. **Density** is people per hectare of land, while **crowding** is people per room. It is crowding that is most clearly tied to poor health.
   which-crowded:

@@ -43,7 +43,7 @@ steps:
     figure: grid
     answer: 32
     hint: A diamond fills half of the square drawn around it.
-    why: 800 × 800 ÷ 2 = 320,000 m². That is 64% of the circle's 50 hectares. Among dead ends, a bus stop may reach only half as much.
+    why: The diamond fills half of the square around it, and 800 × 800 ÷ 2 = 320,000 m². That is 64% of the circle's 50 hectares. Among dead ends, a bus stop may reach only half as much.
   barriers:
     sort: Your friend lives directly across a railway, 100 m away, midway between two crossings. Order these cases by the length of your trip.
     answer: [Crossings every 100 m, Crossings every 300 m, "Crossings every 1,000 m, plus a footbridge 200 m from you", Crossings every 600 m]

@@ -40,7 +40,7 @@ steps:
     figure: chain
     answer: 16
     hint: The wheel rolls 2 m each time round. How many turns of it do you need?
-    why: 5 m takes 2.5 turns of the wheel, and 40 ÷ 16 = 2.5. A penny-farthing would need a wheel 1.6 m tall to match that.
+    why: The wheel rolls 2 m each time round, so 5 m takes 2.5 turns, and 40 ÷ 16 = 2.5. A penny-farthing would need a wheel 1.6 m tall to match that.
   rule:
     text: Many bicycles let you change the front sprocket too. Only the ratio of the two matters. A **high gear** takes you a long way for each turn, and a **low gear** only a short way.
     formula: \text{wheel turns} = \frac{\text{front teeth}}{\text{rear teeth}}

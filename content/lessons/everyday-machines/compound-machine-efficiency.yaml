@@ -72,7 +72,7 @@ steps:
     answer: [A 30% screw after a 100% lever, Two stages of 70%, One stage of 60%, Three stages of 95%]
     ends: [Most wasteful, Least wasteful]
     hint: Send 100 J through each, stage by stage.
-    why: They deliver 30, 49, 60 and about 86 J. No machine is better than its worst stage.
+    why: From 100 J put in, they deliver 30, 49, 60 and about 86 J. No machine is better than its worst stage.
   oiling:
     timeline: A cart's wheel is left without grease on a long journey. Put the results in order.
     answer:
@@ -93,4 +93,4 @@ steps:
       500 N by 2 m: Possible only with no friction
       50 N by 30 m: Impossible
     hint: Compare the work out with the 1,000 J put in.
-    why: The outputs are 900, 300, 1,000 and 1,500 J. A huge force is no miracle, but more work out than in would be.
+    why: Each inventor puts in 1,000 J, and the outputs are 900, 300, 1,000 and 1,500 J. A huge force is no miracle, but more work out than in would be.

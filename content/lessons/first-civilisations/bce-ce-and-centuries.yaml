@@ -86,7 +86,7 @@ steps:
     unit: years
     tolerance: 0.03
     hint: Are the two dates on the same side of year 1, or on opposite sides?
-    why: "They are on opposite sides, so add the two stretches: 2,500 + 1,450 = 3,950 years."
+    why: "The dates are on opposite sides of year 1, so add the two stretches: 2,500 + 1,450 = 3,950 years."
   halfway:
     tap: Egypt's first kings ruled around 3000 BCE. Which date lies halfway between them and 2000 CE?
     figure: measure-a-gap

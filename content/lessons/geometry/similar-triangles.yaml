@@ -91,4 +91,4 @@ steps:
       About 20 times as wide: No square root is needed. Distance and width are both lengths, so they scale alike.
       About 160,000 times as wide: Squaring the scale factor compares areas, not widths.
     hint: The same two sight lines touch the edges of both.
-    why: The sight lines make two similar triangles with a scale factor of 400. Every length in the larger one is 400 times as long, including the width.
+    why: Lines from your eye past both edges of the Moon also graze the Sun. They make two similar triangles with a scale factor of 400. Every length in the larger one is 400 times as long, including the width.

@@ -69,7 +69,7 @@ steps:
     unit: m³
     tolerance: 0.05
     hint: Work out the cylinder that would just cover the heap, then take the cone's share.
-    why: The cylinder would hold 3.14 × 1² × 0.6 ≈ 1.88 m³. A third of that is about 0.63 m³.
+    why: A cylinder of the same radius and height would hold 3.14 × 1² × 0.6 ≈ 1.88 m³. A third of that is about 0.63 m³.
   glass:
     gap: Pour with the slider. This cone-shaped glass holds about half its full volume when the drink reaches ___ of the way up.
     figure:

@@ -13,7 +13,7 @@ steps:
     unit: years BP
     tolerance: 0.03
     hint: The natural logarithm of 0.73 is about −0.315.
-    why: 8033 × 0.315 ≈ 2,530. The calculation assumes that the seed began with exactly the standard level, and that is the weak point.
+    why: ln 0.73 is about −0.315, and 8033 × 0.315 ≈ 2,530. The calculation assumes that the seed began with exactly the standard level, and that is the weak point.
   curve:
     text: The air's carbon-14 has varied with the Sun, Earth's magnetic field and the oceans. So laboratories measured tree rings of known age, counted year by year, to build a **calibration curve**. To date a sample, find every calendar year where the curve lies within your measurement's band.
     figure:

@@ -97,7 +97,7 @@ steps:
     figure: metronome
     answer: 150
     hint: Move the slider and watch the gap, or work out how many such gaps fill a minute.
-    why: A minute holds 60 ÷ 0.4 = 150 of those gaps. The shorter the gap, the higher the tempo.
+    why: A minute holds 60 ÷ 0.4 = 150 beats. The shorter the gap between beats, the higher the tempo.
   six-second-count:
     text: You can measure a song as a nurse takes a pulse, without waiting a whole minute. Six seconds is a tenth of a minute, so count the beats for that long and multiply by ten. Thirteen beats means about 130 bpm.
     formula: \text{tempo} \approx 10 \times (\text{beats in 6 s})

@@ -19,7 +19,7 @@ steps:
     answer: two
     wrong: [three, five, seven]
     hint: Each flip switches the count between even and odd.
-    why: The second flip makes the count even again. Real networks use longer checks, such as a 32-bit one on each Wi-Fi frame, which random damage almost never satisfies.
+    why: One flip makes the count of 1s odd, and a second makes it even again. Real networks use longer checks, such as a 32-bit one on each Wi-Fi frame, which random damage almost never satisfies.
   grid:
     text: Lay the bits out in a square, and give every row **and** every column a parity bit. Now one flip spoils exactly one row and one column, and they cross at the culprit. Flip it back, and the message is repaired with nothing resent.
     figure:
@@ -66,7 +66,7 @@ steps:
     unit: bits
     tolerance: 0
     hint: The square grows by one row and one column.
-    why: 11 × 11 − 100 = 21. Sending everything three times and taking a vote would also repair one flip, but would cost 200 extra bits.
+    why: Ten rows, ten columns and the corner make 21. Sending everything three times and taking a vote would also repair one flip, but would cost 200 extra bits.
   barcode:
     text: People make different errors, such as swapping neighbouring digits, which a plain sum would miss. So a barcode multiplies its digits by 3 and 1 in turn. The final **check digit** brings the total to a multiple of 10. A swap usually changes that total.
     figure:

@@ -32,7 +32,7 @@ steps:
     answer: 5
     accept: [five]
     hint: Each step multiplies the ratio of the parts by the ratio of the eigenvalues.
-    why: The ratio starts at ¼ and is multiplied by 2.5 each time. It reaches 9.8 after four steps and 24 after five. The eigenvalue of largest size wins, however small its non-zero share at the start.
+    why: The ratio of the first part to the second starts at ¼ and is multiplied by 1.25 ÷ 0.5 = 2.5 each time. It reaches 9.8 after four steps and 24 after five. The eigenvalue of largest size wins, however small its non-zero share at the start.
   factorise:
     text: Put the eigenvectors in the columns of P, and their eigenvalues down the diagonal of D. Then A = PDP⁻¹, its **diagonalisation**. In a power, each inner P⁻¹P cancels. This needs a full basis of eigenvectors, which some matrices, such as shears, do not have.
     formula:

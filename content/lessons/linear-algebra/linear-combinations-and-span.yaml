@@ -36,7 +36,7 @@ steps:
       2v + w: That lands at (3, 3). The second control needs reversing.
       3v + w: The first coordinate is right, but this lands at (5, 4).
     hint: Each coordinate gives one equation in a and b.
-    why: We need 2a − b = 5 and a + b = 1. Adding gives 3a = 6, so a = 2 and b = −1. Solving simultaneous equations is finding a linear combination.
+    why: For av + bw to equal (5, 1), we need 2a − b = 5 and a + b = 1. Adding gives 3a = 6, so a = 2 and b = −1. Solving simultaneous equations is finding a linear combination.
   span:
     text: The set of all linear combinations of some vectors is their **span**. It always contains the origin, since every scalar may be zero. If one of two vectors is a multiple of the other, both drive along the same track, and their span shrinks from a plane to a line.
     formula: \operatorname{span}\{\mathbf v, \mathbf w\} = \{\, a\mathbf v + b\mathbf w \mid a, b \in \mathbb R \,\}

@@ -75,4 +75,4 @@ steps:
       One is a multiple of another: 1, x, x² and 1 + x are dependent, yet none is a multiple of another.
       They are linearly independent: Being different is much weaker than being independent.
     hint: What is the dimension of this space?
-    why: The space has dimension 3, so no more than three of its vectors can be independent. Any four must contain a loop.
+    why: The space of such polynomials has dimension 3, so no more than three of its vectors can be independent. Any four must contain a loop.

@@ -30,7 +30,7 @@ steps:
       frapm: Sonority rises again from *p* to *m* after the vowel.
       mpafr: Both the *m* and the *r* stand above their neighbours.
     hint: Give each sound its number, and look for any dip.
-    why: It runs 2, 4, 6, 3, 1, which is a single hill.
+    why: Its sonority runs 2, 4, 6, 3, 1, which is a single hill.
   second-peak:
     text: A second peak tends to be heard as a second syllable. *Apt* and *help* fall, or stay level, after the vowel, and have one syllable each. But in *apple* and *prism*, sonority climbs again at the end, and the *l* or *m* becomes a nucleus in its own right.
   czech:

@@ -55,7 +55,7 @@ steps:
       What do you know the woman who wrote?: A relative clause
       Who did that Sam kissed surprise you?: A clause used as subject
     hint: Turn each back into a statement, and find the unit around the missing phrase.
-    why: The statements are all fine, as in "Jo cried because Ben broke the vase". Only the link across the boundary fails.
+    why: Turned back into statements, they are all fine, as in "Jo cried because Ben broke the vase". Only the link across the boundary fails.
   predict:
     tap: In which statement could *the key* be replaced by a fronted *what* to make a good question?
     answer: Jo believes that Ben said that Sam lost the key

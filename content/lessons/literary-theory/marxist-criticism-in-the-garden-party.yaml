@@ -51,7 +51,7 @@ steps:
       Everyone agrees that some are just born to serve: Ideology
       Called "one of the family", a porter glows and stays late: Interpellation
     hint: One is a relation, one a general belief and one a moment of accepting an identity.
-    why: The relation produces the profit, the belief excuses it, and the flattering name recruits a person to live it willingly.
+    why: The relation between owner and cleaners produces the profit, the shared belief excuses it, and the flattering name recruits a person to live it willingly.
   distance:
     timeline: In "The Garden Party", a workman dies and Laura's protest is gradually absorbed. Put the stages in order.
     answer:

@@ -47,7 +47,7 @@ steps:
       There is no world in which all duties are done: Then everything would be vacuously obligatory.
       Whatever is obligatory is permitted: That needs only some arrow out of each world, and loops would not harm it.
     hint: What would an arrow from our world to itself say about us?
-    why: With that loop, □p → p would say that whatever ought to happen does. One missing arrow explains why the two kinds of "must" differ.
+    why: If every world were accessible from itself, □p → p would say that whatever ought to happen does. One missing arrow explains why the two kinds of "must" differ.
   countermodel:
     sort: World 1 sees only 2, and 2 sees only 3. Suppose that p holds at 2 but not at 3. Order this reasoning, so that each line uses the one before.
     answer: [p is false at 3, So □p is false at 2, So □□p is false at 1, So □p → □□p is false at 1]

@@ -69,4 +69,4 @@ steps:
     answer: [Pain is one type of human brain state, Pain is a role played in any living nervous system, Pain is a role played in anything at all]
     ends: [Fewest, Most]
     hint: Try a person, an octopus and a crowd with radios on each.
-    why: The first seems to leave out the octopus, and the last lets in the crowd. The middle one owes us a reason why being alive should matter.
+    why: The first seems to leave out an octopus, and the last lets in a crowd that mimics a brain by radio. The middle one owes us a reason why being alive should matter.

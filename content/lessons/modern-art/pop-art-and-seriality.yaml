@@ -56,7 +56,7 @@ steps:
     unit: mm
     tolerance: 0.05
     hint: Find the scale factor from the two widths.
-    why: The factor is 25, giving 10 mm. A device meant to go unnoticed is now the first thing that you see.
+    why: The canvas is 25 times as wide as the panel, and 25 × 0.4 = 10 mm. A device meant to go unnoticed is now the first thing that you see.
   for-or-against:
     text: Is Pop mocking consumer culture, or enjoying it? Warhol refused to say, and critics still divide. Elsewhere the same tools were openly political. Under Brazil's dictatorship, Cildo Meireles printed protest messages on returnable Coca-Cola bottles and put them back into circulation.
   evidence:

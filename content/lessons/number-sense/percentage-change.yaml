@@ -76,4 +76,4 @@ steps:
       Tax first, so the discount is bigger: The discount is bigger that way, but so is the tax, by the same amount.
       Voucher first, so less is taxed: The tax is smaller that way, but so is the discount, by the same amount.
     hint: Try both on a price of 100.
-    why: 100 × 1.1 × 0.8 and 100 × 0.8 × 1.1 both come to 88. Percentage changes multiply, so their order does not matter.
+    why: On a price of 100, the two orders give 100 × 1.1 × 0.8 and 100 × 0.8 × 1.1, which both come to 88. Percentage changes multiply, so their order does not matter.

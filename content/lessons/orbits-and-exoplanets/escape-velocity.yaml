@@ -59,7 +59,7 @@ steps:
     answer: 3
     wrong: [0, 1, 4.5]
     hint: Gravity subtracts a fixed energy, and energy goes as speed squared.
-    why: 5² − 4² = 9, and √9 = 3. Just 1 km/s extra at the start is worth 3 km/s at the end.
+    why: Energy goes as speed squared, so escaping leaves 5² − 4² = 9, and √9 = 3. Just 1 km/s extra at the start is worth 3 km/s at the end.
   small-worlds:
     text: Escape velocity applies to coasting. With endless fuel you could leave at walking pace, but rockets do best to burn quickly and then coast. Small worlds need no rocket at all. On Deimos, a moon of Mars, escape takes under 6 m/s. You could throw a ball off it.
     figure:

@@ -37,7 +37,7 @@ steps:
     timeline: Some bacteria live on methane, oxidising it one step at a time. Order the molecules that one carbon atom passes through.
     answer: { CH₄: Start, CH₃OH: Step 1, H₂C=O: Step 2, HCOOH: Step 3, O=C=O: Step 4 }
     hint: Count the carbon's bonds to oxygen in each.
-    why: The count rises from none to four. It is the same journey as burning, taken in small steps.
+    why: The number of bonds from carbon to oxygen rises from none to four. It is the same journey as burning, taken in small steps.
   dead-ends:
     text: Each trade needs a hydrogen **on the carbon that holds the oxygen**. At the end of a chain there are two. In the middle there is one, so oxidation stops at a C=O between two carbons, a **ketone**. At a branch point there is none, and mild oxidation cannot start.
     figure:

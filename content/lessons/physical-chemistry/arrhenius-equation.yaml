@@ -44,7 +44,7 @@ steps:
       Doubles it as well: Doubling is a rule of thumb for one size of barrier.
       Raises it by about a quarter: A high barrier makes a reaction slow, but more sensitive to heat rather than less.
     hint: The logarithm of the speed-up is proportional to Eₐ.
-    why: The logarithm becomes 3 ln 2, so the factor is 2³. The slowest reactions often gain the most from heat.
+    why: The logarithm of the speed-up is proportional to the barrier. It goes from ln 2 to 3 ln 2, so the factor is 2³. The slowest reactions often gain the most from heat.
   straight:
     text: To measure a barrier, plot ln k against 1/T. The slope is −Eₐ/R. Drug makers use this to estimate shelf life. They time a medicine's decay in warm ovens, then extend the line to room temperature, assuming that the mechanism stays the same.
     figure:
@@ -64,7 +64,7 @@ steps:
     unit: kJ/mol
     tolerance: 0.04
     hint: Find the slope, then multiply by −R.
-    why: The slope is −2 ÷ 0.0002 = −10,000 K, so Eₐ = 83,100 J/mol.
+    why: The slope of ln k against 1/T is −2 ÷ 0.0002 = −10,000 K. That equals −Eₐ/R, so Eₐ = 83,100 J/mol.
   fastest:
     sort: Four reactions share the same factor A. Order them by rate constant.
     answer: [90 kJ/mol at 300 K, 100 kJ/mol at 500 K, 45 kJ/mol at 300 K, 60 kJ/mol at 600 K]

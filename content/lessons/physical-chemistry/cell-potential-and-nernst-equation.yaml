@@ -23,7 +23,7 @@ steps:
     answer: [Zinc and iron, Copper and silver, Iron and copper, Magnesium and iron]
     ends: [Lowest, Highest]
     hint: Only the gap between the two potentials counts.
-    why: The gaps are 0.32, 0.46, 0.78 and 1.93 V. Two negative potentials can still make a strong cell.
+    why: The gaps between the two potentials are 0.32, 0.46, 0.78 and 1.93 V. Two negative potentials can still make a strong cell.
   nernst:
     text: A volt is a joule per coulomb. A mole of reaction moves charge nF, so ΔG = −nFE. Put that into ΔG = ΔG° + RT ln Q, and you have the **Nernst equation**. At 25 °C, each tenfold rise in Q costs 59/n millivolts.
     formula:

@@ -29,7 +29,7 @@ steps:
     unit: MW
     tolerance: 0.05
     hint: With ρg as 10, the result is in kilowatts. A megawatt is 1,000 of those.
-    why: 0.9 × 10 × 650 × 120 = 702,000 kW, or about 700 MW. Itaipu has twenty such turbines.
+    why: Each cubic metre of water weighs about 10 kN, so the power is 0.9 × 10 × 650 × 120 = 702,000 kW, or about 700 MW. Itaipu has twenty such turbines.
   swap:
     text: Head and flow count equally, like the sides of a rectangle whose area is the power. A village in the Himalayas can pipe a brook down a mountainside. A town on a plain must pass much of a river through a low weir to get the same.
     figure:

@@ -59,7 +59,7 @@ steps:
     answer: 927
     wrong: [108, 627, 1200]
     hint: Only a quarter is wasted when the cold side has a quarter of the hot side's kelvin temperature.
-    why: 4 × 300 K = 1,200 K, which is 927 °C. Boiler steel weakens above about 600 °C, so it is metal that holds steam stations back.
+    why: To waste only a quarter, the hot side needs four times the cold side's 300 K. That is 1,200 K, or 927 °C. Boiler steel weakens above about 600 °C, so it is metal that holds steam stations back.
   sources:
     sort: Order these heat engines by their best possible efficiency.
     answer: ["Tropical sea, from 27 °C to 5 °C", "Furnace gas, from 727 °C to 527 °C", "Hot spring, from 127 °C to 7 °C", "Reactor steam, from 287 °C to 27 °C"]

@@ -47,7 +47,7 @@ steps:
     answer: ["Proton, 1 eV short, 0.2 nm wide", "Electron, 1 eV short, 2 nm wide", "Electron, 9 eV short, 0.5 nm wide", "Electron, 1 eV short, 1 nm wide"]
     ends: [Least likely, Most likely]
     hint: Compare width × √(mass × shortfall).
-    why: That product is 8.6, 2, 1.5 and 1, and it sits in the exponent. For a person and a wall the exponent is around 10³⁵ or more, so do use the door.
+    why: The product width × √(mass × shortfall) is 8.6, 2, 1.5 and 1, and it sits in the exponent. For a person and a wall the exponent is around 10³⁵ or more, so do use the door.
   microscope:
     text: A **scanning tunnelling microscope** turns this sensitivity into sight. A sharp tip hovers under a nanometre above a metal, and electrons tunnel across the gap. Slide it along at a fixed height. One atom stands just 0.1 nm proud of the others.
     figure:

@@ -32,7 +32,7 @@ steps:
       It also runs slow: That holds for steady relative motion. Here both agree on who is higher, so the situation is not symmetric.
       It keeps pace: Light going down arrives at a higher frequency, and so do the clock's ticks.
     hint: In the rocket, is the floor accelerating towards or away from light that is coming down?
-    why: The floor accelerates into the descending waves and meets them more often. Both observers agree that the lower clock is the slower one.
+    why: The tower is equivalent to a rocket, whose floor accelerates into the descending light waves and meets them more often. Both observers agree that the lower clock is the slower one.
   formula:
     text: The Doppler shift is the speed gained divided by c, which gives the fraction by which the upper clock runs fast. Near the ground that is about one part in 10¹⁶ for each metre, or **9.4 nanoseconds a day for each kilometre**.
     formula: \frac{\Delta t}{t} = \frac{g\, h}{c^2}

@@ -39,7 +39,7 @@ steps:
     unit: '%'
     tolerance: 0.05
     hint: Multiply the two numbers to get the exponent.
-    why: The exponent is −0.6, giving 55%. A film about as thick as a hair stops more of the beam than a centimetre of oak.
+    why: 30 × 0.02 = 0.6, and e to the power −0.6 is 55%. A film about as thick as a hair stops more of the beam than a centimetre of oak.
   superposition:
     text: Transmissions multiply, and multiplication ignores order. So a radiograph has no depth. The surface, a buried figure, the wooden bars and a seal on the back all land in one image. A shape counts as hidden only once you have failed to find it on either side.
   overlap:

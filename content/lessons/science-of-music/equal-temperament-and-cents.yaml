@@ -21,7 +21,7 @@ steps:
     unit: Hz
     tolerance: 0.015
     hint: You need a ratio that gives 2 when it is applied twice.
-    why: 440 × √2 ≈ 622 Hz. The ordinary average, 660 Hz, would be a fifth.
+    why: Two equal steps must double the frequency, so each multiplies it by √2, and 440 × √2 ≈ 622 Hz. The ordinary average, 660 Hz, would be a fifth.
   cents:
     text: To measure small errors, each equal semitone is divided into 100 **cents**, making 1,200 to the octave. Cents are a logarithm, so they add where ratios multiply. A pure fifth, 3/2, comes to 702 cents. The piano's seven semitones give 700, a lucky near miss.
     formula: c = 1200 \log_2 \frac{f_2}{f_1}

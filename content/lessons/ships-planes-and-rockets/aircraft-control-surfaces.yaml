@@ -67,7 +67,7 @@ steps:
     answer: 60
     accept: [sixty]
     hint: Only the upward part of the lift, L × cos θ, holds the weight.
-    why: cos 60° = ½, so the lift must double. Everyone aboard feels twice as heavy. Airliners keep to about 25°, where you gain only a tenth.
+    why: Only the upward part of the lift holds the weight. Since cos 60° = ½, the lift must double. Everyone aboard feels twice as heavy. Airliners keep to about 25°, where you gain only a tenth.
   sinking-turn:
     tap: A learner rolls into a steep bank, without changing the speed or the angle of attack. What happens?
     answer: It turns and loses height

@@ -53,7 +53,7 @@ steps:
     unit: kN m
     tolerance: 0.04
     hint: The lever arm is GM × sin θ. Multiply it by the weight.
-    why: The lever is 0.8 × 0.174 = 0.139 m, and 2,000 × 0.139 = 278 kN m. The boat's safety rests on a lever shorter than your hand.
+    why: The righting lever, GM × sin θ, is 0.8 × 0.174 = 0.139 m, and 2,000 × 0.139 = 278 kN m. The boat's safety rests on a lever shorter than your hand.
   width:
     text: You can lower G with ballast, or raise M with width. When a wide hull tilts, a big wedge goes under on one side and another lifts out, so B moves a long way. For a box of a given draught, doubling the width puts M **four times** as far above B.
     figure:

@@ -72,7 +72,7 @@ steps:
       A fast jet uses less fuel at any speed: At low flight speeds it wastes most of its energy in the exhaust.
       Slim engines take in more air: A smaller intake swallows less air at a given speed.
     hint: Put a 350 m/s jet and a 600 m/s plane into the thrust formula.
-    why: If air arrives at 600 m/s and leaves at 350, the engine is a brake. The best jet is only somewhat faster than the plane, and a huge fan would also add great drag at such speeds.
+    why: If air arrives at 600 m/s and leaves a gentle fan at, say, 350 m/s, the engine is a brake. The best jet is only somewhat faster than the plane, and a huge fan would also add great drag at such speeds.
   choose:
     match: Match each craft to the way of moving air that suits its speed.
     answer:

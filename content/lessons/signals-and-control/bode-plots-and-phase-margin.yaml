@@ -47,7 +47,7 @@ steps:
     answer: 0.25
     wrong: [0.1, 0.5, 0.8]
     hint: The integrator has used 90° already, so the delay may add only 30°.
-    why: 30° is 0.52 rad, so 2ω = 0.52 and the crossover is at 0.26 rad/s. By K = 0.79 the margin has gone altogether.
+    why: The integrator lags by 90°, which leaves 30° for the delay. That is 0.52 rad, so 2ω = 0.52 and the crossover is at 0.26 rad/s. By K = 0.79 the margin has gone altogether.
   margins:
     match: Match each loop's phase at crossover to its response after a nudge.
     answer:

@@ -27,7 +27,7 @@ steps:
     answer: ["Row 2, column 2", "Row 4, column 1", "Row 3, column 3", "Row 1, column 7"]
     ends: [First, Last]
     hint: What do the row and column numbers along one diagonal have in common?
-    why: Their sums are 4, 5, 6 and 8. Only finitely many cells have a smaller sum than any given one, so each is reached in finite time.
+    why: Row plus column is constant along a diagonal, and here those sums are 4, 5, 6 and 8. Only finitely many cells have a smaller sum than any given one, so each is reached in finite time.
   diagonal:
     text: Now try listing all **infinite** sequences of bits. Given any such list, Georg Cantor builds a sequence that it has missed. Go down the diagonal, flipping each bit. The result differs from row 1 in position 1, from row 2 in position 2, and from **every** row somewhere.
     formula: d_n = 1 - s_{n,n}
