@@ -26,11 +26,11 @@ steps:
     unit: cm
     tolerance: 0.05
     hint: She covers 1,000 cm in a whole second.
-    why: 1,000 ÷ 50 = 20 cm, enough to wipe out her face. At 1/1000 of a second, she would move just 1 cm.
+    why: She covers 1,000 cm a second, and 1,000 ÷ 50 = 20 cm, enough to wipe out her face. At 1/1000 of a second, she would move just 1 cm.
   aperture:
     text: The other control is the **aperture**, the opening in the lens. A wide one keeps only a thin slice of distance sharp, called a shallow **depth of field**. Its size is written like a fraction, so f/2 is wide and f/16 is narrow.
     figure:
-      alt: A sharp tulip in front of distant lights, beside a view of the lens opening. A slider changes the opening and how far the lights spread into discs.
+      alt: A sharp tulip in front of distant lights, beside a view of the lens opening. At f/16 the opening is tiny and the lights are points. Each step of the slider doubles the width of the opening, and of the discs into which the lights spread.
       caption: Brightness is kept the same.
       drawing:
         height: 160

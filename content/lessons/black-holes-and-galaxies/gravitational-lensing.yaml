@@ -29,7 +29,7 @@ steps:
   ring:
     text: This is the view through a telescope. A blue galaxy lies far behind an orange one, which acts as a **gravitational lens**. The dashed circle marks where the blue galaxy would appear with no lens. Slide it into line.
     figure:
-      alt: An orange galaxy lenses a blue one behind it. Sliders set how far the background galaxy is off centre and the mass of the lens, and the blue images change shape.
+      alt: An orange galaxy lenses a blue one behind it. Sliders set how far the background galaxy is off centre and the mass of the lens. Far off centre, it appears as two short arcs on opposite sides of the lens. Nearer the centre, both arcs stretch farther round it.
       drawing:
         height: 220
         sliders:
@@ -56,7 +56,7 @@ steps:
     gap: A galaxy makes an Einstein ring 1 arcsecond in radius. At the same distances, a cluster makes one of 30 arcseconds. The larger ring encloses ___ times as much mass.
     answer: 900
     hint: Undo the square root.
-    why: 30² = 900. Nothing has to orbit, so this is an independent check on masses found from motion.
+    why: The enclosed mass grows as the square of the ring's radius, and 30² = 900. Nothing has to orbit, so this is an independent check on masses found from motion.
   uses:
     match: Match each observation to the lens that causes it.
     answer:

@@ -48,7 +48,7 @@ steps:
     hint: The products' oxygen came partly from the gas supply, so work by subtraction.
     why: Carbon is 2.4 g and hydrogen 0.6 g, which leaves 1.6 g, or 0.1 mol. The empirical formula is C₂H₆O.
   swapped:
-    tap: A student connects the alkali trap, which absorbs both CO₂ and water, ahead of the water trap. What will the analysis suggest?
+    tap: Burning a sample to find its formula, a student connects the alkali trap, which absorbs both CO₂ and water, ahead of the water trap. What will the analysis suggest?
     answer: Too much carbon and hardly any hydrogen
     wrong:
       Too much hydrogen and little carbon: The water never reaches the trap whose gain is counted as water.
@@ -69,4 +69,4 @@ steps:
     answer: 8
     accept: [eight]
     hint: Find the mass of the simplest unit, and see how many fit.
-    why: The unit weighs 36 + 4 + 48 = 88, and two make 176. Vitamin C is C₆H₈O₆.
+    why: One C₃H₄O₃ unit weighs 36 + 4 + 48 = 88, and two make 176. Vitamin C is C₆H₈O₆.

@@ -10,7 +10,7 @@ steps:
   slide:
     text: Chords that use only the notes of a key are called **diatonic**. Here the C major scale is drawn to scale. Move the root, and watch where the two narrow steps, E–F and B–C, fall. A third that contains one of them is minor.
     figure:
-      alt: The C major scale on a ruler of semitones. Three alternate notes are joined by arches that show the size of each third.
+      alt: The C major scale on a ruler of semitones. E to F and B to C are one semitone wide, and the other steps are two. Three alternate notes are joined by arches that show the size of each third.
       drawing:
         height: 106
         sliders:
@@ -32,7 +32,7 @@ steps:
     answer: 7
     accept: [seven]
     hint: Look for the one chord that spans both of the narrow steps.
-    why: B, D, F contains B–C in its lower third and E–F in its upper one. Every other triad catches just one narrow step.
+    why: B, D, F contains B–C in its lower third and E–F in its upper one. Every other triad catches just one of those semitone steps.
   numerals:
     text: Every major scale has the same steps, so every major key has the same pattern of chords. Musicians number them with **Roman numerals**, in capitals for major and lower case for minor, with ° for diminished. Chord I is the **tonic**, IV the **subdominant** and V the **dominant**.
     figure:

@@ -9,7 +9,7 @@ steps:
     text: Earth intercepts sunlight as a disc but radiates as a sphere, with four times the area. After 30% is reflected, it absorbs about 240 watts per square metre. It loses energy only by glowing in **infrared**, and a warmer body glows more. The temperature settles where the two flows match.
     formula: \frac{S\,(1-a)}{4} = \sigma T^4
     symbols: { S: "sunlight, 1,361 W/m²", a: "albedo, the share reflected", σ: 5.67 × 10⁻⁸ W/m² per K⁴, T: temperature in kelvin }
-    spoken: S times one minus a, over four, equals sigma T to the fourth
+    spoken: S times the difference one minus a, over four, equals sigma T to the fourth
   bare-earth:
     estimate: A planet absorbs 240 W/m² and radiates σT⁴, where σ = 5.67 × 10⁻⁸. At what temperature is it in balance?
     answer: 255
@@ -71,5 +71,5 @@ steps:
       The Sun slowly brightens with age: The energy arriving
       A volcano spreads bright haze: The share reflected
       Methane leaks into the air: The height from which heat escapes
-    hint: Two are in the equation, and the third is in the graph.
+    hint: Follow the energy as it comes in, bounces off or leaks out.
     why: Venus shows how much the last can matter. Its bright clouds mean that it absorbs less sunlight than Earth, yet its thick carbon dioxide keeps the surface at about 465 °C.

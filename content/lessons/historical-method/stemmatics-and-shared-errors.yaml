@@ -62,14 +62,14 @@ steps:
     text: The weighing can be made explicit. Let each branch make one particular slip with a small probability, equal in both directions, and let both readings be equally plausible beforehand. Then compare one error with two.
     formula: \frac{P(\text{data} \mid 90)}{P(\text{data} \mid 900)} = \frac{\varepsilon(1-\varepsilon)^2}{\varepsilon^2(1-\varepsilon)} = \frac{1-\varepsilon}{\varepsilon}
     symbols: { ε: chance of that slip in one branch }
-    spoken: The likelihood ratio is epsilon times the square of one minus epsilon, over epsilon squared times one minus epsilon, which equals one minus epsilon over epsilon
+    spoken: The likelihood ratio is epsilon times the square of the difference one minus epsilon, over the product of epsilon squared and that difference. This equals one minus epsilon, all over epsilon
   ratio:
     estimate: Two independent branches agree against a third. Each branch has a 2% chance of making this particular slip. How many times likelier is the evidence if the pair is right?
     answer: 49
     unit: times
     tolerance: 0.05
     hint: One account needs one slip and two faithful copies. The other needs the reverse.
-    why: 0.98 ÷ 0.02 = 49. With only two branches, one against one, the ratio would be 1, and the stemma could not decide.
+    why: One account needs one slip and the other needs two, so the ratio is 0.98 ÷ 0.02 = 49. With only two branches, one against one, the ratio would be 1, and the stemma could not decide.
   limits:
     text: Then judgement takes over. Scribes tend to replace odd words with familiar ones, so editors often prefer the harder reading. And the method assumes one model per copy. A scribe who consulted two causes **contamination**, which blurs the tree. Biologists face the same problems with genes, and editors now borrow their software.
   patterns:

@@ -37,7 +37,7 @@ steps:
     text: The first transformers added such readings to the embeddings. Many newer ones use **rotary** encoding. They treat pairs of entries in each query and key as hands, and turn them according to position. A dot product depends on the angle *between* two vectors, so position affects it only through the **distance** between the tokens.
     formula: \text{extra angle} = (m - n)\,\theta
     symbols: { "m, n": positions of the query and key, θ: turn per token }
-    spoken: the extra angle equals m minus n, times theta
+    spoken: the extra angle equals theta times the difference m minus n
     figure:
       alt: On a dial turning 30 degrees a token, positions 1 and 3 are 60 degrees apart. Positions 6 and 8 point elsewhere but are also 60 degrees apart.
       drawing:
@@ -54,7 +54,7 @@ steps:
     text: A model trained on 4,000 tokens has never seen its slowest hands more than a certain angle apart. Give it a far longer text, and it meets unfamiliar angles and often falls apart. One remedy is to **slow the hands**, squeezing the longer text into the familiar range, and then train briefly.
     icon: scroll
   slow-down:
-    estimate: A hand turned 0.04° per token during training on 4,000 tokens. How far should it turn per token to cover the same total angle over 16,000?
+    estimate: A model marks position with a turning clock hand. It turned 0.04° per token during training on 4,000 tokens. How far should it turn per token to cover the same total angle over 16,000?
     answer: 0.01
     unit: degrees
     tolerance: 0.02

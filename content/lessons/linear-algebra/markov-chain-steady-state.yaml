@@ -51,7 +51,7 @@ steps:
         points: [[0, start], [2, 100 + 0.49*(start - 100)], [4, 100 + 0.2401*(start - 100)]]
         guides: [{ y: 100 }]
   three-towns:
-    timeline: Three towns start with different surpluses, and have different second eigenvalues λ. In what order do their expected surpluses shrink to 1 bicycle or fewer?
+    timeline: In each of three towns, a station starts with a surplus of bicycles over its steady state. Each town's Markov chain has its own second eigenvalue λ. In what order do their expected surpluses shrink to 1 bicycle or fewer?
     answer:
       Surplus 90, λ = 0.1: Day 2
       Surplus 30, λ = 0.5: Day 5
@@ -59,14 +59,14 @@ steps:
     hint: Multiply each surplus by its eigenvalue again and again.
     why: 90 × 0.1² = 0.9, then 30 × 0.5⁵ ≈ 0.94, and 4 × 0.9¹⁴ ≈ 0.92. The nearer the second eigenvalue's size is to 1, the longer a chain remembers its start.
   swap:
-    tap: In another town, every bicycle changes station every day. It starts with 200 on the hill and 100 at the beach. What happens?
+    tap: A town has two bicycle stations, and every bicycle changes station every day. It starts with 200 on the hill and 100 at the beach. What happens?
     answer: The numbers swap back and forth for ever
     wrong:
       The numbers settle at 150 in each station: That is a steady state, but nothing draws the town towards it.
       The numbers stay at 200 and 100: The flows are 200 one way and 100 the other, so they do not balance.
       All the bicycles end up on the hill: Whatever is on the hill leaves it the next day.
     hint: What does one day do to the surplus (1, −1)?
-    why: The second eigenvalue is −1, so the surplus flips without fading. Having a steady state does not guarantee reaching it.
+    why: The second eigenvalue is −1, so the difference between the stations flips without fading. Having a steady state does not guarantee reaching it.
   pagerank:
     icon: globe-with-meridians
     text: If every transition has a positive probability, the chain always settles, and on just one steady state. Google's original **PageRank** used this. Imagine a reader who follows random links, and sometimes jumps to any page at all. A page's rank is its share of the steady state, one entry in an enormous eigenvector.

@@ -59,14 +59,14 @@ steps:
     text: An NP can contain a PP, which contains another NP, and so on without limit. This **recursion** makes ambiguity explode. After a verb and its object, one PP allows 2 trees, and two PPs allow 5. The counts follow the Catalan numbers.
     formula: C_n = \frac{(2n)!}{(n+1)!\; n!}
     symbols: { Cₙ: number of trees, n: one more than the number of PPs }
-    spoken: C n is two n factorial, over n plus one factorial times n factorial
+    spoken: C n is the factorial of two n, over the product of n factorial and the factorial of the sum n plus one
   catalan:
     estimate: "\"Ada saw the man on the hill with the telescope near the river\" has three PPs. With n = 4, how many trees does (2n)! ÷ ((n + 1)! × n!) give?"
     answer: 14
     unit: trees
     tolerance: 0
     hint: Cancel the larger factorial first, leaving 8 × 7 × 6 on top.
-    why: 336 ÷ 24 = 14. People notice only one or two, because they use context to discard the rest. A parsing program must cope with them all.
+    why: 8! ÷ (5! × 4!) = 336 ÷ 24 = 14. People notice only one or two, because they use context to discard the rest. A parsing program must cope with them all.
   nest:
     sort: In "Ada saw the man with the telescope", the man has the telescope. Order these nodes so that each is inside the next.
     answer: [The NP naming the instrument, The PP, The NP that is the object, The VP, The whole sentence]

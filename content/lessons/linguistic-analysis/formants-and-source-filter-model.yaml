@@ -37,14 +37,14 @@ steps:
     text: For the neutral vowel schwa, the tract is roughly a uniform tube, closed at the vocal folds and open at the lips. It resonates when an odd number of quarter-wavelengths fit. A 17.5 cm tract therefore has formants near 500, 1,500 and 2,500 Hz.
     formula: F_n = \frac{(2n-1)\,c}{4L}
     symbols: { n: formant number, c: "speed of sound in warm air, about 350 m/s", L: length of the vocal tract }
-    spoken: Formant n is two n minus one, times c, over four L
+    spoken: Formant n is the difference two n minus one, times c, over four L
   child:
     estimate: A child's vocal tract is 12.5 cm long. Treating it as a tube closed at one end, with sound travelling at 350 m/s, where is the second formant of her schwa?
     answer: 2100
     unit: Hz
     tolerance: 0.03
     hint: The second resonance fits three quarter-wavelengths.
-    why: 3 × 350 ÷ (4 × 0.125) = 2,100 Hz. Listeners must rescale their expectations for each size of speaker.
+    why: The second formant fits three quarter-wavelengths into the tube, so it is 3 × 350 ÷ (4 × 0.125) = 2,100 Hz. Listeners must rescale their expectations for each size of speaker.
   vowel-space:
     title: The vowel chart, rediscovered
     text: Moving the tongue pushes the formants away from their neutral values. **F1 rises as the tongue lowers. F2 rises as it moves forwards.** Plot measured vowels with both axes reversed, and out comes the chart that phoneticians had drawn by feel.

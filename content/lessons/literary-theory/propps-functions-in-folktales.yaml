@@ -44,14 +44,14 @@ steps:
     formula:
       - \text{any order} &= \frac{n!}{(n-k)!}
       - \text{fixed order} &= \frac{n!}{k!\,(n-k)!}
-    spoken: In any order there are n factorial over n minus k factorial plots. In a fixed order there are n choose k.
+    spoken: In any order the number of plots is n factorial over the factorial of the difference n minus k. In a fixed order there are n choose k.
   count-plots:
     estimate: From 8 functions, there are 6,720 ways to pick 5 and arrange them in any order. How many of these plots obey Propp's fixed order?
     answer: 56
     unit: plots
     tolerance: 0
     hint: Five things can be arranged in 5 × 4 × 3 × 2 × 1 ways, and only one arrangement is allowed.
-    why: 6,720 ÷ 120 = 56. The theory forbids over 99% of the possibilities, so real tales can test it.
+    why: Each set of five has 120 orders, of which one is allowed, and 6,720 ÷ 120 = 56. The theory forbids over 99% of the possibilities, so real tales can test it.
   roles:
     text: Characters, too, are defined only by what they do. Propp found seven **roles**, the hero, villain, donor, helper, dispatcher, false hero, and the sought-for person with her father. The witch Baba Yaga is a villain when she steals a child, and a donor when she tests a visitor and gives him a horse.
   spy-film:

@@ -55,7 +55,7 @@ steps:
     unit: times
     tolerance: 0.03
     hint: Set both sliders, or ask how much area it needs when each square metre gives 1/16 as much.
-    why: It needs 100 × 16 = 1,600 times the area, and so 40 times the radius.
+    why: At half the temperature, each square metre gives 1/16 as much light. The star needs 100 × 16 = 1,600 times the area, and so 40 times the radius.
   by-size:
     sort: Each star's temperature and luminosity are given. Order the stars by radius.
     answer: ["20,000 K, 1/100 of the Sun's luminosity", "3,000 K, 1/100 of the Sun's luminosity", "20,000 K, 1,000 Suns", "3,000 K, 1,000 Suns"]
@@ -63,7 +63,7 @@ steps:
     hint: At equal luminosity, the cooler star must be the bigger. Compare each with the Sun, at 5,800 K.
     why: Their radii are about 0.01, 0.4, 3 and 120 times the Sun's. Size grows from the lower left of the chart to the upper right.
   snapshot:
-    tap: Stars move between regions of the chart as they age. In a survey, about 90% are on the main sequence and under 1% are giants. Which of these helps to explain that?
+    tap: Stars move between regions of the Hertzsprung–Russell diagram as they age. In a survey, about 90% are on the main sequence and under 1% are giants. Which of these helps to explain that?
     answer: The giant stage is brief
     wrong:
       Giants are too faint to find easily: They are among the easiest stars to see.

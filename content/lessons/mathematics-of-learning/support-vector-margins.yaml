@@ -29,9 +29,9 @@ steps:
       - \min_{w,\,b}\; \tfrac12 \|w\|^2 \quad \text{subject to}
       - y_i\,(w \cdot x_i + b) \ge 1
     symbols: { yᵢ: "the label, +1 or −1", ‖w‖: length of the weight vector }
-    spoken: minimise half the squared length of w, subject to y i times w dot x i plus b being at least one
+    spoken: minimise half the squared length of w, subject to y i times the sum of w dot x i and b being at least one
   width:
-    estimate: A support vector machine has w = (0.3, 0.4), with scores of ±1 at its kerbs. How wide is its street?
+    estimate: A support vector machine has w = (0.3, 0.4), with scores of ±1 at the edges of the empty street between its classes. How wide is that street?
     answer: 4
     unit: units
     tolerance: 0.02

@@ -44,9 +44,9 @@ steps:
     symbols: { "q(z|x)": the encoder's cloud, "p(x|z)": the decoder, p(z): the standard Gaussian }
     spoken: log p of x is at least the expected log of p of x given z, minus the divergence of q from the prior
   penalties:
-    sort: Order these one-dimensional clouds by their KL penalty.
+    sort: A variational autoencoder encodes each input as a Gaussian cloud with mean μ and spread σ. Order these one-dimensional clouds by their KL penalty.
     formula: D = \tfrac12\bigl(\mu^2 + \sigma^2 - 1\bigr) - \ln\sigma
-    spoken: D equals half of mu squared plus sigma squared minus one, minus log sigma
+    spoken: D equals half of the whole sum mu squared plus sigma squared minus one, minus log sigma
     answer: ["μ = 0, σ = 1", "μ = 1, σ = 1", "μ = −2, σ = 1", "μ = 0, σ = 0.01"]
     ends: [Smallest, Largest]
     hint: The natural logarithm of 0.01 is about −4.6.

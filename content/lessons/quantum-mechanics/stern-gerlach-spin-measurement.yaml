@@ -21,7 +21,7 @@ steps:
     formula: \ket{\uparrow} = \cos\tfrac{\theta}{2}\,\ket{\uparrow_\theta} + \sin\tfrac{\theta}{2}\,\ket{\downarrow_\theta}
     spoken: the up state equals cos of half theta times up along theta, plus sine of half theta times down along theta
     figure:
-      alt: An upward spin and a tilted measuring axis, with bars for the two outcomes. The chance of up falls from 100 per cent at no tilt, through 50 at 90 degrees, to zero at 180.
+      alt: An upward spin and a tilted measuring axis, with bars for the two outcomes. The chance of up falls from 100 per cent at no tilt, through 75 at 60 degrees, 50 at 90 and 7 at 150, to zero at 180.
       caption: Each probability is the square of its amplitude.
       drawing:
         height: 190
@@ -40,7 +40,7 @@ steps:
     figure: state
     answer: 120
     hint: A probability of a quarter needs an amplitude of a half.
-    why: cos(θ/2) = ½ gives θ = 120°. Every atom is still deflected by the full amount, one way or the other. Only the proportions change.
+    why: A probability of ¼ needs an amplitude of cos(θ/2) = ½, which gives θ = 120°. Every atom is still deflected by the full amount, one way or the other. Only the proportions change.
   complex:
     estimate: A spin is in this state. What is the probability of measuring it as down?
     formula: \ket{\psi} = \tfrac{3}{5}\ket{\uparrow} + \tfrac{4i}{5}\ket{\downarrow}

@@ -19,7 +19,7 @@ steps:
     symbols: { u: extra thrust, e: target minus height }
     spoken: u equals K p times e, plus K i times the integral of e, plus K d times e dot
     figure:
-      alt: The drone's height after a 2 newton parcel is added. Three sliders set the proportional, integral and derivative gains, and the curve redraws.
+      alt: The drone's height after a 2 newton parcel is added. Three sliders set the proportional, integral and derivative gains. With Kp alone, it bobs for ever below the target. Raising Kd calms the bobbing. Raising Ki removes the sag, but feeds the bobbing unless Kd is large enough.
       caption: A 1 kg drone takes on 2 N at time zero. Gains are in SI units.
       plot:
         sliders:
@@ -68,7 +68,7 @@ steps:
     hint: Make the two sides of the inequality equal.
     why: m × 15 = 20 × 3 gives 4 kg. Gains that are safe for an empty craft can be unstable for a loaded one.
   symptoms:
-    match: Match each symptom to the likeliest cure.
+    match: A PID controller holds a drone's height. Match each symptom to the likeliest cure.
     answer:
       Hovers calmly but always 10 cm low: Raise Ki
       Bounces after every gust, with Ki at zero: Raise Kd

@@ -40,7 +40,7 @@ steps:
   shuffle:
     text: Is an observed I more than luck? Shuffle the same values among the places many times, recomputing I each time. That shows what no spatial pattern looks like. Its average is −1/(n − 1), just below zero. The p-value is the share of all arrangements tried, including the real one, that score at least as high.
   p-value:
-    gap: A map of house prices has I = 0.31. Of 999 random shuffles, 19 score at least as high. Counting the real map too, the p-value is ___.
+    gap: A map of house prices has a Moran's I of 0.31. Of 999 random shuffles, 19 score at least as high. Counting the real map too, the p-value is ___.
     answer: 0.02
     accept: ["2%", ".02"]
     hint: Add one to both counts.
@@ -71,7 +71,7 @@ steps:
     text: Autocorrelation matters even if you do not care about maps. Standard tests assume independent observations, but similar neighbours partly repeat each other. Errors then look smaller than they are. For the mean of a long line of samples, where correlation fades geometrically with distance, the loss is easy to state.
     formula: n_{\text{eff}} \approx n\,\frac{1-\rho}{1+\rho}
     symbols: { ρ: correlation between adjacent samples }
-    spoken: The effective sample size is about n times one minus rho over one plus rho
+    spoken: The effective sample size is about n times the difference one minus rho, over the sum one plus rho
   effective:
     estimate: You take 180 soil samples along a line, and adjacent ones have a correlation of 0.8. Using n(1 − ρ)/(1 + ρ), how many independent samples are they worth?
     answer: 20
