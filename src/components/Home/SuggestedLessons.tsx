@@ -1,8 +1,8 @@
 import type { LessonSummary } from '@tawny/domain/content';
-import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 
 import { SuggestedLessonCard } from './SuggestedLessonCard';
+import { useDeferredItems } from '../../hooks/layout/useDeferredItems';
 import { Grid } from '../Grid';
 import { Section } from '../Section';
 
@@ -15,14 +15,14 @@ interface SuggestedLessonsProps {
 }
 
 export function SuggestedLessons({ title, lessons }: SuggestedLessonsProps): ReactNode {
-  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
+  const renderedLessons = useDeferredItems(lessons, INITIAL_CARD_COUNT);
   if (lessons.length === 0) {
     return null;
   }
   return (
     <Section title={title}>
       <Grid minColumnWidth={150} maxColumnCount={4}>
-        {lessons.slice(0, cardCount).map((lesson) => (
+        {renderedLessons.map((lesson) => (
           <SuggestedLessonCard key={lesson.id} lesson={lesson} />
         ))}
       </Grid>
