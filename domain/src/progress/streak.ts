@@ -22,16 +22,31 @@ function listActiveDates(progress: Progress, now: Date): string[] {
   return Object.keys(progress.activeDate).filter((date) => date <= tomorrow);
 }
 
-/** Reads only the dates of the current streak. The history is scanned only when it has lapsed. */
-export function getStreak(progress: Progress, now: Date): Streak {
+/** The last date of the current streak. Undefined once it has lapsed. */
+function findStreakEndDate(progress: Progress, now: Date): string | undefined {
   const today = formatLocalDate(now);
-  const recentDate = [addLocalDays(today, 1), today, addLocalDays(today, -1)].find(
+  return [addLocalDays(today, 1), today, addLocalDays(today, -1)].find(
     (date) => date in progress.activeDate,
   );
+}
+
+/** Reads only the dates of the current streak. */
+export function getStreakDays(progress: Progress, now: Date): number {
+  const endDate = findStreakEndDate(progress, now);
+  return endDate ? countDaysEndingOn(progress, endDate) : 0;
+}
+
+export function isActiveOnDate(progress: Progress, date: Date): boolean {
+  return formatLocalDate(date) in progress.activeDate;
+}
+
+/** Scans the whole history when the streak has lapsed. */
+export function getStreak(progress: Progress, now: Date): Streak {
   return {
-    streakDays: recentDate ? countDaysEndingOn(progress, recentDate) : 0,
-    lastActiveDate: recentDate ?? listActiveDates(progress, now).sort().at(-1),
-    isActiveToday: today in progress.activeDate,
+    streakDays: getStreakDays(progress, now),
+    lastActiveDate:
+      findStreakEndDate(progress, now) ?? listActiveDates(progress, now).sort().at(-1),
+    isActiveToday: isActiveOnDate(progress, now),
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getStreak } from '@tawny/domain/progress';
+import { isActiveOnDate } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -38,7 +38,7 @@ export function HomeHeader({ scrollY }: HomeHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const now = useNow();
-  const { isActiveToday } = getStreak(useProgress(), now);
+  const isActiveToday = isActiveOnDate(useProgress(), now);
 
   const rowStyle = useAnimatedStyle(() => ({
     height: interpolateCollapse(scrollY.get(), EXPANDED_HEADER_HEIGHT, COLLAPSED_HEADER_HEIGHT),

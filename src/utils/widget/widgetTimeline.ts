@@ -1,6 +1,6 @@
 import { readDailyMoment } from '@tawny/domain/hub';
 import type { PackSource } from '@tawny/domain/hub';
-import { addLocalDays, getStreak } from '@tawny/domain/progress';
+import { addLocalDays, getStreakDays } from '@tawny/domain/progress';
 import type { Progress } from '@tawny/domain/progress';
 import { stripInlineMarkup } from '@tawny/domain/text';
 import { parseISO } from 'date-fns/parseISO';
@@ -38,7 +38,7 @@ export async function createWidgetDays(
   const days: WidgetDay[] = [];
   for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex += 1) {
     const date = addLocalDays(today, dayIndex);
-    const { streakDays } = getStreak(progress, parseISO(date));
+    const streakDays = getStreakDays(progress, parseISO(date));
     const moment = await readDailyMoment(source, date);
     days.push({
       date,
