@@ -1,7 +1,9 @@
+import { use } from 'react';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
-import type { TextProps } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 
+import { TextScaleContext } from '../context/TextScaleContext';
 import { useTheme } from '../context/ThemeContext';
 import { TEXT_VARIANTS } from '../theme';
 import type { TextVariant } from '../theme';
@@ -20,6 +22,10 @@ export interface AppTextProps extends TextProps {
   'aria-live'?: 'polite' | 'assertive';
 }
 
+function scaleFont({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle {
+  return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+}
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -28,19 +34,21 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const scale = use(TextScaleContext);
   return (
     <Text
       // Unlike `View`, `Text` does not translate `aria-live`.
       accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
-        MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize,
+        MAX_FONT_SIZE / (TEXT_VARIANTS[variant].fontSize * scale),
       )}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[tone] },
         isCentered && { textAlign: 'center' },
         style,
+        scale !== 1 && scaleFont(StyleSheet.flatten([TEXT_VARIANTS[variant], style]), scale),
       ]}
       {...textProps}
     />

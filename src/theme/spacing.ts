@@ -10,5 +10,8 @@ export const FLOATING_BUTTON_SIZE = 56;
 /** The widest column of running text or form controls. */
 export const MAX_READING_WIDTH = 680;
 
+/** The widest pair of columns. */
+export const MAX_TWO_COLUMN_WIDTH = 1040;
+
 /** From this window width the sidebar replaces the tab bar. */
 export const TABLET_MIN_WIDTH = 700;

@@ -15,6 +15,9 @@ import { OwlButton } from '../Owl/OwlButton';
 import { RichText } from '../RichText';
 
 const OWL_WINDOW_HEIGHT_FRACTION = 0.25;
+/** The window height that the texts, two rows of cards and the footer need. */
+const RESERVED_HEIGHT = 520;
+const MIN_OWL_SIZE = 96;
 
 interface EndLayoutProps {
   /** A celebrating owl comes with confetti. */
@@ -30,6 +33,10 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const owlSize = Math.max(
+    MIN_OWL_SIZE,
+    Math.min(height * OWL_WINDOW_HEIGHT_FRACTION, height - RESERVED_HEIGHT),
+  );
 
   useAnnouncement(title);
 
@@ -43,10 +50,7 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
       <StepLayout footer={footer}>
         <View style={styles.content}>
           <View style={styles.summary}>
-            <AnimatedLearnerOwl
-              size={Math.round(height * OWL_WINDOW_HEIGHT_FRACTION)}
-              mood={mood}
-            />
+            <AnimatedLearnerOwl size={Math.round(owlSize)} mood={mood} />
             <AppText role="heading" variant="display" isCentered>
               {title}
             </AppText>

@@ -10,7 +10,6 @@ import { TaskStep } from './TaskStep';
 import type { LessonController } from '../../hooks/lesson/useLessonSession';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { findAnswer } from '../../utils/lesson/lessonSession';
-import { StepMediaView } from '../Media/StepMediaView';
 
 interface LessonStepsProps {
   controller: LessonController;
@@ -50,8 +49,8 @@ export function LessonSteps({ controller, summary, pack, onClose }: LessonStepsP
           key={step.id}
           task={step.task}
           body={step.body}
-          media={<StepMediaView pack={pack} mediaRef={step.mediaRef} />}
-          icons={pack.icons}
+          pack={pack}
+          mediaRef={step.mediaRef}
           seed={session.seed + stepIndex}
           initialAnswer={answer}
           initialInput={draft?.stepId === step.id ? draft.input : undefined}

@@ -10,8 +10,10 @@ import { StepBody } from './StepBody';
 import { StepFooter } from './StepFooter';
 import { StepLayout } from './StepLayout';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasTwoColumns } from '../../hooks/layout/useHasTwoColumns';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
+import { Columns } from '../Columns';
 import { IconTile } from '../IconTile';
 import { StepMediaView } from '../Media/StepMediaView';
 import { RichText } from '../RichText';
@@ -46,6 +48,7 @@ export function ReadingStep({
   const [isRevealed, setIsRevealed] = useState(isCompleted || reveal === '');
 
   const hasPicture = icon !== undefined || mediaRef !== undefined;
+  const isWide = useHasTwoColumns() && mediaRef !== undefined;
 
   function revealAnswer(): void {
     setIsRevealed(true);
@@ -54,16 +57,18 @@ export function ReadingStep({
 
   const content = (
     <>
-      <View style={styles.texts}>
-        {(isFirst || !hasPicture) && (
-          <AppText variant="overline" tone={hasPicture ? 'brand' : 'text'}>
-            {lessonTitle}
-          </AppText>
-        )}
-        {title !== undefined && <RichText role="heading" variant="title" text={title} />}
-        <StepBody text={body} />
-      </View>
-      <StepMediaView pack={pack} mediaRef={mediaRef} />
+      <Columns isSideBySide={isWide}>
+        <View style={styles.texts}>
+          {(isFirst || !hasPicture) && (
+            <AppText variant="overline" tone={hasPicture ? 'brand' : 'text'}>
+              {lessonTitle}
+            </AppText>
+          )}
+          {title !== undefined && <RichText role="heading" variant="title" text={title} />}
+          <StepBody text={body} />
+        </View>
+        {mediaRef !== undefined && <StepMediaView pack={pack} mediaRef={mediaRef} />}
+      </Columns>
       {reveal !== '' && (
         <RevealCard text={reveal} isRevealed={isRevealed} onReveal={revealAnswer} />
       )}
@@ -72,6 +77,7 @@ export function ReadingStep({
 
   return (
     <StepLayout
+      isWide={isWide}
       footer={
         <StepFooter
           label={isRevealed ? 'Continue' : 'Show the answer'}

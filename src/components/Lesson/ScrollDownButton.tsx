@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
 import { ELEVATION, RADIUS } from '../../theme';
@@ -7,14 +9,21 @@ import { Glyph } from '../Glyph';
 import { Touchable } from '../Touchable';
 
 interface ScrollDownButtonProps {
-  onPress: () => void;
+  scrollRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
+  getOffsetY: () => number;
 }
 
 /** Floats at the bottom of a scroll view, because content that is cut off can look complete. */
-export function ScrollDownButton({ onPress }: ScrollDownButtonProps): ReactNode {
+export function ScrollDownButton({ scrollRef, getOffsetY }: ScrollDownButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  function scrollDown(): void {
+    scrollRef.current?.scrollTo({ y: getOffsetY(), animated: !isMotionReduced });
+  }
+
   return (
-    <Touchable aria-label="Scroll down" onPress={onPress} style={styles.button}>
+    <Touchable aria-label="Scroll down" onPress={scrollDown} style={styles.button}>
       <View style={[styles.disc, { backgroundColor: colors.text }]}>
         <Glyph name="arrow-down" size={18} color={colors.card} />
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { MAX_BAR_FONT_SCALE, MAX_READING_WIDTH, SPACE } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MAX_TWO_COLUMN_WIDTH, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { GlyphButton } from '../GlyphButton';
 import { ProgressBar } from '../ProgressBar';
@@ -55,7 +55,7 @@ export function StepHeader({
 const styles = StyleSheet.create({
   header: {
     width: '100%',
-    maxWidth: MAX_READING_WIDTH,
+    maxWidth: MAX_TWO_COLUMN_WIDTH,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

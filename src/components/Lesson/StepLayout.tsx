@@ -4,17 +4,17 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StepScroll } from './StepScroll';
+import type { StepScrollProps } from './StepScroll';
 
-interface StepLayoutProps {
+interface StepLayoutProps extends StepScrollProps {
   footer: ReactNode;
-  children: ReactNode;
 }
 
 /**
  * A scrolling step above a footer that stays over the keyboard. Render it directly in `Screen`: the
  * keyboard overlap is calculated from its position in the parent view.
  */
-export function StepLayout({ footer, children }: StepLayoutProps): ReactNode {
+export function StepLayout({ footer, ...scrollProps }: StepLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -22,7 +22,7 @@ export function StepLayout({ footer, children }: StepLayoutProps): ReactNode {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.container}
     >
-      <StepScroll>{children}</StepScroll>
+      <StepScroll {...scrollProps} />
       {footer}
     </KeyboardAvoidingView>
   );

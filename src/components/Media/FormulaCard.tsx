@@ -1,9 +1,11 @@
 import type { Formula } from '@tawny/domain/content';
 import { createFormulaSvg } from '@tawny/domain/figures';
+import { use } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { TextScaleContext } from '../../context/TextScaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
 import { Card } from '../Card';
@@ -22,6 +24,7 @@ interface FormulaCardProps {
 export function FormulaCard({ formula, glyphs }: FormulaCardProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const textScale = use(TextScaleContext);
   const { widthEm, heightEm, alt, symbols } = formula;
   return (
     <Card style={styles.card}>
@@ -38,7 +41,7 @@ export function FormulaCard({ formula, glyphs }: FormulaCardProps): ReactNode {
           accessible
           role="img"
           aria-label={alt}
-          style={[styles.formula, { maxWidth: widthEm * FONT_SIZE * fontScale }]}
+          style={[styles.formula, { maxWidth: widthEm * FONT_SIZE * fontScale * textScale }]}
         >
           <View style={{ aspectRatio: widthEm / heightEm }}>
             <SvgXml

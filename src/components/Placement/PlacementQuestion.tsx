@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTaskAttempt } from '../../hooks/lesson/useTaskAttempt';
 import { SecondaryActions } from '../Lesson/SecondaryActions';
 import { StepFooter } from '../Lesson/StepFooter';
-import { StepLayout } from '../Lesson/StepLayout';
-import { StepMediaView } from '../Media/StepMediaView';
 import { TaskView } from '../Task/TaskView';
 
 interface PlacementQuestionProps {
@@ -28,19 +26,16 @@ export function PlacementQuestion({
     onCheck: ({ status }) => onAnswer(status === 'correct'),
   });
   return (
-    <StepLayout
+    <TaskView
+      attempt={attempt}
+      body={step.body}
+      pack={pack}
+      mediaRef={step.mediaRef}
       footer={
         <StepFooter label="Next" isDisabled={!attempt.canCheck} onPress={attempt.checkAnswer}>
           <SecondaryActions actions={[{ label: 'I don’t know', onPress: () => onAnswer(false) }]} />
         </StepFooter>
       }
-    >
-      <TaskView
-        attempt={attempt}
-        body={step.body}
-        media={<StepMediaView pack={pack} mediaRef={step.mediaRef} />}
-        icons={pack.icons}
-      />
-    </StepLayout>
+    />
   );
 }

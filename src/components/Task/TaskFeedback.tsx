@@ -7,6 +7,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useContentBelow } from '../../hooks/layout/useContentBelow';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FONT_FAMILY, RADIUS, SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
@@ -17,6 +18,7 @@ import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { RichText } from '../RichText';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.36;
+const LARGE_TEXT_HEIGHT_FRACTION = 0.48;
 
 interface TaskFeedbackProps {
   task: Task;
@@ -28,7 +30,10 @@ export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNo
   const { locale } = useServices();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { hasContentBelow, scrollProps } = useContentBelow();
+  const isLargeText = useIsLargeText();
+  const maxHeight =
+    height * (isLargeText ? LARGE_TEXT_HEIGHT_FRACTION : MAX_WINDOW_HEIGHT_FRACTION);
+  const { hasContentBelow, getNextOffsetY, scrollProps } = useContentBelow();
   const scrollRef = useRef<ScrollView>(null);
   const { headline, misconception, solution } = createFeedback(
     task,
@@ -46,14 +51,16 @@ export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNo
         ref={scrollRef}
         tabIndex={0}
         alwaysBounceVertical={false}
-        style={{ maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
+        style={{ maxHeight }}
       >
         <Animated.View entering={FadeInDown} style={styles.content}>
           <View style={styles.verdict}>
-            <AnimatedLearnerOwl
-              size={64}
-              mood={answer.status === 'correct' ? 'celebrating' : 'encouraging'}
-            />
+            {!isLargeText && (
+              <AnimatedLearnerOwl
+                size={64}
+                mood={answer.status === 'correct' ? 'celebrating' : 'encouraging'}
+              />
+            )}
             <View style={styles.verdictTexts}>
               <AppText role="heading" variant="heading" tone={answer.status}>
                 {headline}
@@ -81,7 +88,7 @@ export function TaskFeedback({ task, answer, seed }: TaskFeedbackProps): ReactNo
           <RichText text={task.explanation} variant="smallProse" />
         </Animated.View>
       </ScrollView>
-      {hasContentBelow && <ScrollDownButton onPress={() => scrollRef.current?.scrollToEnd()} />}
+      {hasContentBelow && <ScrollDownButton scrollRef={scrollRef} getOffsetY={getNextOffsetY} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
 import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
-import { MAX_BAR_FONT_SCALE, MAX_READING_WIDTH, SPACE } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MAX_TWO_COLUMN_WIDTH, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { IconTile } from '../IconTile';
@@ -51,7 +51,7 @@ export function LessonLink({ lessonId, isReview }: LessonLinkProps): ReactNode {
 const styles = StyleSheet.create({
   column: {
     width: '100%',
-    maxWidth: MAX_READING_WIDTH,
+    maxWidth: MAX_TWO_COLUMN_WIDTH,
     alignSelf: 'center',
     alignItems: 'flex-start',
     marginTop: -SPACE.sm,

@@ -9,7 +9,6 @@ import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { HintButton } from '../Lesson/HintButton';
 import { StepHeader } from '../Lesson/StepHeader';
 import { TaskStep } from '../Lesson/TaskStep';
-import { StepMediaView } from '../Media/StepMediaView';
 
 interface TrainingTaskProps extends LoadedTask {
   session: TrainingSession;
@@ -55,8 +54,8 @@ export function TrainingTask({
         key={taskIndex}
         task={item.task}
         body={lessonItem?.step.body}
-        media={pack && <StepMediaView pack={pack} mediaRef={lessonItem?.step.mediaRef} />}
-        icons={pack?.icons}
+        pack={pack}
+        mediaRef={lessonItem?.step.mediaRef}
         seed={session.seed + taskIndex}
         onCheck={({ status }) => onCheck(item, status === 'correct')}
         onContinue={onContinue}

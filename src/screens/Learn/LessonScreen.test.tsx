@@ -18,7 +18,13 @@ import {
   readStoredProgress,
   typeAnswer,
 } from '../../testing/lessonActions';
-import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import {
+  PHONE,
+  pressControl,
+  renderApp,
+  restartApp,
+  TABLET_PORTRAIT,
+} from '../../testing/renderApp';
 
 describe('a text step', () => {
   const GUESS_STEP = buildTextStep({ reveal: 'They land together.' });
@@ -30,6 +36,17 @@ describe('a text step', () => {
 
     expect(screen.getByRole('heading', { name: 'A race' })).toBeOnTheScreen();
     expect(screen.getByText('Speed is distance per second.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['phone', PHONE, 24],
+    ['tablet', TABLET_PORTRAIT, 24 * 1.2],
+  ])('sizes its title for a %s', async (_device, size, expectedFontSize) => {
+    await openLesson([buildTextStep({ title: 'A race' })], { size });
+
+    expect(screen.getByRole('heading', { name: 'A race' })).toHaveStyle({
+      fontSize: expectedFontSize,
+    });
   });
 
   it('sets each line of a verse on its own', async () => {
