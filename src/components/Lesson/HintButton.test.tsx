@@ -42,6 +42,14 @@ describe('HintButton', () => {
     });
   });
 
+  it('repeats the prompt that the chat covers on a phone', async () => {
+    await openGapTask();
+
+    await pressControl('Hint');
+
+    expect(screen.getByText(buildGapTask().prompt)).toBeOnTheScreen();
+  });
+
   it('lets the owl explain after the check', async () => {
     await openGapTask(LEAKING_CLOUD);
     await screen.findByRole('button', { name: 'Hint' });
