@@ -4,18 +4,23 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScreenScroll } from './ScreenScroll';
 
 /** Replaces a screen whose route names an id that the catalogue does not have. */
 export function MissingContent(): ReactNode {
   const navigation = useNavigation();
   return (
     <Screen>
-      <EmptyState
-        icon={compass}
-        message="This isn’t here any more"
-        detail="It may have moved in an update."
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-      />
+      <ScreenHeader title="Not found" />
+      <ScreenScroll>
+        <EmptyState
+          icon={compass}
+          message="This isn’t here any more"
+          detail="It may have moved in an update."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </ScreenScroll>
     </Screen>
   );
 }

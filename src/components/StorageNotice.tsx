@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useTheme } from '../context/ThemeContext';
 import type { StorageHealth } from '../storage/storageHealth';
-import { SPACE } from '../theme';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -40,7 +40,13 @@ export function StorageNotice({ health }: StorageNoticeProps): ReactNode {
         { backgroundColor: colors.incorrectSoft, paddingBottom: insets.bottom + SPACE.sm },
       ]}
     >
-      <AppText role="alert" variant="smallLabel" tone="incorrect" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="smallLabel"
+        tone="incorrect"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {hasUnreadableData ? (

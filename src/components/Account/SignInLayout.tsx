@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { BRAND, PALETTES, RADIUS, SPACE } from '../../theme';
 import { GlyphButton } from '../GlyphButton';
+import { GradientOwlButton } from '../Owl/GradientOwlButton';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 import { Screen } from '../Screen';
 
@@ -25,10 +27,11 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-/** A form sheet over the brand gradient. The owl above it gives its space to the keyboard. */
+/** A form sheet over the brand gradient. The owl above it gives way to the keyboard and large text. */
 export function SignInLayout({ onClose, children }: SignInLayoutProps): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const owlSize = useWindowDimensions().height * OWL_HEIGHT_RATIO;
@@ -41,7 +44,7 @@ export function SignInLayout({ onClose, children }: SignInLayoutProps): ReactNod
           <GlyphButton glyph="close" label="Close" color={BRAND.onGradient} onPress={onClose} />
         </View>
         <View style={[styles.body, isTablet && styles.tabletBody]}>
-          {!isKeyboardVisible && (
+          {!isKeyboardVisible && (isTablet || !isLargeText) && (
             <View style={styles.hero}>
               {HALOS.map(({ sizeRatio, color }) => (
                 <View
@@ -62,6 +65,7 @@ export function SignInLayout({ onClose, children }: SignInLayoutProps): ReactNod
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <GradientOwlButton />
     </Screen>
   );
 }

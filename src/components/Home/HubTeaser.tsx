@@ -29,7 +29,7 @@ export function HubTeaser(): ReactNode {
           {seenPostIds.includes(post.id) ? 'From the Hub' : 'New in the Hub'}
         </AppText>
         <PostIcon post={post} />
-        <RichText text={post.title} variant="label" numberOfLines={3} />
+        <RichText text={post.title} variant="label" numberOfLines={5} />
       </Card>
     )
   );

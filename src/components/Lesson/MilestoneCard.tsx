@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+
+/** At the default text size. With less room the texts wrap below the picture. */
+const MIN_TEXT_WIDTH = 120;
 
 interface MilestoneCardProps {
   picture: ReactNode;
@@ -22,10 +25,11 @@ export function MilestoneCard({
   action,
   children,
 }: MilestoneCardProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       {picture}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="overline" tone="brand">
           {overline}
         </AppText>
@@ -45,5 +49,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.md,
   },
-  texts: { flexGrow: 1, flexBasis: 120, gap: SPACE.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
 });

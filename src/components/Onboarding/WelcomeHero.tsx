@@ -7,6 +7,7 @@ import { WelcomeArtwork } from './WelcomeArtwork';
 import { useTheme } from '../../context/ThemeContext';
 import { BRAND, MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
+import { GradientOwlButton } from '../Owl/GradientOwlButton';
 
 /** How much higher the base is at the right edge than at the left edge. */
 const SLANT_HEIGHT = 56;
@@ -43,6 +44,7 @@ export function WelcomeHero(): ReactNode {
       <View
         style={[styles.base, { backgroundColor: colors.background, transform: [{ rotate }] }]}
       />
+      <GradientOwlButton />
     </View>
   );
 }

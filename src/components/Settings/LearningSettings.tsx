@@ -28,6 +28,11 @@ export function LearningSettings(): ReactNode {
         tint="green"
         label="Haptics"
         detail="A gentle tap for a correct answer"
+        // The row enlarges the switch's touch target. Screen readers focus the switch itself.
+        accessible={false}
+        role="none"
+        tabIndex={-1}
+        onPress={() => updateSettings({ haptics: !isHapticsEnabled })}
         trailing={
           <Switch
             accessibilityLabel="Haptics"

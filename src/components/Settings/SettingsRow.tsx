@@ -12,13 +12,13 @@ import type { GlyphName } from '../Glyph';
 import { Touchable } from '../Touchable';
 import type { TouchableProps } from '../Touchable';
 
-interface SettingsRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'onPress'> {
+interface SettingsRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   glyph: GlyphName;
   tint: Tint;
   label: string;
   tone?: TextTone;
   detail?: string;
-  /** Replaces the chevron. A row without `onPress` holds its control here. */
+  /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 

@@ -62,7 +62,7 @@ export function OptionCard({
           style={[layout === 'smallTile' ? styles.smallText : styles.text, { color }]}
         />
         {detail !== undefined && (
-          <AppText variant="caption" tone="textSecondary">
+          <AppText variant="caption" tone="textSecondary" isCentered={!isRow}>
             {detail}
           </AppText>
         )}

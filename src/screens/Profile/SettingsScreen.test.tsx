@@ -33,6 +33,14 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 
+  it('toggles haptics when the row is pressed outside the switch', async () => {
+    const { keyValueStore } = await renderApp({ path: 'settings' });
+
+    await fireEventAsync.press(screen.getByText('A gentle tap for a correct answer'));
+
+    expect(JSON.parse(keyValueStore.items.get('tawny.settings')).state.haptics).toBe(false);
+  });
+
   it('stores the haptics setting', async () => {
     const { keyValueStore } = await renderApp({ path: 'settings' });
 
