@@ -11,6 +11,8 @@ interface GridProps {
   /** At the default text size. Larger text gives fewer columns. */
   minColumnWidth: number;
   maxColumnCount?: number;
+  /** Shares the parent's free height among the rows. */
+  isStretched?: boolean;
   children: ReactNode;
 }
 
@@ -18,6 +20,7 @@ interface GridProps {
 export function Grid({
   minColumnWidth,
   maxColumnCount = Infinity,
+  isStretched = false,
   children,
 }: GridProps): ReactNode {
   const { contentWidth } = useLayout();
@@ -29,7 +32,7 @@ export function Grid({
   // Rounded down to two decimals, so that a row never exceeds 100% and wraps.
   const cellPercentage = Math.floor(10_000 / columnCount) / 100;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isStretched && styles.stretched]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
@@ -43,5 +46,6 @@ export function Grid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  stretched: { flexGrow: 1, alignContent: 'stretch' },
   cell: { padding: GAP / 2 },
 });

@@ -6,7 +6,7 @@ import { useCatalogue } from '../../context/ContentContext';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useSuggestedLessons } from '../../hooks/progress/useSuggestedLessons';
 
-const MAX_LESSON_COUNT = 8;
+const MAX_LESSON_COUNT = 16;
 
 /** The first lessons of subjects in which Home suggests nothing. */
 export function OtherSubjectLessons(): ReactNode {

@@ -3,11 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PostRow } from './PostRow';
+import { PostTile } from './PostTile';
 import { useLayout } from '../../context/LayoutContext';
 import { useScrollBottomPadding } from '../../hooks/layout/useScrollBottomPadding';
 import { SPACE } from '../../theme';
 
-const MIN_COLUMN_WIDTH = 380;
+const MIN_COLUMN_WIDTH = 300;
+/** A row of tiles draws several SVG scenes, so fewer rows are mounted than by default. */
+const TILE_WINDOW_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 5 };
 const CELL_PADDING = SPACE.md / 2;
 
 interface PostListProps {
@@ -26,9 +29,10 @@ export function PostList({ posts, emptyState }: PostListProps): ReactNode {
       key={columnCount}
       numColumns={columnCount}
       data={posts}
+      {...(columnCount > 1 && TILE_WINDOW_PROPS)}
       renderItem={({ item }) => (
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <PostRow post={item} />
+          {columnCount > 1 ? <PostTile post={item} /> : <PostRow post={item} />}
         </View>
       )}
       ListEmptyComponent={emptyState}

@@ -8,14 +8,18 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { ExampleChipSection } from '../ExampleChipSection';
 import { OutlinedField } from '../OutlinedField';
+import { TabletOwl } from '../Owl/TabletOwl';
 import { PrimaryButton } from '../PrimaryButton';
 
 interface TopicFormProps {
+  /** Topics to offer while the field is empty. */
+  examples: string[];
   onSubmit: (text: string) => void;
 }
 
-export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
+export function TopicForm({ examples, onSubmit }: TopicFormProps): ReactNode {
   const [text, setText] = useState('');
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const debouncedText = useDebouncedValue(text);
@@ -32,6 +36,7 @@ export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
 
   return (
     <>
+      <TabletOwl mood="thinking" />
       <Card style={styles.card}>
         <AppText role="heading" variant="heading">
           What are you curious about?
@@ -50,6 +55,9 @@ export function TopicForm({ onSubmit }: TopicFormProps): ReactNode {
         />
         <PrimaryButton label="Create posts" onPress={handleSubmit} />
       </Card>
+      {text === '' && (
+        <ExampleChipSection title="Need an idea?" examples={examples} onSelect={setText} />
+      )}
       {topicTextSchema.safeParse(debouncedText).success && (
         <TopicSuggestions query={debouncedText} />
       )}

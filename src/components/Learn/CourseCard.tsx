@@ -4,7 +4,9 @@ import { getCourseProgress } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CourseOutline } from './CourseOutline';
 import { CourseSummary } from './CourseSummary';
+import { useLayout } from '../../context/LayoutContext';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { formatLessonProgress } from '../../utils/text/formatLessonProgress';
 import { Card } from '../Card';
@@ -15,6 +17,7 @@ interface CourseCardProps {
 
 export function CourseCard({ course }: CourseCardProps): ReactNode {
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   const progressText = formatLessonProgress(getCourseProgress(useProgress(), course));
   return (
     <Card
@@ -23,6 +26,7 @@ export function CourseCard({ course }: CourseCardProps): ReactNode {
       style={styles.card}
     >
       <CourseSummary course={course} />
+      {isTablet && <CourseOutline course={course} />}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogue } from '../../context/ContentContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
 import { BRAND, SPACE } from '../../theme';
 import { AppText } from '../AppText';
@@ -18,6 +19,7 @@ interface SubjectOptionProps {
 
 export function SubjectOption({ subject, isSelected, onToggle }: SubjectOptionProps): ReactNode {
   const { colors } = useTheme();
+  const { isTablet } = useLayout();
   const { icons } = useCatalogue();
   const cardColors = isSelected
     ? { borderColor: BRAND.fill, backgroundColor: colors.brandSoft }
@@ -30,9 +32,9 @@ export function SubjectOption({ subject, isSelected, onToggle }: SubjectOptionPr
       onPress={onToggle}
       style={[styles.card, cardColors]}
     >
-      <IconTile icon={icons[subject.icon]} tint={subject.tint} />
-      <View style={styles.name}>
-        <AppText variant="smallLabel" isCentered>
+      <IconTile icon={icons[subject.icon]} tint={subject.tint} size={isTablet ? 64 : 52} />
+      <View style={!isTablet && styles.name}>
+        <AppText variant={isTablet ? 'label' : 'smallLabel'} isCentered>
           {subject.name}
         </AppText>
       </View>
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.xs,
     paddingBottom: SPACE.md,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SubjectOption } from './SubjectOption';
 import { useCatalogue } from '../../context/ContentContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { toggleId } from '../../utils/selection/toggleId';
 import { Grid } from '../Grid';
@@ -9,6 +10,7 @@ import { Grid } from '../Grid';
 /** Edits the `selectedSubjectIds` setting. Each change is saved at once. */
 export function SubjectPicker(): ReactNode {
   const { subjects } = useCatalogue();
+  const { isTablet } = useLayout();
   const selectedIds = useSetting('selectedSubjectIds');
   const updateSettings = useUpdateSettings();
 
@@ -17,7 +19,7 @@ export function SubjectPicker(): ReactNode {
   }
 
   return (
-    <Grid minColumnWidth={100} maxColumnCount={5}>
+    <Grid minColumnWidth={isTablet ? 150 : 100} maxColumnCount={5} isStretched>
       {subjects.map((subject) => (
         <SubjectOption
           key={subject.id}

@@ -1,13 +1,17 @@
 import { getGrowthStage, getLevelProgress, getTotals } from '@tawny/domain/progress';
 import type { GrowthStage } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useLayout } from '../../context/LayoutContext';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { ProgressBar } from '../ProgressBar';
+
+const PHONE_OWL_SIZE = 168;
+const TABLET_OWL_HEIGHT_FRACTION = 0.25;
 
 const GROWTH_STAGE_NAMES: Record<GrowthStage, string> = {
   chick: 'Chick',
@@ -17,10 +21,13 @@ const GROWTH_STAGE_NAMES: Record<GrowthStage, string> = {
 };
 
 export function LevelSummary(): ReactNode {
+  const { isTablet } = useLayout();
+  const { height } = useWindowDimensions();
+  const owlSize = isTablet ? Math.round(height * TABLET_OWL_HEIGHT_FRACTION) : PHONE_OWL_SIZE;
   const { level, xpToNextLevel, fraction } = getLevelProgress(getTotals(useProgress()).xp);
   return (
     <View style={styles.summary}>
-      <AnimatedLearnerOwl size={168} mood="idle" />
+      <AnimatedLearnerOwl size={owlSize} mood="idle" />
       <AppText variant="heading" isCentered>
         {GROWTH_STAGE_NAMES[getGrowthStage(level)]} · Level {level}
       </AppText>

@@ -9,14 +9,13 @@ import { OptionRow } from './OptionRow';
 import { OwlItemTile } from './OwlItemTile';
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasTwoColumns } from '../../hooks/layout/useHasTwoColumns';
 import { useOwlAppearance } from '../../hooks/owl/useOwlAppearance';
 import { useOwnedItems } from '../../hooks/owl/useOwnedItems';
 import { useWearItem } from '../../hooks/owl/useWearItem';
-import { RADIUS, SPACE } from '../../theme';
+import { MAX_READING_WIDTH, RADIUS, SPACE } from '../../theme';
 import { Chip } from '../Chip';
 import { HorizontalGradient } from '../HorizontalGradient';
-
-const MIN_TWO_COLUMN_WIDTH = 700;
 
 const SLOT_NAMES: Record<OwlSlot, string> = {
   plumage: 'Plumage',
@@ -37,7 +36,8 @@ export function OwlEditor(): ReactNode {
   const ownedItems = useOwnedItems();
   const wearItem = useWearItem();
   const [selectedSlot, setSelectedSlot] = useState<OwlSlot>('plumage');
-  const isWide = useLayout().contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const isWide = useHasTwoColumns();
+  const isWrapping = useLayout().contentWidth >= MAX_READING_WIDTH;
   return (
     <View style={[styles.editor, isWide && styles.columns]}>
       <HorizontalGradient
@@ -47,7 +47,7 @@ export function OwlEditor(): ReactNode {
         <LevelSummary />
       </HorizontalGradient>
       <View style={[styles.options, isWide && styles.optionsColumn]}>
-        <OptionRow role="tablist" label="Item categories" isWrapping={isWide}>
+        <OptionRow role="tablist" label="Item categories" isWrapping={isWrapping}>
           {OWL_SLOTS.map((slot) => (
             <Chip
               key={slot}
@@ -63,7 +63,7 @@ export function OwlEditor(): ReactNode {
           key={selectedSlot}
           role="radiogroup"
           label={SLOT_NAMES[selectedSlot]}
-          isWrapping={isWide}
+          isWrapping={isWrapping}
         >
           {listItems(selectedSlot, ownedItems).map((item) => (
             <OwlItemTile

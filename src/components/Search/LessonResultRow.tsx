@@ -44,6 +44,7 @@ export const LessonResultRow = memo(function LessonResultRow({
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

@@ -1,18 +1,18 @@
 import { LESSON_INDEX_PACK, searchLessons } from '@tawny/domain/search';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LessonResultRow } from './LessonResultRow';
 import { useCatalogue } from '../../context/ContentContext';
 import { usePack } from '../../hooks/content/usePack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { SPACE } from '../../theme';
+import { Grid } from '../Grid';
 import { QueryBoundary } from '../QueryBoundary';
 
 interface LessonResultsProps {
   query: string;
   maxCount?: number;
+  columnCount?: number;
   /** Shown while `query` is blank. */
   initialState?: ReactNode;
   /** Shown when no lesson fits. */
@@ -22,6 +22,7 @@ interface LessonResultsProps {
 export function LessonResults({
   query,
   maxCount,
+  columnCount = 1,
   initialState,
   emptyState,
 }: LessonResultsProps): ReactNode {
@@ -44,14 +45,10 @@ export function LessonResults({
     return <QueryBoundary query={indexQuery}>{() => emptyState}</QueryBoundary>;
   }
   return (
-    <View style={styles.list}>
+    <Grid minColumnWidth={280} maxColumnCount={columnCount}>
       {lessons.slice(0, maxCount).map((lesson) => (
         <LessonResultRow key={lesson.id} lesson={lesson} />
       ))}
-    </View>
+    </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: SPACE.sm },
-});

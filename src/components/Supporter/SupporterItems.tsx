@@ -1,6 +1,6 @@
 import { applyOwlItem, DEFAULT_OWL_APPEARANCE, SUPPORTER_ITEMS } from '@tawny/domain/companion';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../theme';
@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { OwlPicture } from '../Owl/OwlPicture';
 
-const FULL_SET_SIZE = 168;
+const FULL_SET_WINDOW_HEIGHT_FRACTION = 0.26;
 const ITEM_SIZE = 60;
 
 const BASE_APPEARANCE = { ...DEFAULT_OWL_APPEARANCE, growthStage: 'adult' } as const;
@@ -21,10 +21,11 @@ const PREVIEWS = SUPPORTER_ITEMS.map((item) => ({
 /** An owl in the whole supporter set, above each item by itself. */
 export function SupporterItems(): ReactNode {
   const { colors } = useTheme();
+  const fullSetSize = Math.round(useWindowDimensions().height * FULL_SET_WINDOW_HEIGHT_FRACTION);
   return (
     <Card style={styles.card}>
       <View style={[styles.fullSet, { backgroundColor: colors.tints.purple }]}>
-        <OwlPicture appearance={FULL_SET_APPEARANCE} size={FULL_SET_SIZE} />
+        <OwlPicture appearance={FULL_SET_APPEARANCE} size={fullSetSize} />
       </View>
       <View style={styles.items}>
         {PREVIEWS.map(({ name, appearance }) => (

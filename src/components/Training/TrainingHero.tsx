@@ -1,16 +1,20 @@
 import { getStreak } from '@tawny/domain/progress';
 import { SET_SIZE } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
+import { useIsPortraitTablet } from '../../hooks/layout/useIsPortraitTablet';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
 import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
+
+const PHONE_OWL_SIZE = 88;
+const TABLET_OWL_HEIGHT_FRACTION = 0.25;
 
 function describeStreakEffect(streakDays: number, isActiveToday: boolean): string {
   if (isActiveToday) {
@@ -24,16 +28,30 @@ function describeStreakEffect(streakDays: number, isActiveToday: boolean): strin
 export function TrainingHero(): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
+  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const { streakDays, isActiveToday } = getStreak(useProgress(), useNow());
+  const isStacked = useIsPortraitTablet();
+  const owlSize = isTablet ? Math.round(height * TABLET_OWL_HEIGHT_FRACTION) : PHONE_OWL_SIZE;
   return (
-    <View style={[styles.hero, { backgroundColor: colors.brandSoft }]}>
-      {(isTablet || !isLargeText) && (
-        <AnimatedLearnerOwl size={isTablet ? 180 : 88} mood="encouraging" />
-      )}
+    <View
+      style={[
+        styles.hero,
+        isTablet && styles.growingHero,
+        isStacked && styles.stackedHero,
+        { backgroundColor: colors.brandSoft },
+      ]}
+    >
+      {(isTablet || !isLargeText) && <AnimatedLearnerOwl size={owlSize} mood="encouraging" />}
       <View style={styles.texts}>
-        <AppText variant={isTablet ? 'display' : 'heading'}>Make it stick</AppText>
-        <AppText variant={isTablet ? 'body' : 'caption'} tone="textSecondary">
+        <AppText variant={isTablet ? 'display' : 'heading'} isCentered={isStacked}>
+          Make it stick
+        </AppText>
+        <AppText
+          variant={isTablet ? 'body' : 'caption'}
+          tone="textSecondary"
+          isCentered={isStacked}
+        >
           {describeStreakEffect(streakDays, isActiveToday)}
         </AppText>
       </View>
@@ -49,5 +67,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     borderRadius: RADIUS.lg,
   },
-  texts: { flex: 1, gap: SPACE.xs },
+  growingHero: { flexGrow: 1 },
+  stackedHero: { flexDirection: 'column', justifyContent: 'center', paddingBottom: SPACE.xl },
+  texts: { flexShrink: 1, gap: SPACE.xs },
 });

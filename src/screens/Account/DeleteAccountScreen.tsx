@@ -48,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen>
       <ScreenHeader title="Delete account" />
       {uid ? (
-        <ScreenScroll isNarrow>
+        <ScreenScroll isNarrow isShort>
           <Card>
             <OutcomeList title="Deleted for good" kind="removed" items={REMOVED_ITEMS} />
           </Card>
@@ -59,10 +59,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <TextButton label="Keep my account" onPress={() => navigation.goBack()} />
         </ScreenScroll>
       ) : (
-        <EmptyState
-          {...(email ? SIGNED_OUT_STATE : DELETED_STATE)}
-          action={{ label: 'Done', onPress: () => navigation.goBack() }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            {...(email ? SIGNED_OUT_STATE : DELETED_STATE)}
+            action={{ label: 'Done', onPress: () => navigation.goBack() }}
+          />
+        </ScreenScroll>
       )}
       <Sheet
         title="Delete this account?"

@@ -31,7 +31,7 @@ export function SupporterScreen({ billing }: SupporterScreenProps): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Support Tawny" />
-      <ScreenScroll isNarrow>
+      <ScreenScroll isNarrow isShort>
         <SupporterItems />
         <View aria-live="polite" style={styles.text}>
           <AppText role="heading" variant="title" isCentered>

@@ -12,7 +12,7 @@ export function MomentScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Daily moment" />
-      <ScreenScroll isNarrow>
+      <ScreenScroll isNarrow isShort>
         <QueryBoundary query={query}>
           {(moment) => moment && <MomentDetail moment={moment} />}
         </QueryBoundary>

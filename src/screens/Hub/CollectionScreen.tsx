@@ -63,7 +63,10 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>): Rea
     flaggedPosts.length === 0 ? (
       <EmptyState
         {...selectedFilter.emptyState}
-        action={{ label: 'Browse the Hub', onPress: () => navigation.goBack() }}
+        action={{
+          label: 'Browse the Hub',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Hub' }),
+        }}
       />
     ) : (
       <EmptyState

@@ -10,7 +10,13 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { trackAppState } from '../../testing/appState';
 import { createTestServices } from '../../testing/createTestServices';
 import { getVisibleHeading, layOutFeed, scrollFeedTo } from '../../testing/hubActions';
-import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import {
+  pressControl,
+  renderApp,
+  resizeWindow,
+  restartApp,
+  TABLET_PORTRAIT,
+} from '../../testing/renderApp';
 
 const CATALOGUE = buildCataloguePack({
   subjects: [buildSubject(), buildSubject({ id: 'art', name: 'Art', order: 2 })],
@@ -189,6 +195,17 @@ describe('the Collection', () => {
     expect(await screen.findByText('Save posts to find them here')).toBeOnTheScreen();
   });
 
+  it('leads from its empty state to the Hub after a deep link', async () => {
+    await renderApp({
+      services: createTestServices({ packs: buildHubPacks({ posts: buildPosts(1) }) }),
+      path: 'collection',
+    });
+
+    await pressControl('Browse the Hub');
+
+    expect(await screen.findByRole('tab', { name: 'Hub' })).toBeSelected();
+  });
+
   describe('with a saved and a liked post', () => {
     beforeEach(async () => {
       const postInteraction = {
@@ -201,6 +218,14 @@ describe('the Collection', () => {
         path: 'collection',
       });
       await screen.findByText('Title of volcano');
+    });
+
+    it('opens a post from its tile on a tablet', async () => {
+      await resizeWindow(TABLET_PORTRAIT);
+
+      await pressControl(/Title of whale/);
+
+      expect(await screen.findByRole('heading', { name: 'Title of whale' })).toBeOnTheScreen();
     });
 
     it('filters to the liked post', async () => {

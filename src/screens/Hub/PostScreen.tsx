@@ -19,7 +19,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Post" />
-      <ScreenScroll isNarrow>
+      <ScreenScroll isNarrow isShort>
         <PostLoader postId={route.params.postId}>
           {(post) => (
             <Card style={styles.card}>

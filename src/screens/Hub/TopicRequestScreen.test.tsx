@@ -43,6 +43,14 @@ async function openGeneratedPost() {
 }
 
 describe('TopicRequestScreen', () => {
+  it('fills the field with an example topic', async () => {
+    await renderTopicForm();
+
+    await pressControl('Origami');
+
+    expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Origami');
+  });
+
   it('offers a guest sign-in instead of the field', async () => {
     await renderApp({ path: 'hub' });
 

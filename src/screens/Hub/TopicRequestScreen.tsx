@@ -16,6 +16,8 @@ import { useRequestTopic } from '../../hooks/hub/useRequestTopic';
 import type { ScreenProps } from '../../navigation/types';
 import { removeTopicRequest } from '../../storage/definitions/topicRequestsStore';
 
+const EXAMPLE_TOPICS = ['Volcanoes', 'The Silk Road', 'How bees talk', 'Origami', 'Sleep', 'Jazz'];
+
 export function TopicRequestScreen({ navigation }: ScreenProps<'TopicRequest'>): ReactNode {
   const { topicRequests } = useStores();
   const { requests } = useStore(topicRequests);
@@ -32,7 +34,10 @@ export function TopicRequestScreen({ navigation }: ScreenProps<'TopicRequest'>):
       <ScreenHeader title="Request a topic" />
       <ScreenScroll isNarrow>
         {isSignedIn ? (
-          <TopicForm onSubmit={requestTopic} />
+          <TopicForm
+            examples={requests.length === 0 ? EXAMPLE_TOPICS : []}
+            onSubmit={requestTopic}
+          />
         ) : (
           <EmptyState
             icon={sparkles}

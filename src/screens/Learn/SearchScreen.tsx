@@ -1,28 +1,33 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { ExampleChipSection } from '../../components/ExampleChipSection';
+import { OtherSubjectLessons } from '../../components/Home/OtherSubjectLessons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { LessonResults } from '../../components/Search/LessonResults';
 import { NoLessonsFound } from '../../components/Search/NoLessonsFound';
 import { SearchField } from '../../components/SearchField';
-import { Section } from '../../components/Section';
+import { useLayout } from '../../context/LayoutContext';
+import { useHasTwoColumns } from '../../hooks/layout/useHasTwoColumns';
 import { SPACE } from '../../theme';
 import { EXAMPLE_QUESTIONS } from '../../utils/tutor/suggestQuestions';
 
 export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  const examples = (
-    <Section title="Try a word or a whole question">
-      <View style={styles.examples}>
-        {EXAMPLE_QUESTIONS.map((question) => (
-          <Chip key={question} label={question} onPress={() => setQuery(question)} />
-        ))}
-      </View>
-    </Section>
+  const { isTablet } = useLayout();
+  const hasTwoColumns = useHasTwoColumns();
+  const suggestions = (
+    <>
+      <ExampleChipSection
+        title="Try a word or a whole question"
+        examples={EXAMPLE_QUESTIONS}
+        onSelect={setQuery}
+      />
+      {isTablet && <OtherSubjectLessons />}
+    </>
   );
   return (
     <Screen>
@@ -38,7 +43,8 @@ export function SearchScreen(): ReactNode {
       <ScreenScroll>
         <LessonResults
           query={query}
-          initialState={examples}
+          columnCount={hasTwoColumns ? 2 : 1}
+          initialState={suggestions}
           emptyState={<NoLessonsFound query={query} />}
         />
       </ScreenScroll>
@@ -48,5 +54,4 @@ export function SearchScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
-  examples: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

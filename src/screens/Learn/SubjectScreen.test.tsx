@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createLearnerServices } from '../../testing/createLearnerServices';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, TABLET_PORTRAIT } from '../../testing/renderApp';
 
 describe('SubjectScreen', () => {
   it('shows a course with its level, goal and progress', async () => {
@@ -14,6 +14,23 @@ describe('SubjectScreen', () => {
     expect(card.getByText('Level 1')).toBeOnTheScreen();
     expect(card.getByText('Predict how things move.')).toBeOnTheScreen();
     expect(card.getByText('1 of 3 lessons done')).toBeOnTheScreen();
+  });
+
+  it('lists the lessons of a course on a tablet', async () => {
+    await renderApp({
+      services: createLearnerServices(),
+      path: 'subjects/history',
+      size: TABLET_PORTRAIT,
+    });
+
+    const card = within(screen.getByRole('button', { name: /^Ancient Egypt,/ }));
+    expect(card.getByText('The Nile')).toBeOnTheScreen();
+  });
+
+  it('has the owl button when the subject is unknown', async () => {
+    await renderApp({ services: createLearnerServices(), path: 'subjects/alchemy' });
+
+    expect(screen.getByRole('button', { name: 'Ask Tawny' })).toBeOnTheScreen();
   });
 
   it('lists only the courses of its subject', async () => {

@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Illustration } from '../../components/Illustration';
 import { LevelPicker } from '../../components/Onboarding/LevelPicker';
 import { OnboardingFooter } from '../../components/Onboarding/OnboardingFooter';
+import { TabletOwl } from '../../components/Owl/TabletOwl';
 import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -55,7 +56,8 @@ export function OnboardingPlacementScreen({
           ))}
         </ScrollView>
       </ScreenHeader>
-      <ScreenScroll isNarrow>
+      <ScreenScroll isNarrow isShort>
+        <TabletOwl mood="thinking" />
         {subject && <LevelPicker subject={subject} level={level} onSelect={setLevel} />}
       </ScreenScroll>
       <OnboardingFooter>

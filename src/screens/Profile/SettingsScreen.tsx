@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { TabletOwl } from '../../components/Owl/TabletOwl';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScroll isNarrow>
+        <TabletOwl mood="idle" />
         <AccountSettings />
         <LearningSettings />
         <ThemeSettings />

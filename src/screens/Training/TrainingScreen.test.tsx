@@ -85,7 +85,7 @@ describe('Training', () => {
 
     await openTraining({ packs: TEMPLATE_PACKS, stores: { progress } });
 
-    expect(screen.getAllByRole('button', { name: /^Lesson: / })).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: /, \d+ min$/ })).toHaveLength(1);
   });
 
   it('gives the hint of a generated task', async () => {
