@@ -40,6 +40,9 @@ public class Launcher {
   private static final JavaFileManager PLATFORM_FILES =
       COMPILER.getStandardFileManager(null, null, StandardCharsets.UTF_8);
 
+  /** Released to print an error, because a program's static fields can hold the rest of the heap. */
+  private static byte[] reservedMemory = new byte[2_000_000];
+
   public static void main(String[] args) throws Exception {
     for (int index = 0; index < WARM_UP_COUNT; index++) {
       runSource(WARM_UP_SOURCE);
@@ -72,8 +75,10 @@ public class Launcher {
     try {
       mainMethod.setAccessible(true);
       mainMethod.invoke(null, (Object) new String[0]);
-    } catch (InvocationTargetException | ExceptionInInitializerError error) {
-      printError(error.getCause(), classFiles.keySet());
+    } catch (InvocationTargetException | ExceptionInInitializerError | OutOfMemoryError error) {
+      reservedMemory = null;
+      // With a full heap, reflection cannot allocate the exception that wraps the program's.
+      printError(error instanceof OutOfMemoryError ? error : error.getCause(), classFiles.keySet());
     }
   }
 

@@ -121,6 +121,18 @@ describe.concurrent('limits', () => {
       () => runJava('byte[] bytes = new byte[400_000_000];'),
       'OutOfMemoryError',
     ],
+    [
+      'a Python list that grows to 400 MB',
+      () => runPython('rows = []\nfor _ in range(50_000): rows.append([0] * 1000)'),
+      'MemoryError',
+    ],
+    [
+      'a static Java list that grows to 400 MB',
+      () =>
+        runJava(`class Store { static java.util.List<byte[]> rows = new java.util.LinkedList<>(); }
+          for (int index = 0; index < 400_000; index++) Store.rows.add(new byte[1000]);`),
+      'OutOfMemoryError: Java heap space',
+    ],
     ['a child process', () => runPython('import os\nos.fork()'), 'OSError'],
     ['an anonymous memory file', () => runPython('import os\nos.memfd_create("file")'), 'OSError'],
     [
