@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import type { DeviceLanguage } from '@tawny/domain/studio';
 import { buildSync } from 'esbuild';
@@ -23,15 +24,20 @@ const CONTENT_SECURITY_POLICY = [
 ].join('; ');
 
 interface RuntimeBinaries {
-  wasmBase64?: string;
+  gzippedWasmBase64?: string;
   libraryBase64?: string;
 }
 
-function readPackageFile(specifier: string, encoding: BufferEncoding): string {
-  return readFileSync(require.resolve(specifier), encoding);
+function readPackageFile(specifier: string): Buffer {
+  return readFileSync(require.resolve(specifier));
 }
 
-/** The npm package has only source files, and compiling them is three quarters of a worker's boot. */
+/** Decompressing a byte in the page takes much less time than sending it there by message. */
+function compressPackageFile(specifier: string): string {
+  return gzipSync(readPackageFile(specifier)).toString('base64');
+}
+
+/** The npm package has only source files, and compiling them is more than half of a worker's boot. */
 async function compilePythonLibrary(): Promise<string> {
   const pyodide = await loadPyodide();
   pyodide.runPython(readFileSync(path.join(__dirname, 'compile_python_library.py'), 'utf8'));
@@ -41,10 +47,10 @@ async function compilePythonLibrary(): Promise<string> {
 async function buildBinaries(): Promise<Record<DeviceLanguage, RuntimeBinaries>> {
   return {
     python: {
-      wasmBase64: readPackageFile('pyodide/pyodide.asm.wasm', 'base64'),
+      gzippedWasmBase64: compressPackageFile('pyodide/pyodide.asm.wasm'),
       libraryBase64: await compilePythonLibrary(),
     },
-    sql: { wasmBase64: readPackageFile('@sqlite.org/sqlite-wasm/sqlite3.wasm', 'base64') },
+    sql: { gzippedWasmBase64: compressPackageFile('@sqlite.org/sqlite-wasm/sqlite3.wasm') },
     javascript: {},
     html: {},
     react: {},
@@ -80,7 +86,7 @@ function bundleEntryPoint(
 
 function buildRuntimeChunks(language: string, binaries: RuntimeBinaries): string[] {
   // loadPyodide downloads this script unless it has run already.
-  const prelude = language === 'python' ? readPackageFile('pyodide/pyodide.asm.js', 'utf8') : '';
+  const prelude = language === 'python' ? readPackageFile('pyodide/pyodide.asm.js').toString() : '';
   const archive = JSON.stringify({
     script: prelude + bundleEntryPoint(`runtimes/${language}`).script,
     ...binaries,

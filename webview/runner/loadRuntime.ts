@@ -12,7 +12,7 @@ export interface Runtime {
 /** The JSON that a runtime's chunks form when they are joined. */
 interface RuntimeArchive {
   script: string;
-  wasmBase64?: string;
+  gzippedWasmBase64?: string;
   libraryBase64?: string;
 }
 
@@ -44,18 +44,24 @@ function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
+async function compileWasm(gzippedWasmBase64: string): Promise<WebAssembly.Module> {
+  const { body } = new Response(decodeBase64(gzippedWasmBase64));
+  const wasmStream = body?.pipeThrough(new DecompressionStream('gzip'));
+  return WebAssembly.compile(await new Response(wasmStream).arrayBuffer());
+}
+
 async function readRuntime(language: DeviceLanguage): Promise<Runtime> {
   // One chunk at a time, so that the app never holds a whole runtime in memory.
   let archiveText = '';
   for (let index = 0; index < (CHUNK_COUNT_BY_LANGUAGE[language] ?? 0); index += 1) {
     archiveText += await requestAsset(`${language}-${index}.pack`);
   }
-  const { script, wasmBase64, libraryBase64 }: RuntimeArchive = JSON.parse(archiveText);
+  const { script, gzippedWasmBase64, libraryBase64 }: RuntimeArchive = JSON.parse(archiveText);
   return {
     script,
     scriptUrl: URL.createObjectURL(new Blob([script], { type: 'text/javascript' })),
     files: {
-      wasmModule: wasmBase64 ? await WebAssembly.compile(decodeBase64(wasmBase64)) : undefined,
+      wasmModule: gzippedWasmBase64 ? await compileWasm(gzippedWasmBase64) : undefined,
       library: libraryBase64 ? decodeBase64(libraryBase64) : undefined,
     },
   };
