@@ -38,6 +38,20 @@ test('the editor inserts ASCII quotes for the curly quotes of a keyboard', async
   await expect(findEditor(page)).toHaveText('print("owl")');
 });
 
+test('the editor normalises the line ends, tabs and punctuation of pasted code', async ({
+  page,
+}) => {
+  await openProject(page, 'python');
+
+  await findEditor(page).evaluate((element, text) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/plain', text);
+    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  }, 'if 2 – 1:\r\n\tprint(‘owl’)');
+
+  await waitForStoredText(page, 'codeProjects', JSON.stringify("if 2 - 1:\n    print('owl')"));
+});
+
 test('Undo removes what a symbol key inserted', async ({ page }) => {
   await openProject(page, 'javascript', 'hoot');
   await findControl(page, '(').click();

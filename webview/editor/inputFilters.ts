@@ -5,6 +5,9 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/[“”„«»]/g, '"'],
   [/[‘’‚]/g, "'"],
   [/—/g, '--'],
+  [/[–−]/g, '-'],
+  // Python rejects a pasted tab beside the spaces that the editor indents with.
+  [/(?<=^\t*)\t/gm, '    '],
   [/[\u00A0\u202F]/g, ' '],
   [/[\u200B\uFEFF]|(?![\t\n])\p{Control}/gu, ''],
 ];
