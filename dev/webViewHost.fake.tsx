@@ -21,10 +21,13 @@ interface FakeWebViewHost extends WebViewHost {
   programs: DeviceProgram[];
   highlight?: LineHighlight;
   readFileNames: string[];
+  /** Ends every mounted page, as Android does when it ends their shared renderer process. */
+  crashPages(): void;
 }
 
 /** The editor is a text input with the label "Code". The runner replays `runEvents`. */
 export function createFakeWebViewHost(): FakeWebViewHost {
+  const crashListeners = new Set<() => void>();
   const host: FakeWebViewHost = {
     View: FakeWebView,
     createNonce: () => NONCE,
@@ -35,6 +38,7 @@ export function createFakeWebViewHost(): FakeWebViewHost {
     runEvents: [],
     programs: [],
     readFileNames: [],
+    crashPages: () => [...crashListeners].forEach((listener) => listener()),
   };
 
   function recordCommand(command: EditorCommand | RunnerCommand): void {
@@ -42,8 +46,9 @@ export function createFakeWebViewHost(): FakeWebViewHost {
     if (command.type === 'run') host.programs.push(command.program);
   }
 
-  function FakeWebView({ ref, html, onMessage }: WebViewProps): ReactNode {
+  function FakeWebView({ ref, html, onMessage, onCrash }: WebViewProps): ReactNode {
     const [source, setSource] = useState('');
+    const [hasCrashed, setHasCrashed] = useState(false);
 
     function postToApp(message: EditorMessage | RunnerMessage): void {
       onMessage(NONCE + JSON.stringify(message));
@@ -55,6 +60,7 @@ export function createFakeWebViewHost(): FakeWebViewHost {
     }
 
     function handleCommand(command: EditorCommand | RunnerCommand): void {
+      if (hasCrashed) return;
       recordCommand(command);
       if (command.type === 'open') setSource(command.source);
       if (command.type === 'replace') changeSource(command.source);
@@ -73,8 +79,19 @@ export function createFakeWebViewHost(): FakeWebViewHost {
     }));
     useEffect(() => postReadyMessage(), []);
 
+    const crashPage = useEffectEvent(() => {
+      setHasCrashed(true);
+      onCrash();
+    });
+    useEffect(() => {
+      const listener = (): void => crashPage();
+      crashListeners.add(listener);
+      return () => void crashListeners.delete(listener);
+    }, []);
+
     return (
-      html === 'editor.html' && (
+      html === 'editor.html' &&
+      !hasCrashed && (
         <TextInput
           aria-label="Code"
           value={source}

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, BrowserContext, LaunchOptions, Page } from '@playwright/test';
 import { runnerMessageSchema } from '@tawny/domain/studio';
 import type { DeviceLanguage } from '@tawny/domain/studio';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromiumLaunchOptions';
 import { decodeMessage, encodeCommand, insertNonce } from '../../src/services/studio/pageProtocol';
 import { createRunnerClient } from '../../src/services/studio/runnerClient';
 import type { RunnerClient } from '../../src/services/studio/runnerClient';
@@ -14,6 +15,16 @@ const ASSET_DIRECTORY = path.join(__dirname, '../../webview/dist');
 
 const BRIDGE_SCRIPT =
   'window.ReactNativeWebView = { postMessage: (text) => void postToHost(text) }';
+
+export const RUNNER_LAUNCH_OPTIONS: LaunchOptions = {
+  ...CHROMIUM_LAUNCH_OPTIONS,
+  args: [
+    // A WebView runs a page and its frames in one process.
+    '--disable-site-isolation-trials',
+    // Ends that process at a heap of 128 MB, so that no program can exhaust the machine's memory.
+    '--js-flags=--max-old-space-size=128',
+  ],
+};
 
 export interface ChromiumRunner extends Pick<RunnerClient, 'startRun' | 'stopRun'> {
   getPage(): Promise<Page>;
@@ -35,7 +46,7 @@ async function dispatchMessage(page: Page, text: string): Promise<void> {
  * page takes the place of the WebView, and runs `setupScript` first.
  */
 export function openRunner(
-  browser: Browser,
+  browser: Browser | BrowserContext,
   language: DeviceLanguage,
   setupScript = '',
 ): ChromiumRunner {

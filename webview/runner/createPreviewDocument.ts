@@ -4,8 +4,11 @@ import { transform } from 'sucrase';
 import { instrumentHtml } from './instrumentHtml';
 import { instrumentScript, SourceSyntaxError } from './instrumentScript';
 
-/** The frame also inherits the runner page's policy, which blocks the network. */
-const POLICY_TAG = `<meta http-equiv="Content-Security-Policy" content="worker-src 'none'">`;
+/**
+ * Blocks `eval`, whose code would have no deadline guard. The frame also inherits the runner page's
+ * policy, which blocks the network.
+ */
+const POLICY_TAG = `<meta http-equiv="Content-Security-Policy" content="script-src 'unsafe-inline'; worker-src 'none'">`;
 const DEFAULT_STYLE_TAG =
   '<style>html{font-family:system-ui,sans-serif}button,input{font-size:1rem}</style>';
 
@@ -33,9 +36,9 @@ export function createPreviewDocument(program: DeviceProgram, runtimeScript: str
   const { language, source, domChecks = [] } = program;
   const namedScript = JSON.stringify(`${runtimeScript}\n//# sourceURL=runtime.js`);
   return [
-    POLICY_TAG,
     DEFAULT_STYLE_TAG,
     createScriptTag(`eval(${namedScript});startPreview(${JSON.stringify(domChecks)})`),
+    POLICY_TAG,
     language === 'react' ? createReactMarkup(source) : instrumentHtml(source),
   ].join('');
 }

@@ -8,6 +8,7 @@ import { extendWithRunner, setUpBrowser } from '../testing/setUpRunner';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 const COUNTER_TABLE = 'WITH RECURSIVE n(x) AS (SELECT 1 UNION ALL SELECT x + 1 FROM n)';
+const GROWING_ARRAY_SCRIPT = 'const rows = []; while (true) rows.push(Array(100000).fill(0.5));';
 
 // Each test's page is closed when the test ends, which bounds a program whose limit fails.
 const it = extendWithRunner(await setUpBrowser());
@@ -18,7 +19,6 @@ describe.concurrent('the time limit', () => {
     ['sql', `${COUNTER_TABLE} SELECT MAX(x) FROM n`],
     ['javascript', 'for (;;) try { while (true); } catch {}'],
     ['javascript', 'setInterval(() => {}, 100)'],
-    ['javascript', 'eval("while (true);")'],
     ['html', '<script>while (true);</script>'],
     ['html', '<body onload="do {} while (true)">'],
     [
@@ -38,19 +38,29 @@ describe.concurrent('the time limit', () => {
     },
   );
 
-  it('replaces the page when Python misses its deadline, and runs the next program', async ({
-    runner,
-  }) => {
-    const page = await runner.getPage();
+  it.for([
+    ['python', 'import time\ntime.sleep(20)'],
+    ['javascript', 'eval("while (true);")'],
+  ])(
+    'replaces the page when %s misses its deadline, and runs the next program',
+    async ([language, source], { runner }) => {
+      const page = await runner.getPage();
 
-    const run = await runner.startRun({
-      language: 'python',
-      source: 'import time\ntime.sleep(20)',
-    });
-    const nextRun = await runner.startRun({ language: 'javascript', source: '' });
+      const run = await runner.startRun({ language, source });
+      const nextRun = await runner.startRun({ language: 'javascript', source: '' });
 
-    expect([run.status, page.isClosed(), nextRun.status]).toEqual(['timeout', true, 'success']);
-  });
+      expect([run.status, page.isClosed(), nextRun.status]).toEqual(['timeout', true, 'success']);
+    },
+  );
+
+  it.for(['eval("while (true);")', 'Function("while (true);")()'])(
+    'refuses the unguarded loop %s in a preview',
+    async (script, { runner }) => {
+      const run = await runner.startRun({ language: 'html', source: `<script>${script}</script>` });
+
+      expect(getOutputText(run, 'stderr')).toContain('EvalError');
+    },
+  );
 
   it('keeps what a program printed before its loop', async ({ runner }) => {
     const source = 'for (let n = 1; n <= 500; n++) console.log(n); while (true);';
@@ -61,7 +71,7 @@ describe.concurrent('the time limit', () => {
   });
 
   it('leaves only the idle spare worker after a timeout', async ({ runner }) => {
-    await runner.startRun({ language: 'javascript', source: 'eval("while (true);")' });
+    await runner.startRun({ language: 'javascript', source: 'while (true);' });
     const page = await runner.getPage();
 
     await vi.waitFor(() => expect(page.workers()).toHaveLength(1), WAIT_OPTIONS);
@@ -98,6 +108,29 @@ describe.concurrent('the output and memory limits', () => {
       expectedError,
     );
   });
+
+  it('ends a growing Python list with a MemoryError', async ({ runner }) => {
+    // The first item takes most of the memory, so that the loop needs little of the time limit.
+    const source = 'rows = [bytes(200_000_000)]\nwhile True: rows.append([0] * 1000)';
+
+    const run = await runner.startRun({ language: 'python', source });
+
+    expect(getOutputText(run, 'stderr')).toContain('MemoryError');
+  });
+
+  // The heap limit in RUNNER_LAUNCH_OPTIONS ends the page's process, as a phone's system would.
+  it.for([
+    ['javascript', GROWING_ARRAY_SCRIPT],
+    ['html', `<script>${GROWING_ARRAY_SCRIPT}</script>`],
+  ])(
+    'runs the next program after %s has exhausted the memory',
+    async ([language, source], { runner }) => {
+      const run = await runner.startRun({ language, source });
+      const nextRun = await runner.startRun({ language, source: '' });
+
+      expect([run.status, nextRun.status]).toEqual(['outOfMemory', 'success']);
+    },
+  );
 
   it('gives JavaScript no way to start a thread', async ({ runner }) => {
     const run = await runner.startRun({ language: 'javascript', source: 'new Worker("data:,")' });
@@ -153,19 +186,26 @@ describe('isolation', () => {
     expect([run.status, listener.connectionCount]).toEqual(['success', 0]);
   });
 
-  it('sends no request when a script navigates the preview', async ({ runner }) => {
+  it('opens no connection when a script navigates the preview', async ({ runner }) => {
     const listener = await startLoopbackListener();
-    const page = await runner.getPage();
-    const refusal = page.waitForEvent('console', (message) => message.text().includes('frame-src'));
 
-    void runner.startRun({
+    const run = await runner.startRun({
       language: 'html',
       source: `<script>location = 'http://127.0.0.1:${listener.port}'</script>`,
     });
-    await refusal;
 
-    // Chromium connects speculatively before it applies the policy, so connectionCount can be 1.
-    expect(listener.requestCount).toBe(0);
+    expect([run.status, listener.connectionCount]).toEqual(['navigated', 0]);
+  });
+
+  it('removes a preview that reloads itself', async ({ runner }) => {
+    const page = await runner.getPage();
+
+    const run = await runner.startRun({
+      language: 'html',
+      source: '<script>location.reload()</script>',
+    });
+
+    expect([run.status, await page.locator('iframe').count()]).toEqual(['navigated', 0]);
   });
 
   it('hides a local file', async ({ runner }) => {

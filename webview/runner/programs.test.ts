@@ -7,6 +7,15 @@ import { setUpBrowser, setUpSharedRunner } from '../testing/setUpRunner';
 const browser = await setUpBrowser();
 const runProgram = setUpSharedRunner(browser);
 
+it('imports the modules of Python’s start-up from bytecode', async () => {
+  const run = await runProgram({
+    language: 'python',
+    source: 'import typing\nprint(typing.__file__)',
+  });
+
+  expect(getOutputText(run, 'stdout')).toMatch(/typing\.pyc\n$/);
+});
+
 describe('output', () => {
   it.each([
     ['python', 'print("π ≈ 3.14 🦉")'],
@@ -20,6 +29,14 @@ describe('output', () => {
     const run = await runProgram({ language: 'python', source: 'print("hoot", end="")' });
 
     expect(getOutputText(run, 'stdout')).toBe('hoot');
+  });
+
+  it('counts the rows of an update that changes none', async () => {
+    const source = 'CREATE TABLE owls (age); UPDATE owls SET age = 1';
+
+    const run = await runProgram({ language: 'sql', source });
+
+    expect(getOutputText(run, 'stdout')).toBe('Rows changed: 0\n');
   });
 
   it('has a table for each query, also an empty one', async () => {
@@ -63,6 +80,14 @@ describe('errors', () => {
 
     expect(run).toMatchObject({ status: 'error', errorLine: 2 });
     expect(getOutputText(run, 'stderr')).toContain(expectedText);
+  });
+
+  it.each([
+    ['javascript', 'setTimeout(console.log("early"), 10)', 'A timer needs a function'],
+    ['html', '<script>prompt("Name?")</script>', 'Use an <input>'],
+    ['react', 'function App() { <p>Hello</p>; }', 'Does it return its tags?'],
+  ])('explains the mistake in the %s source %j', async (language, source, expectedText) => {
+    expect(getOutputText(await runProgram({ language, source }), 'stderr')).toContain(expectedText);
   });
 
   it('reports Python as unsupported without WebAssembly', async ({ onTestFinished }) => {

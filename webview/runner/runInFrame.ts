@@ -1,13 +1,11 @@
-import type { RunEvent } from '@tawny/domain/studio';
+import type { RunEvent, RunResult } from '@tawny/domain/studio';
 
 import { createPreviewDocument } from './createPreviewDocument';
 import type { RunOptions } from './runOptions';
 
-function exceedsLimit(event: RunEvent): boolean {
-  return event.type === 'finished' && ['timeout', 'outputLimit'].includes(event.result.status);
-}
+const FATAL_STATUSES: RunResult['status'][] = ['timeout', 'outputLimit', 'navigated'];
 
-/** Shows a preview, which stays interactive until it exceeds a limit or `signal` aborts. */
+/** Shows a preview, which stays interactive until it reports a fatal status or `signal` aborts. */
 export function runInFrame({ program, runtime, signal, onEvent }: RunOptions): void {
   const frame = document.createElement('iframe');
   // Without allow-forms no submit event fires. The content security policy blocks the submission.
@@ -20,7 +18,11 @@ export function runInFrame({ program, runtime, signal, onEvent }: RunOptions): v
     if (source !== frame.contentWindow || !eventPort) return;
     window.removeEventListener('message', connectFrame);
     eventPort.onmessage = ({ data }: MessageEvent<RunEvent>) => {
-      if (exceedsLimit(data)) frame.remove();
+      if (data.type === 'finished' && FATAL_STATUSES.includes(data.result.status)) {
+        // Removal unloads the document, which would then report "navigated".
+        eventPort.close();
+        frame.remove();
+      }
       onEvent(data);
     };
   }

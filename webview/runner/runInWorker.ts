@@ -39,11 +39,7 @@ export function runInWorker({ program, runtime, signal, onEvent }: RunOptions): 
 
   function handleMissedDeadline(): void {
     discardWorker();
-    if (runtime.files.wasmModule) {
-      postToApp<RunnerMessage>({ type: 'workerUnresponsive' });
-    } else {
-      onEvent({ type: 'finished', result: { status: 'timeout' } });
-    }
+    postToApp<RunnerMessage>({ type: 'workerUnresponsive' });
   }
 
   function handleEvent(event: RunEvent): void {

@@ -1,11 +1,14 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { chromium } from '@playwright/test';
 import { afterAll, it } from 'vitest';
 
-import { CHROMIUM_LAUNCH_OPTIONS } from '../../dev/preview/chromiumLaunchOptions';
-import { openRunner } from '../../dev/preview/openRunner';
+import { openRunner, RUNNER_LAUNCH_OPTIONS } from '../../dev/preview/openRunner';
 
 /**
- * Makes the page reuse one worker per runtime, because Python takes seconds to boot. Every program
+ * Makes the page reuse one worker per runtime, to save a boot of Python per test. Every program
  * still gets a new `__main__` module, but imported modules are shared.
  */
 const SHARED_WORKER_SCRIPT = `
@@ -22,9 +25,21 @@ const SHARED_WORKER_SCRIPT = `
     terminate() {}
   }`;
 
+/**
+ * Turns off "Preload pages", with which the Chromium browser connects to the host of a navigation
+ * before it applies the content security policy. Android's WebView never does that.
+ */
+const PREFERENCES = { net: { network_prediction_options: 2 } };
+
 export async function setUpBrowser() {
-  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
-  afterAll(() => browser.close());
+  const profileDirectory = mkdtempSync(path.join(tmpdir(), 'tawny-chromium-'));
+  mkdirSync(path.join(profileDirectory, 'Default'));
+  writeFileSync(path.join(profileDirectory, 'Default/Preferences'), JSON.stringify(PREFERENCES));
+  const browser = await chromium.launchPersistentContext(profileDirectory, RUNNER_LAUNCH_OPTIONS);
+  afterAll(async () => {
+    await browser.close();
+    rmSync(profileDirectory, { recursive: true, maxRetries: 5 });
+  });
   return browser;
 }
 

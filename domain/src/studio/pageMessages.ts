@@ -17,7 +17,7 @@ export const runnerMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('readAsset'), fileName: z.string() }),
   z.object({ type: z.literal('runEvent'), runId: z.int(), event: runEventSchema }),
-  /** A WebAssembly worker missed its deadline. In WebKit only a new WebView stops it. */
+  /** A worker missed its deadline, so it is in native code, which `terminate` may not interrupt. */
   z.object({ type: z.literal('workerUnresponsive') }),
   z.object({ type: z.literal('pong') }),
 ]);

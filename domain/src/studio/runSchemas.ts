@@ -15,6 +15,10 @@ const runResultSchema = z.object({
     'error',
     'timeout',
     'outputLimit',
+    /** The system ended the runner's process while the program was running. */
+    'outOfMemory',
+    /** A preview's script replaced or reloaded its document. */
+    'navigated',
     'inputRequired',
     'stopped',
     'crashed',

@@ -45,6 +45,7 @@ export function MismatchView({
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, padding: SPACE.md },
-  sides: { flexDirection: 'row', gap: SPACE.md },
-  side: { flex: 1, gap: SPACE.xs },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  // The sides stack when their content is too wide for one row.
+  side: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: SPACE.xs },
 });

@@ -1,6 +1,6 @@
-import { isPreviewLanguage, isRunActive } from '@tawny/domain/studio';
-import type { Language, Run } from '@tawny/domain/studio';
-import { useMemo } from 'react';
+import { getOutputText, isPreviewLanguage, isRunActive } from '@tawny/domain/studio';
+import type { Language, OutputBlock, Run } from '@tawny/domain/studio';
+import { useMemo, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,10 @@ const EMPTY_TEXT_BY_STATUS: Partial<Record<Run['status'] | 'idle', string>> = {
   running: 'Running…',
   success: 'Your code finished without printing anything.',
 };
+
+/** A list cannot scroll to rows that it has not measured, so the jump to the end keeps only these. */
+const TAIL_ROW_COUNT = 3;
+const LONG_OUTPUT_LENGTH = 1000;
 
 interface ResultPaneProps {
   language: Language;
@@ -40,11 +44,27 @@ export function ResultPane({
   const rows = useMemo(() => splitOutput(output ?? []), [output]);
   const hasPreview = isPreviewLanguage(language) && run !== undefined;
   const isEmpty = rows.length === 0 && !hasPreview && !isOutputHidden;
+  const listRef = useRef<FlatList<OutputBlock>>(null);
+  const [tailRun, setTailRun] = useState<Run>();
+  const isTailShown = run !== undefined && run === tailRun;
+
+  function renderJumpButton(finishedRun: Run): ReactNode {
+    if (isOutputHidden || getOutputText(finishedRun, 'stdout').length < LONG_OUTPUT_LENGTH) {
+      return null;
+    }
+    return (
+      <GlyphButton
+        glyph={isTailShown ? 'arrow-up' : 'arrow-down'}
+        label={isTailShown ? 'Jump to the start' : 'Jump to the end'}
+        onPress={() => setTailRun(isTailShown ? undefined : finishedRun)}
+      />
+    );
+  }
 
   return (
     <View style={styles.pane}>
       <View style={styles.header}>
-        <AppText role="heading" variant="overline" tone="textSecondary">
+        <AppText role="heading" variant="overline" tone="textSecondary" style={styles.heading}>
           {isPreviewLanguage(language) ? 'Preview' : 'Output'}
         </AppText>
         {isRunActive(run) ? (
@@ -55,11 +75,21 @@ export function ResultPane({
             style={styles.spinner}
           />
         ) : (
-          run && <GlyphButton glyph="close" label="Close the result" onPress={clearRun} />
+          run && (
+            <>
+              {renderJumpButton(run)}
+              <GlyphButton glyph="close" label="Close the result" onPress={clearRun} />
+            </>
+          )
         )}
       </View>
       <FlatList
-        data={rows}
+        key={isTailShown ? 'tail' : 'all'}
+        ref={listRef}
+        data={isTailShown ? rows.slice(-TAIL_ROW_COUNT) : rows}
+        onContentSizeChange={(_width, height) => {
+          if (isTailShown) listRef.current?.scrollToOffset({ offset: height, animated: false });
+        }}
         renderItem={({ item }) => <OutputBlockView block={item} />}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
@@ -72,6 +102,9 @@ export function ResultPane({
                 <AppText tone="textSecondary">
                   {EMPTY_TEXT_BY_STATUS[run?.status ?? 'idle']}
                 </AppText>
+              )}
+              {isTailShown && rows.length > TAIL_ROW_COUNT && (
+                <AppText tone="textSecondary">Jump to the start for the earlier lines.</AppText>
               )}
             </View>
           </View>
@@ -92,10 +125,10 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
   },
+  heading: { flex: 1 },
   spinner: { width: MIN_TOUCH_SIZE },
   verdict: { gap: SPACE.sm },
   console: { paddingHorizontal: SPACE.lg },

@@ -22,7 +22,7 @@ interface VerdictProps extends RunDescription {
 }
 
 /** How a run turned out. It is announced to screen readers. */
-export function Verdict({ tone, title, detail, action }: VerdictProps): ReactNode {
+export function Verdict({ tone, title, detail, errorMessage, action }: VerdictProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const colorStyle = {
@@ -45,6 +45,11 @@ export function Verdict({ tone, title, detail, action }: VerdictProps): ReactNod
         {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
       </View>
       {action && <Chip {...action} isHighlighted />}
+      {errorMessage !== undefined && (
+        <AppText selectable variant="code" style={styles.errorMessage}>
+          {errorMessage}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -62,4 +67,5 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexBasis: 110 },
   wideTexts: { flexBasis: '75%' },
+  errorMessage: { width: '100%' },
 });

@@ -35,7 +35,10 @@ export function WorkspacePanes({
       ]}
     >
       <View style={styles.fill}>
-        <PanelScroll tabIndex={0} style={[styles.brief, borderStyle]}>
+        <PanelScroll
+          tabIndex={0}
+          style={[styles.brief, position === 'above' && styles.briefBelowPane, borderStyle]}
+        >
           {brief}
         </PanelScroll>
         {children}
@@ -56,6 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   reversed: { flexDirection: 'column-reverse' },
   brief: { flexGrow: 0, maxHeight: '55%', borderBottomWidth: 1 },
+  briefBelowPane: { maxHeight: '70%' },
   beside: { flex: 0.85, borderLeftWidth: 1 },
   above: { flex: 0.52 },
   below: { flex: 1.1, borderTopWidth: 1 },

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildRunEvents, STUDIO_PACKS, typeCode } from './testing/studioFixtures';
 import { advanceTime } from '../../testing/advanceTime';
@@ -58,6 +58,47 @@ describe('a code project', () => {
     await pressControl('Stop');
 
     expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  });
+
+  describe('whose run ends the renderer process', () => {
+    async function crashRun() {
+      const { webViewHost } = await createProject();
+      await typeCode('grow()');
+      await pressControl('Run');
+      await act(async () => webViewHost.crashPages());
+      return webViewHost;
+    }
+
+    it('reports that the memory ran out', async () => {
+      await crashRun();
+
+      expect(screen.getByText('Stopped: out of memory')).toBeOnTheScreen();
+    });
+
+    it('reopens the editor with the latest code', async () => {
+      await crashRun();
+
+      expect(await screen.findByDisplayValue('grow()')).toBeOnTheScreen();
+    });
+
+    it('runs again', async () => {
+      const webViewHost = await crashRun();
+      webViewHost.runEvents = buildRunEvents('Hoot');
+
+      await pressControl('Run');
+
+      expect(await screen.findByText('Hoot')).toBeOnTheScreen();
+    });
+  });
+
+  it('jumps to the end of long output', async () => {
+    const { webViewHost } = await createProject();
+    webViewHost.runEvents = buildRunEvents(`${'Hoot\n'.repeat(50_000)}Last line`);
+    await pressControl('Run');
+
+    await pressControl('Jump to the end');
+
+    expect(screen.getByText(/Last line$/)).toBeOnTheScreen();
   });
 
   it('discards the late result of a server run that a newer run replaced', async () => {

@@ -53,7 +53,7 @@ describe('createRunnerClient', () => {
   });
 
   it.each([
-    ['handleCrash', 'crashed'],
+    ['handleCrash', 'outOfMemory'],
     ['stopRun', 'stopped'],
   ])('replaces the page on %s', (methodName, expectedStatus) => {
     const { client, page, statuses } = startPreview();
@@ -62,6 +62,15 @@ describe('createRunnerClient', () => {
 
     expect(statuses.at(-1)).toBe(expectedStatus);
     expect(page.remountPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not attribute the crash of an idle preview to its memory use', () => {
+    const { client, sendEvent, statuses } = startPreview();
+    sendEvent({ type: 'finished', result: { status: 'success' } });
+
+    client.handleCrash();
+
+    expect(statuses.at(-1)).toBe('crashed');
   });
 
   it('ignores an event of another run', () => {

@@ -137,5 +137,10 @@ export function createRunnerClient(page: RunnerPage): RunnerClient {
     }
   }
 
-  return { startRun, stopRun, handleMessage, handleCrash: () => restartPage('crashed') };
+  function handleCrash(): void {
+    // The system also ends an idle page, for example while the app is in the background.
+    restartPage(execution?.run.status === 'running' ? 'outOfMemory' : 'crashed');
+  }
+
+  return { startRun, stopRun, handleMessage, handleCrash };
 }

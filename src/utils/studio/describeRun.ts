@@ -1,19 +1,31 @@
-import { MAX_ADVENTURE_STEP_COUNT, RUN_TIMEOUT_MS } from '@tawny/domain/studio';
+import { getOutputText, MAX_ADVENTURE_STEP_COUNT, RUN_TIMEOUT_MS } from '@tawny/domain/studio';
 import type { LineHighlight, Run, TraceEnding } from '@tawny/domain/studio';
+
+import { explainError, MEMORY_ADVICE } from './explainError';
 
 export interface RunDescription {
   title: string;
   detail?: string;
+  /** The runtime's own message, when a traceback or other output precedes it. */
+  errorMessage?: string;
 }
+
+const ERROR_MESSAGE_PATTERN = /^([\w.]*(Error|Exception)\b|\S+: error: )/;
+const MAX_ERROR_MESSAGE_LENGTH = 300;
 
 const DESCRIPTION_BY_STATUS: Partial<Record<Run['status'], RunDescription>> = {
   timeout: {
     title: `Stopped after ${RUN_TIMEOUT_MS / 1000} seconds`,
-    detail: 'That’s the time limit. Look for a loop that never ends.',
+    detail: 'That’s the time limit. Look for a loop that never ends, or a long wait.',
   },
   outputLimit: {
     title: 'Stopped: too much output',
     detail: 'Look for a loop that keeps printing.',
+  },
+  outOfMemory: { title: 'Stopped: out of memory', detail: MEMORY_ADVICE },
+  navigated: {
+    title: 'Stopped: your code left the page',
+    detail: 'A preview can’t open another page or reload itself.',
   },
   inputRequired: {
     title: 'Your program asked for input',
@@ -45,12 +57,22 @@ const DESCRIPTION_BY_ENDING: Record<Exclude<TraceEnding, 'goal'>, RunDescription
   },
 };
 
+function describeError(run: Run): RunDescription {
+  const [firstBlock] = run.output;
+  const lines = getOutputText(run, 'stderr').trimEnd().split('\n');
+  const message = lines.find((line) => ERROR_MESSAGE_PATTERN.test(line)) ?? lines.at(-1) ?? '';
+  const isFirstLine = firstBlock?.kind === 'stderr' && firstBlock.text.startsWith(message);
+  const shortMessage = message.slice(0, MAX_ERROR_MESSAGE_LENGTH);
+  return {
+    title: run.errorLine ? `Error on line ${run.errorLine}` : 'Your code has an error',
+    detail: explainError(shortMessage),
+    errorMessage: isFirstLine ? undefined : shortMessage,
+  };
+}
+
 /** Says why a run did not end normally. Returns undefined for an active or successful run. */
-export function describeRun({ status, errorLine }: Run): RunDescription | undefined {
-  if (status === 'error') {
-    return { title: errorLine ? `Error on line ${errorLine}` : 'Your code has an error' };
-  }
-  return DESCRIPTION_BY_STATUS[status];
+export function describeRun(run: Run): RunDescription | undefined {
+  return run.status === 'error' ? describeError(run) : DESCRIPTION_BY_STATUS[run.status];
 }
 
 /** Says why a finished run did not reach the goal. */
@@ -62,7 +84,11 @@ export function describeUnsolvedRun(run: Run): RunDescription {
       ...DESCRIPTION_BY_ENDING[ending],
     };
   }
-  return describeRun(run) ?? { title: 'Not home yet', detail: 'Your code ended before the nest.' };
+  const detail =
+    steps.length > 0
+      ? 'Your code ended before the nest.'
+      : 'Your owl got no command. Each one needs brackets, as in move().';
+  return describeRun(run) ?? { title: 'Not home yet', detail };
 }
 
 export function getErrorHighlight(run: Run | undefined): LineHighlight | undefined {

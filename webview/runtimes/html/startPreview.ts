@@ -39,7 +39,10 @@ export function startPreview(domChecks: DomCheck[]): void {
   installGuard(startTaskLimits(reporter), (status) => {
     hasFailed = true;
     reporter.reportResult({ status });
+    // A loop can append millions of nodes, whose layout would freeze the WebView.
+    document.replaceChildren();
   });
+  window.addEventListener('pagehide', () => reporter.reportResult({ status: 'navigated' }));
   window.addEventListener('error', (event) => handleError(event, event.error ?? event.message));
   window.addEventListener('unhandledrejection', (event) => handleError(event, event.reason));
   window.addEventListener('load', async () => {

@@ -13,6 +13,9 @@ export function trackTimers(onError: (error: unknown) => void): () => Promise<vo
 
   function wrapTimer(startNativeTimer: StartTimer, isRepeating: boolean): StartTimer {
     return (callback, delayMs, ...values) => {
+      if (typeof callback !== 'function') {
+        throw new TypeError('A timer needs a function, as in setTimeout(() => greet(), 1000).');
+      }
       const timerId = startNativeTimer(() => {
         if (!isRepeating) pendingIds.delete(timerId);
         try {

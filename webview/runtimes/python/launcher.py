@@ -41,8 +41,13 @@ def execute_source(source, namespace):
     except EOFError:
         return {"status": "inputRequired"}
     except Exception as error:
+        if isinstance(error, MemoryError):
+            # The program's variables hold the memory that formatting the traceback needs.
+            namespace.clear()
+            traceback.clear_frames(error.__traceback__)
         sys.stdout.flush()
-        return {"status": "error", "errorLine": print_error(error) or 1}
+        error_line = print_error(error)
+        return {"status": "error", "errorLine": error_line} if error_line else {"status": "error"}
     finally:
         sys.stdout.flush()
         sys.stderr.flush()

@@ -47,11 +47,18 @@ function renderProgram(evaluateModule: EvaluateModule): void {
   if (!App) {
     throw new Error('Write a component called App, so that there is something to show.');
   }
+  let hasFailed = false;
   // The default handler adds advice about error boundaries, which would bury the error.
   const root = ReactDomClient.createRoot(container, {
-    onUncaughtError: (error) => reportError(error),
+    onUncaughtError(error) {
+      hasFailed = true;
+      reportError(error);
+    },
   });
   ReactDom.flushSync(() => root.render(React.createElement(App)));
+  if (!hasFailed && !container.hasChildNodes()) {
+    console.warn('App shows nothing yet. Does it return its tags?');
+  }
 }
 
 // The document from createPreviewDocument calls the functions, and compiled JSX refers to React.

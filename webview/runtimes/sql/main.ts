@@ -8,6 +8,7 @@ import { serveRuns } from '../serveRuns';
 
 const INSTRUCTIONS_PER_LIMIT_CHECK = 10_000;
 const LEADING_TRIVIA_PATTERN = /^(?:[\s;]|--.*|\/\*[^]*?(?:\*\/|$))*/;
+const DATA_CHANGE_PATTERN = /^(insert|update|delete)\b/i;
 const RESULT_CODE_PATTERN = /^(SQLITE_\w+: )?(sqlite3 result code \d+: )?/;
 
 interface Statement {
@@ -44,7 +45,9 @@ function executeStatement(database: Database, sql: string, reporter: RunReporter
     const previousChangeCount = database.changes(true);
     query.step();
     const rowCount = database.changes(true) - previousChangeCount;
-    if (rowCount > 0) reporter.writeText('stdout', `Rows changed: ${rowCount}\n`);
+    if (rowCount > 0 || DATA_CHANGE_PATTERN.test(sql)) {
+      reporter.writeText('stdout', `Rows changed: ${rowCount}\n`);
+    }
   }
   query.finalize();
 }
