@@ -1,5 +1,6 @@
 import { EXPERIMENT_VIEW_SIZE } from '@tawny/domain/experiments';
 
+import { BACKDROP_FUNCTIONS } from './backdropShader';
 import { createDrawList } from './drawList';
 import type { ExperimentFrame, Simulation } from './simulation';
 import { createProgram, createScreenProgram, type Gl } from '../gl/program';
@@ -60,7 +61,7 @@ export function createExperimentRenderer(
   stage: Stage,
   { shaderSource = PLAIN_SCENE_SHADER, getUniforms, drawApparatus }: Simulation,
 ): (frame: ExperimentFrame) => void {
-  const background = createScreenProgram(gl, shaderSource + BACKGROUND_SHADER);
+  const background = createScreenProgram(gl, BACKDROP_FUNCTIONS + shaderSource + BACKGROUND_SHADER);
   const shapes = createProgram(gl, { ...SHAPE_PROGRAM, vertices: [], mode: gl.TRIANGLES });
   const balls = createProgram(gl, { ...BALL_PROGRAM, vertices: [], mode: gl.POINTS });
   const square = fitSquare(stage);

@@ -62,9 +62,23 @@ vec2 getWave(float across, float along) {
   float phase = 6.2832 * path / drawnWavelength - 70. * progress;
   return vec2(cos(phase), sin(phase)) * exp(-1.1 * across * across / (along * along)) * step(path, 1500. * progress);
 }
+vec3 shadeOpticalTable(vec2 point, vec3 color) {
+  float hole = getCoverage(length(vec2(measureGrid(point.x, 20.), measureGrid(point.y, 20.))) - 1.3);
+  vec3 spill = .2 * lightColor * getGlow(point, vec2(${CENTER_X}, ${BARRIER_Y}), 95.);
+  return (1.25 * color + spill) * (1. - .5 * hole);
+}
+vec3 shadeScreen(vec2 point, vec3 color) {
+  float edgeDistance = measureBox(point, vec2(${CENTER_X}, 62.5), vec2(164, 37.5), 5.);
+  float millimetreLine = getCoverage(measureGrid(point.x - ${CENTER_X}., ${SCREEN_UNITS_PER_MM}));
+  return mix(color, vec3(.01, .015, .03) + .16 * millimetreLine, getCoverage(edgeDistance));
+}
 vec3 shadeScene(vec2 point, vec3 color) {
-  if (point.y < ${SCREEN_Y}.) return color * .35;
+  color = shadeOpticalTable(point, color);
+  if (point.y < ${SCREEN_Y}.) return shadeScreen(point, color);
   float along = max(${BARRIER_Y}. - point.y, .001), halfGap = gap * ${BARRIER_UNITS_PER_MM / 2}.;
+  // Before a trial, only the first ripples leave each slit.
+  float slitDistance = length(vec2(abs(point.x - ${CENTER_X}.) - halfGap, along));
+  color += lightColor * (.4 + .4 * cos(slitDistance)) * along / slitDistance * exp(-slitDistance / 24. - 30. * progress);
   vec2 wave = getWave(point.x - ${CENTER_X}. - halfGap, along) + getWave(point.x - ${CENTER_X}. + halfGap, along);
   return color + (.15 + .85 * lightColor) * (.16 * max(wave.x, 0.) + .05 * dot(wave, wave));
 }`,

@@ -4,7 +4,6 @@ import { RADIANS_PER_DEGREE } from '@tawny/domain/math';
 import { interpolatePoint, movePoint } from './geometry';
 import type { Simulation } from './simulation';
 import { EXPERIMENT_COLORS } from '../../theme/labColors';
-import { NOISE_FUNCTIONS } from '../gl/noiseShader';
 
 const { gold, ink, orange, white } = EXPERIMENT_COLORS;
 
@@ -33,7 +32,7 @@ function getGlobePoint(angle: number, height = 0): Point {
 }
 
 export const eratosthenesShadows: Simulation = {
-  shaderSource: `${NOISE_FUNCTIONS}
+  shaderSource: `
 vec3 shadeScene(vec2 point, vec3 color) {
   vec2 disc = (point - vec2(${GLOBE_CENTER.x}, ${GLOBE_CENTER.y})) / ${GLOBE_RADIUS}.;
   vec3 normal = vec3(disc, sqrt(max(1. - dot(disc, disc), 0.)));
@@ -42,6 +41,7 @@ vec3 shadeScene(vec2 point, vec3 color) {
   vec3 ground = mix(vec3(.08, .32, .68), land, smoothstep(.54, .55, height));
   float daylight = .22 + .78 * smoothstep(-.35, .7, -disc.y);
   color += vec3(.3, .2, .06) * exp(-max(point.y, 0.) / 70.) + vec3(.2, .45, .9) * daylight * exp(14. * min(1. - length(disc), 0.));
+  color = mix(color, mix(vec3(.2, .45, .75), vec3(.36, .25, .12), step(88., point.y)), getCoverage(measureBox(point, vec2(306, 69), vec2(52, 53), 12.)));
   return mix(ground * daylight, color, smoothstep(.995, 1.005, length(disc)));
 }`,
 

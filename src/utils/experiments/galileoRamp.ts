@@ -45,13 +45,26 @@ function getRampPoint(slope: number, meters: number, height: number): Point {
 }
 
 export const galileoRamp: Simulation = {
-  shaderSource: `vec3 shadeScene(vec2 point, vec3 color) {
-  return mix(color, vec3(.26, .15, .1) * exp(min(328. - point.y, 0.) / 50.), step(328., point.y));
+  shaderSource: `
+vec3 shadeStoneWall(vec2 point) {
+  float rowIndex = floor(point.y / 26.), x = point.x + 29. * rowIndex;
+  float mortar = getCoverage(min(measureGrid(x, 58.), measureGrid(point.y, 26.)) - .6);
+  vec3 stone = vec3(.36, .25, .2) * (.86 + .2 * hashCell(vec3(floor(x / 58.), rowIndex, 0)) - .3 * mortar);
+  return mix(vec3(.05, .045, .08), stone, .12 + .75 * getGlow(point, vec2(110, 130), 210.));
+}
+vec3 shadeScene(vec2 point, vec3 color) {
+  float slateDistance = measureBox(point, vec2(275, 89), vec2(77, 78), 4.);
+  vec2 graphPoint = point - vec2(${GRAPH_ORIGIN.x}, ${GRAPH_ORIGIN.y});
+  float gridLine = getCoverage(min(measureGrid(graphPoint.x, 13.), measureGrid(graphPoint.y, 16.)));
+  color = shadeStoneWall(point) * (1. - .5 * exp(-max(slateDistance, 0.) / 9.));
+  color = mix(color, vec3(.55, .35, .2), getCoverage(slateDistance - 4.));
+  color = mix(color, vec3(.07, .13, .14) + .1 * gridLine, getCoverage(slateDistance));
+  return shadeBench(point, 328., color);
 }`,
 
   drawApparatus({ drawBall, drawLine, drawTriangle }, { slope = 0 }, hasTrial) {
     const top = getRampPoint(slope, 0, 0);
-    drawTriangle([top, RAMP_FOOT, { ...RAMP_FOOT, x: top.x }], { color: darkWood, opacity: 0.3 });
+    drawTriangle([top, RAMP_FOOT, { ...RAMP_FOOT, x: top.x }], { color: ink, opacity: 0.55 });
     for (const meters of [0, 2, 4, 6]) {
       const joint = getRampPoint(slope, meters, 0);
       drawLine(joint, { ...RAMP_FOOT, x: joint.x }, { color: darkWood, radius: 4 });

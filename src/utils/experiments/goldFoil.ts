@@ -9,6 +9,7 @@ const { blue, gold, green, orange, steel } = EXPERIMENT_COLORS;
 
 const FOIL_CENTER = { x: 160, y: 138 };
 const SCREEN_RADIUS = 120;
+const BEAM_START = movePoint(FOIL_CENTER, 180, SCREEN_RADIUS);
 const INSET_CENTER = { x: 286, y: 288 };
 const INSET_RADIUS = 63;
 const INSET_UNITS_PER_FM = 0.4;
@@ -28,7 +29,31 @@ function traceInsetPath(impactFm: number, energyMev: number): Point[] {
 }
 
 export const goldFoil: Simulation = {
+  shaderSource: `
+uniform float progress;
+vec3 shadeChamber(vec2 offset, vec3 color) {
+  float radius = length(offset), rimDistance = radius - ${SCREEN_RADIUS + 6}.;
+  float angle = atan(offset.y, offset.x);
+  float tick = getCoverage(radius * measureGrid(angle, radians(10.)) - .3) * step(-9., rimDistance);
+  float spoke = getCoverage(min(radius * measureGrid(angle, radians(30.)), measureGrid(radius, 42.)));
+  vec3 interior = vec3(.02, .06, .08) + vec3(.04, .22, .14) * exp(min(rimDistance, 0.) / 30.) + .3 * tick + .12 * spoke;
+  color = mix(color, vec3(.24, .27, .38) - offset.y / 1400., getCoverage(rimDistance - 7.));
+  return mix(color, interior, getCoverage(rimDistance));
+}
+// The atom starts as the diffuse ball of the old model, which fades as a trial reveals the nucleus.
+vec3 shadeInset(vec2 offset, vec3 color) {
+  vec3 interior = vec3(.03, .05, .12) + vec3(.7, .42, .1) * getGlow(offset, vec2(0), 46.) * (1. - smoothstep(0., .4, progress));
+  return mix(color, interior, getCoverage(length(offset) - ${INSET_RADIUS + 2}.));
+}
+vec3 shadeScene(vec2 point, vec3 color) {
+  color = shadeChamber(point - vec2(${FOIL_CENTER.x}, ${FOIL_CENTER.y}), color);
+  return shadeInset(point - vec2(${INSET_CENTER.x}, ${INSET_CENTER.y}), color);
+}`,
+
+  getUniforms: ({ progress }) => ({ progress }),
+
   drawApparatus({ drawLine }, { threshold = 0 }) {
+    drawLine(BEAM_START, FOIL_CENTER, { color: green, radius: 2, opacity: 0.5, blur: 4 });
     for (let angle = -167.5; angle < 170; angle += 5) {
       const isCounted = Math.abs(angle) > threshold;
       drawLine(
@@ -46,10 +71,9 @@ export const goldFoil: Simulation = {
       results: { count: deflections.filter((deflection) => deflection > threshold).length },
       durationSeconds: 4,
       drawFrame({ drawBall, drawLine }, progress) {
-        const beamStart = movePoint(FOIL_CENTER, 180, SCREEN_RADIUS);
         const beamEnd = movePoint(FOIL_CENTER, 0, SCREEN_RADIUS);
-        drawLine(beamStart, beamEnd, { color: green, radius: 6, opacity: 0.5, blur: 8 });
-        drawLine(beamStart, beamEnd, { color: green, radius: 2 });
+        drawLine(BEAM_START, beamEnd, { color: green, radius: 6, opacity: 0.5, blur: 8 });
+        drawLine(BEAM_START, beamEnd, { color: green, radius: 2 });
         drawLine(beamEnd, beamEnd, { color: green, radius: 12, opacity: 0.9, blur: 14 });
         deflections.slice(0, DRAWN_PARTICLE_COUNT).forEach((deflection, index) => {
           const fraction =

@@ -38,6 +38,18 @@ function getJarPosition(jarLeft: number, index: number): Point {
 }
 
 export const mendelPeas: Simulation = {
+  shaderSource: `
+vec3 shadeScene(vec2 point, vec3 color) {
+  float foliage = smoothstep(.4, .7, sampleNoise(vec3(point / 34., 0)));
+  float trellis = getCoverage(min(measureGrid(point.x + point.y, 52.), measureGrid(point.x - point.y, 52.)) - 2.);
+  vec3 garden = mix(vec3(.06, .2, .17) + vec3(.02, .07, .02) * foliage, vec3(.2, .3, .2), .6 * trellis);
+  color = mix(vec3(.025, .06, .075), garden, getGlow(point, vec2(180, 130), 270.));
+  float cardDistance = measureBox(point, vec2(174, 75), vec2(57), 10.);
+  float jarDistance = measureBox(vec2(abs(point.x - 180.), point.y), vec2(80, 245.5), vec2(69, 79.5), 9.);
+  color = mix(color, vec3(.03, .07, .1), .75 * getCoverage(min(cardDistance, jarDistance)));
+  return shadeBench(point, 326., color);
+}`,
+
   drawApparatus({ drawBall }, { cross = 0 }, hasTrial) {
     drawBall({ x: 50, y: 104 }, { color: getSeedColor(getAlleles(cross, 0, 1)), radius: 13 });
     drawBall({ x: 310, y: 104 }, { color: getSeedColor(getAlleles(cross, 2, 3)), radius: 13 });

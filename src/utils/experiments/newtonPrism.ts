@@ -53,6 +53,17 @@ function drawPrism({ drawLine, drawTriangle }: DrawList, prism: Prism): void {
 }
 
 export const newtonPrism: Simulation = {
+  shaderSource: `
+vec3 shadeScene(vec2 point, vec3 color) {
+  float plankIndex = floor(point.x / 45.);
+  float grain = .8 + .3 * sampleNoise(vec3(point / vec2(2.2, 90), plankIndex));
+  vec3 panelling = vec3(.24, .15, .13) * (grain - .45 * getCoverage(measureGrid(point.x, 45.) - .6));
+  color = mix(vec3(.035, .03, .06), panelling, .1 + .8 * getGlow(point, vec2(110, 90), 200.));
+  float cardDistance = measureBox(point, vec2(120, 285), vec2(99, 22), 6.);
+  color = mix(color, vec3(.45, .3, .18), getCoverage(cardDistance - 1.5));
+  return mix(color, vec3(.02, .02, .04), getCoverage(cardDistance));
+}`,
+
   drawApparatus(drawList, { incidence = 0, wavelength = 0 }) {
     const { drawLine, drawTriangle } = drawList;
     const [first, second] = arrangePrisms(incidence, wavelength);
