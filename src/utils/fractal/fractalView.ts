@@ -12,7 +12,7 @@ export const MANDELBROT_VIEW: FractalView = { center: [-0.7, 0], magnification: 
 export const MAX_MAGNIFICATION = 50_000;
 const MIN_MAGNIFICATION = 0.5;
 /** The length in the complex plane of the stage's shorter side, at a magnification of 1. */
-const UNMAGNIFIED_SPAN = 3.1;
+export const UNMAGNIFIED_SPAN = 3.1;
 
 export function getUnitsPerPoint({ magnification }: FractalView, stage: Stage): number {
   return UNMAGNIFIED_SPAN / magnification / Math.min(stage.width, stage.height);

@@ -1,7 +1,7 @@
 import type { FractalLandmark } from '@tawny/domain/worlds';
 import type { ReactNode } from 'react';
-import type { StoreApi } from 'zustand';
 
+import type { FractalCamera } from './useFractalCamera';
 import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { formatComplex, toggleJuliaSet, zoomView } from '../../../utils/fractal/fractalView';
@@ -14,7 +14,7 @@ import { Readouts } from '../Readouts';
 import { ZoomButtons } from '../ZoomButtons';
 
 interface FractalControlsProps {
-  store: StoreApi<FractalView>;
+  camera: FractalCamera;
   landmarks: FractalLandmark[];
 }
 
@@ -22,7 +22,8 @@ function getSetName({ juliaConstant }: FractalView): string {
   return juliaConstant ? 'Julia' : 'Mandelbrot';
 }
 
-export function FractalControls({ store, landmarks }: FractalControlsProps): ReactNode {
+export function FractalControls({ camera, landmarks }: FractalControlsProps): ReactNode {
+  const { store, targetView, setView, animateView } = camera;
   const view = useSampledValue(store.getState);
   const readouts = {
     [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(view.juliaConstant ?? view.center),
@@ -31,17 +32,11 @@ export function FractalControls({ store, landmarks }: FractalControlsProps): Rea
   useChangeAnnouncement(describeReadouts(readouts));
 
   function selectSet(name: string): void {
-    store.setState(
-      (current) => (name === getSetName(current) ? current : toggleJuliaSet(current)),
-      true,
-    );
+    setView((current) => (name === getSetName(current) ? current : toggleJuliaSet(current)));
   }
 
   function selectLandmark(name: string): void {
-    store.setState(
-      (current) => landmarks.find((landmark) => landmark.name === name) ?? current,
-      true,
-    );
+    animateView((current) => landmarks.find((landmark) => landmark.name === name) ?? current);
   }
 
   return (
@@ -51,7 +46,7 @@ export function FractalControls({ store, landmarks }: FractalControlsProps): Rea
         buttons={
           <ZoomButtons
             factor={2}
-            onZoom={(factor) => store.setState((current) => zoomView(current, factor))}
+            onZoom={(factor) => animateView((current) => zoomView(current, factor))}
           />
         }
       >
@@ -65,7 +60,9 @@ export function FractalControls({ store, landmarks }: FractalControlsProps): Rea
       <ChoiceChips
         label="Places to visit"
         options={landmarks.map(({ name }) => name)}
-        selectedOption={landmarks.find(({ center }) => center === view.center)?.name}
+        selectedOption={
+          landmarks.find(({ center }) => center === (targetView ?? view).center)?.name
+        }
         onSelect={selectLandmark}
       />
     </>
