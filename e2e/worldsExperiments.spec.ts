@@ -164,6 +164,17 @@ test.describe('on the smallest phone', () => {
     });
   }
 
+  test('a found clue leaves the case’s button in view', async ({ page }) => {
+    const clueButton = page.getByRole('button', { name: 'Show me a clue' });
+    await openApp(page, '/worlds/knowledge-detective');
+    await findControl(page, 'The scorched table').click();
+
+    await clueButton.click();
+
+    await expect(findControl(page, 'Window', 'radio')).toBeVisible();
+    await expect(clueButton).toBeInViewport({ ratio: 1 });
+  });
+
   test('the periodic table opens with tiles of touch size', async ({ page }) => {
     await openApp(page, '/worlds/periodic-table');
 

@@ -29,7 +29,7 @@ export function SceneHeader({ actions }: SceneHeaderProps): ReactNode {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <LinearGradient
         colors={WORLD_COLORS.headerScrim}
-        locations={[0, 0.62, 1]}
+        locations={[0, 0.7, 1]}
         style={styles.scrim}
       />
       <View style={styles.row}>
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    bottom: -SPACE.xl,
+    bottom: -SPACE.sm,
     pointerEvents: 'none',
   },
   row: {

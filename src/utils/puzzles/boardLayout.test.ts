@@ -1,5 +1,3 @@
-import { describe, expect, it } from 'vitest';
-
 import { getBoardMargin, getClueSize } from './boardLayout';
 
 const NONOGRAM = { kind: 'nonogram', size: 7 };

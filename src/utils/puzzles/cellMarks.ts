@@ -9,6 +9,10 @@ export function listSelectedIndices(marks: CellMark[]): number[] {
   return marks.flatMap((mark, index) => (mark === 'selected' ? [index] : []));
 }
 
+export function describeCellPosition(index: number, size: number): string {
+  return `Row ${Math.floor(index / size) + 1}, column ${(index % size) + 1}`;
+}
+
 export function setMarks(marks: CellMark[], indices: number[], mark: CellMark): CellMark[] {
   return marks.map((previous, index) => (indices.includes(index) ? mark : previous));
 }

@@ -39,6 +39,10 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
   const latestLensPosition = useRef(INITIAL_LENS_POSITION);
   const [selectedClue, setSelectedClue] = useState(foundClues[0]);
   const [rejectedClue, setRejectedClue] = useState<Clue>();
+  // A clue or a hint would otherwise push the page's button out of view on a small phone.
+  const hasGrowingPage =
+    (step === 'Examine' && foundClues.length > 0) ||
+    (step === 'Prove' && rejectedClue !== undefined);
   const announcementByStep = {
     Examine: detectiveCase.brief,
     Decide: verdict.prompt,
@@ -152,6 +156,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
         />
       )}
       pageKey={step}
+      isPanelAnchoredToEnd={hasGrowingPage}
       controls={
         <>
           <StepIndicator steps={STEPS} currentStep={step} />

@@ -86,8 +86,7 @@ export function ElementTable({
                 style={[
                   styles.cell,
                   { left: element.column * columnWidth, top: getRowTop(element.row) },
-                  index === selectedIndex &&
-                    (isOverview ? styles.magnifiedCell : styles.raisedCell),
+                  index === selectedIndex && styles.selectedCell,
                 ]}
               >
                 <ElementTile
@@ -118,6 +117,5 @@ export function ElementTable({
 const styles = StyleSheet.create({
   table: { padding: SPACE.sm },
   cell: { position: 'absolute' },
-  raisedCell: { zIndex: 1, transform: [{ scale: 1.15 }] },
-  magnifiedCell: { zIndex: 1, transform: [{ scale: 1.4 }] },
+  selectedCell: { zIndex: 1, transform: [{ scale: 1.2 }] },
 });

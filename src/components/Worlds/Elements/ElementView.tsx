@@ -9,9 +9,11 @@ import { ElementLegend } from './ElementLegend';
 import { ElementSummary } from './ElementSummary';
 import { ElementTable } from './ElementTable';
 import { useLayout } from '../../../context/LayoutContext';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { SPACE, WORLD_COLORS } from '../../../theme';
 import { createPhaseColoring } from '../../../utils/elements/createPhaseColoring';
 import type { Stage } from '../../../utils/worlds/stage';
+import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { LabeledSlider } from '../../LabeledSlider';
 import { PanelScroll } from '../../PanelScroll';
@@ -38,6 +40,8 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
   const element = elements[selectedIndex];
   // On a phone the facts scroll with the stage, so that the panel does not cover the summary.
   const { isTablet } = useLayout();
+  // With large text the legend is taller than the stage, so it follows the summary.
+  const isLargeText = useIsLargeText();
   const facts = element && <Readouts values={element.facts} />;
 
   function setTemperature(sliderPosition: number): void {
@@ -56,16 +60,17 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
-        <ElementLegend coloring={coloring} />
+        {!isLargeText && <ElementLegend coloring={coloring} />}
         {element && (
           <ElementSummary
             element={element}
             color={colorings[0]?.colors[selectedIndex] ?? WORLD_COLORS.coverAccent}
             phaseText={getPhase(element, kelvins) ?? 'state unknown'}
-            atomSize={Math.min(0.38 * width, MAX_ATOM_SIZE)}
+            atomSize={Math.min(0.3 * width, MAX_ATOM_SIZE)}
           />
         )}
         {!isTablet && <View style={styles.facts}>{facts}</View>}
+        {isLargeText && <ElementLegend coloring={coloring} />}
       </PanelScroll>
     );
   }
@@ -83,6 +88,8 @@ export function ElementView({ elements, colorings }: ElementPack): ReactNode {
       }
       controls={
         <>
+          {/* The enlarged table pushes the summary out of view. */}
+          {isEnlarged && <AppText variant="heading">{element?.name}</AppText>}
           <ChoiceChips
             label="Colour by"
             options={[...coloringNames.slice(0, 1), phaseColoring.name, ...coloringNames.slice(1)]}

@@ -7,7 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
-import { findZoneIndex } from '../../../utils/expeditions/expeditionTravel';
+import { findAdjacentDiscovery, findZoneIndex } from '../../../utils/expeditions/expeditionTravel';
 import { describeReadouts } from '../../../utils/worlds/describeReadouts';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
@@ -20,7 +20,7 @@ interface ExpeditionControlsProps {
   offset: SharedValue<number>;
   selection: Discovery | undefined;
   onTravel: (offset: number) => void;
-  onStep: (step: 1 | -1) => void;
+  onSelect: (discovery: Discovery | undefined) => void;
 }
 
 export function ExpeditionControls({
@@ -28,13 +28,16 @@ export function ExpeditionControls({
   offset,
   selection,
   onTravel,
-  onStep,
+  onSelect,
 }: ExpeditionControlsProps): ReactNode {
   const { axis, zones } = expedition;
   const sampledOffset = useSampledValue(() => Math.round(offset.get()));
   const position = getAxisPosition(axis, sampledOffset);
   const positionText = formatAxisPosition(axis, position);
   const readouts = calculateReadouts(axis, position);
+  const currentOffset = selection?.offset ?? sampledOffset;
+  const previousDiscovery = findAdjacentDiscovery(expedition, currentOffset, -1);
+  const nextDiscovery = findAdjacentDiscovery(expedition, currentOffset, 1);
   useChangeAnnouncement(
     selection
       ? `${selection.name}, ${selection.positionText}. ${selection.fact}`
@@ -48,12 +51,14 @@ export function ExpeditionControls({
             <GlyphButton
               glyph="arrow-back-circle-outline"
               label="Previous discovery"
-              onPress={() => onStep(-1)}
+              isDisabled={!previousDiscovery}
+              onPress={() => onSelect(previousDiscovery)}
             />
             <GlyphButton
               glyph="arrow-forward-circle-outline"
               label="Next discovery"
-              onPress={() => onStep(1)}
+              isDisabled={!nextDiscovery}
+              onPress={() => onSelect(nextDiscovery)}
             />
           </>
         }

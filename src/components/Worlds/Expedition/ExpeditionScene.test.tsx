@@ -26,6 +26,12 @@ describe('Expedition', () => {
     expect(screen.getByLabelText('Pressure: 1013 hPa')).toBeOnTheScreen();
   });
 
+  it('offers no previous discovery at the start', async () => {
+    await openExpedition('deep-sea');
+
+    expect(screen.getByRole('button', { name: 'Previous discovery' })).toBeDisabled();
+  });
+
   it('announces the next discovery', async () => {
     await openExpedition('deep-sea');
 

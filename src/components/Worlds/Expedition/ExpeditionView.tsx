@@ -12,7 +12,6 @@ import { ExpeditionControls } from './ExpeditionControls';
 import { ExpeditionGauge } from './ExpeditionGauge';
 import { ExpeditionProbe } from './ExpeditionProbe';
 import { ExpeditionTrack } from './ExpeditionTrack';
-import { findAdjacentDiscovery } from '../../../utils/expeditions/expeditionTravel';
 import type { Stage } from '../../../utils/worlds/stage';
 import { DetailCard } from '../DetailCard';
 import { SceneLayout } from '../SceneLayout';
@@ -89,11 +88,7 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
           offset={offset}
           selection={selection}
           onTravel={travelToOffset}
-          onStep={(step) =>
-            selectDiscovery(
-              findAdjacentDiscovery(expedition, selection?.offset ?? offset.get(), step),
-            )
-          }
+          onSelect={selectDiscovery}
         />
       }
       detail={

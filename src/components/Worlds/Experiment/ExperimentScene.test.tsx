@@ -49,6 +49,16 @@ describe('an experiment', () => {
     expect(screen.getByText('2 of 3 settings tried')).toBeOnTheScreen();
   });
 
+  it('names the slider to change after a trial that varied only another one', async () => {
+    await openRamp();
+    await runTrials([0.4]);
+
+    await moveSlider('Slope', 10);
+    await runTrials([0.4]);
+
+    expect(screen.getByText('Change “Rolling time” to try a new setting.')).toBeOnTheScreen();
+  });
+
   it('compares the conclusion with the prediction', async () => {
     await openRamp();
     await runTrials([0.4, 0.6, 0.8]);

@@ -43,13 +43,21 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
   const { store, measurements, isRunning, startTrial } = useTrials(experiment, sliderState.values);
   const [page, setPage] = useState<Page>('prediction');
   const [prediction, setPrediction] = useState<QuestionOption>();
-  const valueCount = new Set(measurements.map(({ settings }) => Object.values(settings)[0])).size;
+  const triedValues = measurements.map(({ settings }) => Object.values(settings)[0]);
+  const valueCount = new Set(triedValues).size;
   // Scrolling to the end of a longer table would hide the sliders.
   const hasShortTable = measurements.length > 0 && measurements.length <= REQUIRED_VALUE_COUNT;
   const canConclude = valueCount >= REQUIRED_VALUE_COUNT;
+  const [latestValue, ...earlierValues] = triedValues;
+  const hint =
+    !canConclude && earlierValues.includes(latestValue)
+      ? `Change “${experiment.sliders[0]?.label}” to try a new setting.`
+      : undefined;
   const announcementByPage = {
     prediction: experiment.prediction.prompt,
-    trials: measurements[0] ? describeMeasurement(measurements[0]) : experiment.method,
+    trials: measurements[0]
+      ? [describeMeasurement(measurements[0]), hint].filter(Boolean).join('. ')
+      : experiment.method,
     conclusion: experiment.conclusion.prompt,
     summary: `Correct. ${experiment.explanation}`,
   };
@@ -109,6 +117,11 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
             </AppText>
           )}
         </View>
+        {hint !== undefined && (
+          <AppText variant="smallLabel" tone="brand">
+            {hint}
+          </AppText>
+        )}
         {table}
       </>
     ),

@@ -42,7 +42,10 @@ export function FormulaArtView({ families, glyphs }: FormulaArtPack): ReactNode 
   );
 
   function renderStage({ width, topInset }: Stage): ReactNode {
-    const fontSize = labelScale * FORMULA_FONT_SIZES[width < TABLET_MIN_WIDTH ? 'phone' : 'tablet'];
+    const fontSize = Math.min(
+      labelScale * FORMULA_FONT_SIZES[width < TABLET_MIN_WIDTH ? 'phone' : 'tablet'],
+      (width - 2 * SPACE.md) / family.formula.widthEm,
+    );
     return (
       <View ref={posterRef} collapsable={false} style={[styles.poster, { marginTop: topInset }]}>
         <View style={styles.picture}>

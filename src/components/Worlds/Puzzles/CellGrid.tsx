@@ -3,10 +3,25 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import type { CSSAnimationProperties } from 'react-native-reanimated';
 
+import { describeCellPosition } from '../../../utils/puzzles/cellMarks';
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import type { StagePoint } from '../../../utils/worlds/stage';
 import { useCellDrag } from '../useCellDrag';
+
+/** A solved board pulses once, diagonal by diagonal. */
+const PULSE_ANIMATION = {
+  animationName: {
+    from: { transform: [{ scale: 1 }] },
+    '50%': { transform: [{ scale: 0.6 }] },
+    to: { transform: [{ scale: 1 }] },
+  },
+  animationDuration: 500,
+  animationTimingFunction: 'ease-in-out',
+} satisfies CSSAnimationProperties;
+const PULSE_DELAY_PER_DIAGONAL_MS = 70;
 
 export interface BoardProps {
   puzzle: Puzzle;
@@ -36,6 +51,7 @@ export function CellGrid({
   onPressCell,
   onPaintCells,
 }: CellGridProps): ReactNode {
+  const isPulsing = !useReducedMotion() && isSolved;
   const cellSize = width / size;
 
   function findCellIndex({ x, y }: StagePoint): number {
@@ -57,6 +73,7 @@ export function CellGrid({
           const { label, style, content } = describeCell(index);
           const row = Math.floor(index / size);
           const column = index % size;
+          const animationDelay = (row + column) * PULSE_DELAY_PER_DIAGONAL_MS;
           const frame = {
             left: column * cellSize,
             top: row * cellSize,
@@ -67,12 +84,20 @@ export function CellGrid({
             <Pressable
               key={index}
               role="button"
-              aria-label={`Row ${row + 1}, column ${column + 1}, ${label}`}
+              aria-label={`${describeCellPosition(index, size)}, ${label}`}
               disabled={isSolved}
               onPress={() => pressCell(index)}
               style={({ pressed }) => [styles.cell, frame, style, pressed && styles.pressed]}
             >
-              {content}
+              <Animated.View
+                style={[
+                  StyleSheet.absoluteFill,
+                  styles.content,
+                  isPulsing && { ...PULSE_ANIMATION, animationDelay },
+                ]}
+              >
+                {content}
+              </Animated.View>
             </Pressable>
           );
         })}
@@ -82,11 +107,7 @@ export function CellGrid({
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-only',
-  },
+  cell: { position: 'absolute', pointerEvents: 'box-only' },
+  content: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
 });

@@ -51,6 +51,14 @@ describe('logic puzzles', () => {
     expect(await screen.findByRole('radio', { name: 'Puzzle 1, solved' })).toBeOnTheScreen();
   });
 
+  it('announces the cell that a hint changes', async () => {
+    await selectColumns([2]);
+
+    const announcements = await recordAnnouncements(() => pressControl('Give me a hint'));
+
+    expect(announcements).toEqual(['Row 2, column 4 changed']);
+  });
+
   it('announces a solution', async () => {
     await selectColumns([2, 4, 1]);
 

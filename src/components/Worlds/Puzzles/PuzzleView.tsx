@@ -1,7 +1,7 @@
 import type { Puzzle, PuzzlePack, PuzzleSet } from '@tawny/domain/puzzles';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Image, StyleSheet, View } from 'react-native';
 
 import { LightsBoard } from './LightsBoard';
 import { NonogramBoard } from './NonogramBoard';
@@ -11,7 +11,12 @@ import { usePuzzleMarks } from './usePuzzleMarks';
 import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { getBoardMargin, getMinBoardWidth } from '../../../utils/puzzles/boardLayout';
-import { applyHint, cycleMark, setMarks } from '../../../utils/puzzles/cellMarks';
+import {
+  applyHint,
+  cycleMark,
+  describeCellPosition,
+  setMarks,
+} from '../../../utils/puzzles/cellMarks';
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import { fitSquare } from '../../../utils/worlds/fitSquare';
 import type { Stage } from '../../../utils/worlds/stage';
@@ -51,6 +56,15 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
     });
   }
 
+  function showHint(): void {
+    const nextMarks = applyHint(puzzle, marks);
+    const changedIndex = nextMarks.findIndex((mark, index) => mark !== marks[index]);
+    updateMarks(() => nextMarks);
+    AccessibilityInfo.announceForAccessibility(
+      `${describeCellPosition(changedIndex, puzzle.size)} changed`,
+    );
+  }
+
   function renderStage(stage: Stage): ReactNode {
     const frame = fitSquare(stage, getBoardMargin(puzzle, fitSquare(stage).width));
     return (
@@ -84,7 +98,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
               glyph="bulb-outline"
               label="Give me a hint"
               isDisabled={isSolved}
-              onPress={() => updateMarks((current) => applyHint(puzzle, current))}
+              onPress={showHint}
             />
             <GlyphButton glyph="refresh" label="Start again" onPress={resetMarks} />
           </>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withDecay } from 'react-native-reanimated';
 
-import { LANDMARK_SIZE, RULER_HEIGHT, TimeTrack } from './TimeTrack';
+import { LANDMARK_SIZE, MIN_ZOOM, RULER_HEIGHT, TimeTrack } from './TimeTrack';
 import type { TimeTravel } from './useTimeTravel';
 import { YearDisplay } from './YearDisplay';
 import { BRAND, RADIUS } from '../../../theme';
@@ -19,6 +19,7 @@ import { ParallaxLayer } from '../Scenery/ParallaxLayer';
 
 /** The height between the header and the ruler at which the scenery has a zoom of 1. */
 const REFERENCE_SKY_HEIGHT = 280;
+const MAX_ZOOM = 1.7;
 
 interface TimeScrubberProps {
   scenery: TimeScenery;
@@ -30,7 +31,7 @@ interface TimeScrubberProps {
 export function TimeScrubber({ scenery, events, travel, stage }: TimeScrubberProps): ReactNode {
   const { scale, offset } = travel;
   const skyHeight = stage.height - stage.topInset - RULER_HEIGHT;
-  const zoom = clampValue(skyHeight / REFERENCE_SKY_HEIGHT, 0.75, 1.7);
+  const zoom = clampValue(skyHeight / REFERENCE_SKY_HEIGHT, MIN_ZOOM, MAX_ZOOM);
 
   function travelToPoint({ x, y }: StagePoint): void {
     const target = offset.get() + (x - stage.width / 2) / zoom;

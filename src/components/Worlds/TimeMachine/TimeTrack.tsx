@@ -12,6 +12,8 @@ import { AppText } from '../../AppText';
 
 export const LANDMARK_SIZE = 150;
 export const RULER_HEIGHT = 72;
+/** At this zoom the names of neighbouring landmarks just fit at the default text size. */
+export const MIN_ZOOM = 0.75;
 const LABEL_WIDTH = 260;
 /** The track renders once per page, and mounts what is within `MOUNTED_PAGE_COUNT` of it. */
 const PAGE_LENGTH = 300;
@@ -52,7 +54,7 @@ export function TimeTrack({
               />
               <AppText
                 variant="smallLabel"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={Math.min(zoom / MIN_ZOOM, MAX_BAR_FONT_SCALE)}
                 style={styles.name}
               >
                 {name}
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   landmark: { bottom: RULER_HEIGHT - SPACE.xl },
-  name: { fontSize: 13, lineHeight: SPACE.xl },
+  name: { minHeight: SPACE.xl, paddingTop: 2, fontSize: 13, lineHeight: 18 },
   tick: { width: 2, height: 22, backgroundColor: SCENERY_COLORS.guideLine },
   eventMark: {
     position: 'absolute',
