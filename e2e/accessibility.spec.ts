@@ -224,6 +224,7 @@ test('an unreadable pack and the error boundary pass axe', async ({ page }) => {
   await page.route(/credits[^/]*\.pack/, (route) => route.abort());
   // The daily moment formats its date while it renders.
   await page.addInitScript(() => {
+    // eslint-disable-next-line no-extend-native -- Injects the fault into this page only.
     Date.prototype.toLocaleDateString = () => {
       throw new RangeError('injected render error');
     };
