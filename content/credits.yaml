@@ -77,7 +77,7 @@ sections:
       licence: Python-2.0.1
     - name: Pyodide
       summary: Python on your device, Mozilla Public License 2.0
-      note: Tawny includes Pyodide unmodified. Its source code is available at https://github.com/pyodide/pyodide.
+      note: Tawny compiles Pyodide's start-up modules to bytecode and changes none of its source. That is available at https://github.com/pyodide/pyodide.
       package: pyodide
     - name: SQLite
       summary: SQL on your device, public domain
