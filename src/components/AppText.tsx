@@ -19,7 +19,6 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: TextTone;
   isCentered?: boolean;
-  'aria-live'?: 'polite' | 'assertive';
 }
 
 function scaleFont({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle {
@@ -37,8 +36,6 @@ export function AppText({
   const scale = use(TextScaleContext);
   return (
     <Text
-      // Unlike `View`, `Text` does not translate `aria-live`.
-      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
         MAX_FONT_SIZE / (TEXT_VARIANTS[variant].fontSize * scale),

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import type { TopicRequest } from '../../storage/definitions/topicRequestsStore';
 import { SPACE } from '../../theme';
@@ -35,6 +36,7 @@ export function TopicRequestRow({
     ready: `${formatCount(posts.length, 'AI-generated post')} ready`,
     failed: describeTopicFailure(request, now, locale.getLanguageTag()),
   };
+  useChangeAnnouncement(statusTexts[status]);
   return (
     <Card style={styles.row}>
       {status === 'pending' && <ActivityIndicator aria-hidden color={colors.brand} />}
@@ -42,7 +44,7 @@ export function TopicRequestRow({
       {status === 'failed' && <Glyph name="alert-circle-outline" color={colors.incorrect} />}
       <View style={styles.texts}>
         <AppText variant="label">{text}</AppText>
-        <AppText aria-live="polite" variant="caption" tone="textSecondary">
+        <AppText variant="caption" tone="textSecondary">
           {statusTexts[status]}
         </AppText>
         <View style={styles.actions}>

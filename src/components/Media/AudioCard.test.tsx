@@ -2,6 +2,7 @@ import { buildTextStep } from '@tawny/domain/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openLesson } from '../../testing/lessonActions';
+import { recordAnnouncements } from '../../testing/recordAnnouncements';
 import { pressControl } from '../../testing/renderApp';
 
 const SOUND = { id: 'octave', base64Mp3: 'SUQz' };
@@ -71,6 +72,15 @@ describe('an audio step', () => {
     await act(async () => audio.finishPlayback());
 
     expect(screen.getByRole('button', { name: 'Play Octave' })).toBeOnTheScreen();
+  });
+
+  it('announces a failed playback to screen readers', async () => {
+    const { audio } = await openAudioStep();
+    audio.isFailing = true;
+
+    const announcements = await recordAnnouncements(() => pressControl('Play Year'));
+
+    expect(announcements).toEqual([expect.stringContaining('couldn’t play')]);
   });
 
   it('shows the text alternative when playback fails', async () => {

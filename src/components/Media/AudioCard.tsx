@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AudioClipButton } from './AudioClipButton';
 import { useClipPlayback } from '../../hooks/lesson/useClipPlayback';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RichText } from '../RichText';
 import { Touchable } from '../Touchable';
+
+const FAILURE_MESSAGE = 'This couldn’t play on your device, so here it is in words.';
 
 interface AudioCardProps {
   clips: AudioClip[];
@@ -18,6 +21,7 @@ interface AudioCardProps {
 export function AudioCard({ clips }: AudioCardProps): ReactNode {
   const { playingClip, hasFailed, playClip, stopPlayback } = useClipPlayback();
   const [isTextRequested, setIsTextRequested] = useState(false);
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : undefined);
   return (
     <Card style={styles.card}>
       <View style={styles.clips}>
@@ -35,14 +39,8 @@ export function AudioCard({ clips }: AudioCardProps): ReactNode {
         ))}
       </View>
       {hasFailed ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="smallLabel"
-          tone="incorrect"
-          style={styles.text}
-        >
-          This couldn’t play on your device, so here it is in words.
+        <AppText role="alert" variant="smallLabel" tone="incorrect" style={styles.text}>
+          {FAILURE_MESSAGE}
         </AppText>
       ) : (
         <Touchable

@@ -6,7 +6,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import type { StoreApi } from 'zustand';
 
-import { useIsActive } from '../../hooks/worlds/useIsActive';
+import { useIsActive } from '../../hooks/useIsActive';
 import type { Gl } from '../../utils/gl/program';
 import { createUpscaler } from '../../utils/gl/upscaler';
 import type { Stage } from '../../utils/worlds/stage';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useIsActive } from './useIsActive';
+import { useIsActive } from '../useIsActive';
 
 /** A stalled frame must not make a simulation jump. */
 const MAX_FRAME_SECONDS = 0.1;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useIsActive } from './useIsActive';
+import { useIsActive } from '../useIsActive';
 
 const SAMPLE_INTERVAL_MS = 125;
 

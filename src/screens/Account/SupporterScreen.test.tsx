@@ -4,6 +4,7 @@ import { createFakeBilling } from '../../../dev/billing.fake';
 import { createFakeKeyValueStore } from '../../../dev/keyValueStore.fake';
 import { SUPPORTER_PRODUCT_ID } from '../../services/Billing';
 import { createTestServices } from '../../testing/createTestServices';
+import { recordAnnouncements } from '../../testing/recordAnnouncements';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
 
 async function openSupporterScreen(outcome = 'success') {
@@ -41,6 +42,14 @@ describe('SupporterScreen', () => {
       expect(await readOwnershipAfterRestart(services)).toBe(isOwned);
     },
   );
+
+  it('announces a purchase to screen readers', async () => {
+    await openSupporterScreen();
+
+    const announcements = await recordAnnouncements(() => pressControl('Become a supporter'));
+
+    expect(announcements).toEqual(['Thank you for your support']);
+  });
 
   it('restores a purchase made on another device', async () => {
     const { billing } = await openSupporterScreen();

@@ -8,6 +8,7 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { SupporterActions } from '../../components/Supporter/SupporterActions';
 import { SupporterItems } from '../../components/Supporter/SupporterItems';
 import { useIsSupporter } from '../../hooks/account/useIsSupporter';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import type { Billing } from '../../services/Billing';
 import { SPACE } from '../../theme';
 
@@ -28,12 +29,13 @@ interface SupporterScreenProps {
 export function SupporterScreen({ billing }: SupporterScreenProps): ReactNode {
   const isSupporter = useIsSupporter();
   const { title, detail } = isSupporter ? THANKS_TEXT : OFFER_TEXT;
+  useChangeAnnouncement(title);
   return (
     <Screen>
       <ScreenHeader title="Support Tawny" />
       <ScreenScroll isNarrow isShort>
         <SupporterItems />
-        <View aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           <AppText role="heading" variant="title" isCentered>
             {title}
           </AppText>

@@ -1,11 +1,12 @@
 import { buildHubPacks, buildPost } from '@tawny/domain/testing';
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../dev/apiTransport.fake';
 import { createAccountApi, listRequests } from '../../testing/accountActions';
 import { advanceTime } from '../../testing/advanceTime';
 import { createSignedInServices } from '../../testing/createSignedInServices';
 import { layOutFeed } from '../../testing/hubActions';
+import { recordAnnouncements } from '../../testing/recordAnnouncements';
 import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
 
 const GENERATED_POST = buildPost({
@@ -102,6 +103,18 @@ describe('TopicRequestScreen', () => {
     expect(
       await screen.findByText('That’s all your topics for now. You can ask again tomorrow.'),
     ).toBeOnTheScreen();
+  });
+
+  it('announces to screen readers that the posts are ready', async () => {
+    let resolveReply;
+    await renderTopicForm(() => new Promise((resolve) => (resolveReply = resolve)));
+    await requestTopic();
+
+    const announcements = await recordAnnouncements(() =>
+      act(async () => resolveReply({ posts: [GENERATED_POST] })),
+    );
+
+    expect(announcements).toEqual(['1 AI-generated post ready']);
   });
 
   it('declines an unsuitable topic without offering a retry', async () => {

@@ -9,7 +9,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { CasePicture } from './CasePicture';
 import { useCaseProgress } from './useCaseProgress';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { CLUE_NOTE_COLOR } from '../../../theme/labColors';
 import { AppText } from '../../AppText';

@@ -2,8 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { moveSlider } from '../../../testing/moveSlider';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { PHONE, pressControl } from '../../../testing/renderApp';
-import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 async function openTable(size) {
   await renderWorld('elements', { packs: readBuiltPacks('scene-elements'), size });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Text } from 'react-native-svg';
 
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { FONT_FAMILY, MAX_READING_WIDTH, SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { findAdjacentDiscovery, findZoneIndex } from '../../../utils/expeditions/expeditionTravel';

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { readBuiltPack } from '../../../../dev/testing/builtContent';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 async function openExpedition(id) {
   const pack = readBuiltPack(`expedition-${id}`);

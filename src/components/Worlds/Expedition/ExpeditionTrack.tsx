@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { DiscoveryMarker } from './DiscoveryMarker';
-import { useIsActive } from '../../../hooks/worlds/useIsActive';
+import { useIsActive } from '../../../hooks/useIsActive';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';

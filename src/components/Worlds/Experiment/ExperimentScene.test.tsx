@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl } from '../../../testing/renderApp';
-import { recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { renderWorld } from '../../../testing/worldActions';
 
 async function openRamp() {
   const experiment = readBuiltPack('scene-experiment-galileo-ramp');

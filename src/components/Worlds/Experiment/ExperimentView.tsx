@@ -8,7 +8,7 @@ import { ExperimentOverlay } from './ExperimentOverlay';
 import { ResultsTable } from './ResultsTable';
 import { describeMeasurement, useTrials } from './useTrials';
 import { useWorld } from '../../../context/WorldContext';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { createExperimentRenderer } from '../../../utils/experiments/createExperimentRenderer';
 import { SIMULATIONS } from '../../../utils/experiments/simulations';

@@ -2,7 +2,7 @@ import type { FractalLandmark } from '@tawny/domain/worlds';
 import type { ReactNode } from 'react';
 
 import type { FractalCamera } from './useFractalCamera';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { formatComplex, toggleJuliaSet, zoomView } from '../../../utils/fractal/fractalView';
 import type { FractalView } from '../../../utils/fractal/fractalView';

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl } from '../../../testing/renderApp';
-import { recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { renderWorld } from '../../../testing/worldActions';
 
 const openFractal = () => renderWorld('fractal', { packs: readBuiltPacks('scene-fractal') });
 

@@ -6,7 +6,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { JourneyStage } from './JourneyStage';
 import { ScaleSlider } from './ScaleSlider';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import {
   findAdjacentObject,
   findObjectAt,

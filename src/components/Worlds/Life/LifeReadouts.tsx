@@ -2,7 +2,7 @@ import { countLiveCells } from '@tawny/domain/patterns';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import type { LifeState } from '../../../utils/life/lifeState';
 import { describeReadouts } from '../../../utils/worlds/describeReadouts';

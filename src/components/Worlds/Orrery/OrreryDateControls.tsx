@@ -9,7 +9,7 @@ import type { StoreApi } from 'zustand';
 
 import { SteppedSlider } from './SteppedSlider';
 import { useServices } from '../../../context/ServicesContext';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_YEAR, MIN_YEAR } from '../../../utils/orrery/orreryModel';

@@ -8,7 +8,7 @@ import { OrreryDateControls } from './OrreryDateControls';
 import { OrreryStage } from './OrreryStage';
 import { PlanetCard } from './PlanetCard';
 import { useServices } from '../../../context/ServicesContext';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
 import type { OrreryState, OrreryView } from '../../../utils/orrery/orreryModel';
 import { zoomOrbit } from '../../../utils/worlds/orbitCamera';

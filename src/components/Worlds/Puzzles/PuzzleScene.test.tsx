@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl, restartApp } from '../../../testing/renderApp';
-import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 /** Opens the first queens puzzle and selects one cell in each row from the top. */
 async function selectColumns(columns) {

@@ -8,7 +8,7 @@ import { NonogramBoard } from './NonogramBoard';
 import { PuzzlePicker } from './PuzzlePicker';
 import { QueensBoard } from './QueensBoard';
 import { usePuzzleMarks } from './usePuzzleMarks';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { getBoardMargin, getMinBoardWidth } from '../../../utils/puzzles/boardLayout';
 import {

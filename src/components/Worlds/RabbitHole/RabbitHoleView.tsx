@@ -8,7 +8,7 @@ import { QuestionForm } from './QuestionForm';
 import { SavedTrails } from './SavedTrails';
 import { TopicAnswer } from './TopicAnswer';
 import { useTopicTrail } from './useTopicTrail';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { GlyphButton } from '../../GlyphButton';
 import { SceneLayout } from '../SceneLayout';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { DevicePointing } from './useDevicePointing';
 import type { SkyView } from './useSkyView';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { describeObject, locateObject } from '../../../utils/sky/skySnapshot';
 import { GlyphButton } from '../../GlyphButton';
 import { PrimaryButton } from '../../PrimaryButton';

@@ -10,7 +10,7 @@ import { useDevicePointing } from './useDevicePointing';
 import type { Observer } from './useObserver';
 import { useSkyView } from './useSkyView';
 import { useServices } from '../../../context/ServicesContext';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { BRAND, WORLD_COLORS } from '../../../theme';
 import { createSkyRenderer } from '../../../utils/sky/createSkyRenderer';
 import { dragCamera, unprojectPoint, zoomCamera } from '../../../utils/sky/skyCamera';

@@ -5,8 +5,8 @@ import type { StoreApi } from 'zustand';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useStores } from '../../../context/StoresContext';
+import { useIsActive } from '../../../hooks/useIsActive';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
-import { useIsActive } from '../../../hooks/worlds/useIsActive';
 import { calculateDeviceRotation, smoothRotation } from '../../../utils/sky/deviceOrientation';
 import { detachCamera } from '../../../utils/sky/skyCamera';
 import type { SkyState } from '../../../utils/sky/skySnapshot';

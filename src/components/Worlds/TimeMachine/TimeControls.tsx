@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from './EventCard';
 import type { TimeTravel } from './useTimeTravel';
 import { YearField } from './YearField';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE } from '../../../theme';
 import { AppText } from '../../AppText';

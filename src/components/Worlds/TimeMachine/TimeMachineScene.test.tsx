@@ -2,8 +2,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl } from '../../../testing/renderApp';
-import { layOutStage, recordAnnouncements, renderWorld } from '../../../testing/worldActions';
+import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('time-');
 

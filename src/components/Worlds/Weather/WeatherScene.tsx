@@ -11,7 +11,7 @@ import { useLiveWeather } from './useLiveWeather';
 import { WeatherLegend } from './WeatherLegend';
 import { WeatherStatus } from './WeatherStatus';
 import { useServices } from '../../../context/ServicesContext';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useFrameLoop } from '../../../hooks/worlds/useFrameLoop';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { createGlobeRenderer } from '../../../utils/weather/createGlobeRenderer';

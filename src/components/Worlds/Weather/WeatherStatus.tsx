@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { LiveWeatherResult } from './useLiveWeather';
-import { useChangeAnnouncement } from '../../../hooks/worlds/useChangeAnnouncement';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { formatDateTime } from '../../../utils/worlds/formatDateTime';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';

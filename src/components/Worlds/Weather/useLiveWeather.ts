@@ -4,7 +4,7 @@ import type { LiveWeather } from '@tawny/domain/weather';
 
 import { useGuestApi } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useIsActive } from '../../../hooks/worlds/useIsActive';
+import { useIsActive } from '../../../hooks/useIsActive';
 
 /** Not one of the persistent stores, which are all parsed at start-up. */
 const CACHE_KEY = 'tawny.weatherCache';
