@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 
 import { type AppDependencies, createApp } from './app';
-import { createHttpServer } from './createHttpServer';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -29,7 +28,7 @@ export async function runServer(port: number, dependencies: AppDependencies): Pr
   const { database, logger } = dependencies;
   const shutdownSignal = waitForShutdownSignal();
 
-  const server = createHttpServer(createApp(dependencies)).listen(port);
+  const server = createApp(dependencies).listen(port);
   await once(server, 'listening');
   logger.info({ address: server.address() }, 'API listening');
 

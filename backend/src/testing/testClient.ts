@@ -1,7 +1,6 @@
 import supertest from 'supertest';
 
 import { type AppDependencies, createApp } from '../app';
-import { createHttpServer } from '../createHttpServer';
 import { TEST_SECRET_KEY } from './testAccount';
 import { SILENT_LOGGER } from './testDatabase';
 
@@ -10,14 +9,12 @@ type TestDependencies = Partial<AppDependencies> & Pick<AppDependencies, 'databa
 /** A supertest client for the whole app, with defaults for the dependencies that do not matter. */
 export function createTestClient(dependencies: TestDependencies) {
   return supertest(
-    createHttpServer(
-      createApp({
-        logger: SILENT_LOGGER,
-        secretKey: TEST_SECRET_KEY,
-        corsOrigins: [],
-        trustedProxyCount: 0,
-        ...dependencies,
-      }),
-    ),
+    createApp({
+      logger: SILENT_LOGGER,
+      secretKey: TEST_SECRET_KEY,
+      corsOrigins: [],
+      trustedProxyCount: 0,
+      ...dependencies,
+    }),
   );
 }
