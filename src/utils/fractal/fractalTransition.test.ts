@@ -8,7 +8,7 @@ const ELEPHANTS = { center: [0.2825, 0.0105], magnification: 220 };
 const buildJuliaView = (juliaConstant) => ({ center: [0, 0], magnification: 1, juliaConstant });
 
 describe('listKeyframes', () => {
-  it('zooms out between two distant close-ups', () => {
+  it('zooms out between two distant, magnified views', () => {
     const [, overview] = listKeyframes(SEAHORSES, ELEPHANTS);
 
     expect(overview.magnification).toBeLessThan(2);

@@ -6,6 +6,10 @@ const MIN_SEGMENT_SECONDS = 0.35;
 const SECONDS_PER_DOUBLING = 0.28;
 const JULIA_MORPH_SECONDS = 2;
 
+function getDistance(start: Complex, end: Complex): number {
+  return Math.hypot(end[0] - start[0], end[1] - start[1]);
+}
+
 function interpolateComplex(start: Complex, end: Complex, fraction: number): Complex {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
@@ -25,8 +29,12 @@ function interpolateView(start: FractalView, end: FractalView, fraction: number)
 }
 
 function getSegmentSeconds(start: FractalView, end: FractalView): number {
+  const isConstantChanged =
+    start.juliaConstant &&
+    end.juliaConstant &&
+    getDistance(start.juliaConstant, end.juliaConstant) > 0;
   return Math.max(
-    start.juliaConstant === end.juliaConstant ? MIN_SEGMENT_SECONDS : JULIA_MORPH_SECONDS,
+    isConstantChanged ? JULIA_MORPH_SECONDS : MIN_SEGMENT_SECONDS,
     SECONDS_PER_DOUBLING * Math.abs(Math.log2(end.magnification / start.magnification)),
   );
 }
@@ -38,11 +46,10 @@ export function listKeyframes(start: FractalView, end: FractalView): Keyframes {
   if (Boolean(start.juliaConstant) !== Boolean(end.juliaConstant)) {
     return [end.juliaConstant ? end : MANDELBROT_VIEW, end];
   }
-  const distance = Math.hypot(end.center[0] - start.center[0], end.center[1] - start.center[1]);
   const overview = {
     ...start,
     center: interpolateComplex(start.center, end.center, 0.5),
-    magnification: UNMAGNIFIED_SPAN / 2 / distance,
+    magnification: UNMAGNIFIED_SPAN / 2 / getDistance(start.center, end.center),
   };
   const isFar = overview.magnification < Math.min(start.magnification, end.magnification);
   return isFar ? [start, overview, end] : [start, end];

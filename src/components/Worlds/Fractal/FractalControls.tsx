@@ -1,5 +1,6 @@
 import type { FractalLandmark } from '@tawny/domain/worlds';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import type { FractalCamera } from './useFractalCamera';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
@@ -25,6 +26,10 @@ function getSetName({ juliaConstant }: FractalView): string {
 export function FractalControls({ camera, landmarks }: FractalControlsProps): ReactNode {
   const { store, targetView, setView, animateView } = camera;
   const view = useSampledValue(store.getState);
+  // Not from the sampled `view`, which is out of date when a transition ends.
+  const selectedLandmark = useStore(store, (current) =>
+    landmarks.find(({ center }) => center === (targetView ?? current).center),
+  );
   const readouts = {
     [view.juliaConstant ? 'Constant' : 'Centre']: formatComplex(view.juliaConstant ?? view.center),
     Zoom: `${formatRounded(view.magnification)}×`,
@@ -60,9 +65,7 @@ export function FractalControls({ camera, landmarks }: FractalControlsProps): Re
       <ChoiceChips
         label="Places to visit"
         options={landmarks.map(({ name }) => name)}
-        selectedOption={
-          landmarks.find(({ center }) => center === (targetView ?? view).center)?.name
-        }
+        selectedOption={selectedLandmark?.name}
         onSelect={selectLandmark}
       />
     </>

@@ -16,13 +16,35 @@ describe('the fractal explorer', () => {
     await advanceTime(1250);
 
     expect(screen.getByLabelText(/^Zoom: \d\d(\.\d)?×$/)).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Seahorse valley' })).toBeChecked();
+  });
+
+  it('keeps a landmark checked in every frame, during and after its transition', async () => {
+    await openFractal();
+
+    await pressControl('Dendrite', 'radio');
+
+    for (let frameIndex = 0; frameIndex < 40; frameIndex += 1) {
+      await advanceTime(16);
+      expect(screen.getByRole('radio', { name: 'Dendrite' })).toBeChecked();
+    }
   });
 
   it('adds up zoom presses that are made during a transition', async () => {
     await openFractal();
 
     await pressControl('Zoom in');
+    await pressControl('Zoom in');
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Zoom: 4×')).toBeOnTheScreen();
+  });
+
+  it('zooms a Julia set at the normal speed after a second press', async () => {
+    await openFractal();
+    await pressControl('Julia', 'radio');
+    await pressControl('Zoom in');
+    await advanceTime(100);
+
     await pressControl('Zoom in');
     await advanceTime(1000);
 
