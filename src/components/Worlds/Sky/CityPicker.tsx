@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { NamePicker } from './NamePicker';
 import type { LocationFailure, Observer } from './useObserver';
 import { usePack } from '../../../hooks/content/usePack';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { Chip } from '../../Chip';
 import { QueryBoundary } from '../../QueryBoundary';
 import { DetailCard } from '../DetailCard';
@@ -21,6 +22,7 @@ interface CityPickerProps {
 }
 
 export function CityPicker({ failure, onSelect, onClose }: CityPickerProps): ReactNode {
+  useAnnouncement(failure && FAILURE_MESSAGES[failure]);
   return (
     <QueryBoundary query={usePack(CITIES_PACK)}>
       {({ cities }) => (

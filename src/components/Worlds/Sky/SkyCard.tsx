@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { DevicePointing } from './useDevicePointing';
+import type { DevicePointing, PointingMode } from './useDevicePointing';
 import type { SkyView } from './useSkyView';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { describeObject, locateObject } from '../../../utils/sky/skySnapshot';
@@ -9,7 +9,12 @@ import { PrimaryButton } from '../../PrimaryButton';
 import { TextButton } from '../../TextButton';
 import { DetailCard } from '../DetailCard';
 
+const CONSENT_QUESTION = 'Point at the sky?';
 const SENSOR_TIMEOUT_MESSAGE = 'The motion sensors aren’t responding, so drag to look around.';
+const ANNOUNCEMENT_BY_MODE: Partial<Record<PointingMode, string>> = {
+  consent: CONSENT_QUESTION,
+  timeout: SENSOR_TIMEOUT_MESSAGE,
+};
 
 interface SkyCardProps {
   view: SkyView;
@@ -19,11 +24,11 @@ interface SkyCardProps {
 /** The selected object's details, or the state of the motion sensor. */
 export function SkyCard({ view, pointing }: SkyCardProps): ReactNode {
   const { selection, snapshot } = view;
-  useChangeAnnouncement(pointing.mode === 'timeout' ? SENSOR_TIMEOUT_MESSAGE : undefined);
+  useChangeAnnouncement(ANNOUNCEMENT_BY_MODE[pointing.mode]);
   if (pointing.mode === 'consent') {
     return (
       <DetailCard
-        title="Point at the sky?"
+        title={CONSENT_QUESTION}
         body="The map can turn with you, using the motion sensors. Their readings never leave this device."
       >
         <PrimaryButton label="Allow motion" onPress={() => pointing.setMotionAllowed(true)} />

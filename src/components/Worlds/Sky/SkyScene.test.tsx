@@ -6,6 +6,7 @@ import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { sendQuestion } from '../../../testing/owlActions';
+import { recordAnnouncements } from '../../../testing/recordAnnouncements';
 import { pressControl, restartApp } from '../../../testing/renderApp';
 import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
@@ -56,6 +57,18 @@ describe('Live sky location', () => {
     expect(screen.queryByRole('img', { name: /Star map/ })).toBeNull();
   });
 
+  it('announces a timeout of the position request', async () => {
+    await renderWorld('sky', {
+      packs,
+      locationSensor: createFakeLocationSensor({ isGranted: true }),
+    });
+    await layOutStage();
+
+    const announcements = await recordAnnouncements(() => advanceTime(10_000));
+
+    expect(announcements).toEqual([expect.stringMatching(/^Your location couldn’t be found/)]);
+  });
+
   it('keeps the chosen city across a restart', async () => {
     const services = await renderWorld('sky', { packs });
     await layOutStage();
@@ -90,6 +103,14 @@ describe('Live sky motion', () => {
     await pressControl('Allow motion');
 
     expect(motionSensor.listeners.size).toBe(1);
+  });
+
+  it('announces the consent question that the compass button opens', async () => {
+    await openLocatedSky({ city: LONDON });
+
+    const announcements = await recordAnnouncements(() => pressControl('Point to look'));
+
+    expect(announcements).toEqual(['Point at the sky?']);
   });
 
   it('changes to manual mode and gives the reason after 2 s without a sample', async () => {
