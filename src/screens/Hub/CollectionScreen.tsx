@@ -19,6 +19,7 @@ import { SearchField } from '../../components/SearchField';
 import { useStores } from '../../context/StoresContext';
 import { usePosts } from '../../hooks/hub/usePosts';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import { SPACE } from '../../theme';
 
@@ -47,6 +48,7 @@ const FILTERS: Filter[] = [
 export function CollectionScreen({ navigation }: ScreenProps<'Collection'>): ReactNode {
   const { posts, query } = usePosts();
   const collection = useStore(useStores().collection);
+  const isOnboarded = useSetting('isOnboarded');
   const [selectedFilter, setSelectedFilter] = useState(DEFAULT_FILTER);
   const [searchText, setSearchText] = useState('');
   const debouncedText = useDebouncedValue(searchText);
@@ -59,14 +61,20 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>): Rea
     [flaggedPosts, debouncedText],
   );
 
+  function openHub(): void {
+    if (isOnboarded) {
+      navigation.popTo('Tabs', { screen: 'Hub' });
+    } else {
+      // A deep link can open this screen during onboarding, when the `Tabs` route does not exist.
+      navigation.goBack();
+    }
+  }
+
   const emptyState =
     flaggedPosts.length === 0 ? (
       <EmptyState
         {...selectedFilter.emptyState}
-        action={{
-          label: 'Browse the Hub',
-          onPress: () => navigation.popTo('Tabs', { screen: 'Hub' }),
-        }}
+        action={{ label: 'Browse the Hub', onPress: openHub }}
       />
     ) : (
       <EmptyState

@@ -206,6 +206,19 @@ describe('the Collection', () => {
     expect(await screen.findByRole('tab', { name: 'Hub' })).toBeSelected();
   });
 
+  it('leads from its empty state to onboarding while that is unfinished', async () => {
+    await renderApp({
+      services: createTestServices({ stores: { settings: { isOnboarded: false } } }),
+      path: 'collection',
+    });
+
+    await pressControl('Browse the Hub');
+
+    expect(
+      await screen.findByRole('button', { name: 'Continue without account' }),
+    ).toBeOnTheScreen();
+  });
+
   describe('with a saved and a liked post', () => {
     beforeEach(async () => {
       const postInteraction = {
