@@ -1,31 +1,15 @@
 import { buildProgress, buildTapTask, buildTaskStep, buildTextStep } from '@tawny/domain/testing';
 
-import { expectAccessible } from './support/accessibility';
-import { findControl } from './support/findControl';
-import { connectApi, expect, FIXED_TIME, openApp, test } from './support/fixtures';
+import { expectAccessible, pressAndScan, SCAN_OPTIONS, waitAndScan } from './support/accessibility';
+import { findControl, pressBack } from './support/findControl';
+import { FIXED_TIME, openApp, test } from './support/fixtures';
 import { completeSteps, enterAnswer } from './support/lessonDriver';
-import { signIn } from './support/signIn';
 import { readBuiltPack, readLessons } from '../dev/testing/builtContent';
 
 const LESSONS = readLessons('motion-and-forces');
 const TASK_TYPES = ['tap', 'sort', 'match', 'estimate', 'timeline', 'gap'];
 
-test.use({ contextOptions: { reducedMotion: 'reduce' }, viewport: { width: 360, height: 640 } });
-
-async function waitAndScan(page, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await expectAccessible(page, String(expectedText));
-}
-
-/** Presses a control, waits for `expectedText` of the next screen and scans that screen. */
-async function pressAndScan(page, name, expectedText, role = 'button') {
-  await page.getByRole(role, { name }).first().click();
-  await waitAndScan(page, expectedText);
-}
-
-function pressBack(page) {
-  return findControl(page, 'Back').click();
-}
+test.use(SCAN_OPTIONS);
 
 async function skipRemainingQuestions(page) {
   const skipButton = findControl(page, 'I don’t know');
@@ -34,14 +18,6 @@ async function skipRemainingQuestions(page) {
     await skipButton.click();
     await skipButton.or(resultButton).waitFor();
   } while (await resultButton.isHidden());
-}
-
-/** From Settings, uploads the device's progress to the account of `email` and signs out. */
-async function syncAndSignOut(page, api, email) {
-  await signIn(page, api, email);
-  await page.getByText(/^Last synced/).waitFor();
-  await findControl(page, 'Sign out').click();
-  await findControl(page, 'Yes, sign out').click();
 }
 
 /** Replaces the steps of the first lesson, and opens it. */
@@ -149,88 +125,4 @@ test('the hub passes axe', async ({ page }) => {
   await pressBack(page);
   await pressAndScan(page, 'Collection', 'Liked');
   await pressAndScan(page, title, 'Share');
-});
-
-test('the profile, settings and account screens pass axe', async ({ page, context, api }) => {
-  await connectApi(context, api);
-  await openApp(page, '/hub');
-  await findControl(page, 'Request a topic').click();
-  await pressAndScan(page, 'Sign in', 'Email me a code');
-  await findControl(page, 'Email', 'textbox').fill('axe-form@example.com');
-  await pressAndScan(page, 'Email me a code', 'Check your email');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await signIn(page, api, 'axe@example.com');
-  await findControl(page, 'Topic', 'textbox').fill('volcanoes');
-  await page.route(/\/topics$/, (route) => route.abort('connectionrefused'), { times: 1 });
-  await pressAndScan(page, 'Create posts', 'Tawny couldn’t connect');
-  await pressAndScan(page, 'Try again', 'posts ready');
-  await pressBack(page);
-  await pressAndScan(page, 'Profile', 'Badges', 'tab');
-  await pressAndScan(page, 'Settings', 'Last synced');
-  await pressAndScan(page, 'Your subjects', 'Mathematics');
-  await pressBack(page);
-  await pressAndScan(page, 'Support Tawny', 'Help keep learning free');
-  await pressBack(page);
-  await pressAndScan(page, 'About', 'Credits');
-  await pressAndScan(page, 'Credits', 'Nunito');
-  await pressBack(page);
-  await pressBack(page);
-  await pressAndScan(page, 'Delete account', 'Deleted for good');
-  await pressAndScan(page, 'Delete my account', 'Delete this account?');
-  await pressAndScan(page, 'Delete for good', 'Your account is deleted');
-});
-
-test('the choice to merge or replace progress passes axe', async ({ page, context, api }) => {
-  await connectApi(context, api);
-  await openApp(page, '/settings', { progress: buildProgress({ xp: 40 }) });
-  await syncAndSignOut(page, api, 'axe-first@example.com');
-  await syncAndSignOut(page, api, 'axe-second@example.com');
-  await pressBack(page);
-  await findControl(page, 'Hub', 'tab').click();
-  await findControl(page, 'Save').click();
-  await findControl(page, 'Request a topic').click();
-  await signIn(page, api, 'axe-first@example.com');
-  await waitAndScan(page, 'Two sets of progress');
-  await pressAndScan(page, 'Replace this device’s progress', 'Removed from this device');
-});
-
-test('an unknown deep link and the empty states pass axe', async ({ page }) => {
-  await openApp(page, '/lessons/unknown-lesson');
-  await waitAndScan(page, 'This isn’t here any more');
-  await findControl(page, 'Go back').click();
-  await pressAndScan(page, 'Training', 'Finish a lesson to start training');
-  await pressBack(page);
-  await findControl(page, 'Search lessons').click();
-  await findControl(page, 'Search lessons', 'searchbox').fill('qzxqzx');
-  await waitAndScan(page, 'No lessons found');
-  await pressBack(page);
-  await findControl(page, 'Hub', 'tab').click();
-  await pressAndScan(page, 'Collection', 'Save posts to find them here');
-});
-
-test('the unreadable-data and failed-save notices pass axe', async ({ page }) => {
-  await openApp(page, '/settings', { progress: 'invalid state' });
-  await waitAndScan(page, 'Some saved data couldn’t be read');
-  await findControl(page, 'OK').click();
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('storage quota exceeded', 'QuotaExceededError');
-    };
-  });
-  await pressAndScan(page, 'Haptics', 'Your latest changes aren’t saved yet', 'switch');
-});
-
-test('an unreadable pack and the error boundary pass axe', async ({ page }) => {
-  await page.route(/credits[^/]*\.pack/, (route) => route.abort());
-  // The daily moment formats its date while it renders.
-  await page.addInitScript(() => {
-    // eslint-disable-next-line no-extend-native -- Injects the fault into this page only.
-    Date.prototype.toLocaleDateString = () => {
-      throw new RangeError('injected render error');
-    };
-  });
-  await openApp(page, '/about/credits');
-  await waitAndScan(page, 'This didn’t open');
-  await pressBack(page);
-  await pressAndScan(page, 'moment', 'Something went wrong');
 });

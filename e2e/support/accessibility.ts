@@ -6,6 +6,12 @@ const BLOCKING_IMPACTS = ['serious', 'critical'];
 /** A phone detaches an inactive tab. The browser preview only layers it behind the active one. */
 const INACTIVE_TAB_SELECTOR = '[style*="z-index: -1"] > [aria-hidden="true"]';
 
+/** Playwright's options for a flow of scans: the smallest phone, without animations. */
+export const SCAN_OPTIONS = {
+  contextOptions: { reducedMotion: 'reduce' },
+  viewport: { width: 360, height: 640 },
+};
+
 async function listViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ iframes: false, resultTypes: ['violations'] })
@@ -35,4 +41,15 @@ export async function expectAccessible(page, screenName) {
 /** A world is dark in both themes, so one scan covers it. */
 export async function expectAccessibleWorld(page) {
   await expect.poll(() => listViolations(page)).toEqual([]);
+}
+
+export async function waitAndScan(page, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expectAccessible(page, String(expectedText));
+}
+
+/** Presses a control, waits for `expectedText` of the next screen and scans that screen. */
+export async function pressAndScan(page, name, expectedText, role = 'button') {
+  await page.getByRole(role, { name }).first().click();
+  await waitAndScan(page, expectedText);
 }

@@ -4,3 +4,7 @@ import { stripInlineMarkup } from '@tawny/domain/text';
 export function findControl(page, name, role = 'button') {
   return page.getByRole(role, { name: stripInlineMarkup(name), exact: true });
 }
+
+export function pressBack(page) {
+  return findControl(page, 'Back').click();
+}
