@@ -5,11 +5,9 @@ import type { TextProps, TextStyle } from 'react-native';
 
 import { TextScaleContext } from '../context/TextScaleContext';
 import { useTheme } from '../context/ThemeContext';
-import { TEXT_VARIANTS } from '../theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../theme';
 import type { TextVariant } from '../theme';
 
-/** Layouts are designed for text of up to twice the default size. */
-const MAX_FONT_SCALE = 2;
 /** Titles grow less than body text, so that a long word still fits the width of a phone. */
 const MAX_FONT_SIZE = 38;
 

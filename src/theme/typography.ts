@@ -27,6 +27,9 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Enlarges a reading column on a tablet, which is held farther away than a phone. */
 export const TABLET_TEXT_SCALE = 1.2;
 
+/** Layouts are designed for text of up to twice the default size. */
+export const MAX_FONT_SCALE = 2;
+
 /** Text in headers and tab bars does not scroll, so it grows less and leaves room for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 

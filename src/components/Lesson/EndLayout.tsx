@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Confetti } from './Confetti';
 import { StepLayout } from './StepLayout';
 import { useTheme } from '../../context/ThemeContext';
+import { useHeroOwlSize } from '../../hooks/layout/useHeroOwlSize';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACE } from '../../theme';
 import type { OwlMood } from '../../utils/owl/moods';
@@ -14,7 +15,6 @@ import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { OwlButton } from '../Owl/OwlButton';
 import { RichText } from '../RichText';
 
-const OWL_WINDOW_HEIGHT_FRACTION = 0.25;
 /** The window height that the texts, two rows of cards and the footer need. */
 const RESERVED_HEIGHT = 520;
 const MIN_OWL_SIZE = 96;
@@ -33,10 +33,8 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const owlSize = Math.max(
-    MIN_OWL_SIZE,
-    Math.min(height * OWL_WINDOW_HEIGHT_FRACTION, height - RESERVED_HEIGHT),
-  );
+  const heroOwlSize = useHeroOwlSize();
+  const owlSize = Math.max(MIN_OWL_SIZE, Math.min(heroOwlSize, height - RESERVED_HEIGHT));
 
   useAnnouncement(title);
 
@@ -50,7 +48,7 @@ export function EndLayout({ mood, title, message, footer, children }: EndLayoutP
       <StepLayout footer={footer}>
         <View style={styles.content}>
           <View style={styles.summary}>
-            <AnimatedLearnerOwl size={Math.round(owlSize)} mood={mood} />
+            <AnimatedLearnerOwl size={owlSize} mood={mood} />
             <AppText role="heading" variant="display" isCentered>
               {title}
             </AppText>

@@ -1,9 +1,10 @@
 import { getGrowthStage, getLevelProgress, getTotals } from '@tawny/domain/progress';
 import type { GrowthStage } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
+import { useHeroOwlSize } from '../../hooks/layout/useHeroOwlSize';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
@@ -11,7 +12,6 @@ import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 import { ProgressBar } from '../ProgressBar';
 
 const PHONE_OWL_SIZE = 168;
-const TABLET_OWL_HEIGHT_FRACTION = 0.25;
 
 const GROWTH_STAGE_NAMES: Record<GrowthStage, string> = {
   chick: 'Chick',
@@ -22,8 +22,8 @@ const GROWTH_STAGE_NAMES: Record<GrowthStage, string> = {
 
 export function LevelSummary(): ReactNode {
   const { isTablet } = useLayout();
-  const { height } = useWindowDimensions();
-  const owlSize = isTablet ? Math.round(height * TABLET_OWL_HEIGHT_FRACTION) : PHONE_OWL_SIZE;
+  const heroOwlSize = useHeroOwlSize();
+  const owlSize = isTablet ? heroOwlSize : PHONE_OWL_SIZE;
   const { level, xpToNextLevel, fraction } = getLevelProgress(getTotals(useProgress()).xp);
   return (
     <View style={styles.summary}>

@@ -1,10 +1,11 @@
 import { getStreak } from '@tawny/domain/progress';
 import { SET_SIZE } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useHeroOwlSize } from '../../hooks/layout/useHeroOwlSize';
 import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useIsPortraitTablet } from '../../hooks/layout/useIsPortraitTablet';
 import { useProgress } from '../../hooks/progress/useProgress';
@@ -14,7 +15,6 @@ import { AppText } from '../AppText';
 import { AnimatedLearnerOwl } from '../Owl/AnimatedLearnerOwl';
 
 const PHONE_OWL_SIZE = 88;
-const TABLET_OWL_HEIGHT_FRACTION = 0.25;
 
 function describeStreakEffect(streakDays: number, isActiveToday: boolean): string {
   if (isActiveToday) {
@@ -28,11 +28,11 @@ function describeStreakEffect(streakDays: number, isActiveToday: boolean): strin
 export function TrainingHero(): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
-  const { height } = useWindowDimensions();
+  const heroOwlSize = useHeroOwlSize();
   const isLargeText = useIsLargeText();
   const { streakDays, isActiveToday } = getStreak(useProgress(), useNow());
   const isStacked = useIsPortraitTablet();
-  const owlSize = isTablet ? Math.round(height * TABLET_OWL_HEIGHT_FRACTION) : PHONE_OWL_SIZE;
+  const owlSize = isTablet ? heroOwlSize : PHONE_OWL_SIZE;
   return (
     <View
       style={[

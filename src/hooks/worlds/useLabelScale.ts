@@ -1,9 +1,9 @@
 import { clampValue } from '@tawny/domain/math';
 import { useWindowDimensions } from 'react-native';
 
-const MAX_LABEL_SCALE = 2;
+import { MAX_FONT_SCALE } from '../../theme';
 
 /** The system font scale, for labels that the system does not scale: those in GL, SVG or tiles. */
 export function useLabelScale(): number {
-  return clampValue(useWindowDimensions().fontScale, 1, MAX_LABEL_SCALE);
+  return clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
 }
