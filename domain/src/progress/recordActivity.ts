@@ -1,7 +1,7 @@
 import { awardStreakBadges } from './badges';
 import { formatLocalDate } from './localDate';
 import type { Progress } from './progressSchema';
-import { getStreak } from './streak';
+import { getStreakDays } from './streak';
 import { putRecord } from '../records';
 
 function addActiveDate(progress: Progress, now: Date): Progress {
@@ -16,5 +16,5 @@ function addActiveDate(progress: Progress, now: Date): Progress {
  */
 export function recordActivity(progress: Progress, now: Date): Progress {
   const activeProgress = addActiveDate(progress, now);
-  return awardStreakBadges(activeProgress, getStreak(activeProgress, now).streakDays, now);
+  return awardStreakBadges(activeProgress, getStreakDays(activeProgress, now), now);
 }

@@ -1,5 +1,5 @@
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
-import { formatLocalDate, getStreak } from '@tawny/domain/progress';
+import { formatLocalDate, getStreakDays } from '@tawny/domain/progress';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
@@ -22,7 +22,7 @@ export function StreakSection(): ReactNode {
   const { colors } = useTheme();
   const progress = useProgress();
   const now = useNow();
-  const { streakDays } = getStreak(progress, now);
+  const streakDays = getStreakDays(progress, now);
   const days = eachDayOfInterval({ start: subDays(now, VISIBLE_DAY_COUNT - 1), end: now });
   return (
     <Section title="Streak">

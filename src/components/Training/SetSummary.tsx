@@ -1,6 +1,6 @@
 import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
-import { getStreak, PASS_MARK } from '@tawny/domain/progress';
+import { getStreakDays, PASS_MARK } from '@tawny/domain/progress';
 import { SET_SIZE } from '@tawny/domain/training';
 import type { TrainingSession } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ interface SetSummaryProps {
 }
 
 export function SetSummary({ session, onContinue, onClose }: SetSummaryProps): ReactNode {
-  const { streakDays } = getStreak(useProgress(), useNow());
+  const streakDays = getStreakDays(useProgress(), useNow());
   const missedEntries = session.history.slice(-SET_SIZE).filter(({ isCorrect }) => !isCorrect);
   const correctCount = SET_SIZE - missedEntries.length;
   return (
