@@ -16,14 +16,11 @@ export function createCanaryFile() {
 }
 
 export async function startLoopbackListener() {
-  const listener = { port: 0, connectionCount: 0, requestCount: 0 };
+  const listener = { port: 0, connectionCount: 0 };
   const server = createServer((socket) => {
     listener.connectionCount += 1;
     socket.on('error', () => {});
-    socket.once('data', () => {
-      listener.requestCount += 1;
-      socket.destroy();
-    });
+    socket.once('data', () => socket.destroy());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());

@@ -3,13 +3,14 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { listTableRecords } from './recordTables';
 import { indexRecords } from './syncRecord';
 import { syncReplica } from './syncReplica';
 import { createMemoryReplica } from './testing/createMemoryReplica';
 import { createFakeRecordServer } from '../../../dev/recordServer.fake';
 import { completeLesson } from '../progress';
 import { putRecord } from '../records';
-import { buildCourse, buildLesson, listTableRecords, PROPERTY_OPTIONS } from '../testing';
+import { buildCourse, buildLesson, PROPERTY_OPTIONS } from '../testing';
 
 const DEVICE_COUNT = 3;
 const HOUR_MS = 3_600_000;

@@ -1,7 +1,5 @@
 import type { SyncRecord } from '../sync';
 
-export { listTableRecords } from '../sync';
-
 export function buildLessonRecord(key: string, fields: object = {}): SyncRecord {
   return { type: 'lesson', key, value: { state: 'done', bestScore: 1, updatedAt: 1, ...fields } };
 }

@@ -1,9 +1,9 @@
+import { listTableRecords } from '@tawny/domain/sync';
 import {
   buildHatRecord,
   buildLessonRecord,
   buildProgress,
   buildStreakDates,
-  listTableRecords,
 } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 

@@ -1,4 +1,5 @@
-import { buildProgress, listTableRecords } from '@tawny/domain/testing';
+import { listTableRecords } from '@tawny/domain/sync';
+import { buildProgress } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
 import { createAccountApi, signIn } from '../../testing/accountActions';

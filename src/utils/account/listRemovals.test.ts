@@ -1,9 +1,5 @@
-import {
-  buildHatRecord,
-  buildLessonRecord,
-  buildProgress,
-  listTableRecords,
-} from '@tawny/domain/testing';
+import { listTableRecords } from '@tawny/domain/sync';
+import { buildHatRecord, buildLessonRecord, buildProgress } from '@tawny/domain/testing';
 
 import { listRemovals } from './listRemovals';
 

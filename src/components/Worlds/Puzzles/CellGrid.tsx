@@ -6,10 +6,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { CSSAnimationProperties } from 'react-native-reanimated';
 
+import { useCellDrag } from './useCellDrag';
 import { describeCellPosition } from '../../../utils/puzzles/cellMarks';
 import type { CellMark } from '../../../utils/puzzles/cellMarks';
 import type { StagePoint } from '../../../utils/worlds/stage';
-import { useCellDrag } from '../useCellDrag';
 
 /** A solved board pulses once, diagonal by diagonal. */
 const PULSE_ANIMATION = {

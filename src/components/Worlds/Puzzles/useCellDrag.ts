@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 
-import type { StagePoint } from '../../utils/worlds/stage';
+import type { StagePoint } from '../../../utils/worlds/stage';
 
 interface CellHandlers {
   /** Returns -1 outside every cell. */
@@ -32,13 +32,12 @@ export function useCellDrag({ findCellIndex, onDragCell, onPressCell }: CellHand
   });
   // A press from the same touch is delivered after the gesture has ended.
   gesture.onFinalize(() => setTimeout(() => store.setState({ isDragging: false })));
-  const pressCell = useCallback(
-    (index: number) => {
-      if (!store.getState().isDragging) {
-        onPressCell(index);
-      }
-    },
-    [store, onPressCell],
-  );
+
+  function pressCell(index: number): void {
+    if (!store.getState().isDragging) {
+      onPressCell(index);
+    }
+  }
+
   return { gesture, pressCell };
 }
