@@ -21,15 +21,15 @@ function pauseClock(page) {
   return page.clock.pauseAt(addHours(FIXED_TIME, 1));
 }
 
-/** Advances a paused clock frame by frame until `stage` has shown a sequence of pictures. */
+/** Advances a paused clock frame by frame until `stage` has changed `MIN_CHANGE_COUNT` times. */
 async function expectAnimation(stage) {
   const page = stage.page();
   const clip = await stage.boundingBox();
-  const pictures = new Set();
+  const screenshots = new Set();
   await expect(async () => {
-    pictures.add((await page.screenshot({ clip })).toString('base64'));
+    screenshots.add((await page.screenshot({ clip })).toString('base64'));
     await page.clock.fastForward(FRAME_DURATION_MS);
-    expect(pictures.size).toBeGreaterThan(MIN_CHANGE_COUNT);
+    expect(screenshots.size).toBeGreaterThan(MIN_CHANGE_COUNT);
   }).toPass({ intervals: [0] });
 }
 

@@ -6,7 +6,10 @@ import { figureSchema } from '../figures';
 
 const quizSchema = z.object({ options: z.array(z.string()), answer: z.string() });
 
-/** `z.compile` leaves any schema uncompiled that directly contains the recursive `figureSchema`. */
+/**
+ * `z.compile` leaves any schema uncompiled that directly contains the recursive `figureSchema`.
+ * An invalid figure therefore throws, even from `safeParse`.
+ */
 const postFigureSchema = z.transform((figure) => figureSchema.parse(figure));
 
 export const hubPostSchema = z.object({

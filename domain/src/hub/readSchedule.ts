@@ -38,7 +38,7 @@ export async function readPublishedEntries<Entry>(
   schedule: Schedule<Entry>,
   today: string,
 ): Promise<Entry[]> {
-  // Compiling costs as much as parsing several months, so `readLatestEntries` does without it.
+  // Compiling costs as much as parsing several months, so `readLatestEntries` does not compile.
   const compiledSchedule = { ...schedule, schema: z.compile(schedule.schema) };
   const months = listPackIds(source, schedule, today).map((packId) =>
     readMonth(source, compiledSchedule, packId, today),

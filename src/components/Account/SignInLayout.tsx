@@ -27,7 +27,7 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-/** A form sheet over the brand gradient. The owl above it gives way to the keyboard and large text. */
+/** A form sheet over the brand gradient. The owl is hidden with the keyboard or large text. */
 export function SignInLayout({ onClose, children }: SignInLayoutProps): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 
-/** At the default text size. With less room the texts wrap below the picture. */
+/** At the default text size. With less width the texts wrap below the picture. */
 const MIN_TEXT_WIDTH = 120;
 
 interface MilestoneCardProps {

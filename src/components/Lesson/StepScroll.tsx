@@ -16,7 +16,7 @@ export const StepScrollContext = createContext<AnimatedRef<Animated.ScrollView> 
   undefined,
 );
 
-/** A tablet centres a step. With this limit a short one stays still when the feedback opens. */
+/** A tablet centres a step. With this limit a short one does not move when the feedback opens. */
 const MAX_TOP_SPACE_FRACTION = 0.22;
 
 export interface StepScrollProps {

@@ -22,7 +22,7 @@ const MIN_OVERLAID_STAGE_HEIGHT = 420;
 interface SceneLayoutProps {
   /** Called once the stage has been measured. */
   renderStage: (stage: Stage) => ReactNode;
-  /** The stage's least height below the header. A panel below the stage scrolls to leave it. */
+  /** The stage's minimum height below the header. A panel below the stage shrinks and scrolls. */
   minStageHeight?: number;
   /** The panel's content: below the stage, or beside it in landscape. */
   controls?: ReactNode;

@@ -9,7 +9,7 @@ describe('getLabelFontSize', () => {
     expect(getLabelFontSize(2, 2)).toBe(2 * getLabelFontSize(2, 1));
   });
 
-  it('limits the labels of a phone to the room in the drawing', () => {
+  it('limits the labels of a phone to 22 view units', () => {
     expect(getLabelFontSize(1, 2)).toBe(22);
   });
 });

@@ -2,7 +2,7 @@ import { clampValue } from '@tawny/domain/math';
 
 /** In points, at the default text size. `base` applies at one point per view unit. */
 const FONT_SIZE = { min: 12, base: 13, max: 18 };
-/** The overlays leave room for labels of this size. Larger ones would cover the apparatus. */
+/** In view units. Larger labels would cover the apparatus. */
 const MAX_FONT_UNITS = 22;
 
 /** Returns the font size of an experiment's labels in view units. */

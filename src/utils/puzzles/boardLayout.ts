@@ -15,13 +15,13 @@ export function getMinBoardWidth({ kind, size }: BoardShape): number {
   return size * MIN_TOUCH_SIZE + (kind === 'nonogram' ? MIN_CLUE_SIZE : 0);
 }
 
-/** Returns the margin around a board, which gives way where the cells need the width. */
+/** Returns the margin around a board, reduced where `getMinBoardWidth` requires it. */
 export function getBoardMargin(shape: BoardShape, availableWidth: number): number {
   const width = clampValue(availableWidth - 2 * SPACE.md, getMinBoardWidth(shape), MAX_BOARD_WIDTH);
   return Math.max(availableWidth - width, 0) / 2;
 }
 
-/** Returns the depth of a nonogram's clues, which grows with the text while the cells have room. */
+/** Returns the size of a nonogram's clue area, scaled while the cells keep `MIN_TOUCH_SIZE`. */
 export function getClueSize({ size }: BoardShape, boardWidth: number, labelScale: number): number {
   const maxClueSize = Math.max(boardWidth - size * MIN_TOUCH_SIZE, MIN_CLUE_SIZE);
   return clampValue(CLUE_FRACTION * boardWidth * labelScale, MIN_CLUE_SIZE, maxClueSize);

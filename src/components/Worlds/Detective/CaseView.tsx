@@ -40,7 +40,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
   const [selectedClue, setSelectedClue] = useState(foundClues[0]);
   const [rejectedClue, setRejectedClue] = useState<Clue>();
   // A clue or a hint would otherwise push the page's button out of view on a small phone.
-  const hasGrowingPage =
+  const isPanelAnchoredToEnd =
     (step === 'Examine' && foundClues.length > 0) ||
     (step === 'Prove' && rejectedClue !== undefined);
   const announcementByStep = {
@@ -156,7 +156,7 @@ export function CaseView({ detectiveCase, onClose }: CaseViewProps): ReactNode {
         />
       )}
       pageKey={step}
-      isPanelAnchoredToEnd={hasGrowingPage}
+      isPanelAnchoredToEnd={isPanelAnchoredToEnd}
       controls={
         <>
           <StepIndicator steps={STEPS} currentStep={step} />
