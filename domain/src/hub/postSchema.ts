@@ -2,15 +2,12 @@ import { z } from 'zod';
 
 import { sceneSchema } from './scene';
 import type { TapTask } from '../content';
-import { figureSchema } from '../figures';
+import { type Figure, figureSchema } from '../figures';
 
 const quizSchema = z.object({ options: z.array(z.string()), answer: z.string() });
 
-/**
- * `z.compile` leaves any schema uncompiled that directly contains the recursive `figureSchema`.
- * An invalid figure therefore throws, even from `safeParse`.
- */
-const postFigureSchema = z.transform((figure) => figureSchema.parse(figure));
+/** `z.compile` leaves any schema uncompiled that directly contains the recursive `figureSchema`. */
+const postFigureSchema = z.custom<Figure>((figure) => figureSchema.safeParse(figure).success);
 
 export const hubPostSchema = z.object({
   id: z.string(),
