@@ -32,6 +32,8 @@ function createPool(moduleUrl: string, exportName: string, taskCount: number): T
     filename: pathToFileURL(bundlePath).href,
     name: exportName,
     runtime: 'child_process',
+    // A worker would otherwise inherit `--import tsx`, which slows the loading of every library.
+    execArgv: [],
     minThreads: workerCount,
     maxThreads: workerCount,
   });

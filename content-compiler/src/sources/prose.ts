@@ -16,6 +16,9 @@ const SENTENCE_BOUNDARY_PATTERN = /(?<=[.!?])(?<!\b(?:\p{L}|St|Dr|Mrs?|Mt|vs)\.)
 
 /** Converts straight quotes outside code spans to typographic ones. */
 export function convertQuotes(text: string): string {
+  if (!/["']/.test(text)) {
+    return text;
+  }
   const maskedText = Object.values(MASKED_TEXT_PATTERNS).reduce(
     (result, pattern) => result.replace(pattern, (match) => 'x'.repeat(match.length)),
     text,

@@ -1,12 +1,12 @@
 import type { Expression, Values } from 'expr-eval-fork';
 
 import { parser } from './parser';
+import { memoizeByText } from '../memoization';
 
 export type ExpressionValue = number | string | boolean | ExpressionValue[];
 export type Scope = Record<string, ExpressionValue>;
 
 const MAX_EXPRESSION_LENGTH = 4000;
-const MAX_CACHE_SIZE = 2000;
 
 /** In the library `||` concatenates, which would make every `a || b` condition true. */
 const OPERATOR_ALIASES: Record<string, string> = {
@@ -18,8 +18,6 @@ const OPERATOR_ALIASES: Record<string, string> = {
 };
 const STRING_OR_ALIAS_PATTERN = /"[^"]*"|'[^']*'|&&|\|\||\*\*|[−×]/g;
 
-const expressionCache = new Map<string, Expression>();
-
 export class ExpressionError extends Error {
   constructor(source: string, reason: string) {
     super(`expression "${source}": ${reason}`);
@@ -27,23 +25,14 @@ export class ExpressionError extends Error {
   }
 }
 
-function parseExpression(source: string): Expression {
-  const cachedExpression = expressionCache.get(source);
-  if (cachedExpression) {
-    return cachedExpression;
-  }
+const parseExpression = memoizeByText((source): Expression => {
   if (source.length > MAX_EXPRESSION_LENGTH) {
     throw new RangeError(`expected at most ${MAX_EXPRESSION_LENGTH} characters`);
   }
-  if (expressionCache.size >= MAX_CACHE_SIZE) {
-    expressionCache.clear();
-  }
-  const expression = parser.parse(
+  return parser.parse(
     source.replace(STRING_OR_ALIAS_PATTERN, (match) => OPERATOR_ALIASES[match] ?? match),
   );
-  expressionCache.set(source, expression);
-  return expression;
-}
+});
 
 /** Throws `ExpressionError` for a syntax error or an undefined variable. The result may be NaN. */
 export function evaluateExpression(source: string, scope: Scope): ExpressionValue {

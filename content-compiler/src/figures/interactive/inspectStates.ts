@@ -43,6 +43,7 @@ export function inspectStates(
 ): Inspection {
   const keyStates = new Set(listKeyStates(model.sliders).map(describeState));
   const externalIds = new Set<string>();
+  const lintedMarkup = new Set<string>();
   const characterWidths: Inspection['characterWidths'] = {};
 
   function measureAndRecordText(text: string, style: TextStyle = {}): number {
@@ -54,14 +55,28 @@ export function inspectStates(
     return measureText(text, style);
   }
 
+  /** Most elements are the same in many states, and a problem is reported only for the first. */
+  function lintMarkupOnce(element: SvgElement, markup: string): string[] {
+    if (lintedMarkup.has(markup)) {
+      return [];
+    }
+    lintedMarkup.add(markup);
+    return lintMarkup(element);
+  }
+
   function lintState(state: SliderValues): string[] {
     const scope = createScope(model, state);
     const { elements, problems } = expandTemplate(template, scope, measureAndRecordText);
-    listExternalIds(elements.map(serializeNode).join('')).forEach((id) => externalIds.add(id));
+    const serializedElements = elements.map((element) => ({
+      element,
+      markup: serializeNode(element),
+    }));
+    const stateMarkup = serializedElements.map(({ markup }) => markup).join('');
+    listExternalIds(stateMarkup).forEach((id) => externalIds.add(id));
     const boxes = listTextBoxes(elements);
     return [
       ...problems,
-      ...elements.flatMap(lintMarkup),
+      ...serializedElements.flatMap(({ element, markup }) => lintMarkupOnce(element, markup)),
       ...boxes.flatMap((box) => lintTextBox(box, height)),
       // A moving label may pass over another one between the key states.
       ...(keyStates.has(describeState(state)) ? lintCollisions(boxes, constantBoxes) : []),

@@ -8,6 +8,7 @@ import {
   type SvgElement,
   type SvgNode,
 } from '@tawny/domain/figures';
+import { memoizeByText } from '@tawny/domain/memoization';
 import {
   applyToPoints,
   compose,
@@ -40,13 +41,13 @@ const FONT_NAMES: Record<string, FontName> = {
 };
 
 /** Returns undefined for a malformed `transform`. */
-export function parseTransform(transform: string): Matrix | undefined {
+export const parseTransform = memoizeByText((transform): Matrix | undefined => {
   try {
     return compose(fromDefinition(fromTransformAttribute(transform)));
   } catch {
     return undefined;
   }
-}
+});
 
 function getFontSize(attributes: Attributes): number {
   return Number(attributes['font-size'] ?? NATIVE_DEFAULT_FONT_SIZE);

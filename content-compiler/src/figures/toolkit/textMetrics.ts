@@ -6,6 +6,7 @@ import {
   type FontName,
   type TextStyle,
 } from '@tawny/domain/figures';
+import { memoizeByText } from '@tawny/domain/memoization';
 import { create as createFont, type Font } from 'fontkit';
 
 import { FONT_FILES } from './fonts';
@@ -16,7 +17,6 @@ const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 const FALLBACK_WIDTH_EM = 0.65;
 
 const fonts: Partial<Record<FontName, Font>> = {};
-const widthCache = new Map<string, number>();
 
 function openFont(fontName: FontName): Font {
   const font = createFont(readFileSync(FONT_FILES[fontName]));
@@ -39,15 +39,18 @@ function readWidthEm(character: string, fontName: FontName): number {
   return FULL_WIDTH_PATTERN.test(character) ? 1 : FALLBACK_WIDTH_EM;
 }
 
+const WIDTH_READERS: Record<FontName, (character: string) => number> = {
+  regular: memoizeByText((character) => readWidthEm(character, 'regular')),
+  bold: memoizeByText((character) => readWidthEm(character, 'bold')),
+  mono: memoizeByText((character) => readWidthEm(character, 'mono')),
+};
+
 /** Returns the width of one line in px, as the sum of its advance widths without kerning. */
 export function measureText(text: string, style: TextStyle = {}): number {
   const { size = DEFAULT_FONT_SIZE, font = 'regular' } = style;
   let totalEm = 0;
   for (const character of text) {
-    const key = font + character;
-    const widthEm = widthCache.get(key) ?? readWidthEm(character, font);
-    widthCache.set(key, widthEm);
-    totalEm += widthEm;
+    totalEm += WIDTH_READERS[font](character);
   }
   return totalEm * size;
 }

@@ -19,12 +19,11 @@ const JULIA_RGBA_STOPS = [
   [10, 8, 40, 255],
 ];
 
+/** The same for every `<earth>`, so it is rendered once. */
+let earthPngPromise: Promise<Buffer> | undefined;
+
 /** `getColor` maps a position from -1 to 1 to RGBA bytes. */
-async function drawPixels(
-  radius: number,
-  size: number,
-  getColor: (x: number, y: number) => number[],
-): Promise<string> {
+function renderPng(size: number, getColor: (x: number, y: number) => number[]): Promise<Buffer> {
   const pixels = new Uint8ClampedArray(size * size * 4);
   for (let index = 0; index < size * size; index += 1) {
     pixels.set(
@@ -32,9 +31,12 @@ async function drawPixels(
       index * 4,
     );
   }
-  const png = await sharp(pixels, { raw: { width: size, height: size, channels: 4 } })
+  return sharp(pixels, { raw: { width: size, height: size, channels: 4 } })
     .png()
     .toBuffer();
+}
+
+function drawImage(radius: number, png: Buffer): string {
   return `<image x="${-radius}" y="${-radius}" width="${2 * radius}" height="${2 * radius}" href="data:image/png;base64,${png.toString('base64')}"/>`;
 }
 
@@ -66,11 +68,10 @@ export const drawFilaments: DrawElement = ({ r: radius, color, count, seed }, id
   });
   const edges = points.flatMap(({ x, y }) =>
     points
-      .toSorted(
-        (left, right) => Math.hypot(left.x - x, left.y - y) - Math.hypot(right.x - x, right.y - y),
-      )
+      .map((neighbor) => ({ neighbor, distance: Math.hypot(neighbor.x - x, neighbor.y - y) }))
+      .sort((left, right) => left.distance - right.distance)
       .slice(1, FILAMENTS_PER_POINT + 1)
-      .map((neighbor) => `M${x} ${y}L${neighbor.x} ${neighbor.y}`),
+      .map(({ neighbor }) => `M${x} ${y}L${neighbor.x} ${neighbor.y}`),
   );
   const path = `<path d="${edges.join('')}" stroke="${color}"`;
   const nodes = points.map(
@@ -80,11 +81,10 @@ export const drawFilaments: DrawElement = ({ r: radius, color, count, seed }, id
   return `<filter id="${id}"><feGaussianBlur stdDeviation="${spacing / 5}"/></filter>${path} stroke-width="${spacing / 4}" filter="url(#${id})"/>${path} stroke-width="${spacing / 30}" opacity=".6"/>${nodes.join('')}`;
 };
 
-/** An orthographic view of Africa and Europe, for use inside a `<sphere>`. */
-export const drawEarth: DrawElement = async ({ r: radius }) => {
+async function renderEarthPng(): Promise<Buffer> {
   const map = openEarthMap('day').modulate({ brightness: 1.35, saturation: 1.2 });
   const { data, info } = await map.raw().toBuffer({ resolveWithObject: true });
-  return drawPixels(radius, 640, (x, y) => {
+  return renderPng(640, (x, y) => {
     const longitude =
       EARTH_CENTER_LONGITUDE_RADIANS + Math.atan2(x, Math.sqrt(Math.max(0, 1 - x * x - y * y)));
     const columnIndex = Math.floor((longitude / (2 * Math.PI) + 0.5) * info.width);
@@ -92,12 +92,18 @@ export const drawEarth: DrawElement = async ({ r: radius }) => {
     const offset = (rowIndex * info.width + columnIndex) * info.channels;
     return [...data.subarray(offset, offset + info.channels), 255];
   });
+}
+
+/** An orthographic view of Africa and Europe, for use inside a `<sphere>`. */
+export const drawEarth: DrawElement = async ({ r: radius }) => {
+  earthPngPromise ??= renderEarthPng();
+  return drawImage(radius, await earthPngPromise);
 };
 
-export const drawJuliaSet: DrawElement = ({ r: radius }) => {
+export const drawJuliaSet: DrawElement = async ({ r: radius }) => {
   const getColor = scaleLinear(JULIA_ITERATION_STOPS, JULIA_RGBA_STOPS).clamp(true);
   const maxIterationCount = Math.max(...JULIA_ITERATION_STOPS);
-  return drawPixels(radius, 1000, (x, y) => {
+  const png = await renderPng(1000, (x, y) => {
     let [real, imaginary] = [1.6 * x, -1.6 * y];
     for (let count = 0; count < maxIterationCount; count += 1) {
       const nextReal = real * real - imaginary * imaginary + JULIA_CONSTANT.real;
@@ -110,4 +116,5 @@ export const drawJuliaSet: DrawElement = ({ r: radius }) => {
     }
     return getColor(maxIterationCount);
   });
+  return drawImage(radius, png);
 };

@@ -58,8 +58,16 @@ const orrerySchema = z.strictObject({
   ),
 });
 
+/** The journey and the orrery share one backdrop, so it is rendered once. */
+let backdropPromise: Promise<string> | undefined;
+
 function renderBackdrop(): Promise<string> {
-  return renderArtwork(BACKDROP_MARKUP, { viewBox: '0 0 900 900', scale: 1.5, quality: 90 });
+  backdropPromise ??= renderArtwork(BACKDROP_MARKUP, {
+    viewBox: '0 0 900 900',
+    scale: 1.5,
+    quality: 90,
+  });
+  return backdropPromise;
 }
 
 function renderPicture(

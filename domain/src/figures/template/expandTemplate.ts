@@ -94,14 +94,15 @@ function expandShorthand(
 function expandElement(template: SvgElement, parentContext: ExpansionContext): SvgElement[] {
   const { name, children } = template;
   const { scope, isDefinition } = parentContext;
-  const { if: condition, ...attributeTemplates } = template.attributes;
+  const condition = template.attributes.if;
   if (condition && !readFlag({ if: interpolateText(condition, scope) }, 'if')) {
     return [];
   }
 
   const style = { ...parentContext.inheritedStyle };
   const attributes: Attributes = {};
-  for (const [key, value] of Object.entries(attributeTemplates)) {
+  for (const [key, value] of Object.entries(template.attributes)) {
+    if (key === 'if') continue;
     const target = STYLE_ATTRIBUTE_NAMES.has(key) ? style : attributes;
     target[key] = interpolateText(value, scope, formatAttributeNumber);
   }
