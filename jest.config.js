@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -29,4 +31,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // The default is one worker on two cores.
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
+  // A worker's heap grows with each test file, and a large one is slow to exit.
+  workerIdleMemoryLimit: '1GB',
+};

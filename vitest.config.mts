@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 const toolingProject = {
@@ -20,5 +22,9 @@ const webViewProject = {
 
 // The app's tests run under jest-expo (jest.config.js); these projects need no React Native.
 export default defineConfig({
-  test: { projects: ['domain', 'backend', 'content-compiler', toolingProject, webViewProject] },
+  test: {
+    projects: ['domain', 'backend', 'content-compiler', toolingProject, webViewProject],
+    // The default is one worker on two cores.
+    maxWorkers: Math.max(availableParallelism() - 1, 2),
+  },
 });
