@@ -80,16 +80,16 @@ export async function loadReplica(
   const checkpointStore = await loadStore(CHECKPOINT_STORE, dependencies);
   const unknownStore = await loadStore(UNKNOWN_RECORDS_STORE, dependencies);
 
-  /** Returns the unknown records, each merged with the version that a store holds. */
-  function mergeUnknownRecords(): SyncRecord[] {
-    const tables = readStoredTables(syncedStores);
+  /** Returns the unknown records, each merged with its version in `tables`. */
+  function mergeUnknownRecords(tables: Tables): SyncRecord[] {
     return unknownStore
       .getState()
       .map((record) => mergeRecord(findTableRecord(tables, record), record));
   }
 
   function getTables(): Tables {
-    return putTableEntries(readStoredTables(syncedStores), mergeUnknownRecords());
+    const tables = readStoredTables(syncedStores);
+    return putTableEntries(tables, mergeUnknownRecords(tables));
   }
 
   async function putRecords(records: SyncRecord[]): Promise<void> {
@@ -118,7 +118,7 @@ export async function loadReplica(
   }
 
   // After an app update, a store may accept records that were unknown.
-  await putRecords(mergeUnknownRecords());
+  await putRecords(mergeUnknownRecords(readStoredTables(syncedStores)));
 
   return {
     getTables,

@@ -9,7 +9,7 @@ import { InteractiveFigureCard } from './InteractiveFigureCard';
 
 interface StepMediaViewProps {
   pack: Pick<CoursePack, 'media' | 'glyphs'>;
-  mediaRef: string | undefined;
+  mediaRef: string;
 }
 
 /** Memoised, so that answering a task does not render its figure again. */
@@ -17,7 +17,7 @@ export const StepMediaView = memo(function StepMediaView({
   pack,
   mediaRef,
 }: StepMediaViewProps): ReactNode {
-  const media = mediaRef === undefined ? undefined : pack.media[mediaRef];
+  const media = pack.media[mediaRef];
   if (!media) {
     return null;
   }

@@ -1,5 +1,5 @@
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
-import { formatLocalDate, getStreakDays } from '@tawny/domain/progress';
+import { getStreakDays, isActiveOnDate } from '@tawny/domain/progress';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
@@ -34,7 +34,7 @@ export function StreakSection(): ReactNode {
         </AppText>
         <View style={styles.week}>
           {days.map((day) => {
-            const isActive = formatLocalDate(day) in progress.activeDate;
+            const isActive = isActiveOnDate(progress, day);
             return (
               <View
                 key={day.getTime()}
