@@ -9,8 +9,12 @@ export interface CompressedJson {
   gzipBody: Buffer;
 }
 
+export function calculateHash(body: Buffer | string): string {
+  return hash('sha256', body);
+}
+
 export async function compressJson(body: Buffer | string): Promise<CompressedJson> {
-  return { hash: hash('sha256', body), gzipBody: await promisify(gzip)(body) };
+  return { hash: calculateHash(body), gzipBody: await promisify(gzip)(body) };
 }
 
 export function decompressJson({ gzipBody }: CompressedJson): Promise<Buffer> {

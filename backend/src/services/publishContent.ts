@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Manifest, PackEntry } from '@tawny/domain/content';
 
-import { compressJson, parseCompressedJson } from '../compressedJson';
+import { calculateHash, compressJson, parseCompressedJson } from '../compressedJson';
 import type { Database } from '../database';
 import type { ContentBuild } from './contentBuild';
 import {
@@ -19,18 +19,22 @@ interface PublishResult {
   deletedPackCount: number;
 }
 
-async function createVerifiedPack(
+interface VerifiedPack extends PackEntry {
+  body: Buffer;
+}
+
+function createVerifiedPack(
   { id, hash, byteCount }: PackEntry,
   body: Buffer | undefined,
-): Promise<PackRecord> {
+): VerifiedPack {
   if (body?.length !== byteCount) {
     throw new Error(`Pack "${id}" has ${body?.length ?? 0} bytes, expected ${byteCount}`);
   }
-  const json = await compressJson(body);
-  if (json.hash !== hash) {
-    throw new Error(`Pack "${id}" has hash ${json.hash}, expected ${hash}`);
+  const actualHash = calculateHash(body);
+  if (actualHash !== hash) {
+    throw new Error(`Pack "${id}" has hash ${actualHash}, expected ${hash}`);
   }
-  return { id, ...json };
+  return { id, hash, byteCount, body };
 }
 
 function indexHashesById(packs: PackEntry[]): Map<string, string> {
@@ -57,8 +61,8 @@ export async function publishContent(
   database: Database,
   { manifest, bodyByPackId }: ContentBuild,
 ): Promise<PublishResult> {
-  const packs = await Promise.all(
-    manifest.packs.map((entry) => createVerifiedPack(entry, bodyByPackId.get(entry.id))),
+  const packs = manifest.packs.map((entry) =>
+    createVerifiedPack(entry, bodyByPackId.get(entry.id)),
   );
   const packIds = packs.map(({ id }) => id);
 
@@ -72,8 +76,11 @@ export async function publishContent(
 
     const publishedHashById = indexHashesById(published?.packs ?? []);
     const changedPacks = packs.filter(({ id, hash }) => publishedHashById.get(id) !== hash);
-    for (const pack of changedPacks) {
-      await savePack(transaction, pack);
+    const records: PackRecord[] = await Promise.all(
+      changedPacks.map(async ({ id, body }) => ({ id, ...(await compressJson(body)) })),
+    );
+    for (const record of records) {
+      await savePack(transaction, record);
     }
     const deletedPackCount = await deletePacksExcept(transaction, packIds);
     await saveManifest(transaction, await compressJson(JSON.stringify(manifest)));
