@@ -3,9 +3,10 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ReviewCard, Reviews } from './reviewSchema';
 
-interface DueLesson {
-  lessonId: string;
-  dueAt: number;
+/** Parallel arrays, so that built-in functions can search `dueTimes` without a callback. */
+interface DueLessons {
+  lessonIds: string[];
+  dueTimes: number[];
 }
 
 export function isCardDue(card: ReviewCard, now: Date): boolean {
@@ -22,20 +23,34 @@ export function hasReviewedToday({ reviewCard }: Reviews, now: Date): boolean {
   );
 }
 
-function listIdsByDueTime(lessons: DueLesson[]): string[] {
-  return lessons.sort((left, right) => left.dueAt - right.dueAt).map(({ lessonId }) => lessonId);
+/** A lazy selection sort that empties its argument. */
+function* takeByDueTime({ lessonIds, dueTimes }: DueLessons): Generator<string> {
+  while (dueTimes.length > 0) {
+    const index = dueTimes.indexOf(Math.min(...dueTimes));
+    dueTimes.splice(index, 1);
+    yield* lessonIds.splice(index, 1);
+  }
 }
 
-/** Lessons with missed tasks come first. Within each group the longest overdue comes first. */
-export function listDueLessonIds({ reviewCard }: Reviews, now: Date): string[] {
-  const missedLessons: DueLesson[] = [];
-  const otherLessons: DueLesson[] = [];
-  for (const lessonId of Object.keys(reviewCard)) {
+/**
+ * Yields the due lessons among `lessonIds`: those with missed tasks first, and within each group the
+ * longest overdue first. Each result takes linear time, which beats sorting for the first few.
+ */
+export function* iterateDueLessonIds(
+  { reviewCard }: Reviews,
+  lessonIds: readonly string[],
+  now: Date,
+): Generator<string> {
+  const missedLessons: DueLessons = { lessonIds: [], dueTimes: [] };
+  const otherLessons: DueLessons = { lessonIds: [], dueTimes: [] };
+  for (const lessonId of lessonIds) {
     const card = reviewCard[lessonId];
     if (card && isCardDue(card, now)) {
       const group = card.missedStepIds.length > 0 ? missedLessons : otherLessons;
-      group.push({ lessonId, dueAt: card.dueAt });
+      group.lessonIds.push(lessonId);
+      group.dueTimes.push(card.dueAt);
     }
   }
-  return [...listIdsByDueTime(missedLessons), ...listIdsByDueTime(otherLessons)];
+  yield* takeByDueTime(missedLessons);
+  yield* takeByDueTime(otherLessons);
 }

@@ -1,4 +1,4 @@
 // Named re-exports let Metro defer ts-fsrs until a card is scheduled.
-export { hasReviewedToday, listDueLessonIds } from './dueLessons';
+export { hasReviewedToday, iterateDueLessonIds } from './dueLessons';
 export { recordLessonAttempt, recordTaskAnswer } from './recordReview';
 export { EMPTY_REVIEWS, type ReviewCard, type Reviews, reviewsSchema } from './reviewSchema';

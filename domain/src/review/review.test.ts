@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { describe, expect, it } from 'vitest';
 
-import { hasReviewedToday, listDueLessonIds } from './dueLessons';
+import { hasReviewedToday, iterateDueLessonIds } from './dueLessons';
 import { recordLessonAttempt, recordTaskAnswer } from './recordReview';
 import { EMPTY_REVIEWS, reviewsSchema } from './reviewSchema';
 import { buildLesson, buildReviewCard } from '../testing';
@@ -22,6 +22,10 @@ function finishLesson(reviews, overrides = {}) {
 function answerTask(reviews, isCorrect) {
   const answer = { lesson: LESSON, stepId: 'task-1', isCorrect, now: NOW };
   return recordTaskAnswer(reviews, answer).reviewCard.speed;
+}
+
+function listDueLessonIds(reviews, now) {
+  return [...iterateDueLessonIds(reviews, Object.keys(reviews.reviewCard), now)];
 }
 
 describe('recordLessonAttempt', () => {
@@ -87,8 +91,8 @@ describe('recordTaskAnswer', () => {
   });
 });
 
-describe('listDueLessonIds', () => {
-  it('lists lessons with missed tasks first, then the longest overdue', () => {
+describe('iterateDueLessonIds', () => {
+  it('yields lessons with missed tasks first, then the longest overdue', () => {
     const reviewCard = {
       recent: buildReviewCard({ dueAt: 2 }),
       missed: buildReviewCard({ dueAt: 3, missedStepIds: ['task-1'] }),
@@ -96,6 +100,15 @@ describe('listDueLessonIds', () => {
     };
 
     expect(listDueLessonIds({ reviewCard }, NOW)).toEqual(['missed', 'oldest', 'recent']);
+  });
+
+  it('keeps the order of lessonIds for equal due times', () => {
+    const card = buildReviewCard({ dueAt: 1 });
+    const reviewCard = { second: card, first: card };
+
+    const dueIds = [...iterateDueLessonIds({ reviewCard }, ['first', 'second'], NOW)];
+
+    expect(dueIds).toEqual(['first', 'second']);
   });
 });
 

@@ -11,7 +11,7 @@ import {
 } from './trainingSession';
 import { type Lesson, listTaskSteps, type Task } from '../content';
 import { createRandom, MAX_SEED, pickItem, type Random } from '../random';
-import { listDueLessonIds, type Reviews } from '../review';
+import { iterateDueLessonIds, type Reviews } from '../review';
 
 /** How many of the latest tasks must not repeat. A small pool falls back to the shorter windows. */
 const REPEAT_WINDOW_SIZES = [MAX_HISTORY_LENGTH, 30, 3, 0];
@@ -57,7 +57,7 @@ function findGeneratedItem(
 
 async function findLessonItem(
   { pool, random, isNew }: Search,
-  { lessonIds, isDue }: { lessonIds: string[]; isDue: boolean },
+  { lessonIds, isDue }: { lessonIds: Iterable<string>; isDue: boolean },
 ): Promise<LessonItem | undefined> {
   for (const lessonId of lessonIds) {
     const lesson = await pool.readLesson(lessonId);
@@ -72,13 +72,15 @@ async function findLessonItem(
   return undefined;
 }
 
-/** Puts the unused templates first, then the least recently used. */
-function sortByLastUse(
-  templates: TrainingTemplate[],
+/** The templates of the done lessons: the unused first, then the least recently used. */
+function listUnlockedTemplates(
+  { pool, random }: Search,
   { history }: TrainingSession,
 ): TrainingTemplate[] {
+  const doneIds = new Set(pool.lessonIds);
+  const templates = pool.templates.filter(({ lessonId }) => doneIds.has(lessonId));
   const lastIndexById = new Map(history.map(({ templateId }, index) => [templateId, index]));
-  return templates
+  return rotateItems(templates, random)
     .map((template) => ({ template, lastIndex: lastIndexById.get(template.id) ?? -1 }))
     .sort((left, right) => left.lastIndex - right.lastIndex)
     .map(({ template }) => template);
@@ -90,9 +92,6 @@ async function findItem(
   now: Date,
 ): Promise<TrainingItem | undefined> {
   const { pool, random } = search;
-  const doneIds = new Set(pool.lessonIds);
-  const unlockedTemplates = pool.templates.filter(({ lessonId }) => doneIds.has(lessonId));
-  const templates = sortByLastUse(rotateItems(unlockedTemplates, random), session);
   const cooldownIds = session.history
     .slice(-TEMPLATE_COOLDOWN_TASK_COUNT)
     .map(({ templateId }) => templateId);
@@ -101,9 +100,10 @@ async function findItem(
 
   let item: TrainingItem | undefined;
   if (prefersLessonTask) {
-    const lessonIds = listDueLessonIds(pool.reviews, now).filter((id) => doneIds.has(id));
+    const lessonIds = iterateDueLessonIds(pool.reviews, pool.lessonIds, now);
     item = await findLessonItem(search, { lessonIds, isDue: true });
   } else {
+    const templates = listUnlockedTemplates(search, session);
     const readyTemplates = templates.filter(({ id }) => !cooldownIds.includes(id));
     item = findGeneratedItem(search, readyTemplates);
   }
@@ -111,7 +111,7 @@ async function findItem(
     lessonIds: rotateItems(pool.lessonIds, random),
     isDue: false,
   });
-  return item ?? findGeneratedItem(search, templates);
+  return item ?? findGeneratedItem(search, listUnlockedTemplates(search, session));
 }
 
 /** Resolves to undefined only if `pool` holds no task at all. */

@@ -1,5 +1,5 @@
 import type { LessonSummary } from '@tawny/domain/content';
-import { hasReviewedToday, listDueLessonIds } from '@tawny/domain/review';
+import { hasReviewedToday, iterateDueLessonIds } from '@tawny/domain/review';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -13,8 +13,13 @@ export function useLessonToReview(): LessonSummary | undefined {
   const reviews = useStore(useStores().reviews);
   const now = useNow();
   return useMemo(() => {
-    const dueIds = hasReviewedToday(reviews, now) ? [] : listDueLessonIds(reviews, now);
-    const lessonId = dueIds.find((id) => catalogue.findLesson(id));
-    return lessonId === undefined ? undefined : catalogue.findLesson(lessonId);
+    const lessonIds = hasReviewedToday(reviews, now) ? [] : Object.keys(reviews.reviewCard);
+    for (const lessonId of iterateDueLessonIds(reviews, lessonIds, now)) {
+      const lesson = catalogue.findLesson(lessonId);
+      if (lesson) {
+        return lesson;
+      }
+    }
+    return undefined;
   }, [catalogue, reviews, now]);
 }
