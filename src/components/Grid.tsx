@@ -1,11 +1,8 @@
 import { Children, isValidElement } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../context/LayoutContext';
-import { SPACE } from '../theme';
-
-const GAP = SPACE.md;
+import { COLUMN_GAP, useColumnCount } from '../hooks/layout/useColumnCount';
 
 interface GridProps {
   /** At the default text size. Larger text gives fewer columns. */
@@ -23,12 +20,7 @@ export function Grid({
   isStretched = false,
   children,
 }: GridProps): ReactNode {
-  const { contentWidth } = useLayout();
-  const { fontScale } = useWindowDimensions();
-  const fittingCount = Math.floor(
-    (contentWidth - 2 * SPACE.lg + GAP) / (minColumnWidth * fontScale + GAP),
-  );
-  const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+  const columnCount = useColumnCount(minColumnWidth, maxColumnCount);
   // Rounded down to two decimals, so that a row never exceeds 100% and wraps.
   const cellPercentage = Math.floor(10_000 / columnCount) / 100;
   return (
@@ -45,7 +37,7 @@ export function Grid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -COLUMN_GAP / 2 },
   stretched: { flexGrow: 1, alignContent: 'stretch' },
-  cell: { padding: GAP / 2 },
+  cell: { padding: COLUMN_GAP / 2 },
 });

@@ -1,16 +1,23 @@
 import type { CaseSummary } from '@tawny/domain/puzzles';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaseThumbnail } from './CaseThumbnail';
+import { COLUMN_GAP, useColumnCount } from '../../../hooks/layout/useColumnCount';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../../theme';
 import type { Stage } from '../../../utils/worlds/stage';
 import { AppText } from '../../AppText';
-import { Grid } from '../../Grid';
 import { StatusMark } from '../../Task/StatusMark';
 import { Touchable } from '../../Touchable';
 import { useSolvedIds } from '../useSolvedIds';
+
+const MIN_COLUMN_WIDTH = 150;
+const MAX_COLUMN_COUNT = 4;
+const CELL_PADDING = COLUMN_GAP / 2;
+const CONTENT_PADDING = SPACE.lg - CELL_PADDING;
+/** Each card reads its case's pack and decodes a picture, so fewer rows are mounted than by default. */
+const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 2, windowSize: 3 };
 
 interface CaseListProps {
   cases: CaseSummary[];
@@ -22,18 +29,22 @@ export function CaseList({ cases, stage, onSelect }: CaseListProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [solvedIds] = useSolvedIds('solvedCase');
   const solvedCount = cases.filter(({ id }) => solvedIds.includes(id)).length;
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH, MAX_COLUMN_COUNT);
   return (
-    <ScrollView
-      style={{ marginTop: stage.topInset }}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-    >
-      <AppText variant="overline" tone="brand">
-        {solvedCount} of {cases.length} cases solved
-      </AppText>
-      <Grid minColumnWidth={150} maxColumnCount={4}>
-        {cases.map(({ id, title }) => (
+    <FlatList
+      // FlatList does not support a change of `numColumns` while it is mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={cases}
+      {...WINDOW_PROPS}
+      ListHeaderComponent={
+        <AppText variant="overline" tone="brand" style={styles.cell}>
+          {solvedCount} of {cases.length} cases solved
+        </AppText>
+      }
+      renderItem={({ item: { id, title } }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <Touchable
-            key={id}
             aria-label={solvedIds.includes(id) ? `${title}, solved` : title}
             onPress={() => onSelect(id)}
             style={styles.card}
@@ -44,14 +55,19 @@ export function CaseList({ cases, stage, onSelect }: CaseListProps): ReactNode {
             </AppText>
             {solvedIds.includes(id) && <StatusMark status="correct" style={styles.mark} />}
           </Touchable>
-        ))}
-      </Grid>
-    </ScrollView>
+        </View>
+      )}
+      style={{ marginTop: stage.topInset }}
+      contentContainerStyle={{
+        padding: CONTENT_PADDING,
+        paddingBottom: insets.bottom + CONTENT_PADDING,
+      }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md, padding: SPACE.lg },
+  cell: { padding: CELL_PADDING },
   card: {
     flexGrow: 1,
     borderRadius: RADIUS.md,

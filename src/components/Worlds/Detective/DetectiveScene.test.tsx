@@ -30,6 +30,19 @@ async function presentClue(name) {
 }
 
 describe('the knowledge detective', () => {
+  it('does not mount the end of a long case list', async () => {
+    const cases = Array.from({ length: 100 }, (_value, index) => ({
+      id: `case-${index}`,
+      title: `Case ${index}`,
+    }));
+    await renderWorld('detective', { packs: { 'scene-cases': { cases } } });
+
+    await layOutStage();
+
+    expect(await screen.findByRole('button', { name: 'Case 0' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Case 99' })).not.toBeOnTheScreen();
+  });
+
   it('explains a wrong verdict', async () => {
     const wrongOption = verdict.options.find(({ feedback }) => feedback);
     await openVerdict();
