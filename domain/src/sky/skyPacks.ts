@@ -82,7 +82,10 @@ export type SkyLabel = z.infer<typeof labelSchema>;
 export type SkyImagesPack = z.infer<typeof skyImagesPackSchema>;
 export type City = z.infer<typeof citySchema>;
 
-export const SKY_PACK: PackDescriptor<SkyPack> = { id: 'scene-sky', schema: skyPackSchema };
+export const SKY_PACK: PackDescriptor<SkyPack> = {
+  id: 'scene-sky',
+  schema: z.compile(skyPackSchema),
+};
 
 export const SKY_IMAGES_PACK: PackDescriptor<SkyImagesPack> = {
   id: 'scene-sky-images',

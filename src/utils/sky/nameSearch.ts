@@ -1,3 +1,4 @@
+import { memoizeByText } from '@tawny/domain/memoization';
 import { normalizeText, removeDiacritics } from '@tawny/domain/text';
 
 const MAX_RESULT_COUNT = 30;
@@ -14,6 +15,8 @@ function createSearchKey(text: string): string {
 
 /** The search lists exact names first, then names that start with the query, then other matches. */
 export function createNameSearch<Item extends NamedItem>(items: Item[]): (query: string) => Item[] {
+  // Many items share a summary, such as a country or "White star in Lyra".
+  const getSummaryKey = memoizeByText(createSearchKey);
   let entries: { item: Item; nameKey: string; fullKey: string }[] | undefined;
   return (query) => {
     const queryKey = createSearchKey(query).trimEnd();
@@ -22,7 +25,7 @@ export function createNameSearch<Item extends NamedItem>(items: Item[]): (query:
     }
     entries ??= items.map((item) => {
       const nameKey = createSearchKey(item.name);
-      return { item, nameKey, fullKey: nameKey + createSearchKey(item.summary) };
+      return { item, nameKey, fullKey: nameKey + getSummaryKey(item.summary) };
     });
     const wordKeys = queryKey.trim().split(' ').map(createSearchKey);
     const getRank = (nameKey: string): number =>

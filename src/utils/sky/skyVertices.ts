@@ -16,12 +16,13 @@ const RECTANGLE_CORNERS = [
 const LABEL_GAP = 7;
 const DISC_LABEL_GAP = 20;
 
+/** Without a JIT, `flatMap` takes three times as long for the star catalogue. */
 export function listStarVertices(objects: SkyObject[]): number[] {
-  return objects.flatMap(({ direction, magnitude = 0, colorIndex = 0 }) => [
-    ...direction,
-    magnitude,
-    colorIndex,
-  ]);
+  const vertices: number[] = [];
+  for (const { direction, magnitude = 0, colorIndex = 0 } of objects) {
+    vertices.push(...direction, magnitude, colorIndex);
+  }
+  return vertices;
 }
 
 export function hasDisc({ name }: { name: string }): boolean {
