@@ -1,4 +1,12 @@
-import { findAdjacentObject, findObjectAt, getFramingExponent, MAX_EXPONENT } from './journeyScale';
+import {
+  findAdjacentObject,
+  findObjectAt,
+  getFramingExponent,
+  listMountedObjects,
+  listNearbyObjects,
+  MAX_EXPONENT,
+  MAX_NEIGHBOR_COUNT,
+} from './journeyScale';
 import { readBuiltPack } from '../../../dev/testing/builtContent';
 
 const { objects } = readBuiltPack('scene-journey');
@@ -14,6 +22,28 @@ describe('the built space journey', () => {
     const exponents = objects.map(({ size }) => Math.floor(Math.log10(size)));
 
     expect(exponents).toEqual(expect.arrayContaining([...Array(MAX_EXPONENT).keys()]));
+  });
+});
+
+describe('listMountedObjects', () => {
+  it('limits the neighbours among many objects of one size', () => {
+    const view = { framedIndex: 50, exponent: getFramingExponent(EARTH) };
+
+    const mountedObjects = listMountedObjects(Array(100).fill(EARTH), view);
+
+    expect(mountedObjects).toHaveLength(2 * MAX_NEIGHBOR_COUNT + 1);
+  });
+
+  it('omits no nearby object of the built journey', () => {
+    const exponents = objects.map(getFramingExponent);
+
+    const mountedObjects = exponents.map((exponent, framedIndex) =>
+      listMountedObjects(objects, { framedIndex, exponent }),
+    );
+
+    expect(mountedObjects).toEqual(
+      exponents.map((exponent) => listNearbyObjects(objects, exponent)),
+    );
   });
 });
 

@@ -8,6 +8,8 @@ import type { Stage, StagePoint } from '../worlds/stage';
 export const MAX_EXPONENT = 27;
 
 const MIN_TAP_RADIUS = 22;
+/** On each side of the framed object. Objects stand in a line, so the rest are tiny or off stage. */
+export const MAX_NEIGHBOR_COUNT = 10;
 
 /** The camera is at each position when the stage has the span of the same index. Both are in meters. */
 interface CameraPath {
@@ -43,6 +45,21 @@ export function listNearbyObjects(objects: JourneyObject[], exponent: number): J
   return objects.filter(({ size }) => size > 10 ** (exponent - 3) && size < 10 ** (exponent + 2));
 }
 
+/** The index of the largest object that is framed at or below `exponent`, or -1. */
+export function findFramedIndex(objects: JourneyObject[], exponent: number): number {
+  return objects.findLastIndex((object) => getFramingExponent(object) <= exponent);
+}
+
+export function listMountedObjects(
+  objects: JourneyObject[],
+  { framedIndex, exponent }: { framedIndex: number; exponent: number },
+): JourneyObject[] {
+  const neighbors = objects.filter(
+    (_, index) => Math.abs(index - framedIndex) <= MAX_NEIGHBOR_COUNT,
+  );
+  return listNearbyObjects(neighbors, exponent);
+}
+
 export function findObjectAt(
   objects: JourneyObject[],
   exponent: number,
@@ -67,6 +84,6 @@ export function findAdjacentObject(
   const index =
     selection && listNearbyObjects(objects, exponent).includes(selection)
       ? objects.indexOf(selection)
-      : objects.findLastIndex((object) => getFramingExponent(object) <= exponent);
+      : findFramedIndex(objects, exponent);
   return objects[clampValue(index + step, 0, objects.length - 1)];
 }

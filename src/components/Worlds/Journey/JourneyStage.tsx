@@ -10,8 +10,9 @@ import { ScaleBar } from './ScaleBar';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import {
   createCameraPath,
+  findFramedIndex,
   getCameraPosition,
-  listNearbyObjects,
+  listMountedObjects,
 } from '../../../utils/journey/journeyScale';
 import type { Stage } from '../../../utils/worlds/stage';
 
@@ -21,9 +22,11 @@ interface JourneyStageProps {
   stage: Stage;
 }
 
-/** Renders once per power of ten, to mount the objects of that size. */
+/** Renders once per framed object and power of ten, to mount the objects that can be seen. */
 export function JourneyStage({ pack, exponent, stage }: JourneyStageProps): ReactNode {
   const roundedExponent = useSampledValue(() => Math.round(exponent.get()));
+  const framedIndex = useSampledValue(() => findFramedIndex(pack.objects, exponent.get()));
+  const objects = listMountedObjects(pack.objects, { framedIndex, exponent: roundedExponent });
   const cameraPath = useMemo(() => createCameraPath(pack.objects), [pack]);
   const cameraPosition = useDerivedValue(() => getCameraPosition(cameraPath, exponent.get()));
   const stageSize = Math.min(stage.width, stage.height);
@@ -31,7 +34,7 @@ export function JourneyStage({ pack, exponent, stage }: JourneyStageProps): Reac
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Image source={{ uri: pack.backdropUri }} style={StyleSheet.absoluteFill} />
       <View style={styles.origin}>
-        {listNearbyObjects(pack.objects, roundedExponent).map((object) => (
+        {objects.map((object) => (
           <JourneyObjectView
             key={object.name}
             object={object}
