@@ -38,7 +38,10 @@ test('onboarding and placement pass axe', async ({ page }) => {
   await pressAndScan(page, 'Take a placement test', 'How much do you know?');
   await pressAndScan(page, 'Continue', 'Find your level');
   await pressAndScan(page, 'Start the test', 'Question 1');
-  await findControl(page, 'I don’t know').click();
+  await pressAndScan(page, 'Ask Tawny', 'Would a hint help?');
+  await findControl(page, 'Get a hint').click();
+  await pressAndScan(page, 'Close chat', 'With a hint, this counts as “I don’t know”.');
+  await findControl(page, 'Next').click();
   await pressAndScan(page, 'Leave the test', 'Keep going');
   await findControl(page, 'Keep going').click();
   await skipRemainingQuestions(page);

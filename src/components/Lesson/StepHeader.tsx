@@ -13,9 +13,11 @@ interface StepHeaderProps {
   onClose: () => void;
   /** From 0 to 1. */
   fraction: number;
-  /** Names the progress bar, and is shown beside it when there is no `action`. */
+  /** The accessible name of the progress bar. */
   progressLabel: string;
-  action?: ReactNode;
+  /** Also shows `progressLabel` beside the bar. */
+  isLabelVisible?: boolean;
+  action: ReactNode;
 }
 
 export function StepHeader({
@@ -23,6 +25,7 @@ export function StepHeader({
   onClose,
   fraction,
   progressLabel,
+  isLabelVisible = false,
   action,
 }: StepHeaderProps): ReactNode {
   const { colors } = useTheme();
@@ -37,16 +40,18 @@ export function StepHeader({
       />
       <ProgressBar fraction={fraction} label={progressLabel} style={styles.progress} />
       <View style={styles.action}>
-        {action ?? (
+        {isLabelVisible && (
           <AppText
             aria-hidden
             variant="smallLabel"
             tone="textSecondary"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
           >
             {progressLabel}
           </AppText>
         )}
+        {action}
       </View>
     </View>
   );
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.lg,
   },
   progress: { flex: 1 },
-  // Keeps the progress bar the same width with and without an action.
-  action: { minWidth: 108, alignItems: 'flex-end' },
+  // Keeps the progress bar the same width when the action's label changes.
+  action: { minWidth: 108, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  label: { marginHorizontal: SPACE.sm },
 });

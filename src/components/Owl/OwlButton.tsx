@@ -10,13 +10,15 @@ import { Touchable } from '../Touchable';
 interface OwlButtonProps {
   target?: OwlTarget;
   owlSize?: number;
+  /** Replaces the default action, which opens the chat. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function OwlButton({ target, owlSize = 38, style }: OwlButtonProps): ReactNode {
+export function OwlButton({ target, owlSize = 38, onPress, style }: OwlButtonProps): ReactNode {
   const openOwl = useOpenOwl(target);
   return (
-    <Touchable aria-label="Ask Tawny" onPress={openOwl} style={[styles.button, style]}>
+    <Touchable aria-label="Ask Tawny" onPress={onPress ?? openOwl} style={[styles.button, style]}>
       <LearnerOwl size={owlSize} />
     </Touchable>
   );

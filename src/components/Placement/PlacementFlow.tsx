@@ -9,7 +9,6 @@ import { PlacementIntroduction } from './PlacementIntroduction';
 import { PlacementQuestions } from './PlacementQuestions';
 import { PlacementResultView } from './PlacementResultView';
 import type { PlacementExits } from './PlacementResultView';
-import { useOwlPanelStore } from '../../context/OwlPanelContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { usePack } from '../../hooks/content/usePack';
@@ -25,16 +24,9 @@ interface PlacementFlowProps {
 export function PlacementFlow({ course, exits }: PlacementFlowProps): ReactNode {
   const { clock } = useServices();
   const { progress } = useStores();
-  const owlPanelStore = useOwlPanelStore();
   const query = usePack(describeCoursePack(course.id));
   const [isStarted, setIsStarted] = useState(false);
   const [result, setResult] = useState<PlacementResult>();
-
-  function startTest(): void {
-    // The test has no hints, and on a tablet the owl may be open beside it.
-    owlPanelStore.setState({ isOpen: false });
-    setIsStarted(true);
-  }
 
   function saveResult(test: PlacementTest): void {
     const nextResult = applyPlacement(progress.getState(), test, clock.getNow());
@@ -47,7 +39,7 @@ export function PlacementFlow({ course, exits }: PlacementFlowProps): ReactNode 
     return <PlacementResultView course={course} result={result} exits={exits} />;
   }
   if (!isStarted) {
-    return <PlacementIntroduction course={course} onStart={startTest} />;
+    return <PlacementIntroduction course={course} onStart={() => setIsStarted(true)} />;
   }
   return (
     <>

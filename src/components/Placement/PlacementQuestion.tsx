@@ -2,6 +2,7 @@ import type { CoursePack, TaskStep } from '@tawny/domain/content';
 import type { ReactNode } from 'react';
 
 import { useTaskAttempt } from '../../hooks/lesson/useTaskAttempt';
+import { AppText } from '../AppText';
 import { SecondaryActions } from '../Lesson/SecondaryActions';
 import { StepFooter } from '../Lesson/StepFooter';
 import { TaskView } from '../Task/TaskView';
@@ -10,6 +11,8 @@ interface PlacementQuestionProps {
   step: TaskStep;
   pack: CoursePack;
   seed: number;
+  /** The question then counts as incorrect, whatever the input is. */
+  isHintAccepted: boolean;
   onAnswer: (isCorrect: boolean) => void;
 }
 
@@ -17,6 +20,7 @@ export function PlacementQuestion({
   step,
   pack,
   seed,
+  isHintAccepted,
   onAnswer,
 }: PlacementQuestionProps): ReactNode {
   const attempt = useTaskAttempt({
@@ -32,9 +36,19 @@ export function PlacementQuestion({
       pack={pack}
       mediaRef={step.mediaRef}
       footer={
-        <StepFooter label="Next" isDisabled={!attempt.canCheck} onPress={attempt.checkAnswer}>
-          <SecondaryActions actions={[{ label: 'I don’t know', onPress: () => onAnswer(false) }]} />
-        </StepFooter>
+        isHintAccepted ? (
+          <StepFooter label="Next" onPress={() => onAnswer(false)}>
+            <AppText variant="caption" tone="textSecondary" isCentered>
+              With a hint, this counts as “I don’t know”.
+            </AppText>
+          </StepFooter>
+        ) : (
+          <StepFooter label="Next" isDisabled={!attempt.canCheck} onPress={attempt.checkAnswer}>
+            <SecondaryActions
+              actions={[{ label: 'I don’t know', onPress: () => onAnswer(false) }]}
+            />
+          </StepFooter>
+        )
       }
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CoursePack } from '@tawny/domain/content';
+import type { CoursePack, TaskStep } from '@tawny/domain/content';
 import {
   createPlacementTest,
   estimateCompletion,
@@ -12,9 +12,11 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { LeaveTestSheet } from './LeaveTestSheet';
+import { PlacementOwlButton } from './PlacementOwlButton';
 import { PlacementQuestion } from './PlacementQuestion';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { StepHeader } from '../Lesson/StepHeader';
 import { MissingContent } from '../MissingContent';
 
@@ -23,12 +25,23 @@ interface PlacementQuestionsProps {
   onFinish: (test: PlacementTest) => void;
 }
 
+function createOwlTarget(pack: CoursePack, step: TaskStep): OwlTarget {
+  const lessonId = pack.lessons.find(({ steps }) => steps.includes(step))?.id;
+  return {
+    reference: { lessonId, stepId: step.id },
+    body: step.body,
+    task: step.task,
+    isChecked: false,
+  };
+}
+
 export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const [seed] = useState(() => createSeed(clock.getNow()));
   const [test, setTest] = useState(() => createPlacementTest(pack.lessons, seed));
   const [completion, setCompletion] = useState(0);
+  const [isHintAccepted, setIsHintAccepted] = useState(false);
   const step = findCurrentQuestion(test);
   const progressLabel = `Question ${test.answerCount + 1}`;
 
@@ -38,6 +51,7 @@ export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps):
     const nextTest = recordPlacementAnswer(test, isCorrect);
     if (findCurrentQuestion(nextTest)) {
       setTest(nextTest);
+      setIsHintAccepted(false);
       // A bar that moved back would reveal an incorrect answer.
       setCompletion(Math.max(completion, estimateCompletion(nextTest)));
     } else {
@@ -55,12 +69,21 @@ export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps):
         onClose={() => navigation.goBack()}
         fraction={completion}
         progressLabel={progressLabel}
+        isLabelVisible
+        action={
+          <PlacementOwlButton
+            target={createOwlTarget(pack, step)}
+            isHintAccepted={isHintAccepted}
+            onAcceptHint={() => setIsHintAccepted(true)}
+          />
+        }
       />
       <PlacementQuestion
         key={test.answerCount}
         step={step}
         pack={pack}
         seed={seed + test.answerCount}
+        isHintAccepted={isHintAccepted}
         onAnswer={saveAnswer}
       />
       <LeaveTestSheet hasAnswers={test.answerCount > 0} />

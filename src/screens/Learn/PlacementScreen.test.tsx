@@ -1,11 +1,15 @@
-import { buildCataloguePack, buildCourse } from '@tawny/domain/testing';
+import { buildCataloguePack, buildCourse, buildTapTask } from '@tawny/domain/testing';
 import { screen } from '@testing-library/react-native';
 
+import { createFakeApiTransport } from '../../../dev/apiTransport.fake';
 import { createTestServices } from '../../testing/createTestServices';
 import { answerTapTasks, readStoredProgress } from '../../testing/lessonActions';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { listOwlRequests } from '../../testing/owlActions';
+import { pressControl, renderApp, TABLET_PORTRAIT } from '../../testing/renderApp';
 
 const QUESTION_COUNT = 10;
+const { hint: HINT } = buildTapTask();
+const LEAKING_REPLY = 'It is Jupiter.';
 const CATALOGUE = buildCataloguePack({
   courses: [
     buildCourse({ id: 'basics', title: 'Basics', level: 1, lessonIds: ['units'] }),
@@ -14,9 +18,14 @@ const CATALOGUE = buildCataloguePack({
   ],
 });
 
-async function startFromTrail() {
-  const services = createTestServices({ packs: { catalogue: CATALOGUE } });
-  await renderApp({ services, path: 'courses/motion' });
+async function startFromTrail({ size = undefined } = {}) {
+  const services = createTestServices({
+    packs: { catalogue: CATALOGUE },
+    apiTransport: createFakeApiTransport({
+      'POST /owl': () => ({ text: LEAKING_REPLY, lessonIds: [] }),
+    }),
+  });
+  await renderApp({ services, path: 'courses/motion', size });
   await pressControl('Placement test');
   await pressControl('Start the test');
   return services;
@@ -31,6 +40,11 @@ async function answerQuestions({ correctCount, totalCount = QUESTION_COUNT }) {
       await pressControl('I don’t know');
     }
   }
+}
+
+async function acceptHint() {
+  await pressControl('Ask Tawny');
+  await pressControl('Get a hint');
 }
 
 describe('Placement test', () => {
@@ -50,14 +64,6 @@ describe('Placement test', () => {
     await pressControl('Open');
 
     expect(await screen.findByRole('heading', { name: 'Basics' })).toBeOnTheScreen();
-  });
-
-  it('offers no hint and no owl during a question', async () => {
-    await startFromTrail();
-
-    await screen.findByRole('button', { name: 'I don’t know' });
-
-    expect(screen.queryByRole('button', { name: /hint|ask/i })).toBeNull();
   });
 
   it('changes nothing when it is left early', async () => {
@@ -93,5 +99,91 @@ describe('Placement test', () => {
     await pressControl('Start learning');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
+
+describe('the owl in a placement question', () => {
+  it('states the scoring rule before it shows a hint', async () => {
+    await startFromTrail();
+
+    await pressControl('Ask Tawny');
+
+    expect(screen.getByText(/then counts as “I don’t know”/)).toBeOnTheScreen();
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  it('replaces a reply that contains the answer', async () => {
+    await startFromTrail();
+    await acceptHint();
+
+    await pressControl('I’m still stuck');
+
+    expect(screen.getAllByText(HINT)).toHaveLength(2);
+    expect(screen.queryByText(LEAKING_REPLY)).toBeNull();
+  });
+
+  it('sends the id of the lesson that the question is from', async () => {
+    const services = await startFromTrail();
+    await acceptHint();
+
+    await pressControl('I’m still stuck');
+
+    expect(listOwlRequests(services)[0].body).toMatchObject({
+      lessonId: 'speed',
+      isChecked: false,
+    });
+  });
+
+  it('skips no lesson for correct answers that follow a hint', async () => {
+    await startFromTrail();
+
+    for (let index = 0; index < QUESTION_COUNT; index += 1) {
+      await acceptHint();
+      await pressControl('Close chat');
+      await answerQuestions({ correctCount: 1, totalCount: 1 });
+    }
+
+    expect(await screen.findByText('Next: lesson 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('counts correct answers that follow a declined hint', async () => {
+    await startFromTrail();
+
+    for (let index = 0; index < QUESTION_COUNT; index += 1) {
+      await pressControl('Ask Tawny');
+      await pressControl('Try on my own');
+      await answerQuestions({ correctCount: 1, totalCount: 1 });
+    }
+
+    expect(await screen.findByText('The whole trail is lit')).toBeOnTheScreen();
+  });
+
+  it('reopens an accepted hint without a second confirmation', async () => {
+    await startFromTrail();
+    await acceptHint();
+    await pressControl('Close chat');
+
+    await pressControl('Ask Tawny');
+
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+  });
+
+  it('closes the side panel at the next question', async () => {
+    await startFromTrail({ size: TABLET_PORTRAIT });
+    await acceptHint();
+
+    await pressControl('Next');
+
+    expect(screen.queryByLabelText('Chat with Tawny')).toBeNull();
+  });
+
+  it('closes a side panel that was open before the test', async () => {
+    await renderApp({ path: 'courses/motion/placement', size: TABLET_PORTRAIT });
+    await pressControl('Ask Tawny');
+
+    await pressControl('Start the test');
+
+    await screen.findByRole('button', { name: 'I don’t know' });
+    expect(screen.queryByLabelText('Chat with Tawny')).toBeNull();
   });
 });
