@@ -9,6 +9,7 @@ import { StorageNotice } from './StorageNotice';
 import { useServices } from '../context/ServicesContext';
 import { loadStartupData } from '../context/startup';
 import { StateProviders } from '../context/StateProviders';
+import { ThemeContext, useSystemScheme } from '../context/ThemeContext';
 
 interface StartupGateProps {
   children: ReactNode;
@@ -17,6 +18,7 @@ interface StartupGateProps {
 /** Keeps the splash screen up until stores, catalogue and fonts are loaded, then provides them. */
 export function StartupGate({ children }: StartupGateProps): ReactNode {
   const services = useServices();
+  const systemScheme = useSystemScheme();
   const startup = useQuery({ queryKey: ['startup'], queryFn: () => loadStartupData(services) });
 
   useEffect(() => {
@@ -29,7 +31,11 @@ export function StartupGate({ children }: StartupGateProps): ReactNode {
     return null;
   }
   if (startup.isError) {
-    return <ErrorFallback actionLabel="Try again" onAction={() => void startup.refetch()} />;
+    return (
+      <ThemeContext value={systemScheme}>
+        <ErrorFallback actionLabel="Try again" onAction={() => void startup.refetch()} />
+      </ThemeContext>
+    );
   }
   return (
     <StateProviders startupData={startup.data}>

@@ -1,15 +1,13 @@
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { AccountContext } from './AccountContext';
 import { ContentContext } from './ContentContext';
-import { createOwlPanelStore, OwlPanelContext } from './OwlPanelContext';
 import { useServices } from './ServicesContext';
 import type { StartupData } from './startup';
 import { StoresContext } from './StoresContext';
-import { ThemeContext } from './ThemeContext';
+import { ThemeContext, useSystemScheme } from './ThemeContext';
 
 interface StateProvidersProps {
   startupData: StartupData;
@@ -20,8 +18,7 @@ export function StateProviders({ startupData, children }: StateProvidersProps): 
   const { stores, content, accountServices } = startupData;
   const [contentStore] = useState(() => createStore(() => content));
   const theme = useStore(stores.settings, (settings) => settings.theme);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [owlPanelStore] = useState(createOwlPanelStore);
+  const systemScheme = useSystemScheme();
   const { setNativeColorScheme } = useServices();
 
   useEffect(() => {
@@ -32,9 +29,7 @@ export function StateProviders({ startupData, children }: StateProvidersProps): 
     <StoresContext value={stores}>
       <ContentContext value={contentStore}>
         <AccountContext value={accountServices}>
-          <ThemeContext value={theme === 'system' ? systemScheme : theme}>
-            <OwlPanelContext value={owlPanelStore}>{children}</OwlPanelContext>
-          </ThemeContext>
+          <ThemeContext value={theme === 'system' ? systemScheme : theme}>{children}</ThemeContext>
         </AccountContext>
       </ContentContext>
     </StoresContext>
