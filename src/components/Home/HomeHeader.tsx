@@ -7,6 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground } from './HeaderBackground';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useNow } from '../../hooks/useNow';
 import { BRAND, MAX_BAR_FONT_SCALE, PALETTES, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
@@ -37,6 +38,7 @@ interface HomeHeaderProps {
 export function HomeHeader({ scrollY }: HomeHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const isActiveToday = isActiveOnDate(useProgress(), now);
 
@@ -57,9 +59,11 @@ export function HomeHeader({ scrollY }: HomeHeaderProps): ReactNode {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <HeaderBackground />
       <Animated.View style={[styles.row, rowStyle]}>
-        <Animated.View style={[styles.avatar, avatarStyle]}>
-          <LearnerOwl size={46} />
-        </Animated.View>
+        {!isLargeText && (
+          <Animated.View style={[styles.avatar, avatarStyle]}>
+            <LearnerOwl size={46} />
+          </Animated.View>
+        )}
         <Animated.View style={[styles.titles, titlesStyle]}>
           <Animated.View style={greetingStyle}>
             <AppText

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeArtwork } from './WelcomeArtwork';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { BRAND, MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { GradientOwlButton } from '../Owl/GradientOwlButton';
@@ -12,17 +13,16 @@ import { GradientOwlButton } from '../Owl/GradientOwlButton';
 /** How much higher the base is at the right edge than at the left edge. */
 const SLANT_HEIGHT = 56;
 const ARTWORK_HEIGHT_RATIO = 0.38;
+/** Leaves room for the heading below the hero. */
+const LARGE_TEXT_HEIGHT_RATIO = 0.2;
 const MAX_ARTWORK_SIZE = 420;
 
 export function WelcomeHero(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const artworkSize = Math.min(
-    height * ARTWORK_HEIGHT_RATIO,
-    width - 2 * SPACE.xl,
-    MAX_ARTWORK_SIZE,
-  );
+  const heightRatio = useIsLargeText() ? LARGE_TEXT_HEIGHT_RATIO : ARTWORK_HEIGHT_RATIO;
+  const artworkSize = Math.min(height * heightRatio, width - 2 * SPACE.xl, MAX_ARTWORK_SIZE);
   const rotate = `${-Math.atan2(SLANT_HEIGHT, width)}rad`;
   return (
     <View style={[styles.hero, { paddingTop: insets.top + SPACE.lg }]}>

@@ -6,7 +6,7 @@ import type { TextInputProps } from 'react-native';
 import { getOptionColors } from './optionColors';
 import { StatusMark } from './StatusMark';
 import { useTheme } from '../../context/ThemeContext';
-import { BRAND, FONT_FAMILY, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../theme';
+import { BRAND, FONT_FAMILY, MAX_CONTROL_FONT_SCALE, RADIUS, SPACE } from '../../theme';
 import type { CheckedAnswer } from '../../utils/lesson/lessonSession';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
@@ -49,7 +49,7 @@ export function AnswerField({
           spellCheck={false}
           submitBehavior="submit"
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={BRAND.fill}
           onFocus={() => setIsFocused(true)}
@@ -62,7 +62,7 @@ export function AnswerField({
             aria-hidden
             variant="smallProse"
             tone="textSecondary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.unit}
           >
             {unit}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useOpenLesson } from '../../hooks/lesson/useOpenLesson';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACE, TRAIL_COLORS } from '../../theme';
@@ -20,6 +21,7 @@ interface LockedLessonNoticeProps {
 
 export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const openLesson = useOpenLesson();
   const previousTitle = lesson.course.lessonTitles[lesson.index - 1];
   const message = `Finish “${previousTitle}” and I’ll open “${lesson.title}” for you.`;
@@ -37,7 +39,7 @@ export function LockedLessonNotice({ lesson, onDismiss }: LockedLessonNoticeProp
       style={[styles.container, { bottom: insets.bottom + SPACE.lg }]}
     >
       <Card style={styles.card}>
-        <LearnerOwl size={48} />
+        {!isLargeText && <LearnerOwl size={48} />}
         <View style={styles.message}>
           <AppText variant="smallLabel">{message}</AppText>
           <Chip label="Preview it now" onPress={openPreview} />

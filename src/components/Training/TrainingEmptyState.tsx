@@ -14,7 +14,7 @@ export function TrainingEmptyState(): ReactNode {
       <EmptyState
         icon={bullseye}
         message="Finish a lesson to start training"
-        detail="Training makes new tasks from what you’ve learned, for as long as you like. One lesson is enough."
+        detail="It makes new tasks from what you’ve learned."
         action={lesson && { label: 'Start a lesson', onPress: () => openLesson(lesson.id) }}
       />
     </ScreenScroll>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { RADIUS, SPACE } from '../../theme';
 import { LearnerOwl } from '../Owl/LearnerOwl';
 
@@ -21,9 +22,11 @@ export function ChatBubble({
   children,
 }: ChatBubbleProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const bubbleStyle = [styles.bubble, isLargeText && styles.wideBubble];
   if (isFromLearner) {
     return (
-      <View style={[styles.bubble, styles.learner, { backgroundColor: colors.brandSoft }]}>
+      <View style={[bubbleStyle, styles.learner, { backgroundColor: colors.brandSoft }]}>
         {children}
       </View>
     );
@@ -31,12 +34,12 @@ export function ChatBubble({
   return (
     <View>
       <View style={styles.row}>
-        <LearnerOwl size={AVATAR_SIZE} />
-        <View style={[styles.bubble, styles.owl, { backgroundColor: colors.surface }]}>
+        {!isLargeText && <LearnerOwl size={AVATAR_SIZE} />}
+        <View style={[bubbleStyle, styles.owl, { backgroundColor: colors.surface }]}>
           {children}
         </View>
       </View>
-      <View style={styles.footer}>{footer}</View>
+      <View style={[styles.footer, !isLargeText && styles.avatarIndent]}>{footer}</View>
     </View>
   );
 }
@@ -44,7 +47,9 @@ export function ChatBubble({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
   bubble: { maxWidth: '80%', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.md },
+  wideBubble: { maxWidth: '100%' },
   learner: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL_RADIUS },
   owl: { borderBottomLeftRadius: TAIL_RADIUS },
-  footer: { gap: SPACE.xs, marginTop: SPACE.xs, marginLeft: AVATAR_SIZE + SPACE.xs },
+  footer: { gap: SPACE.xs, marginTop: SPACE.xs },
+  avatarIndent: { marginLeft: AVATAR_SIZE + SPACE.xs },
 });

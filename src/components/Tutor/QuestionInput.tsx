@@ -6,19 +6,21 @@ import { useStore } from 'zustand';
 
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import type { OwlChatController } from '../../hooks/tutor/useOwlChat';
-import { BRAND, MAX_BAR_FONT_SCALE, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
+import { BRAND, MAX_FONT_SCALE, RADIUS, SPACE, TEXT_VARIANTS } from '../../theme';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { HorizontalGradient } from '../HorizontalGradient';
 import { Touchable } from '../Touchable';
 
 const CONTROL_SIZE = 46;
-const MAX_LINE_COUNT = 5;
+/** Five lines at the default text size. Larger text shows fewer, which leaves room for the chat. */
+const MAX_INPUT_HEIGHT = 5 * TEXT_VARIANTS.smallProse.lineHeight + 2 * SPACE.md;
 
-function getInputHeight(lineCount: number, fontScale: number): number {
-  const lineHeight = TEXT_VARIANTS.smallProse.lineHeight * Math.min(fontScale, MAX_BAR_FONT_SCALE);
-  return lineCount * lineHeight + 2 * SPACE.md;
+function getSingleLineHeight(fontScale: number): number {
+  const lineHeight = TEXT_VARIANTS.smallProse.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return lineHeight + 2 * SPACE.md;
 }
 
 interface QuestionInputProps {
@@ -29,13 +31,16 @@ export function QuestionInput({ chat }: QuestionInputProps): ReactNode {
   const { target, isPending, sendQuestion, cancelQuestion } = chat;
   const { scheme, colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const panelStore = useOwlPanelStore();
   const draft = useStore(panelStore, (state) => state.draft);
   const question = draft.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const canSend = question !== '' && !isTooLong && !isPending;
   const isButtonDisabled = !canSend && !isPending;
-  const maxHeight = getInputHeight(draft === '' ? 1 : MAX_LINE_COUNT, fontScale);
+  const maxHeight = draft === '' ? getSingleLineHeight(fontScale) : MAX_INPUT_HEIGHT;
+  // With large text the longer placeholder exceeds one line.
+  const placeholder = isHintMode(target) && !isLargeText ? 'Ask for another hint' : 'Ask anything';
 
   function sendDraft(): void {
     if (canSend) {
@@ -54,7 +59,7 @@ export function QuestionInput({ chat }: QuestionInputProps): ReactNode {
       <View style={styles.row}>
         <TextInput
           aria-label="Your question"
-          placeholder={isHintMode(target) ? 'Ask for another hint' : 'Ask anything'}
+          placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           value={draft}
           onChangeText={(text) => panelStore.setState({ draft: text })}
@@ -64,7 +69,7 @@ export function QuestionInput({ chat }: QuestionInputProps): ReactNode {
           submitBehavior="submit"
           keyboardAppearance={scheme}
           cursorColor={BRAND.fill}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, { maxHeight, color: colors.text, backgroundColor: colors.surface }]}
         />
         <Touchable
