@@ -13,7 +13,7 @@ interface ScrollDownButtonProps {
   getOffsetY: () => number;
 }
 
-/** Floats at the bottom of a scroll view, because content that is cut off can look complete. */
+/** Floats in a scroll view's bottom corner, because content that is cut off can look complete. */
 export function ScrollDownButton({ scrollRef, getOffsetY }: ScrollDownButtonProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     bottom: 0,
-    alignSelf: 'center',
+    right: 0,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },

@@ -65,6 +65,6 @@ export function GapInput({
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.xl },
-  wordBank: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  word: { flexGrow: 1, minWidth: 64, maxWidth: '100%', minHeight: 50, paddingHorizontal: SPACE.lg },
+  wordBank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.md },
+  word: { minWidth: 72, maxWidth: '100%', minHeight: 50, paddingHorizontal: SPACE.lg },
 });
