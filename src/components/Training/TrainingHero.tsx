@@ -1,4 +1,4 @@
-import { getStreak } from '@tawny/domain/progress';
+import { getStreakDays, isActiveOnDate } from '@tawny/domain/progress';
 import { SET_SIZE } from '@tawny/domain/training';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +30,8 @@ export function TrainingHero(): ReactNode {
   const { isTablet } = useLayout();
   const heroOwlSize = useHeroOwlSize();
   const isLargeText = useIsLargeText();
-  const { streakDays, isActiveToday } = getStreak(useProgress(), useNow());
+  const progress = useProgress();
+  const now = useNow();
   const isStacked = useIsPortraitTablet();
   const owlSize = isTablet ? heroOwlSize : PHONE_OWL_SIZE;
   return (
@@ -52,7 +53,7 @@ export function TrainingHero(): ReactNode {
           tone="textSecondary"
           isCentered={isStacked}
         >
-          {describeStreakEffect(streakDays, isActiveToday)}
+          {describeStreakEffect(getStreakDays(progress, now), isActiveOnDate(progress, now))}
         </AppText>
       </View>
     </View>
