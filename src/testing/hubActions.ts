@@ -20,13 +20,13 @@ export async function layOutFeed() {
   );
 }
 
-export async function scrollFeedTo(index) {
+export async function scrollFeedTo(index, { visiblePageCount = 1 } = {}) {
   const list = screen.getByTestId('feed-list');
   await fireEventAsync.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y: index * PAGE_SIZE.height },
       contentSize: { ...PAGE_SIZE, height: list.props.data.length * PAGE_SIZE.height },
-      layoutMeasurement: PAGE_SIZE,
+      layoutMeasurement: { ...PAGE_SIZE, height: visiblePageCount * PAGE_SIZE.height },
     },
   });
   // The first batch mounts the page, and the second reports it as viewable.

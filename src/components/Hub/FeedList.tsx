@@ -38,8 +38,10 @@ export function FeedList({
   );
 
   const handleViewableItems = useCallback(
-    ({ viewableItems: [token] }: { viewableItems: ViewToken[] }) => {
-      if (typeof token?.index === 'number') {
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const [token] = viewableItems;
+      // Two pages are viewable only in a rotation, when the list has grown and its pages have not.
+      if (viewableItems.length === 1 && typeof token?.index === 'number') {
         onVisibleIndexChange(token.index);
       }
     },

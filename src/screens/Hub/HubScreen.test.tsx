@@ -71,6 +71,15 @@ describe('the feed', () => {
     expect(getVisibleHeading()).toHaveTextContent('Title of art-2');
   });
 
+  it('stays on the last page when a rotation reveals the page before it', async () => {
+    await renderHub(buildPosts(1));
+    await scrollFeedTo(1);
+
+    await scrollFeedTo(0, { visiblePageCount: 2 });
+
+    expect(getVisibleHeading()).toHaveTextContent('You’re all caught up');
+  });
+
   it('suggests a lesson after the last unseen post', async () => {
     await renderHub(buildPosts(1));
 
