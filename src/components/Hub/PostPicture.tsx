@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IllustrationNote } from './IllustrationNote';
 import { SceneImage } from './SceneImage';
+import { SubjectEmblem } from './SubjectEmblem';
 import { usePostSubject } from './usePostSubject';
 import { useTheme } from '../../context/ThemeContext';
-import { RADIUS, SPACE } from '../../theme';
-import { Illustration } from '../Illustration';
+import { SPACE } from '../../theme';
 import { FigureLayer } from '../Media/FigureLayer';
-
-const RING_DIAMETERS = [190, 290, 400];
 
 interface PostPictureProps {
   post: HubPost;
@@ -35,18 +33,7 @@ export function PostPicture({ post }: PostPictureProps): ReactNode {
           <IllustrationNote scene={post.scene} />
         </>
       ) : (
-        <>
-          {RING_DIAMETERS.map((diameter) => (
-            <View
-              key={diameter}
-              style={[
-                styles.ring,
-                { width: diameter, height: diameter, backgroundColor: colors.card },
-              ]}
-            />
-          ))}
-          <Illustration icon={icon} size={120} />
-        </>
+        <SubjectEmblem icon={icon} />
       )}
     </View>
   );
@@ -54,6 +41,5 @@ export function PostPicture({ post }: PostPictureProps): ReactNode {
 
 const styles = StyleSheet.create({
   figure: { flex: 1, margin: SPACE.sm },
-  picture: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill, opacity: 0.28 },
+  picture: { flex: 1, overflow: 'hidden' },
 });

@@ -30,7 +30,9 @@ export function PostText({ post, size }: PostTextProps): ReactNode {
   return (
     <View style={{ paddingHorizontal: padding, paddingVertical: padding - SPACE.lg }}>
       <View style={styles.labelRow}>
-        <PostLabel post={post} />
+        <View style={styles.label}>
+          <PostLabel post={post} />
+        </View>
         {post.lessonId !== undefined && <PostLessonLink lessonId={post.lessonId} />}
       </View>
       <View style={styles.texts}>
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
+  label: { flexShrink: 1, paddingVertical: 6 },
   texts: { gap: SPACE.sm, paddingBottom: SPACE.md },
 });
