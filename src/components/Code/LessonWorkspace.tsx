@@ -18,9 +18,9 @@ import { TablesButton } from './TablesButton';
 import { Verdict } from './Verdict';
 import type { VerdictAction } from './Verdict';
 import { Workspace } from './Workspace';
-import { useLayout } from '../../context/LayoutContext';
 import { useCodeRunner } from '../../hooks/studio/useCodeRunner';
 import { useExercise } from '../../hooks/studio/useExercise';
+import { useHasRoomForSidePane } from '../../hooks/studio/useHasRoomForSidePane';
 import { useSuccessHaptics } from '../../hooks/useSuccessHaptics';
 import { HintButton } from '../Lesson/HintButton';
 import { ScreenHeader } from '../ScreenHeader';
@@ -40,7 +40,7 @@ export function LessonWorkspace({
 }: LessonWorkspaceProps): ReactNode {
   const { language, name, lessons } = track;
   const { id, expectation } = lesson;
-  const { isTablet } = useLayout();
+  const hasRoomForSidePane = useHasRoomForSidePane();
   const notifySuccess = useSuccessHaptics();
   const runner = useCodeRunner(id);
   const { run } = runner;
@@ -84,7 +84,7 @@ export function LessonWorkspace({
             {!isEditing && <SignInNotice language={language} />}
             <ExerciseBrief
               exercise={lesson}
-              isCollapsed={isEditing || (run !== undefined && !isTablet)}
+              isCollapsed={isEditing || (run !== undefined && !hasRoomForSidePane)}
             />
           </>
         )}

@@ -32,7 +32,7 @@ interface WorkspaceProps {
   playback?: { highlight: LineHighlight; onSkip: () => void };
   renderBrief: (isEditing: boolean) => ReactNode;
   pane: ReactNode;
-  /** On a phone, keeps `pane` visible above the editor instead of opening it below for a run. */
+  /** In portrait, keeps `pane` visible above the editor instead of opening it below for a run. */
   isPanePinned?: boolean;
   actions: ReactNode;
 }

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../../context/LayoutContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsPortraitTablet } from '../../hooks/layout/useIsPortraitTablet';
+import { useHasRoomForSidePane } from '../../hooks/studio/useHasRoomForSidePane';
 import { PanelScroll } from '../PanelScroll';
-
-const SIDE_BY_SIDE_MIN_WIDTH = 680;
 
 interface WorkspacePanesProps {
   brief: ReactNode;
   pane: ReactNode;
-  /** On a wide screen `pane` is always beside the editor. */
+  /** On a wide screen `pane` is beside the editor, but 'above' also holds on a portrait tablet. */
   phonePanePosition: 'above' | 'below' | 'hidden';
   /** The editor. */
   children: ReactNode;
@@ -24,8 +23,8 @@ export function WorkspacePanes({
   children,
 }: WorkspacePanesProps): ReactNode {
   const borderStyle = { borderColor: useTheme().colors.border };
-  const position =
-    useLayout().contentWidth >= SIDE_BY_SIDE_MIN_WIDTH ? 'beside' : phonePanePosition;
+  const staysAbove = useIsPortraitTablet() && phonePanePosition === 'above';
+  const position = useHasRoomForSidePane() && !staysAbove ? 'beside' : phonePanePosition;
   return (
     <View
       style={[

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { buildRunEvents, STUDIO_PACKS, typeCode } from './testing/studioFixtures';
 import { createSignedInServices } from '../../testing/createSignedInServices';
 import { createTestServices } from '../../testing/createTestServices';
-import { pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import { pressControl, renderApp, restartApp, TABLET_PORTRAIT } from '../../testing/renderApp';
 
 const PATH = 'code/lessons/python-1';
 
@@ -53,6 +53,21 @@ describe('a studio lesson', () => {
     expect(screen.getByRole('heading', { name: 'Lesson 2' })).toBeOnTheScreen();
     expect(screen.queryByText('That’s it!')).not.toBeOnTheScreen();
   });
+
+  it.each([
+    [1, true],
+    [2, false],
+  ])(
+    'on a portrait tablet at font scale %d, shows the output pane before a run: %s',
+    async (fontScale, isPaneExpected) => {
+      const services = createTestServices({ packs: STUDIO_PACKS });
+
+      await renderApp({ services, path: PATH, size: { ...TABLET_PORTRAIT, fontScale } });
+
+      await screen.findByText('A task.');
+      expect(screen.queryByRole('heading', { name: 'Output' }) !== null).toBe(isPaneExpected);
+    },
+  );
 
   it('keeps typed code across a restart', async () => {
     const services = await renderApp({
