@@ -4,6 +4,7 @@ import type { Track } from '@tawny/domain/studio';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../context/LayoutContext';
 import { useIsSignedIn } from '../../hooks/account/useIsSignedIn';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
@@ -20,10 +21,11 @@ interface TrackCardProps {
 }
 
 export function TrackCard({
-  track: { language, name, tint, lessons },
+  track: { language, name, description, tint, lessons },
   icon,
 }: TrackCardProps): ReactNode {
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   const isSignedIn = useIsSignedIn();
   const doneCount = countDoneExercises(useProgress(), lessons);
   const progressText =
@@ -45,6 +47,11 @@ export function TrackCard({
       <AppText variant="caption" tone="textSecondary">
         {caption}
       </AppText>
+      {isTablet && (
+        <AppText variant="caption" style={styles.description}>
+          {description}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -52,4 +59,5 @@ export function TrackCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACE.md },
   pictures: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACE.sm },
+  description: { marginTop: SPACE.sm },
 });

@@ -33,7 +33,7 @@ export function AdventureLevelScreen({
 
   return (
     <Screen>
-      {packQuery.isError && <ScreenHeader title="Code adventure" />}
+      {!packQuery.isSuccess && <ScreenHeader title="Code adventure" />}
       <QueryBoundary query={packQuery}>{renderLevel}</QueryBoundary>
     </Screen>
   );

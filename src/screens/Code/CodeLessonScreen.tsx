@@ -31,7 +31,7 @@ export function CodeLessonScreen({ route, navigation }: ScreenProps<'CodeLesson'
 
   return (
     <Screen>
-      {packQuery.isError && <ScreenHeader title="Code studio" />}
+      {!packQuery.isSuccess && <ScreenHeader title="Code studio" />}
       <QueryBoundary query={packQuery}>{renderLesson}</QueryBoundary>
     </Screen>
   );

@@ -36,7 +36,7 @@ export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>)
             <ExampleChips track={track} />
           </Section>
           <Section title="Lessons">
-            <Grid minColumnWidth={300} maxColumnCount={2}>
+            <Grid minColumnWidth={400} maxColumnCount={2}>
               {track.lessons.map(({ id, title }, index) => {
                 const state = getExerciseState(progress, track.lessons, id);
                 return (
@@ -58,7 +58,7 @@ export function CodeTrackScreen({ route, navigation }: ScreenProps<'CodeTrack'>)
 
   return (
     <Screen>
-      {packQuery.isError && <ScreenHeader title="Code studio" />}
+      {!packQuery.isSuccess && <ScreenHeader title="Code studio" />}
       <QueryBoundary query={packQuery}>{renderTrack}</QueryBoundary>
     </Screen>
   );
