@@ -1,14 +1,14 @@
 import { applyOwlItem, DEFAULT_OWL_APPEARANCE, SUPPORTER_ITEMS } from '@tawny/domain/companion';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../theme';
+import { useHeroOwlSize } from '../../hooks/layout/useHeroOwlSize';
+import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { OwlPicture } from '../Owl/OwlPicture';
 
-const FULL_SET_WINDOW_HEIGHT_FRACTION = 0.26;
 const ITEM_SIZE = 60;
 
 const BASE_APPEARANCE = { ...DEFAULT_OWL_APPEARANCE, growthStage: 'adult' } as const;
@@ -21,7 +21,7 @@ const PREVIEWS = SUPPORTER_ITEMS.map((item) => ({
 /** An owl in the whole supporter set, above each item by itself. */
 export function SupporterItems(): ReactNode {
   const { colors } = useTheme();
-  const fullSetSize = Math.round(useWindowDimensions().height * FULL_SET_WINDOW_HEIGHT_FRACTION);
+  const fullSetSize = useHeroOwlSize();
   return (
     <Card style={styles.card}>
       <View style={[styles.fullSet, { backgroundColor: colors.tints.purple }]}>
@@ -31,12 +31,7 @@ export function SupporterItems(): ReactNode {
         {PREVIEWS.map(({ name, appearance }) => (
           <View key={name} style={styles.item}>
             <OwlPicture appearance={appearance} size={ITEM_SIZE} />
-            <AppText
-              variant="caption"
-              tone="textSecondary"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              isCentered
-            >
+            <AppText variant="caption" tone="textSecondary" isCentered style={styles.name}>
               {name.replace(' ', '\n')}
             </AppText>
           </View>
@@ -51,4 +46,5 @@ const styles = StyleSheet.create({
   fullSet: { alignItems: 'center', padding: SPACE.md, borderRadius: RADIUS.md },
   items: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   item: { alignItems: 'center' },
+  name: { paddingHorizontal: SPACE.xs },
 });

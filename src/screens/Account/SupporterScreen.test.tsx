@@ -51,6 +51,15 @@ describe('SupporterScreen', () => {
     expect(announcements).toEqual(['Thank you for your support']);
   });
 
+  it('leads to the owl editor after a purchase', async () => {
+    await openSupporterScreen();
+    await pressControl('Become a supporter');
+
+    await pressControl('Dress your owl');
+
+    expect(await screen.findByRole('radio', { name: 'Golden feathers' })).toBeOnTheScreen();
+  });
+
   it('restores a purchase made on another device', async () => {
     const { billing } = await openSupporterScreen();
     await billing.purchase(SUPPORTER_PRODUCT_ID);

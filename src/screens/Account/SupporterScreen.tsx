@@ -1,7 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { PrimaryButton } from '../../components/PrimaryButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScroll } from '../../components/ScreenScroll';
@@ -9,6 +11,7 @@ import { SupporterActions } from '../../components/Supporter/SupporterActions';
 import { SupporterItems } from '../../components/Supporter/SupporterItems';
 import { useIsSupporter } from '../../hooks/account/useIsSupporter';
 import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
+import { useSetting } from '../../hooks/useSettings';
 import type { Billing } from '../../services/Billing';
 import { SPACE } from '../../theme';
 
@@ -27,6 +30,9 @@ interface SupporterScreenProps {
 }
 
 export function SupporterScreen({ billing }: SupporterScreenProps): ReactNode {
+  const navigation = useNavigation();
+  // A deep link can lead here during onboarding, when the `Tabs` route does not exist.
+  const isOnboarded = useSetting('isOnboarded');
   const isSupporter = useIsSupporter();
   const { title, detail } = isSupporter ? THANKS_TEXT : OFFER_TEXT;
   useChangeAnnouncement(title);
@@ -44,6 +50,12 @@ export function SupporterScreen({ billing }: SupporterScreenProps): ReactNode {
           </AppText>
         </View>
         {!isSupporter && <SupporterActions billing={billing} />}
+        {isSupporter && isOnboarded && (
+          <PrimaryButton
+            label="Dress your owl"
+            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Profile' }))}
+          />
+        )}
       </ScreenScroll>
     </Screen>
   );
