@@ -6,7 +6,7 @@ import { Verdict } from './Verdict';
 import type { VerdictAction } from './Verdict';
 import { LevelUpCard } from '../Lesson/LevelUpCard';
 
-const REWARD_TEXT = `+${EXERCISE_REWARD.feathers} feathers, +${EXERCISE_REWARD.xp} XP`;
+const REWARD_TEXT = `+${EXERCISE_REWARD.feathers} feathers, +${EXERCISE_REWARD.xp}\u00a0XP`;
 
 interface PassedVerdictProps {
   title: string;

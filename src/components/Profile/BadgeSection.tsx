@@ -2,6 +2,7 @@ import { BADGE_IDS, listBadges } from '@tawny/domain/progress';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
@@ -12,6 +13,7 @@ import { BADGE_DETAILS } from './badgeDetails';
 
 export function BadgeSection(): ReactNode {
   const earnedBadgeIds = listBadges(useProgress());
+  const isLargeText = useIsLargeText();
   return (
     <Section title="Badges">
       <Card style={styles.card}>
@@ -24,7 +26,7 @@ export function BadgeSection(): ReactNode {
               accessible
               role="img"
               aria-label={`${name}, ${isEarned ? 'earned' : 'not earned yet'}`}
-              style={styles.badge}
+              style={[styles.badge, isLargeText && styles.halfRow]}
             >
               <View style={!isEarned && styles.unearned}>
                 <IconTile icon={icon} tint={isEarned ? 'orange' : 'slate'} size={60} isRound />
@@ -46,5 +48,6 @@ export function BadgeSection(): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACE.sm },
   badge: { alignItems: 'center', gap: SPACE.sm },
+  halfRow: { minWidth: '46%' },
   unearned: { opacity: 0.3 },
 });

@@ -29,7 +29,7 @@ export function LevelSummary(): ReactNode {
     <View style={styles.summary}>
       <AnimatedLearnerOwl size={owlSize} mood="idle" />
       <AppText variant="heading" isCentered>
-        {GROWTH_STAGE_NAMES[getGrowthStage(level)]} · Level {level}
+        {GROWTH_STAGE_NAMES[getGrowthStage(level)]} · Level&nbsp;{level}
       </AppText>
       <ProgressBar fraction={fraction} label="Progress to the next level" style={styles.bar} />
       <AppText variant="caption" tone="textSecondary">
