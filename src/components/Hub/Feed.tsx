@@ -1,15 +1,15 @@
 import type { HubPost } from '@tawny/domain/hub';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FeedList } from './FeedList';
 import { useLayout } from '../../context/LayoutContext';
 import { useFeed } from '../../hooks/hub/useFeed';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { calculateFeedLayout } from '../../utils/hub/feedLayout';
-import type { FeedLayout } from '../../utils/hub/feedLayout';
 
 interface FeedProps {
   posts: HubPost[];
@@ -19,16 +19,20 @@ interface FeedProps {
 
 export function Feed({ posts, topics, firstPostIds }: FeedProps): ReactNode {
   const { items, visibleIndex, setVisibleIndex } = useFeed(posts, topics, firstPostIds);
-  const [layout, setLayout] = useState<FeedLayout>();
+  const isLargeText = useIsLargeText();
+  const [pageSize, setPageSize] = useState<LayoutRectangle>();
+  const layout = useMemo(
+    () => pageSize && calculateFeedLayout(pageSize.width, pageSize.height, isLargeText),
+    [pageSize, isLargeText],
+  );
   const insets = useSafeAreaInsets();
   // On a phone the tab bar already covers the bottom inset.
   const marginBottom = useLayout().isTablet ? insets.bottom : 0;
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { width, height } = nativeEvent.layout;
     // A screen that is hidden behind another can report a height of 0.
-    if (height > 0) {
-      setLayout(calculateFeedLayout(width, height));
+    if (nativeEvent.layout.height > 0) {
+      setPageSize(nativeEvent.layout);
     }
   }
 

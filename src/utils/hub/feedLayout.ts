@@ -13,8 +13,12 @@ export interface FeedLayout {
   textSize: PostTextSize;
 }
 
-export function calculateFeedLayout(pageWidth: number, pageHeight: number): FeedLayout {
-  const hasTwoColumns = pageWidth >= Math.max(MIN_TWO_COLUMN_WIDTH, pageHeight);
+export function calculateFeedLayout(
+  pageWidth: number,
+  pageHeight: number,
+  isLargeText: boolean,
+): FeedLayout {
+  const hasTwoColumns = !isLargeText && pageWidth >= Math.max(MIN_TWO_COLUMN_WIDTH, pageHeight);
   const isWide = pageWidth >= MIN_LARGE_TEXT_WIDTH;
   const oneColumnRatio = isWide ? MAX_HEIGHT_RATIOS.large : MAX_HEIGHT_RATIOS.regular;
   const tallPageTextSize = isWide ? 'large' : 'medium';
