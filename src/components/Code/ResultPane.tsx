@@ -48,6 +48,19 @@ export function ResultPane({
   const [tailRun, setTailRun] = useState<Run>();
   const isTailShown = run !== undefined && run === tailRun;
 
+  function jumpToStart(): void {
+    setTailRun(undefined);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function jumpToEnd(): void {
+    setTailRun(run);
+    // Longer output changes the content's size, and scrolls in `onContentSizeChange`.
+    if (rows.length <= TAIL_ROW_COUNT) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   function renderJumpButton(finishedRun: Run): ReactNode {
     if (isOutputHidden || getOutputText(finishedRun, 'stdout').length < LONG_OUTPUT_LENGTH) {
       return null;
@@ -56,7 +69,7 @@ export function ResultPane({
       <GlyphButton
         glyph={isTailShown ? 'arrow-up' : 'arrow-down'}
         label={isTailShown ? 'Jump to the start' : 'Jump to the end'}
-        onPress={() => setTailRun(isTailShown ? undefined : finishedRun)}
+        onPress={isTailShown ? jumpToStart : jumpToEnd}
       />
     );
   }
@@ -84,7 +97,6 @@ export function ResultPane({
         )}
       </View>
       <FlatList
-        key={isTailShown ? 'tail' : 'all'}
         ref={listRef}
         data={isTailShown ? rows.slice(-TAIL_ROW_COUNT) : rows}
         onContentSizeChange={(_width, height) => {
