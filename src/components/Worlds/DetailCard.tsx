@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import { RADIUS, SPACE, WORLD_COLORS } from '../../theme';
 import { AppText } from '../AppText';
 import { GlyphButton } from '../GlyphButton';
@@ -28,6 +29,12 @@ export function DetailCard({
   children,
 }: DetailCardProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" tone="textSecondary">
+      {subtitle}
+    </AppText>
+  );
   return (
     <View style={styles.card}>
       <View style={styles.header}>
@@ -36,11 +43,7 @@ export function DetailCard({
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" tone="textSecondary">
-              {subtitle}
-            </AppText>
-          )}
+          {!isLargeText && subtitleText}
         </View>
         {onClose && (
           <GlyphButton
@@ -51,6 +54,7 @@ export function DetailCard({
           />
         )}
       </View>
+      {isLargeText && subtitleText}
       {body !== undefined && <AppText variant="smallProse">{body}</AppText>}
       {children}
       {lessonId !== undefined && <LessonChips lessonIds={[lessonId]} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
-import { BRAND, MAX_BAR_FONT_SCALE, SPACE } from '../../theme';
+import { BRAND, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 
 interface StepIndicatorProps<Step> {
@@ -40,7 +40,6 @@ export function StepIndicator<Step extends string>({
             variant="overline"
             tone={index === currentIndex ? 'brand' : 'textSecondary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {isLargeText && index !== currentIndex ? index + 1 : step}
           </AppText>
@@ -53,6 +52,6 @@ export function StepIndicator<Step extends string>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.xs },
   step: { flex: 1, gap: SPACE.xs },
-  wideStep: { flex: 3 },
+  wideStep: { flex: 6 },
   bar: { height: 4, borderRadius: 2 },
 });

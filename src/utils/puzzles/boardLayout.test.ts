@@ -1,4 +1,4 @@
-import { getBoardMargin, getClueSize } from './boardLayout';
+import { getBoardMargin, getClueFont, getClueSize, getMinBoardWidth } from './boardLayout';
 
 const NONOGRAM = { kind: 'nonogram', size: 7 };
 
@@ -11,7 +11,9 @@ describe('getBoardMargin', () => {
   ])(
     'is $expectedMargin around $size columns in $availableWidth points',
     ({ size, availableWidth, expectedMargin }) => {
-      expect(getBoardMargin({ kind: 'queens', size }, availableWidth)).toBe(expectedMargin);
+      const minBoardWidth = getMinBoardWidth({ kind: 'queens', size }, 1);
+
+      expect(getBoardMargin(minBoardWidth, availableWidth)).toBe(expectedMargin);
     },
   );
 });
@@ -23,5 +25,17 @@ describe('getClueSize', () => {
 
   it('leaves 44-point cells on a phone at twice the text size', () => {
     expect((352 - getClueSize(NONOGRAM, 352, 2)) / NONOGRAM.size).toBe(44);
+  });
+});
+
+describe('getClueFont', () => {
+  it('is proportional to a clue area that has room', () => {
+    expect(getClueFont(100, 2)).toEqual({ fontSize: 30, isCrowded: false });
+  });
+
+  it('follows the text size in the narrow clue area of a 360-point phone', () => {
+    const clueSize = getClueSize(NONOGRAM, 360, 2);
+
+    expect(getClueFont(clueSize, 2)).toEqual({ fontSize: 24, isCrowded: true });
   });
 });

@@ -5,7 +5,7 @@ import {
   convertToAstronomicalYear,
   countYearsBetween,
 } from '@tawny/domain/timeMachine';
-import type { TimeEra } from '@tawny/domain/timeMachine';
+import type { TimeEra, TimeLandmark } from '@tawny/domain/timeMachine';
 
 /** Maps years to offsets along the scrubber, in points. Each era has its own scale. */
 export interface TimeScale {
@@ -39,4 +39,13 @@ export function createTimeScale(eras: readonly TimeEra[], maxYear: number): Time
     getYear: (offset) =>
       convertFromAstronomicalYear(Math.round(interpolateTable(yearRows, offset))),
   };
+}
+
+export function findNearestLandmark(
+  landmarks: readonly TimeLandmark[],
+  scale: TimeScale,
+  offset: number,
+): TimeLandmark | undefined {
+  const distances = landmarks.map(({ year }) => Math.abs(scale.getOffset(year) - offset));
+  return landmarks[distances.indexOf(Math.min(...distances))];
 }

@@ -4,12 +4,14 @@ import { readBuiltPack } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { moveSlider } from '../../../testing/moveSlider';
 import { recordAnnouncements } from '../../../testing/recordAnnouncements';
-import { pressControl } from '../../../testing/renderApp';
+import { PHONE, pressControl } from '../../../testing/renderApp';
 import { renderWorld } from '../../../testing/worldActions';
 
-async function openRamp() {
-  const experiment = readBuiltPack('scene-experiment-galileo-ramp');
-  await renderWorld('experiment', { packs: { 'scene-experiment-experiment': experiment } });
+const RAMP = readBuiltPack('scene-experiment-galileo-ramp');
+const LARGE_TEXT_PHONE = { ...PHONE, fontScale: 2 };
+
+async function openRamp(size) {
+  await renderWorld('experiment', { packs: { 'scene-experiment-experiment': RAMP }, size });
   await pressControl('Twice as far');
 }
 
@@ -22,6 +24,22 @@ async function runTrials(rollingTimes) {
     await advanceTime(seconds * 1000 + 100);
   }
 }
+
+describe('an experiment at twice the text size', () => {
+  it('describes the apparatus in text', async () => {
+    await openRamp(LARGE_TEXT_PHONE);
+
+    expect(screen.getByText(RAMP.alt)).toBeOnTheScreen();
+  });
+
+  it('labels each read-out of a run', async () => {
+    await openRamp(LARGE_TEXT_PHONE);
+
+    await runTrials([1]);
+
+    expect(screen.getByText(/Distance: 1.48 m/)).toBeOnTheScreen();
+  });
+});
 
 describe('an experiment', () => {
   it('records a measurement when a trial ends', async () => {

@@ -8,6 +8,7 @@ import { ExperimentOverlay } from './ExperimentOverlay';
 import { ResultsTable } from './ResultsTable';
 import { describeMeasurement, useTrials } from './useTrials';
 import { useWorld } from '../../../context/WorldContext';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { SPACE } from '../../../theme';
 import { createExperimentRenderer } from '../../../utils/experiments/createExperimentRenderer';
@@ -39,6 +40,7 @@ interface ExperimentViewProps {
 
 export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
   const { lessonIds } = useWorld();
+  const isLargeText = useIsLargeText();
   const sliderState = useSliderValues(experiment.sliders);
   const { store, measurements, isRunning, startTrial } = useTrials(experiment, sliderState.values);
   const [page, setPage] = useState<Page>('prediction');
@@ -46,7 +48,8 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
   const triedValues = measurements.map(({ settings }) => Object.values(settings)[0]);
   const valueCount = new Set(triedValues).size;
   // Scrolling to the end of a longer table would hide the sliders.
-  const hasShortTable = measurements.length > 0 && measurements.length <= REQUIRED_VALUE_COUNT;
+  const maxAnchoredRowCount = isLargeText ? 1 : REQUIRED_VALUE_COUNT;
+  const hasShortTable = measurements.length > 0 && measurements.length <= maxAnchoredRowCount;
   const canConclude = valueCount >= REQUIRED_VALUE_COUNT;
   const [latestValue, ...earlierValues] = triedValues;
   const hint =
@@ -120,6 +123,12 @@ export function ExperimentView({ experiment }: ExperimentViewProps): ReactNode {
         {hint !== undefined && (
           <AppText variant="smallLabel" tone="brand">
             {hint}
+          </AppText>
+        )}
+        {/* The stage's labels stop growing where they would cover the apparatus. */}
+        {isLargeText && valueCount === 0 && (
+          <AppText variant="caption" tone="textSecondary">
+            {experiment.alt}
           </AppText>
         )}
         {table}

@@ -27,7 +27,12 @@ function renderCells(cells: string[], tone: TextTone): ReactNode {
   ));
 }
 
-/** With large text the columns do not fit, so each run is one paragraph. */
+function formatRunLines({ trialNumber, readouts }: Measurement): string {
+  const lines = Object.entries(readouts).map(([label, value]) => `${label}: ${value}`);
+  return [`Run ${trialNumber}`, ...lines].join('\n');
+}
+
+/** With large text the columns do not fit, so each read-out has its own line. */
 export function ResultsTable({ measurements }: ResultsTableProps): ReactNode {
   const isLargeText = useIsLargeText();
   const [latestMeasurement] = measurements;
@@ -35,7 +40,7 @@ export function ResultsTable({ measurements }: ResultsTableProps): ReactNode {
     return null;
   }
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, isLargeText && styles.runList]}>
       {!isLargeText && (
         <View aria-hidden style={styles.row}>
           {renderCells(Object.keys(latestMeasurement.readouts), 'textSecondary')}
@@ -43,7 +48,9 @@ export function ResultsTable({ measurements }: ResultsTableProps): ReactNode {
       )}
       {measurements.slice(0, MAX_ROW_COUNT).map((measurement) => {
         const description = describeMeasurement(measurement);
-        const cells = isLargeText ? [description] : Object.values(measurement.readouts);
+        const cells = isLargeText
+          ? [formatRunLines(measurement)]
+          : Object.values(measurement.readouts);
         return (
           <View
             key={measurement.trialNumber}
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     backgroundColor: WORLD_COLORS.detailCard,
   },
+  runList: { gap: SPACE.xl },
   row: { flexDirection: 'row' },
   cell: { flex: 1, fontFamily: FONT_FAMILY.proseBold, fontVariant: ['tabular-nums'] },
   number: { textAlign: 'right' },

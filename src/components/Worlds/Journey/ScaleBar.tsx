@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
-import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
+import { SPACE, WORLD_COLORS } from '../../../theme';
 import { formatLength } from '../../../utils/worlds/formatLength';
 import { AppText } from '../../AppText';
 
@@ -21,7 +21,7 @@ export function ScaleBar({ exponent, stageSize }: ScaleBarProps): ReactNode {
   );
   return (
     <View style={styles.container}>
-      <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText variant="caption" style={styles.length}>
         {lengthText}
       </AppText>
       <View style={styles.bar} />
@@ -31,6 +31,8 @@ export function ScaleBar({ exponent, stageSize }: ScaleBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: SPACE.lg, bottom: SPACE.lg },
+  // Large text reaches over the objects.
+  length: { alignSelf: 'flex-start', borderRadius: 4, backgroundColor: WORLD_COLORS.badge },
   bar: {
     width: BAR_WIDTH,
     height: 6,

@@ -9,6 +9,7 @@ import { PuzzlePicker } from './PuzzlePicker';
 import { QueensBoard } from './QueensBoard';
 import { usePuzzleMarks } from './usePuzzleMarks';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { SPACE } from '../../../theme';
 import { getBoardMargin, getMinBoardWidth } from '../../../utils/puzzles/boardLayout';
 import {
@@ -41,6 +42,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   const puzzleSet = sets.find(({ puzzles }) => puzzles[0].kind === puzzle.kind) ?? sets[0];
   const nextPuzzle = [puzzleSet, ...sets].map(findUnsolved).find(Boolean);
   const Board = BOARDS[puzzle.kind];
+  const minBoardWidth = getMinBoardWidth(puzzle, useLabelScale());
   const heading = isSolved ? `Solved: ${puzzle.title}` : puzzle.title;
   useChangeAnnouncement(heading);
 
@@ -66,7 +68,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   }
 
   function renderStage(stage: Stage): ReactNode {
-    const frame = fitSquare(stage, getBoardMargin(puzzle, fitSquare(stage).width));
+    const frame = fitSquare(stage, getBoardMargin(minBoardWidth, fitSquare(stage).width));
     return (
       <>
         <Image
@@ -74,7 +76,7 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
           source={{ uri: puzzleSet.backgroundUri }}
           style={StyleSheet.absoluteFill}
         />
-        <View key={puzzle.id} style={frame}>
+        <View key={puzzle.id} style={[frame, styles.board]}>
           <Board
             puzzle={puzzle}
             marks={marks}
@@ -133,11 +135,15 @@ export function PuzzleView({ sets }: PuzzlePack): ReactNode {
   return (
     <SceneLayout
       renderStage={renderStage}
-      minStageHeight={getMinBoardWidth(puzzle) + SPACE.sm}
+      minStageHeight={minBoardWidth + SPACE.sm}
       hasAboutCard
       controls={controls}
     />
   );
 }
 
-const styles = StyleSheet.create({ rules: { minHeight: 60 } });
+const styles = StyleSheet.create({
+  // Large clues make a nonogram taller than its square frame.
+  board: { justifyContent: 'center' },
+  rules: { minHeight: 60 },
+});

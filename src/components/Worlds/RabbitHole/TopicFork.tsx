@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { chamberStyles } from './chamberStyles';
 import { Tunnels } from './Tunnels';
-import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
+import { SPACE, WORLD_COLORS } from '../../../theme';
 import { AppText } from '../../AppText';
 import { Glyph } from '../../Glyph';
 import { Touchable } from '../../Touchable';
@@ -26,14 +27,15 @@ export function TopicFork({
   isDisabled,
   onSelect,
 }: TopicForkProps): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <>
       <Tunnels
         width={width}
         start={start}
-        ends={topics.map((_, index) => (index + 0.5) / topics.length)}
+        ends={isStacked ? [0.5] : topics.map((_, index) => (index + 0.5) / topics.length)}
       />
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         {topics.map((topic) => (
           <Touchable
             key={topic}
@@ -42,16 +44,15 @@ export function TopicFork({
             onPress={() => onSelect(topic)}
             style={[
               chamberStyles.chamber,
-              styles.option,
+              isStacked ? styles.stackedOption : styles.option,
               topic === selectedTopic && chamberStyles.selected,
             ]}
           >
             <Glyph name="arrow-down" size={18} color={WORLD_COLORS.coverAccent} />
             <AppText
               variant="smallLabel"
-              isCentered
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.topic}
+              isCentered={!isStacked}
+              style={isStacked ? styles.stackedTopic : styles.topic}
             >
               {topic}
             </AppText>
@@ -66,4 +67,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-around' },
   option: { width: '31%', gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
   topic: { alignSelf: 'stretch' },
+  column: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+  stackedOption: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+  },
+  stackedTopic: { flex: 1 },
 });

@@ -6,9 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from './EventCard';
 import type { TimeTravel } from './useTimeTravel';
 import { YearField } from './YearField';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { SPACE } from '../../../theme';
+import { describeAge } from '../../../utils/timeMachine/describeAge';
 import { AppText } from '../../AppText';
 import { GlyphButton } from '../../GlyphButton';
 import { LabeledSlider } from '../../LabeledSlider';
@@ -23,6 +25,7 @@ export function TimeControls({
   travel: { scale, readYear, travelToYear },
 }: TimeControlsProps): ReactNode {
   const year = useSampledValue(readYear);
+  const isLargeText = useIsLargeText();
   // Filling the panel keeps the stage's size independent of the number of events.
   const minHeight = useWindowDimensions().height / 2;
   const { earlierYear, laterYear } = findAdjacentYears(events, year);
@@ -61,6 +64,7 @@ export function TimeControls({
         valueText={formatYear(year)}
         onChange={(offset) => travelToYear(scale.getYear(offset))}
       />
+      {isLargeText && <AppText variant="caption">{describeAge(year, scale.maxYear)}</AppText>}
       {visibleEvents[0]?.year !== year && (
         <AppText variant="caption" tone="textSecondary">
           No events for {formatYear(year)}. These are the nearest.

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readBuiltPacks } from '../../../../dev/testing/builtContent';
 import { advanceTime } from '../../../testing/advanceTime';
 import { recordAnnouncements } from '../../../testing/recordAnnouncements';
-import { pressControl } from '../../../testing/renderApp';
+import { PHONE, pressControl } from '../../../testing/renderApp';
 import { layOutStage, renderWorld } from '../../../testing/worldActions';
 
 const packs = readBuiltPacks('time-');
@@ -61,5 +61,34 @@ describe('Time machine', () => {
     const announcements = await recordAnnouncements(() => pressControl('Travel'));
 
     expect(announcements).toEqual([expect.stringMatching(/^44 BCE: .*Julius Caesar/)]);
+  });
+});
+
+describe('Time machine on a short stage', () => {
+  async function openShortStage(fontScale) {
+    await renderWorld('time-machine', { packs, size: { ...PHONE, fontScale } });
+    await screen.findByLabelText('Type a year');
+    await layOutStage({ width: 360, height: 320 });
+  }
+
+  const getLandmarkName = (name) => screen.getByText(name, { includeHiddenElements: true });
+
+  it('names the neighbouring landmarks at the default text size', async () => {
+    await openShortStage(1);
+
+    expect(getLandmarkName('Space Shuttle')).not.toHaveStyle({ opacity: 0 });
+  });
+
+  it('names only the nearest landmark at twice the text size', async () => {
+    await openShortStage(2);
+
+    expect(getLandmarkName('Moon landing')).not.toHaveStyle({ opacity: 0 });
+    expect(getLandmarkName('Space Shuttle')).toHaveStyle({ opacity: 0 });
+  });
+
+  it.each([1, 2])('shows the age of the year once at a font scale of %i', async (fontScale) => {
+    await openShortStage(fontScale);
+
+    expect(screen.getAllByText('58 years ago')).toHaveLength(1);
   });
 });

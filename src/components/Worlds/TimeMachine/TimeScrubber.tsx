@@ -6,9 +6,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withDecay } from 'react-native-reanimated';
 
-import { LANDMARK_SIZE, MIN_ZOOM, RULER_HEIGHT, TimeTrack } from './TimeTrack';
+import { getRulerHeight, LANDMARK_SIZE, MIN_ZOOM, TimeTrack } from './TimeTrack';
 import type { TimeTravel } from './useTimeTravel';
 import { YearDisplay } from './YearDisplay';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { BRAND, RADIUS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
 import { shiftSharedValue } from '../../../utils/worlds/shiftSharedValue';
@@ -30,12 +31,13 @@ interface TimeScrubberProps {
 
 export function TimeScrubber({ scenery, events, travel, stage }: TimeScrubberProps): ReactNode {
   const { scale, offset } = travel;
-  const skyHeight = stage.height - stage.topInset - RULER_HEIGHT;
+  const rulerHeight = getRulerHeight(useLabelScale());
+  const skyHeight = stage.height - stage.topInset - rulerHeight;
   const zoom = clampValue(skyHeight / REFERENCE_SKY_HEIGHT, MIN_ZOOM, MAX_ZOOM);
 
   function travelToPoint({ x, y }: StagePoint): void {
     const target = offset.get() + (x - stage.width / 2) / zoom;
-    const isAboveRuler = y < stage.height - RULER_HEIGHT;
+    const isAboveRuler = y < stage.height - rulerHeight;
     const landmark = scenery.landmarks.find(
       ({ year }) => isAboveRuler && Math.abs(scale.getOffset(year) - target) < LANDMARK_SIZE / 2,
     );
@@ -59,10 +61,10 @@ export function TimeScrubber({ scenery, events, travel, stage }: TimeScrubberPro
           viewportLength={stage.width}
           offset={offset}
           speed={speed * zoom}
-          style={styles.layer}
+          style={{ left: 0, bottom: rulerHeight }}
         />
       ))}
-      <View style={styles.ruler} />
+      <View style={[styles.ruler, { height: rulerHeight }]} />
       <TimeTrack landmarks={scenery.landmarks} events={events} travel={travel} zoom={zoom} />
       <View style={styles.needle} />
       <YearDisplay
@@ -84,13 +86,11 @@ export function TimeScrubber({ scenery, events, travel, stage }: TimeScrubberPro
 }
 
 const styles = StyleSheet.create({
-  layer: { left: 0, bottom: RULER_HEIGHT },
   ruler: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
-    height: RULER_HEIGHT,
     backgroundColor: SCENERY_COLORS.ruler,
   },
   needle: {

@@ -5,19 +5,27 @@ import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { TimeTravel } from './useTimeTravel';
+import { useLabelScale } from '../../../hooks/worlds/useLabelScale';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
 import { MAX_BAR_FONT_SCALE, SPACE, WORLD_COLORS } from '../../../theme';
 import { SCENERY_COLORS } from '../../../theme/sceneryColors';
+import { findNearestLandmark } from '../../../utils/timeMachine/timeScale';
 import { AppText } from '../../AppText';
 
 export const LANDMARK_SIZE = 150;
-export const RULER_HEIGHT = 72;
 /** At this zoom the names of neighbouring landmarks just fit at the default text size. */
 export const MIN_ZOOM = 0.75;
 const LABEL_WIDTH = 260;
+const TICK_AREA_HEIGHT = 48;
+const NAME_LINE_HEIGHT = 18;
+const NAME_PADDING = 3;
 /** The track renders once per page, and mounts what is within `MOUNTED_PAGE_COUNT` of it. */
 const PAGE_LENGTH = 300;
 const MOUNTED_PAGE_COUNT = 3;
+
+export function getRulerHeight(labelScale: number): number {
+  return TICK_AREA_HEIGHT + NAME_LINE_HEIGHT * labelScale + 2 * NAME_PADDING;
+}
 
 interface TimeTrackProps {
   landmarks: TimeLandmark[];
@@ -34,6 +42,10 @@ export function TimeTrack({
   zoom,
 }: TimeTrackProps): ReactNode {
   const pageIndex = useSampledValue(() => Math.round(offset.get() / PAGE_LENGTH));
+  const hasRoomForAllNames = useLabelScale() <= zoom / MIN_ZOOM;
+  const namedLandmark = useSampledValue(() =>
+    hasRoomForAllNames ? undefined : findNearestLandmark(landmarks, scale, offset.get()),
+  );
   const movementStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -offset.get() * zoom }],
   }));
@@ -54,8 +66,7 @@ export function TimeTrack({
               />
               <AppText
                 variant="smallLabel"
-                maxFontSizeMultiplier={Math.min(zoom / MIN_ZOOM, MAX_BAR_FONT_SCALE)}
-                style={styles.name}
+                style={[styles.name, namedLandmark && name !== namedLandmark.name && styles.hidden]}
               >
                 {name}
               </AppText>
@@ -90,8 +101,9 @@ const styles = StyleSheet.create({
     marginLeft: -LABEL_WIDTH / 2,
     alignItems: 'center',
   },
-  landmark: { bottom: RULER_HEIGHT - SPACE.xl },
-  name: { minHeight: SPACE.xl, paddingTop: 2, fontSize: 13, lineHeight: 18 },
+  landmark: { bottom: TICK_AREA_HEIGHT },
+  name: { paddingVertical: NAME_PADDING, fontSize: 13, lineHeight: NAME_LINE_HEIGHT },
+  hidden: { opacity: 0 },
   tick: { width: 2, height: 22, backgroundColor: SCENERY_COLORS.guideLine },
   eventMark: {
     position: 'absolute',

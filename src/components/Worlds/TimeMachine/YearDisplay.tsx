@@ -1,17 +1,15 @@
-import { countYearsBetween, formatYear } from '@tawny/domain/timeMachine';
+import { formatYear } from '@tawny/domain/timeMachine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimeTravel } from './useTimeTravel';
+import { useIsLargeText } from '../../../hooks/layout/useIsLargeText';
 import { useSampledValue } from '../../../hooks/worlds/useSampledValue';
-import { MAX_BAR_FONT_SCALE, WORLD_COLORS } from '../../../theme';
+import { WORLD_COLORS } from '../../../theme';
+import { describeAge } from '../../../utils/timeMachine/describeAge';
 import { AppText } from '../../AppText';
 
 const YEAR_FONT_SIZE = 52;
-
-function describeAge(yearCount: number): string {
-  return ['This year', 'Last year'][yearCount] ?? `${yearCount} years ago`;
-}
 
 interface YearDisplayProps {
   travel: TimeTravel;
@@ -22,6 +20,8 @@ interface YearDisplayProps {
 
 export function YearDisplay({ travel, top, height, zoom }: YearDisplayProps): ReactNode {
   const year = useSampledValue(travel.readYear);
+  // At a large text size the age would cover the landmarks, so `TimeControls` shows it.
+  const isAgeVisible = !useIsLargeText();
   const fontSize = YEAR_FONT_SIZE * zoom;
   return (
     <View style={[styles.display, { top, minHeight: Math.max(height, 0) }]}>
@@ -33,9 +33,11 @@ export function YearDisplay({ travel, top, height, zoom }: YearDisplayProps): Re
       >
         {formatYear(year)}
       </AppText>
-      <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>
-        {describeAge(countYearsBetween(year, travel.scale.maxYear))}
-      </AppText>
+      {isAgeVisible && (
+        <AppText variant="label" style={styles.text}>
+          {describeAge(year, travel.scale.maxYear)}
+        </AppText>
+      )}
     </View>
   );
 }
