@@ -26,6 +26,18 @@ for (const { id, firstDiscovery, middleZone } of EXPEDITIONS) {
   });
 }
 
+test('an upward expedition stays at its start when a tablet rotates', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, '/worlds/atmosphere');
+  const hint = page.getByText('Swipe down to climb');
+  await expect(hint).toBeInViewport();
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+
+  await expect.poll(async () => (await hint.boundingBox()).y).toBeGreaterThan(820);
+  await expect(hint).toBeInViewport();
+});
+
 test('the time machine travels by typing and by dragging', async ({ page }) => {
   await openApp(page, '/worlds/time-machine');
 

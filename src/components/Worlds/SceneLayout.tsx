@@ -32,6 +32,8 @@ interface SceneLayoutProps {
   isPanelAnchoredToEnd?: boolean;
   /** A card that appears without resizing the stage: over its bottom edge, or in the panel's area. */
   detail?: ReactNode;
+  /** Puts `detail` below the header, for a subject in the lower half of the stage. */
+  isDetailAtTop?: boolean;
   /** Header buttons. */
   actions?: ReactNode;
   /** Shrinks the scene to the area above the keyboard. */
@@ -47,6 +49,7 @@ export function SceneLayout({
   pageKey,
   isPanelAnchoredToEnd = false,
   detail,
+  isDetailAtTop = false,
   actions,
   hasTextInput = false,
   hasAboutCard = false,
@@ -75,7 +78,13 @@ export function SceneLayout({
         <SceneHeader actions={actions} />
         {size && renderStage({ width: size.width, height: size.height, topInset })}
         {hasOverlay && !isStageShort && (
-          <View style={[styles.overlay, !hasPanel && { bottom: insets.bottom }]}>
+          <View
+            style={[
+              styles.overlay,
+              !hasPanel && { bottom: insets.bottom },
+              isDetailAtTop && [styles.topOverlay, { top: topInset }],
+            ]}
+          >
             {detailScroll}
           </View>
         )}
@@ -129,6 +138,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     pointerEvents: 'box-none',
   },
+  topOverlay: { bottom: '40%', justifyContent: 'flex-start', paddingTop: 0 },
   panelOverlay: {
     position: 'absolute',
     bottom: 0,

@@ -1,9 +1,22 @@
-import { findAdjacentDiscovery, findZoneIndex } from './expeditionTravel';
+import { findAdjacentDiscovery, findZoneIndex, getProbeY } from './expeditionTravel';
 
 function buildExpedition(direction) {
   const markers = (direction === 1 ? [0, 300, 600] : [600, 300, 0]).map((offset) => ({ offset }));
   return { direction, zones: markers, discoveries: markers };
 }
+
+describe('getProbeY', () => {
+  it.each([
+    [1, 240],
+    [-1, 480],
+  ])('leaves 70%% of the track ahead in direction %d', (direction, expected) => {
+    expect(getProbeY({ height: 660, topInset: 60 }, direction)).toBe(expected);
+  });
+
+  it('leaves room for a label below an upward probe on a short stage', () => {
+    expect(getProbeY({ height: 320, topInset: 60 }, -1)).toBe(190);
+  });
+});
 
 describe('findZoneIndex', () => {
   it.each([

@@ -1,12 +1,10 @@
-import { createOrreryModel } from './orreryModel';
+import { createOrreryModel, isPlanetBelowSun } from './orreryModel';
 
-const MODEL = createOrreryModel(
-  [
-    { name: 'Earth', semiMajorAxis: 1 },
-    { name: 'Mars', semiMajorAxis: 1.524 },
-  ],
-  152.4,
-);
+const PLANETS = [
+  { name: 'Earth', semiMajorAxis: 1 },
+  { name: 'Mars', semiMajorAxis: 1.524 },
+];
+const MODEL = createOrreryModel(PLANETS, 152.4);
 const MARS_OPPOSITION = '2003-08-28T18:00Z';
 
 function locatePlanets(dateText, isTrueScale) {
@@ -19,6 +17,18 @@ function locatePlanets(dateText, isTrueScale) {
 function getScreenAngle({ x, y }) {
   return Math.atan2(-y, x);
 }
+
+describe('isPlanetBelowSun', () => {
+  it.each([
+    [0, true],
+    [180, false],
+  ])('for Mars at opposition from longitude %i is %s', (longitude, expected) => {
+    const view = { latitude: 90, longitude, zoom: 1, isTrueScale: false };
+    const state = { timeMs: Date.parse(MARS_OPPOSITION), view };
+
+    expect(isPlanetBelowSun(PLANETS, PLANETS[1], state)).toBe(expected);
+  });
+});
 
 describe('locatePlanets', () => {
   it.each([true, false])(

@@ -1,3 +1,4 @@
+import type { Expedition } from '@tawny/domain/expeditions';
 import { clampValue } from '@tawny/domain/math';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -8,16 +9,19 @@ import { getProbeY } from '../../../utils/expeditions/expeditionTravel';
 import type { Stage } from '../../../utils/worlds/stage';
 
 interface ExpeditionProbeProps {
-  imageUri: string;
+  expedition: Expedition;
   stage: Stage;
 }
 
 /** The vehicle, and the line at which the read-outs are measured. */
-export function ExpeditionProbe({ imageUri, stage }: ExpeditionProbeProps): ReactNode {
+export function ExpeditionProbe({ expedition, stage }: ExpeditionProbeProps): ReactNode {
   const size = clampValue(stage.width / 6.5, 56, 120);
   return (
-    <View aria-hidden style={[styles.probe, { top: getProbeY(stage) - size / 2 }]}>
-      <Image source={{ uri: imageUri }} style={{ width: size, height: size }} />
+    <View
+      aria-hidden
+      style={[styles.probe, { top: getProbeY(stage, expedition.direction) - size / 2 }]}
+    >
+      <Image source={{ uri: expedition.vehicleUri }} style={{ width: size, height: size }} />
       <View style={styles.line} />
     </View>
   );

@@ -41,7 +41,7 @@ export function ExpeditionTrack({
   const isFloating = useIsActive() && expedition.isFloating && !isMotionReduced;
   const isMounted = (marker: { offset: number }): boolean =>
     Math.abs(marker.offset / PAGE_LENGTH - pageIndex) <= MOUNTED_PAGE_COUNT;
-  const probeY = getProbeY(stage);
+  const probeY = getProbeY(stage, expedition.direction);
   const zones = expedition.zones
     .filter(isMounted)
     .sort((left, right) => left.offset - right.offset);

@@ -50,6 +50,8 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
         <ExpeditionBackdrop expedition={expedition} offset={offset} stage={stage} />
         <Animated.ScrollView
           ref={scrollRef}
+          // A viewport that grew before the track on rotation would clamp `offset`.
+          style={{ maxHeight: stage.height }}
           bounces={false}
           overScrollMode="never"
           scrollsToTop={false}
@@ -67,7 +69,7 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
             onSelect={selectDiscovery}
           />
         </Animated.ScrollView>
-        <ExpeditionProbe imageUri={expedition.vehicleUri} stage={stage} />
+        <ExpeditionProbe expedition={expedition} stage={stage} />
         <ExpeditionGauge
           expedition={expedition}
           offset={offset}
@@ -81,6 +83,7 @@ export function ExpeditionView({ expedition }: ExpeditionViewProps): ReactNode {
   return (
     <SceneLayout
       hasAboutCard
+      isDetailAtTop={expedition.direction === -1}
       renderStage={renderStage}
       controls={
         <ExpeditionControls

@@ -9,7 +9,7 @@ import { OrreryStage } from './OrreryStage';
 import { PlanetCard } from './PlanetCard';
 import { useServices } from '../../../context/ServicesContext';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
-import { MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
+import { isPlanetBelowSun, MAX_ORRERY_ZOOM } from '../../../utils/orrery/orreryModel';
 import type { OrreryState, OrreryView } from '../../../utils/orrery/orreryModel';
 import { zoomOrbit } from '../../../utils/worlds/orbitCamera';
 import { GlyphButton } from '../../GlyphButton';
@@ -28,6 +28,8 @@ export function OrreryScene(): ReactNode {
   );
   const isTrueScale = useStore(store, ({ view }) => view.isTrueScale);
   const [selection, setSelection] = useState<Planet>();
+  // Set only on selection, so that the card stays still while the planet orbits.
+  const [isDetailAtTop, setIsDetailAtTop] = useState(false);
   useChangeAnnouncement(selection && `${selection.name}. ${selection.fact}`);
 
   function selectSpacing(spacing: string): void {
@@ -40,8 +42,14 @@ export function OrreryScene(): ReactNode {
     store.setState(({ view }) => ({ view: zoomOrbit(view, factor, MAX_ORRERY_ZOOM) }));
   }
 
+  function selectPlanet(planets: Planet[], planet: Planet | undefined): void {
+    setSelection(planet);
+    setIsDetailAtTop(planet !== undefined && isPlanetBelowSun(planets, planet, store.getState()));
+  }
+
   function selectNextPlanet({ planets }: OrreryPack): void {
-    setSelection(
+    selectPlanet(
+      planets,
       planets[(planets.findIndex((planet) => planet === selection) + 1) % planets.length],
     );
   }
@@ -51,13 +59,14 @@ export function OrreryScene(): ReactNode {
       {(pack) => (
         <SceneLayout
           hasAboutCard
+          isDetailAtTop={isDetailAtTop}
           renderStage={(stage) => (
             <OrreryStage
               pack={pack}
               store={store}
               stage={stage}
               selection={selection}
-              onSelect={setSelection}
+              onSelect={(planet) => selectPlanet(pack.planets, planet)}
             />
           )}
           actions={

@@ -57,6 +57,7 @@ export function WeatherScene(): ReactNode {
   const [store] = useState(() => createStore(() => createInitialState(clock.getNow())));
   const layer = useStore(store, (state) => state.layer);
   const marker = useStore(store, (state) => state.marker);
+  const [isDetailAtTop, setIsDetailAtTop] = useState(false);
   const minute = useSampledValue(() => Math.floor(clock.getNow().getTime() / millisecondsInMinute));
   const zoomGlobe = (factor: number): void => store.setState((state) => zoomOrbit(state, factor));
   const spinGlobe = (): void =>
@@ -76,6 +77,7 @@ export function WeatherScene(): ReactNode {
   function selectCellAt(stage: Stage, point: StagePoint): void {
     const position = findCoordinatesAt(store.getState(), stage, point);
     store.setState({ marker: position && getCellCenter(findCellIndex(position)) });
+    setIsDetailAtTop(point.y > (stage.topInset + stage.height) / 2);
   }
 
   function renderStage(stage: Stage, earth: EarthPack): ReactNode {
@@ -105,6 +107,7 @@ export function WeatherScene(): ReactNode {
       {(earth) => (
         <SceneLayout
           hasAboutCard
+          isDetailAtTop={isDetailAtTop}
           renderStage={(stage) => renderStage(stage, earth)}
           controls={
             <>
