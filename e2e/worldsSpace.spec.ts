@@ -89,11 +89,11 @@ test('the live sky finds a star from a chosen city, and turns red', async ({ pag
   await findControl(page, 'Close details').click();
 
   const starMap = page.getByRole('img', { name: 'Star map' });
-  await starMap.click();
+  await clickWithin(starMap, [0.5, 0.3]);
   await expect(findControl(page, 'Sirius', 'heading')).toBeVisible();
   await expectAccessibleWorld(page);
   await dragWithin(starMap, [0.3, 0.35], [0.7, 0.35]);
-  await starMap.click();
+  await clickWithin(starMap, [0.5, 0.3]);
   await expect(findControl(page, 'Sirius', 'heading')).toBeHidden();
 
   const countWhitePixels = async () => (await countPixels(page, ({ green }) => green > 200)).left;

@@ -104,6 +104,8 @@ float drawMarker(vec2 point) {
   vec2 target = projectDirection(selection);
   float ringRadius = selection == moon || selection == sun ? MOON_RADIUS * focalLength + 28. : 19.;
   float ring = 1.8 - abs(distance(point, target) - ringRadius);
+  // The ring is open at the bottom, where it would cross the object's label.
+  ring = min(ring, point.y - target.y + .45 * ringRadius);
   float arrowRadius = .7 * min(halfSize.x, halfSize.y);
   vec2 heading = normalize(target + 1e-3);
   float behindTip = arrowRadius - dot(point, heading);

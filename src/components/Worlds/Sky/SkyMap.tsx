@@ -14,11 +14,7 @@ import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { BRAND, WORLD_COLORS } from '../../../theme';
 import { createSkyRenderer } from '../../../utils/sky/createSkyRenderer';
 import { dragCamera, unprojectPoint, zoomCamera } from '../../../utils/sky/skyCamera';
-import {
-  convertToEquatorial,
-  describeObject,
-  findTappedObject,
-} from '../../../utils/sky/skySnapshot';
+import { convertToEquatorial, findTappedObject } from '../../../utils/sky/skySnapshot';
 import type { Stage, StagePoint } from '../../../utils/worlds/stage';
 import { GlyphButton } from '../../GlyphButton';
 import { GestureArea } from '../GestureArea';
@@ -42,9 +38,8 @@ export function SkyMap({ sky, images, observer, onSelectCity }: SkyMapProps): Re
   const [picker, setPicker] = useState<'city' | 'object'>();
   const isPointing = pointing.mode === 'sensor';
   const closePicker = (): void => setPicker(undefined);
-  useChangeAnnouncement(
-    view.selection && `${view.selection.name}. ${describeObject(view.selection, view.snapshot)}`,
-  );
+  // The position is omitted: it changes with time, and each change would be announced.
+  useChangeAnnouncement(view.selection && `${view.selection.name}. ${view.selection.summary}`);
 
   function selectObjectAt(stage: Stage, point: StagePoint): void {
     const { camera, snapshot } = view.store.getState();

@@ -157,6 +157,26 @@ describe('Live sky objects', () => {
     expect(screen.getByText(/magnitude 2\.0 · 5[12]° up, N$/)).toBeOnTheScreen();
   });
 
+  it('announces the selected object', async () => {
+    await openLocatedSky({ city: LONDON });
+    await pressControl('Search the sky');
+
+    const announcements = await recordAnnouncements(() => selectSearchResult('moon', /^Moon,/));
+
+    expect(announcements).toEqual([expect.stringMatching(/^Moon\. /)]);
+  });
+
+  it('does not announce the selected object again when it moves', async () => {
+    await openLocatedSky({ city: LONDON });
+    await pressControl('Search the sky');
+    await selectSearchResult('moon', /^Moon,/);
+    await pressControl('Change time');
+
+    const announcements = await recordAnnouncements(() => moveSlider('Days', 12));
+
+    expect(announcements).toEqual([]);
+  });
+
   it('closes only the search on going back', async () => {
     await openLocatedSky({ city: LONDON });
     await pressControl('Search the sky');
