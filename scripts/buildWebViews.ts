@@ -14,7 +14,7 @@ const CHUNK_LENGTH = 1_000_000;
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
-  "script-src 'unsafe-inline' 'unsafe-eval' blob:",
+  "script-src 'unsafe-inline' 'unsafe-eval' blob: data:",
   'worker-src blob:',
   "style-src 'unsafe-inline'",
   'img-src data:',

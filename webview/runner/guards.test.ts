@@ -1,9 +1,6 @@
-import { pathToFileURL } from 'node:url';
-
 import { getOutputText, MAX_OUTPUT_BYTE_COUNT } from '@tawny/domain/studio';
 import { describe, expect, vi } from 'vitest';
 
-import { createCanaryFile, startLoopbackListener } from '../../backend/src/testing/canaries';
 import { extendWithRunner, setUpBrowser } from '../testing/setUpRunner';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
@@ -26,6 +23,11 @@ describe.concurrent('the time limit', () => {
       '<script>const spin = () => Promise.resolve().then(() => { spin(); }); spin();</script>',
     ],
     ['react', 'function App() { for (;;); }'],
+    ['html', `<script>document.write('<script>while (true);<\\/script>')</script>`],
+    [
+      'html',
+      `<p id="box"></p><script>box.setAttribute('onclick', 'for (;;);'); box.click()</script>`,
+    ],
   ])(
     'stops the %s program %j without replacing the page',
     async ([language, source], { runner }) => {
@@ -41,6 +43,7 @@ describe.concurrent('the time limit', () => {
   it.for([
     ['python', 'import time\ntime.sleep(20)'],
     ['javascript', 'eval("while (true);")'],
+    ['html', `<script>/^(a+)+\\1$/.test('a'.repeat(64) + '!')</script>`],
   ])(
     'replaces the page when %s misses its deadline, and runs the next program',
     async ([language, source], { runner }) => {
@@ -149,96 +152,5 @@ describe.concurrent('clean state', () => {
     await runner.startRun({ language, source });
 
     expect((await runner.startRun({ language, source })).status).toBe('success');
-  });
-});
-
-describe('isolation', () => {
-  const createRequestScript = (url) =>
-    `const request = new XMLHttpRequest(); request.open('GET', '${url}', false); request.send();`;
-
-  it.for([
-    ['javascript', createRequestScript],
-    ['html', (url) => `<script>${createRequestScript(url)}</script>`],
-    [
-      'python',
-      (url) =>
-        `import pyodide_js\npyodide_js.runPython.constructor("${createRequestScript(url)}")()`,
-    ],
-  ])('keeps %s from a loopback listener', async ([language, createSource], { runner }) => {
-    const listener = await startLoopbackListener();
-
-    const run = await runner.startRun({
-      language,
-      source: createSource(`http://127.0.0.1:${listener.port}`),
-    });
-
-    expect(getOutputText(run, 'stderr')).toContain('NetworkError');
-    expect(listener.connectionCount).toBe(0);
-  });
-
-  it('loads no image, script, style sheet or frame in a preview', async ({ runner }) => {
-    const listener = await startLoopbackListener();
-    const url = `http://127.0.0.1:${listener.port}`;
-    const source = `<img src="${url}"><script src="${url}"></script><link rel="stylesheet" href="${url}"><iframe src="${url}"></iframe>`;
-
-    const run = await runner.startRun({ language: 'html', source });
-
-    expect([run.status, listener.connectionCount]).toEqual(['success', 0]);
-  });
-
-  it('opens no connection when a script navigates the preview', async ({ runner }) => {
-    const listener = await startLoopbackListener();
-
-    const run = await runner.startRun({
-      language: 'html',
-      source: `<script>location = 'http://127.0.0.1:${listener.port}'</script>`,
-    });
-
-    expect([run.status, listener.connectionCount]).toEqual(['navigated', 0]);
-  });
-
-  it('removes a preview that reloads itself', async ({ runner }) => {
-    const page = await runner.getPage();
-
-    const run = await runner.startRun({
-      language: 'html',
-      source: '<script>location.reload()</script>',
-    });
-
-    expect([run.status, await page.locator('iframe').count()]).toEqual(['navigated', 0]);
-  });
-
-  it('hides a local file', async ({ runner }) => {
-    const canaryPath = createCanaryFile();
-
-    const run = await runner.startRun({
-      language: 'javascript',
-      source: createRequestScript(pathToFileURL(canaryPath)),
-    });
-
-    expect(getOutputText(run, 'stderr')).toContain('NetworkError');
-  });
-
-  it.for(['parent.document', 'localStorage', 'top.location = "about:blank"'])(
-    'denies a preview %s',
-    async (expression, { runner }) => {
-      const run = await runner.startRun({
-        language: 'html',
-        source: `<script>${expression}</script>`,
-      });
-
-      expect(getOutputText(run, 'stderr')).toContain('SecurityError');
-    },
-  );
-
-  it('ignores a command that a preview posts to the runner page', async ({ runner }) => {
-    const message = JSON.stringify({ type: 'clear' });
-
-    const run = await runner.startRun({
-      language: 'html',
-      source: `<script>parent.postMessage('${message}', '*')</script>`,
-    });
-
-    expect(run.status).toBe('success');
   });
 });

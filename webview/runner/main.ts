@@ -10,10 +10,10 @@ import {
 } from '@tawny/domain/studio';
 
 import { listenToApp, postToApp } from '../appBridge';
-import { SourceSyntaxError } from './instrumentScript';
 import { isSupported, loadRuntime, receiveAsset } from './loadRuntime';
 import { runInFrame } from './runInFrame';
 import { prepareWorker, runInWorker } from './runInWorker';
+import { SourceSyntaxError } from '../runtimes/script/instrumentScript';
 
 let runController = new AbortController();
 

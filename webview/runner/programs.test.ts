@@ -16,6 +16,13 @@ it('imports the modules of Python’s start-up from bytecode', async () => {
   expect(getOutputText(run, 'stdout')).toMatch(/typing\.pyc\n$/);
 });
 
+it.each([
+  ['interrupted loading', '<script>stop()</script>'],
+  ['an unclosed frame', '<iframe src="owl.html"><p>Hello'],
+])('finishes the run of a preview with %s', async (_description, source) => {
+  expect((await runProgram({ language: 'html', source })).status).toBe('success');
+});
+
 describe('output', () => {
   it.each([
     ['python', 'print("π ≈ 3.14 🦉")'],
@@ -62,6 +69,18 @@ describe.each([
   });
 });
 
+describe('code that a preview inserts', () => {
+  it.each([
+    `box.innerHTML += '<b onclick="for (const n of [1, 2]) alert(n)">'; box.lastChild.click()`,
+    `box.setAttribute('onclick', '[1, 2].forEach((n) => alert(n))'); box.click()`,
+    `box.append(Object.assign(document.createElement('script'), { text: 'alert(1); alert(2)' }))`,
+  ])('runs with %s', async (script) => {
+    const source = `<p id="box"></p><script>${script}</script>`;
+
+    expect(getOutputText(await runProgram({ language: 'html', source }), 'stdout')).toBe('1\n2\n');
+  });
+});
+
 describe('errors', () => {
   it.each([
     ['python', 'def divide():\n    1 / 0\ndivide()', 'ZeroDivisionError'],
@@ -72,6 +91,9 @@ describe('errors', () => {
     ['javascript', '1;\nlet = = 2;', 'SyntaxError'],
     ['sql', "SELECT '🦉🦉🦉🦉',\nmissing,\n1;", 'no such column: missing'],
     ['html', '<!doctype html><script>\nmissing();\n</script>', 'ReferenceError'],
+    ['html', '<link\nrel="icon"><script>missing();</script>', 'ReferenceError'],
+    ['html', '<!doctype html>\n<body onload="missing() // hoot">', 'ReferenceError'],
+    ['html', '<p onclick="">\n<script>missing();</script>', 'ReferenceError'],
     ['html', '<p>Hello</p>\n<script>let = = 2;</script>', 'SyntaxError'],
     ['react', 'export default function App() {\n  return <p>{missing}</p>;\n}', 'ReferenceError'],
     ['react', 'function App() {\n  return <p a=></p>;\n}', 'SyntaxError'],

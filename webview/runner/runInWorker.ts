@@ -1,9 +1,9 @@
 import { RUN_TIMEOUT_MS, type RunEvent, type RunnerMessage } from '@tawny/domain/studio';
 
 import { postToApp } from '../appBridge';
-import { instrumentScript } from './instrumentScript';
 import type { Runtime } from './loadRuntime';
 import type { RunOptions } from './runOptions';
+import { instrumentScript } from '../runtimes/script/instrumentScript';
 import type { WorkerCommand } from '../runtimes/serveRuns';
 
 /** A worker enforces the deadline itself. This is its time to unwind and report. */

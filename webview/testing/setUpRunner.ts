@@ -25,16 +25,10 @@ const SHARED_WORKER_SCRIPT = `
     terminate() {}
   }`;
 
-/**
- * Turns off "Preload pages", with which the Chromium browser connects to the host of a navigation
- * before it applies the content security policy. Android's WebView never does that.
- */
-const PREFERENCES = { net: { network_prediction_options: 2 } };
-
-export async function setUpBrowser() {
+export async function setUpBrowser(preferences = {}) {
   const profileDirectory = mkdtempSync(path.join(tmpdir(), 'tawny-chromium-'));
   mkdirSync(path.join(profileDirectory, 'Default'));
-  writeFileSync(path.join(profileDirectory, 'Default/Preferences'), JSON.stringify(PREFERENCES));
+  writeFileSync(path.join(profileDirectory, 'Default/Preferences'), JSON.stringify(preferences));
   const browser = await chromium.launchPersistentContext(profileDirectory, RUNNER_LAUNCH_OPTIONS);
   afterAll(async () => {
     await browser.close();

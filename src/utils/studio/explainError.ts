@@ -64,6 +64,7 @@ const EXPLANATIONS: [RegExp, string][] = [
     /^SecurityError|^NetworkError|Failed to fetch|Load failed/,
     'Code here can’t use the internet or store data.',
   ],
+  [/^Script error/, 'Check the code that your script adds to the page, such as an onclick.'],
   [/^EvalError/, 'A preview can’t run text as code. Write the code directly instead.'],
   [/^no such (table|column)/, 'Check the names under Tables. Text needs single quotes.'],
   [/^near .*: syntax error/, 'Check the spelling here, and the comma or semicolon before it.'],

@@ -4,10 +4,30 @@ import type { ExceededLimit, FindExceededLimit } from '../runLimits';
 export const GUARD_NAME = '__checkLimits';
 
 /** Reading the clock on every call makes a tight loop about 60 times slower. */
-const CALLS_PER_LIMIT_CHECK = 32;
+const MAX_CALLS_PER_CHECK = 64;
 
 /** Thrown through the learner's code to unwind it. It is not shown as an error. */
 export class RunInterruption extends Error {}
+
+let callsPerCheck = 1;
+let uncheckedCallCount = 0;
+let lastCheckMs = 0;
+
+/** Skips calls only while they arrive within one millisecond, so a slow loop has every check. */
+function isCheckDue(): boolean {
+  uncheckedCallCount += 1;
+  if (uncheckedCallCount < callsPerCheck) return false;
+  const nowMs = Date.now();
+  callsPerCheck = nowMs === lastCheckMs ? Math.min(2 * callsPerCheck, MAX_CALLS_PER_CHECK) : 1;
+  uncheckedCallCount = 0;
+  lastCheckMs = nowMs;
+  return true;
+}
+
+/** Makes the next call of the guard check the limits. */
+export function resetGuard(): void {
+  callsPerCheck = 1;
+}
 
 /** Once a limit is exceeded every call throws, so a `catch` in a loop cannot resume the program. */
 export function installGuard(
@@ -15,13 +35,10 @@ export function installGuard(
   onExceeded: (limit: ExceededLimit) => void,
 ): void {
   let exceededLimit: ExceededLimit | undefined;
-  let remainingCallCount = 0;
 
   function checkLimits(): void {
     if (!exceededLimit) {
-      remainingCallCount -= 1;
-      if (remainingCallCount > 0) return;
-      remainingCallCount = CALLS_PER_LIMIT_CHECK;
+      if (!isCheckDue()) return;
       exceededLimit = findExceededLimit();
       if (!exceededLimit) return;
       onExceeded(exceededLimit);

@@ -2,8 +2,8 @@ import { runInNewContext } from 'node:vm';
 
 import { describe, expect, it, vi } from 'vitest';
 
+import { GUARD_NAME } from './deadlineGuard';
 import { instrumentScript } from './instrumentScript';
-import { GUARD_NAME } from '../runtimes/script/deadlineGuard';
 
 describe.each([
   [
@@ -29,5 +29,11 @@ describe.each([
     runInNewContext(instrumentScript(source), { [GUARD_NAME]: guard });
 
     expect(guard).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('adds nothing on a second pass', () => {
+    const instrumentedSource = instrumentScript(source);
+
+    expect(instrumentScript(instrumentedSource)).toBe(instrumentedSource);
   });
 });

@@ -2,7 +2,7 @@ import { type Function as FunctionNode, type Node, parse, type Program } from 'a
 import { simple as walkTree } from 'acorn-walk';
 import MagicString from 'magic-string';
 
-import { GUARD_NAME } from '../runtimes/script/deadlineGuard';
+import { GUARD_NAME } from './deadlineGuard';
 
 const GUARD_CALL = `${GUARD_NAME}()`;
 
@@ -36,6 +36,8 @@ function parseScript(source: string, firstLine: number): Program {
  * `firstLine` is the line of the learner's document on which `source` starts.
  */
 export function instrumentScript(source: string, firstLine = 1): string {
+  // `innerHTML +=` submits the scripts and handlers of a page again.
+  if (source.includes(GUARD_CALL)) return source;
   const output = new MagicString(source);
 
   // The walk visits children first, so an outer wrapper has to enclose the existing ones.
