@@ -31,6 +31,7 @@ export function createFakeWebViewHost(): FakeWebViewHost {
   const host: FakeWebViewHost = {
     View: FakeWebView,
     createNonce: () => NONCE,
+    terminateRenderer: () => void setTimeout(host.crashPages),
     readAssetText: async (fileName) => {
       host.readFileNames.push(fileName);
       return fileName;

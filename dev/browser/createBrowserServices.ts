@@ -7,7 +7,7 @@ import { createBundledContent } from '../../src/services/device/bundledContent';
 import { createWebViewHost } from '../../src/services/device/webViewHost';
 import { createFakeHaptics } from '../haptics.fake';
 import { downloadView } from './downloadView';
-import { FrameWebView } from './FrameWebView';
+import { FrameWebView, terminateFrameRenderer } from './FrameWebView';
 import { loadBrowserImage } from './loadBrowserImage';
 import { configureLottiePlayer } from './lottiePlayer';
 import { createFakeMotionSensor } from '../sensors.fake';
@@ -29,6 +29,10 @@ export function createBrowserServices(): Partial<AppServices> {
     setNativeColorScheme: () => undefined,
     sharing: { shareView: downloadView },
     tokenStore: createFakeTokenStore(AsyncStorage),
-    webViewHost: { ...createWebViewHost(readAssetText), View: FrameWebView },
+    webViewHost: {
+      ...createWebViewHost(readAssetText),
+      View: FrameWebView,
+      terminateRenderer: terminateFrameRenderer,
+    },
   };
 }

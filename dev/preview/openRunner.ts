@@ -60,6 +60,8 @@ export function openRunner(
     remountPage() {
       currentPage = currentPage.then((page) => page.close()).then(mountPage);
     },
+    // As on iOS, the page has a process of its own.
+    terminateRenderer: () => undefined,
   });
   let currentPage = mountPage();
 

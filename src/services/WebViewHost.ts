@@ -19,6 +19,11 @@ export interface WebViewHost {
   View: ComponentType<WebViewProps>;
   /** Returns an unguessable string. */
   createNonce(): string;
+  /**
+   * Ends the process that Android's WebViews share, so every mounted page reports a crash. On iOS
+   * each page has its own process, which ends with it.
+   */
+  terminateRenderer(): void;
   /** Reads a file of webview/dist. */
   readAssetText(fileName: string): Promise<string>;
 }

@@ -23,7 +23,7 @@ export function RunnerView({
   isVisible = false,
   onClientChange,
 }: RunnerViewProps): ReactNode {
-  const { readAssetText } = useServices().webViewHost;
+  const { readAssetText, terminateRenderer } = useServices().webViewHost;
   const [pageKey, remountPage] = useReducer((key: number) => key + 1, 0);
   const pageRef = useRef<PageHandle<RunnerCommand>>(null);
   const clientRef = useRef<RunnerClient>(null);
@@ -33,12 +33,13 @@ export function RunnerView({
       language,
       readAssetText,
       remountPage,
+      terminateRenderer,
       sendCommand: (command) => pageRef.current?.sendCommand(command),
     });
     clientRef.current = client;
     onClientChange(client);
     return client.stopRun;
-  }, [language, readAssetText, onClientChange]);
+  }, [language, readAssetText, terminateRenderer, onClientChange]);
 
   return (
     <View

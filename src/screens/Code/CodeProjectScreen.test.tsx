@@ -60,6 +60,23 @@ describe('a code project', () => {
     expect(await screen.findByText('Stopped')).toBeOnTheScreen();
   });
 
+  it('reopens the editor with the latest code after Stop has terminated the renderer', async () => {
+    await renderApp({
+      services: createTestServices({ packs: STUDIO_PACKS }),
+      path: 'code/languages/html',
+    });
+    await pressControl('Hello');
+    await typeCode('<p>Mine</p>');
+    const firstEditor = screen.getByLabelText('Code');
+    await pressControl('Run');
+
+    await pressControl('Stop');
+    await advanceTime(1000);
+
+    expect(firstEditor).not.toBeOnTheScreen();
+    expect(screen.getByDisplayValue('<p>Mine</p>')).toBeOnTheScreen();
+  });
+
   describe('whose run ends the renderer process', () => {
     async function crashRun() {
       const { webViewHost } = await createProject();

@@ -2,12 +2,13 @@ import { createRunnerClient } from './runnerClient';
 
 const PREVIEW = { language: 'html', source: '<p>Hello</p>' };
 
-function createClient() {
+function createClient(language = 'html') {
   const page = {
-    language: 'html',
+    language,
     sendCommand: jest.fn(),
     readAssetText: jest.fn(),
     remountPage: jest.fn(),
+    terminateRenderer: jest.fn(),
   };
   const client = createRunnerClient(page);
   const sendEvent = (event, runId = 1) => client.handleMessage({ type: 'runEvent', runId, event });
@@ -41,6 +42,49 @@ describe('createRunnerClient', () => {
 
     expect(statuses.at(-1)).toBe('timeout');
     expect(page.remountPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('terminates the renderer of a frozen preview', () => {
+    const { page } = startPreview();
+
+    jest.advanceTimersByTime(10_000);
+
+    expect(page.terminateRenderer).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [1, 0],
+    [2, 1],
+  ])(
+    'removes a live preview after %i unanswered pings with %i terminations',
+    (pingCount, expectedCallCount) => {
+      const { client, page, sendEvent } = startPreview();
+      sendEvent({ type: 'finished', result: { status: 'success' } });
+      jest.advanceTimersByTime(pingCount * 1000);
+
+      client.stopRun();
+
+      expect(page.terminateRenderer).toHaveBeenCalledTimes(expectedCallCount);
+    },
+  );
+
+  it('keeps the renderer when it stops a worker', () => {
+    const { client, page } = createClient('python');
+    void client.startRun({ language: 'python', source: 'while True: pass' });
+
+    client.stopRun();
+
+    expect(page.terminateRenderer).not.toHaveBeenCalled();
+  });
+
+  it('keeps the next run when the termination ends the replacement page', () => {
+    const { client, page } = startPreview();
+    void client.startRun(PREVIEW);
+
+    client.handleCrash();
+    client.handleMessage({ type: 'ready' });
+
+    expect(page.sendCommand).toHaveBeenLastCalledWith({ type: 'run', runId: 2, program: PREVIEW });
   });
 
   it('keeps a page that answers pings', () => {

@@ -19,8 +19,9 @@ interface RunnerPage {
   language: DeviceLanguage;
   sendCommand(command: RunnerCommand): void;
   readAssetText(fileName: string): Promise<string>;
-  /** Replaces the WebView, which ends everything that runs in it. */
+  /** Replaces the WebView, which ends its workers. */
   remountPage(): void;
+  terminateRenderer(): void;
 }
 
 export interface RunnerClient {
@@ -67,20 +68,28 @@ export function createRunnerClient(page: RunnerPage): RunnerClient {
     page.remountPage();
   }
 
+  /** A preview runs on the renderer's main thread, which replacing the page does not interrupt. */
+  function abortRun(status: RunResult['status']): void {
+    restartPage(status);
+    if (isPreviewLanguage(page.language)) page.terminateRenderer();
+  }
+
   function checkPage(): void {
     missedPingCount += 1;
     const isStarting = execution?.run.status === 'starting';
     if (missedPingCount > (isStarting ? MAX_MISSED_PING_COUNT_AT_START : MAX_MISSED_PING_COUNT)) {
-      restartPage(isStarting ? 'crashed' : 'timeout');
+      abortRun(isStarting ? 'crashed' : 'timeout');
     } else if (isPageReady && !isStarting) {
       page.sendCommand({ type: 'ping' });
     }
   }
 
   function stopRun(): void {
-    if (isRunActive(execution?.run)) {
-      restartPage('stopped');
-    } else if (execution) {
+    if (!execution) return;
+    // One ping may be in transit, so only a second shows that a live preview has frozen.
+    if (isRunActive(execution.run) || missedPingCount > 1) {
+      abortRun('stopped');
+    } else {
       releaseExecution();
       page.sendCommand({ type: 'clear' });
     }
@@ -138,8 +147,13 @@ export function createRunnerClient(page: RunnerPage): RunnerClient {
   }
 
   function handleCrash(): void {
-    // The system also ends an idle page, for example while the app is in the background.
-    restartPage(execution?.run.status === 'running' ? 'outOfMemory' : 'crashed');
+    if (isPageReady) {
+      // The system also ends an idle page, for example while the app is in the background.
+      restartPage(execution?.run.status === 'running' ? 'outOfMemory' : 'crashed');
+    } else {
+      // `terminateRenderer` also ends the replacement page, which has received no program yet.
+      page.remountPage();
+    }
   }
 
   return { startRun, stopRun, handleMessage, handleCrash };

@@ -39,7 +39,11 @@ const LEVEL = {
 
 export const STUDIO_PACKS = {
   studio: {
-    tracks: [buildTrack('python', 'Python'), buildTrack('java', 'Java')],
+    tracks: [
+      buildTrack('python', 'Python'),
+      buildTrack('java', 'Java'),
+      buildTrack('html', 'HTML'),
+    ],
     database: { script: '', tables: [] },
     icons: {},
   },
