@@ -10,7 +10,7 @@ import { useTheme } from '../context/ThemeContext';
 import {
   BRAND,
   FONT_FAMILY,
-  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACE,
@@ -42,7 +42,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         enterKeyHint="search"
         keyboardAppearance={scheme}
         maxLength={MAX_QUESTION_LENGTH}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={BRAND.fill}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -37,7 +37,8 @@ listenToApp<EditorCommand>((command) => {
       for (const [name, value] of Object.entries(command.cssVariables)) {
         document.documentElement.style.setProperty(`--${name}`, value ?? null);
       }
-      view.requestMeasure();
+      // `requestMeasure` keeps the old line heights while the code is shorter than the page.
+      view.setState(view.state);
       break;
     case 'insert':
       insertText(command.text);

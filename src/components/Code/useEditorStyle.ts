@@ -4,16 +4,15 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { TEXT_VARIANTS } from '../../theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme';
 
 /** The hues of highlighted code in lesson figures. */
 const SYNTAX_HUES = ['purple', 'green', 'orange', 'blue', 'teal'];
-const MAX_EDITOR_FONT_SCALE = 2;
 
 /** Returns the command that gives the editor page the app's colours and text size. */
 export function useEditorStyle(): EditorCommand {
   const { scheme, colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_EDITOR_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return useMemo(
     () => ({
       type: 'style',
