@@ -138,7 +138,9 @@ out float opacity;
 void main() {
   texturePosition = atlasPosition;
   // A larger label clears its neighbours only at a proportionally higher zoom.
-  opacity = clamp((focalLength / labelScale - minFocalLength) / 20., 0., 1.) * (dot(direction, zenith) < -.01 ? .25 : 1.);
+  opacity = clamp((focalLength / labelScale - minFocalLength) / 20., 0., 1.);
+  // The ground hides the labels below the horizon.
+  opacity *= step(-.01, dot(direction, zenith));
   gl_Position = getClipPosition(direction, labelScale * offset);
 }`,
   fragmentSource: `
