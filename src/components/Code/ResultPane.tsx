@@ -122,7 +122,10 @@ export function ResultPane({
           </View>
         }
         style={hasPreview && styles.consoleAbovePreview}
-        contentContainerStyle={[styles.console, !hasPreview && styles.fullConsole]}
+        contentContainerStyle={[
+          styles.console,
+          (!hasPreview || rows.length > 0) && styles.bottomPadding,
+        ]}
       />
       {language !== 'java' && (
         <RunnerView language={language} isVisible={hasPreview} onClientChange={attachClient} />
@@ -144,6 +147,6 @@ const styles = StyleSheet.create({
   spinner: { width: MIN_TOUCH_SIZE },
   verdict: { gap: SPACE.sm },
   console: { paddingHorizontal: SPACE.lg },
-  fullConsole: { paddingBottom: SPACE.lg },
+  bottomPadding: { paddingBottom: SPACE.lg },
   consoleAbovePreview: { flexGrow: 0, maxHeight: '50%' },
 });
