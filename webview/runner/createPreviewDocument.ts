@@ -6,8 +6,9 @@ import { instrumentDocument } from '../runtimes/html/instrumentHtml';
 import { instrumentScript, SourceSyntaxError } from '../runtimes/script/instrumentScript';
 
 /**
- * Blocks `eval`, whose code would have no deadline guard, and turns on `instrumentInsertedCode`. The
- * frame also inherits the runner page's policy, which blocks the network.
+ * Blocks `eval`, whose code would have no deadline guard, and turns on the Trusted Types policy of
+ * `instrumentInsertedCode`. The frame also inherits the runner page's policy, which blocks the
+ * network.
  */
 const POLICY_TAG = `<meta http-equiv="Content-Security-Policy" content="script-src 'unsafe-inline' data:; worker-src 'none'; require-trusted-types-for 'script'; trusted-types default">`;
 const DEFAULT_STYLE_TAG =

@@ -112,6 +112,16 @@ describe('errors', () => {
     expect(getOutputText(await runProgram({ language, source }), 'stderr')).toContain(expectedText);
   });
 
+  it.each([
+    ['html', '<script>alert(document.currentScript.src)</script>'],
+    ['react', 'alert(document.currentScript.src)'],
+  ])(
+    'loads %s code from a data URL, whose errors WebKit reports in full',
+    async (language, source) => {
+      expect(getOutputText(await runProgram({ language, source }), 'stdout')).toMatch(/^data:/);
+    },
+  );
+
   it('reports Python as unsupported without WebAssembly', async ({ onTestFinished }) => {
     const runner = openRunner(browser, 'python', 'delete window.WebAssembly');
     onTestFinished(runner.close);
