@@ -10,11 +10,11 @@ type Members = [prototype: object, names: string[]];
 declare const trustedTypes:
   { createPolicy(name: string, rules: Record<string, ConvertText>): void } | undefined;
 
+/** `DOMParser` is omitted, because its documents are inert and scripts read them as data. */
 const MARKUP_PARSERS: Members[] = [
   [Element.prototype, ['innerHTML', 'outerHTML', 'insertAdjacentHTML', 'setHTMLUnsafe']],
   [ShadowRoot.prototype, ['innerHTML', 'setHTMLUnsafe']],
   [Document.prototype, ['write', 'writeln', 'execCommand']],
-  [DOMParser.prototype, ['parseFromString']],
   [Range.prototype, ['createContextualFragment']],
 ];
 const ELEMENT_FACTORIES: Members = [Document.prototype, ['createElement', 'createElementNS']];
