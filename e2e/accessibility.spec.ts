@@ -38,9 +38,9 @@ test('onboarding and placement pass axe', async ({ page }) => {
   await pressAndScan(page, 'Take a placement test', 'How much do you know?');
   await pressAndScan(page, 'Continue', 'Find your level');
   await pressAndScan(page, 'Start the test', 'Question 1');
-  await pressAndScan(page, 'Ask Tawny', 'Would a hint help?');
-  await findControl(page, 'Get a hint').click();
-  await pressAndScan(page, 'Close chat', 'With a hint, this counts as “I don’t know”.');
+  await pressAndScan(page, 'Ask Tawny', 'Skip this question?');
+  await findControl(page, 'Skip it and chat').click();
+  await pressAndScan(page, 'Close chat', 'This one counts as “I don’t know”.');
   await findControl(page, 'Next').click();
   await pressAndScan(page, 'Leave the test', 'Keep going');
   await findControl(page, 'Keep going').click();

@@ -21,11 +21,7 @@ const NOTES = [
     tint: 'blue',
     text: `${MIN_QUESTION_COUNT} to ${MAX_QUESTION_COUNT} questions that follow your answers.`,
   },
-  {
-    icon: seedling,
-    tint: 'green',
-    text: '“I don’t know” is a good answer too. A hint counts the same.',
-  },
+  { icon: seedling, tint: 'green', text: 'No hints. “I don’t know” is a good answer too.' },
   {
     icon: feather,
     tint: 'amber',

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 
 import { useOwlPanelStore } from '../../context/OwlPanelContext';
 import { useOpenOwl } from '../../hooks/tutor/useOpenOwl';
-import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { AppText } from '../AppText';
 import { OwlButton } from '../Owl/OwlButton';
 import { PrimaryButton } from '../PrimaryButton';
@@ -13,26 +12,21 @@ import { Sheet } from '../Sheet';
 import { TextButton } from '../TextButton';
 
 interface PlacementOwlButtonProps {
-  target: OwlTarget;
-  isHintAccepted: boolean;
-  onAcceptHint: () => void;
+  isSkipped: boolean;
+  onSkip: () => void;
 }
 
-/** Opens the owl in hint mode once the learner accepts that the question counts as incorrect. */
-export function PlacementOwlButton({
-  target,
-  isHintAccepted,
-  onAcceptHint,
-}: PlacementOwlButtonProps): ReactNode {
+/** The test has no hints. A free chat could answer the question, so opening one skips it. */
+export function PlacementOwlButton({ isSkipped, onSkip }: PlacementOwlButtonProps): ReactNode {
   const panelStore = useOwlPanelStore();
-  const openOwl = useOpenOwl(target);
+  const openOwl = useOpenOwl();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  // A tablet's side panel stays open across screens and questions, and would show this hint.
+  // A tablet's side panel stays open across screens and questions.
   useFocusEffect(
     useCallback(() => {
-      if (!isHintAccepted) panelStore.setState({ isOpen: false });
-    }, [panelStore, isHintAccepted]),
+      if (!isSkipped) panelStore.setState({ isOpen: false });
+    }, [panelStore, isSkipped]),
   );
 
   function openSheet(): void {
@@ -44,20 +38,20 @@ export function PlacementOwlButton({
     setIsConfirming(false);
   }
 
-  function acceptHint(): void {
+  function skipQuestion(): void {
     closeSheet();
-    onAcceptHint();
+    onSkip();
     openOwl();
   }
 
   return (
     <>
-      <OwlButton onPress={isHintAccepted ? openOwl : openSheet} />
-      <Sheet title="Would a hint help?" isVisible={isConfirming} onClose={closeSheet}>
+      <OwlButton onPress={isSkipped ? openOwl : openSheet} />
+      <Sheet title="Skip this question?" isVisible={isConfirming} onClose={closeSheet}>
         <AppText tone="textSecondary">
-          This question then counts as “I don’t know”, so the test skips only lessons you know.
+          The test has no hints. If you chat with Tawny now, this question counts as “I don’t know”.
         </AppText>
-        <PrimaryButton label="Get a hint" onPress={acceptHint} />
+        <PrimaryButton label="Skip it and chat" onPress={skipQuestion} />
         <TextButton label="Try on my own" onPress={closeSheet} />
       </Sheet>
     </>

@@ -12,7 +12,7 @@ interface PlacementQuestionProps {
   pack: CoursePack;
   seed: number;
   /** The question then counts as incorrect, whatever the input is. */
-  isHintAccepted: boolean;
+  isSkipped: boolean;
   onAnswer: (isCorrect: boolean) => void;
 }
 
@@ -20,7 +20,7 @@ export function PlacementQuestion({
   step,
   pack,
   seed,
-  isHintAccepted,
+  isSkipped,
   onAnswer,
 }: PlacementQuestionProps): ReactNode {
   const attempt = useTaskAttempt({
@@ -36,10 +36,10 @@ export function PlacementQuestion({
       pack={pack}
       mediaRef={step.mediaRef}
       footer={
-        isHintAccepted ? (
+        isSkipped ? (
           <StepFooter label="Next" onPress={() => onAnswer(false)}>
             <AppText variant="caption" tone="textSecondary" isCentered>
-              With a hint, this counts as “I don’t know”.
+              This one counts as “I don’t know”.
             </AppText>
           </StepFooter>
         ) : (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CoursePack, TaskStep } from '@tawny/domain/content';
+import type { CoursePack } from '@tawny/domain/content';
 import {
   createPlacementTest,
   estimateCompletion,
@@ -16,7 +16,6 @@ import { PlacementOwlButton } from './PlacementOwlButton';
 import { PlacementQuestion } from './PlacementQuestion';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { OwlTarget } from '../../utils/tutor/owlTarget';
 import { StepHeader } from '../Lesson/StepHeader';
 import { MissingContent } from '../MissingContent';
 
@@ -25,23 +24,13 @@ interface PlacementQuestionsProps {
   onFinish: (test: PlacementTest) => void;
 }
 
-function createOwlTarget(pack: CoursePack, step: TaskStep): OwlTarget {
-  const lessonId = pack.lessons.find(({ steps }) => steps.includes(step))?.id;
-  return {
-    reference: { lessonId, stepId: step.id },
-    body: step.body,
-    task: step.task,
-    isChecked: false,
-  };
-}
-
 export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const [seed] = useState(() => createSeed(clock.getNow()));
   const [test, setTest] = useState(() => createPlacementTest(pack.lessons, seed));
   const [completion, setCompletion] = useState(0);
-  const [isHintAccepted, setIsHintAccepted] = useState(false);
+  const [isSkipped, setIsSkipped] = useState(false);
   const step = findCurrentQuestion(test);
   const progressLabel = `Question ${test.answerCount + 1}`;
 
@@ -51,7 +40,7 @@ export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps):
     const nextTest = recordPlacementAnswer(test, isCorrect);
     if (findCurrentQuestion(nextTest)) {
       setTest(nextTest);
-      setIsHintAccepted(false);
+      setIsSkipped(false);
       // A bar that moved back would reveal an incorrect answer.
       setCompletion(Math.max(completion, estimateCompletion(nextTest)));
     } else {
@@ -70,20 +59,14 @@ export function PlacementQuestions({ pack, onFinish }: PlacementQuestionsProps):
         fraction={completion}
         progressLabel={progressLabel}
         isLabelVisible
-        action={
-          <PlacementOwlButton
-            target={createOwlTarget(pack, step)}
-            isHintAccepted={isHintAccepted}
-            onAcceptHint={() => setIsHintAccepted(true)}
-          />
-        }
+        action={<PlacementOwlButton isSkipped={isSkipped} onSkip={() => setIsSkipped(true)} />}
       />
       <PlacementQuestion
         key={test.answerCount}
         step={step}
         pack={pack}
         seed={seed + test.answerCount}
-        isHintAccepted={isHintAccepted}
+        isSkipped={isSkipped}
         onAnswer={saveAnswer}
       />
       <LeaveTestSheet hasAnswers={test.answerCount > 0} />
